@@ -1,0 +1,57 @@
+import reactHooks from 'eslint-plugin-react-hooks'
+import globals from 'globals'
+import neostandard from 'neostandard'
+
+const FRONTEND_LAYERS = ['component', 'hooks', 'helpers', 'platform']
+const BACKEND_LAYERS = ['routes', 'controllers', 'services', 'db']
+const TESTS = ['**/*.test.js', '**/*.test.jsx']
+
+const ban = (regex, message) => ({ regex, message })
+const ONLY_CALENDAR_USES_MOMENT = ban('^moment$', 'Use shared/calendar.js.')
+
+const restrictImports = (files, ...patterns) => ({
+  files: [files],
+  ignores: TESTS,
+  rules: { 'no-restricted-imports': ['error', { patterns }] }
+})
+
+/** One side may not import the other, and a layer may not import one above it. */
+function oneWayImports (side, otherSide, layers) {
+  const always = [ban(`/${otherSide}/`, 'The app and the server meet only in shared/.'), ONLY_CALENDAR_USES_MOMENT]
+  return [
+    restrictImports(`src/${side}/**`, ...always),
+    ...layers.slice(1).map((layer, index) => restrictImports(
+      `src/${side}/${layer}/**`,
+      ...always,
+      ban(`^\\.\\..*/(${layers.slice(0, index + 1).join('|')})/`, `Imports run one way: ${layers.join(' → ')}.`)
+    ))
+  ]
+}
+
+const SHARED_IS_PURE = ban('/(frontend|backend)/|^node:|^(react|expo|@react)', 'shared/ is pure: no React, Node or storage.')
+const SHARED_HAS_NO_CLOCK = 'shared/ has no clock: take today or now as an argument.'
+
+export default [
+  ...neostandard({ ignores: ['dist/', 'android/', 'ios/', '.expo/', '.data/', 'test-results/'] }),
+  {
+    files: ['App.jsx', 'src/frontend/**/*.{js,jsx}'],
+    plugins: { 'react-hooks': reactHooks },
+    rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' }
+  },
+  { files: ['**/*.web.{js,jsx}', 'e2e/**', 'bench/**'], languageOptions: { globals: globals.browser } },
+  { files: ['test/native/**'], languageOptions: { globals: globals.jest } },
+  ...oneWayImports('frontend', 'backend', FRONTEND_LAYERS),
+  ...oneWayImports('backend', 'frontend', BACKEND_LAYERS),
+  restrictImports('src/shared/**', SHARED_IS_PURE, ONLY_CALENDAR_USES_MOMENT),
+  restrictImports('src/shared/calendar.js', SHARED_IS_PURE),
+  {
+    files: ['src/shared/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-syntax': ['error',
+        { selector: "NewExpression[callee.name='Date'][arguments.length=0]", message: SHARED_HAS_NO_CLOCK },
+        { selector: "MemberExpression[object.name='Date'][property.name='now']", message: SHARED_HAS_NO_CLOCK }
+      ]
+    }
+  }
+]

@@ -1,0 +1,21 @@
+import { budgetCollections } from '../budget/records.js'
+import { debtCollections } from '../debts/records.js'
+import { groceryCollections } from '../grocery/records.js'
+import { letterCollections } from '../letters/records.js'
+import { profileCollections } from '../profile/records.js'
+import { roadmapCollections } from '../roadmap/records.js'
+
+/**
+ * Every kind of personal record, by name. The store, sync and the server know nothing else about them.
+ * - `schema`: the yup schema of a record's data.
+ * - `deleteIsFinal`: no later edit brings a deleted record back.
+ * - `parent`: `{ collection, field }` of the record whose deletion takes this one with it.
+ */
+export const COLLECTIONS = {
+  ...profileCollections,
+  ...debtCollections,
+  ...roadmapCollections,
+  ...budgetCollections,
+  ...groceryCollections,
+  ...letterCollections
+}

@@ -1,0 +1,13 @@
+/** Text as one line in one encoding, with single spaces. */
+export const tidyText = text => text.normalize('NFC').replace(/\s+/g, ' ').trim()
+
+/** Text without case or accents, for searching and sorting. */
+export const foldText = text => tidyText(text).normalize('NFD').replace(/[\u0300-\u036f]/g, '').toLowerCase()
+
+export const compareText = (left, right) => (left < right ? -1 : left > right ? 1 : 0)
+
+/** Orders names as a person expects: asin, Bigas, Ñame, Zonrox. */
+export const compareNames = (left, right) => compareText(foldText(left), foldText(right))
+
+/** "1 change", "3 changes". */
+export const countOf = (count, one, many = `${one}s`) => `${count} ${count === 1 ? one : many}`
