@@ -1,0 +1,59 @@
+// Lines are stored once. What a period holds is worked out from them, so browsing writes nothing.
+import { addDays } from '../calendar.js'
+import { periodHolds } from '../periods.js'
+import { compareNames, compareText } from '../text.js'
+import { daysOf } from './repeats.js'
+
+const NONE = []
+
+/** Each `{ on, terms }` of the range: the line's own terms, then each revision's until the next one starts. */
+function scheduled (line, revisions, range) {
+  const stages = [{ terms: line }, ...[...revisions].sort((left, right) => compareText(left.on, right.on))]
+  return stages.flatMap(({ terms }, index) => {
+    if (!terms) return NONE
+    const replacedOn = stages[index + 1]?.on
+    const end = replacedOn && replacedOn <= range.end ? addDays(replacedOn, -1) : range.end
+    return daysOf(terms, { start: range.start, end }).map(on => ({ on, terms }))
+  })
+}
+
+function toOccurrence (lineId, { on, terms }, exception = {}) {
+  return {
+    key: `${lineId}:${on}`,
+    lineId,
+    on,
+    terms,
+    category: terms.category,
+    label: exception.label ?? terms.label,
+    amount: exception.amount ?? terms.amount,
+    date: exception.date ?? on,
+    paid: Boolean(exception.paid)
+  }
+}
+
+function occurrencesOfLine (line, revisions, exceptions, range) {
+  const movedIn = exceptions.filter(({ on, date }) => date && periodHolds(range, date) && !periodHolds(range, on))
+  const exceptionOn = new Map(exceptions.map(exception => [exception.on, exception]))
+  return [range, ...movedIn.map(({ on }) => ({ start: on, end: on }))]
+    .flatMap(days => scheduled(line, revisions, days))
+    .filter(({ on }) => !exceptionOn.get(on)?.skipped)
+    .map(slot => toOccurrence(line.id, slot, exceptionOn.get(slot.on)))
+    .filter(({ date }) => periodHolds(range, date))
+}
+
+/**
+ * Every time that a line falls in `range`, by date. `book` is `{ lines, revisions, exceptions }`, the last
+ * two as Maps by line id. An occurrence's `on` is the day its rule gave it and `date` the day it counts on.
+ */
+export function occurrencesIn ({ lines, revisions, exceptions }, range) {
+  const occurrences = []
+  for (const line of lines) {
+    const lineRevisions = revisions.get(line.id) ?? NONE
+    const lineExceptions = exceptions.get(line.id) ?? NONE
+    // Most of a long history is one-time lines of other periods.
+    const isUnchangedOneOff = line.repeat === 'once' && lineRevisions === NONE && lineExceptions === NONE
+    if (isUnchangedOneOff && !periodHolds(range, line.date)) continue
+    occurrences.push(...occurrencesOfLine(line, lineRevisions, lineExceptions, range))
+  }
+  return occurrences.sort((left, right) => compareText(left.date, right.date) || compareNames(left.label, right.label))
+}
