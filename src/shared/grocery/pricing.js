@@ -1,0 +1,35 @@
+// An item has an estimate (`price`) and, once bought, may have what was `paid`. Each is for one unit
+// or for the whole line ("3 for ₱100", "₱20 worth"), as `priceFor` and `paidFor` say.
+import { scaleMoney } from '../money.js'
+import { quantityPerPrice } from './units.js'
+
+export const PRICE_BASES = ['unit', 'line']
+
+const lineAmount = ({ quantity, unit }, amount, basis) =>
+  basis === 'line' ? amount : scaleMoney(amount, quantity, quantityPerPrice(unit))
+
+export const estimateOf = item => (item.price === undefined ? 0 : lineAmount(item, item.price, item.priceFor))
+
+export const hasPricePaid = item => item.bought && item.paid !== undefined
+export const isPriced = item => item.price !== undefined || hasPricePaid(item)
+
+/** What the line counts for: the price paid where there is one, else the estimate. */
+export const costOf = item => (hasPricePaid(item) ? lineAmount(item, item.paid, item.paidFor) : estimateOf(item))
+
+/** The best that is known of an item's price, as the estimate for another line. */
+export const knownPriceOf = item =>
+  hasPricePaid(item) ? { price: item.paid, priceFor: item.paidFor } : { price: item.price, priceFor: item.priceFor }
+
+/** That price by the kilo, litre or piece. */
+export function unitPriceOf (item) {
+  const { price, priceFor } = knownPriceOf(item)
+  if (price === undefined || priceFor !== 'line') return price
+  return scaleMoney(price, quantityPerPrice(item.unit), item.quantity)
+}
+
+/** The fields that change with the quantity: a price for the whole line grows and shrinks with it. */
+export function resized (item, quantity) {
+  const scale = (amount, basis) =>
+    amount !== undefined && basis === 'line' ? scaleMoney(amount, quantity, item.quantity) : amount
+  return { quantity, price: scale(item.price, item.priceFor), paid: scale(item.paid, item.paidFor) }
+}
