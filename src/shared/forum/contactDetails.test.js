@@ -1,0 +1,80 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+import fc from 'fast-check'
+import { findContactDetails, removeSpans } from './contactDetails.js'
+
+// Every number and address here is made up.
+const BLOCKED = {
+  'mobile numbers': [
+    'text me 09170000123', '0917-000-0123 po', '+63 917 000 0123', '639170000123', 'tawag sa 9170000123', '917 000 0123',
+    '0895 000 0123', '0817 000 0123', '+63 (0) 917 000 0123', '0063 917 000 0123', 'wa.me/639170000123', '0917 500 1000',
+    'call09170000123lang', 'ko09170000123', 'ref 09170000123', '₱500 09170000123', 'viber 9170000123 o 500'
+  ],
+  'any separator': [
+    '0917.000.0123', '0 9 1 7 0 0 0 0 1 2 3', '0917/000/0123', '0917,000,0123', '0917_000_0123', '0917 - 000 - 0123',
+    '0917\n000\n0123', '0917🌸000🌸0123', '09-17-00-00-123', '09.17.10.20.123', '0917 dash 000 dash 0123', '0917x000x0123', '(0917) 0000123'
+  ],
+  'disguised digits': [
+    'O917 OOO O123', '09l7 ooo ol23', '０９１７００００１２３', '0917\u200b000\u200b0123', '𝟎𝟗𝟏𝟕𝟎𝟎𝟎𝟎𝟏𝟐𝟑', '⓪⑨①⑦⓪⓪⓪⓪①②③', '٠٩١٧٠٠٠٠١٢٣', '\u041e917 000 \u041e123',
+    [...'09170000123'].map(digit => `${digit}\ufe0f\u20e3`).join(''),
+    'zero nine one seven 000 0123', 'sero siyam isa pito 000 0123'
+  ],
+  'landlines and numbers abroad': [
+    '(02) 8000 0123', '(032) 000-0123', '02-8000-0123', '+63 2 8000 0123', 'tawag sa 8000-0123',
+    '+971 50 000 0123', '+1 (415) 555-0123', '415-555-0123', '+85260000123', '00966 50 000 0123', '+65 6000 0123'
+  ],
+  'e-mail addresses': [
+    'juan@example.com', 'JUAN.cruz+utang@example.com.ph', 'juan @ example.com', 'juan (at) example (dot) com', 'juan[at]example[.]org',
+    'juan at gmail dot com', 'juan at gmail.com', 'juan at example dot com', 'juan＠example．com', 'juan@gmail', 'juan@example . com',
+    'juan_88 at yahoo', 'email ko juan at example.com', 'niño@example.museum'
+  ]
+}
+
+const ALLOWED = {
+  amounts: [
+    'utang ko ₱15,000.00', 'naging 9,171,234.00 na', '91,712,345.00', 'hulog ko 1500 2000 2500', 'mga 5000-10000 lang', '8000-9000 kada buwan',
+    '950 950 1000', '900, 1000, 500', '500 o 950 1000 200', '5000 + 1500 + 2000', '+1500 2000 2500', '2 kilo @ 52.50', '950.50 12345', 'P917 P123 P4567',
+    'tawag sa 8000-9000', '6390 1500 2000', '9500 9500 50'
+  ],
+  dates: ['due sa 2027-01-15', '09/15/2026 ang due', '09/15/2026 500', '09-15-26 15000', '2025-2026 pa ito', '09/15 - 10/15 500', '03/20/2026 09:30', '9/15/2026 750'],
+  references: [
+    'SEC no. CS201825672', 'reg. 2021090025243-01', 'ref no. 1009 876 543210', 'ref no. 9012345678', '9012 345 678901', 'TIN 123-456-789-000', 'RA 11765 at MC 18'
+  ],
+  'ordinary talk': [
+    '5-6 ang inutangan ko, 15/30 ang sweldo', 'tumawag sa 1553 o 911', 'bayad at interes, dot com daw sila', 'file at privacy.gov.ph',
+    'facebook at gmail ko', 'bili @ palengke. Mura doon', 'salamat @MatatagNarra42', 'loooooooooool', '1 2 3 4 5 6 7 8 9 10 11 12', ''
+  ]
+}
+
+for (const [kind, texts] of Object.entries(BLOCKED)) {
+  test(`finds ${kind}`, () => assert.deepEqual(texts.filter(text => findContactDetails(text).length !== 1), []))
+}
+
+for (const [kind, texts] of Object.entries(ALLOWED)) {
+  test(`lets ${kind} pass`, () => assert.deepEqual(texts.filter(text => findContactDetails(text).length > 0), []))
+}
+
+test('points into the text as it was typed', () => {
+  const text = 'ﬁrst 🌸 (02) 8000 0123, ０９１７\u200b000 0123 o Juan@Example.com.'
+  const spans = findContactDetails(text)
+  assert.deepEqual(spans.map(({ start, end }) => text.slice(start, end)), ['(02) 8000 0123', '０９１７\u200b000 0123', 'Juan@Example.com'])
+  assert.equal(removeSpans(text, spans), 'ﬁrst 🌸 [removed], [removed] o [removed].')
+})
+
+test('finds any mobile number with any one separator, and removing it leaves a clean text', () => {
+  const number = fc.stringMatching(/^(0|\+63)9\d{9}$/)
+  const separator = fc.constantFrom('', ' ', '-', '.', ' - ', '*', '_', '~', '\u200b', '🙂')
+  fc.assert(fc.property(number, separator, (digits, between) => {
+    const text = `text mo ako ${[digits.slice(0, -7), digits.slice(-7, -4), digits.slice(-4)].join(between)} salamat`
+    assert.equal(removeSpans(text, findContactDetails(text)), 'text mo ako [removed] salamat')
+  }), { seed: 5, numRuns: 500 })
+})
+
+test('gives ordered spans inside any text', () => {
+  const piece = fc.oneof(fc.string({ unit: 'binary' }), fc.constantFrom('0917', '0000123', '@', 'a.com', ' at ', '+'))
+  fc.assert(fc.property(fc.array(piece), pieces => {
+    const text = pieces.join('')
+    const offsets = [0, ...findContactDetails(text).flatMap(({ start, end }) => [start, end]), text.length]
+    assert.deepEqual(offsets, [...offsets].sort((left, right) => left - right))
+  }), { seed: 5 })
+})

@@ -1,0 +1,73 @@
+import { findDigitRuns } from './digitRuns.js'
+
+const FEWEST_DIGITS = 7
+const MOST_DIGITS = 15
+
+const MOBILE = '(?:9\\d\\d|81[37]|89[5-8])\\d{7}'
+const LANDLINE = '(?:2\\d{7,8}|(?:3[2-8]|4[2-9]|5[2-6]|6[2-58]|7[24578]|8[2-8])\\d{7})'
+// Where most Filipinos abroad live. Any other country is caught by its plus sign.
+const COUNTRY = '(?:97[134]|96[568]|85[23]|886|6[015]|8[12]|44|39)'
+
+const exactly = pattern => new RegExp(`^(?:${pattern})$`)
+const FULL_MOBILE = exactly(`(?:0|(?:00)?630?)${MOBILE}`)
+const BARE_MOBILE = exactly(MOBILE)
+const DIALLED_IN_FULL = exactly(`(?:0|(?:00)?63)${LANDLINE}|00${COUNTRY}\\d{8,10}|(?:971|966)5\\d{8}`)
+
+const AFTER_PLUS = /(?<!\d ?)\+[ (]?$/
+const AFTER_REFERENCE_LABEL = /\b(?:ref|reference|reg|transaction|txn|trace|ticket|case|invoice|receipt|contract|loan|order|tin|sss)\b\W{0,3}(?:(?:no|num|number|id|code|ko|ay|is)\W{1,3}){0,3}$/
+const AFTER_CALL_WORD = /\b(?:tel|telepono|telephone|phone|landline|hotline|call|tawag|tumawag|tawagan)\b\W{0,3}(?:(?:no|number|me|us|at|sa|ko|ako|mo|lang)\W{1,3}){0,3}$/
+const THREE_THREE_FOUR = /^\d{3}\D+\d{3}\D+\d{4}$/
+const NORTH_AMERICAN = /^(?:1[-. ]\(?)?[2-9]\d\d(?:\) ?|[-.])\d{3}[-. ]\d{4}$/
+const LOCAL_LANDLINE = /^[2-8]\d{2,3}[- ]?\d{4}$/
+const ROUND_AMOUNTS = /^[1-9]\d{0,5}0(?:\D+(?:[1-9]\d{0,5}0|\d))+$/
+
+/** A full mobile number is always one. Shapes that other figures share are judged by how they are written and what precedes them. */
+function isPhoneNumber ({ digits, written, before, isWholeRun }) {
+  if (FULL_MOBILE.test(digits)) return !ROUND_AMOUNTS.test(written)
+  if (digits.length >= 8 && digits[0] !== '0' && AFTER_PLUS.test(before)) return !ROUND_AMOUNTS.test(written)
+
+  const standsOut = isWholeRun || written === digits || THREE_THREE_FOUR.test(written)
+  const hasPhoneShape = DIALLED_IN_FULL.test(digits) ||
+    (standsOut && BARE_MOBILE.test(digits)) ||
+    (isWholeRun && NORTH_AMERICAN.test(written)) ||
+    (isWholeRun && LOCAL_LANDLINE.test(written) && AFTER_CALL_WORD.test(before))
+  return hasPhoneShape && !ROUND_AMOUNTS.test(written) && !AFTER_REFERENCE_LABEL.test(before)
+}
+
+/** A number never begins or ends in the middle of an unbroken string of typed digits. */
+const areJoined = (left, right) => left?.isTyped && right?.isTyped && left.end === right.start
+
+/** The index of the last digit of the phone number that begins at `first`, or -1. */
+function findLastDigit (run, first, plain) {
+  const { start } = run[first]
+  const before = plain.slice(Math.max(0, start - 32), start)
+  let digits = ''
+  let found = -1
+  for (let last = first; last < run.length && digits.length < MOST_DIGITS; last++) {
+    digits += run[last].value
+    if (digits.length < FEWEST_DIGITS || areJoined(run[last], run[last + 1])) continue
+    const written = plain.slice(start, run[last].end)
+    const isWholeRun = !run[first - 1]?.isTyped && !run[last + 1]?.isTyped
+    if (!isPhoneNumber({ digits, written, before, isWholeRun })) continue
+    if (FULL_MOBILE.test(digits)) return last
+    found = last
+  }
+  return found
+}
+
+/** Ranges of plain text that hold a phone number, with its plus sign or opening bracket. */
+export function findPhoneNumbers (plain) {
+  const ranges = []
+  for (const run of findDigitRuns(plain)) {
+    for (let first = 0; first + FEWEST_DIGITS <= run.length; first++) {
+      if (areJoined(run[first - 1], run[first])) continue
+      const last = findLastDigit(run, first, plain)
+      if (last < 0) continue
+      const { start } = run[first]
+      const opening = /\(?\+ ?$|\($/.exec(plain.slice(Math.max(0, start - 3), start))?.[0] ?? ''
+      ranges.push({ start: start - opening.length, end: run[last].end })
+      first = last
+    }
+  }
+  return ranges
+}

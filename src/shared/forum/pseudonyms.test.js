@@ -1,0 +1,37 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+import fc from 'fast-check'
+import { pseudonymKey } from './pseudonymKey.js'
+import { findPseudonymProblem, offerPseudonym } from './pseudonyms.js'
+
+test('names that look alike share a key', () => {
+  for (const name of ['atelola', 'ATELOLA', 'AteLoIa', 'AteL0la', 'Ate_Lo1a']) assert.equal(pseudonymKey(name), pseudonymKey('AteLola'), name)
+  assert.equal(pseudonymKey('Rnaria'), pseudonymKey('Maria'))
+  assert.equal(pseudonymKey('Nin\u0303o'), pseudonymKey('NIÑO'))
+  assert.notEqual(pseudonymKey('AteLila'), pseudonymKey('AteLola'))
+})
+
+test('ordinary names are allowed', () => {
+  for (const name of ['Niño', 'Nin\u0303o', 'AteLola', 'kuya_88', 'Badminton', 'Secret_Ko', 'Modesto', 'KuyaPao', 'AhonTayo', ' Maya ']) {
+    assert.equal(findPseudonymProblem(name), null, name)
+  }
+})
+
+test('each refusal names its cause', () => {
+  const refusals = [
+    [/only letters/, ['AteL\u043ela', 'Ate\u200bLola', 'Ate Lola', '<b>hi</b>']],
+    [/3 to 20/, ['', 'ab', 'a'.repeat(21)]],
+    [/Remove contact details/, ['09170000123', 'txt_0917_000_0123', 'juan_at_gmail_com']],
+    [/staff or an office/, ['Admin', '4dm1n_ko', 'M0derator', 'Mod_Ana', 'SEC_Agent', 'secph', 'NBI2027', 'AhonTeam', 'deleted_user', 'BSPhelp']]
+  ]
+  for (const [message, names] of refusals) {
+    for (const name of names) assert.match(findPseudonymProblem(name) ?? 'allowed', message, name)
+  }
+})
+
+test('every offered name is allowed', () => {
+  const chance = fc.double({ min: 0, max: 1, maxExcluded: true, noNaN: true })
+  fc.assert(fc.property(fc.infiniteStream(fc.noBias(fc.oneof(chance, fc.nat(999).map(n => n / 1000)))), chances => {
+    assert.equal(findPseudonymProblem(offerPseudonym(() => chances.next().value)), null)
+  }), { seed: 5, numRuns: 1000 })
+})

@@ -1,0 +1,56 @@
+// What a member may send. The forms and the server both check with `findProblems(schema, data)`.
+import * as yup from 'yup'
+import { flag, oneOf, shape, text } from '../records/fields.js'
+import { AVATAR_KEYS, CATEGORY_KEYS, LIMITS } from './constants.js'
+import { CONTACT_MESSAGE, hasContactDetails } from './contactDetails.js'
+import { isBlank } from './plainText.js'
+import { findPseudonymProblem } from './pseudonyms.js'
+
+/** A string that gets at most one message: the first thing that `findProblem` has against it. */
+const checkedBy = findProblem => yup.string().test('forum', (value, { createError }) => {
+  const problem = typeof value === 'string' && findProblem(value)
+  return problem ? createError({ message: problem }) : true
+})
+
+const publicText = ({ min = 1, max, whenShort }) => checkedBy(value => {
+  if (value.length > max) return `Use at most ${max} characters.`
+  if (hasContactDetails(value)) return CONTACT_MESSAGE
+  if (min > 0 && (isBlank(value) || value.trim().length < min)) return whenShort
+  return null
+})
+
+const id = () => text(200, 1)
+const title = publicText({ ...LIMITS.title, whenShort: `Write a title of at least ${LIMITS.title.min} characters.` })
+const threadBody = publicText({ min: 0, max: LIMITS.threadBody })
+const replyBody = publicText({ max: LIMITS.replyBody, whenShort: 'Write your reply first.' })
+
+export const profileSchema = shape({
+  pseudonym: checkedBy(findPseudonymProblem).defined(),
+  avatarKey: oneOf(AVATAR_KEYS)
+})
+
+export const threadSchema = shape({
+  id: id(),
+  category: oneOf(CATEGORY_KEYS).required('Choose a category.'),
+  title: title.defined(),
+  body: threadBody.defined(),
+  lenderEntryId: id().nullable()
+})
+
+export const threadEditSchema = threadSchema.omit(['id']).partial()
+
+export const replySchema = shape({
+  id: id(),
+  threadId: id().required(),
+  body: replyBody.defined(),
+  quoteId: id().nullable(),
+  helpCard: flag()
+})
+
+export const replyEditSchema = replySchema.pick(['body', 'helpCard'])
+
+export const reportSchema = shape({
+  targetType: oneOf(['thread', 'reply']).required(),
+  targetId: id().required(),
+  reason: text(LIMITS.reason).defined().test('said', 'Choose a reason.', value => typeof value !== 'string' || !isBlank(value))
+})

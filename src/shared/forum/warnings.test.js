@@ -1,0 +1,28 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+import { soundsDistressed } from './distress.js'
+import { findRealName, hintsAtRealName } from './realName.js'
+
+test('words of distress are noticed in English and Filipino', () => {
+  const texts = [
+    'I want to die', 'thinking of SUICIDE', 'I don’t want to live anymore', 'they are better off without me', 'self-harm',
+    'gusto ko na lang mamatay', 'Magpapakamatay na ako', 'naisip kong magpakamatay', 'ayoko nang mabuhay', 'Ayaw ko na po mabuhay',
+    'tatapusin ko na ang buhay ko', 'hindi ko na kaya.', 'pagod na akong mabuhay'
+  ]
+  assert.deepEqual(texts.filter(text => !soundsDistressed(text)), [])
+})
+
+test('ordinary talk of debt is not distress', () => {
+  const texts = ['the deadline is killing my budget', 'namatay ang phone ko', 'gusto kong tapusin ang utang', 'hindi ko na kaya bayaran ito', 'I want to diet']
+  assert.deepEqual(texts.filter(soundsDistressed), [])
+})
+
+test('a real name is found whatever its case or accents, as whole words only', () => {
+  const text = 'May utang ako. Ako si MARIA Pena, hindi si Mariano dela Rosa.'
+  const found = findRealName(text, ['Maria May dela Peña']).map(({ start, end }) => text.slice(start, end))
+  assert.deepEqual(found, ['MARIA', 'Pena'])
+})
+
+test('a pseudonym that holds a part of the real name is noticed', () => {
+  assert.deepEqual(['mariaganda88', 'AteAna', 'Banana', 'MatatagNarra42'].map(name => hintsAtRealName(name, ['Ana Maria Cruz'])), [true, true, false, false])
+})
