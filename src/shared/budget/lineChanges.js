@@ -1,0 +1,47 @@
+// The store changes behind each edit. None of them reaches back before the occurrence that was chosen.
+import { budgetLineSchema } from './records.js'
+
+const TERM_NAMES = Object.keys(budgetLineSchema.fields)
+
+// Ids are derived, so two phones changing the same occurrence write one record.
+const childId = (lineId, on) => `${lineId}:${on}`
+
+const removal = collection => ({ id }) => ({ collection, id, deleted: true })
+
+// The store merges data, so a term that no longer applies has to be named to be removed.
+const lineChange = (id, terms) => ({
+  collection: 'budgetLines',
+  id,
+  data: Object.fromEntries(TERM_NAMES.map(name => [name, terms[name]]))
+})
+
+export const addLine = (id, terms) => [lineChange(id, terms)]
+
+/** Sets `label`, `amount`, `date`, `skipped` or `paid` for this occurrence alone. */
+export const changeOnce = ({ lineId, on }, fields) =>
+  [{ collection: 'budgetExceptions', id: childId(lineId, on), data: { lineId, on, ...fields } }]
+
+function replaceFrom (on, { line, revisions }, terms) {
+  const superseded = revisions.filter(revision => revision.on > on).map(removal('budgetRevisions'))
+  return [{ collection: 'budgetRevisions', id: childId(line.id, on), data: { lineId: line.id, on, terms } }, ...superseded]
+}
+
+/** New terms for this occurrence and all after it. `history` is the line's `{ line, revisions, exceptions }`. */
+export function changeOnward (occurrence, history, terms) {
+  const { line, revisions, exceptions } = history
+  const from = terms.date < occurrence.on ? terms.date : occurrence.on
+  const rewrite = from <= line.date
+    ? [lineChange(line.id, terms), ...revisions.map(removal('budgetRevisions'))]
+    : replaceFrom(from, history, terms)
+
+  const hasException = exceptions.some(({ on }) => on === occurrence.on)
+  const resetException = hasException ? changeOnce(occurrence, { label: undefined, amount: undefined, date: undefined }) : []
+  const movePaidMark = occurrence.paid && terms.date !== occurrence.on ? changeOnce({ lineId: line.id, on: terms.date }, { paid: true }) : []
+  return [...rewrite, ...resetException, ...movePaidMark]
+}
+
+/** Removes this occurrence and all after it, which from the first one is the whole line. */
+export function endOnward (occurrence, history) {
+  if (occurrence.on <= history.line.date) return [removal('budgetLines')(history.line)]
+  return replaceFrom(occurrence.on, history, undefined)
+}
