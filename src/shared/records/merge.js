@@ -9,7 +9,7 @@ export const recordKey = ({ collection, id }) => `${collection}/${id}`
 /** Whether `incoming` takes the place of `current`, which may be missing. Stamps are as `toISOString` writes them. */
 export function supersedes (incoming, current) {
   if (!current) return true
-  if (incoming.deleted !== current.deleted && COLLECTIONS[incoming.collection].deleteIsFinal) return incoming.deleted
+  if (incoming.deleted !== current.deleted && COLLECTIONS[incoming.collection]?.deleteIsFinal) return incoming.deleted
   if (incoming.updatedAt !== current.updatedAt) return incoming.updatedAt > current.updatedAt
   return incoming.writeId > current.writeId
 }

@@ -1,0 +1,43 @@
+import { openAccountStorage } from '../platform/accountStorage'
+import { newId } from '../platform/ids'
+import { readSecret, watchSecret, writeSecret } from '../platform/secrets'
+import { serverUrl } from '../platform/serverAddress'
+import { createApiClient } from './apiClient.js'
+import { openLock } from './lock/lock.js'
+import { openRecordStore } from './store/recordStore.js'
+import { startSyncLoop } from './sync/syncLoop.js'
+
+/** A name for something kept on this phone that belongs to this server alone. Secure storage allows few characters. */
+export const keyOnThisServer = (...parts) => ['ahon', serverUrl, ...parts].join('.').replace(/[^\w.-]/g, '_')
+
+const accountKeyOf = userId => keyOnThisServer('account', userId)
+const lockKeyOf = userId => keyOnThisServer('lock', userId)
+
+function lockStorage (userId) {
+  const key = lockKeyOf(userId)
+  return { read: () => readSecret(key), write: value => writeSecret(key, value), watch: listener => watchSecret(key, listener) }
+}
+
+/** Everything that belongs to one signed-in account: its records, its lock, its calls and their sync. */
+export async function openAccount ({ userId, getToken, onTokenRejected }) {
+  const storage = openAccountStorage(accountKeyOf(userId))
+  const store = await openRecordStore({ storage, newId })
+  const lock = await openLock({ storage: lockStorage(userId), newId })
+  const api = createApiClient({ serverUrl, getToken, onTokenRejected })
+  const sync = startSyncLoop({ store, api, exclusively: storage.exclusively })
+
+  async function close () {
+    sync.stop()
+    lock.close()
+    await store.close()
+  }
+
+  return { userId, store, lock, api, sync, close }
+}
+
+export async function eraseAccountFromPhone (userId) {
+  const storage = openAccountStorage(accountKeyOf(userId))
+  await storage.erase()
+  storage.close()
+  await writeSecret(lockKeyOf(userId), null)
+}

@@ -1,0 +1,47 @@
+import { recordKey } from '../../../shared/records/merge.js'
+import { createEntityTable } from './entityTable.js'
+
+const toEntity = ({ id, updatedAt, deleted, data }) => (deleted ? undefined : { ...data, id, updatedAt })
+const isSameWrite = (before, after) => before?.writeId === after.writeId && before.updatedAt === after.updatedAt
+
+function keepIf (map, key, entry, belongs) {
+  if (belongs) map.set(key, entry)
+  else map.delete(key)
+}
+
+/** Every entry of an account, tombstones too, and the entities that screens read. */
+export function createMemory () {
+  const entries = new Map()
+  const unsent = new Map()
+  const parked = new Map()
+  const tables = new Map()
+
+  function table (collection) {
+    if (!tables.has(collection)) tables.set(collection, createEntityTable())
+    return tables.get(collection)
+  }
+
+  function put (changedEntries) {
+    const changedByCollection = new Map()
+    for (const entry of changedEntries) {
+      const key = recordKey(entry)
+      if (!isSameWrite(entries.get(key), entry)) {
+        if (!changedByCollection.has(entry.collection)) changedByCollection.set(entry.collection, new Map())
+        changedByCollection.get(entry.collection).set(entry.id, toEntity(entry))
+      }
+      entries.set(key, entry)
+      keepIf(unsent, key, entry, entry.unsent)
+      keepIf(parked, key, entry, entry.parked)
+    }
+    changedByCollection.forEach((changed, collection) => table(collection).update(changed))
+  }
+
+  function forget (key) {
+    const entry = entries.get(key)
+    if (!entry) return
+    for (const map of [entries, unsent, parked]) map.delete(key)
+    table(entry.collection).update(new Map([[entry.id, undefined]]))
+  }
+
+  return { entries, unsent, parked, table, put, forget, find: target => entries.get(recordKey(target)) }
+}

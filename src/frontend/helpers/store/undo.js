@@ -1,0 +1,48 @@
+import { COLLECTIONS } from '../../../shared/records/collections.js'
+import { isAutomatic } from './changes.js'
+import { childCollectionsOf, isFinalTombstone, isOrphan, recordsPointingAt } from './family.js'
+
+const parentIdOf = ({ collection, data }) => data[COLLECTIONS[collection].parent?.field]
+const isLive = entry => Boolean(entry) && !entry.deleted
+const blanked = data => Object.fromEntries(Object.keys(data).map(field => [field, undefined]))
+
+/** Old id → new id, for each record that cannot come back under its own. Parents come before their children in `steps`. */
+function chooseNewIds (steps, newId) {
+  const newIds = new Map()
+  for (const { before, after } of steps) {
+    if (!isLive(before) || !after.deleted) continue
+    const parentId = parentIdOf(before)
+    if (newIds.has(parentId) && before.id.includes(parentId)) newIds.set(before.id, before.id.replace(parentId, newIds.get(parentId)))
+    else if (isFinalTombstone(after)) newIds.set(before.id, newId())
+  }
+  return newIds
+}
+
+const repointed = (data, newIds) => Object.fromEntries(Object.entries(data).map(([field, value]) =>
+  [field, field.endsWith('Id') && newIds.has(value) ? newIds.get(value) : value]))
+
+/** Records that name a restored parent without being its children, as a letter names its debt, follow it to its new id. */
+function repointBystanders (memory, { collection, id }, restoredId) {
+  const fields = new Set(childCollectionsOf(collection).map(({ field }) => field))
+  return [...fields].flatMap(field => Object.keys(COLLECTIONS)
+    .flatMap(other => recordsPointingAt(memory, id, { collection: other, field }))
+    .map(bystander => ({ ...bystander, data: { [field]: restoredId } })))
+}
+
+/** The changes that reverse a commit, given each of its entries as `{ before, after }`. */
+export function planUndo ({ memory, newId }, steps) {
+  const newIds = chooseNewIds(steps, newId)
+
+  return steps.flatMap(({ before, after }) => {
+    const { collection, id } = after
+    const automatic = isAutomatic(after)
+    if (!isLive(before)) return [{ collection, id, deleted: true, automatic }]
+
+    const data = repointed(before.data, newIds)
+    if (isOrphan(memory.find, { ...before, data })) return []
+    if (newIds.has(id)) return [{ collection, id: newIds.get(id), data }, ...repointBystanders(memory, before, newIds.get(id))]
+
+    const present = memory.find(after)
+    return isFinalTombstone(present) ? [] : [{ collection, id, data: { ...blanked(present?.data ?? {}), ...data }, automatic }]
+  })
+}

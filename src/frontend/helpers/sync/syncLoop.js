@@ -1,0 +1,67 @@
+import { createObservable } from '../observable.js'
+import { syncOnce } from './syncOnce.js'
+
+const AFTER_CHANGE_MS = 300
+const WHILE_IDLE_MS = 60_000
+const FIRST_RETRY_MS = 2_000
+const LONGEST_RETRY_MS = 5 * 60_000
+// A weak signal may never carry a full page in time, so a retry sends small ones.
+const RETRY_PAGE_SIZE = 50
+
+const retryDelay = failures => Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LONGEST_RETRY_MS) * (0.75 + Math.random() / 4)
+
+/**
+ * Runs one sync at a time: at once, after each change, every minute and, after a failure, with backoff.
+ * `exclusively(task)` keeps other tabs from syncing meanwhile.
+ */
+export function startSyncLoop ({ store, api, exclusively }) {
+  const status = createObservable({ failing: false, caughtUp: false })
+  let failures = 0
+  let isStopped = false
+  let timer
+  let running = Promise.resolve()
+  let queued = null
+
+  function schedule (delay) {
+    clearTimeout(timer)
+    if (!isStopped) timer = setTimeout(syncNow, delay)
+  }
+
+  async function attempt () {
+    queued = null
+    if (isStopped) return false
+    clearTimeout(timer)
+    store.flush()
+    try {
+      await exclusively(() => syncOnce({ store, api, pageSize: failures > 0 ? RETRY_PAGE_SIZE : undefined }))
+      failures = 0
+      status.update({ failing: false, caughtUp: true })
+      schedule(store.status.get().waiting > 0 ? AFTER_CHANGE_MS : WHILE_IDLE_MS)
+    } catch {
+      failures += 1
+      status.update({ failing: true })
+      schedule(retryDelay(failures))
+    }
+    return failures === 0
+  }
+
+  /** Resolves to whether a sync that began after this call went through. */
+  function syncNow () {
+    queued ??= running.then(attempt)
+    running = queued
+    return queued
+  }
+
+  const stopListening = store.outbox.onCommit(() => schedule(AFTER_CHANGE_MS))
+  syncNow()
+
+  return {
+    status,
+    syncNow,
+    stop () {
+      isStopped = true
+      clearTimeout(timer)
+      stopListening()
+    }
+  }
+}

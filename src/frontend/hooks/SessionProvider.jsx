@@ -1,0 +1,68 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query'
+import { useEffect, useState } from 'react'
+import { AppState } from 'react-native'
+import { rememberLinkCodes } from '../helpers/localCode.js'
+import { createSession } from '../helpers/session.js'
+import { isOnline, watchOnline } from '../platform/connectivity'
+import { AccountContext, SessionContext, useObservable } from './useSession.js'
+
+const REFRESH_EVERY_MS = 30 * 60_000
+
+// Offline or timed out, a screen says so at once and offers its own retry. Only a server's own fault is worth a second try.
+const retryServerFault = (failures, error) => failures < 1 && error.status >= 500
+
+const createQueryClient = () => new QueryClient({
+  defaultOptions: {
+    queries: { networkMode: 'always', retry: retryServerFault, refetchOnReconnect: true },
+    mutations: { networkMode: 'always' }
+  }
+})
+
+function useCatchingUp (session, account) {
+  useEffect(() => {
+    function catchUp () {
+      account.sync.syncNow()
+      session.refresh()
+    }
+    session.refresh()
+    const timer = setInterval(session.refresh, REFRESH_EVERY_MS)
+    const stopWatching = watchOnline(() => isOnline() && catchUp())
+    const appState = AppState.addEventListener('change', state => {
+      if (state === 'active') catchUp()
+      else if (account.store.status.get().waiting > 0) account.sync.syncNow()
+    })
+    return () => {
+      clearInterval(timer)
+      stopWatching()
+      appState.remove()
+    }
+  }, [session, account])
+}
+
+function AccountProvider ({ session, account, children }) {
+  const [queryClient] = useState(createQueryClient)
+  useCatchingUp(session, account)
+  return (
+    <AccountContext value={account}>
+      <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+    </AccountContext>
+  )
+}
+
+/** Provides the session and, while someone is signed in, that account's records and a query cache of its own. */
+export function SessionProvider ({ children }) {
+  const [session] = useState(createSession)
+  const { account } = useObservable(session.state)
+
+  useEffect(rememberLinkCodes, [])
+  useEffect(() => {
+    session.restore()
+    return session.followOtherTabs()
+  }, [session])
+
+  return (
+    <SessionContext value={session}>
+      {account ? <AccountProvider key={account.userId} session={session} account={account}>{children}</AccountProvider> : children}
+    </SessionContext>
+  )
+}

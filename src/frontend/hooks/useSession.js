@@ -1,0 +1,16 @@
+import { createContext, useContext, useSyncExternalStore } from 'react'
+
+export const SessionContext = createContext(null)
+export const AccountContext = createContext(null)
+
+export const useObservable = observable => useSyncExternalStore(observable.subscribe, observable.get)
+
+/** `{ status: 'loading' | 'signedOut' | 'signedIn', user, notice, cannotOpen }` and the session's actions. */
+export function useSession () {
+  const { state, ...actions } = useContext(SessionContext)
+  const { account, ...facts } = useObservable(state)
+  return { ...facts, ...actions }
+}
+
+/** The signed-in account's `{ store, api, sync, lock }`, for the hooks beside this one. */
+export const useAccount = () => useContext(AccountContext)

@@ -1,0 +1,40 @@
+import { deleteDB, openDB } from 'idb'
+
+const ROWS = 'rows'
+
+/** Applies one write unless it yields to the stored row, and resolves to whether it did. */
+async function apply (rows, { key, text, yieldsTo }) {
+  const stored = yieldsTo && await rows.get(key)
+  if (stored && yieldsTo(stored)) return false
+  await (text === null ? rows.delete(key) : rows.put(text, key))
+  return true
+}
+
+/** One account's rows of text in a database of its own, which every tab shares and hears about. */
+export function openAccountStorage (accountKey) {
+  const channel = new BroadcastChannel(accountKey)
+  const opening = openDB(accountKey, 1, {
+    upgrade: database => database.createObjectStore(ROWS),
+    // Another tab is erasing the account, and waits for this one to let go.
+    blocking: (_, __, event) => event.target.close()
+  })
+
+  return {
+    load: async () => (await opening).getAll(ROWS),
+
+    async write (writes) {
+      const transaction = (await opening).transaction(ROWS, 'readwrite')
+      const [applied] = await Promise.all([Promise.all(writes.map(write => apply(transaction.store, write))), transaction.done])
+      channel.postMessage(writes.filter((_, index) => applied[index]).map(({ yieldsTo, ...write }) => write))
+    },
+
+    erase: () => deleteDB(accountKey),
+    watch: listener => channel.addEventListener('message', ({ data }) => listener(data)),
+    exclusively: task => navigator.locks.request(accountKey, task),
+
+    close () {
+      channel.close()
+      opening.then(database => database.close(), () => {})
+    }
+  }
+}
