@@ -1,0 +1,1 @@
+export default { dialect: 'postgresql', schema: './src/backend/db/schema/*.js', out: './drizzle' }

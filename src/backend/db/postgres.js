@@ -1,0 +1,38 @@
+import { drizzle } from 'drizzle-orm/node-postgres'
+import { migrate } from 'drizzle-orm/node-postgres/migrator'
+import pg from 'pg'
+import { SetupError } from '../errors.js'
+
+const CONNECT_TIMEOUT_MS = 10_000
+const MIGRATION_LOCK = 0x61686f6e
+
+// The query in flight gets the same error and the pool replaces the connection. Unheard, it would end the process.
+const ignoreDroppedConnection = () => {}
+
+async function connect (pool) {
+  try {
+    return await pool.connect()
+  } catch (error) {
+    throw new SetupError(`Cannot use the PostgreSQL database at DATABASE_URL: ${error.message || error.code}`)
+  }
+}
+
+/** Processes that start together take turns, and the later ones find nothing left to do. */
+async function migrateInTurn (pool, migrations) {
+  const client = await connect(pool)
+  try {
+    await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK])
+    await migrate(drizzle(client), migrations)
+  } finally {
+    // Closing the connection frees the lock.
+    client.release(true)
+  }
+}
+
+export async function openPostgres (connectionString, migrations) {
+  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT_MS, keepAlive: true })
+  pool.on('error', ignoreDroppedConnection)
+  pool.on('connect', client => client.on('error', ignoreDroppedConnection))
+  await migrateInTurn(pool, migrations)
+  return { db: drizzle(pool), close: () => pool.end() }
+}

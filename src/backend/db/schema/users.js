@@ -1,0 +1,16 @@
+import { bigint, boolean, integer, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core'
+
+export const users = pgTable('users', {
+  id: uuid('id').primaryKey().defaultRandom(),
+  googleSubject: text('google_subject').notNull().unique(),
+  displayName: text('display_name').notNull(),
+  isModerator: boolean('is_moderator').notNull().default(false),
+  deletionRequestedAt: timestamp('deletion_requested_at', { withTimezone: true }),
+  createdAt: timestamp('created_at', { withTimezone: true }).notNull().defaultNow(),
+  // Tokens carry this number, so raising it ends every sign-in.
+  signInVersion: integer('sign_in_version').notNull().default(0),
+  // The two halves of a sync cursor. The counter is raised under this row's lock, so it follows commit order.
+  syncEpoch: uuid('sync_epoch').notNull().defaultRandom(),
+  syncCounter: bigint('sync_counter', { mode: 'number' }).notNull().default(0),
+  recordCount: integer('record_count').notNull().default(0)
+})

@@ -1,0 +1,33 @@
+/** A request that the server turns down. The message is shown to the user as it is. */
+export class Refusal extends Error {
+  constructor (status, message) {
+    super(message)
+    this.status = status
+  }
+}
+
+export const signInEnded = () => new Refusal(401, 'Sign in again to continue.')
+
+/** Something that the operator has to put right. Only the message is printed. */
+export class SetupError extends Error {}
+
+/**
+ * Logs where an error came from, never its message: Drizzle's messages hold a query's
+ * parameters and google-auth-library's hold the token.
+ */
+export function logFault (during, error) {
+  const code = error.code ?? error.cause?.code ?? ''
+  const frames = error.stack.slice(error.stack.indexOf(error.message) + error.message.length)
+  console.error(`${during} failed: ${error.constructor.name} ${code}${frames}`)
+}
+
+/** Runs a program's entry point, and ends the process with a plain message if it cannot do its job. */
+export async function runProgram (main) {
+  try {
+    await main()
+  } catch (error) {
+    if (error instanceof SetupError) console.error(error.message)
+    else logFault('The command', error)
+    process.exit(1)
+  }
+}

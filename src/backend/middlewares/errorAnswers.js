@@ -1,0 +1,26 @@
+import { Refusal, logFault } from '../errors.js'
+
+const MESSAGE_BY_PARSER_FAULT = {
+  'entity.too.large': 'This is too much to send at once. The limit is 1 MB.',
+  'entity.parse.failed': 'The request is not a valid JSON object.'
+}
+
+function asRefusal (error) {
+  if (error instanceof Refusal) return error
+  // Express marks what it cannot read with a 4xx status. Its own message may quote the request.
+  if (error.status >= 400 && error.status < 500) {
+    return new Refusal(error.status, MESSAGE_BY_PARSER_FAULT[error.type] ?? 'The request could not be read.')
+  }
+  logFault('A request', error)
+  return new Refusal(500, 'Something went wrong on the server. Try again in a moment.')
+}
+
+export function answerUnknownRoute () {
+  throw new Refusal(404, 'There is nothing at this address.')
+}
+
+export function answerError (error, req, res, next) {
+  const { status, message } = asRefusal(error)
+  if (res.headersSent) res.destroy()
+  else res.status(status).json({ message })
+}

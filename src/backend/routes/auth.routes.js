@@ -1,0 +1,13 @@
+import { issueSocketToken, renewSignIn, showSignInMethod, signIn } from '../controllers/auth.controller.js'
+import { jsonBody } from '../middlewares/jsonBody.js'
+import { limitFailedSignIns } from '../middlewares/rateLimits.js'
+
+export function signInRoutes (app) {
+  app.get('/auth/config', showSignInMethod)
+  app.post('/auth/google', jsonBody, signIn, limitFailedSignIns())
+}
+
+export function tokenRoutes (app) {
+  app.post('/auth/renewal', renewSignIn)
+  app.post('/auth/socket-token', issueSocketToken)
+}

@@ -1,0 +1,5 @@
+import { showHealth } from '../controllers/health.controller.js'
+
+export function healthRoutes (app) {
+  app.get('/health', showHealth)
+}

@@ -1,0 +1,15 @@
+// Each entry adds its routes straight to the app: a nested Router costs every request a turn of the event loop.
+import { accountRoutes } from './account.routes.js'
+import { signInRoutes, tokenRoutes } from './auth.routes.js'
+import { healthRoutes } from './health.routes.js'
+import { syncRoutes } from './sync.routes.js'
+import { unlockRoutes } from './unlocks.routes.js'
+
+export const OPEN_ROUTES = [healthRoutes, signInRoutes]
+
+export const SIGNED_IN_ROUTES = [
+  syncRoutes,
+  tokenRoutes,
+  accountRoutes,
+  unlockRoutes
+]

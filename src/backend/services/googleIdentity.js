@@ -1,0 +1,34 @@
+import { OAuth2Client } from 'google-auth-library'
+import { Refusal, logFault } from '../errors.js'
+
+const ISSUERS = ['accounts.google.com', 'https://accounts.google.com']
+const KEYS_TIMEOUT_MS = 10_000
+
+/** Checks an ID token's signature, issuer, audience and expiry. Only tests give `googleKeysUrl`. */
+export function googleIdentity ({ googleClientIds, googleKeysUrl }) {
+  const google = new OAuth2Client({
+    endpoints: googleKeysUrl && { oauth2FederatedSignonPemCertsUrl: googleKeysUrl },
+    transporterOptions: { timeout: KEYS_TIMEOUT_MS }
+  })
+
+  // Fetched apart from the check, so that an outage is not reported as a bad token.
+  async function signingKeys () {
+    try {
+      return (await google.getFederatedSignonCertsAsync()).certs
+    } catch (error) {
+      logFault('Fetching Google\'s keys', error)
+      throw new Refusal(503, 'Google could not be reached. Try again in a moment.')
+    }
+  }
+
+  return async idToken => {
+    const keys = await signingKeys()
+    try {
+      const ticket = await google.verifySignedJwtWithCertsAsync(idToken, keys, googleClientIds, ISSUERS)
+      const { sub, name } = ticket.getPayload()
+      return { googleSubject: sub, displayName: name ?? 'Borrower' }
+    } catch {
+      throw new Refusal(401, 'Google did not confirm this sign-in. Try again.')
+    }
+  }
+}

@@ -1,0 +1,41 @@
+import { randomUUID } from 'node:crypto'
+
+export const stampAt = offsetMs => new Date(Date.now() + offsetMs).toISOString()
+
+const record = (collection, id, data, envelope) =>
+  ({ collection, id, updatedAt: stampAt(0), writeId: randomUUID(), deleted: false, data, ...envelope })
+
+const DEBT = {
+  lenderName: 'Aling Nena',
+  type: 'store_credit',
+  originalAmount: 1_000_000,
+  openingBalance: 1_000_000,
+  monthlyRatePct: '3',
+  minPayment: 100_000,
+  dueDay: 15,
+  reminderOn: false,
+  trackedSince: '2027-01-06'
+}
+
+export const debtRecord = (id, data, envelope) => record('debts', id, { ...DEBT, ...data }, envelope)
+
+export const paymentRecord = (id, debtId, data, envelope) =>
+  record('payments', id, { debtId, amount: 50_000, paidOn: '2027-01-06', ...data }, envelope)
+
+export const tombstoneOf = ({ collection, id }, envelope) => record(collection, id, {}, { deleted: true, ...envelope })
+
+/** Pushes as `member`, and resolves to the results. */
+export async function push (member, ...records) {
+  const { status, body } = await member.call('POST', '/sync', { records })
+  if (status !== 200) throw new Error(`The push got ${status}: ${body.message}`)
+  return body.results
+}
+
+/** Pulls every page after `since`, and resolves to `{ records, cursor, epoch, pages }`. */
+export async function pullAll (member, since = '') {
+  const { status, body } = await member.call('GET', `/sync?since=${encodeURIComponent(since)}`)
+  if (status !== 200) throw new Error(`The pull got ${status}: ${body.message}`)
+  if (!body.more) return { ...body, pages: 1 }
+  const rest = await pullAll(member, body.cursor)
+  return { ...rest, records: [...body.records, ...rest.records], pages: rest.pages + 1 }
+}
