@@ -1,0 +1,35 @@
+// Dues of all debts as rows: `{ key, debt, dues, left }`. A daily debt's dues share one row.
+import { addDays, formatNearDay } from '../calendar.js'
+import { sumBy } from '../money.js'
+import { compareNames, compareText, countOf } from '../text.js'
+import { duesBetween, uncoveredDues } from './dues.js'
+import { frequencyOf } from './terms.js'
+
+const isDaily = debt => frequencyOf(debt) === 'day'
+const rowOf = (debt, dues) => ({ key: `${debt.id}:${dues[0].day}`, debt, dues, left: sumBy(dues, due => due.left) })
+
+function rowsOf (debts, duesOf) {
+  const rows = debts.filter(({ status }) => status === 'active').flatMap(debt => {
+    const dues = duesOf(debt)
+    return isDaily(debt) && dues.length > 0 ? [rowOf(debt, dues)] : dues.map(due => rowOf(debt, [due]))
+  })
+  return rows.sort((left, right) => compareText(left.dues[0].day, right.dues[0].day) || compareNames(left.debt.lenderName, right.debt.lenderName))
+}
+
+/** Everything still to pay up to a day, overdue first. */
+export const dueRowsUntil = (debts, lastDay) => rowsOf(debts, debt => [
+  ...debt.unpaidDues,
+  ...duesBetween(debt, addDays(debt.today, 1), lastDay).filter(({ left }) => left > 0)
+])
+
+/** The next few rows. A daily debt's row holds what has fallen due, or else its next due. */
+export const nextDueRows = (debts, count) =>
+  rowsOf(debts, debt => uncoveredDues(debt, isDaily(debt) ? Math.max(1, debt.unpaidDues.length) : count)).slice(0, count)
+
+/** "3 days overdue", "Due today", "Due Mar 20". */
+export function describeWhenDue ({ day, state, daysOverdue }, today) {
+  if (state === 'covered') return `${formatNearDay(day, today)} covered`
+  if (state === 'overdue') return `${countOf(daysOverdue, 'day')} overdue`
+  if (day === today) return 'Due today'
+  return day === addDays(today, 1) ? 'Due tomorrow' : `Due ${formatNearDay(day, today)}`
+}

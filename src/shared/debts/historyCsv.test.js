@@ -1,0 +1,16 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+import Papa from 'papaparse'
+import { openDebt, pesos } from '../../../test/support/debtBook.js'
+import { historyCsv } from './historyCsv.js'
+
+test('the history keeps amounts as numbers and typed text as inert text', () => {
+  const book = openDebt({ lenderName: '=HYPERLINK("x"), Niño' })
+    .pay({ amount: pesos(1500.5), method: 'gcash', reference: '0012345678901234', note: '-1+2\n"two" lines' })
+  const csv = historyCsv([book.debt])
+  assert.equal(csv[0], '\ufeff')
+  assert.deepEqual(Papa.parse(csv).data[2], [
+    '\'=HYPERLINK("x"), Niño', '2027-01-06', 'Payment', '1500.50', '-1500.50', '8499.50', '2027-01-20', 'On time', 'GCash',
+    'Ref 0012345678901234', '\'-1+2\n"two" lines'
+  ])
+})

@@ -1,0 +1,40 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+import { debtRecord, openDebt, pesos } from '../../../test/support/debtBook.js'
+import { instalmentCount, trueCost } from './instalments.js'
+
+function addOnLoan (addOnPct, months) {
+  const originalAmount = pesos(100_000 * (1 + addOnPct / 100 * months))
+  return debtRecord({ amountReceived: pesos(100_000), originalAmount, minPayment: Math.round(originalAmount / months), interestIncluded: true })
+}
+
+test("a 1.20% add-on rate over 12 to 36 months spans BPI's published 25.03% to 25.74% a year", () => {
+  const yearly = [12, 18, 24, 30, 36].map(months => trueCost(addOnLoan(1.2, months)).monthlyPct * 12)
+  assert.deepEqual([Math.min(...yearly).toFixed(2), Math.max(...yearly).toFixed(2)], ['25.03', '25.74'])
+})
+
+test('2.95% add-on over three months is 4.36% on the diminishing balance', () => {
+  const { cost, monthlyPct } = trueCost(addOnLoan(2.95, 3))
+  assert.deepEqual([cost, monthlyPct.toFixed(2)], [pesos(8850), '4.36'])
+})
+
+test('a 15-day loan that pays out 4,000 of 5,000 costs 1.25² − 1 a month', () => {
+  const schedule = { every: 'once', dueOn: '2027-01-21' }
+  const loan = debtRecord({ originalAmount: pesos(5000), amountReceived: pesos(4000), borrowedOn: '2027-01-06', schedule })
+  assert.deepEqual([trueCost(loan).cost, trueCost(loan).monthlyPct.toFixed(2)], [pesos(1000), '56.25'])
+  assert.equal(trueCost({ ...loan, borrowedOn: undefined }), null)
+})
+
+test('a loan with no fees costs its own rate, and one that never ends has no figure', () => {
+  const loan = debtRecord({ monthlyRatePct: '3', amountReceived: pesos(10_000) })
+  assert.deepEqual([trueCost(loan).cost, trueCost(loan).monthlyPct.toFixed(2)], [pesos(2065.58), '3.00'])
+  assert.equal(trueCost({ ...loan, monthlyRatePct: '30' }), null)
+})
+
+test('instalments count those paid before the debt was added, and a penalty takes none back', () => {
+  const book = openDebt({ originalAmount: pesos(6000), openingBalance: pesos(4000), interestIncluded: true })
+  assert.deepEqual(instalmentCount(book.debt), { paid: 2, total: 6 })
+  assert.deepEqual(instalmentCount(book.pay().debt), { paid: 3, total: 6 })
+  assert.deepEqual(instalmentCount(book.charge('penalty', pesos(500)).debt), { paid: 3, total: 6 })
+  assert.equal(instalmentCount(openDebt({ type: 'bank_card' }).debt), null)
+})

@@ -1,0 +1,32 @@
+// Searching, filtering and sorting the list of debts.
+import { compareNames, compareText, foldText } from '../text.js'
+
+const NO_DUE = '9999'
+
+const SHOWN = {
+  current: debt => debt.status !== 'archived',
+  overdue: debt => debt.status === 'active' && debt.overdueAmount > 0,
+  paid: debt => debt.status === 'paid',
+  archived: debt => debt.status === 'archived'
+}
+
+const byName = (left, right) => compareNames(left.lenderName, right.lenderName)
+
+const ORDERS = {
+  due: (left, right) => compareText(left.nextDue?.day ?? NO_DUE, right.nextDue?.day ?? NO_DUE),
+  largest: (left, right) => right.balance - left.balance,
+  smallest: (left, right) => left.balance - right.balance,
+  rate: (left, right) => Number(right.monthlyRatePct) - Number(left.monthlyRatePct),
+  name: byName
+}
+
+const searchable = text => foldText(text).replace(/ /g, '')
+
+/** Paid debts come last in every order. No `types` means all of them. */
+export function listDebts (debts, { search, show, types, order }) {
+  const wanted = searchable(search)
+  return debts
+    .filter(debt => SHOWN[show](debt) && (types.length === 0 || types.includes(debt.type)))
+    .filter(debt => searchable(debt.lenderName).includes(wanted))
+    .sort((left, right) => (left.balance === 0) - (right.balance === 0) || ORDERS[order](left, right) || byName(left, right))
+}

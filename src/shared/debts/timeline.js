@@ -1,0 +1,34 @@
+// The order in which a debt's stored entries reach its balance.
+import { compareText } from '../text.js'
+
+/** A record from another client may have no `recordedAt`. */
+export const recordedAtOf = record => record.recordedAt ?? record.updatedAt ?? ''
+
+export const byRecording = (left, right) => compareText(recordedAtOf(left), recordedAtOf(right)) || compareText(left.id, right.id)
+
+const byPosting = (left, right) => compareText(left.postedOn, right.postedOn) || byRecording(left.record, right.record)
+
+/**
+ * Payments, adjustments and statements as `{ kind, day, postedOn, record }`, in posting order.
+ * A statement sets the balance and so absorbs whatever is posted before it. An entry that it could not have known of,
+ * recorded later but dated earlier, is therefore posted just after it. The opening balance acts the same way.
+ */
+export function postingOrder ({ trackedSince }, { payments, adjustments, statements }) {
+  const sinceOpening = day => (day < trackedSince ? trackedSince : day)
+  const matched = statements
+    .map(record => ({ kind: 'statement', day: record.day, postedOn: sinceOpening(record.day), record }))
+    .sort(byPosting)
+  const latestFirst = [...matched].reverse()
+
+  function post (kind, day, record) {
+    if (record.alreadyCounted) return { kind, day, postedOn: day, record }
+    const unaware = latestFirst.find(statement => statement.postedOn >= day && byRecording(statement.record, record) < 0)
+    return { kind, day, postedOn: unaware?.postedOn ?? sinceOpening(day), record }
+  }
+
+  return [
+    ...matched,
+    ...payments.map(record => post('payment', record.paidOn, record)),
+    ...adjustments.map(record => post(record.kind, record.day, record))
+  ].sort(byPosting)
+}
