@@ -1,7 +1,7 @@
 // An item has an estimate (`price`) and, once bought, may have what was `paid`. Each is for one unit
 // or for the whole line ("3 for ₱100", "₱20 worth"), as `priceFor` and `paidFor` say.
 import { scaleMoney } from '../money.js'
-import { quantityPerPrice } from './units.js'
+import { ONE, priceUnitOf, quantityPerPrice } from './units.js'
 
 export const PRICE_BASES = ['unit', 'line']
 
@@ -20,11 +20,21 @@ export const costOf = item => (hasPricePaid(item) ? lineAmount(item, item.paid, 
 export const knownPriceOf = item =>
   hasPricePaid(item) ? { price: item.paid, priceFor: item.paidFor } : { price: item.price, priceFor: item.priceFor }
 
+/** "₱20 worth": nobody counted or weighed it, so its price compares with no other. */
+export const isWorth = item => item.unit === undefined && item.quantity === ONE && knownPriceOf(item).priceFor === 'line'
+
 /** That price by the kilo, litre or piece. */
 export function unitPriceOf (item) {
   const { price, priceFor } = knownPriceOf(item)
   if (price === undefined || priceFor !== 'line') return price
   return scaleMoney(price, quantityPerPrice(item.unit), item.quantity)
+}
+
+/** The estimate that an earlier line gives for this amount, or undefined where their units do not compare. */
+export function priceLike (earlier, { quantity, unit }) {
+  if (!isPriced(earlier) || priceUnitOf(earlier.unit) !== priceUnitOf(unit)) return undefined
+  if (earlier.quantity === quantity && earlier.unit === unit) return knownPriceOf(earlier)
+  return isWorth(earlier) ? undefined : { price: unitPriceOf(earlier), priceFor: 'unit' }
 }
 
 /** The fields that change with the quantity: a price for the whole line grows and shrinks with it. */

@@ -19,6 +19,8 @@ const lineFields = {
   store: text(LONGEST_STORE)
 }
 
+export const groceryLineSchema = shape({ ...lineFields, paid: centavos(), paidFor: oneOf(PRICE_BASES) })
+
 export const groceryPlanSchema = shape({
   periodKind: oneOf(PERIOD_KINDS).required(),
   start: day().required(),
@@ -28,12 +30,9 @@ export const groceryPlanSchema = shape({
   receiptTotal: centavos()
 })
 
-export const groceryItemSchema = shape({
+export const groceryItemSchema = groceryLineSchema.shape({
   planId: recordId().required().test('plan', 'This is not a grocery list.', isPlanId),
-  ...lineFields,
   bought: flag().required(),
-  paid: centavos(),
-  paidFor: oneOf(PRICE_BASES),
   carriedOver: flag()
 })
 

@@ -14,7 +14,7 @@ export const UNITS = {
   g: { spellings: ['gm', 'gms', 'grm', 'grms', 'gram', 'grams', 'gramo'], step: 50 * ONE, pricedBy: 'kg' },
   L: { spellings: ['lt', 'ltr', 'ltrs', 'liter', 'liters', 'litre', 'litres', 'litro', 'litrong'], step: ONE / 2 },
   mL: { spellings: ['mls'], step: 50 * ONE, pricedBy: 'L' },
-  piraso: counted('pirasong', 'pc', 'pcs', 'piece', 'pieces', 'pira', 'buo', 'buong', 'ulo', 'ulong'),
+  piraso: counted('pirasong', 'pc', 'pcs', 'piece', 'pieces', 'pirazo'),
   tali: counted('taling', 'bundle', 'bundles', 'bunch', 'bunches', 'bugkos'),
   sachet: counted('sachets', 'sache', 'satchet', 'sashay'),
   lata: counted('latang', 'can', 'cans', 'tin', 'tins'),
@@ -26,6 +26,7 @@ export const UNITS = {
   tumpok: counted(),
   sako: counted('sakong', 'sack', 'sacks', 'kaban', 'cavan'),
   galon: counted('galong', 'gallon', 'gallons', 'gal'),
+  tangke: counted('tank', 'tanks'),
   day: counted('days', 'araw')
 }
 

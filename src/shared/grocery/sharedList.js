@@ -1,0 +1,58 @@
+// A list as plain text for a chat, and the reading of its lines back. It holds nothing about any debt.
+import { formatMoney, parseMoney } from '../money.js'
+import { formatPeriod } from '../periods.js'
+import { CATEGORY_LABELS } from './categories.js'
+import { groupByCategory } from './listing.js'
+import { hasPricePaid } from './pricing.js'
+import { readQuantity } from './quantity.js'
+import { itemTotals } from './totals.js'
+import { UNIT_NAMES } from './units.js'
+import { describeAmount, describePer } from './wording.js'
+
+const TITLE = 'Grocery list'
+const TOTAL = 'Total'
+
+const writePrice = (centavos, basis, unit) =>
+  `${formatMoney(centavos)} ${basis === 'line' ? 'in all' : describePer(unit)}`
+
+function writeItem (item) {
+  const parts = [describeAmount(item)]
+  if (item.price !== undefined) parts.push(writePrice(item.price, item.priceFor, item.unit))
+  if (hasPricePaid(item)) parts.push(`paid ${writePrice(item.paid, item.paidFor, item.unit)}`)
+  return `${item.bought ? '☑' : '☐'} ${item.name} — ${parts.join(', ')}${item.store ? ` (${item.store})` : ''}`
+}
+
+export function writeList (period, items) {
+  const { spent, toBuy } = itemTotals(items)
+  const sections = groupByCategory(items).map(group =>
+    [`${CATEGORY_LABELS[group.category]}:`, ...group.items.map(writeItem)].join('\n'))
+  return [`${TITLE}: ${formatPeriod(period)}`, ...sections, `${TOTAL}: ${formatMoney(spent + toBuy)}`].join('\n\n')
+}
+
+const PRICE = '(₱[\\d,.]+) (in all|each|a \\w+)'
+const WRITTEN_ITEM = new RegExp(
+  `^([☐☑])\\uFE0F? (.+) — ([\\d ./]+?)(?: (${UNIT_NAMES.join('|')})s?)?(?:, ${PRICE})?(?:, paid ${PRICE})?(?: \\((.+)\\))?$`)
+
+const basisOf = words => words && (words === 'in all' ? 'line' : 'unit')
+
+/** The item on a line that `writeList` wrote, all but its category; else undefined. */
+export function readWrittenItem (line) {
+  const match = WRITTEN_ITEM.exec(line)
+  if (!match) return undefined
+  const [, box, name, quantity, unit, price, priceFor, paid, paidFor, store] = match
+  return {
+    name,
+    quantity: readQuantity(quantity).value,
+    unit,
+    price: price && parseMoney(price),
+    priceFor: basisOf(priceFor),
+    bought: box === '☑',
+    paid: paid && parseMoney(paid),
+    paidFor: basisOf(paidFor),
+    store
+  }
+}
+
+const TITLE_OR_TOTAL = new RegExp(`^(?:${TITLE}(?::| ?$)|${TOTAL}\\b[ :=-]*(?:₱|php|p)? ?[\\d,.]+$)`, 'i')
+
+export const isTitleOrTotal = line => TITLE_OR_TOTAL.test(line)

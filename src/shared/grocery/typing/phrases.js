@@ -1,0 +1,94 @@
+// Finds the amount and the price in a line's tokens. What is left over is the item's name.
+import { isMeasure } from '../units.js'
+import { tokenize } from './tokens.js'
+
+const TAKEN = '_'
+const COURTESIES = /^(?:(?:pa|paki)?bili(?:ng)?|buy) (?:(?:ka|mo|po|rin|din|ako|ng|mga) )*|(?: (?:po|lang|pls|please|rin|din))+$/gi
+const LOOSE_LINKERS = /^(?:ng|na|of) | (?:ng|na|of|mga)$/gi
+const EDGE_MARKS = /^[\s,;:|~–—.-]+|[\s,;:|~–—.=-]+$/g
+
+const isSmallCount = ({ digits }) => /^[1-9]$/.test(digits)
+const isPortion = ({ digits }) => /[/¼-¾]/.test(digits)
+const hasCentavos = ({ digits }) => /\.\d\d$/.test(digits)
+
+/** Lets phrases be taken out of the tokens by shape. `take` gives their numbers, and their unit if they have one. */
+function phraseFinder (tokens) {
+  const kinds = tokens.map(token => token.kind)
+  function take (shape, fits = () => true) {
+    for (const match of kinds.join('').matchAll(new RegExp(shape.source, 'g'))) {
+      const parts = tokens.slice(match.index, match.index + match[0].length)
+      const [number, second] = parts.filter(part => part.digits !== undefined && part.kind !== 'E' && part.kind !== 'W')
+      const phrase = { number, second, unit: parts.find(part => part.kind === 'U')?.unit, parts }
+      if (!fits(phrase)) continue
+      kinds.fill(TAKEN, match.index, match.index + parts.length)
+      return phrase
+    }
+  }
+  const giveBack = ({ parts }) => parts.forEach(part => { kinds[tokens.indexOf(part)] = 'W' })
+  return { take, giveBack, has: shape => shape.test(kinds.join('')), taken: () => tokens.filter((_, index) => kinds[index] === TAKEN) }
+}
+
+/** A price that says what it is for: "3 for 100", "52/kg", "@320", "8 each", "= 104", "20 worth". */
+function takeStatedPrice ({ take }) {
+  const deal = take(/NU?F[NM]/) ?? take(/NU?R[NM](?![RU])/) ?? take(/N[NM]$/, ({ number }) => number.spoken)
+  if (deal) return { number: deal.second, basis: 'line', covers: deal }
+  const each = take(/[AXT]?[NM]R+U/, ({ number }) => !isPortion(number)) ?? take(/[AXT]?[NM]R?E/) ?? take(/A[NM](?!L?U)/)
+  const total = take(/[TF][NM](?!L?U)T?/) ?? take(/[NM]L?T$/) ?? take(/M/, ({ number }) => number.worth)
+  if (each) return { number: each.number, basis: 'unit', per: each.unit }
+  return total && { number: total.number, basis: 'line' }
+}
+
+/** "2 kg", "x12", "2x". Beside a count, a weight is the size of the pack and stays in the name. */
+function takeStatedAmount ({ take, giveBack, has }, hasPrice) {
+  const counted = take(/X?N[LR]?U/, ({ unit }) => !isMeasure(unit))
+  if (counted) {
+    const size = take(/NU/)
+    if (size) giveBack(size)
+    return counted
+  }
+  const measured = take(/X?N[LR]?U/)
+  if (!measured && has(/NXN/)) return undefined
+  const isCount = ({ number }) => !measured || hasPrice || isSmallCount(number) || has(/XN[NM]/)
+  const count = take(/XN/, isCount) ?? take(/NX/) ?? (measured && take(/^N(?=W)/, ({ number }) => isSmallCount(number)))
+  if (measured && count) giveBack(measured)
+  return count ?? measured
+}
+
+/** "12 x 8.50" is a count and a price, and so is "8.50 x 12". */
+function takeProduct ({ take }) {
+  const product = take(/NXN/)
+  if (!product) return undefined
+  const priceFirst = hasCentavos(product.number) && !hasCentavos(product.second)
+  const [count, price] = priceFirst ? [product.second, product.number] : [product.number, product.second]
+  return { amount: { number: count }, price: { number: price, basis: 'unit' } }
+}
+
+function nameWithout (line, taken) {
+  let name = line
+  for (const { from, to } of [...taken].reverse()) name = `${name.slice(0, from)}\n${name.slice(to)}`
+  const pieces = name.replace(/[([][\s,;:.-]*\n[\s,;:.-]*[)\]]/g, '\n').split('\n').map(piece => piece.replace(EDGE_MARKS, ''))
+  return pieces.filter(Boolean).join(' ').replace(LOOSE_LINKERS, '')
+}
+
+/**
+ * `{ name, amount?, price?, lone?, extraPrice }`. An amount is `{ number, unit? }` and a price `{ number, basis?, per?, covers? }`.
+ * `lone` is a last number that could be either: "itlog 12", "kamatis 20".
+ */
+export function findPhrases (typed) {
+  const line = typed.replace(COURTESIES, '')
+  const finder = phraseFinder(tokenize(line))
+  const { take, has } = finder
+  let price = takeStatedPrice(finder)
+  let amount = takeStatedAmount(finder, price !== undefined || has(/M/))
+  if (!amount && !price) ({ amount, price } = takeProduct(finder) ?? {})
+
+  const bare = price ? undefined : take(/X?M/) ?? take(/XN/)
+  if (bare) price = { number: bare.number, basis: bare.parts[0].kind === 'X' ? 'unit' : undefined }
+  // A large first number is a brand, as in "555 sardines".
+  amount ??= take(/^N/, ({ number }) => !/^\d{3,}$/.test(number.digits)) ?? take(/N(?=[N_]+$)/) ?? take(/N(?=W)/, ({ number }) => number.spoken)
+  const last = amount && price ? undefined : take(/N(?=_*$)/)
+  if (last && price) amount = last
+  else if (last && amount) price = last
+
+  return { name: nameWithout(line, finder.taken()), amount, price, lone: amount ? undefined : last, extraPrice: has(/M/) }
+}

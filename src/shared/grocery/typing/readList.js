@@ -1,0 +1,78 @@
+// Reads a list pasted from a chat or a note. No line is lost: each is an item, or is named as a heading.
+import { findProblems } from '../../records/fields.js'
+import { tidyText } from '../../text.js'
+import { findAlike, findKnown } from '../catalog.js'
+import { CATEGORIES, CATEGORY_LABELS } from '../categories.js'
+import { nameKey } from '../names.js'
+import { LONGEST_NAME, groceryLineSchema } from '../records.js'
+import { isTitleOrTotal, readWrittenItem } from '../sharedList.js'
+import { plainReading, readLine } from './readLine.js'
+
+const MOST_ITEMS = 500
+const LONGEST_PASTE = 50_000
+
+const LINE_BREAK = /\r\n|[\n\r\u2028\u2029]/
+const INVISIBLE = /[\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]|\p{Cc}|\p{Cs}/gu
+const CHAT_STAMP = /^(?:\[[^\]]{0,40}\d:\d\d[^\]]{0,40}\]|\d+\/\d+\/\d+, \d+:\d\d(?: ?[ap]m)? -) [^:]{1,40}: /i
+const BULLET = /(?:[-–—*•·▪◦‣●○■□>+☐☑☒✓✔✅]\ufe0f?|\[[ x✓]?\]|\d\ufe0f?\u20e3|\(?\d{1,3}(?:\.?\)|\.(?!\d))|[a-z][.)] |\p{Extended_Pictographic}\ufe0f?)\s*/iu
+const SEPARATOR = /(;\s*|,(?!\d)\s*|\s(?:at|and|saka|tsaka|&)\s(?![\d₱]+(?:\.\d+)?$))/i
+const BULLETS = new RegExp(`^(?:${BULLET.source}){1,4}`, 'iu')
+// Whole words where it can. Half a name's length, since an emoji takes two places.
+const NAME_SIZED_PARTS = new RegExp(`\\S.{0,${LONGEST_NAME / 2 - 1}}(?= |$)|\\S{1,${LONGEST_NAME / 2}}`, 'gu')
+const LONGEST_WRITTEN_LINE = 300
+
+const HEADINGS = new Map([
+  ...CATEGORIES.map(category => [nameKey(CATEGORY_LABELS[category]), category]),
+  ['pagkain', 'food'], ['ulam', 'food'], ['gamitsabahay', 'household'], ['toiletries', 'personal_care'], ['baby', 'baby_kids']
+])
+
+const cleanLine = line => tidyText(line.replace(/\s/g, ' ').replace(INVISIBLE, '')).replace(CHAT_STAMP, '')
+
+/** "bigas, itlog at mantika" is three items; "gatas, yung maliit" and "bigas, 2 kg" are one. */
+function splitItems (line, context) {
+  if (findKnown(line, context.memory)) return [line]
+  const [first, ...rest] = line.split(SEPARATOR)
+  const items = [first]
+  for (let index = 0; index < rest.length; index += 2) {
+    const [separator, piece] = rest.slice(index, index + 2)
+    const [{ item, problem }] = readPiece(piece, context)
+    const inPlainList = rest.length > 2 && !problem && !/^(?:yung|ung|iyong|kung|basta)\b/i.test(piece)
+    if (inPlainList || (!problem && findAlike(item.name, context.memory))) items.push(piece)
+    else items[items.length - 1] += separator + piece
+  }
+  const named = items.filter(item => item.trim() !== '')
+  return named.length > 0 ? named : [line]
+}
+
+function readPiece (piece, context) {
+  if (piece.length <= LONGEST_NAME) return [readLine(piece, context)]
+  return piece.match(NAME_SIZED_PARTS).map(part => plainReading(part.trim(), 'It is too long for one item.', context.memory))
+}
+
+function readItems (line, context) {
+  const written = line.length <= LONGEST_WRITTEN_LINE ? readWrittenItem(line) : undefined
+  const item = written && { ...written, category: findAlike(written.name, context.memory)?.category ?? 'food' }
+  if (item && !findProblems(groceryLineSchema, item)) return [{ item }]
+  return splitItems(line.replace(BULLETS, '') || line, context).flatMap(piece => readPiece(piece, context))
+}
+
+/** `{ readings, headings }`, a reading being what `readLine` gives; or `{ problem }` for a paste past the limits. */
+export function readList (text, context) {
+  if (text.length > LONGEST_PASTE) return { problem: 'That is too much text for one list. Paste it in parts.' }
+
+  const readings = []
+  const headings = []
+  let category
+  for (const line of text.split(LINE_BREAK).map(cleanLine).filter(Boolean)) {
+    const heading = line.endsWith(':') ? HEADINGS.get(nameKey(line.slice(0, -1))) : undefined
+    if (line.endsWith(':')) category = heading
+    if (heading || isTitleOrTotal(line)) {
+      headings.push(line)
+      continue
+    }
+    const filed = item => item && { ...item, category: category ?? item.category }
+    for (const { item, other, problem } of readItems(line, context)) readings.push({ item: filed(item), other: filed(other), problem })
+    if (readings.length > MOST_ITEMS) return { problem: `A paste can hold up to ${MOST_ITEMS} items. Paste it in parts.` }
+  }
+  return { readings, headings }
+}
