@@ -36,9 +36,16 @@ export default [
   {
     files: ['App.jsx', 'src/frontend/**/*.{js,jsx}'],
     plugins: { 'react-hooks': reactHooks },
-    rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' }
+    languageOptions: { globals: { requestAnimationFrame: 'readonly', cancelAnimationFrame: 'readonly' } },
+    rules: {
+      'react-hooks/rules-of-hooks': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+      // Hooks return actions named for what they do, such as form.submit.
+      'react/jsx-handler-names': 'off'
+    }
   },
-  { files: ['**/*.web.{js,jsx}', 'e2e/**', 'bench/**'], languageOptions: { globals: globals.browser } },
+  { files: ['**/*.web.{js,jsx}', 'e2e/**', 'bench/**'], languageOptions: { globals: { ...globals.browser, __DEV__: 'readonly' } } },
+  { files: ['public/*.js'], languageOptions: { globals: globals.serviceworker } },
   { files: ['test/native/**'], languageOptions: { globals: globals.jest } },
   ...oneWayImports('frontend', 'backend', FRONTEND_LAYERS),
   ...oneWayImports('backend', 'frontend', BACKEND_LAYERS),

@@ -11,3 +11,6 @@ export const compareNames = (left, right) => compareText(foldText(left), foldTex
 
 /** "1 change", "3 changes". */
 export const countOf = (count, one, many = `${one}s`) => `${count} ${count === 1 ? one : many}`
+
+/** A file name made from a borrower's text, with nothing that a file system reads as a path. */
+export const safeFileName = name => foldText(name).replace(/[^a-z0-9.]+/g, '-').replace(/^[-.]+|-(?=\.)/g, '')

@@ -1,0 +1,1 @@
+export { buildWebIfStale as default } from '../../scripts/buildWeb.js'

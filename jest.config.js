@@ -1,0 +1,16 @@
+const UNTRANSPILED = [
+  '(jest-)?react-native[^/]*', '@react-native[^/]*', 'expo[^/]*', '@expo[^/]*', '@react-navigation', 'standard-navigation',
+  'gifted-charts-core', '@noble', '@bugsnag'
+]
+
+const project = platform => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/test/native/*.test.jsx'],
+  setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/native/support/deviceStandIns.js'],
+  transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED.join('|')})/)`],
+  fakeTimers: { enableGlobally: true }
+})
+
+export default { projects: [project('android'), project('ios')], testTimeout: 120_000 }

@@ -1,0 +1,21 @@
+<!DOCTYPE html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8">
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content">
+    <meta name="theme-color" content="#242F5C">
+    <title>Ahon</title>
+    <link rel="icon" href="/icon.svg">
+    <link rel="manifest" href="/manifest.json">
+    <style>
+      html, body, #root { height: 100%; margin: 0; }
+      body { overflow: hidden; background: #242F5C; }
+      #root { display: flex; }
+      #root:empty { background: url(/icon.svg) center / 160px no-repeat; }
+    </style>
+  </head>
+  <body>
+    <noscript>Ahon needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

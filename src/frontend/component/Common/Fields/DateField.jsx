@@ -1,0 +1,30 @@
+import { View } from 'react-native'
+import { DateInput } from '../../../platform/DateInput'
+import { icons } from '../../../theme/icons.js'
+import { useTheme } from '../../../theme/useTheme.js'
+import { IconButton } from '../Button.jsx'
+import { FieldFrame } from './FieldFrame.jsx'
+import { usePillStyles } from './pillStyles.js'
+
+/** A day, or with `mode='time'` a time of day. An `optional` one can be cleared. */
+export function DateField ({ mode = 'date', label, hint, error, value, onChange, optional }) {
+  const styles = usePillStyles()
+  const { dark } = useTheme()
+  const filled = Boolean(value)
+  return (
+    <FieldFrame label={label} hint={hint} error={error}>
+      <View style={[styles.pill, filled && styles.filled, error && styles.invalid]}>
+        <DateInput
+          mode={mode}
+          label={label}
+          value={value}
+          onChange={onChange}
+          dark={dark || filled}
+          boxStyle={styles.box}
+          textStyle={[styles.text, filled && styles.filledText]}
+        />
+        {optional && filled && <IconButton icon={icons.close} label={`Clear ${label}`} tone='onBar' onPress={() => onChange(undefined)} />}
+      </View>
+    </FieldFrame>
+  )
+}

@@ -1,0 +1,27 @@
+import { StyleSheet } from 'react-native'
+import { icons } from '../../../theme/icons.js'
+import { space } from '../../../theme/sizes.js'
+import { Icon } from '../Icon.jsx'
+import { Column, Row } from '../Layout.jsx'
+import { Txt } from '../Txt.jsx'
+
+const styles = StyleSheet.create({ inset: { paddingHorizontal: space.xs } })
+
+/** A field's label above it, and its error or hint below. */
+export function FieldFrame ({ label, hint, error, children }) {
+  return (
+    <Column gap='xs'>
+      {label ? <Txt variant='label' tone='primary' style={styles.inset}>{label}</Txt> : null}
+      {children}
+      {error
+        ? (
+          <Row gap='xs' top role='alert' style={styles.inset}>
+            <Icon icon={icons.alert} size={18} tone='danger' />
+            <Txt variant='small' tone='danger'>{error}</Txt>
+          </Row>
+          )
+        : null}
+      {hint && !error ? <Txt variant='small' tone='muted' style={styles.inset}>{hint}</Txt> : null}
+    </Column>
+  )
+}

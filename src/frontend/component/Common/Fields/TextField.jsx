@@ -1,0 +1,62 @@
+import { useImperativeHandle, useRef, useState } from 'react'
+import { TextInput, View } from 'react-native'
+import { icons } from '../../../theme/icons.js'
+import { useTheme } from '../../../theme/useTheme.js'
+import { IconButton } from '../Button.jsx'
+import { Icon } from '../Icon.jsx'
+import { Txt } from '../Txt.jsx'
+import { FieldFrame } from './FieldFrame.jsx'
+import { usePillStyles } from './pillStyles.js'
+
+/**
+ * A pill that turns navy once filled, with a clear button. A `multiline` one stays pale, for easy reading.
+ * `hideLabel` keeps the label for screen readers only. Other props go to the TextInput.
+ */
+export function TextField ({ ref, label, hideLabel, hint, error, value = '', onChange, icon, prefix, multiline, inputStyle, onFocus, onBlur, ...input }) {
+  const styles = usePillStyles()
+  const { colors } = useTheme()
+  const [focused, setFocused] = useState(false)
+  const inputRef = useRef(null)
+  useImperativeHandle(ref, () => inputRef.current)
+
+  const filled = value !== '' && !multiline
+  const tone = filled ? 'onBar' : 'muted'
+
+  function clear () {
+    onChange('')
+    inputRef.current.focus()
+  }
+
+  return (
+    <FieldFrame label={!hideLabel && label} hint={hint} error={error}>
+      <View style={[styles.pill, filled && styles.filled, multiline && styles.long, focused && styles.focused, error && styles.invalid]}>
+        {icon && <Icon icon={icon} size={20} tone={tone} />}
+        {prefix && <Txt tone={tone} aria-hidden>{prefix}</Txt>}
+        <TextInput
+          ref={inputRef}
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          value={value}
+          onChangeText={onChange}
+          multiline={multiline}
+          // On a shared phone the browser must not offer one person's entries to the next.
+          autoComplete='off'
+          placeholderTextColor={colors.muted}
+          cursorColor={colors.inFill}
+          selectionColor={colors.inFill}
+          onFocus={event => { setFocused(true); onFocus?.(event) }}
+          onBlur={event => { setFocused(false); onBlur?.(event) }}
+          style={[styles.box, styles.text, (icon || prefix) && styles.afterPrefix, filled && styles.filledText, multiline && styles.longText, inputStyle]}
+          {...input}
+        />
+        {filled && <IconButton icon={icons.close} label={`Clear ${label}`} tone='onBar' tabIndex={-1} onPress={clear} />}
+      </View>
+    </FieldFrame>
+  )
+}
+
+export const MoneyField = props => <TextField prefix='₱' inputMode='decimal' placeholder='0.00' selectTextOnFocus {...props} />
+
+export const SearchField = props => (
+  <TextField hideLabel icon={icons.search} placeholder={props.label} inputMode='search' enterKeyHint='search' autoCorrect={false} {...props} />
+)

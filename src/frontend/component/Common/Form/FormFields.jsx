@@ -1,0 +1,44 @@
+import { Fragment, memo } from 'react'
+import { Notice } from '../Notice.jsx'
+
+const resolve = (prop, values) => (typeof prop === 'function' ? prop(values) : prop)
+
+// Memoised on plain props, so that a keystroke redraws one field.
+const FormField = memo(function FormField ({ field, inputs, setEntry, ...live }) {
+  const { Input, name, when, follow, read, write, ...props } = field
+  const keepInput = read && (input => { inputs.current[name] = input })
+  return <Input {...props} {...live} ref={keepInput} onChange={entry => setEntry(name, entry)} />
+})
+
+/** Draws the fields of a `useForm`, or `only` those named. `after` maps a field's name to what follows it. */
+export function FormFields ({ form, only, after }) {
+  const { shownFields, entries, values, errors, inputs, setEntry } = form
+  return shownFields.filter(({ name }) => !only || only.includes(name)).map(field => (
+    <Fragment key={field.name}>
+      <FormField
+        field={field}
+        label={resolve(field.label, values)}
+        hint={resolve(field.hint, values)}
+        options={resolve(field.options, values)}
+        value={entries[field.name]}
+        error={errors[field.name]}
+        inputs={inputs}
+        setEntry={setEntry}
+      />
+      {after?.[field.name]}
+    </Fragment>
+  ))
+}
+
+/** Beside the Save button: why the save failed, or which fields to look at, as they may be out of view. */
+export function FormProblems ({ form: { shownFields, values, errors } }) {
+  const labels = []
+  const messages = []
+  for (const [name, message] of Object.entries(errors)) {
+    const field = shownFields.find(field => field.name === name)
+    if (message && field) labels.push(resolve(field.label, values))
+    else if (message) messages.push(message)
+  }
+  if (labels.length > 0) return <Notice tone='warning'>Not saved yet. Check: {labels.join(', ')}</Notice>
+  return messages.length > 0 && <Notice tone='danger'>{messages[0]}</Notice>
+}

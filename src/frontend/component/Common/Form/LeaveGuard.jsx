@@ -1,0 +1,27 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native'
+import { useEffect, useState } from 'react'
+import { askBeforeClosing } from '../../../platform/closeGuard'
+import { icons } from '../../../theme/icons.js'
+import { ConfirmDialog } from '../Dialogs/IconDialog.jsx'
+
+/** Asks before a screen is left with unsaved text in its form. */
+export function LeaveGuard ({ form: { edited, settled } }) {
+  const navigation = useNavigation()
+  const [heldAction, setHeldAction] = useState(null)
+
+  usePreventRemove(edited, ({ data: { action } }) => (settled.current ? navigation.dispatch(action) : setHeldAction(action)))
+  useEffect(() => (edited ? askBeforeClosing() : undefined), [edited])
+
+  return heldAction && (
+    <ConfirmDialog
+      danger
+      icon={icons.edit}
+      title='Leave without saving?'
+      message='What you typed here will be lost.'
+      cancelLabel='Keep editing'
+      confirmLabel='Leave'
+      onConfirm={() => navigation.dispatch(heldAction)}
+      onClose={() => setHeldAction(null)}
+    />
+  )
+}

@@ -1,0 +1,105 @@
+import { useCallback, useMemo, useRef, useState } from 'react'
+import { findProblems } from '../../../../shared/records/fields.js'
+import { withKind } from './fieldKinds.js'
+
+const NO_ERRORS = {}
+
+function toEntries (fields, values) {
+  const entries = { ...values }
+  for (const { name, write } of fields) {
+    if (write && name in values) entries[name] = values[name] === undefined ? '' : write(values[name])
+  }
+  return entries
+}
+
+function readEntries (fields, entries) {
+  const values = { ...entries }
+  const unreadable = {}
+  for (const { name, read } of fields) {
+    if (!read) continue
+    const { value, problem } = entries[name]?.trim() ? read(entries[name]) : {}
+    values[name] = value
+    if (problem) unreadable[name] = problem
+  }
+  const shownFields = fields.filter(({ when }) => !when || when(values))
+  for (const { name } of fields) {
+    if (shownFields.some(field => field.name === name)) continue
+    values[name] = undefined
+    delete unreadable[name]
+  }
+  return { values, unreadable, shownFields }
+}
+
+/**
+ * A form's state. What was typed stays as typed; `values` is its reading, with empty and hidden fields undefined.
+ * - `fields`: a constant or memoised list of `{ name, kind, label, when?(values), follow?(value, values), ...props }`.
+ *   `follow` returns other values to set when the field changes. `label`, `hint` and `options` may be functions of the values.
+ * - `initial`: the values to start from, read once.
+ * - `toData(values)`: the record to check against `schema`; `check(data, values)` adds `{ field: message }` problems.
+ * - `onSave(data, values)`: runs once when all is valid. If it throws or rejects, its message is shown and the text stays.
+ */
+export function useForm ({ fields: fieldList, initial = {}, schema, toData = values => values, check, onSave }) {
+  const fields = useMemo(() => fieldList.map(withKind), [fieldList])
+  const [entries, setEntries] = useState(() => toEntries(fields, initial))
+  const [errors, setErrors] = useState(NO_ERRORS)
+  const [edited, setEdited] = useState(false)
+  const [saving, setSaving] = useState(false)
+  // True once nothing typed is left to lose. A ref, since a save navigates away before the next render.
+  const settled = useRef(false)
+  const inputs = useRef({})
+  const { values, unreadable, shownFields } = useMemo(() => readEntries(fields, entries), [fields, entries])
+
+  const change = useCallback(update => {
+    settled.current = false
+    setEdited(true)
+    setEntries(update)
+  }, [])
+
+  const setValues = useCallback(patch => {
+    change(current => ({ ...current, ...toEntries(fields, patch) }))
+    setErrors(NO_ERRORS)
+  }, [change, fields])
+
+  const setEntry = useCallback((name, entry) => {
+    change(current => {
+      const next = { ...current, [name]: entry }
+      const { follow } = fields.find(field => field.name === name)
+      if (!follow) return next
+      const { values } = readEntries(fields, next)
+      return { ...next, ...toEntries(fields, follow(values[name], values) ?? {}) }
+    })
+    setErrors(current => (current[name] ? { ...current, [name]: undefined } : current))
+  }, [change, fields])
+
+  async function submit () {
+    if (settled.current) return
+    const data = toData(values)
+    const invalid = { ...(schema && findProblems(schema, data)), ...unreadable }
+    const problems = hasAny(invalid) ? invalid : { ...check?.(data, values) }
+    setErrors(hasAny(problems) ? problems : NO_ERRORS)
+    if (hasAny(problems)) return inputs.current[shownFields.find(({ name }) => problems[name])?.name]?.focus()
+
+    settled.current = true
+    try {
+      const pending = onSave(data, values)
+      if (pending?.then) {
+        setSaving(true)
+        await pending
+      }
+      setEdited(false)
+    } catch (error) {
+      settled.current = false
+      setErrors({ '': error.message })
+    }
+    setSaving(false)
+  }
+
+  /** Lets the screen be left with no question, as after deleting the record. */
+  function release () {
+    settled.current = true
+  }
+
+  return { shownFields, entries, values, errors, edited, saving, settled, inputs, setEntry, setValues, submit, release }
+}
+
+const hasAny = problems => Object.values(problems).some(Boolean)

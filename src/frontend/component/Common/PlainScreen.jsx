@@ -1,0 +1,35 @@
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { themedStyles } from '../../styles/themedStyles.js'
+import { Header } from './Header.jsx'
+
+const useStyles = themedStyles(({ colors, space }) => ({
+  page: { flex: 1, backgroundColor: colors.background },
+  body: { flex: 1 },
+  content: { flexGrow: 1, gap: space.lg, padding: space.lg, paddingBottom: space.xl },
+  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.sm, borderTopWidth: 1, borderTopColor: colors.line }
+}))
+
+/**
+ * A page outside the navigator, such as sign-in: a navy header, a body that scrolls unless `scroll` is false,
+ * and a `footer` that stays above the keyboard and the home bar.
+ */
+export function PlainScreen ({ title = 'Ahon', left, actions, scroll = true, scrollRef, footer, banner, overlay, aboveTabs, children }) {
+  const styles = useStyles()
+  const { bottom } = useSafeAreaInsets()
+  return (
+    // Android draws edge to edge, so it no longer resizes the page for the keyboard by itself.
+    <KeyboardAvoidingView behavior='padding' style={styles.page}>
+      <Header title={title} left={left} right={actions} />
+      {banner}
+      <View style={styles.body}>
+        {scroll
+          ? <ScrollView ref={scrollRef} tabIndex={0} keyboardShouldPersistTaps='handled' contentContainerStyle={styles.content}>{children}</ScrollView>
+          : children}
+        {overlay}
+      </View>
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {!aboveTabs && <View style={{ height: bottom }} />}
+    </KeyboardAvoidingView>
+  )
+}

@@ -1,0 +1,60 @@
+import { useEffect, useState } from 'react'
+import { View } from 'react-native'
+import { ActivityIndicator } from 'react-native-paper'
+import { themedStyles } from '../../styles/themedStyles.js'
+import { icons } from '../../theme/icons.js'
+import { Button } from './Button.jsx'
+import { Icon } from './Icon.jsx'
+import { Txt } from './Txt.jsx'
+
+const SLOW_AFTER_MS = 5000
+
+const useStyles = themedStyles(({ colors, space }) => ({
+  state: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.md, padding: space.xl },
+  disc: { width: 80, height: 80, borderRadius: 40, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.card }
+}))
+
+/** Says what is missing and what to do next. `children` are its buttons. */
+export function EmptyState ({ icon, title, message, children }) {
+  const styles = useStyles()
+  return (
+    <View style={styles.state}>
+      <View style={styles.disc}><Icon icon={icon} size={40} /></View>
+      <Txt variant='heading' tone='primary' centered>{title}</Txt>
+      {message ? <Txt tone='muted' centered>{message}</Txt> : null}
+      {children}
+    </View>
+  )
+}
+
+/** A spinner that, given `onRetry`, offers Retry once the wait grows long. */
+export function Loading ({ label = 'Loading', onRetry }) {
+  const styles = useStyles()
+  const [slow, setSlow] = useState(false)
+  useEffect(() => {
+    const timer = setTimeout(setSlow, SLOW_AFTER_MS, true)
+    return () => clearTimeout(timer)
+  }, [])
+  return (
+    <View style={styles.state}>
+      <ActivityIndicator size='large' accessibilityLabel={label} />
+      {slow && <Txt tone='muted' centered>This is taking longer than usual.</Txt>}
+      {slow && onRetry && <Button kind='secondary' onPress={onRetry}>Retry</Button>}
+    </View>
+  )
+}
+
+/** A failed call: the server's own message, or "Needs internet." when it could not be reached. */
+export function ErrorState ({ error, onRetry }) {
+  const hint = error.unreachable ? 'Your debts, budget and groceries still work without it.' : undefined
+  return (
+    <EmptyState icon={error.unreachable ? icons.offline : icons.alert} title={error.message} message={hint}>
+      {onRetry && <Button kind='secondary' onPress={() => onRetry()}>Retry</Button>}
+    </EmptyState>
+  )
+}
+
+/** What stands in for a react-query `query` until it has data. */
+export function QueryState ({ query }) {
+  return query.isError && !query.isFetching ? <ErrorState error={query.error} onRetry={query.refetch} /> : <Loading />
+}

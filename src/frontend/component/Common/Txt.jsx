@@ -1,0 +1,18 @@
+import { Text } from 'react-native'
+import { themedStyles } from '../../styles/themedStyles.js'
+
+const TONES = ['text', 'muted', 'primary', 'onPrimary', 'onBar', 'out', 'in', 'good', 'warning', 'danger']
+
+const useStyles = themedStyles(({ colors, type }) => ({
+  ...type,
+  ...Object.fromEntries(TONES.map(tone => [tone, { color: colors[tone] }])),
+  base: { flexShrink: 1, fontVariant: ['tabular-nums'] },
+  centered: { textAlign: 'center' },
+  grow: { flex: 1 }
+}))
+
+/** `variant` is a key of the theme's type, `tone` one of its text colours. `grow` takes the rest of a Row. */
+export function Txt ({ variant = 'body', tone = 'text', centered, grow, style, ...text }) {
+  const styles = useStyles()
+  return <Text style={[styles.base, styles[variant], styles[tone], centered && styles.centered, grow && styles.grow, style]} {...text} />
+}

@@ -1,0 +1,15 @@
+import { createNavigationContainerRef } from '@react-navigation/native'
+
+export const TAB_NAMES = ['Debts', 'Grocery', 'Home', 'Budget', 'Forum']
+
+export const navigationRef = createNavigationContainerRef()
+
+/** Opens any screen by name from anywhere. Going to a tab closes the screens above the tabs. */
+export function goTo (name, params) {
+  if (TAB_NAMES.includes(name)) navigationRef.navigate('Tabs', { screen: name, params }, { pop: true })
+  else navigationRef.navigate(name, params)
+}
+
+export function goBack () {
+  if (navigationRef.canGoBack()) navigationRef.goBack()
+}

@@ -1,0 +1,30 @@
+import { memo } from 'react'
+import { StyleSheet } from 'react-native'
+import { space } from '../../theme/sizes.js'
+import { Card, Icon, Row, Section, Txt, goTo } from '../Common/index.js'
+import { MODULES } from '../Main/modules.js'
+
+const TILES = [
+  'Debts', 'Grocery', 'Budget', 'Roadmap', 'PayoffProgress', 'CashFlow', 'Habits', 'LoanChecker', 'Documents', 'Forum', 'Help', 'Settings'
+]
+
+const styles = StyleSheet.create({
+  grid: { alignItems: 'stretch' },
+  // Three across, or fewer when large text needs the room.
+  tile: { flexGrow: 1, minWidth: '30%', maxWidth: '100%', alignItems: 'center', gap: space.xs, paddingHorizontal: space.xs, paddingVertical: space.md }
+})
+
+export const ModuleTiles = memo(function ModuleTiles () {
+  return (
+    <Section title='All tools'>
+      <Row wrap style={styles.grid}>
+        {TILES.map(name => (
+          <Card key={name} onPress={() => goTo(name)} style={styles.tile}>
+            <Icon icon={MODULES[name].icon} size={28} />
+            <Txt variant='caption' tone='primary' centered>{MODULES[name].label}</Txt>
+          </Card>
+        ))}
+      </Row>
+    </Section>
+  )
+})

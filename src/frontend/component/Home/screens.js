@@ -1,0 +1,3 @@
+import Home from './Home.jsx'
+
+export const homeScreens = [{ name: 'Home', path: '', getComponent: () => Home }]

@@ -1,0 +1,63 @@
+import { mdiBullseyeArrow, mdiShieldAccountOutline } from '@mdi/js'
+import { useDrawerStatus } from '@react-navigation/drawer'
+import { useState } from 'react'
+import { ScrollView, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useSession } from '../../hooks/useSession.js'
+import { themedStyles } from '../../styles/themedStyles.js'
+import { icons } from '../../theme/icons.js'
+import { Header } from '../Common/Header.jsx'
+import { Card, IconButton, ListRow, goTo } from '../Common/index.js'
+import { MODULES } from './modules.js'
+
+const SUBMENUS = [
+  { label: 'Plan ahead', icon: mdiBullseyeArrow, names: ['Roadmap', 'PayoffProgress', 'CashFlow', 'Habits'] },
+  { label: 'Protect yourself', icon: mdiShieldAccountOutline, names: ['LoanChecker', 'Documents', 'Help'] }
+]
+
+const useStyles = themedStyles(({ colors, space }) => ({
+  menu: { flex: 1, backgroundColor: colors.background },
+  content: { gap: space.sm, padding: space.md },
+  nested: { paddingLeft: space.lg, borderTopWidth: 1, borderTopColor: colors.background }
+}))
+
+function MenuItem ({ name, onOpen }) {
+  return <ListRow icon={MODULES[name].icon} title={MODULES[name].label} onPress={() => onOpen(name)} />
+}
+
+function Submenu ({ label, icon, names, onOpen }) {
+  const styles = useStyles()
+  const [open, setOpen] = useState(true)
+  return (
+    <Card flush>
+      <ListRow icon={icon} title={label} aria-expanded={open} endIcon={open ? icons.fold : icons.unfold} onPress={() => setOpen(!open)} />
+      {open && <View style={styles.nested}>{names.map(name => <MenuItem key={name} name={name} onOpen={onOpen} />)}</View>}
+    </Card>
+  )
+}
+
+export function DrawerMenu ({ navigation }) {
+  const styles = useStyles()
+  const { bottom } = useSafeAreaInsets()
+  const { user } = useSession()
+  // A closed drawer is only off the edge of the screen, where a keyboard or screen reader would still reach it.
+  if (useDrawerStatus() === 'closed') return <View style={styles.menu} />
+
+  function open (name) {
+    navigation.closeDrawer()
+    goTo(name)
+  }
+
+  return (
+    <View style={[styles.menu, { paddingBottom: bottom }]}>
+      <Header title='Ahon' right={<IconButton icon={icons.close} label='Close menu' onPress={() => navigation.closeDrawer()} />} />
+      <ScrollView contentContainerStyle={styles.content}>
+        {SUBMENUS.map(submenu => <Submenu key={submenu.label} {...submenu} onOpen={open} />)}
+        <Card flush>
+          {user.isModerator && <MenuItem name='Moderation' onOpen={open} />}
+          <MenuItem name='Settings' onOpen={open} />
+        </Card>
+      </ScrollView>
+    </View>
+  )
+}

@@ -1,0 +1,60 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
+import { createDrawerNavigator } from '@react-navigation/drawer'
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native'
+import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import { useEffect, useMemo } from 'react'
+import { useTheme } from '../../theme/useTheme.js'
+import { ErrorBoundary } from '../Common/ErrorBoundary.jsx'
+import { goTo, navigationRef } from '../Common/navigate.js'
+import { hideUndoBar } from '../Common/UndoBar.jsx'
+import { BottomBar } from './BottomBar.jsx'
+import { DrawerMenu } from './DrawerMenu.jsx'
+import { LINKING, STACK_SCREENS, TAB_SCREENS } from './screenList.js'
+
+const Drawer = createDrawerNavigator()
+const Stack = createNativeStackNavigator()
+const Tab = createBottomTabNavigator()
+
+const OWN_HEADER = { headerShown: false }
+// A swipe from the edge means Back, so the drawer opens only from its button.
+const DRAWER_OPTIONS = { ...OWN_HEADER, drawerType: 'front', swipeEdgeWidth: 0, drawerStyle: { width: 300, overflow: 'hidden' } }
+// The browser's history is shared with the family, so no title names a screen or a lender.
+const PLAIN_TITLE = { enabled: false }
+
+const guardScreen = ({ route, children }) => (
+  <ErrorBoundary onLeave={route.name === 'Home' ? undefined : () => goTo('Home')}>{children}</ErrorBoundary>
+)
+
+function Tabs () {
+  return (
+    <Tab.Navigator initialRouteName='Home' backBehavior='history' screenOptions={OWN_HEADER} screenLayout={guardScreen} tabBar={bar => <BottomBar {...bar} />}>
+      {TAB_SCREENS.map(({ name, getComponent }) => <Tab.Screen key={name} name={name} getComponent={getComponent} />)}
+    </Tab.Navigator>
+  )
+}
+
+function Pages () {
+  return (
+    <Stack.Navigator screenOptions={OWN_HEADER} screenLayout={guardScreen}>
+      <Stack.Screen name='Tabs' component={Tabs} />
+      {STACK_SCREENS.map(({ name, getComponent }) => <Stack.Screen key={name} name={name} getComponent={getComponent} />)}
+    </Stack.Navigator>
+  )
+}
+
+/** The signed-in app: a drawer around a stack whose first page is the five tabs. */
+export function Main () {
+  const { dark, colors } = useTheme()
+  const theme = useMemo(() => ({ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: colors.background, card: colors.background } }), [dark, colors])
+
+  // An undo belongs to the account that made the change.
+  useEffect(() => hideUndoBar, [])
+
+  return (
+    <NavigationContainer ref={navigationRef} linking={LINKING} theme={theme} documentTitle={PLAIN_TITLE}>
+      <Drawer.Navigator screenOptions={DRAWER_OPTIONS} drawerContent={menu => <DrawerMenu {...menu} />}>
+        <Drawer.Screen name='Pages' component={Pages} />
+      </Drawer.Navigator>
+    </NavigationContainer>
+  )
+}

@@ -1,0 +1,18 @@
+import { useSyncExternalStore } from 'react'
+import { createObservable } from '../helpers/observable.js'
+import { loadThemeChoice, saveThemeChoice } from '../platform/themeChoice'
+
+const state = createObservable({ choice: 'system' })
+
+// Without storage the choice simply lasts until the app closes.
+const ignore = () => {}
+
+loadThemeChoice().then(choice => choice && state.update({ choice }), ignore)
+
+function setChoice (choice) {
+  state.update({ choice })
+  saveThemeChoice(choice).catch(ignore)
+}
+
+/** `[choice, setChoice]`, where a choice is 'system', 'light' or 'dark'. */
+export const useThemeChoice = () => [useSyncExternalStore(state.subscribe, state.get).choice, setChoice]

@@ -1,0 +1,2 @@
+/** Rejects when the browser withholds the clipboard. */
+export const copyText = async text => navigator.clipboard.writeText(text)

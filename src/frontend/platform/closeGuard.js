@@ -1,0 +1,2 @@
+/** A phone gives an app no say when it is closed. */
+export function askBeforeClosing () {}

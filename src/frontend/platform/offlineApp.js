@@ -1,0 +1,2 @@
+/** A phone already holds the whole app. */
+export function keepAppOffline () {}
