@@ -2,7 +2,8 @@ CREATE TABLE "installation" (
 	"is_only_row" boolean PRIMARY KEY DEFAULT true NOT NULL,
 	"mode" text NOT NULL,
 	"local_sign_in_code" text,
-	"local_token_secret" text
+	"local_token_secret" text,
+	"restored_at" timestamp with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "records" (

@@ -47,21 +47,27 @@ function publicSettings (env) {
   }
 }
 
+const databaseSettings = env => ({ dataDir: resolve(env.DATA_DIR || defaultDataDir()), databaseUrl: env.DATABASE_URL || undefined })
+
+/** The environment, over what a .env file says. */
+function processEnv () {
+  dotenv.config({ quiet: true })
+  return process.env
+}
+
 /** The server's settings for `mode`, 'local' or 'public'. Throws a SetupError that names a bad one. */
 export function readConfig (env, mode) {
   return {
     mode,
     port: readPort(env.PORT || '3000'),
-    dataDir: resolve(env.DATA_DIR || defaultDataDir()),
     webDir: join(PROJECT_DIR, 'dist', 'web'),
-    databaseUrl: env.DATABASE_URL || undefined,
     tokenSecret: env.TOKEN_SECRET || undefined,
+    ...databaseSettings(env),
     ...(mode === 'public' ? publicSettings(env) : localSettings(env))
   }
 }
 
-/** This process's settings: its environment, a .env file beneath that, and the --public flag. */
-export function readProcessConfig () {
-  dotenv.config({ quiet: true })
-  return readConfig(process.env, process.argv.includes('--public') ? 'public' : 'local')
-}
+export const readProcessConfig = () => readConfig(processEnv(), process.argv.includes('--public') ? 'public' : 'local')
+
+/** All that an admin command needs, in either mode. */
+export const readDatabaseConfig = () => databaseSettings(processEnv())

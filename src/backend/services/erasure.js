@@ -2,7 +2,7 @@ import { eq, lte, sql } from 'drizzle-orm'
 import { users } from '../db/schema/users.js'
 
 // Erasure is promised within 30 days. The last day is slack for a server that was down.
-const DAYS_TO_CANCEL = 29
+export const DAYS_TO_CANCEL = 29
 
 /** Ends every sign-in too. Asking again does not put the erasure off. */
 export async function requestDeletion (db, userId) {

@@ -1,5 +1,6 @@
 import { OAuth2Client } from 'google-auth-library'
 import { Refusal, logFault } from '../errors.js'
+import { UNNAMED } from './users.js'
 
 const ISSUERS = ['accounts.google.com', 'https://accounts.google.com']
 const KEYS_TIMEOUT_MS = 10_000
@@ -26,7 +27,7 @@ export function googleIdentity ({ googleClientIds, googleKeysUrl }) {
     try {
       const ticket = await google.verifySignedJwtWithCertsAsync(idToken, keys, googleClientIds, ISSUERS)
       const { sub, name } = ticket.getPayload()
-      return { googleSubject: sub, displayName: name ?? 'Borrower' }
+      return { googleSubject: sub, displayName: name ?? UNNAMED }
     } catch {
       throw new Refusal(401, 'Google did not confirm this sign-in. Try again.')
     }

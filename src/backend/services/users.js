@@ -2,6 +2,9 @@ import { eq, sql } from 'drizzle-orm'
 import { prepared } from '../db/prepared.js'
 import { users } from '../db/schema/users.js'
 
+/** The display name of an account whose Google name is not known. */
+export const UNNAMED = 'Borrower'
+
 const selectUser = prepared('user_by_id', db => db.select().from(users).where(eq(users.id, sql.placeholder('id'))))
 
 export async function findUser (db, id) {

@@ -1,0 +1,31 @@
+import { readDatabaseConfig } from '../config.js'
+import { openDatabase } from '../db/database.js'
+import { SetupError, runProgram } from '../errors.js'
+import { backup } from './backup.js'
+import { restore } from './restore.js'
+
+const COMMANDS = [
+  backup,
+  restore
+]
+
+const HELP = [
+  'Usage: npm run admin -- COMMAND',
+  ...COMMANDS.map(({ usage, summary }) => `\n  ${usage}\n    ${summary}`)
+].join('\n')
+
+const isFlag = word => word.startsWith('--')
+
+await runProgram(async () => {
+  const [name, ...words] = process.argv.slice(2)
+  const command = COMMANDS.find(({ usage }) => usage.split(' ')[0] === name)
+  if (!command) throw new SetupError(HELP)
+
+  const config = readDatabaseConfig()
+  const { db, close } = await openDatabase(config)
+  try {
+    await command.run({ db, config, args: words.filter(word => !isFlag(word)), flags: new Set(words.filter(isFlag)) })
+  } finally {
+    await close()
+  }
+})
