@@ -7,7 +7,13 @@ import { planUndo } from './undo.js'
 import { createWriteQueue } from './writeQueue.js'
 
 /** The values that sync keeps. Each tab has its own in memory, since they describe what that tab has pulled. */
-export const SYNC_VALUES = { cursor: 'sync.cursor', epoch: 'sync.epoch', clockOffset: 'sync.clockOffset', damagedRows: 'sync.damagedRows' }
+export const SYNC_VALUES = {
+  cursor: 'sync.cursor',
+  epoch: 'sync.epoch',
+  pulledOnce: 'sync.pulledOnce',
+  clockOffset: 'sync.clockOffset',
+  damagedRows: 'sync.damagedRows'
+}
 
 const isSyncValue = name => Object.values(SYNC_VALUES).includes(name)
 

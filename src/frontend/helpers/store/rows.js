@@ -15,7 +15,8 @@ const REQUIRED_TYPES = new Map(Object.entries(COLLECTIONS).map(([collection, { s
     .filter(([, type]) => type !== 'mixed')
 ]))
 
-const hasTypes = (object, types) => types.every(pair => pair[1] === typeof object[pair[0]])
+const typeOf = value => typeof value
+const hasTypes = (object, types) => types.every(([field, type]) => typeOf(object[field]) === type)
 
 const isEntry = row => hasTypes(row, ENVELOPE) && Boolean(row.data) &&
   (row.deleted || hasTypes(row.data, REQUIRED_TYPES.get(row.collection) ?? []))

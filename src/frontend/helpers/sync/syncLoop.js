@@ -15,7 +15,7 @@ const retryDelay = failures => Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LO
  * `exclusively(task)` keeps other tabs from syncing meanwhile.
  */
 export function startSyncLoop ({ store, api, exclusively }) {
-  const status = createObservable({ failing: false, caughtUp: false })
+  const status = createObservable({ failing: false })
   let failures = 0
   let isStopped = false
   let timer
@@ -35,7 +35,7 @@ export function startSyncLoop ({ store, api, exclusively }) {
     try {
       await exclusively(() => syncOnce({ store, api, pageSize: failures > 0 ? RETRY_PAGE_SIZE : undefined }))
       failures = 0
-      status.update({ failing: false, caughtUp: true })
+      status.update({ failing: false })
       schedule(store.status.get().waiting > 0 ? AFTER_CHANGE_MS : WHILE_IDLE_MS)
     } catch {
       failures += 1

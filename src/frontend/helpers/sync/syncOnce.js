@@ -56,6 +56,7 @@ async function pull ({ store, api }) {
     store.setValue(SYNC_VALUES.epoch, page.epoch)
     more = page.more
   }
+  store.setValue(SYNC_VALUES.pulledOnce, true)
 }
 
 /** Sends what is waiting and fetches what is new. It throws if a call fails. */

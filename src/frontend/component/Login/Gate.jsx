@@ -1,0 +1,61 @@
+import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { CoveredByLockContext, useLock, useLockingWhenAway } from '../../hooks/useLock.js'
+import { useIsNewAccount } from '../../hooks/useOnboarding.js'
+import { useSession } from '../../hooks/useSession.js'
+import { useHasPulledOnce } from '../../hooks/useSync.js'
+import { ErrorState, Loading, PlainScreen } from '../Common/index.js'
+import DeletionOfferScreen from './DeletionOfferScreen.jsx'
+import FirstSyncScreen from './FirstSyncScreen.jsx'
+import LockScreen from './Lock/LockScreen.jsx'
+import { ResetCancelledDialog } from './Lock/ResetCancelledDialog.jsx'
+import OnboardingScreen from './OnboardingScreen.jsx'
+import SignInScreen from './SignInScreen.jsx'
+
+const CANNOT_OPEN = new Error('This phone would not open its storage. Free some space, then try again.')
+
+const styles = StyleSheet.create({ shown: { flex: 1 }, hidden: { display: 'none' } })
+
+/** Nothing is drawn before the first unlock. After it the app stays mounted under the lock, so typed text is kept. */
+function BehindLock ({ children }) {
+  const { locked } = useLock()
+  const [wasOpen, setWasOpen] = useState(!locked)
+  if (!locked && !wasOpen) setWasOpen(true)
+  useLockingWhenAway()
+
+  return (
+    <>
+      {locked && <LockScreen />}
+      <CoveredByLockContext value={locked}>
+        <View style={locked ? styles.hidden : styles.shown}>{wasOpen && children}</View>
+        <ResetCancelledDialog />
+      </CoveredByLockContext>
+    </>
+  )
+}
+
+/** Only the server knows whether an empty phone belongs to a new borrower, so onboarding waits for the first sync. */
+function AfterFirstSync ({ children }) {
+  const hasPulledOnce = useHasPulledOnce()
+  const isNewAccount = useIsNewAccount()
+  const [wentAhead, setWentAhead] = useState(false)
+
+  if (wentAhead) return children
+  if (!hasPulledOnce) return <FirstSyncScreen onGoAhead={() => setWentAhead(true)} />
+  return isNewAccount ? <OnboardingScreen /> : children
+}
+
+/** Shows whatever stands between a person and the app, and then `children`. */
+export function Gate ({ children }) {
+  const { status, user, cannotOpen, restore } = useSession()
+
+  if (status === 'signedOut') return <SignInScreen />
+  if (status === 'loading') {
+    return <PlainScreen>{cannotOpen ? <ErrorState error={CANNOT_OPEN} onRetry={restore} /> : <Loading />}</PlainScreen>
+  }
+  return (
+    <BehindLock>
+      {user.deletionRequestedAt ? <DeletionOfferScreen /> : <AfterFirstSync>{children}</AfterFirstSync>}
+    </BehindLock>
+  )
+}

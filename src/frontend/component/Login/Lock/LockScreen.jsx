@@ -1,0 +1,37 @@
+import { mdiFingerprint } from '@mdi/js'
+import { useEffect, useEffectEvent, useState } from 'react'
+import { Keyboard } from 'react-native'
+import { useLock } from '../../../hooks/useLock.js'
+import { useSession } from '../../../hooks/useSession.js'
+import { askForFingerprint } from '../../../platform/fingerprint'
+import { Button, PlainScreen, Row } from '../../Common/index.js'
+import ForgotPinScreen from './ForgotPinScreen.jsx'
+import { PinCheck } from './PinCheck.jsx'
+
+export default function LockScreen () {
+  const { settings, unlock } = useLock()
+  const { signOut } = useSession()
+  const [forgot, setForgot] = useState(false)
+
+  async function tryFingerprint () {
+    if (settings.fingerprint && await askForFingerprint()) await unlock()
+  }
+
+  const greet = useEffectEvent(() => {
+    // A field of the hidden app may still have the keyboard up.
+    Keyboard.dismiss()
+    tryFingerprint()
+  })
+  useEffect(() => { greet() }, [])
+
+  if (forgot) return <ForgotPinScreen onBack={() => setForgot(false)} />
+
+  const footer = (
+    <Row spread wrap>
+      <Button kind='quiet' onPress={() => setForgot(true)}>Forgot PIN?</Button>
+      <Button kind='quiet' onPress={signOut}>Sign out</Button>
+    </Row>
+  )
+  const corner = settings.fingerprint && { icon: mdiFingerprint, label: 'Use fingerprint', onPress: tryFingerprint }
+  return <PlainScreen footer={footer}><PinCheck prompt='Enter your PIN' corner={corner} onRight={unlock} /></PlainScreen>
+}

@@ -1,0 +1,16 @@
+import { mdiShieldAlertOutline } from '@mdi/js'
+import { useLock } from '../../../hooks/useLock.js'
+import { Button, IconDialog } from '../../Common/index.js'
+
+export function ResetCancelledDialog () {
+  const { resetWasCancelled, dismissResetNotice } = useLock()
+  return resetWasCancelled && (
+    <IconDialog
+      icon={mdiShieldAlertOutline}
+      title='Someone asked to remove your PIN'
+      message='Unlocking cancelled that request. Your PIN is still on.'
+      onClose={dismissResetNotice}
+      actions={<Button grow onPress={dismissResetNotice}>OK</Button>}
+    />
+  )
+}

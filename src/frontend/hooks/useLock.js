@@ -1,0 +1,59 @@
+import { createContext, useContext, useEffect, useState } from 'react'
+import { AppState } from 'react-native'
+import { canUseFingerprint } from '../platform/fingerprint'
+import { useAccount, useObservable } from './useSession.js'
+
+const AWAY_BEFORE_LOCKING_MS = 60_000
+
+export const CoveredByLockContext = createContext(false)
+
+/** True inside the app while the lock hides it, so that a dialog, which is drawn above everything, can hide too. */
+export const useIsCoveredByLock = () => useContext(CoveredByLockContext)
+
+/** `{ settings, locked, resetWasCancelled }` and the lock's actions. */
+export function useLock () {
+  const { lock: { state, close, ...actions }, api } = useAccount()
+  const serverNow = async () => new Date((await api.get('/health')).serverTime).getTime()
+  return {
+    ...useObservable(state),
+    ...actions,
+    askForReset: async () => actions.askForReset(await serverNow()),
+    finishReset: async () => actions.finishReset(await serverNow())
+  }
+}
+
+export function useLockingWhenAway () {
+  const { lock } = useAccount()
+  useEffect(() => {
+    let leftAt = null
+    const appState = AppState.addEventListener('change', state => {
+      if (state === 'background') leftAt ??= Date.now()
+      if (state !== 'active' || leftAt === null) return
+      // A clock that was turned back counts as a long absence.
+      const awayMs = Date.now() - leftAt
+      if (awayMs < 0 || awayMs >= AWAY_BEFORE_LOCKING_MS) lock.engage()
+      leftAt = null
+    })
+    return () => appState.remove()
+  }, [lock])
+}
+
+/** The seconds until another guess is allowed, counting down. */
+export function useLockPause () {
+  const { pauseLeftMs, settings } = useLock()
+  const [, tick] = useState(0)
+  const seconds = settings ? Math.ceil(pauseLeftMs() / 1000) : 0
+  const paused = seconds > 0
+  useEffect(() => {
+    if (!paused) return
+    const timer = setInterval(() => tick(count => count + 1), 1000)
+    return () => clearInterval(timer)
+  }, [paused])
+  return seconds
+}
+
+export function useCanUseFingerprint () {
+  const [can, setCan] = useState(false)
+  useEffect(() => { canUseFingerprint().then(setCan) }, [])
+  return can
+}

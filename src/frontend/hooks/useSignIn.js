@@ -1,0 +1,55 @@
+import { useEffect, useState } from 'react'
+import { localCode, rememberLocalCode } from '../helpers/localCode.js'
+import { publicApi } from '../helpers/session.js'
+import { useAction } from './useAction.js'
+import { useOnline } from './useOnline.js'
+import { useObservable, useSession } from './useSession.js'
+
+const DEFAULT_LOCAL_NAME = 'borrower'
+const GOOGLE_FAILED = 'Google sign-in did not work. Check your connection and try again.'
+
+const askHowToSignIn = () => publicApi.get('/auth/config')
+
+function localToken (typedName, code) {
+  const name = typedName.trim().toLowerCase().replace(/\s+/g, '-') || DEFAULT_LOCAL_NAME
+  if (!/^[a-z0-9-]+$/.test(name)) throw new Error('Use only the letters a to z, digits and dashes in the name.')
+  if (!code) throw new Error('Enter the sign-in code. It is at the end of the link that the server printed.')
+  return `local:${name}:${code}`
+}
+
+/** Signing in, in whichever way the server's `method` says: with Google, or with local mode's code. */
+export function useSignIn () {
+  const { signIn } = useSession()
+  const { code: knownCode } = useObservable(localCode)
+  const online = useOnline()
+  const [method, setMethod] = useState(null)
+  const { run, busy, error } = useAction(step => step())
+
+  // A failure here stays quiet: pressing the button asks again, and says why not.
+  useEffect(() => { askHowToSignIn().then(setMethod, () => {}) }, [online])
+
+  async function signInLocally (name, typedCode) {
+    const found = method ?? await askHowToSignIn()
+    setMethod(found)
+    if (found.mode !== 'local') return
+    // The whole link may have been pasted.
+    const code = knownCode ?? typedCode.trim().replace(/^.*#code=/, '')
+    try {
+      await signIn(localToken(name, code))
+      await rememberLocalCode(code)
+    } catch (refusal) {
+      if (refusal.status === 401) await rememberLocalCode(null)
+      throw refusal
+    }
+  }
+
+  return {
+    method,
+    busy,
+    error,
+    needsCode: !knownCode,
+    signInLocally: (name, code) => run(() => signInLocally(name, code)),
+    signInWithGoogle: idToken => run(() => signIn(idToken)),
+    reportGoogleFailure: () => run(() => Promise.reject(new Error(GOOGLE_FAILED)))
+  }
+}

@@ -1,0 +1,32 @@
+import { useMemo } from 'react'
+import { SYNC_VALUES } from '../helpers/store/recordStore.js'
+import { useStoreReading } from './useRecords.js'
+import { useAccount, useObservable } from './useSession.js'
+
+/** `{ waiting, parked, storageRefused, failing, syncNow }`. `syncNow()` resolves to whether it went through. */
+export function useSync () {
+  const { store, sync } = useAccount()
+  return { ...useObservable(store.status), ...useObservable(sync.status), syncNow: sync.syncNow }
+}
+
+/** Whether this phone has ever fetched all of the account's records. Until then its totals may be short. */
+export const useHasPulledOnce = () => useStoreReading(store => Boolean(store.getValue(SYNC_VALUES.pulledOnce)))
+
+/** The changes that the server refused, each of which can be sent again or given up. */
+export function useParkedRecords () {
+  const { store: { outbox, status }, sync } = useAccount()
+  const counts = useObservable(status)
+  const entries = useMemo(() => (counts.parked > 0 ? outbox.parked() : []), [outbox, counts])
+
+  function sendAgain (chosen) {
+    outbox.resend(chosen)
+    sync.syncNow()
+  }
+
+  function discard (entry) {
+    outbox.discard(entry)
+    sync.syncNow()
+  }
+
+  return { entries, sendAgain, discard }
+}
