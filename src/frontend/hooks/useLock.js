@@ -1,5 +1,6 @@
 import { createContext, useContext, useEffect, useState } from 'react'
 import { AppState } from 'react-native'
+import { fetchServerTime } from '../helpers/sync/syncOnce.js'
 import { canUseFingerprint } from '../platform/fingerprint'
 import { useAccount, useObservable } from './useSession.js'
 
@@ -12,13 +13,13 @@ export const useIsCoveredByLock = () => useContext(CoveredByLockContext)
 
 /** `{ settings, locked, resetWasCancelled }` and the lock's actions. */
 export function useLock () {
-  const { lock: { state, close, ...actions }, api } = useAccount()
-  const serverNow = async () => new Date((await api.get('/health')).serverTime).getTime()
+  const account = useAccount()
+  const { state, close, ...actions } = account.lock
   return {
     ...useObservable(state),
     ...actions,
-    askForReset: async () => actions.askForReset(await serverNow()),
-    finishReset: async () => actions.finishReset(await serverNow())
+    askForReset: async () => actions.askForReset(await fetchServerTime(account)),
+    finishReset: async () => actions.finishReset(await fetchServerTime(account))
   }
 }
 

@@ -2,6 +2,7 @@ import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { CoveredByLockContext, useLock, useLockingWhenAway } from '../../hooks/useLock.js'
 import { useIsNewAccount } from '../../hooks/useOnboarding.js'
+import { useStore } from '../../hooks/useRecords.js'
 import { useSession } from '../../hooks/useSession.js'
 import { useHasPulledOnce } from '../../hooks/useSync.js'
 import { ErrorState, Loading, PlainScreen } from '../Common/index.js'
@@ -38,7 +39,9 @@ function BehindLock ({ children }) {
 function AfterFirstSync ({ children }) {
   const hasPulledOnce = useHasPulledOnce()
   const isNewAccount = useIsNewAccount()
-  const [wentAhead, setWentAhead] = useState(false)
+  const store = useStore()
+  // Waiting changes mean that the borrower went ahead on an earlier visit.
+  const [wentAhead, setWentAhead] = useState(() => store.status.get().waiting > 0)
 
   if (wentAhead) return children
   if (!hasPulledOnce) return <FirstSyncScreen onGoAhead={() => setWentAhead(true)} />

@@ -4,7 +4,7 @@ import { useSession } from '../../hooks/useSession.js'
 import { useSignIn } from '../../hooks/useSignIn.js'
 import { GoogleButton } from '../../platform/GoogleButton'
 import { Button, Column, Hero, Icon, Notice, PlainScreen, Row, Sheet, TextField, Txt } from '../Common/index.js'
-import { DisclaimerText } from '../Help/DisclaimerText.jsx'
+import { DISCLAIMER_SUMMARY, DisclaimerText } from '../Help/DisclaimerText.jsx'
 
 const PROMISES = [
   { icon: mdiCalendarCheckOutline, words: 'See what you owe and what is due' },
@@ -26,9 +26,7 @@ function DisclaimerSummary () {
   const [open, setOpen] = useState(false)
   return (
     <Column gap='none'>
-      <Txt variant='small' tone='muted' centered>
-        Ahon is a planning tool. It does not lend, collect, repair credit or give legal or financial advice.
-      </Txt>
+      <Txt variant='small' tone='muted' centered>{DISCLAIMER_SUMMARY}</Txt>
       <Button kind='quiet' onPress={() => setOpen(true)}>Read the full disclaimer</Button>
       {open && <Sheet title='Disclaimer' onClose={() => setOpen(false)}><DisclaimerText /></Sheet>}
     </Column>

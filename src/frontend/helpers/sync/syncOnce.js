@@ -34,7 +34,7 @@ async function push ({ store, api, pageSize }) {
 
 /** The server read its clock between asking and hearing, so the phone's is moved only as far as that proves it wrong. */
 function correctClock (store, serverTime, askedAt) {
-  const time = new Date(serverTime).getTime()
+  const time = Date.parse(serverTime)
   const error = time - Math.min(Math.max(time, askedAt), store.now())
   if (error !== 0) store.setValue(SYNC_VALUES.clockOffset, (store.getValue(SYNC_VALUES.clockOffset) ?? 0) + error)
 }
@@ -61,9 +61,17 @@ async function pull ({ store, api }) {
 
 /** Sends what is waiting and fetches what is new. It throws if a call fails. */
 export async function syncOnce ({ store, api, pageSize = MAX_RECORDS_A_PUSH }) {
-  // A record counts as sent only within a known epoch, or a restore could drop it unnoticed.
-  if (store.getValue(SYNC_VALUES.epoch) !== undefined) await push({ store, api, pageSize })
+  // The pull comes first and last, so that the cursor covers all that was sent: that is how a restored server is noticed.
   await pull({ store, api })
-  await push({ store, api, pageSize })
+  if (store.status.get().waiting > 0) {
+    await push({ store, api, pageSize })
+    await pull({ store, api })
+  }
   await store.flush()
+}
+
+/** The server's own clock, for what must not trust the phone's. */
+export async function fetchServerTime ({ store, api }) {
+  const { serverTime } = await api.get('/sync', { since: store.getValue(SYNC_VALUES.cursor) })
+  return Date.parse(serverTime)
 }
