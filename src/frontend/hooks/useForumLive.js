@@ -1,0 +1,51 @@
+import { useQueryClient } from '@tanstack/react-query'
+import { useEffect, useSyncExternalStore } from 'react'
+import { AppState } from 'react-native'
+import { createEventHandler } from '../helpers/forumEvents.js'
+import { openForumSocket } from '../helpers/forumSocket.js'
+import { useApi } from './useApi.js'
+import { useForumProfile } from './useForumProfile.js'
+import { useOnline } from './useOnline.js'
+
+// One socket an account, shared by the screens that hold it.
+const connections = new WeakMap()
+
+function holdSocket (client, api) {
+  if (!connections.has(client)) {
+    const getUrl = async () => `${api.socketUrl}?token=${(await api.post('/auth/socket-token')).token}`
+    connections.set(client, { holders: 0, socket: openForumSocket({ getUrl, onEvent: createEventHandler(client, api) }) })
+  }
+  const connection = connections.get(client)
+  connection.holders++
+  function release () {
+    if (--connection.holders > 0) return
+    connection.socket.close()
+    connections.delete(client)
+  }
+  return { watch: connection.socket.watch, release }
+}
+
+function watchAppState (listener) {
+  const subscription = AppState.addEventListener('change', listener)
+  return () => subscription.remove()
+}
+
+/** Keeps the forum's cache live while the screen is mounted, online and in front, with a thread's events if one is named. */
+export function useForumLive (threadId) {
+  const api = useApi()
+  const client = useQueryClient()
+  const isOnline = useOnline()
+  const isInFront = useSyncExternalStore(watchAppState, () => AppState.currentState !== 'background')
+  const { suspension } = useForumProfile()
+  const shouldConnect = isOnline && isInFront && !suspension
+
+  useEffect(() => {
+    if (!shouldConnect) return
+    const { watch, release } = holdSocket(client, api)
+    const unwatch = threadId && watch(threadId)
+    return () => {
+      if (unwatch) unwatch()
+      release()
+    }
+  }, [client, api, threadId, shouldConnect])
+}

@@ -1,0 +1,33 @@
+import { REPORT_REASONS } from '../../shared/forum/constants.js'
+import { KEYS, dropItems, refresh } from '../helpers/forumCache.js'
+import { defineActions, optimistically } from './useForumActions.js'
+import { usePagedList } from './usePagedList.js'
+
+export const cardIdOf = ({ targetType, targetId }) => `${targetType}:${targetId}`
+
+export const useReportQueue = () => usePagedList({ queryKey: KEYS.queue, path: '/reports', idOf: cardIdOf })
+export const useModerationLog = () => usePagedList({ queryKey: KEYS.log, path: '/moderation/actions' })
+
+/** The author is told why, but a reporter's own words could give the reporter away, so only a preset is passed on. */
+const commonestPreset = reasons =>
+  reasons.filter(({ reason }) => REPORT_REASONS.includes(reason)).sort((left, right) => right.count - left.count)[0]?.reason
+
+/** `resolve` and `act` give the `{ actionId }` that `undo` takes. */
+export const useModeratorActions = defineActions((api, client) => {
+  const send = (path, body) => api.post(path, body).finally(() => { refresh(client, KEYS.all) })
+
+  return {
+    resolve (card, status) {
+      const { targetType, targetId, reasons } = card
+      const waiting = client.getQueryData(KEYS.queue)
+      return optimistically({
+        show: isWaiting => (isWaiting ? client.setQueryData(KEYS.queue, waiting) : dropItems(client, KEYS.queue, other => cardIdOf(other) === cardIdOf(card))),
+        before: true,
+        after: false,
+        request: () => send('/reports/resolution', { targetType, targetId, status, reason: status === 'upheld' ? commonestPreset(reasons) : undefined })
+      })
+    },
+    act: (target, action, details) => send('/moderation/actions', { ...target, action, ...details }),
+    undo: actionId => send(`/moderation/actions/${actionId}/undo`)
+  }
+})

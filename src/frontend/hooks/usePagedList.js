@@ -1,0 +1,35 @@
+import { useInfiniteQuery } from '@tanstack/react-query'
+import { useMemo } from 'react'
+import { useApi } from './useApi.js'
+
+const ownId = item => item.id
+
+/** One of the server's `{ items, nextCursor }` lists, as far as it has been read. `start` is sent for the first page only. */
+export function usePagedList ({ path, params, start, idOf = ownId, ...options }) {
+  const api = useApi()
+  const query = useInfiniteQuery({
+    queryFn: ({ pageParam }) => api.get(path, { ...params, ...(pageParam ? { cursor: pageParam } : start) }),
+    initialPageParam: '',
+    getNextPageParam: page => page.nextCursor,
+    getPreviousPageParam: page => page.previousCursor,
+    ...options
+  })
+  const { data, error, isError, isFetching, refetch, hasNextPage, hasPreviousPage } = query
+
+  // Pages can overlap after a live insert, so each item is kept once.
+  const items = useMemo(() => [...new Map(data?.pages.flatMap(page => page.items.map(item => [idOf(item), item]))).values()], [data, idOf])
+
+  return {
+    items,
+    error,
+    isError,
+    isFetching,
+    refetch,
+    isLoaded: Boolean(data),
+    isLoading: query.isPending,
+    hasMore: hasNextPage,
+    hasEarlier: hasPreviousPage,
+    loadMore: () => hasNextPage && !isFetching && query.fetchNextPage(),
+    loadEarlier: () => query.fetchPreviousPage()
+  }
+}

@@ -1,0 +1,39 @@
+import { KEYS, dropReply, expireLists, placeReply, refresh } from '../helpers/forumCache.js'
+import { defineActions, postOnce } from './useForumActions.js'
+import { usePagedList } from './usePagedList.js'
+
+export const replyPath = replyId => `/replies/${encodeURIComponent(replyId)}`
+
+/** A thread's replies, starting at the number `from`. Nothing is fetched until that is known. */
+export const useReplies = (threadId, from) => usePagedList({
+  queryKey: [...KEYS.replies(threadId), from],
+  path: '/replies',
+  params: { threadId },
+  start: { from },
+  enabled: from !== undefined,
+  gcTime: 0
+})
+
+export const useReplyActions = defineActions((api, client) => {
+  function noteChange (threadId) {
+    refresh(client, KEYS.thread(threadId))
+    expireLists(client)
+  }
+
+  function keep (reply) {
+    placeReply(client, reply)
+    noteChange(reply.threadId)
+    return reply
+  }
+
+  return {
+    postReply: async (fields, isRetry) => keep(await postOnce(api, '/replies', fields, { isRetry, editable: ['body', 'helpCard'] })),
+    editReply: async (replyId, { body, helpCard }) => keep(await api.patch(replyPath(replyId), { body, helpCard })),
+
+    async deleteReply ({ id, threadId }) {
+      await api.delete(replyPath(id))
+      dropReply(client, threadId, id)
+      noteChange(threadId)
+    }
+  }
+})
