@@ -2,6 +2,7 @@
 import { budgetLineSchema } from './records.js'
 
 const TERM_NAMES = Object.keys(budgetLineSchema.fields)
+const AS_THE_TERMS_SAY = { label: undefined, amount: undefined, date: undefined }
 
 // Ids are derived, so two phones changing the same occurrence write one record.
 const childId = (lineId, on) => `${lineId}:${on}`
@@ -17,16 +18,21 @@ const lineChange = (id, terms) => ({
 
 export const addLine = (id, terms) => [lineChange(id, terms)]
 
-/** Sets `label`, `amount`, `date`, `skipped` or `paid` for this occurrence alone. */
-export const changeOnce = ({ lineId, on }, fields) =>
-  [{ collection: 'budgetExceptions', id: childId(lineId, on), data: { lineId, on, ...fields } }]
+const exceptionChange = (line, on, fields) =>
+  ({ collection: 'budgetExceptions', id: childId(line.id, on), data: { lineId: line.id, on, ...fields } })
+
+/**
+ * Sets `label`, `amount`, `date`, `skipped` or `paid` for this occurrence alone.
+ * Here and below, `history` is the line's `{ line, revisions, exceptions }`.
+ */
+export const changeOnce = (occurrence, history, fields) => [exceptionChange(history.line, occurrence.on, fields)]
 
 function replaceFrom (on, { line, revisions }, terms) {
   const superseded = revisions.filter(revision => revision.on > on).map(removal('budgetRevisions'))
   return [{ collection: 'budgetRevisions', id: childId(line.id, on), data: { lineId: line.id, on, terms } }, ...superseded]
 }
 
-/** New terms for this occurrence and all after it. `history` is the line's `{ line, revisions, exceptions }`. */
+/** New terms for this occurrence and all after it. */
 export function changeOnward (occurrence, history, terms) {
   const { line, revisions, exceptions } = history
   const from = terms.date < occurrence.on ? terms.date : occurrence.on
@@ -35,8 +41,8 @@ export function changeOnward (occurrence, history, terms) {
     : replaceFrom(from, history, terms)
 
   const hasException = exceptions.some(({ on }) => on === occurrence.on)
-  const resetException = hasException ? changeOnce(occurrence, { label: undefined, amount: undefined, date: undefined }) : []
-  const movePaidMark = occurrence.paid && terms.date !== occurrence.on ? changeOnce({ lineId: line.id, on: terms.date }, { paid: true }) : []
+  const resetException = hasException ? [exceptionChange(line, occurrence.on, AS_THE_TERMS_SAY)] : []
+  const movePaidMark = occurrence.paid && terms.date !== occurrence.on ? [exceptionChange(line, terms.date, { paid: true })] : []
   return [...rewrite, ...resetException, ...movePaidMark]
 }
 

@@ -57,3 +57,9 @@ export function occurrencesIn ({ lines, revisions, exceptions }, range) {
   }
   return occurrences.sort((left, right) => compareText(left.date, right.date) || compareNames(left.label, right.label))
 }
+
+/** The one occurrence that a line's rule puts on the day `on`, or undefined. */
+export function occurrenceOn ({ line, revisions, exceptions }, on) {
+  const [slot] = scheduled(line, revisions, { start: on, end: on })
+  return slot && toOccurrence(line.id, slot, exceptions.find(exception => exception.on === on))
+}

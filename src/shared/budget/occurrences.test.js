@@ -6,9 +6,10 @@ import { PERIOD_KINDS, nextPeriod, periodOf } from '../periods.js'
 import { COLLECTIONS } from '../records/collections.js'
 import { findProblems } from '../records/fields.js'
 import { addLine, changeOnce, changeOnward, endOnward } from './lineChanges.js'
+import { answersFrom, termsFrom } from './lineTerms.js'
 import { occurrencesIn } from './occurrences.js'
 import { LINE_REPEATS } from './records.js'
-import { describeRepeat, keptMonthDay } from './repeats.js'
+import { describeRepeat } from './repeats.js'
 
 const SEEDED = { seed: 4, numRuns: 150 }
 const YEAR = { start: '2027-01-01', end: '2027-12-31' }
@@ -52,6 +53,11 @@ describe('repeats', () => {
     assert.ok(book.on('2028-02-29'))
   })
 
+  test('monthly from April 30 keeps to the 30th unless the last day is chosen', () => {
+    const mayOf = onLastDay => datesOf(bookWith(termsFrom({ ...RENT, date: '2027-04-30', onLastDay })).within(periodOf('month', '2027-05-01')))
+    assert.deepEqual([mayOf(false), mayOf(true)], [['2027-05-30'], ['2027-05-31']])
+  })
+
   test('pay that starts on February’s last day goes on to the 15th and 30th', () => {
     const pay = { ...RENT, date: '2027-02-28', repeat: 'cutoff' }
     assert.deepEqual(datesOf(bookWith(pay).within(untilApril)), ['2027-02-28', '2027-03-15', '2027-03-30', '2027-04-15', '2027-04-30'])
@@ -81,14 +87,14 @@ describe('repeats', () => {
 describe('changing a recurring line', () => {
   test('this time only leaves every other month alone', () => {
     const book = bookWith(RENT)
-    book.commit(changeOnce(book.on('2027-02-05'), { amount: 450_000 }))
-    book.commit(changeOnce(book.on('2027-03-05'), { skipped: true }))
+    book.commit(changeOnce(book.on('2027-02-05'), book.history(), { amount: 450_000 }))
+    book.commit(changeOnce(book.on('2027-03-05'), book.history(), { skipped: true }))
     assert.deepEqual(pesosOf(book.within(untilApril)), [5000, 4500, 5000])
   })
 
   test('one occurrence moved to another month counts there alone', () => {
     const book = bookWith(RENT)
-    book.commit(changeOnce(book.on('2027-02-05'), { date: '2027-01-30' }))
+    book.commit(changeOnce(book.on('2027-02-05'), book.history(), { date: '2027-01-30' }))
     assert.deepEqual(datesOf(book.within(periodOf('month', '2027-01-01'))), ['2027-01-05', '2027-01-30'])
     assert.deepEqual(book.within(periodOf('month', '2027-02-01')), [])
   })
@@ -96,7 +102,7 @@ describe('changing a recurring line', () => {
   test('from now on replaces later changes and this time’s own amount', () => {
     const book = bookWith(RENT)
     book.commit(changeOnward(book.on('2027-04-05'), book.history(), { ...RENT, date: '2027-04-05', amount: 700_000 }))
-    book.commit(changeOnce(book.on('2027-03-05'), { amount: 100, paid: true }))
+    book.commit(changeOnce(book.on('2027-03-05'), book.history(), { amount: 100, paid: true }))
     book.commit(changeOnward(book.on('2027-03-05'), book.history(), { ...RENT, date: '2027-03-05', amount: 550_000 }))
     assert.deepEqual(pesosOf(book.within(untilApril)), [5000, 5000, 5500, 5500])
     assert.equal(book.on('2027-03-05').paid, true)
@@ -124,7 +130,7 @@ describe('changing a recurring line', () => {
       const range = { start: terms.date, end: addDays(terms.date, 500) }
       const before = book.within(range)
       const chosen = before[pick % before.length]
-      book.commit(changeOnward(chosen, book.history(), { ...terms, date: chosen.on, monthDay: keptMonthDay(terms), amount: 100 }))
+      book.commit(changeOnward(chosen, book.history(), termsFrom({ ...answersFrom(chosen), amount: 100 }, chosen)))
       assert.deepEqual(datesOf(book.within(range)), datesOf(before))
       assert.deepEqual(pesosOf(book.within(range)), before.map(({ on }) => (on < chosen.on ? 5000 : 1)))
     }), SEEDED)

@@ -1,0 +1,22 @@
+import { useNotificationPermission } from '../../hooks/useNotificationPermission.js'
+import { useProfile } from '../../hooks/useProfile.js'
+import { Column, DateField, Notice, Txt } from '../Common/index.js'
+import { PermissionHint } from './PermissionHint.jsx'
+
+export function ReminderSettings () {
+  const { profile, updateProfile } = useProfile()
+  const { permission, deliveryNote } = useNotificationPermission()
+  return (
+    <Column gap='md'>
+      <DateField
+        mode='time'
+        label='Reminder time'
+        hint='The day before and on the day, for each debt or bill with its reminder on. A reminder names no lender or amount.'
+        value={profile.reminderTime}
+        onChange={reminderTime => reminderTime && updateProfile({ reminderTime })}
+      />
+      {permission === 'granted' ? <Notice tone='good'>Notifications are allowed.</Notice> : <PermissionHint />}
+      {deliveryNote && <Txt variant='small' tone='muted'>{deliveryNote}</Txt>}
+    </Column>
+  )
+}

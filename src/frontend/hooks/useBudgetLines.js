@@ -1,0 +1,35 @@
+import { useMemo } from 'react'
+import { addLine, changeOnce, changeOnward, endOnward } from '../../shared/budget/lineChanges.js'
+import { occurrenceOn } from '../../shared/budget/occurrences.js'
+import { useRecordGroups, useRecords, useStore } from './useRecords.js'
+
+/** Every budget line with its changes, as shared/budget reads them. */
+export function useBudgetBook () {
+  const lines = useRecords('budgetLines')
+  const revisions = useRecordGroups('budgetRevisions', 'lineId')
+  const exceptions = useRecordGroups('budgetExceptions', 'lineId')
+  return useMemo(() => ({ lines, revisions, exceptions }), [lines, revisions, exceptions])
+}
+
+function actionsOn (store) {
+  function historyOf (lineId) {
+    const line = store.get('budgetLines', lineId)
+    if (!line) throw new Error('This line was deleted on another phone.')
+    const childrenIn = collection => store.groups(collection, 'lineId').get(lineId) ?? []
+    return { line, revisions: childrenIn('budgetRevisions'), exceptions: childrenIn('budgetExceptions') }
+  }
+
+  return {
+    find: (lineId, on) => store.get('budgetLines', lineId) && occurrenceOn(historyOf(lineId), on),
+    add: (id, terms) => store.commit(addLine(id, terms)),
+    changeOnce: (occurrence, fields) => store.commit(changeOnce(occurrence, historyOf(occurrence.lineId), fields)),
+    changeOnward: (occurrence, terms) => store.commit(changeOnward(occurrence, historyOf(occurrence.lineId), terms)),
+    endOnward: occurrence => store.commit(endOnward(occurrence, historyOf(occurrence.lineId)))
+  }
+}
+
+/** Finds an occurrence and changes lines. Each change returns `{ undo }`. */
+export function useBudgetLineActions () {
+  const store = useStore()
+  return useMemo(() => actionsOn(store), [store])
+}

@@ -1,0 +1,15 @@
+import { useMemo } from 'react'
+import { savedUpTo } from '../../shared/budget/budget.js'
+import { estimateHabits } from '../../shared/habits/estimateHabits.js'
+import { useMonthlyBudget } from './useBudget.js'
+import { useBudgetBook } from './useBudgetLines.js'
+import { useDebts } from './useDebts.js'
+import { useToday } from './useToday.js'
+
+export function useHabits () {
+  const debts = useDebts()
+  const book = useBudgetBook()
+  const month = useMonthlyBudget()
+  const today = useToday()
+  return useMemo(() => estimateHabits({ debts, month, saved: savedUpTo(today, book), today }), [debts, book, month, today])
+}

@@ -1,0 +1,62 @@
+import { minimumsIn } from '../debts/dues.js'
+import { sumBy } from '../money.js'
+import { compareNames, compareText } from '../text.js'
+import { occurrencesIn } from './occurrences.js'
+import { EXPENSE_CATEGORIES } from './records.js'
+
+const EARLIEST_DAY = '1900-01-01'
+
+const amountOf = ({ amount }) => amount
+
+/** The figures that a period's occurrences, grocery line and minimums come to. A negative room is a shortfall. */
+export function totalsOf (occurrences, groceries, minimums) {
+  const totalIn = categories => sumBy(occurrences.filter(({ category }) => categories.includes(category)), amountOf)
+  const income = totalIn(['income'])
+  const savings = totalIn(['savings'])
+  const expenses = totalIn(EXPENSE_CATEGORIES) + groceries
+  const capacity = income - savings - expenses
+  return {
+    income,
+    savings,
+    groceries,
+    expenses,
+    minimums,
+    capacity,
+    room: capacity - minimums,
+    hasIncome: income > 0,
+    minimumsExceedCapacity: minimums > 0 && capacity < minimums
+  }
+}
+
+/** Each debt with a minimum in the period, paid or not, as `{ debt, dues, amount, left }`, soonest first. */
+export function minimumsByDebt (period, debts) {
+  return debts
+    .map(debt => {
+      const dues = minimumsIn(debt, period)
+      return { debt, dues, amount: sumBy(dues, amountOf), left: sumBy(dues, due => due.left) }
+    })
+    .filter(({ amount }) => amount > 0)
+    .sort((left, right) => compareText(left.dues[0].day, right.dues[0].day) || compareNames(left.debt.lenderName, right.debt.lenderName))
+}
+
+/** The budget of any `{ start, end }`, from the budget's lines, the derived debts and the grocery line. */
+export function budgetFor (period, { book, debts, groceryLineOf }) {
+  const occurrences = occurrencesIn(book, period)
+  const groceryLine = groceryLineOf(period)
+  const debtMinimums = minimumsByDebt(period, debts)
+  return {
+    period,
+    occurrences,
+    groceryLine,
+    debtMinimums,
+    hasData: occurrences.length + groceryLine.plans.length + debtMinimums.length > 0,
+    ...totalsOf(occurrences, groceryLine.amount, sumBy(debtMinimums, amountOf))
+  }
+}
+
+/** Everything that savings lines have put aside up to and including `today`. */
+export function savedUpTo (today, book) {
+  const lines = book.lines.filter(({ id, category }) => category === 'savings' || book.revisions.has(id))
+  const occurrences = occurrencesIn({ ...book, lines }, { start: EARLIEST_DAY, end: today })
+  return totalsOf(occurrences, 0, 0).savings
+}
