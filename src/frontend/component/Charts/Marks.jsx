@@ -1,0 +1,20 @@
+import { Suspense, lazy } from 'react'
+import { AfterPaint, Txt } from '../Common/index.js'
+
+function NotDownloaded () {
+  return <Txt variant='small' tone='muted' centered>Reload with internet to draw this chart.</Txt>
+}
+
+// One download for all three, because what two lazy modules share would move into the first download.
+const lazyMarks = name => lazy(() => import('./drawing/index.js').then(
+  drawing => ({ default: drawing[name] }),
+  () => ({ default: NotDownloaded })
+))
+
+const MARKS = { lines: lazyMarks('Lines'), bars: lazyMarks('Bars'), ring: lazyMarks('Ring') }
+
+/** A chart's lines, bars or ring. The chart library is large, so it loads only after the screen has been drawn. */
+export function Marks ({ kind, ...props }) {
+  const Drawing = MARKS[kind]
+  return <AfterPaint><Suspense><Drawing {...props} /></Suspense></AfterPaint>
+}
