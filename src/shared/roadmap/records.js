@@ -1,1 +1,23 @@
-export const roadmapCollections = {}
+import { STRATEGIES } from '../debts/projection.js'
+import { debtSchema } from '../debts/records.js'
+import { centavos, day, instant, listOf, oneOf, recordId, shape } from '../records/fields.js'
+
+const positionSchema = shape({
+  debtId: recordId().required(),
+  day: day().required(),
+  balance: centavos(1).required(),
+  overdue: centavos().required(),
+  ...debtSchema.pick(['monthlyRatePct', 'minPayment', 'dueDay', 'schedule']).fields,
+  firstDue: shape({ day: day().required(), left: centavos().required(), interest: centavos().required() }).required()
+})
+
+// The whole schedule follows from the positions and the two choices, so freezing them freezes it.
+const roadmapPlanSchema = shape({
+  strategy: oneOf(STRATEGIES).required(),
+  extraMonthly: centavos().required(),
+  createdAt: instant().required(),
+  projectedFreeDate: day(),
+  positions: listOf(positionSchema).min(1).required()
+})
+
+export const roadmapCollections = { roadmapPlans: { schema: roadmapPlanSchema } }

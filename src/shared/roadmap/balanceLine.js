@@ -1,0 +1,60 @@
+// What was owed, running on into what will be: the points of a balance chart and the rows of a month-by-month table.
+import { addMonths, dayInMonth, monthOf, monthsBetween } from '../calendar.js'
+import { balanceOn } from '../debts/debt.js'
+import { sumBy } from '../money.js'
+
+const MONTHS_BACK = 24
+const MOST_POINTS = 48
+
+/** A projection with no end is shown this far, since a growing balance soon dwarfs the rest. */
+export const MONTHS_SHOWN_WITHOUT_END = 24
+
+/** `{ month, paid, interest, balance }` for each calendar month from this one to the last payment. */
+export function monthByMonth ({ courses, freeOn }, today) {
+  const first = monthOf(today)
+  const count = freeOn ? monthsBetween(first, freeOn) + 1 : MONTHS_SHOWN_WITHOUT_END
+  const rows = Array.from({ length: count }, (_, index) => ({ month: addMonths(first, index), paid: 0, interest: 0 }))
+  for (const { payments } of courses) {
+    for (const { day, amount, interest } of payments) {
+      const row = rows[monthsBetween(first, day)]
+      if (!row) break
+      row.paid += amount
+      row.interest += interest
+    }
+  }
+  let balance = sumBy(courses, ({ position }) => position.balance)
+  return rows.map(row => {
+    balance += row.interest - row.paid
+    return { ...row, balance: Math.max(0, balance) }
+  })
+}
+
+function pastPoints (debts, lastDay) {
+  const since = debts.map(debt => debt.trackedSince).sort()[0]
+  const months = Math.max(0, monthsBetween(since, lastDay))
+  const points = []
+  if (months <= MONTHS_BACK) {
+    const opening = sumBy(debts, debt => (debt.trackedSince === since ? debt.openingBalance : 0))
+    points.push({ kind: 'opening', day: since, balance: opening })
+  }
+  for (let back = Math.min(months, MONTHS_BACK); back > 0; back--) {
+    const day = dayInMonth(addMonths(monthOf(lastDay), -back), 31)
+    points.push({ kind: 'past', day, balance: sumBy(debts, debt => balanceOn(debt, day)) })
+  }
+  return points
+}
+
+/**
+ * `{ kind: opening | past | now | projected, day, balance }`, oldest first. `rows` come from monthByMonth.
+ * Once all is paid, the line ends on the day that it reached zero.
+ */
+export function balanceLine (debts, rows, today) {
+  const balance = sumBy(debts, debt => debt.balance)
+  const now = { kind: 'now', day: balance > 0 ? today : debts.map(debt => debt.paidOffOn).sort().at(-1), balance }
+  const past = pastPoints(debts, now.day).filter(point => point.day < now.day || point.balance !== balance)
+  const projected = rows.map(row => ({ kind: 'projected', day: dayInMonth(row.month, 31), balance: row.balance }))
+
+  const stride = Math.ceil((past.length + 1 + projected.length) / MOST_POINTS)
+  const thinned = points => points.filter((_, index) => (points.length - 1 - index) % stride === 0)
+  return [...thinned([...past, now]), ...thinned(projected)]
+}

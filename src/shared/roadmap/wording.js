@@ -1,0 +1,33 @@
+import { dayOfMonth, daysBetween, formatMonth, monthOf, monthsBetween } from '../calendar.js'
+import { formatMoney } from '../money.js'
+import { countOf } from '../text.js'
+
+export const NEVER = 'never pays off at this amount'
+export const STRATEGY_NAMES = { snowball: 'Smallest balance first', avalanche: 'Highest rate first' }
+
+/** When a roadmap or one of its courses ends: "Dec 2027", or why it does not. */
+export function describeEnd ({ freeOn, neverAtThisAmount }) {
+  if (freeOn) return formatMonth(monthOf(freeOn))
+  return neverAtThisAmount ? NEVER : 'over 30 years'
+}
+
+export function describeMonths (months) {
+  if (months < 24) return countOf(months, 'month')
+  const years = countOf(Math.floor(months / 12), 'year')
+  return months % 12 === 0 ? years : `${years} ${countOf(months % 12, 'month')}`
+}
+
+/** "today", "in 9 days", "in 12 months". A part of a month counts as one. */
+export function describeWait (today, day) {
+  const days = daysBetween(today, day)
+  if (days === 0) return 'today'
+  if (days <= 45) return `in ${countOf(days, 'day')}`
+  return `in ${describeMonths(monthsBetween(today, day) + (dayOfMonth(day) > dayOfMonth(today) ? 1 : 0))}`
+}
+
+/** "3 months sooner and ₱512.00 less interest", or '' when it saves neither. */
+export function describeSaving ({ months, interest }) {
+  const sooner = months > 0 && `${describeMonths(months)} sooner`
+  const cheaper = interest > 0 && `${formatMoney(interest)} less interest`
+  return [sooner, cheaper].filter(Boolean).join(' and ')
+}
