@@ -29,10 +29,21 @@ async function migrateInTurn (pool, migrations) {
   }
 }
 
+/** Drizzle's own keeps its connection for good when BEGIN fails, so a restart of PostgreSQL could use up the pool. */
+const transactionOn = pool => async (work, options) => {
+  const client = await pool.connect()
+  try {
+    return await drizzle(client).transaction(work, options)
+  } finally {
+    client.release()
+  }
+}
+
 export async function openPostgres (connectionString, migrations) {
   const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT_MS, keepAlive: true })
   pool.on('error', ignoreDroppedConnection)
   pool.on('connect', client => client.on('error', ignoreDroppedConnection))
   await migrateInTurn(pool, migrations)
-  return { db: drizzle(pool), close: () => pool.end() }
+  const db = Object.assign(drizzle(pool), { transaction: transactionOn(pool) })
+  return { db, close: () => pool.end() }
 }

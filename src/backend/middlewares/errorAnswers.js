@@ -15,8 +15,8 @@ function asRefusal (error) {
   return new Refusal(500, 'Something went wrong on the server. Try again in a moment.')
 }
 
-export function answerUnknownRoute () {
-  throw new Refusal(404, 'There is nothing at this address.')
+export function answerUnknownRoute (req, res, next) {
+  next(new Refusal(404, 'There is nothing at this address.'))
 }
 
 export function answerError (error, req, res, next) {

@@ -1,5 +1,6 @@
-import { relative, sep } from 'node:path'
+import { extname, relative, sep } from 'node:path'
 import expressStaticGzip from 'express-static-gzip'
+import { answerUnknownRoute } from './errorAnswers.js'
 
 const HASHED_FOLDERS = ['_expo', 'assets']
 
@@ -23,7 +24,8 @@ export function serveWebApp (webDir) {
     const isApiCall = req.headers.authorization || !['GET', 'HEAD'].includes(req.method)
     if (isApiCall) return next()
     serveFile(req, res, error => {
-      if (error || !prefersPage(req)) return next(error)
+      if (error) return next(error)
+      if (!prefersPage(req)) return extname(req.path) ? answerUnknownRoute(req, res, next) : next()
       req.url = '/index.html'
       serveFile(req, res, next)
     })

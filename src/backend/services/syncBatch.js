@@ -1,8 +1,9 @@
 import { COLLECTIONS } from '../../shared/records/collections.js'
 import { MAX_CLOCK_LEAD_MS, recordKey, supersedes } from '../../shared/records/merge.js'
 
-export const MAX_RECORDS_AN_ACCOUNT = 200_000
+const MAX_RECORDS_AN_ACCOUNT = 200_000
 const RESET_WRITES_REMEMBERED = 20
+const PARENT_COLLECTIONS = new Set(Object.values(COLLECTIONS).map(({ parent }) => parent?.collection))
 
 const isLive = record => record !== undefined && !record.deleted
 const isFinallyDeleted = record => record?.deleted === true && COLLECTIONS[record.collection].deleteIsFinal
@@ -60,7 +61,7 @@ export class SyncBatch {
     return { outcome: 'saved', record: isAhead ? incoming : undefined }
   }
 
-  /** The keys of the records finally deleted since the last call. Their children are still to be deleted. */
+  /** The keys of the parents finally deleted since the last call. Their children are still to be deleted. */
   takeNewlyDeletedKeys () {
     return this.#newlyDeletedKeys.splice(0)
   }
@@ -93,6 +94,6 @@ export class SyncBatch {
     this.#rows.set(key, row)
     this.#changed.set(key, row)
     this.recordCount += Number(isLive(record)) - Number(isLive(before?.record))
-    if (isFinallyDeleted(record)) this.#newlyDeletedKeys.push(key)
+    if (isFinallyDeleted(record) && PARENT_COLLECTIONS.has(record.collection)) this.#newlyDeletedKeys.push(key)
   }
 }

@@ -1,0 +1,77 @@
+import assert from 'node:assert/strict'
+import { after, test } from 'node:test'
+import jwt from 'jsonwebtoken'
+import { callerAt, startTestServer } from '../support/server.js'
+
+const tokenSecret = 'a secret that only this test knows'
+const server = await startTestServer({ tokenSecret })
+after(server.stop)
+
+const statusWith = async token => (await callerAt(server.url, token)('GET', '/account')).status
+const lifeOf = token => jwt.decode(token).exp - jwt.decode(token).iat
+
+test('each local name is one account, and only "moderator" moderates', async () => {
+  const [ana, again, moderator] = await Promise.all(['ana', 'ana', 'moderator'].map(server.signIn))
+  assert.deepEqual(ana.user, { id: again.user.id, googleSubject: 'local:ana', displayName: 'ana', isModerator: false, deletionRequestedAt: null })
+  assert.equal(moderator.user.isModerator, true)
+  assert.deepEqual((await ana.call('GET', '/account')).body, ana.user)
+})
+
+test('the sign-in method is told without the code', async () => {
+  assert.deepEqual((await server.call('GET', '/auth/config')).body, { mode: 'local' })
+})
+
+test('a token must be ours, unexpired and meant for the API', async () => {
+  const ana = await server.signIn('ana')
+  const claims = jwt.decode(ana.token)
+  const { token: socketToken } = (await ana.call('POST', '/auth/socket-token')).body
+  const refused = [
+    undefined,
+    'nonsense',
+    socketToken,
+    jwt.sign(claims, 'another secret'),
+    jwt.sign(claims, '', { algorithm: 'none' }),
+    jwt.sign({ ...claims, exp: claims.iat - 1 }, tokenSecret)
+  ]
+  for (const token of refused) assert.equal(await statusWith(token), 401)
+  assert.equal(lifeOf(socketToken), 60)
+
+  const { accessToken } = (await ana.call('POST', '/auth/renewal')).body
+  assert.equal(await statusWith(accessToken), 200)
+  assert.equal(lifeOf(accessToken), 30 * 86_400)
+})
+
+test('a deletion request ends every sign-in, and can be cancelled after a new one', async () => {
+  const [phone, tablet] = [await server.signIn('ben'), await server.signIn('ben')]
+  await phone.call('POST', '/account/deletion')
+  assert.deepEqual([await statusWith(phone.token), await statusWith(tablet.token)], [401, 401])
+
+  const returned = await server.signIn('ben')
+  assert.ok(returned.user.deletionRequestedAt)
+  assert.deepEqual((await returned.call('DELETE', '/account/deletion')).body, phone.user)
+  assert.equal(await statusWith(phone.token), 401)
+})
+
+test('an unlock is granted once, and spent only by its owner', async () => {
+  const [ana, cora] = [await server.signIn('ana'), await server.signIn('cora')]
+  const grant = async feature => (await ana.call('POST', '/unlocks', { feature })).body
+  const unlock = await grant('pdf')
+  assert.deepEqual(await grant('pdf'), unlock)
+  assert.match((await grant('everything')).message, /feature/)
+  assert.equal((await cora.call('POST', `/unlocks/${unlock.id}/use`)).status, 404)
+  assert.deepEqual((await ana.call('GET', '/unlocks')).body, { items: [unlock], nextCursor: null })
+
+  assert.ok((await ana.call('POST', `/unlocks/${unlock.id}/use`)).body.usedAt)
+  assert.deepEqual((await ana.call('GET', '/unlocks')).body.items, [])
+  assert.notEqual((await grant('pdf')).id, unlock.id)
+})
+
+test('only failed sign-ins are rate limited', async () => {
+  await Promise.all(Array.from({ length: 30 }, (_, index) => server.signIn(`member-${index}`)))
+  const statuses = []
+  for (const idToken of ['local:ana', `local:Ana:${server.code}`, ...Array(19).fill('local:ana:wrong')]) {
+    statuses.push((await server.call('POST', '/auth/google', { idToken })).status)
+  }
+  assert.deepEqual(statuses, [...Array(20).fill(401), 429])
+  assert.equal(await statusWith((await server.signIn('ana')).token), 200)
+})

@@ -1,0 +1,46 @@
+import assert from 'node:assert/strict'
+import { mkdirSync, writeFileSync } from 'node:fs'
+import { join } from 'node:path'
+import { test } from 'node:test'
+import { assertSurvivesKills } from '../support/crashes.js'
+import { scratchFolder } from '../support/scratch.js'
+import { callerAt, spawnServer, startTestServer } from '../support/server.js'
+
+const DATA_DIR = scratchFolder()
+
+test('a first start that was cut short is begun again', async () => {
+  mkdirSync(join(DATA_DIR, 'database'))
+  writeFileSync(join(DATA_DIR, 'database', 'PG_VERSION'), '')
+  writeFileSync(join(DATA_DIR, 'database-unfinished'), '')
+  const server = await spawnServer({ env: { DATA_DIR } })
+  assert.equal((await server.call('GET', '/health')).status, 200)
+  await server.stop()
+})
+
+test('a second process on the same folder is refused, and the link and sign-ins outlast a kill', async t => {
+  const first = await spawnServer({ env: { DATA_DIR } })
+  t.after(first.kill)
+  const { token } = await first.signIn('ben')
+  await assert.rejects(spawnServer({ env: { DATA_DIR } }), { message: /^Another Ahon process is already using .*folder\.\n$/ })
+
+  await first.kill()
+  const second = await spawnServer({ env: { DATA_DIR } })
+  t.after(second.stop)
+  assert.equal(second.code, first.code)
+  assert.equal((await callerAt(second.url, token)('GET', '/account')).status, 200)
+})
+
+test('kill -9 during writes loses nothing that was acknowledged', () => assertSurvivesKills({ DATA_DIR }))
+
+test('a bad setting or a port in use gets a plain message', async t => {
+  const refusal = (env, message) => assert.rejects(spawnServer({ env: { DATA_DIR, ...env } }), { message })
+  await refusal({ PORT: 'eighty' }, /^PORT must be a number.*\n$/)
+  await refusal({ HOST: '0.0.0.0' }, /^Local mode serves this machine only.*\n$/)
+
+  const other = await startTestServer()
+  t.after(other.stop)
+  await refusal({ PORT: String(other.port) }, /^Port \d+ is already in use.*\n$/)
+})
+
+test('public mode refuses a database of local mode', () =>
+  assert.rejects(startTestServer({ dataDir: DATA_DIR, mode: 'public' }), /belongs to local mode/))
