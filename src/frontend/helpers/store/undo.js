@@ -6,14 +6,17 @@ const parentIdOf = ({ collection, data }) => data[COLLECTIONS[collection].parent
 const isLive = entry => Boolean(entry) && !entry.deleted
 const blanked = data => Object.fromEntries(Object.keys(data).map(field => [field, undefined]))
 
-/** Old id → new id, for each record that cannot come back under its own. Parents come before their children in `steps`. */
+/**
+ * Old id → new id, for each finally-deleted record and all its children: under an old id, a child could still be
+ * deleted by whoever hears of its parent's deletion first. Parents come before their children in `steps`.
+ */
 function chooseNewIds (steps, newId) {
   const newIds = new Map()
   for (const { before, after } of steps) {
     if (!isLive(before) || !after.deleted) continue
     const parentId = parentIdOf(before)
     if (newIds.has(parentId) && before.id.includes(parentId)) newIds.set(before.id, before.id.replace(parentId, newIds.get(parentId)))
-    else if (isFinalTombstone(after)) newIds.set(before.id, newId())
+    else if (newIds.has(parentId) || isFinalTombstone(after)) newIds.set(before.id, newId())
   }
   return newIds
 }
