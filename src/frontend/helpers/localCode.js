@@ -1,6 +1,6 @@
 // Local mode's sign-in code, remembered so that signing out or reloading does not ask for it again.
+import { watchLinkCode } from '../platform/addressBar'
 import { readSecret, writeSecret } from '../platform/secrets'
-import { watchLinkCode } from '../platform/serverAddress'
 import { keyOnThisServer } from './account.js'
 import { createObservable } from './observable.js'
 

@@ -1,4 +1,5 @@
 import { jwtDecode } from 'jwt-decode'
+import { forgetOpenPage } from '../platform/addressBar'
 import { readSecret, watchSecret, writeSecret } from '../platform/secrets'
 import { serverUrl } from '../platform/serverAddress'
 import { eraseAccountFromPhone, keyOnThisServer, openAccount } from './account.js'
@@ -36,7 +37,7 @@ export function createSession () {
     if (next && former?.userId === next.user.id) return state.update({ user: next.user })
 
     state.update({ status: next ? 'loading' : 'signedOut', user: null, account: null, notice, cannotOpen: false })
-    await former?.close()
+    if (former) await former.close().then(forgetOpenPage)
     if (!next) return
     const account = await openAccount({
       userId: next.user.id,
