@@ -1,0 +1,63 @@
+import { useState } from 'react'
+import { countBlanks } from '../../../shared/letters/facts.js'
+import { draftSchema } from '../../../shared/letters/records.js'
+import { countOf } from '../../../shared/text.js'
+import { useDraft, useDraftActions } from '../../hooks/useDrafts.js'
+import { icons } from '../../theme/icons.js'
+import {
+  Button, EmptyState, FormFields, FormProblems, IconButton, LeaveGuard, Screen, goBack, showUndoBar, useForm
+} from '../Common/index.js'
+import { ExportButtons } from './ExportButtons.jsx'
+
+function describeBlanks ({ body = '' }) {
+  const blanks = countBlanks(body)
+  return blanks > 0 ? `Letter: fill in ${countOf(blanks, 'blank')} in [square brackets]` : 'Letter'
+}
+
+const FIELDS = [
+  { name: 'title', kind: 'text', label: 'Title, for your list only' },
+  { name: 'body', kind: 'longText', label: describeBlanks, 'aria-label': 'Letter', inputStyle: { minHeight: 400 } }
+]
+
+function Editor ({ draft: { id, templateKey, debtId, title, body } }) {
+  const { saveDraft, deleteDraft } = useDraftActions()
+  const form = useForm({
+    fields: FIELDS,
+    initial: { templateKey, debtId, title, body },
+    schema: draftSchema,
+    onSave (data) {
+      saveDraft(id, data)
+      showUndoBar('Draft saved.')
+    }
+  })
+
+  function remove () {
+    form.release()
+    goBack()
+    showUndoBar('Draft deleted.', deleteDraft(id).undo)
+  }
+
+  const footer = (
+    <>
+      <FormProblems form={form} />
+      <ExportButtons draft={{ id, templateKey, body: form.values.body ?? '' }}>
+        <Button grow onPress={form.submit}>Save</Button>
+      </ExportButtons>
+    </>
+  )
+  return (
+    <Screen title='Edit letter' actions={<IconButton icon={icons.delete} label='Delete draft' onPress={remove} />} footer={footer}>
+      <FormFields form={form} />
+      <LeaveGuard form={form} />
+    </Screen>
+  )
+}
+
+export default function DocumentEditor ({ route }) {
+  const stored = useDraft(route.params.draftId)
+  // A draft deleted on another phone stays open here, so that what is being typed is not lost.
+  const [opened] = useState(stored)
+  const draft = opened ?? stored
+  if (draft) return <Editor draft={draft} />
+  return <Screen title='Edit letter'><EmptyState icon={icons.info} title='This draft is not here.' message='It may have been deleted.' /></Screen>
+}

@@ -1,0 +1,36 @@
+// The fonts built into PDF have no peso sign, so the letter carries its own.
+import roboto from '@expo-google-fonts/roboto/400Regular/Roboto_400Regular.ttf'
+import { jsPDF as JsPdf } from 'jspdf'
+
+const MARGIN = 64
+const FONT_SIZE = 11
+const LINE_HEIGHT = 16
+
+async function openPdf () {
+  const pdf = new JsPdf({ unit: 'pt', format: 'a4', compress: true, putOnlyUsedFonts: true })
+  const font = new Uint8Array(await (await fetch(roboto)).arrayBuffer())
+  pdf.addFileToVFS('Roboto.ttf', Array.from(font, byte => String.fromCharCode(byte)).join(''))
+  pdf.addFont('Roboto.ttf', 'Roboto', 'normal')
+  return pdf.setFont('Roboto').setFontSize(FONT_SIZE)
+}
+
+// jsPDF silently drops the rest of a line after a character that its font lacks.
+function refuseUnprintable (pdf, text) {
+  const { metadata } = pdf.getFont()
+  const missing = [...new Set(text)].filter(character => character !== '\n' && !metadata.characterToGlyph(character.codePointAt(0)))
+  if (missing.length > 0) throw new Error(`A PDF cannot show ${missing.slice(0, 8).join(' ')}. Take that out, or use Copy.`)
+}
+
+export async function drawPdf (body) {
+  const text = body.normalize('NFC').replace(/\p{Default_Ignorable_Code_Point}|\r/gu, '').replace(/[^\S\n]/g, ' ')
+  const pdf = await openPdf()
+  refuseUnprintable(pdf, text)
+
+  const { pageSize } = pdf.internal
+  const linesAPage = Math.floor((pageSize.getHeight() - 2 * MARGIN) / LINE_HEIGHT)
+  pdf.splitTextToSize(text, pageSize.getWidth() - 2 * MARGIN).forEach((line, index) => {
+    if (index > 0 && index % linesAPage === 0) pdf.addPage()
+    pdf.text(line, MARGIN, MARGIN + (index % linesAPage) * LINE_HEIGHT, { baseline: 'top' })
+  })
+  return pdf.output('blob')
+}

@@ -1,0 +1,47 @@
+import { blank } from './facts.js'
+import { businessLetter, numbered, paragraphs } from './layout.js'
+
+const EVIDENCE = `I attach ${blank('screenshots, call records, receipts and a copy of your ID')}.`
+
+export const writeComplaint = facts => businessLetter(
+  facts,
+  {
+    to: facts.isBank ? 'Bangko Sentral ng Pilipinas\nConsumer Assistance' : 'Securities and Exchange Commission',
+    subject: `Complaint against ${facts.lender}`
+  },
+  `I wish to complain about the conduct of ${facts.lender} concerning account ${facts.account}. ${blank('say in a sentence or two what they did')}`,
+  `This is my record of what happened:\n${facts.contacts}`,
+  facts.payments && `My records show these payments:\n${facts.payments}`,
+  `I raised the matter with them on ${blank('date')}, and ${blank('their answer, or that none came')}.`,
+  `I ask your office to:\n${numbered(
+    'look into whether this conduct breaks the rules on fair collection and on the protection of financial consumers;',
+    'direct them to stop it and to give me a correct statement of account; and',
+    'tell me the outcome.'
+  )}`,
+  `${EVIDENCE} This complaint is true to the best of my knowledge, and is not an admission of any amount claimed.`
+)
+
+export const writeReport = facts => businessLetter(
+  facts,
+  { to: 'PNP Anti-Cybercrime Group', subject: `Report of threats or harassment connected with ${facts.lender}` },
+  `I wish to report people who say that they act for ${facts.lender}. ${blank('say what they threatened, posted or sent, and to whom')}`,
+  `This is my record of what happened:\n${facts.contacts}`,
+  `They used these numbers, accounts or pages: ${blank('list them')}. The following people saw or received the messages: ${blank('names, if they agree')}.`,
+  `${EVIDENCE} I have kept the original messages on my phone.`,
+  'I ask that this report be recorded and investigated, and that I be given its reference number and told what to do next.'
+)
+
+export const writeAffidavitStyle = facts => paragraphs(
+  `Republic of the Philippines\n${blank('city or municipality')}`,
+  'AFFIDAVIT',
+  `I, ${facts.name}, of legal age, ${blank('citizenship and civil status')}, residing at ${facts.address}, having been duly sworn, state:`,
+  numbered(
+    `I have personal knowledge of the matters below, which concern ${facts.lender} and account ${facts.account}.`,
+    ...(facts.payments ? [`My records show these payments:\n${facts.payments}`] : []),
+    `I was contacted as follows:\n${facts.contacts}`,
+    blank('any other fact that you saw or heard yourself'),
+    `I make this statement to attest to the truth of these facts, in support of ${blank('your complaint or other purpose')}.`
+  ),
+  `Signed on ${blank('date of signing')} at ${blank('place of signing')}.\n\n\n${facts.name}\nAffiant`,
+  'SUBSCRIBED AND SWORN to before me on ______________ at ______________, the affiant having shown me ______________ as proof of identity.\n\n\nNotary Public'
+)
