@@ -42,6 +42,8 @@ async function addServiceWorker () {
   await generateSW({
     globDirectory: UNFINISHED,
     globPatterns: ['**/*.{html,js,svg,ttf}', 'manifest.json'],
+    // The PDF font is exported under assets/node_modules, which would be skipped.
+    globIgnores: [],
     maximumFileSizeToCacheInBytes: 10_000_000,
     // These names hold a hash of their content, so the browser's own copy is good.
     dontCacheBustURLsMatching: /^(_expo|assets)\//,

@@ -14,20 +14,21 @@ const useStyles = themedStyles(({ colors, space }) => ({
  * A page outside the navigator, such as sign-in: a navy header, a body that scrolls unless `scroll` is false,
  * and a `footer` that stays above the keyboard and the home bar.
  */
-export function PlainScreen ({ title = 'Ahon', left, actions, scroll = true, scrollRef, footer, banner, overlay, aboveTabs, children }) {
+export function PlainScreen ({ title = 'Ahon', left, actions, scroll = true, scrollRef, footer, status, overlay, aboveTabs, children }) {
   const styles = useStyles()
   const { bottom } = useSafeAreaInsets()
   return (
     // Android draws edge to edge, so it no longer resizes the page for the keyboard by itself.
     <KeyboardAvoidingView behavior='padding' style={styles.page}>
       <Header title={title} left={left} right={actions} />
-      {banner}
       <View style={styles.body}>
         {scroll
           ? <ScrollView ref={scrollRef} tabIndex={0} keyboardShouldPersistTaps='handled' contentContainerStyle={styles.content}>{children}</ScrollView>
           : children}
         {overlay}
       </View>
+      {/* Below the body, where coming and going moves nothing under a thumb. */}
+      {status}
       {footer ? <View style={styles.footer}>{footer}</View> : null}
       {!aboveTabs && <View style={{ height: bottom }} />}
     </KeyboardAvoidingView>

@@ -1,13 +1,16 @@
-import { DrawerActions, useNavigation, useRoute } from '@react-navigation/native'
+import { DrawerActions, useIsFocused, useNavigation, useRoute } from '@react-navigation/native'
 import { icons } from '../../theme/icons.js'
 import { TutorialButton } from '../Help/TutorialButton.jsx'
+import { SyncLine } from '../Settings/SyncLine.jsx'
 import { IconButton } from './Button.jsx'
 import { TAB_NAMES, goBack } from './navigate.js'
 import { PlainScreen } from './PlainScreen.jsx'
 import { UndoBar } from './UndoBar.jsx'
 
+const WhileFocused = ({ children }) => useIsFocused() && children
+
 /**
- * A page of the app: a PlainScreen with the menu (on a tab) or Back, and the undo bar.
+ * A page of the app: a PlainScreen with the menu (on a tab) or Back, the undo bar and the sync line.
  * `actions` are IconButtons for the header, and `footer` holds the main action.
  */
 export function Screen ({ actions, ...page }) {
@@ -21,7 +24,8 @@ export function Screen ({ actions, ...page }) {
     <PlainScreen
       left={left}
       actions={<>{actions}{isTab && <TutorialButton tab={name} />}</>}
-      overlay={<UndoBar />}
+      overlay={<WhileFocused><UndoBar /></WhileFocused>}
+      status={<WhileFocused><SyncLine /></WhileFocused>}
       aboveTabs={isTab}
       {...page}
     />

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native'
 import { useSyncExternalStore } from 'react'
 import { AccessibilityInfo, View } from 'react-native'
 import { createObservable } from '../../helpers/observable.js'
@@ -46,8 +45,7 @@ const useStyles = themedStyles(({ colors, radius, sizes, space }) => ({
 export function UndoBar () {
   const styles = useStyles()
   const { notice } = useSyncExternalStore(shown.subscribe, shown.get)
-  const focused = useIsFocused()
-  if (!notice || !focused) return null
+  if (!notice) return null
 
   function undo () {
     // A second tap can land before the bar has gone.

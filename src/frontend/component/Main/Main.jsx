@@ -3,13 +3,18 @@ import { createDrawerNavigator } from '@react-navigation/drawer'
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { useEffect, useMemo } from 'react'
+import { enableScreens } from 'react-native-screens'
 import { useTheme } from '../../theme/useTheme.js'
 import { ErrorBoundary } from '../Common/ErrorBoundary.jsx'
 import { goTo, navigationRef } from '../Common/navigate.js'
 import { hideUndoBar } from '../Common/UndoBar.jsx'
+import { ReminderScheduler } from '../Reminders/ReminderScheduler.jsx'
 import { BottomBar } from './BottomBar.jsx'
 import { DrawerMenu } from './DrawerMenu.jsx'
 import { LINKING, STACK_SCREENS, TAB_SCREENS } from './screenList.js'
+
+// Already on for phones. In a browser it hides the tabs that are not open, which a keyboard would otherwise reach.
+enableScreens()
 
 const Drawer = createDrawerNavigator()
 const Stack = createNativeStackNavigator()
@@ -55,6 +60,7 @@ export function Main () {
       <Drawer.Navigator screenOptions={DRAWER_OPTIONS} drawerContent={menu => <DrawerMenu {...menu} />}>
         <Drawer.Screen name='Pages' component={Pages} />
       </Drawer.Navigator>
+      <ReminderScheduler />
     </NavigationContainer>
   )
 }

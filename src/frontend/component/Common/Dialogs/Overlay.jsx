@@ -1,5 +1,6 @@
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useIsCoveredByLock } from '../../../hooks/useLock.js'
 import { themedStyles } from '../../../styles/themedStyles.js'
 import { ThemeContext, usePageTheme } from '../../../theme/useTheme.js'
 
@@ -11,8 +12,9 @@ const useStyles = themedStyles(({ colors }) => ({
 export function Overlay ({ label, onClose, justifyContent, children }) {
   const styles = useStyles()
   const { top } = useSafeAreaInsets()
+  const covered = useIsCoveredByLock()
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
+    <Modal visible={!covered} transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
       {/* It may have been opened from a navy header or card. */}
       <ThemeContext value={usePageTheme()}>
         <KeyboardAvoidingView behavior='padding' style={[styles.backdrop, { justifyContent, paddingTop: top }]}>
