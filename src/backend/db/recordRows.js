@@ -1,4 +1,4 @@
-// Reads and writes the records table a batch at a time. A row is `{ record, parentKey, resetWriteIds }`.
+// Reads and writes the records table a batch at a time. A row is `{ record, parentKey, resetWriteIds, isNew }`.
 // Each batch travels as one JSON value: a parameter for each cell would cost more than the write itself.
 import { and, eq, inArray, sql } from 'drizzle-orm'
 import { records } from './schema/records.js'
@@ -54,13 +54,16 @@ export const findRowsAfter = (db, userId, position) => selectRows(db, sql`
   ) as measured
   where bytes_before < ${BYTES_A_PAGE} order by position`)
 
-/** Stores `rows` at the positions that follow `lastPosition`. */
+const REPLACING = sql.raw(`
+  on conflict (user_id, collection, id) do update set
+    position = excluded.position, updated_at = excluded.updated_at, write_id = excluded.write_id, deleted = excluded.deleted,
+    data = excluded.data, parent_key = excluded.parent_key, reset_write_ids = excluded.reset_write_ids`)
+
+/** Stores `rows` at the positions that follow `lastPosition`. A batch of only new rows skips the search for conflicts. */
 export async function saveRows (db, userId, rows, lastPosition) {
   const batch = JSON.stringify(rows.map((row, index) => toStored(row, lastPosition + index + 1)))
   await db.execute(sql`
     insert into ${records} (user_id, ${COLUMNS})
     select ${userId}, ${COLUMNS} from json_populate_recordset(null::records, ${batch}::text::json)
-    on conflict (user_id, collection, id) do update set
-      position = excluded.position, updated_at = excluded.updated_at, write_id = excluded.write_id, deleted = excluded.deleted,
-      data = excluded.data, parent_key = excluded.parent_key, reset_write_ids = excluded.reset_write_ids`)
+    ${REPLACING.if(!rows.every(row => row.isNew))}`)
 }

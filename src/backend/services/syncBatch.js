@@ -90,7 +90,7 @@ export class SyncBatch {
     const resetWriteIds = resetWriteId
       ? [...before?.resetWriteIds ?? [], resetWriteId].slice(-RESET_WRITES_REMEMBERED)
       : before?.resetWriteIds
-    const row = { record, parentKey, resetWriteIds }
+    const row = { record, parentKey, resetWriteIds, isNew: !before }
     this.#rows.set(key, row)
     this.#changed.set(key, row)
     this.recordCount += Number(isLive(record)) - Number(isLive(before?.record))
