@@ -9,7 +9,7 @@ import { HouseBanner } from '../Sponsor/HouseBanner.jsx'
 import { ModuleTiles } from './ModuleTiles.jsx'
 
 function describeDebts (debts) {
-  if (debts.length === 0) return 'List what you owe, and see the day you will be free.'
+  if (debts.length === 0) return 'Add a debt to see your way out.'
   const active = debts.filter(({ status }) => status === 'active').length
   const paid = debts.filter(({ balance }) => balance === 0).length
   if (active === 0) return 'Nothing left to pay.'

@@ -1,5 +1,6 @@
 import { memo } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, useWindowDimensions } from 'react-native'
+import { textSize } from '../../platform/textSize'
 import { space } from '../../theme/sizes.js'
 import { Card, Icon, Row, Section, Txt, goTo } from '../Common/index.js'
 import { MODULES } from '../Main/modules.js'
@@ -8,18 +9,21 @@ const TILES = [
   'Debts', 'Grocery', 'Budget', 'Roadmap', 'PayoffProgress', 'CashFlow', 'Habits', 'LoanChecker', 'Documents', 'Forum', 'Help', 'Settings'
 ]
 
+const TILE_WIDTH = 100
+
 const styles = StyleSheet.create({
   grid: { alignItems: 'stretch' },
-  // Three across, or fewer when large text needs the room.
-  tile: { flexGrow: 1, minWidth: '30%', maxWidth: '100%', alignItems: 'center', gap: space.xs, paddingHorizontal: space.xs, paddingVertical: space.md }
+  tile: { flexGrow: 1, maxWidth: '100%', alignItems: 'center', gap: space.xs, paddingHorizontal: space.xs, paddingVertical: space.md }
 })
 
 export const ModuleTiles = memo(function ModuleTiles () {
+  // Three across, or fewer when large text needs the room.
+  const flexBasis = textSize(TILE_WIDTH * useWindowDimensions().fontScale)
   return (
     <Section title='All tools'>
       <Row wrap style={styles.grid}>
         {TILES.map(name => (
-          <Card key={name} onPress={() => goTo(name)} style={styles.tile}>
+          <Card key={name} onPress={() => goTo(name)} style={[styles.tile, { flexBasis }]}>
             <Icon icon={MODULES[name].icon} size={28} />
             <Txt variant='caption' tone='primary' centered>{MODULES[name].label}</Txt>
           </Card>

@@ -1,0 +1,58 @@
+import Clipboard from '@react-native-clipboard/clipboard'
+import { screen } from '@testing-library/react-native'
+import { printToFileAsync } from 'expo-print'
+import { shareAsync } from 'expo-sharing'
+import { open, press, renderApp, settle } from './support/app.jsx'
+
+jest.mock('expo-print', () => ({ printToFileAsync: jest.fn(async () => ({ uri: 'cache/printed.pdf' })) }))
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }))
+jest.mock('expo-file-system', () => {
+  class Entry {
+    constructor (...parts) { this.uri = parts.map(part => part.uri ?? part).join('/') }
+    create () {}
+    async move () {}
+  }
+  return { Directory: Entry, File: Entry, Paths: { document: 'documents' } }
+})
+jest.mock('expo-video', () => {
+  const player = new (require('node:events'))()
+  const stand = {
+    addListener: (event, listener) => player.on(event, listener) && { remove: () => player.off(event, listener) },
+    replaceAsync: async () => player.emit('statusChange', { status: 'readyToPlay' }),
+    play: () => setTimeout(() => player.emit('playToEnd'), 5000)
+  }
+  return { VideoView: 'VideoView', useVideoPlayer: () => stand }
+})
+
+const debt = {
+  collection: 'debts',
+  data: { lenderName: '<b>A&B</b>', type: 'other', originalAmount: 500000, openingBalance: 500000, monthlyRatePct: '0', minPayment: 50000, dueDay: 5, reminderOn: false, trackedSince: '2027-01-06' }
+}
+
+async function startProposal (answers) {
+  await renderApp({ records: [debt], answers })
+  await open('DocumentForm')
+  await press('Start the letter')
+}
+
+test('check 11: after the video the letter is printed, kept on the phone and offered for sharing', async () => {
+  const spend = jest.fn(() => ({}))
+  await startProposal({ 'GET /unlocks': { items: [] }, 'POST /unlocks': { id: 'one', feature: 'pdf' }, 'POST /unlocks/one/use': spend })
+  await press('Save PDF')
+  expect(screen.getByText(/It is not legal advice/)).toBeOnTheScreen()
+  await press('I understand')
+  await press('Watch')
+  expect(printToFileAsync).not.toHaveBeenCalled()
+
+  await settle(5000)
+  expect(printToFileAsync.mock.calls[0][0].html).toMatch(/&#60;b&#62;A&#38;B&#60;\/b&#62;[\s\S]*₱5,000\.00/)
+  expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/^documents\/letters\/borrower\/letter-.*\.pdf$/), expect.objectContaining({ mimeType: 'application/pdf' }))
+  expect(spend).toHaveBeenCalledTimes(1)
+})
+
+test('copying a letter needs no unlock and no connection', async () => {
+  await startProposal({})
+  await press('Copy')
+  await press('I understand')
+  expect(Clipboard.setString).toHaveBeenCalledWith(expect.stringContaining('my account with <b>A&B</b>'))
+})
