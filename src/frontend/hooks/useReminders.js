@@ -24,10 +24,11 @@ export function useScheduledReminders () {
   const scheduledPlan = useRef(null)
 
   useEffect(() => {
-    if (permission !== 'granted') return
+    if (!permission) return
 
     function rebuild () {
-      const reminders = planReminders({ duesIn: range => duesToRemind(range, { debts, book }), reminderTime, now: Date.now() })
+      const duesIn = range => duesToRemind(range, { debts, book })
+      const reminders = permission === 'granted' ? planReminders({ duesIn, reminderTime, now: Date.now() }) : []
       const plan = JSON.stringify(reminders)
       if (plan === scheduledPlan.current) return
       scheduledPlan.current = plan

@@ -38,6 +38,7 @@ export async function requestPermission () {
 
 // Android's Chrome refuses `new Notification()`; every browser accepts this.
 async function show ({ id, title, body, due }) {
+  if (Notification.permission !== 'granted') return
   const registration = await navigator.serviceWorker.ready
   await registration.showNotification(title, { body, tag: id, data: { due } })
 }

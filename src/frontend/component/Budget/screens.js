@@ -1,1 +1,9 @@
-export const budgetScreens = []
+import Budget from './Budget.jsx'
+import BudgetLineForm from './BudgetLineForm.jsx'
+import CashFlow from './CashFlow.jsx'
+
+export const budgetScreens = [
+  { name: 'Budget', path: 'budget', getComponent: () => Budget },
+  { name: 'BudgetLineForm', path: 'budget-line', getComponent: () => BudgetLineForm },
+  { name: 'CashFlow', path: 'cash-flow', getComponent: () => CashFlow }
+]

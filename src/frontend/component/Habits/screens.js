@@ -1,1 +1,3 @@
-export const habitScreens = []
+import Habits from './Habits.jsx'
+
+export const habitScreens = [{ name: 'Habits', path: 'habits', getComponent: () => Habits }]

@@ -12,7 +12,7 @@ function openDue (due) {
     return
   }
   if (due.kind === 'debt') goTo('PaymentForm', { debtId: due.id, dueOn: due.date })
-  else goTo('Budget', { billId: due.id, billOn: due.date })
+  else goTo('Budget', { day: due.date, billId: due.id })
 }
 
 /** Draws nothing. While someone is signed in, it schedules their reminders and opens the due that is tapped. */

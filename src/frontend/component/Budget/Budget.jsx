@@ -1,0 +1,70 @@
+import { memo, useCallback, useMemo } from 'react'
+import { formatMoney } from '../../../shared/money.js'
+import { useBudget } from '../../hooks/useBudget.js'
+import { icons } from '../../theme/icons.js'
+import { sizes } from '../../theme/sizes.js'
+import { Button, Column, IconButton, List, Row, Screen, Txt, goTo } from '../Common/index.js'
+import { MODULES } from '../Main/modules.js'
+import { budgetRows } from './budgetRows.js'
+import { BudgetSummary } from './BudgetSummary.jsx'
+import { BillDialog } from './Dialogs/BillDialog.jsx'
+import { LineRow } from './LineRow.jsx'
+import { GroceryRow, MinimumRow, NextMinimums } from './LinkedRows.jsx'
+import { PeriodPicker, useShownPeriod } from './PeriodPicker.jsx'
+
+function Heading ({ title, total, newCategory, onAdd }) {
+  return (
+    <Row gap='none' style={{ minHeight: sizes.touch }}>
+      <Row grow spread wrap>
+        <Txt variant='heading' tone='primary' role='heading' aria-level={2}>{title}</Txt>
+        <Txt variant='heading' tone='primary'>{formatMoney(total)}</Txt>
+      </Row>
+      {newCategory
+        ? <IconButton icon={icons.add} label={`Add to ${title}`} onPress={() => onAdd(newCategory)} />
+        : <Column style={{ width: sizes.touch }} />}
+    </Row>
+  )
+}
+
+const ROW_BY_TYPE = {
+  heading: memo(Heading),
+  line: memo(LineRow),
+  groceries: memo(GroceryRow),
+  minimum: memo(MinimumRow),
+  nextMinimums: memo(NextMinimums)
+}
+
+export default function Budget ({ navigation, route: { params } }) {
+  const shown = useShownPeriod(params)
+  const { period, day } = shown
+  const budget = useBudget(period)
+  const rows = useMemo(() => budgetRows(budget), [budget])
+  const tappedBill = params?.billId && budget.occurrences.find(({ lineId, date }) => lineId === params.billId && date === params.day)
+
+  const add = useCallback(category => goTo('BudgetLineForm', { category, day }), [day])
+  const renderItem = useCallback(({ item: { type, ...row } }) => {
+    const BudgetRow = ROW_BY_TYPE[type]
+    return <BudgetRow {...row} onAdd={add} />
+  }, [add])
+
+  return (
+    <Screen
+      title='Budget'
+      scroll={false}
+      actions={<IconButton icon={MODULES.CashFlow.icon} label='Cash flow' onPress={() => goTo('CashFlow', { day, kind: period.kind })} />}
+      footer={<Button icon={icons.add} onPress={() => add(budget.hasIncome ? 'household' : 'income')}>Add a line</Button>}
+    >
+      <List
+        data={rows}
+        renderItem={renderItem}
+        ListHeaderComponent={
+          <Column gap='md'>
+            <PeriodPicker shown={shown} />
+            <BudgetSummary budget={budget} onAddIncome={() => add('income')} />
+          </Column>
+        }
+      />
+      {tappedBill && <BillDialog bill={tappedBill} onClose={() => navigation.setParams({ billId: undefined })} />}
+    </Screen>
+  )
+}
