@@ -2,7 +2,7 @@
 import { budgetLineSchema } from './records.js'
 
 const TERM_NAMES = Object.keys(budgetLineSchema.fields)
-const AS_THE_TERMS_SAY = { label: undefined, amount: undefined, date: undefined }
+const AS_THE_TERMS_SAY = { label: undefined, amount: undefined, date: undefined, skipped: undefined }
 
 // Ids are derived, so two phones changing the same occurrence write one record.
 const childId = (lineId, on) => `${lineId}:${on}`
@@ -40,10 +40,11 @@ export function changeOnward (occurrence, history, terms) {
     ? [lineChange(line.id, terms), ...revisions.map(removal('budgetRevisions'))]
     : replaceFrom(from, history, terms)
 
-  const hasException = exceptions.some(({ on }) => on === occurrence.on)
-  const resetException = hasException ? [exceptionChange(line, occurrence.on, AS_THE_TERMS_SAY)] : []
-  const movePaidMark = occurrence.paid && terms.date !== occurrence.on ? [exceptionChange(line, terms.date, { paid: true })] : []
-  return [...rewrite, ...resetException, ...movePaidMark]
+  // The occurrence now is what the terms say, on whichever day they put it, and keeps only its paid mark.
+  const marks = exceptions.filter(({ on }) => on === occurrence.on || on === terms.date)
+  const keptMark = occurrence.paid ? [exceptionChange(line, terms.date, { ...AS_THE_TERMS_SAY, paid: true })] : []
+  const dropped = marks.filter(({ on }) => !occurrence.paid || on !== terms.date).map(removal('budgetExceptions'))
+  return [...rewrite, ...dropped, ...keptMark]
 }
 
 /** Removes this occurrence and all after it, which from the first one is the whole line. */

@@ -116,6 +116,13 @@ describe('changing a recurring line', () => {
     })
   }
 
+  test('a line moved onto a day that was once skipped shows there', () => {
+    const book = bookWith(RENT)
+    book.commit(changeOnce(book.on('2027-02-05'), book.history(), { skipped: true }))
+    book.commit(changeOnward(book.on('2027-01-05'), book.history(), { ...RENT, date: '2027-02-05' }))
+    assert.deepEqual(datesOf(book.within(untilApril)), ['2027-02-05', '2027-03-05', '2027-04-05'])
+  })
+
   test('ending keeps earlier months, and ending at the first removes the line', () => {
     const book = bookWith(RENT)
     book.commit(endOnward(book.on('2027-03-05'), book.history()))
