@@ -1,20 +1,27 @@
 // The saved plan, and how the payments since compare with it.
-import { addMonths, monthOf } from '../calendar.js'
+import { addDays, addMonths, dayInMonth, monthOf, monthsBetween } from '../calendar.js'
 import { recordedAtOf } from '../debts/timeline.js'
 import { sumBy } from '../money.js'
 import { positionOf } from './position.js'
+import { countedDebts } from './progress.js'
 import { buildRoadmap } from './roadmap.js'
+
+const MONTHS_AHEAD = 4
 
 export const openDebts = debts => debts.filter(debt => debt.status === 'active')
 
-/** The data of a plan saved at `now`, in milliseconds. */
-export function freezePlan (debts, { strategy, extraMonthly }, now) {
+/** The store changes that save a plan under `id` at `now`, in milliseconds. Read back, a plan carries its `positions`. */
+export function planChanges (debts, { strategy, extraMonthly }, { id, now }) {
   const positions = openDebts(debts).map(positionOf)
   const { freeOn } = buildRoadmap(positions, { strategy, extraMonthly })
-  return { strategy, extraMonthly, createdAt: new Date(now).toISOString(), projectedFreeDate: freeOn ?? undefined, positions }
+  const data = { strategy, extraMonthly, createdAt: new Date(now).toISOString(), projectedFreeDate: freeOn ?? undefined }
+  return [
+    { collection: 'roadmapPlans', id, data },
+    ...positions.map((position, index) => ({ collection: 'roadmapPositions', id: `${id}:${index}`, data: { ...position, planId: id } }))
+  ]
 }
 
-export const startOf = plan => plan.positions[0].day
+const startOf = plan => plan.positions[0].day
 
 const frozenRoadmaps = new WeakMap()
 
@@ -27,18 +34,21 @@ function frozenRoadmapOf (plan) {
 const cameAfter = (plan, { day, record }) =>
   !record.alreadyCounted && (day > startOf(plan) || recordedAtOf(record) >= plan.createdAt)
 
-/** Running totals by month, from the plan's first month to this one. */
-function totalsByMonth (payments, plan, today) {
-  const first = monthOf(startOf(plan))
-  const last = monthOf(today) > first ? monthOf(today) : first
-  const byMonth = new Map()
-  for (let month = first; month <= last; month = addMonths(month, 1)) byMonth.set(month, 0)
-  for (const { day, amount } of payments) {
-    const month = monthOf(day) < first ? first : monthOf(day)
-    byMonth.set(month, byMonth.get(month) + amount)
-  }
-  let total = 0
-  return [...byMonth].map(([month, amount]) => ({ month, total: (total += amount) }))
+const paidBy = (payments, lastDay) => sumBy(payments, ({ day, amount }) => (day <= lastDay ? amount : 0))
+
+/** Running totals at the start, at each month's end since, today, and at the next month ends of the plan. */
+export function planLine ({ startedOn, scheduled, paid, planned, actual }, today) {
+  const monthEnd = offset => dayInMonth(addMonths(monthOf(today), offset), 31)
+  const monthsSince = Math.max(0, monthsBetween(startedOn, today))
+  const pastDays = Array.from({ length: monthsSince }, (_, index) => monthEnd(index - monthsSince))
+  const daysAhead = Array.from({ length: MONTHS_AHEAD }, (_, index) => monthEnd(index))
+    .filter(day => scheduled.some(payment => monthOf(payment.day) >= monthOf(day)))
+  return [
+    { kind: 'opening', day: startedOn, planned: 0, actual: 0 },
+    ...pastDays.map(day => ({ kind: 'past', day, planned: paidBy(scheduled, day), actual: paidBy(paid, day) })),
+    { kind: 'now', day: today, planned, actual },
+    ...daysAhead.map(day => ({ kind: 'projected', day, planned: paidBy(scheduled, day), actual: null }))
+  ]
 }
 
 function statusOf (debts, planned, actual) {
@@ -52,25 +62,23 @@ function statusOf (debts, planned, actual) {
  * counts on neither side. Null when none of the plan's debts is left.
  */
 export function compareWithPlan (plan, allDebts, today) {
-  const debtsById = new Map(allDebts.map(debt => [debt.id, debt]))
-  const isFollowed = debt => debt !== undefined && (debt.status !== 'archived' || debt.balance === 0)
-  const courses = frozenRoadmapOf(plan).courses.filter(({ debtId }) => isFollowed(debtsById.get(debtId)))
+  const debtsById = new Map(countedDebts(allDebts).map(debt => [debt.id, debt]))
+  const courses = frozenRoadmapOf(plan).courses.filter(({ debtId }) => debtsById.has(debtId))
   if (courses.length === 0) return null
 
   const debts = courses.map(({ debtId }) => debtsById.get(debtId))
-  const due = courses.flatMap(({ payments }) => payments.filter(({ day }) => day < today))
-  const paid = debts.flatMap(({ payments }) => payments.filter(payment => payment.day <= today && cameAfter(plan, payment)))
-  const actualByMonth = totalsByMonth(paid, plan, today)
-  const months = totalsByMonth(due, plan, today)
-    .map(({ month, total }, index) => ({ month, planned: total, actual: actualByMonth[index].total }))
-  const planned = sumBy(due, payment => payment.amount)
-  const actual = sumBy(paid, payment => payment.amount)
+  const scheduled = courses.flatMap(course => course.payments)
+  const paid = debts.flatMap(({ payments }) => payments.filter(payment => cameAfter(plan, payment)))
+  const planned = paidBy(scheduled, addDays(today, -1))
+  const actual = paidBy(paid, today)
 
   return {
     status: statusOf(debts, planned, actual),
+    startedOn: startOf(plan),
     planned,
     actual,
-    months,
+    scheduled,
+    paid,
     leftOut: openDebts(allDebts).filter(debt => !debts.includes(debt)),
     dropped: plan.positions.length - courses.length
   }

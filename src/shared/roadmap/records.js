@@ -1,8 +1,10 @@
 import { STRATEGIES } from '../debts/projection.js'
 import { debtSchema } from '../debts/records.js'
-import { centavos, day, instant, listOf, oneOf, recordId, shape } from '../records/fields.js'
+import { centavos, day, instant, oneOf, recordId, shape } from '../records/fields.js'
 
 const positionSchema = shape({
+  planId: recordId().required(),
+  // Not a parent: deleting a debt must not rewrite what was planned for the others.
   debtId: recordId().required(),
   day: day().required(),
   balance: centavos(1).required(),
@@ -16,8 +18,10 @@ const roadmapPlanSchema = shape({
   strategy: oneOf(STRATEGIES).required(),
   extraMonthly: centavos().required(),
   createdAt: instant().required(),
-  projectedFreeDate: day(),
-  positions: listOf(positionSchema).min(1).required()
+  projectedFreeDate: day()
 })
 
-export const roadmapCollections = { roadmapPlans: { schema: roadmapPlanSchema } }
+export const roadmapCollections = {
+  roadmapPlans: { schema: roadmapPlanSchema },
+  roadmapPositions: { schema: positionSchema, parent: { collection: 'roadmapPlans', field: 'planId' } }
+}

@@ -31,3 +31,21 @@ export function describeSaving ({ months, interest }) {
   const cheaper = interest > 0 && `${formatMoney(interest)} less interest`
   return [sooner, cheaper].filter(Boolean).join(' and ')
 }
+
+/** "12 payments, the last ₱1,065.58", for a course that comes to an end. */
+export function describePayments ({ payments }) {
+  const amounts = payments.map(payment => payment.amount).filter(amount => amount > 0)
+  const last = formatMoney(amounts.at(-1))
+  return amounts.length === 1 ? `One payment of ${last}` : `${amounts.length} payments, the last ${last}`
+}
+
+export function describeChoice ({ strategy, extraMonthly }) {
+  const extra = extraMonthly > 0 ? `${formatMoney(extraMonthly)} extra a month` : 'no extra'
+  return `${STRATEGY_NAMES[strategy].toLowerCase()}, ${extra}`
+}
+
+export function describeStanding ({ status, planned, actual }) {
+  if (status === 'done') return 'Every debt in this plan is paid.'
+  if (status === 'notDueYet') return 'No due date has passed yet.'
+  return `You have paid ${formatMoney(actual)} of the ${formatMoney(planned)} planned so far.`
+}

@@ -1,7 +1,7 @@
 // A sample household to look around in. Each of its records says `sample: true`, which edits and undo both keep.
 import { addDays, dateAt } from '../calendar.js'
 import { deriveDebt } from '../debts/debt.js'
-import { freezePlan } from '../roadmap/plan.js'
+import { planChanges } from '../roadmap/plan.js'
 import { sampleBudgetLines } from './budget.js'
 import { sampleDebts, sampleStart } from './debts.js'
 import { sampleGroceryItems } from './groceries.js'
@@ -15,10 +15,10 @@ export const isSample = record => record.sample === true
 const marked = name => `${name} (sample)`
 
 /** The plan that the household saved in its first week, over the debts that it had then. */
-function samplePlan (debts, today) {
+function samplePlan (debts, today, id) {
   const savedOn = addDays(sampleStart(today), 6)
   const owedThen = debts.filter(debt => debt.trackedSince <= savedOn).map(debt => deriveDebt(debt, {}, savedOn))
-  return freezePlan(owedThen, SAMPLE_CHOICE, dateAt(savedOn).getTime())
+  return planChanges(owedThen, SAMPLE_CHOICE, { id, now: dateAt(savedOn).getTime() })
 }
 
 /**
@@ -27,8 +27,7 @@ function samplePlan (debts, today) {
  */
 export function buildSampleHousehold ({ today, periodKind = 'cutoff', batch = 'sample' }) {
   const changes = []
-  function add (collection, data) {
-    const id = `${batch}-${changes.length}`
+  function add (collection, data, id = `${batch}-${changes.length}`) {
     changes.push({ collection, id, data: { ...data, sample: true } })
     return { id, ...data }
   }
@@ -40,7 +39,7 @@ export function buildSampleHousehold ({ today, periodKind = 'cutoff', batch = 's
     for (const adjustment of adjustments) add('adjustments', { ...adjustment, ...entryOn(adjustment.day) })
     return added
   })
-  add('roadmapPlans', samplePlan(debts, today))
+  for (const { collection, data, id } of samplePlan(debts, today, `${batch}-plan`)) add(collection, data, id)
   for (const line of sampleBudgetLines(sampleStart(today))) add('budgetLines', { ...line, label: marked(line.label) })
   for (const item of sampleGroceryItems(today, periodKind)) add('groceryItems', item)
   return changes

@@ -22,7 +22,8 @@ test('on any day the household is valid, has nothing overdue and keeps to its pl
     assert.ok(list('payments').every(({ paidOn }) => paidOn <= today), today)
     assert.deepEqual(debts.filter(debt => debt.overdueAmount > 0), [], today)
     assert.equal(debts.filter(debt => debt.status === 'paid').length, 1)
-    assert.equal(compareWithPlan(list('roadmapPlans')[0], debts, today).status, 'onTrack', today)
+    const plan = { ...list('roadmapPlans')[0], positions: list('roadmapPositions') }
+    assert.equal(compareWithPlan(plan, debts, today).status, 'onTrack', today)
   }
 })
 
@@ -30,7 +31,7 @@ test("removing it leaves the borrower's own records, and a new batch shares no i
   const sample = buildSampleHousehold({ today: '2027-01-06', batch: 'first' })
   const own = ['debts', 'budgetLines', 'groceryItems', 'roadmapPlans'].map(collection => ({ collection, id: `own-${collection}`, data: {} }))
   const removed = new Set(removeSampleHousehold(listerOf([...sample, ...own])).map(({ id }) => id))
-  assert.ok(sample.every(({ id, data }) => removed.has(id) || removed.has(data.debtId)))
+  assert.ok(sample.every(({ id, data }) => removed.has(id) || removed.has(data.debtId) || removed.has(data.planId)))
   assert.ok(own.every(({ id }) => !removed.has(id)))
   assert.ok(buildSampleHousehold({ today: '2027-01-06', batch: 'second' }).every(({ id }) => !removed.has(id)))
 })

@@ -1,0 +1,68 @@
+import { useDeferredValue, useState } from 'react'
+import { formatMoney } from '../../../shared/money.js'
+import { MINIMUMS_ONLY } from '../../../shared/roadmap/roadmap.js'
+import { useBothRoadmaps, useStanding } from '../../hooks/useRoadmap.js'
+import { AfterPaint, Screen, Section, Txt } from '../Common/index.js'
+import { MODULES } from '../Main/modules.js'
+import { DebtFreeHero } from '../Payoff/DebtFreeHero.jsx'
+import { ExtraAmountField, useExtraAmount } from '../Payoff/ExtraAmountField.jsx'
+import { NothingOwed } from '../Payoff/NothingOwed.jsx'
+import { PayoffDates } from '../Payoff/PayoffDates.jsx'
+import { PlanBadge } from './PlanBadge.jsx'
+import { PlanVersusActual } from './PlanVersusActual.jsx'
+import { SavePlanButton } from './SavePlanButton.jsx'
+import { StrategyCards } from './StrategyCards.jsx'
+import { Tips } from './Tips.jsx'
+import { WhatToPay } from './WhatToPay.jsx'
+
+const { label: TITLE, icon: ICON } = MODULES.Roadmap
+
+function Details (latest) {
+  // The date and the two strategies answer a tap first; these longer parts follow.
+  const { standing, roadmap, alternative } = useDeferredValue(latest)
+  return (
+    <>
+      <PayoffDates open={standing.open} roadmap={roadmap} />
+      <WhatToPay open={standing.open} roadmap={roadmap} />
+      <PlanVersusActual standing={standing} />
+      <Tips standing={standing} roadmap={roadmap} alternative={alternative} />
+      <Txt variant='small' tone='muted' centered>These are estimates for planning. Your lender’s own figures come first.</Txt>
+    </>
+  )
+}
+
+function Builder ({ standing }) {
+  const saved = standing.plan ?? MINIMUMS_ONLY
+  const [picked, setPicked] = useState()
+  const strategy = picked ?? saved.strategy
+  const extra = useExtraAmount(saved.extraMonthly)
+  const roadmaps = useBothRoadmaps(standing, useDeferredValue(extra.amount))
+  const roadmap = roadmaps[strategy]
+  const alternative = Object.values(roadmaps).find(other => other !== roadmap)
+  const isSaved = standing.plan?.strategy === strategy && standing.plan.extraMonthly === extra.amount
+  const minimums = roadmap.monthlySum - roadmap.extraMonthly
+
+  const footer = <SavePlanButton standing={standing} choice={{ strategy, extraMonthly: extra.amount }} isSaved={isSaved} disabled={Boolean(extra.problem)} />
+  return (
+    <Screen title={TITLE} footer={footer}>
+      <DebtFreeHero roadmap={roadmap} today={standing.today}>
+        {isSaved && <PlanBadge status={standing.comparison.status} />}
+      </DebtFreeHero>
+      <Section title='Which debt gets the extra first?'>
+        <StrategyCards roadmaps={roadmaps} value={strategy} onChange={setPicked} />
+      </Section>
+      <ExtraAmountField
+        label='Extra each month'
+        hint={`With ${formatMoney(minimums)} of minimums, that is ${formatMoney(roadmap.monthlySum)} a month.`}
+        extra={extra}
+      />
+      <AfterPaint><Details standing={standing} roadmap={roadmap} alternative={alternative} /></AfterPaint>
+    </Screen>
+  )
+}
+
+export default function Roadmap () {
+  const standing = useStanding()
+  if (standing.open.length > 0) return <Builder standing={standing} />
+  return <Screen title={TITLE}><NothingOwed icon={ICON} hadDebts={standing.debts.length > 0} /></Screen>
+}

@@ -1,0 +1,51 @@
+import { memo } from 'react'
+import { formatNearDay } from '../../../shared/calendar.js'
+import { formatMoney, sumBy } from '../../../shared/money.js'
+import { firstMonthOf } from '../../../shared/roadmap/roadmap.js'
+import { compareText, countOf } from '../../../shared/text.js'
+import { icons } from '../../theme/icons.js'
+import { Card, ListRow, Section, Txt, goTo } from '../Common/index.js'
+import { Paged } from '../Payoff/Paged.jsx'
+
+function describeDues (dues, today) {
+  const [first, last] = [dues[0], dues.at(-1)].map(({ day }) => formatNearDay(day, today))
+  return dues.length === 1 ? `By ${first}` : `${countOf(dues.length, 'payment')}, ${first} to ${last}`
+}
+
+function LenderRow ({ debt, total, overdue, extra, dues }) {
+  const amount = dues.length === 1 ? total : undefined
+  return (
+    <ListRow
+      title={debt.lenderName}
+      subtitle={dues.length > 0 && describeDues(dues, debt.today)}
+      value={formatMoney(total)}
+      endIcon={icons.next}
+      onPress={() => goTo('PaymentForm', { debtId: debt.id, ...(extra > 0 && amount <= debt.balance && { amount }) })}
+    >
+      {overdue > 0 && <Txt variant='small' tone='danger'>{formatMoney(overdue)} overdue, to pay now</Txt>}
+      {extra > 0 && <Txt variant='small' tone='in'>Includes {formatMoney(extra)} extra</Txt>}
+    </ListRow>
+  )
+}
+
+const firstDayOf = ({ overdue, dues }) => (overdue > 0 ? '' : dues[0].day)
+
+/** The roadmap's first month, lender by lender, soonest first. A row opens the payment form. */
+export const WhatToPay = memo(function WhatToPay ({ open, roadmap }) {
+  const rows = roadmap.courses
+    .map((course, index) => ({ ...firstMonthOf(course), debt: open[index] }))
+    .filter(({ total }) => total > 0)
+    .sort((left, right) => compareText(firstDayOf(left), firstDayOf(right)))
+  if (rows.length === 0) return null
+
+  return (
+    <Section title='What to pay each lender'>
+      <Txt variant='small' tone='muted'>
+        The plan’s first month, counted from each debt’s next due: {formatMoney(sumBy(rows, row => row.total))} in all. Tap one to record it.
+      </Txt>
+      <Card flush>
+        <Paged items={rows} what='lenders'>{row => <LenderRow key={row.debt.id} {...row} />}</Paged>
+      </Card>
+    </Section>
+  )
+})

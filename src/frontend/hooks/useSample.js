@@ -1,0 +1,30 @@
+import { SAMPLE_COLLECTIONS, buildSampleHousehold, isSample, removeSampleHousehold } from '../../shared/sample/household.js'
+import { newId } from '../platform/ids'
+import { useProfile } from './useProfile.js'
+import { useStore, useStoreReading } from './useRecords.js'
+import { useSession } from './useSession.js'
+import { currentDay } from './useToday.js'
+
+const sampleIn = new WeakMap()
+
+function holdsSample (records) {
+  if (!sampleIn.has(records)) sampleIn.set(records, records.some(isSample))
+  return sampleIn.get(records)
+}
+
+/** The sample household: whether it `isPresent` or `isOffered`, with `add()` and `remove()`, which return `{ undo }`. */
+export function useSample () {
+  const store = useStore()
+  const { user } = useSession()
+  const { periodKind } = useProfile()
+  const isPresent = useStoreReading(({ list }) => SAMPLE_COLLECTIONS.some(collection => holdsSample(list(collection))))
+  const hasDebts = useStoreReading(({ list }) => list('debts').length > 0)
+  const isLocalMode = user?.googleSubject.startsWith('local:')
+
+  return {
+    isPresent,
+    isOffered: isLocalMode && !isPresent && !hasDebts,
+    add: () => store.commit(buildSampleHousehold({ today: currentDay(), periodKind, batch: newId() })),
+    remove: () => store.commit(removeSampleHousehold(store.list))
+  }
+}
