@@ -2,7 +2,7 @@
 // Takes a fresh clone to a running app. The later imports need what the earlier steps install.
 import { installIfNeeded, isCheckout } from './install.js'
 
-if (isCheckout) {
+async function prepareCheckout () {
   installIfNeeded({ withDevTools: false })
   const { readProcessConfig } = await import('../src/backend/config.js')
   const { runProgram } = await import('../src/backend/errors.js')
@@ -12,4 +12,10 @@ if (isCheckout) {
   await buildWebIfStale()
 }
 
-await import('../src/index.js')
+if (process.argv[2] === 'admin') {
+  process.argv.splice(2, 1)
+  await import('../src/backend/commands/index.js')
+} else {
+  if (isCheckout) await prepareCheckout()
+  await import('../src/index.js')
+}

@@ -10,7 +10,7 @@ const COMMANDS = [
 ]
 
 const HELP = [
-  'Usage: npm run admin -- COMMAND',
+  'Usage: npm run admin -- COMMAND (or, once installed: ahon admin COMMAND)',
   ...COMMANDS.map(({ usage, summary }) => `\n  ${usage}\n    ${summary}`)
 ].join('\n')
 
