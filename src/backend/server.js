@@ -5,6 +5,8 @@ import { openDatabase } from './db/database.js'
 import { drain, listen } from './httpServer.js'
 import { createIdentifier } from './services/identity.js'
 import { claimDatabase } from './services/installation.js'
+import { addStartingLenders } from './services/lenders/importLenders.js'
+import { startRealtime } from './services/realtime/socketServer.js'
 import { createSignIns } from './services/signIns.js'
 
 /** Starts everything, and resolves to `{ port, config, db, stop }` once requests are being answered. */
@@ -25,10 +27,12 @@ export async function startServer (settings) {
     }
     const signIns = createSignIns(db, config.tokenSecret)
     const identify = await createIdentifier(config)
+    await addStartingLenders(db)
     stopSteps.push(await startErasureSweep(db))
 
     const server = createServer()
     stopSteps.push(() => drain(server))
+    stopSteps.push(await startRealtime(server, { db, signIns, heartbeatMs: config.heartbeatMs }))
     server.on('request', createApp({ config, db, signIns, identify }))
     await listen(server, config)
     return { port: server.address().port, config, db, stop }

@@ -1,10 +1,14 @@
 import { readDatabaseConfig } from '../config.js'
 import { openDatabase } from '../db/database.js'
 import { SetupError, runProgram } from '../errors.js'
+import { appointModerator } from './appointModerator.js'
 import { backup } from './backup.js'
+import { importLendersCommand } from './importLenders.js'
 import { restore } from './restore.js'
 
 const COMMANDS = [
+  appointModerator,
+  importLendersCommand,
   backup,
   restore
 ]

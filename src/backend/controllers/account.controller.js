@@ -1,4 +1,5 @@
 import { cancelDeletion, requestDeletion } from '../services/erasure.js'
+import { announceAccountChange } from '../services/realtime/events.js'
 import { describeUser } from '../services/users.js'
 
 export function showAccount (req, res) {
@@ -6,7 +7,10 @@ export function showAccount (req, res) {
 }
 
 export async function requestAccountDeletion (req, res) {
-  res.json(describeUser(await requestDeletion(req.app.locals.db, req.user.id)))
+  const { db } = req.app.locals
+  const user = await requestDeletion(db, req.user.id)
+  await announceAccountChange(db, user.id)
+  res.json(describeUser(user))
 }
 
 export async function cancelAccountDeletion (req, res) {

@@ -1,0 +1,41 @@
+// The columns that describe.js reads. `p` is a post and `t` its thread. None holds a user's id.
+import { literal, sql } from '../../db/statements.js'
+import { EXCERPT_LENGTH } from './describe.js'
+import { shownTo, unreadReplies } from './visibility.js'
+
+/** Enough of a text for excerptOf to tell whether there is more. */
+export const startOf = text => sql`left(${text}, ${literal(EXCERPT_LENGTH + 1)})`
+
+/** A lateral join with a limit is always one index lookup a row, whatever the statistics say. */
+export const joinAuthor = sql`left join lateral (select * from forum_profiles where user_id = p.author_id limit 1) author on true`
+
+export const joinOpening = sql`join lateral (select * from forum_posts where thread_seq = t.seq and number = 0 limit 1) p on true`
+
+export const joinFollow = viewer =>
+  sql`left join lateral (select * from forum_follows where user_id = ${viewer.id} and thread_seq = t.seq limit 1) f on true`
+
+export const headColumns = viewer => sql`
+  p.id, p.status, p.created_at, author.pseudonym, author.avatar_key, (p.author_id = ${viewer.id}) is true as is_mine`
+
+export const helpedColumns = viewer => sql`
+  (select count(*)::int from forum_helped where post_id = p.id) as helped_count,
+  (select true from forum_helped where post_id = p.id and user_id = ${viewer.id}) is true as helped_me`
+
+export const bodyColumns = viewer => sql`p.body, p.edited_at, p.hidden_reason, ${helpedColumns(viewer)}`
+
+/** Needs joinAuthor and joinFollow. */
+export const summaryColumns = viewer => sql`
+  ${headColumns(viewer)}, p.title, ${startOf(sql`p.body`)} as opening,
+  t.category, t.last_activity_at, t.reply_count, t.pinned, t.locked, t.lender_id, f.saved is true as saved,
+  (select name from lenders where t.lender_id is not null and id = t.lender_id and removed_at is null) as lender_name,
+  (select status = 'visible' from forum_posts where t.accepted_reply_id is not null and id = t.accepted_reply_id) is true as solved,
+  (select count(*)::int ${unreadReplies(viewer)}) as unread_count`
+
+/** Needs joinAuthor, and the thread's opening post as `opening`. */
+export const replyColumns = viewer => sql`
+  ${headColumns(viewer)}, ${bodyColumns(viewer)}, p.thread_id, p.number, p.help_card,
+  (p.author_id = opening.author_id) is true as is_asker, (p.id = t.accepted_reply_id) is true as is_accepted,
+  (select json_build_object('id', q.id, 'number', q.number, 'shown', case when ${shownTo(sql`q`, viewer)} then
+      json_build_object('pseudonym', quoted.pseudonym, 'avatar_key', quoted.avatar_key, 'body', ${startOf(sql`q.body`)}) end)
+    from forum_posts q left join forum_profiles quoted on quoted.user_id = q.author_id
+    where p.quote_id is not null and q.id = p.quote_id) as quote`

@@ -1,0 +1,67 @@
+import { literal, rowsOf, sql, when } from '../../db/statements.js'
+import { LARGEST_POSITION, PAGE_AND_ONE, isPosition, pageOf, readCursor } from '../paging.js'
+import { joinAuthor, joinFollow, joinOpening, summaryColumns } from './columns.js'
+import { describeSummary } from './describe.js'
+import { notBlocked, openTo, shownTo } from './visibility.js'
+
+export const VIEWS = ['latest', 'newest', 'unanswered', 'mine', 'saved']
+
+// Bounds the work for a cursor that is days old. Past it, a thread that moved is found at the top on refreshing.
+const MOST_MOVED_THREADS = literal(2000)
+
+/** The threads `t`, with opening posts `p`, that the filters leave. More conditions can follow with "and". */
+export function filteredThreads (viewer, { view, category, lenderEntryId }, { ownHidden = false } = {}) {
+  const followed = how => sql`and t.seq = any(array(select thread_seq from forum_follows where user_id = ${viewer.id} and ${how}))`
+  const visible = ownHidden ? sql`${openTo(sql`p`, { id: viewer.id })} and ${notBlocked(sql`p`, viewer)}` : shownTo(sql`p`, viewer)
+  return sql`
+    from forum_threads t ${joinOpening}
+    where ${visible}
+      ${when(category, sql`and t.category = ${category}`)}
+      ${when(lenderEntryId, sql`and t.lender_id = ${lenderEntryId}`)}
+      ${when(view === 'unanswered', sql`and t.reply_count = 0`)}
+      ${when(view === 'mine', followed(sql`posted`))}
+      ${when(view === 'saved', followed(sql`saved`))}`
+}
+
+/** Summaries of the threads that `chosen` selects as `(seq, position)`, highest position first. */
+export const readSummaries = (db, viewer, chosen, options) => rowsOf(db, sql`
+  select ${summaryColumns(viewer)}, chosen.position
+  from (select * from (${chosen}) candidates order by position desc limit ${PAGE_AND_ONE}) chosen
+    join lateral (select * from forum_threads where seq = chosen.seq limit 1) t on true
+    ${joinOpening} ${joinAuthor} ${joinFollow(viewer)}
+  order by chosen.position desc`, options)
+
+const topBy = (key, threads) => sql`(select t.seq, ${key} as position ${threads} order by ${key} desc limit ${PAGE_AND_ONE})`
+
+async function listByAge (db, viewer, threads, cursor) {
+  const [before = LARGEST_POSITION] = readCursor(cursor, isPosition)
+  const rows = await readSummaries(db, viewer, topBy(sql`t.seq`, sql`${threads} and t.seq < ${before}`))
+  return pageOf(rows, describeSummary, row => [row.position])
+}
+
+/** Threads that got a reply after `asOf`, each at the position that it had then. */
+const movedSince = (threads, asOf, before) => sql`
+  select moved.seq, earlier.seq as position
+  from (select t.seq ${threads} and t.activity_seq > ${asOf} and t.seq < ${before} order by t.activity_seq limit ${MOST_MOVED_THREADS}) moved,
+    lateral (select seq from forum_posts where thread_seq = moved.seq and seq <= ${asOf} order by number desc limit 1) earlier
+  where earlier.seq < ${before}`
+
+/** The cursor carries the newest activity that the first page saw, and later pages keep the order of that moment. */
+async function listByActivity (db, viewer, threads, cursor, { pinsFirst }) {
+  const [asOf, before] = readCursor(cursor, isPosition, isPosition)
+  const inOrder = pinsFirst ? sql`${threads} and not t.pinned` : threads
+  const pins = sql`union all select t.seq, ${literal(LARGEST_POSITION)} ${threads} and t.pinned`
+  const chosen = cursor
+    ? sql`${topBy(sql`t.activity_seq`, sql`${inOrder} and t.activity_seq < ${before}`)} union all ${movedSince(inOrder, asOf, before)}`
+    : sql`${topBy(sql`t.activity_seq`, inOrder)} ${when(pinsFirst, pins)}`
+  const rows = await readSummaries(db, viewer, chosen)
+  const newest = rows.find(row => row.position < LARGEST_POSITION)
+  return pageOf(rows, describeSummary, row => [asOf ?? newest.position, row.position])
+}
+
+export function listThreads (db, viewer, { cursor, ...filters }) {
+  const { view } = filters
+  const threads = filteredThreads(viewer, filters, { ownHidden: view === 'mine' })
+  if (view === 'newest' || view === 'unanswered') return listByAge(db, viewer, threads, cursor)
+  return listByActivity(db, viewer, threads, cursor, { pinsFirst: view === 'latest' })
+}

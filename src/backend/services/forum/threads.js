@@ -1,0 +1,68 @@
+import { randomUUID } from 'node:crypto'
+import { LIMITS } from '../../../shared/forum/constants.js'
+import { inTransaction, rowOf, run, sql } from '../../db/statements.js'
+import { Refusal } from '../../errors.js'
+import { lenderExists } from '../lenders/entries.js'
+import { bodyColumns, joinAuthor, joinFollow, summaryColumns } from './columns.js'
+import { describeThread } from './describe.js'
+import { MANILA_MIDNIGHT } from './members.js'
+import { announcePost, editPost, findPost, isPublic, lockOwnPost, notAvailable, postOnce, wordsOfPost } from './posts.js'
+import { findReply } from './replyLists.js'
+import { openTo, unreadReplies } from './visibility.js'
+
+const threadTarget = targetId => ({ targetType: 'thread', targetId })
+
+export async function readThread (db, viewer, id) {
+  const row = await rowOf(db, sql`
+    select ${summaryColumns(viewer)}, ${bodyColumns(viewer)}, t.accepted_reply_id,
+      (select min(unread.number) ${unreadReplies(viewer)}) as first_unread,
+      exists (select from forum_reports where post_id = p.id and revision = p.revision and reporter_id = ${viewer.id}) as reported_by_me
+    from forum_posts p join forum_threads t on t.seq = p.thread_seq ${joinAuthor} ${joinFollow(viewer)}
+    where p.id = ${id} and p.number = 0 and ${openTo(sql`p`, viewer)}`)
+  if (!row) throw notAvailable('thread')
+  return describeThread(row, row.solved ? await findReply(db, viewer, row.accepted_reply_id) : null)
+}
+
+async function checkLender (tx, lenderEntryId) {
+  if (lenderEntryId && !await lenderExists(tx, lenderEntryId)) throw new Refusal(400, 'That lender entry no longer exists. Choose another, or none.')
+}
+
+export async function createThread (db, user, { id = randomUUID(), category, title, body, lenderEntryId }) {
+  const { titleWords, words } = wordsOfPost({ title, body })
+  await postOnce(db, user, { id, threadId: id }, async tx => {
+    const { today } = await rowOf(tx, sql`
+      select count(*)::int as today from forum_posts where author_id = ${user.id} and number = 0 and created_at >= ${MANILA_MIDNIGHT}`)
+    if (today >= LIMITS.threadsPerDay) throw new Refusal(429, `You can post at most ${LIMITS.threadsPerDay} threads per day. Try again tomorrow.`)
+    await checkLender(tx, lenderEntryId)
+    await run(tx, sql`
+      with thread as (
+        insert into forum_threads (seq, activity_seq, category, lender_id)
+        select seq, seq, ${category}, ${lenderEntryId} from nextval('forum_post_order') seq returning seq
+      ), follow as (
+        insert into forum_follows (user_id, thread_seq, posted, last_read) select ${user.id}, seq, true, 0 from thread
+      )
+      insert into forum_posts (id, seq, thread_id, thread_seq, number, author_id, title, body, title_words, words)
+      select ${id}, seq, ${id}, seq, 0, ${user.id}, ${title}, ${body}, ${titleWords}, ${words} from thread`)
+  })
+  return readThread(db, user, id)
+}
+
+export async function editThread (db, user, id, { category, title, body, lenderEntryId }) {
+  await editPost(db, user, threadTarget(id), { title, body }, async (tx, post) => {
+    const lenderId = lenderEntryId === undefined ? post.lender_id : lenderEntryId
+    if (lenderId !== post.lender_id) await checkLender(tx, lenderId)
+    await run(tx, sql`update forum_threads set category = ${category ?? post.category}, lender_id = ${lenderId} where seq = ${post.thread_seq}`)
+  })
+  return readThread(db, user, id)
+}
+
+/** Marks a reply as the answer to my thread, or with null takes the mark back. */
+export const acceptAnswer = (db, user, id, replyId) => inTransaction(db, async tx => {
+  const thread = await lockOwnPost(tx, user, threadTarget(id))
+  if (replyId) {
+    const reply = await findPost(tx, { targetType: 'reply', targetId: replyId })
+    if (!isPublic(reply) || reply.thread_id !== id) throw notAvailable('reply')
+  }
+  await run(tx, sql`update forum_threads set accepted_reply_id = ${replyId} where seq = ${thread.thread_seq}`)
+  await announcePost(tx, thread, 'changed')
+})

@@ -1,0 +1,65 @@
+import { inTransaction, rowOf, run, sql } from '../../db/statements.js'
+import { Refusal } from '../../errors.js'
+import { announcePost, lockPost, notAvailable } from '../forum/posts.js'
+import { decide, statesOf } from './decisions.js'
+import { logAction } from './log.js'
+import { suspendAuthor, unsuspendAuthor } from './suspensions.js'
+
+const MOST_PINNED = 5
+
+// Never a reporter's own words, which could tell the author who they are.
+const DEFAULT_REASON = 'This broke the forum rules.'
+
+const alreadyReviewed = () => new Refusal(409, 'Already reviewed.')
+
+/** An action that removes or restores a post, as long as `isDue(post)`. */
+const decision = (action, { remove, isDue }) => async (tx, moderator, target, details) => {
+  const post = await lockPost(tx, target)
+  if (!isDue(post)) throw alreadyReviewed()
+  const reason = remove ? details.reason : null
+  const actionId = await logAction(tx, moderator, { action, subject: `post:${post.id}`, post, reason, before: { posts: statesOf([post]) } })
+  await decide(tx, actionId, [post], { remove, reason })
+  return actionId
+}
+
+/** Pins, locks or frees a thread: `flags` is `{ pinned }` or `{ locked }`. */
+export async function setThreadFlags (tx, thread, flags) {
+  if (flags.pinned) {
+    const { count } = await rowOf(tx, sql`
+      select count(*)::int from forum_threads t join forum_posts p on p.thread_seq = t.seq and p.number = 0
+      where t.pinned and p.status <> 'deleted'`)
+    if (count >= MOST_PINNED) throw new Refusal(409, `At most ${MOST_PINNED} threads can be pinned. Unpin one first.`)
+  }
+  const { pinned, locked } = { ...thread, ...flags }
+  await run(tx, sql`update forum_threads set pinned = ${pinned}, locked = ${locked} where seq = ${thread.thread_seq}`)
+  await announcePost(tx, thread, 'changed')
+}
+
+const threadFlag = (action, flag, value) => async (tx, moderator, target) => {
+  if (target.targetType !== 'thread') throw new Refusal(400, `You can only ${action} a thread.`)
+  const post = await lockPost(tx, target)
+  if (post.status === 'deleted') throw notAvailable('thread')
+  if (post[flag] === value) throw new Refusal(409, `This thread is ${value ? 'already' : 'not'} ${flag}.`)
+  await setThreadFlags(tx, post, { [flag]: value })
+  return logAction(tx, moderator, { action, subject: `${flag}:${post.id}`, post, before: { flags: { [flag]: !value } } })
+}
+
+export const RESOLUTIONS = {
+  upheld: decision('uphold', { remove: true, isDue: post => post.reported_at }),
+  dismissed: decision('dismiss', { remove: false, isDue: post => post.reported_at })
+}
+
+export const ACTIONS = {
+  hide: decision('hide', { remove: true, isDue: post => ['visible', 'under_review'].includes(post.status) }),
+  restore: decision('restore', { remove: false, isDue: post => ['removed', 'under_review'].includes(post.status) }),
+  pin: threadFlag('pin', 'pinned', true),
+  unpin: threadFlag('unpin', 'pinned', false),
+  lock: threadFlag('lock', 'locked', true),
+  unlock: threadFlag('unlock', 'locked', false),
+  suspend: suspendAuthor,
+  unsuspend: unsuspendAuthor
+}
+
+/** Carries out one of ACTIONS or RESOLUTIONS, and resolves to its id in the log. */
+export const moderate = (db, moderator, act, { targetType, targetId, reason, hidePosts }) =>
+  inTransaction(db, tx => act(tx, moderator, { targetType, targetId }, { reason: reason || DEFAULT_REASON, hidePosts }))

@@ -1,0 +1,31 @@
+import { rowsOf, sql } from '../../db/statements.js'
+import { findMembership } from '../forum/members.js'
+
+const SIGN_IN_ENDED = 4401
+const SUSPENDED = 4403
+
+/** `{ user }` for a request that may open a socket, else `{ status }`. */
+export async function admit ({ db, signIns }, request) {
+  const [path, query] = request.url.split('?')
+  if (path !== '/ws') return { status: 404 }
+  const user = await signIns.userOfSocketToken(new URLSearchParams(query).get('token'))
+  if (!user) return { status: 401 }
+  if ((await findMembership(db, user)).suspension) return { status: 403 }
+  return { user: { id: user.id, signInVersion: user.signInVersion, isModerator: user.isModerator } }
+}
+
+/** Closes the sockets whose owner may no longer have one, and brings the others' roles up to date. */
+export async function recheck (db, clients) {
+  if (clients.length === 0) return
+  const rows = await rowsOf(db, sql`
+    select u.id, u.sign_in_version, u.is_moderator, f.suspension_reason
+    from users u left join forum_profiles f on f.user_id = u.id
+    where u.id = any(${clients.map(client => client.user.id)}::uuid[])`)
+  const accounts = new Map(rows.map(row => [row.id, row]))
+  for (const { socket, user } of clients) {
+    const account = accounts.get(user.id)
+    if (account?.sign_in_version !== user.signInVersion) socket.close(SIGN_IN_ENDED)
+    else if (account.suspension_reason) socket.close(SUSPENDED)
+    else user.isModerator = account.is_moderator
+  }
+}

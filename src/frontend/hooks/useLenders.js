@@ -1,0 +1,55 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query'
+import { useMemo } from 'react'
+import { LONGEST_LENDER_NAME } from '../../shared/lenders/entry.js'
+import { useApi } from './useApi.js'
+import { useDebounced } from './useDebounced.js'
+import { usePagedList } from './usePagedList.js'
+
+const SEARCHES = ['lenders', 'search']
+const entryKey = lenderId => ['lenders', 'entry', lenderId]
+const lenderPath = lenderId => `/lenders/${encodeURIComponent(lenderId)}`
+
+/** The entries that hold the typed name, and `similar` names. With nothing typed it is idle, or lists all if `listsAll`. */
+export function useLenderSearch (typed, { listsAll = false } = {}) {
+  const text = typed.trim().slice(0, LONGEST_LENDER_NAME)
+  const q = useDebounced(text)
+  const enabled = listsAll || q !== ''
+  const { items, firstPage, ...list } = usePagedList({ queryKey: [...SEARCHES, q], path: '/lenders', params: { q }, enabled })
+  // What was found for an earlier name must not pass for this one's.
+  const isBehind = q !== text
+  return {
+    ...list,
+    lenders: isBehind ? [] : items,
+    similar: (!isBehind && firstPage?.similar) || [],
+    isLoading: isBehind || (enabled && list.isLoading)
+  }
+}
+
+export function useLender (lenderId) {
+  const api = useApi()
+  const client = useQueryClient()
+  const listed = () => client.getQueriesData({ queryKey: SEARCHES })
+    .flatMap(([, list]) => list?.pages.flatMap(page => page.items) ?? [])
+    .find(({ id }) => id === lenderId)
+  return useQuery({ queryKey: entryKey(lenderId), queryFn: () => api.get(lenderPath(lenderId)), placeholderData: listed, enabled: Boolean(lenderId) })
+}
+
+/** For moderators. */
+export function useLenderActions () {
+  const api = useApi()
+  const client = useQueryClient()
+  return useMemo(() => ({
+    async saveLender (lenderId, fields) {
+      const entry = await (lenderId ? api.put(lenderPath(lenderId), fields) : api.post('/lenders', fields))
+      client.setQueryData(entryKey(entry.id), entry)
+      client.resetQueries({ queryKey: SEARCHES })
+      return entry
+    },
+
+    async removeLender (lenderId) {
+      await api.delete(lenderPath(lenderId))
+      client.resetQueries({ queryKey: SEARCHES })
+      client.invalidateQueries({ queryKey: entryKey(lenderId), refetchType: 'none' })
+    }
+  }), [api, client])
+}
