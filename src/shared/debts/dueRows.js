@@ -22,9 +22,14 @@ export const dueRowsUntil = (debts, lastDay) => rowsOf(debts, debt => [
   ...duesBetween(debt, addDays(debt.today, 1), lastDay).filter(({ left }) => left > 0)
 ])
 
-/** The next few rows. A daily debt's row holds what has fallen due, or else its next due. */
+/** What a debt asks for next, if anything. A daily debt asks for every due that has fallen. */
+export function nextDueRow (debt) {
+  if (debt.status !== 'active' || !debt.nextDue) return undefined
+  return rowOf(debt, isDaily(debt) && debt.unpaidDues.length > 0 ? debt.unpaidDues : [debt.nextDue])
+}
+
 export const nextDueRows = (debts, count) =>
-  rowsOf(debts, debt => uncoveredDues(debt, isDaily(debt) ? Math.max(1, debt.unpaidDues.length) : count)).slice(0, count)
+  rowsOf(debts, debt => (isDaily(debt) ? nextDueRow(debt)?.dues ?? [] : uncoveredDues(debt, count))).slice(0, count)
 
 /** "3 days overdue", "Due today", "Due Mar 20". */
 export function describeWhenDue ({ day, state, daysOverdue }, today) {

@@ -22,11 +22,11 @@ const ORDERS = {
 
 const searchable = text => foldText(text).replace(/ /g, '')
 
-/** Paid debts come last in every order. No `types` means all of them. */
-export function listDebts (debts, { search, show, types, order }) {
+/** Paid debts come last in every order. `type` is one of a debt's types, or 'any'. */
+export function listDebts (debts, { search, show, type, order }) {
   const wanted = searchable(search)
   return debts
-    .filter(debt => SHOWN[show](debt) && (types.length === 0 || types.includes(debt.type)))
+    .filter(debt => SHOWN[show](debt) && (type === 'any' || type === debt.type))
     .filter(debt => searchable(debt.lenderName).includes(wanted))
     .sort((left, right) => (left.balance === 0) - (right.balance === 0) || ORDERS[order](left, right) || byName(left, right))
 }

@@ -1,14 +1,34 @@
 // The rules of the payment form.
+import { addDays } from '../calendar.js'
 import { formatMoney, sumBy } from '../money.js'
 import { entryChange } from './changes.js'
 import { debtAfter } from './debt.js'
+import { duesBetween, uncoveredDues } from './dues.js'
 import { instalmentOf } from './terms.js'
 import { byRecording } from './timeline.js'
 
+const DUES_OFFERED = 12
+
+/** The dues that a payment may name: the oldest uncovered, the latest covered (to pay extra), and `named`. */
+export function duesToChoose (debt, named) {
+  const uncovered = uncoveredDues(debt, Math.min(DUES_OFFERED, debt.unpaidDues.length + 3))
+  const nearby = duesBetween(debt, addDays(debt.today, -31), addDays(debt.today, 62))
+  const dues = [...uncovered, ...nearby.filter(({ left }) => left === 0).slice(-1)]
+  if (!named || dues.some(({ day }) => day === named)) return dues
+  return [...duesBetween(debt, named, named), ...dues]
+}
+
+/** The due on `day` and the uncovered ones after it, `count` in all. */
+export function duesFrom (debt, day, count = 1) {
+  if (!day) return []
+  if (count === 1) return duesBetween(debt, day, day)
+  return uncoveredDues(debt, debt.unpaidDues.length + DUES_OFFERED + count).filter(due => due.day >= day).slice(0, count)
+}
+
 /** What is left of these dues, or the whole balance when that would leave a tenth of the minimum or less. */
 export function offeredAmount (debt, dues) {
-  if (dues.length === 0 || debt.balance === 0) return undefined
   const left = sumBy(dues, due => due.left)
+  if (left === 0) return undefined
   const minimum = debt.dueInFull ? 0 : instalmentOf(debt)
   return (debt.balance - left) * 10 <= minimum ? debt.balance : left
 }
@@ -28,7 +48,7 @@ export function balanceThatMayHold (debt, paidOn, existing) {
  * With `eachOnItsDay`, a due that has passed is recorded as paid on its own day.
  */
 export function paymentChanges (debt, { id, amount, eachOnItsDay, ...fields }, dues, now) {
-  if (dues.length <= 1) return [entryChange(debt, 'payments', { ...fields, id, amount, dueOn: dues[0]?.day }, now)]
+  if (dues.length <= 1) return [entryChange(debt, 'payments', { ...fields, id, amount, dueOn: dues[0]?.day ?? fields.dueOn }, now)]
 
   const changes = []
   let rest = amount

@@ -69,3 +69,9 @@ export const termsApplyOn = ({ since, replacedOn }, day) => (!since || since <= 
 export function firstPayableDay ({ borrowedOn, firstDueOn }) {
   return firstDueOn ?? (borrowedOn ? addDays(borrowedOn, 1) : '')
 }
+
+export function describeRate ({ monthlyRatePct, interestIncluded, rateUnknown }) {
+  if (Number(monthlyRatePct) > 0) return `${monthlyRatePct}% a month`
+  if (interestIncluded) return 'Already included'
+  return rateUnknown ? 'Not known' : 'No interest'
+}

@@ -1,1 +1,21 @@
-export const debtScreens = []
+import DebtDetail from './Detail/DebtDetail.jsx'
+import DebtHistory from './Detail/DebtHistory.jsx'
+import DuesBeforePayday from './Dues/DuesBeforePayday.jsx'
+import DebtForm from './Forms/DebtForm.jsx'
+import EntryForm from './Forms/EntryForm.jsx'
+import PaymentForm from './Forms/PaymentForm.jsx'
+import Debts from './List/Debts.jsx'
+import DebtLog from './Log/DebtLog.jsx'
+import LogForm from './Log/LogForm.jsx'
+
+export const debtScreens = [
+  { name: 'Debts', path: 'debts', getComponent: () => Debts },
+  { name: 'DuesBeforePayday', path: 'dues', getComponent: () => DuesBeforePayday },
+  { name: 'DebtForm', path: 'debt-form/:debtId?', getComponent: () => DebtForm },
+  { name: 'DebtDetail', path: 'debts/:debtId', getComponent: () => DebtDetail },
+  { name: 'DebtHistory', path: 'debts/:debtId/history', getComponent: () => DebtHistory },
+  { name: 'PaymentForm', path: 'debts/:debtId/payment', getComponent: () => PaymentForm },
+  { name: 'EntryForm', path: 'debts/:debtId/entry/:kind', getComponent: () => EntryForm },
+  { name: 'DebtLog', path: 'debts/:debtId/log', getComponent: () => DebtLog },
+  { name: 'LogForm', path: 'debts/:debtId/log-form', getComponent: () => LogForm }
+]

@@ -1,0 +1,51 @@
+import { nextDueRow } from '../../../../shared/debts/dueRows.js'
+import { icons } from '../../../theme/icons.js'
+import { AfterPaint, Button, Card, IconButton, Screen, Section, goTo } from '../../Common/index.js'
+import { DebtPayoff } from '../../Payoff/DebtPayoff.jsx'
+import { openPayment } from '../Dues/DueRow.jsx'
+import { EntryShortcuts } from '../EntryShortcuts.jsx'
+import { withDebt } from '../withDebt.jsx'
+import { DebtHousekeeping, DeleteDebtButton, LogLink } from './DebtHousekeeping.jsx'
+import { DebtStanding } from './DebtStanding.jsx'
+import { DebtTerms } from './DebtTerms.jsx'
+import { EntryRow } from './EntryRow.jsx'
+
+const ENTRIES_SHOWN = 5
+
+function RecentHistory ({ debt: { id, entries, today } }) {
+  const showAll = entries.length > ENTRIES_SHOWN && (
+    <Button kind='quiet' onPress={() => goTo('DebtHistory', { debtId: id })}>{`All ${entries.length} entries`}</Button>
+  )
+  return (
+    <Section title='History' action={showAll}>
+      <Card flush>
+        {entries.slice(-ENTRIES_SHOWN).reverse().map(entry => <EntryRow key={entry.key} entry={entry} debtId={id} today={today} />)}
+      </Card>
+    </Section>
+  )
+}
+
+function DebtDetail ({ debt }) {
+  const actions = (
+    <>
+      <IconButton icon={icons.edit} label='Edit debt' onPress={() => goTo('DebtForm', { debtId: debt.id })} />
+      <DeleteDebtButton debt={debt} />
+    </>
+  )
+  const footer = debt.balance > 0 && <Button onPress={() => openPayment(debt, nextDueRow(debt))}>Record payment</Button>
+  return (
+    <Screen title={debt.lenderName} actions={actions} footer={footer}>
+      <DebtStanding debt={debt} />
+      <EntryShortcuts debt={debt} />
+      <AfterPaint>
+        <RecentHistory debt={debt} />
+        <DebtPayoff debt={debt} />
+        <LogLink debt={debt} />
+        <DebtTerms debt={debt} />
+        <DebtHousekeeping debt={debt} />
+      </AfterPaint>
+    </Screen>
+  )
+}
+
+export default withDebt(DebtDetail)

@@ -1,0 +1,7 @@
+import { useDebtActions } from '../../hooks/useDebtActions.js'
+import { showUndoBar } from '../Common/index.js'
+
+export function useExport () {
+  const { exportHistory } = useDebtActions()
+  return debts => exportHistory(debts).catch(() => showUndoBar('The file could not be saved. Check that the phone has free space.'))
+}
