@@ -8,7 +8,7 @@ import { DueRow } from './Dues/DueRow.jsx'
 const DUES_SHOWN = 3
 
 /** The next three dues, or nothing while there are none. */
-export function DebtsHomeCard () {
+export function DuesHomeCard () {
   const debts = useDebts()
   const rows = useMemo(() => nextDueRows(debts, DUES_SHOWN), [debts])
   if (rows.length === 0) return null

@@ -8,13 +8,16 @@ import Debts from './List/Debts.jsx'
 import DebtLog from './Log/DebtLog.jsx'
 import LogForm from './Log/LogForm.jsx'
 
+// A suggested amount stays out of the browser's history: the router leaves out a param that reads 'undefined'.
+const PAYMENT_PATH = { path: 'debts/:debtId/payment', stringify: { amount: () => 'undefined' } }
+
 export const debtScreens = [
   { name: 'Debts', path: 'debts', getComponent: () => Debts },
   { name: 'DuesBeforePayday', path: 'dues', getComponent: () => DuesBeforePayday },
   { name: 'DebtForm', path: 'debt-form/:debtId?', getComponent: () => DebtForm },
   { name: 'DebtDetail', path: 'debts/:debtId', getComponent: () => DebtDetail },
   { name: 'DebtHistory', path: 'debts/:debtId/history', getComponent: () => DebtHistory },
-  { name: 'PaymentForm', path: 'debts/:debtId/payment', getComponent: () => PaymentForm },
+  { name: 'PaymentForm', path: PAYMENT_PATH, getComponent: () => PaymentForm },
   { name: 'EntryForm', path: 'debts/:debtId/entry/:kind', getComponent: () => EntryForm },
   { name: 'DebtLog', path: 'debts/:debtId/log', getComponent: () => DebtLog },
   { name: 'LogForm', path: 'debts/:debtId/log-form', getComponent: () => LogForm }

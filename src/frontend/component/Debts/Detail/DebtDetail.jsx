@@ -1,11 +1,10 @@
 import { nextDueRow } from '../../../../shared/debts/dueRows.js'
 import { icons } from '../../../theme/icons.js'
 import { AfterPaint, Button, Card, IconButton, Screen, Section, goTo } from '../../Common/index.js'
-import { DebtPayoff } from '../../Payoff/DebtPayoff.jsx'
 import { openPayment } from '../Dues/DueRow.jsx'
 import { EntryShortcuts } from '../EntryShortcuts.jsx'
 import { withDebt } from '../withDebt.jsx'
-import { DebtHousekeeping, DeleteDebtButton, LogLink } from './DebtHousekeeping.jsx'
+import { DebtHousekeeping, DeleteDebtButton, LenderContact } from './DebtHousekeeping.jsx'
 import { DebtStanding } from './DebtStanding.jsx'
 import { DebtTerms } from './DebtTerms.jsx'
 import { EntryRow } from './EntryRow.jsx'
@@ -39,8 +38,7 @@ function DebtDetail ({ debt }) {
       <EntryShortcuts debt={debt} />
       <AfterPaint>
         <RecentHistory debt={debt} />
-        <DebtPayoff debt={debt} />
-        <LogLink debt={debt} />
+        <LenderContact debt={debt} />
         <DebtTerms debt={debt} />
         <DebtHousekeeping debt={debt} />
       </AfterPaint>

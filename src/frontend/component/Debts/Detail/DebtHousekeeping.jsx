@@ -1,4 +1,4 @@
-import { mdiArchiveArrowDownOutline, mdiArchiveArrowUpOutline, mdiPhoneLogOutline, mdiTrayArrowDown } from '@mdi/js'
+import { mdiArchiveArrowDownOutline, mdiArchiveArrowUpOutline, mdiFileDocumentEditOutline, mdiPhoneLogOutline, mdiTrayArrowDown } from '@mdi/js'
 import { useState } from 'react'
 import { formatMoney } from '../../../../shared/money.js'
 import { countOf } from '../../../../shared/text.js'
@@ -34,7 +34,7 @@ export function DeleteDebtButton ({ debt }) {
   )
 }
 
-export function LogLink ({ debt }) {
+export function LenderContact ({ debt }) {
   const { length } = useDebtLog(debt.id)
   return (
     <Card flush>
@@ -45,6 +45,7 @@ export function LogLink ({ debt }) {
         endIcon={icons.next}
         onPress={() => goTo('DebtLog', { debtId: debt.id })}
       />
+      <ListRow icon={mdiFileDocumentEditOutline} title='Write a letter' endIcon={icons.next} onPress={() => goTo('DocumentForm', { debtId: debt.id })} />
     </Card>
   )
 }

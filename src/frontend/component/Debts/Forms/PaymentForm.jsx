@@ -20,7 +20,8 @@ function newPaymentValues (debt, link) {
   const dueOn = linked?.left > 0 ? linked.day : debt.nextDue?.day
   const dues = duesFrom(debt, dueOn, Number(link.count) || 1)
   const method = debt.payments.at(-1)?.record.method
-  return { amount: offeredAmount(debt, dues), paidOn: debt.today, dueOn, count: Math.max(1, dues.length), alreadyCounted: false, method }
+  const amount = Number.isInteger(link.amount) ? Math.min(link.amount, debt.balance) : offeredAmount(debt, dues)
+  return { amount, paidOn: debt.today, dueOn, count: Math.max(1, dues.length), alreadyCounted: false, method }
 }
 
 function savedPaymentValues ({ record, dueOn }) {
@@ -80,9 +81,9 @@ function PaymentEditor ({ debt, entry, link }) {
   )
 }
 
-function PaymentForm ({ debt, entryKey, dueOn, count }) {
+function PaymentForm ({ debt, entryKey, ...link }) {
   const entry = useFound(() => debt.payments.find(({ key }) => key === entryKey))
-  return entryKey && !entry ? <Missing what='payment' /> : <PaymentEditor debt={debt} entry={entry} link={{ dueOn, count }} />
+  return entryKey && !entry ? <Missing what='payment' /> : <PaymentEditor debt={debt} entry={entry} link={link} />
 }
 
 export default withDebt(PaymentForm)

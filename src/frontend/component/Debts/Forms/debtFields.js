@@ -73,7 +73,7 @@ export const debtFields = debt => [
     when: values => debt?.trackedSince < debt?.today && termsDiffer(debt, values),
     hint: ({ termsFrom }) => (termsFrom === 'start' ? 'For a mistake: past dues and interest are worked out again.' : 'Past dues and interest stay as they were.')
   },
-  { name: 'reminderOn', Input: ReminderToggle },
+  { name: 'reminderOn', label: 'Remind me', Input: ReminderToggle },
   { name: 'borrowedOn', kind: 'date', label: 'Date borrowed (optional)', optional: true },
   {
     name: 'firstDueOn',
