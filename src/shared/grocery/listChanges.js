@@ -3,7 +3,7 @@ import { summarizePlans } from './budgetLine.js'
 import { lineOf, rememberItems } from './memory.js'
 import { keyOf } from './names.js'
 import { newPlan, planIdOf } from './plans.js'
-import { isPriced, priceLike, resized } from './pricing.js'
+import { estimateOf, isPriced, oversizeProblem, priceLike, resized } from './pricing.js'
 import { MAX_QUANTITY } from './units.js'
 
 export const itemsOf = (store, planId) => store.groups('groceryItems', 'planId').get(planId) ?? []
@@ -59,13 +59,20 @@ export const addLines = (context, period, lines) => [
   ...lines.map(line => itemChange({ id: context.newId() }, { planId: planIdOf(period), bought: false, ...line }))
 ]
 
+/** Changes the quantity of an item or a staple, unless that would take it past a limit. */
+export function resize (collection, line, quantity) {
+  const data = resized(line, quantity)
+  return quantity > MAX_QUANTITY || oversizeProblem({ ...line, ...data }) ? [] : [{ collection, id: line.id, data }]
+}
+
+const isSameOffer = (item, line) => keyOf(item) === keyOf(line) && item.unit === line.unit &&
+  estimateOf({ ...item, ...resized(item, line.quantity) }) === estimateOf(line)
+
 /** Adding what is already waiting on the list, at the same price, adds to its quantity. */
 export function addLine (context, period, line) {
-  const isSame = item => !item.bought && !line.bought && keyOf(item) === keyOf(line) && item.unit === line.unit &&
-    item.price === line.price && (item.priceFor === 'line') === (line.priceFor === 'line') &&
-    (item.priceFor !== 'line' || item.quantity === line.quantity) && item.quantity + line.quantity <= MAX_QUANTITY
-  const same = itemsOf(context.store, planIdOf(period)).find(isSame)
-  return same ? [itemChange(same, resized(same, same.quantity + line.quantity))] : addLines(context, period, [line])
+  const same = !line.bought && itemsOf(context.store, planIdOf(period)).find(item => !item.bought && isSameOffer(item, line))
+  const grown = same ? resize('groceryItems', same, same.quantity + line.quantity) : []
+  return grown.length > 0 ? grown : addLines(context, period, [line])
 }
 
 export const stapleChange = item => ({ collection: 'groceryStaples', id: stapleIdOf(item), data: lineOf(item) })

@@ -34,8 +34,9 @@ export function storesOf (items) {
   return [...stores.values()].sort((left, right) => right.count - left.count || compareText(left.name, right.name)).map(store => store.name)
 }
 
-/** The items to get at a store: its own, and those that name no store. */
-export function itemsAt (store, items) {
-  const key = nameKey(store)
-  return items.filter(item => !item.store || item.store === store || nameKey(item.store) === key)
-}
+/** The items to get at a store, however its name was spelled; with '' those that name none. */
+export const itemsAt = (store, items) => items.filter(item => nameKey(item.store ?? '') === nameKey(store))
+
+/** The groups as the rows of one list: each heading, then its items. */
+export const rowsOf = groups =>
+  groups.flatMap(({ category, items, total }) => [{ id: `heading:${category}`, heading: category, total }, ...items])

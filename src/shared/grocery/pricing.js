@@ -1,6 +1,6 @@
 // An item has an estimate (`price`) and, once bought, may have what was `paid`. Each is for one unit
 // or for the whole line ("3 for ₱100", "₱20 worth"), as `priceFor` and `paidFor` say.
-import { scaleMoney } from '../money.js'
+import { MAX_CENTAVOS, formatMoney, scaleMoney } from '../money.js'
 import { ONE, priceUnitOf, quantityPerPrice } from './units.js'
 
 export const PRICE_BASES = ['unit', 'line']
@@ -15,6 +15,10 @@ export const isPriced = item => item.price !== undefined || hasPricePaid(item)
 
 /** What the line counts for: the price paid where there is one, else the estimate. */
 export const costOf = item => (hasPricePaid(item) ? lineAmount(item, item.paid, item.paidFor) : estimateOf(item))
+
+/** Why a line cannot be kept, if its quantity times its price is past the limit for money. */
+export const oversizeProblem = item =>
+  Math.max(estimateOf(item), costOf(item)) > MAX_CENTAVOS ? `It comes to more than ${formatMoney(MAX_CENTAVOS)}.` : undefined
 
 /** The best that is known of an item's price, as the estimate for another line. */
 export const knownPriceOf = item =>
@@ -42,4 +46,12 @@ export function resized (item, quantity) {
   const scale = (amount, basis) =>
     amount !== undefined && basis === 'line' ? scaleMoney(amount, quantity, item.quantity) : amount
   return { quantity, price: scale(item.price, item.priceFor), paid: scale(item.paid, item.paidFor) }
+}
+
+/** The fields of an item once its price is paid. A total that divides exactly is kept by the kilo or piece, as it was planned. */
+export function asPaid (item, { paid, paidFor, quantity }) {
+  const bought = { ...resized(item, quantity), bought: true, paid, paidFor: paid === undefined ? undefined : paidFor }
+  if (bought.paidFor !== 'line' || item.priceFor === 'line') return bought
+  const byUnit = { ...bought, paid: unitPriceOf({ ...item, ...bought }), paidFor: 'unit' }
+  return byUnit.paid <= MAX_CENTAVOS && costOf({ ...item, ...byUnit }) === paid ? byUnit : bought
 }

@@ -7,6 +7,9 @@ import { planTotals } from './totals.js'
 
 const DEBTS_FOR_GROCERIES = ['store_credit', 'bank_card']
 
+// Automatic records are stamped in 1970, so that any real edit is later.
+const isUntouched = ({ updatedAt }) => updatedAt.startsWith('1970')
+
 /** A paid tab is offered too: a purchase reopens it. */
 export const tabsAndCards = debts => debts.filter(({ type, status }) => status !== 'archived' && DEBTS_FOR_GROCERIES.includes(type))
 
@@ -24,7 +27,7 @@ export function moveToNextTime (context, period, items) {
   const planId = planIdOf(next)
   // A staple that joined the next list by itself gives way to the same thing carried over.
   const replacedIds = new Set(items.map(item => derivedItemId(planId, item)))
-  const replaced = itemsOf(context.store, planId).filter(item => replacedIds.has(item.id) && !item.bought)
+  const replaced = itemsOf(context.store, planId).filter(item => replacedIds.has(item.id) && isUntouched(item))
   return [
     ...startPlan(context, next, items),
     ...replaced.map(itemRemoval),

@@ -26,3 +26,9 @@ export function describeLine (item) {
   if (isWorth(item)) return `${formatMoney(price)} worth`
   return `${describeAmount(item)} for ${formatMoney(price)}`
 }
+
+/** "Up ₱2.00 a kilo", "Down ₱0.50 each", "Same price". */
+export function describeChange (change, unit) {
+  if (change === 0) return 'Same price'
+  return `${change > 0 ? 'Up' : 'Down'} ${describeUnitPrice(Math.abs(change), unit)}`
+}

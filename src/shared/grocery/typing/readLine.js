@@ -1,8 +1,8 @@
 // Turns one typed line into an item, filling what it leaves out from what is known of that name.
-import { MAX_CENTAVOS, formatMoney, readMoney, scaleMoney } from '../../money.js'
+import { readMoney, scaleMoney } from '../../money.js'
 import { tidyText } from '../../text.js'
 import { findAlike, findKnown } from '../catalog.js'
-import { estimateOf, priceLike } from '../pricing.js'
+import { oversizeProblem, priceLike } from '../pricing.js'
 import { readQuantity } from '../quantity.js'
 import { ONE, priceUnitOf, quantityPerPrice } from '../units.js'
 import { amountForPrice, assumedBasis, assumedUnit, isCount, usualAmount } from './assumptions.js'
@@ -53,7 +53,7 @@ function understand (text, { memory, schoolDays }) {
   const priced = numbers.price ? priceOf(numbers.price, line, basis, usual) : usual.last && priceLike(usual.last, line)
   const category = line.unit === 'day' ? 'baon' : usual.category
   const item = { name: phrases.name, category, ...line, ...priced, store: usual.last?.store }
-  if (estimateOf(item) > MAX_CENTAVOS) throw new Unclear(`It comes to more than ${formatMoney(MAX_CENTAVOS)}.`)
+  if (oversizeProblem(item)) throw new Unclear(oversizeProblem(item))
 
   const couldBeEither = numbers.price && numbers.price.basis === undefined && line.quantity !== quantityPerPrice(line.unit)
   return { item, other: couldBeEither ? { ...item, priceFor: item.priceFor === 'line' ? 'unit' : 'line' } : undefined }

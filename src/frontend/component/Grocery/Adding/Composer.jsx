@@ -1,0 +1,104 @@
+import { useMemo, useRef, useState } from 'react'
+import { ScrollView, StyleSheet } from 'react-native'
+import { keyOf } from '../../../../shared/grocery/names.js'
+import { suggestItems } from '../../../../shared/grocery/suggestions.js'
+import { readLine } from '../../../../shared/grocery/typing/readLine.js'
+import { readList } from '../../../../shared/grocery/typing/readList.js'
+import { describeAmount } from '../../../../shared/grocery/wording.js'
+import { countOf, tidyText } from '../../../../shared/text.js'
+import { useLineContext } from '../../../hooks/useGroceryHistory.js'
+import { icons } from '../../../theme/icons.js'
+import { space } from '../../../theme/sizes.js'
+import { Card, Chip, Column, IconButton, LeaveGuard, Row, TextField, Txt } from '../../Common/index.js'
+import { Reading, SwapReading, swapped } from './Reading.jsx'
+import { useTypedText } from './useTypedText.js'
+
+const NO_READINGS = []
+
+const styles = StyleSheet.create({
+  preview: { gap: 0, paddingVertical: space.sm },
+  strip: { flexGrow: 0 },
+  chips: { columnGap: space.sm }
+})
+
+function Preview ({ readings, onSwap }) {
+  const [{ item, other, problem }] = readings
+  return (
+    <Card role='status' aria-label='Read as' style={styles.preview}>
+      {readings.length === 1
+        ? <Row><Reading item={item} problem={problem} /></Row>
+        : <Txt numberOfLines={3}>{countOf(readings.length, 'item')}: {readings.map(({ item }) => `${item.name} (${describeAmount(item)})`).join(', ')}</Txt>}
+      {readings.length === 1 && other && <SwapReading to={other} onPress={onSwap} />}
+    </Card>
+  )
+}
+
+/** The field, what it was read as, and suggestions, all just above the keyboard, which stays open. */
+export function Composer ({ plan, onAdd }) {
+  const context = useLineContext(plan.period)
+  const input = useRef(null)
+  const [text, setText, guard] = useTypedText()
+  const [isSwapped, setSwapped] = useState(false)
+  const listedKeys = useMemo(() => new Set(plan.items.map(keyOf)), [plan.items])
+
+  const { readings: found = NO_READINGS, problem } = useMemo(() => readList(text, context), [text, context])
+  const readings = found.map(reading => swapped(reading, isSwapped))
+  const typedName = found[0]?.item.name ?? ''
+  const suggestions = found.length > 1 ? [] : suggestItems(typedName, context.memory, listedKeys)
+
+  function type (typed) {
+    setText(typed)
+    setSwapped(false)
+  }
+
+  function add (lines) {
+    if (lines.length > 0) {
+      onAdd(lines)
+      type('')
+    }
+    input.current.focus()
+  }
+
+  // "2 kg big" and a tap on Bigas adds two kilos of it.
+  function addSuggested (name) {
+    const completed = typedName && tidyText(text).includes(typedName) ? tidyText(text).replace(typedName, () => name) : name
+    const reading = readList(completed, context).readings.find(({ item }) => item.name === name) ?? readLine(name, context)
+    add([swapped(reading, isSwapped).item])
+  }
+
+  const addTyped = () => add(readings.map(reading => reading.item))
+
+  return (
+    <Column gap='xs'>
+      {readings.length > 0 && <Preview readings={readings} onSwap={() => { setSwapped(!isSwapped); input.current.focus() }} />}
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps='always' style={styles.strip} contentContainerStyle={styles.chips}>
+        {suggestions.map(({ key, name, alias, isListed }) => (
+          <Chip key={key} icon={isListed ? icons.check : undefined} label={`Add ${isListed ? 'more ' : ''}${name}`} onPress={() => addSuggested(name)}>
+            {alias && typedName ? `${name} (${alias.toLowerCase()})` : name}
+          </Chip>
+        ))}
+      </ScrollView>
+      <Row top>
+        <Column grow>
+          <TextField
+            ref={input}
+            hideLabel
+            label='Item to add'
+            placeholder='2 kg bigas 52'
+            value={text}
+            error={problem}
+            onChange={type}
+            onSubmitEditing={addTyped}
+            autoFocus
+            autoCorrect={false}
+            // The first is for phones and the second for browsers.
+            submitBehavior='submit'
+            blurOnSubmit={false}
+          />
+        </Column>
+        <IconButton filled icon={icons.add} label='Add to list' onPress={addTyped} />
+      </Row>
+      <LeaveGuard form={guard} />
+    </Column>
+  )
+}

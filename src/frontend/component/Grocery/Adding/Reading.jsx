@@ -1,0 +1,36 @@
+import { mdiSwapHorizontal } from '@mdi/js'
+import { StyleSheet, View } from 'react-native'
+import { CATEGORY_LABELS } from '../../../../shared/grocery/categories.js'
+import { costOf, isPriced } from '../../../../shared/grocery/pricing.js'
+import { describeLine, describeUnitPrice } from '../../../../shared/grocery/wording.js'
+import { formatMoney } from '../../../../shared/money.js'
+import { Button, Row, Txt } from '../../Common/index.js'
+
+const styles = StyleSheet.create({
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  swap: { alignSelf: 'flex-start' }
+})
+
+/** How a typed line was understood. */
+export function Reading ({ item, problem }) {
+  return (
+    <Row grow wrap>
+      <View style={styles.words}>
+        <Txt variant='strong'>{item.name}</Txt>
+        {problem
+          ? <Txt variant='small' tone='warning'>Kept as typed. {problem}</Txt>
+          : <Txt variant='small' tone='muted'>{describeLine(item)} · {CATEGORY_LABELS[item.category]}</Txt>}
+      </View>
+      {isPriced(item) && <Txt variant='strong'>{formatMoney(costOf(item))}</Txt>}
+    </Row>
+  )
+}
+
+/** Offers the other reading of a price that could be for one unit or for the line. */
+export function SwapReading ({ to: { name, price, priceFor, unit }, onPress }) {
+  const words = `Make it ${priceFor === 'line' ? `${formatMoney(price)} in all` : describeUnitPrice(price, unit)}`
+  return <Button kind='quiet' icon={mdiSwapHorizontal} label={`${words}, ${name}`} onPress={onPress} style={styles.swap}>{words}</Button>
+}
+
+export const swapped = (reading, isSwapped) =>
+  (isSwapped && reading.other ? { ...reading, item: reading.other, other: reading.item } : reading)

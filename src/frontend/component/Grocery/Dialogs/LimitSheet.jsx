@@ -1,0 +1,25 @@
+import { groceryPlanSchema } from '../../../../shared/grocery/records.js'
+import { useGroceryActions } from '../../../hooks/useGroceryActions.js'
+import { FormFields, useForm } from '../../Common/index.js'
+import { shoppingDateField } from '../fields.js'
+import { FormSheet } from './FormSheet.jsx'
+
+const FIELDS = [
+  { name: 'limit', kind: 'money', label: 'Limit (optional)', hint: 'The most you want to spend on this list.', autoFocus: true },
+  shoppingDateField
+]
+const SCHEMA = groceryPlanSchema.pick(['limit', 'shoppingDate'])
+
+export function LimitSheet ({ plan: { period, limit, shoppingDate }, onClose }) {
+  const actions = useGroceryActions(period)
+  const form = useForm({
+    fields: FIELDS,
+    initial: { limit, shoppingDate },
+    schema: SCHEMA,
+    onSave (data) {
+      actions.editPlan(data)
+      onClose()
+    }
+  })
+  return <FormSheet title='Limit and date' form={form} onClose={onClose}><FormFields form={form} /></FormSheet>
+}

@@ -1,0 +1,72 @@
+import { mdiBasketCheckOutline, mdiChartDonut } from '@mdi/js'
+import { useCallback, useMemo, useState } from 'react'
+import { groupByCategory, rowsOf } from '../../../../shared/grocery/listing.js'
+import { planIdOf } from '../../../../shared/grocery/plans.js'
+import { costOf } from '../../../../shared/grocery/pricing.js'
+import { PERIOD_KINDS, periodHolds, periodOf } from '../../../../shared/periods.js'
+import { useGroceryActions } from '../../../hooks/useGroceryActions.js'
+import { useGroceryPeriodKind, useGroceryPlan } from '../../../hooks/useGroceryPlan.js'
+import { currentDay } from '../../../hooks/useToday.js'
+import { icons } from '../../../theme/icons.js'
+import { Button, Column, IconButton, List, PeriodStepper, Row, Screen, Segments, goTo } from '../../Common/index.js'
+import { ListMenu } from '../Dialogs/ListMenu.jsx'
+import { CategoryHeading } from '../Parts/CategoryHeading.jsx'
+import { EmptyList } from './EmptyList.jsx'
+import { FinishedNotice } from './FinishedNotice.jsx'
+import { ItemRow } from './ItemRow.jsx'
+import { OtherLists, PlanSummary } from './PlanSummary.jsx'
+
+const KIND_OPTIONS = PERIOD_KINDS.map(kind => ({ value: kind, label: kind[0].toUpperCase() + kind.slice(1) }))
+
+const costIfBought = item => (item.bought ? costOf(item) : 0)
+
+export default function Planner ({ navigation, route }) {
+  const plan = useGroceryPlan(route.params?.planId)
+  const { id: planId, period, items, finished } = plan
+  const actions = useGroceryActions(period)
+  const [, rememberKind] = useGroceryPeriodKind()
+  const [menuOpen, setMenuOpen] = useState(false)
+  const rows = useMemo(() => rowsOf(groupByCategory(items, finished ? costIfBought : costOf)), [items, finished])
+
+  const show = shown => navigation.setParams({ planId: planIdOf(shown) })
+
+  function chooseKind (kind) {
+    rememberKind(kind)
+    show(periodOf(kind, periodHolds(period, currentDay()) ? currentDay() : period.start))
+  }
+
+  const renderItem = useCallback(({ item: row }) => row.heading
+    ? <CategoryHeading category={row.heading} total={row.total} />
+    : <ItemRow item={row} finished={finished} actions={actions} />, [finished, actions])
+
+  const header = (
+    <Column>
+      <Segments label='Plan by' options={KIND_OPTIONS} value={period.kind} onChange={chooseKind} />
+      <PeriodStepper period={period} onChange={show} />
+      <PlanSummary plan={plan} />
+      {finished && <FinishedNotice plan={plan} />}
+      <OtherLists plan={plan} onShow={show} />
+    </Column>
+  )
+
+  const footer = !finished && (
+    <Row wrap>
+      <Button grow kind={items.length > 0 ? 'secondary' : 'primary'} icon={icons.add} onPress={() => goTo('GroceryAdd', { planId })}>Add items</Button>
+      {items.length > 0 && <Button grow icon={mdiBasketCheckOutline} onPress={() => goTo('GroceryShop', { planId })}>Shop</Button>}
+    </Row>
+  )
+
+  const headerActions = (
+    <>
+      <IconButton icon={mdiChartDonut} label='Spending and prices' onPress={() => goTo('GroceryInsights', { planId })} />
+      <IconButton icon={icons.more} label='List options' onPress={() => setMenuOpen(true)} />
+    </>
+  )
+
+  return (
+    <Screen title='Grocery' scroll={false} actions={headerActions} footer={footer}>
+      <List data={rows} renderItem={renderItem} initialNumToRender={5} ListHeaderComponent={header} ListEmptyComponent={finished ? null : <EmptyList plan={plan} />} />
+      {menuOpen && <ListMenu plan={plan} onClose={() => setMenuOpen(false)} />}
+    </Screen>
+  )
+}

@@ -1,0 +1,54 @@
+import { useState } from 'react'
+import { View } from 'react-native'
+import { itemTotals } from '../../../../shared/grocery/totals.js'
+import { formatMoney } from '../../../../shared/money.js'
+import { themedStyles } from '../../../styles/themedStyles.js'
+import { navyTheme } from '../../../theme/themes.js'
+import { ThemeContext } from '../../../theme/useTheme.js'
+import { Button, Row, Touch, Txt, goTo } from '../../Common/index.js'
+import { LimitSheet } from '../Dialogs/LimitSheet.jsx'
+
+const useStyles = themedStyles(({ colors, radius, space }) => ({
+  bar: { columnGap: space.sm, paddingHorizontal: space.md, paddingVertical: space.xs, borderRadius: radius.card, backgroundColor: colors.bar },
+  cell: { flexGrow: 1 }
+}))
+
+function Figure ({ label, value, tone = 'text', ...touch }) {
+  const styles = useStyles()
+  const Box = touch.onPress ? Touch : View
+  return (
+    <Box style={styles.cell} {...touch}>
+      <Txt variant='caption' tone='muted' maxFontSizeMultiplier={1.5}>{label}</Txt>
+      <Txt variant='heading' tone={tone} maxFontSizeMultiplier={1.5}>{value}</Txt>
+    </Box>
+  )
+}
+
+function leftFigure (left, hasLimit) {
+  if (left === undefined) return { label: 'Left', value: 'Set limit', tone: 'in' }
+  if (left < 0) return { label: hasLimit ? 'Over limit' : 'Shortfall', value: formatMoney(-left), tone: 'danger' }
+  return { label: hasLimit ? 'Left' : 'Room left', value: formatMoney(left), tone: 'in' }
+}
+
+/** `left` is what remains once the whole list is bought: of the limit, or without one, of the period's room. */
+export function ShopBar ({ plan, left }) {
+  const styles = useStyles()
+  const [editingLimit, setEditingLimit] = useState(false)
+  const { spent, toBuy } = plan.totals
+  return (
+    <>
+      <Row wrap gap='none' role='group' aria-label='Totals' style={styles.bar}>
+        <ThemeContext value={navyTheme}>
+          <Figure label='Spent' value={formatMoney(spent)} tone='out' />
+          <Figure label='Still to buy' value={formatMoney(toBuy)} />
+          <Figure {...leftFigure(left, plan.limit !== undefined)} onPress={() => setEditingLimit(true)} />
+        </ThemeContext>
+      </Row>
+      <Row spread>
+        <Txt variant='label' tone='muted' grow>{itemTotals(plan.items).boughtCount} of {plan.items.length} bought</Txt>
+        <Button onPress={() => goTo('GroceryFinish', { planId: plan.id })}>Finish trip</Button>
+      </Row>
+      {editingLimit && <LimitSheet plan={plan} onClose={() => setEditingLimit(false)} />}
+    </>
+  )
+}

@@ -1,0 +1,65 @@
+import { mdiCalendarArrowRight, mdiUndo } from '@mdi/js'
+import { memo } from 'react'
+import { View } from 'react-native'
+import { costOf, hasPricePaid, isPriced } from '../../../../shared/grocery/pricing.js'
+import { describeAmount, describeChange } from '../../../../shared/grocery/wording.js'
+import { formatMoney } from '../../../../shared/money.js'
+import { themedStyles } from '../../../styles/themedStyles.js'
+import { Checkbox, Icon, IconButton, Row, Touch, Txt } from '../../Common/index.js'
+import { lookOfChange } from '../Parts/PriceChange.jsx'
+
+// Ticking, pricing and moving change no width or height here, so nothing shifts under the thumb.
+const useStyles = themedStyles(({ colors, radius, sizes, space }) => ({
+  row: { borderRadius: radius.card, backgroundColor: colors.card },
+  settled: { backgroundColor: colors.panel },
+  tick: { flexGrow: 1, flexShrink: 1, flexBasis: 120, gap: space.sm, minHeight: 60, paddingLeft: space.md, paddingVertical: space.sm },
+  words: { flex: 1 },
+  struck: { textDecorationLine: 'line-through' },
+  controls: { marginLeft: 'auto' },
+  price: { alignItems: 'flex-end', minWidth: 88, minHeight: 60, paddingLeft: space.sm },
+  slot: { width: sizes.touch, alignItems: 'center' }
+}))
+
+function captionOf (item, isMoved) {
+  if (isMoved) return 'next time'
+  return hasPricePaid(item) ? 'paid' : 'enter price'
+}
+
+function EndSlot ({ item, isMoved, isOver, change, handlers }) {
+  const styles = useStyles()
+  if (isMoved) return <IconButton icon={mdiUndo} label={`Bring back ${item.name}`} onPress={() => handlers.bringBack(item)} />
+  if (!item.bought) {
+    return <IconButton icon={mdiCalendarArrowRight} tone={isOver ? 'danger' : 'muted'} label={`Move ${item.name} to next time`} onPress={() => handlers.moveOn(item)} />
+  }
+  if (!change) return <View style={styles.slot} />
+  return (
+    <View accessible role='img' aria-label={`${describeChange(change, item.unit)} since last time`} style={styles.slot}>
+      <Icon {...lookOfChange(change)} size={20} />
+    </View>
+  )
+}
+
+export const ShopRow = memo(function ShopRow (props) {
+  const { item, isMoved, handlers } = props
+  const styles = useStyles()
+  const isSettled = item.bought || isMoved
+  const cost = isPriced(item) ? formatMoney(costOf(item)) : '₱ –'
+  const caption = captionOf(item, isMoved)
+  return (
+    <Row gap='none' wrap style={[styles.row, isSettled && styles.settled]}>
+      <Checkbox label={`${item.name}, ${describeAmount(item)}`} checked={item.bought} disabled={isMoved} onChange={bought => handlers.tick(item, bought)} style={styles.tick}>
+        <View style={styles.words}>
+          <Txt variant='strong' tone={isSettled ? 'muted' : 'text'} style={item.bought && styles.struck}>{item.name}</Txt>
+          <Txt variant='small' tone='muted' numberOfLines={1}>{describeAmount(item)}{item.store ? ` · ${item.store}` : ''}</Txt>
+        </View>
+      </Checkbox>
+      <Row gap='none' style={styles.controls}>
+        <Touch label={`Price of ${item.name}: ${cost}, ${caption}`} disabled={isMoved} onPress={() => handlers.price(item)} style={styles.price}>
+          <Txt variant='strong' tone={item.bought ? 'out' : 'text'}>{cost}</Txt>
+          <Txt variant='caption' tone={caption === 'enter price' ? 'in' : 'muted'}>{caption}</Txt>
+        </Touch>
+        <EndSlot {...props} />
+      </Row>
+    </Row>
+  )
+})

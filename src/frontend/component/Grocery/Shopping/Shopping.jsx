@@ -1,0 +1,86 @@
+import { mdiBasketOutline } from '@mdi/js'
+import { useMemo, useState } from 'react'
+import { StyleSheet } from 'react-native'
+import { changeSinceLastTime, plansBefore } from '../../../../shared/grocery/priceHistory.js'
+import { countOf } from '../../../../shared/text.js'
+import { useGroceryActions } from '../../../hooks/useGroceryActions.js'
+import { usePlanBudget } from '../../../hooks/useGroceryBudget.js'
+import { useGroceryPlanSummaries } from '../../../hooks/useGroceryLine.js'
+import { useGroceryPlan } from '../../../hooks/useGroceryPlan.js'
+import { icons } from '../../../theme/icons.js'
+import { space } from '../../../theme/sizes.js'
+import { Button, EmptyState, FilterSheet, IconButton, List, Screen, goTo, showUndoBar } from '../../Common/index.js'
+import { PaidSheet } from '../Dialogs/PaidSheet.jsx'
+import { CategoryHeading } from '../Parts/CategoryHeading.jsx'
+import { FinishedTrip } from '../Parts/DeadEnd.jsx'
+import { ShopBar } from './ShopBar.jsx'
+import { ShopRow } from './ShopRow.jsx'
+import { useShopRows } from './useShopRows.js'
+
+const styles = StyleSheet.create({ list: { gap: 6, padding: space.sm } })
+
+export default function Shopping ({ route }) {
+  const plan = useGroceryPlan(route.params?.planId)
+  const actions = useGroceryActions(plan.period)
+  const { room } = usePlanBudget(plan)
+  const earlierPlans = plansBefore(plan, useGroceryPlanSummaries())
+  const [movedItems, setMovedItems] = useState([])
+  const view = useShopRows(plan.items, movedItems)
+  const [filtering, setFiltering] = useState(false)
+  const [pricingId, setPricingId] = useState()
+  // Where the last price was paid is most likely where the next one is.
+  const [lastStore, setLastStore] = useState()
+
+  const handlers = useMemo(() => {
+    const forget = item => setMovedItems(moved => moved.filter(({ id }) => id !== item.id))
+    return {
+      tick: (item, bought) => actions.edit(item, { bought }),
+      price: item => setPricingId(item.id),
+      moveOn (item) {
+        forget(item)
+        setMovedItems(moved => [...moved, item])
+        showUndoBar(`Moved ${item.name} to next time.`, actions.moveOn([item]).undo)
+      },
+      bringBack (item) {
+        actions.bringBack(item)
+        forget(item)
+      }
+    }
+  }, [actions])
+
+  if (plan.finished) return <FinishedTrip screenTitle='Shopping' plan={plan} />
+
+  const left = plan.limit === undefined ? room : plan.limit - plan.totals.total
+  const pricing = plan.items.find(item => item.id === pricingId)
+
+  function savePaid (fields) {
+    actions.edit(pricing, fields)
+    if (fields.store !== pricing.store) setLastStore(fields.store)
+  }
+
+  const renderItem = ({ item: row }) => row.heading
+    ? <CategoryHeading category={row.heading} total={row.total} />
+    : <ShopRow item={row} isMoved={view.movedIds.has(row.id)} isOver={left < 0} change={changeSinceLastTime(row, earlierPlans)} handlers={handlers} />
+
+  const headerActions = (
+    <>
+      <IconButton icon={icons.filter} label='Filter by store' onPress={() => setFiltering(true)} />
+      <IconButton icon={icons.add} label='Add items' onPress={() => goTo('GroceryAdd', { planId: plan.id })} />
+    </>
+  )
+
+  return (
+    <Screen title={view.filter.store || 'Shopping'} scroll={false} actions={headerActions} footer={<ShopBar plan={plan} left={left} />}>
+      <List
+        data={view.rows}
+        renderItem={renderItem}
+        initialNumToRender={9}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={view.hiddenCount > 0 && <Button kind='quiet' onPress={view.clearFilter}>{countOf(view.hiddenCount, 'item')} hidden · Show all</Button>}
+        ListEmptyComponent={<EmptyState icon={mdiBasketOutline} title='Nothing to buy here' message='Tap + to add an item.' />}
+      />
+      {filtering && <FilterSheet title='Filter' groups={view.filterGroups()} values={view.filter} onChange={view.setFilter} onClose={() => setFiltering(false)} />}
+      {pricing && <PaidSheet item={pricing} usualStore={lastStore} onSave={savePaid} onClose={() => setPricingId(undefined)} />}
+    </Screen>
+  )
+}

@@ -1,0 +1,45 @@
+import { useMemo, useState } from 'react'
+import { groupByCategory, itemsAt, rowsOf, storesOf } from '../../../../shared/grocery/listing.js'
+import { costOf } from '../../../../shared/grocery/pricing.js'
+
+const UNFILTERED = { store: undefined, show: 'all' }
+const SHOW_OPTIONS = [{ value: 'all', label: 'Everything' }, { value: 'toBuy', label: 'Still to buy' }]
+
+function filterGroupsFor (items) {
+  const stores = storesOf(items).map(store => ({ value: store, label: store }))
+  const storeOptions = [{ value: undefined, label: 'All stores' }, ...stores, { value: '', label: 'No store set' }]
+  return [{ name: 'store', label: 'Store', options: storeOptions }, { name: 'show', label: 'Show', options: SHOW_OPTIONS }]
+}
+
+function idsLeftOut (items, { store, show }) {
+  const atStore = new Set(store === undefined ? items : itemsAt(store, items))
+  return new Set(items.filter(item => !atStore.has(item) || (show === 'toBuy' && item.bought)).map(item => item.id))
+}
+
+/**
+ * The rows of shopping mode. None leaves while the borrower shops: a filter picks its items at the moment it is
+ * chosen, and an item moved to next time keeps its place.
+ */
+export function useShopRows (items, movedItems) {
+  const [{ filter, hiddenIds }, setView] = useState({ filter: UNFILTERED, hiddenIds: new Set() })
+
+  const { rows, movedIds } = useMemo(() => {
+    const listedIds = new Set(items.map(item => item.id))
+    const gone = movedItems.filter(item => !listedIds.has(item.id))
+    const shown = [...items, ...gone].filter(item => !hiddenIds.has(item.id))
+    const groups = groupByCategory(shown, item => (listedIds.has(item.id) ? costOf(item) : 0))
+    return { rows: rowsOf(groups), movedIds: new Set(gone.map(item => item.id)) }
+  }, [items, movedItems, hiddenIds])
+
+  const setFilter = chosen => setView({ filter: chosen, hiddenIds: idsLeftOut([...items, ...movedItems], chosen) })
+
+  return {
+    rows,
+    movedIds,
+    filter,
+    hiddenCount: items.filter(item => hiddenIds.has(item.id)).length,
+    filterGroups: () => filterGroupsFor(items),
+    setFilter,
+    clearFilter: () => setFilter(UNFILTERED)
+  }
+}
