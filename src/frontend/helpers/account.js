@@ -1,5 +1,6 @@
 import { openAccountStorage } from '../platform/accountStorage'
 import { newId } from '../platform/ids'
+import { eraseSavedPdfs } from '../platform/letterPdf'
 import { readSecret, watchSecret, writeSecret } from '../platform/secrets'
 import { serverUrl } from '../platform/serverAddress'
 import { createApiClient } from './apiClient.js'
@@ -39,5 +40,6 @@ export async function eraseAccountFromPhone (userId) {
   const storage = openAccountStorage(accountKeyOf(userId))
   await storage.erase()
   storage.close()
+  eraseSavedPdfs(userId)
   await writeSecret(lockKeyOf(userId), null)
 }

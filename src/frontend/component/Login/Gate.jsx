@@ -41,11 +41,11 @@ function AfterFirstSync ({ children }) {
   const isNewAccount = useIsNewAccount()
   const store = useStore()
   // Waiting changes mean that the borrower went ahead on an earlier visit.
-  const [wentAhead, setWentAhead] = useState(() => store.status.get().waiting > 0)
+  const [isInside, setIsInside] = useState(() => store.status.get().waiting > 0)
+  if (!isInside && hasPulledOnce && !isNewAccount) setIsInside(true)
 
-  if (wentAhead) return children
-  if (!hasPulledOnce) return <FirstSyncScreen onGoAhead={() => setWentAhead(true)} />
-  return isNewAccount ? <OnboardingScreen /> : children
+  if (isInside) return children
+  return hasPulledOnce ? <OnboardingScreen /> : <FirstSyncScreen onGoAhead={() => setIsInside(true)} />
 }
 
 /** Shows whatever stands between a person and the app, and then `children`. */

@@ -22,11 +22,12 @@ export const resetReadyAt = ({ resetAskedAt }) => resetAskedAt + RESET_WAIT_HOUR
 export async function openLock ({ storage, newId, clock = Date.now }) {
   const stored = await storage.read()
   const state = createObservable({ settings: stored, locked: Boolean(stored), resetWasCancelled: false })
-  const stopWatching = storage.watch(settings => state.update({ settings, locked: state.get().locked && Boolean(settings) }))
+  const adopt = settings => state.update({ settings, locked: state.get().locked && Boolean(settings) })
+  const stopWatching = storage.watch(adopt)
 
   async function save (settings) {
     await storage.write(settings)
-    state.update({ settings })
+    adopt(settings)
   }
 
   const change = fields => save({ ...state.get().settings, ...fields })
@@ -53,10 +54,7 @@ export async function openLock ({ storage, newId, clock = Date.now }) {
     state.update({ locked: false, resetWasCancelled: Boolean(resetAskedAt) })
   }
 
-  async function remove () {
-    await save(null)
-    state.update({ locked: false })
-  }
+  const remove = () => save(null)
 
   return {
     state,

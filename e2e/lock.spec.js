@@ -1,0 +1,89 @@
+import { home, openSettings, row } from './support/account.js'
+import { button, expect, field, figure, signIn, test, text } from './support/test.js'
+
+const PIN = '290417'
+
+async function tapPin (page, pin) {
+  for (const digit of pin) await button(page, digit).click()
+}
+
+async function openWithLock (openPhone) {
+  const page = await openPhone({ now: Date.now(), profile: { fullName: 'Private Name' } })
+  await openSettings(page)
+  await row(page, 'App lock').click()
+  await button(page, 'Set a PIN').click()
+  await tapPin(page, PIN)
+  await page.keyboard.type(PIN)
+  await expect(text(page, 'Your recovery code')).toBeVisible()
+  const recoveryCode = await figure(page).last().textContent()
+  await button(page, 'I wrote it down').click()
+  await expect(row(page, 'Lock now')).toBeVisible()
+  return { page, recoveryCode }
+}
+
+const setVisibility = (page, state) => page.evaluate(value => {
+  Object.defineProperty(document, 'visibilityState', { value, configurable: true })
+  document.dispatchEvent(new Event('visibilitychange'))
+}, state)
+
+test('the lock survives reloading and signing in again, and slows guessing', async ({ openPhone }) => {
+  const { page } = await openWithLock(openPhone)
+  await page.goto('/settings')
+  await button(page, 'Sign out').click()
+  await signIn(page, page.accountName)
+  await expect(text(page, 'Enter your PIN')).toBeVisible()
+  expect(await page.content()).not.toContain('Private Name')
+
+  for (let miss = 0; miss < 5; miss++) await tapPin(page, '111111')
+  await expect(text(page, 'Too many wrong tries')).toBeVisible()
+  await page.reload()
+  await expect(button(page, '1')).toBeDisabled()
+
+  await page.clock.fastForward(31_000)
+  await tapPin(page, PIN)
+  await expect(home(page)).toBeVisible()
+})
+
+test('after a minute away the app is hidden, dialogs too, and typed text is kept', async ({ openPhone }) => {
+  const { page } = await openWithLock(openPhone)
+  await button(page, 'Back').click()
+  await row(page, 'Profile').click()
+  await field(page, 'Full name').fill('Half typed')
+  await button(page, 'Back').click()
+  await expect(page.getByRole('dialog')).toBeVisible()
+
+  await setVisibility(page, 'hidden')
+  await page.clock.fastForward(61_000)
+  await setVisibility(page, 'visible')
+  await expect(field(page, 'Full name')).toHaveCount(0)
+  await expect(page.getByRole('dialog')).toHaveCount(0)
+
+  await tapPin(page, PIN)
+  await button(page, 'Keep editing').click()
+  await expect(field(page, 'Full name')).toHaveValue('Half typed')
+})
+
+test('the recovery code removes the PIN and keeps the records', async ({ openPhone }) => {
+  const { page, recoveryCode } = await openWithLock(openPhone)
+  await page.goto('/settings')
+  await button(page, 'Forgot PIN?').click()
+  await field(page, 'Recovery code').fill(recoveryCode.toLowerCase().replaceAll('-', ' '))
+  await button(page, 'Remove the PIN').click()
+  await expect(row(page, 'Profile')).toContainText('Private Name')
+  await expect(row(page, 'App lock')).toContainText('Off')
+})
+
+test('moving the phone\'s clock does not end the wait, and the owner hears of the request', async ({ openPhone }) => {
+  const { page } = await openWithLock(openPhone)
+  await row(page, 'Lock now').click()
+  await button(page, 'Forgot PIN?').click()
+  await button(page, 'Start the wait').click()
+  await expect(button(page, 'The wait is over')).toBeVisible()
+  await page.clock.setSystemTime(Date.now() + 5 * 86_400_000)
+  await button(page, 'The wait is over').click()
+  await expect(text(page, 'The wait is not over yet.')).toBeVisible()
+
+  await button(page, 'Back').click()
+  await tapPin(page, PIN)
+  await expect(text(page, 'Someone asked to remove your PIN')).toBeVisible()
+})

@@ -1,0 +1,82 @@
+import { pullAll } from '../test/support/records.js'
+import { inDialog, openSettings, row, saveFullName, signOut, storedText } from './support/account.js'
+import { button, choice, expect, keptOffline, test, text } from './support/test.js'
+
+const profileOn = async (server, page) => (await pullAll(await server.signIn(page.accountName))).records[0].data
+
+async function openSecondTab (page) {
+  const tab = await page.context().newPage()
+  await tab.goto('/settings')
+  await row(tab, 'Profile').waitFor()
+  return tab
+}
+
+test('two offline tabs see each other\'s edits, undo none, and sign out together', async ({ openPhone, server }) => {
+  const page = await openPhone()
+  await keptOffline(page)
+  await openSettings(page)
+  const tab = await openSecondTab(page)
+  await page.context().setOffline(true)
+
+  await saveFullName(page, 'From The First Tab')
+  await expect(row(tab, 'Profile')).toContainText('From The First Tab')
+  await choice(tab, 'Weekly').click()
+  await expect(choice(page, 'Weekly')).toBeChecked()
+  await page.reload()
+  await expect(text(page, '1 change waiting').first()).toBeVisible()
+
+  await page.context().setOffline(false)
+  await expect.poll(() => profileOn(server, page)).toMatchObject({ fullName: 'From The First Tab', payFrequency: 'weekly' })
+  for (const each of [page, tab]) await expect(text(each, '1 change waiting')).toHaveCount(0)
+
+  await signOut(page)
+  await expect(button(tab, 'Continue with Google')).toBeVisible()
+})
+
+test('a tab that missed the news does not overwrite a newer edit when its push is answered', async ({ openPhone }) => {
+  const page = await openPhone()
+  await openSettings(page)
+  await page.context().addInitScript(() => { BroadcastChannel.prototype.postMessage = () => {} })
+  const tab = await openSecondTab(page)
+
+  let answer
+  const pushed = new Promise(resolve => page.route('**/sync', route => {
+    if (route.request().method() !== 'POST') return route.continue()
+    answer = () => route.continue()
+    resolve()
+  }))
+  await saveFullName(page, 'Older Edit')
+  await pushed
+  await tab.route('**/sync*', route => route.abort())
+  await saveFullName(tab, 'Newer Edit')
+  await expect.poll(() => storedText(tab)).toContain('Newer Edit')
+
+  await answer()
+  await expect(row(page, 'Sync now')).toContainText('Nothing is waiting')
+  expect(await storedText(page)).toContain('Newer Edit')
+})
+
+test('full storage is reported, and the change still reaches the server', async ({ openPhone, server }) => {
+  const page = await openPhone()
+  await openSettings(page)
+  await page.evaluate(() => { IDBObjectStore.prototype.put = () => { throw new DOMException('Full', 'QuotaExceededError') } })
+  await saveFullName(page, 'Not Stored')
+  await expect(text(page, 'This phone could not store')).toBeVisible()
+  await expect.poll(() => profileOn(server, page)).toMatchObject({ fullName: 'Not Stored' })
+})
+
+test('a refused change is parked in view, and can be discarded', async ({ openPhone }) => {
+  const page = await openPhone({ profile: { fullName: 'Accepted Name' } })
+  await openSettings(page)
+  // The app never writes what the server refuses, so the record is spoiled on its way.
+  await page.route('**/sync', route => route.continue({ postData: route.request().postData()?.replace('"Refused Name"', '7') }))
+  await saveFullName(page, 'Refused Name')
+  await text(page, 'Tap to review').click()
+  await expect(text(page, /fullName/)).toBeVisible()
+
+  await page.getByRole('button', { name: /^Discard/ }).click()
+  await inDialog(page, 'Discard').click()
+  await expect(text(page, 'Nothing to review')).toBeVisible()
+  await button(page, 'Back').click()
+  await expect(row(page, 'Profile')).toContainText('Accepted Name')
+})
