@@ -44,17 +44,17 @@ export function firstMonthOf ({ position, payments }) {
   return { total, overdue: position.overdue, extra: sumBy(dues, due => due.extra), dues }
 }
 
-/** What a roadmap needs beyond a month's capacity: every month if it can, else in the coming one. Null if it fits. */
+/** What a roadmap needs where that is more than a month’s capacity, either every month or in the coming one. Null if it fits. */
 export function shortfallAgainst (roadmap, capacity, today) {
   if (roadmap.months !== 1 && roadmap.monthlySum > Math.max(0, capacity)) {
-    return { everyMonth: true, needed: roadmap.monthlySum, short: roadmap.monthlySum - capacity }
+    return { everyMonth: true, needed: roadmap.monthlySum }
   }
   const monthFromNow = dayInMonth(addMonths(monthOf(today), 1), dayOfMonth(today))
   const needed = sumBy(roadmap.courses, course => {
     const { overdue, dues } = firstMonthOf(course)
     return overdue + sumBy(dues, due => (due.day <= monthFromNow ? due.amount : 0))
   })
-  return needed > Math.max(0, capacity) ? { everyMonth: false, needed, short: needed - capacity } : null
+  return needed > Math.max(0, capacity) ? { everyMonth: false, needed } : null
 }
 
 /** What `better` saves over `base`, both roadmaps or both courses. Null unless both come to an end. */

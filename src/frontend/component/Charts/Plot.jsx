@@ -11,13 +11,11 @@ import { Swatch } from './Swatch.jsx'
 
 const MOST_SPOKEN_POINTS = 12
 const WIDEST_CURSOR = 44
-// The library leaves this much above its highest value.
-const LIBRARY_TOP_MARGIN = 10
 
 const useStyles = themedStyles(({ colors, radius, space }) => ({
   plot: { height: PLOT_HEIGHT + 22, marginTop: space.sm, marginLeft: AXIS_WIDTH },
   inside: { flex: 1, pointerEvents: 'none' },
-  marks: { position: 'absolute', top: -LIBRARY_TOP_MARGIN, left: 0, right: 0, height: PLOT_HEIGHT + 30, overflow: 'hidden' },
+  marks: { position: 'absolute', top: 0, left: 0, right: 0 },
   cursor: { position: 'absolute', top: 0, height: PLOT_HEIGHT, borderRadius: 4, opacity: 0.12, backgroundColor: colors.primary },
   touch: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
   readout: { padding: space.sm, borderRadius: radius.small, backgroundColor: colors.panel },

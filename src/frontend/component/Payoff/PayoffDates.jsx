@@ -1,6 +1,6 @@
 import { memo } from 'react'
 import { formatMoney } from '../../../shared/money.js'
-import { NEVER, describeEnd, describeWait } from '../../../shared/roadmap/wording.js'
+import { NEVER, describeEnd } from '../../../shared/roadmap/wording.js'
 import { compareText } from '../../../shared/text.js'
 import { icons } from '../../theme/icons.js'
 import { Card, ListRow, Section, Txt, goTo } from '../Common/index.js'
@@ -10,11 +10,10 @@ const soonestFirst = (left, right) => compareText(left.freeOn ?? 'never', right.
 
 function PayoffRow ({ debt, course }) {
   const { freeOn, neverAtThisAmount } = course
-  const wait = freeOn ? `, ends ${describeWait(debt.today, freeOn)}` : ''
   return (
     <ListRow
       title={debt.lenderName}
-      subtitle={`${formatMoney(debt.balance)} left${wait}`}
+      subtitle={`${formatMoney(debt.balance)} left`}
       value={freeOn && describeEnd(course)}
       endIcon={icons.next}
       onPress={() => goTo('DebtDetail', { debtId: debt.id })}

@@ -1,4 +1,4 @@
-import { formatDay, formatMonth, formatShortMonth, monthOf } from '../../../shared/calendar.js'
+import { formatDay, formatMonth, formatShortDay, formatShortMonth, monthOf } from '../../../shared/calendar.js'
 
 const shortMonth = day => `${formatShortMonth(day)} ’${day.slice(2, 4)}`
 const monthEnd = day => `End of ${formatMonth(monthOf(day))}`
@@ -12,7 +12,7 @@ const CAPTION_BY_KIND = {
 
 /** A LineChart's props for `{ kind, day }` points that run from the past into the future. It opens on the present. */
 export const pointLabels = points => ({
-  labels: points.map(({ day }) => shortMonth(day)),
+  labels: points.map(({ kind, day }) => (kind === 'opening' || kind === 'now' ? formatShortDay(day) : shortMonth(day))),
   captions: points.map(({ kind, day }) => CAPTION_BY_KIND[kind](day)),
   initialIndex: points.findIndex(({ kind }) => kind === 'now')
 })
