@@ -1,13 +1,25 @@
 import { useMutation } from '@tanstack/react-query'
-import { useRef, useState } from 'react'
+import { useCallback, useRef, useState } from 'react'
 import { findProblems } from '../../shared/records/fields.js'
 import { newId } from '../platform/ids'
 import { useAccountValue } from './useAccountValue.js'
+import { useStore } from './useRecords.js'
 
 const NO_PROBLEMS = {}
 
-/** The stored draft of that name, or undefined. */
-export const useStoredDraft = name => useAccountValue(`forum.draft.${name}`)
+const keyOf = name => `forum.draft.${name}`
+
+/** The stored draft of that name, or undefined, and its setter. */
+export const useStoredDraft = name => useAccountValue(keyOf(name))
+
+/** Sets fields of a draft, beginning it from `blank` if need be, without redrawing when it changes. */
+export function useDraftChange (name, blank) {
+  const store = useStore()
+  return useCallback(fields => {
+    const current = store.getValue(keyOf(name)) ?? { ...blank, id: newId() }
+    store.setValue(keyOf(name), { ...current, ...fields })
+  }, [store, name, blank])
+}
 
 /**
  * A post being written. Every keystroke is kept on the phone together with the id that the post will have,
@@ -18,7 +30,7 @@ export function useForumDraft ({ name, blank, schema, toFields, send, onSent }) 
   const [problems, setProblems] = useState(NO_PROBLEMS)
   const isSending = useRef(false)
   const draft = stored ?? blank
-  const keep = fields => setStored(current => ({ ...(current ?? { ...blank, id: newId() }), ...fields }))
+  const keep = useDraftChange(name, blank)
 
   const request = useMutation({
     mutationFn: ({ fields, isRetry }) => send(fields, isRetry),

@@ -1,7 +1,9 @@
 import { REPORT_REASONS } from '../../shared/forum/constants.js'
 import { KEYS, dropItems, refresh } from '../helpers/forumCache.js'
-import { defineActions, optimistically } from './useForumActions.js'
+import { defineActions } from './useForumActions.js'
 import { usePagedList } from './usePagedList.js'
+
+const ALREADY_REVIEWED = 409
 
 export const cardIdOf = ({ targetType, targetId }) => `${targetType}:${targetId}`
 
@@ -17,15 +19,17 @@ export const useModeratorActions = defineActions((api, client) => {
   const send = (path, body) => api.post(path, body).finally(() => { refresh(client, KEYS.all) })
 
   return {
-    resolve (card, status) {
-      const { targetType, targetId, reasons } = card
-      const waiting = client.getQueryData(KEYS.queue)
-      return optimistically({
-        show: isWaiting => (isWaiting ? client.setQueryData(KEYS.queue, waiting) : dropItems(client, KEYS.queue, other => cardIdOf(other) === cardIdOf(card))),
-        before: true,
-        after: false,
-        request: () => send('/reports/resolution', { targetType, targetId, status, reason: status === 'upheld' ? commonestPreset(reasons) : undefined })
-      })
+    async resolve (card, status) {
+      const { targetType, targetId } = card
+      const reason = status === 'upheld' ? commonestPreset(card.reasons) : undefined
+      const queue = client.getQueryData(KEYS.queue)
+      dropItems(client, KEYS.queue, other => cardIdOf(other) === cardIdOf(card))
+      try {
+        return await send('/reports/resolution', { targetType, targetId, status, reason })
+      } catch (error) {
+        if (error.status !== ALREADY_REVIEWED) client.setQueryData(KEYS.queue, queue)
+        throw error
+      }
     },
     act: (target, action, details) => send('/moderation/actions', { ...target, action, ...details }),
     undo: actionId => send(`/moderation/actions/${actionId}/undo`)

@@ -25,6 +25,7 @@ export function usePagedList ({ path, params, start, idOf = ownId, ...options })
     isError,
     isFetching,
     refetch,
+    firstPage: data?.pages[0],
     isLoaded: Boolean(data),
     isLoading: query.isPending,
     hasMore: hasNextPage,

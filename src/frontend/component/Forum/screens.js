@@ -1,1 +1,13 @@
-export const forumScreens = []
+import BlockedMembers from './Member/BlockedMembers.jsx'
+import ForumProfile from './Member/ForumProfile.jsx'
+import ThreadForm from './Composer/ThreadForm.jsx'
+import Forum from './Forum.jsx'
+import Thread from './Thread/Thread.jsx'
+
+export const forumScreens = [
+  { name: 'Forum', path: 'forum', getComponent: () => Forum },
+  { name: 'Thread', path: 'forum/threads/:threadId', getComponent: () => Thread },
+  { name: 'ThreadForm', path: 'forum/write', getComponent: () => ThreadForm },
+  { name: 'ForumProfile', path: 'forum/me', getComponent: () => ForumProfile },
+  { name: 'BlockedMembers', path: 'forum/blocked', getComponent: () => BlockedMembers }
+]

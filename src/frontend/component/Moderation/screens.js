@@ -1,1 +1,3 @@
-export const moderationScreens = []
+import Moderation from './Moderation.jsx'
+
+export const moderationScreens = [{ name: 'Moderation', path: 'moderation', getComponent: () => Moderation }]

@@ -1,0 +1,68 @@
+import { useDeferredValue, useMemo } from 'react'
+import { Text } from 'react-native'
+import { CONTACT_MESSAGE, findContactDetails, removeSpans } from '../../../../shared/forum/contactDetails.js'
+import { findRealName } from '../../../../shared/forum/realName.js'
+import { useRealNames } from '../../../hooks/useForumProfile.js'
+import { themedStyles } from '../../../styles/themedStyles.js'
+import { Button, Column, Row, TextField, Txt } from '../../Common/index.js'
+
+const CONTEXT = 24
+const SHOW_COUNT_FROM = 0.8
+
+const useStyles = themedStyles(({ colors, radius, space }) => ({
+  box: { padding: space.md, paddingBottom: 0, borderRadius: radius.card },
+  danger: { backgroundColor: colors.dangerSurface },
+  warning: { backgroundColor: colors.warningSurface },
+  match: { fontWeight: '700', textDecorationLine: 'underline' }
+}))
+
+/** Points at the first of `spans` among its neighbouring words, and offers to take them all out. */
+function Finding ({ tone, advice, text, spans, onRemove }) {
+  const styles = useStyles()
+  const [{ start, end }] = spans
+  const before = `${start > CONTEXT ? '…' : ''}${text.slice(Math.max(0, start - CONTEXT), start)}`
+  const after = `${text.slice(end, end + CONTEXT)}${end + CONTEXT < text.length ? '…' : ''}`
+  return (
+    <Column gap='xs' aria-live='polite' style={[styles.box, styles[tone]]}>
+      <Txt variant='label' tone={tone}>{advice}</Txt>
+      <Txt variant='small' numberOfLines={4}>{before}<Text testID='match' style={styles.match}>{text.slice(start, end)}</Text>{after}</Txt>
+      <Row><Button kind='quiet' onPress={onRemove}>{spans.length > 1 ? `Remove all ${spans.length}` : 'Remove it'}</Button></Row>
+    </Column>
+  )
+}
+
+/** A field for words that strangers will read. While it is typed in, it looks for contact details and the member's real name. */
+export function GuardedField ({ value, onChange, error, longest, ...field }) {
+  const realNames = useRealNames()
+  const typed = useDeferredValue(value)
+  const checked = typed.length > longest ? '' : typed
+  const contacts = useMemo(() => findContactDetails(checked), [checked])
+  const names = useMemo(() => findRealName(checked, realNames), [checked, realNames])
+
+  const count = value.length > longest * SHOW_COUNT_FROM && `${value.length} of ${longest} characters`
+  const liveError = value.length > longest ? `Too long: ${count}.` : contacts.length > 0 && CONTACT_MESSAGE
+
+  return (
+    <Column>
+      <TextField value={value} onChange={onChange} hint={count} error={liveError || error} {...field} />
+      {contacts.length > 0 && (
+        <Finding
+          tone='danger'
+          advice='Collectors and scammers could use this.'
+          text={checked}
+          spans={contacts}
+          onRemove={() => onChange(removeSpans(value, findContactDetails(value)))}
+        />
+      )}
+      {contacts.length === 0 && names.length > 0 && (
+        <Finding
+          tone='warning'
+          advice='This looks like your real name.'
+          text={checked}
+          spans={names}
+          onRemove={() => onChange(removeSpans(value, findRealName(value, realNames)))}
+        />
+      )}
+    </Column>
+  )
+}

@@ -1,0 +1,38 @@
+import { mdiAccountCancelOutline } from '@mdi/js'
+import { useForumProfile } from '../../../hooks/useForumProfile.js'
+import { icons } from '../../../theme/icons.js'
+import { Button, Card, FormProblems, LeaveGuard, ListRow, Notice, Screen, goBack, goTo, showUndoBar } from '../../Common/index.js'
+import { HouseRules } from './HouseRules.jsx'
+import { MembersOnly } from './MembersOnly.jsx'
+import { ProfileFields, useProfileForm } from './ProfileFields.jsx'
+
+const TITLE = 'My forum profile'
+
+function ProfileEditor () {
+  const { member } = useForumProfile()
+  const form = useProfileForm(member, () => {
+    goBack()
+    showUndoBar('Forum profile saved.')
+  })
+  const footer = form.edited && (
+    <>
+      <FormProblems form={form} />
+      <Button busy={form.saving} onPress={form.submit}>Save</Button>
+    </>
+  )
+  return (
+    <Screen title={TITLE} footer={footer}>
+      <Card flush>
+        <ListRow icon={mdiAccountCancelOutline} title='Blocked members' endIcon={icons.next} onPress={() => goTo('BlockedMembers')} />
+      </Card>
+      <ProfileFields form={form} />
+      <Notice>A new name or avatar also shows on your earlier posts.</Notice>
+      <HouseRules />
+      <LeaveGuard form={form} />
+    </Screen>
+  )
+}
+
+export default function ForumProfile () {
+  return <MembersOnly title={TITLE}><ProfileEditor /></MembersOnly>
+}

@@ -1,0 +1,26 @@
+import { mdiLifebuoy } from '@mdi/js'
+import { useState } from 'react'
+import { FACTS_CHECKED } from '../../../../shared/philippines.js'
+import { themedStyles } from '../../../styles/themedStyles.js'
+import { icons } from '../../../theme/icons.js'
+import { Card, ListRow, Sheet, Txt } from '../../Common/index.js'
+import { OfficeList } from '../../Help/OfficeList.jsx'
+
+const useStyles = themedStyles(({ colors }) => ({ card: { backgroundColor: colors.inSurface } }))
+
+/** A member can attach it but not change it, so its numbers cannot be a scammer's. */
+export function HelpCard () {
+  const styles = useStyles()
+  const [isOpen, setIsOpen] = useState(false)
+  return (
+    <Card flush style={styles.card}>
+      <ListRow icon={mdiLifebuoy} title='Help card' subtitle='Offices and hotlines' endIcon={icons.next} onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <Sheet title='Offices and hotlines' onClose={() => setIsOpen(false)}>
+          <Txt variant='small' tone='muted'>This list is built into the app, as of {FACTS_CHECKED}. Members cannot change it.</Txt>
+          <OfficeList />
+        </Sheet>
+      )}
+    </Card>
+  )
+}

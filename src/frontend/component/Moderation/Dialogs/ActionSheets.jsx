@@ -1,0 +1,25 @@
+import { useState } from 'react'
+import { SwitchField } from '../../Common/index.js'
+import { ReasonSheet } from '../../Forum/Dialogs/ReasonSheet.jsx'
+import { useUndoableActions } from '../useUndoableActions.js'
+
+export function HideSheet ({ target, onClose }) {
+  const { act } = useUndoableActions()
+  return <ReasonSheet title='Hide this post' message='Its author is told the reason.' sendLabel='Hide post' request={reason => act(target, 'hide', { reason })} onClose={onClose} />
+}
+
+export function SuspendSheet ({ target, author, onClose }) {
+  const { act } = useUndoableActions()
+  const [hidePosts, setHidePosts] = useState(false)
+  return (
+    <ReasonSheet
+      title={`Suspend ${author.pseudonym}`}
+      message='They can still read, but not post or report. They are told the reason.'
+      sendLabel='Suspend member'
+      request={reason => act(target, 'suspend', { reason, hidePosts })}
+      onClose={onClose}
+    >
+      <SwitchField label='Also hide all their posts' value={hidePosts} onChange={setHidePosts} />
+    </ReasonSheet>
+  )
+}
