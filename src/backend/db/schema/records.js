@@ -1,4 +1,3 @@
-import { isNotNull } from 'drizzle-orm'
 import { bigint, boolean, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core'
 import { users } from './users.js'
 
@@ -14,12 +13,11 @@ export const records = pgTable('records', {
   deleted: boolean('deleted').notNull(),
   // JSON as text: jsonb refuses a NUL or half an emoji, and either can be pasted into a note.
   data: text('data').notNull(),
-  // "collection/id" of the record whose final deletion takes this one with it.
+  // "collection/id" of the record whose final deletion takes this one with it. Too seldom read to earn an index.
   parentKey: text('parent_key'),
   // Writes whose stamps were reset for being in the future. A retry of one must not win again.
   resetWriteIds: text('reset_write_ids').array()
 }, table => [
   primaryKey({ columns: [table.userId, table.collection, table.id] }),
-  index('records_by_position').on(table.userId, table.position),
-  index('records_by_parent').on(table.userId, table.parentKey).where(isNotNull(table.parentKey))
+  index('records_by_position').on(table.userId, table.position)
 ])
