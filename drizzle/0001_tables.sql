@@ -194,5 +194,4 @@ CREATE INDEX "forum_reports_author_id_index" ON "forum_reports" USING btree ("au
 CREATE INDEX "moderation_actions_subject_id_index" ON "moderation_actions" USING btree ("subject","id");--> statement-breakpoint
 CREATE INDEX "moderation_actions_member_id_id_index" ON "moderation_actions" USING btree ("member_id","id");--> statement-breakpoint
 CREATE INDEX "records_by_position" ON "records" USING btree ("user_id","position");--> statement-breakpoint
-CREATE INDEX "records_by_parent" ON "records" USING btree ("user_id","parent_key") WHERE "records"."parent_key" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "unlocks_unspent" ON "unlocks" USING btree ("user_id","feature") WHERE "unlocks"."used_at" is null;
