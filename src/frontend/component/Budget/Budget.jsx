@@ -1,5 +1,6 @@
 import { memo, useCallback, useMemo } from 'react'
 import { formatMoney } from '../../../shared/money.js'
+import { nextPeriod } from '../../../shared/periods.js'
 import { useBudget } from '../../hooks/useBudget.js'
 import { icons } from '../../theme/icons.js'
 import { sizes } from '../../theme/sizes.js'
@@ -9,14 +10,17 @@ import { budgetRows } from './budgetRows.js'
 import { BudgetSummary } from './BudgetSummary.jsx'
 import { BillDialog } from './Dialogs/BillDialog.jsx'
 import { LineRow } from './LineRow.jsx'
-import { GroceryRow, MinimumRow, NextMinimums } from './LinkedRows.jsx'
+import { GroceryRow, MinimumRow } from './LinkedRows.jsx'
 import { PeriodPicker, useShownPeriod } from './PeriodPicker.jsx'
 
-function Heading ({ title, total, newCategory, onAdd }) {
+function Heading ({ title, note, total, newCategory, onAdd }) {
   return (
     <Row gap='none' style={{ minHeight: sizes.touch }}>
       <Row grow spread wrap>
-        <Txt variant='heading' tone='primary' role='heading' aria-level={2}>{title}</Txt>
+        <Column gap='none' style={{ flexShrink: 1 }}>
+          <Txt variant='heading' tone='primary' role='heading' aria-level={2}>{title}</Txt>
+          {note && <Txt variant='small' tone='muted'>{note}</Txt>}
+        </Column>
         <Txt variant='heading' tone='primary'>{formatMoney(total)}</Txt>
       </Row>
       {newCategory
@@ -30,15 +34,15 @@ const ROW_BY_TYPE = {
   heading: memo(Heading),
   line: memo(LineRow),
   groceries: memo(GroceryRow),
-  minimum: memo(MinimumRow),
-  nextMinimums: memo(NextMinimums)
+  minimum: memo(MinimumRow)
 }
 
 export default function Budget ({ navigation, route: { params } }) {
   const shown = useShownPeriod(params)
   const { period, day } = shown
   const budget = useBudget(period)
-  const rows = useMemo(() => budgetRows(budget), [budget])
+  const nextBudget = useBudget(nextPeriod(period))
+  const rows = useMemo(() => budgetRows(budget, nextBudget), [budget, nextBudget])
   const tappedBill = params?.billId && budget.occurrences.find(({ lineId, date }) => lineId === params.billId && date === params.day)
 
   const add = useCallback(category => goTo('BudgetLineForm', { category, day }), [day])

@@ -1,14 +1,11 @@
 // The budget's rows that are not typed in: they come from the grocery planner and from debts.
 import { formatShortDay } from '../../../shared/calendar.js'
 import { formatMoney, sumBy } from '../../../shared/money.js'
-import { formatPeriod, nextPeriod } from '../../../shared/periods.js'
 import { countOf } from '../../../shared/text.js'
-import { useBudget } from '../../hooks/useBudget.js'
 import { icons } from '../../theme/icons.js'
-import { Card, Fact, ListRow, Txt, goTo } from '../Common/index.js'
+import { Card, ListRow, goTo } from '../Common/index.js'
 
 const MOST_DATES_LISTED = 2
-const MOST_DEBTS_NAMED = 12
 
 function describeGroceries ({ plans, onDebt }) {
   if (plans.length === 0) return 'No list yet'
@@ -46,7 +43,7 @@ function describeState ({ debt, dues, amount, left }) {
   return left < amount ? ` · ${formatMoney(left)} left` : ''
 }
 
-export function MinimumRow ({ minimum }) {
+export function MinimumRow ({ minimum, isAhead }) {
   const { debt, dues, amount } = minimum
   return (
     <Card flush>
@@ -54,27 +51,10 @@ export function MinimumRow ({ minimum }) {
         title={debt.lenderName}
         subtitle={describeDates(dues) + describeState(minimum)}
         value={formatMoney(amount)}
-        valueTone='out'
+        valueTone={isAhead ? 'muted' : 'out'}
         endIcon={icons.next}
         onPress={() => goTo('DebtDetail', { debtId: debt.id })}
       />
-    </Card>
-  )
-}
-
-/** A due just after payday needs money set aside before it, so the next period's minimums are named here. */
-export function NextMinimums ({ period }) {
-  const next = nextPeriod(period)
-  const { debtMinimums, minimums } = useBudget(next)
-  const unnamed = debtMinimums.length - MOST_DEBTS_NAMED
-  if (debtMinimums.length === 0) return <Txt variant='small' tone='muted'>No minimums fall in the next {period.kind}.</Txt>
-  return (
-    <Card>
-      <Fact strong label={`Next ${period.kind}, ${formatPeriod(next)}`} value={formatMoney(minimums)} />
-      {debtMinimums.slice(0, MOST_DEBTS_NAMED).map(({ debt, dues, amount }) => (
-        <Fact key={debt.id} label={`${debt.lenderName}, ${describeDates(dues)}`} value={formatMoney(amount)} />
-      ))}
-      {unnamed > 0 && <Txt variant='small' tone='muted'>And {countOf(unnamed, 'more debt')}.</Txt>}
     </Card>
   )
 }

@@ -2,8 +2,17 @@ import { EXPENSE_CATEGORIES } from '../../../shared/budget/records.js'
 
 const heading = (title, total, newCategory) => ({ type: 'heading', id: title, title, total, newCategory })
 
+const minimumRows = ({ period, debtMinimums }, isAhead) =>
+  debtMinimums.map(minimum => ({ type: 'minimum', id: `${period.start}:${minimum.debt.id}`, minimum, isAhead }))
+
+// A due just after payday needs money set aside before it, so the next period's minimums are named too.
+function rowsAhead (next) {
+  if (next.debtMinimums.length === 0) return []
+  return [{ ...heading(`Due next ${next.period.kind}`, next.minimums), note: 'Not counted above' }, ...minimumRows(next, true)]
+}
+
 /** A budget as one flat list of headings and rows, so that a long one draws only what is in view. */
-export function budgetRows (budget) {
+export function budgetRows (budget, next) {
   const linesIn = categories => budget.occurrences
     .filter(({ category }) => categories.includes(category))
     .map(occurrence => ({ type: 'line', id: occurrence.key, occurrence }))
@@ -17,7 +26,7 @@ export function budgetRows (budget) {
     { type: 'groceries', id: 'groceries', groceryLine: budget.groceryLine },
     ...linesIn(EXPENSE_CATEGORIES),
     heading('Debt minimums', budget.minimums),
-    ...budget.debtMinimums.map(minimum => ({ type: 'minimum', id: `minimum:${minimum.debt.id}`, minimum })),
-    { type: 'nextMinimums', id: 'nextMinimums', period: budget.period }
+    ...minimumRows(budget),
+    ...rowsAhead(next)
   ]
 }

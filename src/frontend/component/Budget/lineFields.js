@@ -9,7 +9,7 @@ const REPEAT_LABELS = { once: 'One time', week: 'Each week', cutoff: 'Each cutof
 const optionsOf = (values, labels) => values.map(value => ({ value, label: labels[value] }))
 const isExpense = ({ category }) => EXPENSE_CATEGORIES.includes(category)
 
-const LABEL = { name: 'label', kind: 'text', label: 'Name' }
+const LABEL = { name: 'label', kind: 'text', label: 'Name', placeholder: 'Sweldo, rent, electricity…' }
 const AMOUNT = { name: 'amount', kind: 'money', label: 'Amount' }
 const DATE = { name: 'date', kind: 'date', label: 'Date' }
 

@@ -1,14 +1,9 @@
 import { FACTOR_POINTS } from '../../../shared/habits/estimateHabits.js'
 import { countOf } from '../../../shared/text.js'
 import { useHabits } from '../../hooks/useHabits.js'
-import { space } from '../../theme/sizes.js'
 import { Card, Column, Fact, Hero, Notice, ProgressBar, Screen, Txt } from '../Common/index.js'
 
-const BANNER = (
-  <Column style={{ paddingHorizontal: space.lg, paddingVertical: space.sm }}>
-    <Notice title='Personal planning estimate — not an official credit score.' />
-  </Column>
-)
+const BANNER = <Notice title='Personal planning estimate — not an official credit score.' />
 
 function Factor ({ name, points, hasData, reason }) {
   return (
@@ -29,7 +24,7 @@ function captionFor (total, factors) {
 export default function Habits () {
   const { total, factors } = useHabits()
   return (
-    <Screen title='Habit estimate' banner={BANNER}>
+    <Screen title='Habit estimate' footer={BANNER}>
       <Hero label='Your estimate' figure={total === null ? 'No total yet' : `${total} of 100`} caption={captionFor(total, factors)} />
       <Column>{factors.map(factor => <Factor key={factor.name} {...factor} />)}</Column>
     </Screen>

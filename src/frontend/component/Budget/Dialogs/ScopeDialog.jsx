@@ -11,7 +11,7 @@ export function ScopeDialog ({ action, occurrence, onChoose, onClose }) {
     <IconDialog
       icon={icons[action]}
       title={`${VERBS[action]} ${occurrence.label}`}
-      message={`This line repeats. Whichever you choose, it stays as it is before ${formatShortDay(occurrence.date)}.`}
+      message={`It repeats. Nothing before ${formatShortDay(occurrence.date)} changes.`}
       onClose={onClose}
       actions={
         <Column grow>
