@@ -12,7 +12,7 @@ jest.mock('expo-file-system', () => {
     create () {}
     async move () {}
   }
-  return { Directory: Entry, File: Entry, Paths: { document: 'documents', cache: new Entry('cache') } }
+  return { Directory: Entry, File: Entry, Paths: { document: 'documents' } }
 })
 jest.mock('expo-video', () => {
   const player = new (require('node:events'))()

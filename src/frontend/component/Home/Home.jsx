@@ -5,6 +5,9 @@ import { useDebts } from '../../hooks/useDebts.js'
 import { icons } from '../../theme/icons.js'
 import { BudgetHomeCard } from '../Budget/HomeCard.jsx'
 import { AfterPaint, Button, Hero, Screen, goTo } from '../Common/index.js'
+import { DuesHomeCard } from '../Debts/HomeCard.jsx'
+import { RoadmapHomeCard } from '../Roadmap/HomeCard.jsx'
+import { SampleCard } from '../Roadmap/SampleCard.jsx'
 import { HouseBanner } from '../Sponsor/HouseBanner.jsx'
 import { ModuleTiles } from './ModuleTiles.jsx'
 
@@ -29,8 +32,11 @@ export default function Home () {
   return (
     <Screen title='Ahon'>
       <TotalDebt />
+      <SampleCard />
       <BudgetHomeCard />
+      <DuesHomeCard />
       <AfterPaint>
+        <RoadmapHomeCard />
         <ModuleTiles />
         <HouseBanner />
       </AfterPaint>
