@@ -71,8 +71,7 @@ export function createSession () {
     } catch {}
   }
 
-  async function leaveAndErase () {
-    const { id, googleSubject } = state.get().user
+  async function eraseAndSignOut ({ id, googleSubject }) {
     await keep(null, DELETION_REQUESTED)
     await eraseAccountFromPhone(id)
     await writeSecret(keyOnThisServer('userId', googleSubject), null)
@@ -84,7 +83,7 @@ export function createSession () {
     state,
     refresh,
     restore,
-    leaveAndErase,
+    leaveAndErase: () => eraseAndSignOut(state.get().user),
     followOtherTabs: () => watchSecret(SIGN_IN_KEY, follow),
     signOut: () => keep(null),
 
@@ -98,8 +97,7 @@ export function createSession () {
       const { account } = state.get()
       // Waiting changes go first, so that cancelling the request brings every record back.
       if (!await account.sync.syncNow()) throw new ApiError()
-      await account.api.post('/account/deletion')
-      await leaveAndErase()
+      await eraseAndSignOut(await account.api.post('/account/deletion'))
     },
 
     async cancelDeletion () {

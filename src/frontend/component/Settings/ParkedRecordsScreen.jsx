@@ -8,9 +8,9 @@ import { Button, Card, ConfirmDialog, EmptyState, List, Notice, Row, Screen, Txt
 /** "groceryItems" → "Grocery items". */
 const inWords = name => name[0].toUpperCase() + name.slice(1).replace(/[A-Z]/g, capital => ` ${capital.toLowerCase()}`)
 
-function describe ({ deleted, data: { lenderName, title, label, name, note, amount } }) {
+function describe ({ deleted, data: { lenderName, title, label, name, fullName, note, amount } }) {
   if (deleted) return 'A deletion'
-  const parts = [lenderName ?? title ?? label ?? name ?? note, amount && formatMoney(amount)]
+  const parts = [lenderName ?? title ?? label ?? name ?? fullName ?? note, amount && formatMoney(amount)]
   return parts.filter(Boolean).join(' · ') || 'A change'
 }
 

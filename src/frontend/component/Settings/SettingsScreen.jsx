@@ -24,7 +24,7 @@ export default function SettingsScreen () {
     <Screen title='Settings'>
       <Card flush>
         <LinkRow to='Profile' icon={mdiCardAccountDetailsOutline} title='Profile' subtitle={profile.fullName ?? 'Your name and address, for letters'} />
-        <LinkRow to='AppLock' icon={mdiLockOutline} title='App lock' subtitle={lock ? 'On for this phone' : 'Off. Set a PIN if you share this phone.'} />
+        <LinkRow to='AppLock' icon={mdiLockOutline} title='App lock' subtitle={lock ? 'On for this phone' : 'Off. For a shared phone.'} />
       </Card>
       <ChoiceField
         label='Pay frequency'

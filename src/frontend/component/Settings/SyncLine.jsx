@@ -1,4 +1,5 @@
 import { mdiCloudUploadOutline } from '@mdi/js'
+import { useRoute } from '@react-navigation/native'
 import { useEffect, useState } from 'react'
 import { countOf } from '../../../shared/text.js'
 import { useOnline } from '../../hooks/useOnline.js'
@@ -46,6 +47,7 @@ function Line ({ tone, icon, children }) {
 export function SyncLine () {
   const styles = useStyles()
   const { waiting, parked, storageRefused, failing } = useSync()
+  const { name: screenName } = useRoute()
   const online = useOnline()
   const slow = useHasLasted(waiting > 0, SLOW_AFTER_MS)
 
@@ -55,7 +57,7 @@ export function SyncLine () {
   }
   return (
     <>
-      {parked > 0 && (
+      {parked > 0 && screenName !== 'ParkedRecords' && (
         <Touch onPress={() => goTo('ParkedRecords')} style={styles.warning}>
           <Line tone='warning' icon={icons.alert}>{describeParked(parked)}. Tap to review.</Line>
         </Touch>

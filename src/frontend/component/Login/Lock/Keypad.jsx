@@ -51,7 +51,7 @@ export function Keypad ({ prompt, problem, disabled, corner, onPin }) {
       <Row gap='md' accessible role='img' aria-label={`${count} of ${PIN_LENGTH} digits typed`}>
         {Array.from({ length: PIN_LENGTH }, (_, place) => <View key={place} style={[styles.dot, place < count && styles.filled]} />)}
       </Row>
-      <Txt variant='small' tone='danger' centered aria-live='polite' style={styles.message}>{problem}</Txt>
+      <Txt variant='small' tone='danger' centered aria-live='polite' style={styles.message}>{count === 0 && problem}</Txt>
       {DIGIT_ROWS.map(row => <Row key={row[0]} gap='xl'>{row.map(digitKey)}</Row>)}
       <Row gap='xl'>
         {corner ? <IconButton {...corner} style={styles.slot} /> : <View style={styles.slot} />}
