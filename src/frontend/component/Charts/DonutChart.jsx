@@ -63,7 +63,7 @@ export const DonutChart = memo(function DonutChart ({ title, slices: given, tota
   return (
     <Column>
       <View accessible role='img' aria-label={`${title}. ${totalLabel} ${formatMoney(total)}`} style={styles.ring}>
-        <View aria-hidden style={styles.marks}><Marks kind='ring' slices={lit} size={SIZE} thickness={THICKNESS} ground={colors.card} /></View>
+        <View aria-hidden inert style={styles.marks}><Marks kind='ring' slices={lit} size={SIZE} thickness={THICKNESS} ground={colors.card} /></View>
         <View style={styles.middle}>
           <Text allowFontScaling={false} numberOfLines={2} style={styles.name}>{chosen?.label ?? totalLabel}</Text>
           <Text allowFontScaling={false} style={styles.amount}>{formatMoney(chosen?.value ?? total)}</Text>

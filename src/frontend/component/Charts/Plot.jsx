@@ -49,7 +49,7 @@ export function Plot ({ kind, title, labels, captions = labels, series: given, i
     <Column>
       <View accessible role='img' aria-label={describeChart(title, captions, series)} style={styles.plot} onLayout={event => setWidth(event.nativeEvent.layout.width)}>
         {width > 0 && (
-          <View aria-hidden style={styles.inside}>
+          <View aria-hidden inert style={styles.inside}>
             <View style={[styles.cursor, { left: column * (chosen + 0.5) - cursorWidth / 2, width: cursorWidth }]} />
             <Axes scale={scale} labels={labels} width={width} />
             <View style={styles.marks}><Marks kind={kind} series={series} scale={scale} width={width} /></View>

@@ -17,6 +17,11 @@ import { WhatToPay } from './WhatToPay.jsx'
 
 const { label: TITLE, icon: ICON } = MODULES.Roadmap
 
+function describeMonthlySum ({ monthlySum, extraMonthly }) {
+  if (extraMonthly === 0) return `On top of ${formatMoney(monthlySum)} a month in minimums.`
+  return `With minimums, ${formatMoney(monthlySum)} a month.`
+}
+
 function Details (latest) {
   // The date and the two strategies answer a tap first; these longer parts follow.
   const { standing, roadmap, alternative } = useDeferredValue(latest)
@@ -40,7 +45,6 @@ function Builder ({ standing }) {
   const roadmap = roadmaps[strategy]
   const alternative = Object.values(roadmaps).find(other => other !== roadmap)
   const isSaved = standing.plan?.strategy === strategy && standing.plan.extraMonthly === extra.amount
-  const minimums = roadmap.monthlySum - roadmap.extraMonthly
 
   const footer = <SavePlanButton standing={standing} choice={{ strategy, extraMonthly: extra.amount }} isSaved={isSaved} disabled={Boolean(extra.problem)} />
   return (
@@ -51,11 +55,7 @@ function Builder ({ standing }) {
       <Section title='Which debt gets the extra first?'>
         <StrategyCards roadmaps={roadmaps} value={strategy} onChange={setPicked} />
       </Section>
-      <ExtraAmountField
-        label='Extra each month'
-        hint={`With ${formatMoney(minimums)} of minimums, that is ${formatMoney(roadmap.monthlySum)} a month.`}
-        extra={extra}
-      />
+      <ExtraAmountField label='Extra each month' hint={describeMonthlySum(roadmap)} extra={extra} />
       <AfterPaint><Details standing={standing} roadmap={roadmap} alternative={alternative} /></AfterPaint>
     </Screen>
   )

@@ -13,16 +13,17 @@ function describeDues (dues, today) {
 }
 
 function LenderRow ({ debt, total, overdue, extra, dues }) {
-  const amount = dues.length === 1 ? total : undefined
+  // Otherwise the form's own offer, the oldest uncovered due, is the right next step.
+  const amount = extra > 0 && overdue === 0 && dues.length === 1 ? total : undefined
   return (
     <ListRow
       title={debt.lenderName}
       subtitle={dues.length > 0 && describeDues(dues, debt.today)}
       value={formatMoney(total)}
       endIcon={icons.next}
-      onPress={() => goTo('PaymentForm', { debtId: debt.id, ...(extra > 0 && amount <= debt.balance && { amount }) })}
+      onPress={() => goTo('PaymentForm', { debtId: debt.id, amount })}
     >
-      {overdue > 0 && <Txt variant='small' tone='danger'>{formatMoney(overdue)} overdue, to pay now</Txt>}
+      {overdue > 0 && <Txt variant='small' tone='danger'>{formatMoney(overdue)} is overdue</Txt>}
       {extra > 0 && <Txt variant='small' tone='in'>Includes {formatMoney(extra)} extra</Txt>}
     </ListRow>
   )
