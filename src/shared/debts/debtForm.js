@@ -22,7 +22,12 @@ export const DEBT_KINDS = {
 }
 
 const KIND_BY_TYPE = { online_app: 'app', bank_card: 'card', bank_loan: 'loan', informal: 'family', store_credit: 'tab', other: 'other' }
-export const kindOf = ({ kind, type }) => (DEBT_KINDS[kind]?.type === type ? kind : KIND_BY_TYPE[type])
+
+/** A record need not name its kind. */
+export function kindOf (debt) {
+  if (DEBT_KINDS[debt.kind]?.type === debt.type) return debt.kind
+  return debt.type === 'informal' && debt.interestIncluded ? 'fiveSix' : KIND_BY_TYPE[debt.type]
+}
 
 /** Cards and tabs grow with purchases, and may start from nothing. */
 export const isRevolving = type => type === 'bank_card' || type === 'store_credit'
@@ -116,7 +121,7 @@ function earlierTermsAfterChange (debt) {
   const replacedOn = interestFellToday ? addDays(debt.today, 1) : debt.today
   const earlier = debt.earlierTerms ?? []
   const currentSince = earlier.at(-1)?.replacedOn ?? debt.trackedSince
-  return currentSince >= replacedOn ? debt.earlierTerms : [...earlier, { ...termsOf(debt), replacedOn }]
+  return currentSince >= debt.today ? debt.earlierTerms : [...earlier, { ...termsOf(debt), replacedOn }]
 }
 
 /** `shownBalance` is what the form opened with: only a balance that the borrower changed becomes a statement. */

@@ -64,7 +64,7 @@ function effectiveRate (received, payments) {
     if (worthAt(middle) > received) low = middle
     else high = middle
   }
-  return low
+  return high
 }
 
 /** What the loan costs on its first terms: `{ cost, repaid, monthlyPct }`, or null when that cannot be known. */

@@ -1,6 +1,8 @@
+import { useEffect, useRef } from 'react'
 import { nextDueRow } from '../../../../shared/debts/dueRows.js'
 import { icons } from '../../../theme/icons.js'
 import { AfterPaint, Button, Card, IconButton, Screen, Section, goTo } from '../../Common/index.js'
+import { DebtPayoff } from '../../Payoff/DebtPayoff.jsx'
 import { openPayment } from '../Dues/DueRow.jsx'
 import { EntryShortcuts } from '../EntryShortcuts.jsx'
 import { withDebt } from '../withDebt.jsx'
@@ -18,26 +20,36 @@ function RecentHistory ({ debt: { id, entries, today } }) {
   return (
     <Section title='History' action={showAll}>
       <Card flush>
-        {entries.slice(-ENTRIES_SHOWN).reverse().map(entry => <EntryRow key={entry.key} entry={entry} debtId={id} today={today} />)}
+        {entries.slice(-ENTRIES_SHOWN).reverse().map((entry, index) => (
+          <EntryRow key={entry.key} entry={entry} debtId={id} today={today} divided={index > 0} />
+        ))}
       </Card>
     </Section>
   )
 }
 
 function DebtDetail ({ debt }) {
+  const scrollRef = useRef(null)
+  const isCleared = debt.balance === 0
+  // The last payment may be made from far down the page, and its celebration is at the top.
+  useEffect(() => {
+    if (isCleared) scrollRef.current.scrollTo({ y: 0, animated: false })
+  }, [isCleared])
+
   const actions = (
     <>
       <IconButton icon={icons.edit} label='Edit debt' onPress={() => goTo('DebtForm', { debtId: debt.id })} />
       <DeleteDebtButton debt={debt} />
     </>
   )
-  const footer = debt.balance > 0 && <Button onPress={() => openPayment(debt, nextDueRow(debt))}>Record payment</Button>
+  const footer = !isCleared && <Button onPress={() => openPayment(debt, nextDueRow(debt))}>Record payment</Button>
   return (
-    <Screen title={debt.lenderName} actions={actions} footer={footer}>
+    <Screen title={debt.lenderName} actions={actions} footer={footer} scrollRef={scrollRef}>
       <DebtStanding debt={debt} />
       <EntryShortcuts debt={debt} />
       <AfterPaint>
         <RecentHistory debt={debt} />
+        <DebtPayoff debt={debt} />
         <LenderContact debt={debt} />
         <DebtTerms debt={debt} />
         <DebtHousekeeping debt={debt} />

@@ -10,10 +10,10 @@ export function DebtStanding ({ debt }) {
   return (
     <>
       {debt.balance === 0 && debt.overpaid === 0 && paid > 0 && <Celebration debt={debt} />}
-      <Hero label='Left to pay' figure={formatMoney(debt.balance)}>
+      <Hero label='Left to pay' figure={formatMoney(debt.balance)} caption={`It started at ${formatMoney(debt.originalAmount)}.`}>
         <DebtProgress debt={debt} />
         <Column gap='xs'>
-          <Fact label='Payments' value={formatMoney(paid)} tone='in' />
+          <Fact label='Payments recorded' value={formatMoney(paid)} tone='in' />
           <Fact label='Interest and fees' value={formatMoney(charges)} tone='out' />
           {purchases > 0 && <Fact label='Purchases' value={formatMoney(purchases)} tone='out' />}
         </Column>

@@ -2,11 +2,15 @@ import { memo } from 'react'
 import { formatNearDay } from '../../../../shared/calendar.js'
 import { METHOD_LABELS, entryLabel, timingLabel } from '../../../../shared/debts/labels.js'
 import { formatMoney } from '../../../../shared/money.js'
+import { themedStyles } from '../../../styles/themedStyles.js'
 import { icons } from '../../../theme/icons.js'
-import { Badge, Column, Row, Touch, Txt, goTo } from '../../Common/index.js'
-import { space } from '../../../theme/sizes.js'
+import { Badge, Row, Touch, Txt, goTo } from '../../Common/index.js'
 
-const PADDING = { paddingHorizontal: space.lg, paddingVertical: space.sm, gap: 2 }
+const useStyles = themedStyles(({ colors, space }) => ({
+  row: { gap: 2, paddingHorizontal: space.lg, paddingVertical: space.md },
+  divided: { borderTopWidth: 1, borderTopColor: colors.line },
+  figure: { marginLeft: 'auto' }
+}))
 
 function amountOf ({ kind, amount, change }) {
   if (kind === 'opening' || kind === 'statement') return { words: formatMoney(amount) }
@@ -30,31 +34,29 @@ function openEntry (debtId, { kind, key }) {
   else goTo('EntryForm', { debtId, kind, entryKey: key })
 }
 
+function whenOf ({ day, dueOn }, today) {
+  const date = formatNearDay(day, today)
+  return dueOn && dueOn !== day ? `${date}, for ${formatNearDay(dueOn, today)}` : date
+}
+
 /** One line of a debt's history, with the balance after it. A tap edits it. */
-export const EntryRow = memo(function EntryRow ({ entry, debtId, today }) {
+export const EntryRow = memo(function EntryRow ({ entry, debtId, today, divided }) {
+  const styles = useStyles()
   const amount = amountOf(entry)
   const timing = timingLabel(entry)
   const details = detailsOf(entry, today)
   return (
-    <Touch style={PADDING} onPress={() => openEntry(debtId, entry)}>
-      <Row spread wrap>
+    <Touch style={[styles.row, divided && styles.divided]} onPress={() => openEntry(debtId, entry)}>
+      <Row wrap>
         <Txt variant='strong'>{entryLabel(entry)}</Txt>
-        <Txt variant='strong' tone={amount.tone}>{amount.words}</Txt>
+        {timing ? <Badge tone={entry.onTime ? 'good' : 'warning'} icon={entry.onTime ? icons.check : icons.alert}>{timing}</Badge> : null}
+        <Txt variant='strong' tone={amount.tone} style={styles.figure}>{amount.words}</Txt>
       </Row>
-      <Row spread wrap>
-        <Txt variant='small' tone='muted'>{formatNearDay(entry.day, today)}</Txt>
-        {entry.balance !== undefined && <Txt variant='small' tone='muted'>{`Balance ${formatMoney(entry.balance)}`}</Txt>}
+      <Row wrap>
+        <Txt variant='small' tone='muted'>{whenOf(entry, today)}</Txt>
+        {entry.balance !== undefined && <Txt variant='small' tone='muted' style={styles.figure}>{`Balance ${formatMoney(entry.balance)}`}</Txt>}
       </Row>
-      {(timing || details) !== '' && (
-        <Column gap='xs'>
-          {timing !== '' && (
-            <Badge tone={entry.onTime ? 'good' : 'warning'} icon={entry.onTime ? icons.check : icons.alert}>
-              {`${timing} for ${formatNearDay(entry.dueOn, today)}`}
-            </Badge>
-          )}
-          {details !== '' && <Txt variant='small' tone='muted'>{details}</Txt>}
-        </Column>
-      )}
+      {details ? <Txt variant='small' tone='muted'>{details}</Txt> : null}
     </Touch>
   )
 })

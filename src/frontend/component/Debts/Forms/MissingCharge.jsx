@@ -9,5 +9,5 @@ export function MissingCharge ({ excess, onAdd }) {
   const actions = KINDS.map(kind => (
     <Button key={kind} kind='secondary' label={`Add ${kind}`} onPress={() => onAdd(kind)}>{ENTRY_LABELS[kind]}</Button>
   ))
-  return <Notice title='Is a charge missing?' actions={actions}>{`If the lender added ${formatMoney(excess)}, record it first as a:`}</Notice>
+  return <Notice title='Is a charge missing?' actions={actions}>{`If the lender added ${formatMoney(excess)}, record that first. What was it?`}</Notice>
 }

@@ -52,7 +52,7 @@ function PaymentEditor ({ debt, entry, link }) {
   function onSave (_, values) {
     const changes = changesFor(values)
     // A tab that is settled every payday is no occasion.
-    const clears = values.amount >= debt.balance && debt.balance > 0 && !debt.schedule?.inFull && debtAfter(debt, changes).balance === 0
+    const clears = debt.balance > 0 && !debt.schedule?.inFull && debtAfter(debt, changes).balance === 0
     showUndoBar(entry ? 'Payment changed.' : `${formatMoney(values.amount)} payment saved.`, save(changes))
     if (clears) navigation.dispatch(StackActions.popTo('DebtDetail', { debtId: debt.id }))
     else goBack()
