@@ -1,2 +1,5 @@
 /** A browser follows the reader's text size only for relative units. */
-export const textSize = points => `${points / 16}rem`
+export function textSize (points, largestScale) {
+  const relative = `${points / 16}rem`
+  return largestScale ? `min(${relative}, ${points * largestScale}px)` : relative
+}

@@ -19,7 +19,7 @@ export function Header ({ title, left, right }) {
       <View style={styles.row}>
         <ThemeContext value={navyTheme}>
           {left}
-          <Txt variant='title' role='heading' aria-level={1} numberOfLines={2} maxFontSizeMultiplier={1.4} grow style={styles.title}>{title}</Txt>
+          <Txt variant='title' role='heading' aria-level={1} numberOfLines={2} grow style={styles.title}>{title}</Txt>
           {right}
         </ThemeContext>
       </View>

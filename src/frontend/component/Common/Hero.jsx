@@ -18,7 +18,7 @@ export function Hero ({ label, figure, caption, alert, children }) {
       <ThemeContext value={alert ? theme : navyTheme}>
         <View>
           <Txt variant='label' tone={alert ? 'danger' : 'muted'}>{label}</Txt>
-          <Txt variant='figure' tone={alert ? 'danger' : 'text'} maxFontSizeMultiplier={1.3} testID='figure'>{figure}</Txt>
+          <Txt variant='figure' tone={alert ? 'danger' : 'text'} testID='figure'>{figure}</Txt>
           {caption ? <Txt variant='small' tone='muted'>{caption}</Txt> : null}
         </View>
         {children}

@@ -1,5 +1,6 @@
 import { Text } from 'react-native'
 import { themedStyles } from '../../styles/themedStyles.js'
+import { largestScale } from '../../theme/sizes.js'
 
 const TONES = ['text', 'muted', 'primary', 'onPrimary', 'onBar', 'out', 'in', 'good', 'warning', 'danger']
 
@@ -14,5 +15,11 @@ const useStyles = themedStyles(({ colors, type }) => ({
 /** `variant` is a key of the theme's type, `tone` one of its text colours. `grow` takes the rest of a Row. */
 export function Txt ({ variant = 'body', tone = 'text', centered, grow, style, ...text }) {
   const styles = useStyles()
-  return <Text style={[styles.base, styles[variant], styles[tone], centered && styles.centered, grow && styles.grow, style]} {...text} />
+  return (
+    <Text
+      maxFontSizeMultiplier={largestScale[variant]}
+      style={[styles.base, styles[variant], styles[tone], centered && styles.centered, grow && styles.grow, style]}
+      {...text}
+    />
+  )
 }

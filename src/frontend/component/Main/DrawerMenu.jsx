@@ -45,7 +45,8 @@ export function DrawerMenu ({ navigation }) {
 
   function open (name) {
     navigation.closeDrawer()
-    goTo(name)
+    // In one step, a browser would put the new screen in place of the open drawer's entry and the one before it.
+    setTimeout(goTo, 0, name)
   }
 
   return (

@@ -3,7 +3,7 @@ import { createDrawerNavigator } from '@react-navigation/drawer'
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { useEffect, useMemo } from 'react'
-import { enableScreens } from 'react-native-screens'
+import { enableScreens, screensEnabled } from 'react-native-screens'
 import { useTheme } from '../../theme/useTheme.js'
 import { ErrorBoundary } from '../Common/ErrorBoundary.jsx'
 import { goTo, navigationRef } from '../Common/navigate.js'
@@ -14,7 +14,7 @@ import { DrawerMenu } from './DrawerMenu.jsx'
 import { LINKING, STACK_SCREENS, TAB_SCREENS } from './screenList.js'
 
 // Already on for phones. In a browser it hides the tabs that are not open, which a keyboard would otherwise reach.
-enableScreens()
+if (!screensEnabled()) enableScreens()
 
 const Drawer = createDrawerNavigator()
 const Stack = createNativeStackNavigator()
