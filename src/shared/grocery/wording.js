@@ -2,7 +2,7 @@
 import { formatMoney } from '../money.js'
 import { isWorth, knownPriceOf } from './pricing.js'
 import { formatQuantity } from './quantity.js'
-import { ONE, priceUnitOf } from './units.js'
+import { ONE, priceUnitOf, quantityPerPrice } from './units.js'
 
 /** "2 kg", "10 days", "3". */
 export function describeAmount ({ quantity, unit }) {
@@ -25,6 +25,13 @@ export function describeLine (item) {
   if (priceFor !== 'line') return `${describeAmount(item)} at ${describeUnitPrice(price, item.unit)}`
   if (isWorth(item)) return `${formatMoney(price)} worth`
   return `${describeAmount(item)} for ${formatMoney(price)}`
+}
+
+/** The same for a narrow row: "2 kg × ₱52.00". Grams keep their words, since their price is by the kilo. */
+export function describeLineBriefly (item) {
+  const { price, priceFor } = knownPriceOf(item)
+  const isProduct = price !== undefined && priceFor !== 'line' && quantityPerPrice(item.unit) === ONE
+  return isProduct ? `${describeAmount(item)} × ${formatMoney(price)}` : describeLine(item)
 }
 
 /** "Up ₱2.00 a kilo", "Down ₱0.50 each", "Same price". */

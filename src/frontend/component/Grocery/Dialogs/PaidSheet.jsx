@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useEffect, useRef, useState } from 'react'
 import { asPaid, costOf, isPriced, oversizeProblem, unitPriceOf } from '../../../../shared/grocery/pricing.js'
 import { groceryLineSchema } from '../../../../shared/grocery/records.js'
 import { describeAmount, describeLine } from '../../../../shared/grocery/wording.js'
@@ -20,8 +20,8 @@ function describeResult (item, values) {
   return result.paidFor === 'line' ? describeLine(result) : `${describeLine(result)} is ${formatMoney(costOf(result))}`
 }
 
-const fieldsFor = item => [
-  { name: 'paid', kind: 'money', label: 'Price paid', hint: values => describeResult(item, values), autoFocus: true },
+const fieldsFor = (item, submit) => [
+  { name: 'paid', kind: 'money', label: 'Price paid', hint: values => describeResult(item, values), autoFocus: true, onSubmitEditing: submit },
   {
     name: 'paidFor',
     kind: 'choice',
@@ -39,7 +39,8 @@ const fieldsFor = item => [
 
 /** Takes the price paid and ticks the item. It opens on the estimate, so Save alone confirms that. */
 export function PaidSheet ({ item, usualStore, onSave, onClose }) {
-  const [fields] = useState(() => fieldsFor(item))
+  const latestForm = useRef(null)
+  const [fields] = useState(() => fieldsFor(item, () => latestForm.current.submit()))
   const [expanded, setExpanded] = useState(false)
   const form = useForm({
     fields,
@@ -51,6 +52,7 @@ export function PaidSheet ({ item, usualStore, onSave, onClose }) {
       onClose()
     }
   })
+  useEffect(() => { latestForm.current = form })
 
   return (
     <FormSheet title={item.name} form={form} onClose={onClose}>

@@ -1,7 +1,7 @@
 import { memo, useState } from 'react'
 import { View } from 'react-native'
 import { costOf, hasPricePaid, isPriced } from '../../../../shared/grocery/pricing.js'
-import { describeLine } from '../../../../shared/grocery/wording.js'
+import { describeLineBriefly } from '../../../../shared/grocery/wording.js'
 import { formatMoney } from '../../../../shared/money.js'
 import { themedStyles } from '../../../styles/themedStyles.js'
 import { Card, Checkbox, Row, Touch, Txt } from '../../Common/index.js'
@@ -16,7 +16,7 @@ const useStyles = themedStyles(({ space }) => ({
 
 function subtitleOf (item, finished) {
   const isLeftOut = finished && !item.bought
-  return [isLeftOut && 'Not bought', describeLine(item), item.store, item.carriedOver && !item.bought && 'carried over'].filter(Boolean).join(' · ')
+  return [isLeftOut && 'Not bought', describeLineBriefly(item), item.store, item.carriedOver && !item.bought && 'carried over'].filter(Boolean).join(' · ')
 }
 
 /** A tick, and beside it a row that unfolds into the item's actions. */

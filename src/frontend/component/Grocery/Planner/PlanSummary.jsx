@@ -1,5 +1,6 @@
 import { mdiFormatListChecks } from '@mdi/js'
 import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
 import { formatShortDay } from '../../../../shared/calendar.js'
 import { itemTotals } from '../../../../shared/grocery/totals.js'
 import { formatMoney } from '../../../../shared/money.js'
@@ -7,10 +8,14 @@ import { formatPeriod } from '../../../../shared/periods.js'
 import { countOf } from '../../../../shared/text.js'
 import { usePlanBudget, usePlanGroceryLine } from '../../../hooks/useGroceryBudget.js'
 import { icons } from '../../../theme/icons.js'
+import { space } from '../../../theme/sizes.js'
 import { Card, Column, Fact, Hero, Icon, ListRow, ProgressBar, Row, Touch, Txt } from '../../Common/index.js'
 import { LimitSheet } from '../Dialogs/LimitSheet.jsx'
 
 const MOST_OTHER_LISTS = 6
+
+// The limit's tap target is taller than its words, and lends the difference back to the list below.
+const styles = StyleSheet.create({ alone: { marginVertical: -space.md }, withBar: { marginTop: -space.md } })
 
 function captionOf ({ items, finished, shoppingDate }) {
   if (items.length === 0) return undefined
@@ -32,7 +37,7 @@ function Limit ({ plan }) {
   const { limit, totals: { total } } = plan
   const isOver = total > limit
   return (
-    <>
+    <View style={limit > 0 ? styles.withBar : styles.alone}>
       <Touch onPress={() => setEditing(true)}>
         <Row>
           <Txt variant='label' tone={isOver ? 'danger' : 'in'}>{describeLimit(limit, total)}</Txt>
@@ -41,7 +46,7 @@ function Limit ({ plan }) {
       </Touch>
       {limit > 0 && <ProgressBar label='Share of the limit' percent={total * 100 / limit} tone={isOver ? 'outFill' : 'inFill'} />}
       {editing && <LimitSheet plan={plan} onClose={() => setEditing(false)} />}
-    </>
+    </View>
   )
 }
 
@@ -60,7 +65,7 @@ export function PlanSummary ({ plan }) {
             {onDebt > 0 && <Fact label='On a tab or card' value={formatMoney(onDebt)} />}
             {room !== undefined && <Fact label={room < 0 ? 'Shortfall' : 'Room left'} value={formatMoney(Math.abs(room))} tone={room < 0 ? 'danger' : 'text'} />}
           </Column>
-          <Column gap='none'><Limit plan={plan} /></Column>
+          {!(plan.finished && plan.limit === undefined) && <Limit plan={plan} />}
         </>
       )}
     </Hero>

@@ -2,7 +2,7 @@ import { mdiCalendarArrowRight, mdiUndo } from '@mdi/js'
 import { memo } from 'react'
 import { View } from 'react-native'
 import { costOf, hasPricePaid, isPriced } from '../../../../shared/grocery/pricing.js'
-import { describeAmount, describeChange } from '../../../../shared/grocery/wording.js'
+import { describeAmount, describeChange, describeLineBriefly } from '../../../../shared/grocery/wording.js'
 import { formatMoney } from '../../../../shared/money.js'
 import { themedStyles } from '../../../styles/themedStyles.js'
 import { Checkbox, Icon, IconButton, Row, Touch, Txt } from '../../Common/index.js'
@@ -50,7 +50,7 @@ export const ShopRow = memo(function ShopRow (props) {
       <Checkbox label={`${item.name}, ${describeAmount(item)}`} checked={item.bought} disabled={isMoved} onChange={bought => handlers.tick(item, bought)} style={styles.tick}>
         <View style={styles.words}>
           <Txt variant='strong' tone={isSettled ? 'muted' : 'text'} style={item.bought && styles.struck}>{item.name}</Txt>
-          <Txt variant='small' tone='muted' numberOfLines={1}>{describeAmount(item)}{item.store ? ` · ${item.store}` : ''}</Txt>
+          <Txt variant='small' tone='muted' numberOfLines={1}>{describeLineBriefly(item)}{item.store ? ` · ${item.store}` : ''}</Txt>
         </View>
       </Checkbox>
       <Row gap='none' style={styles.controls}>

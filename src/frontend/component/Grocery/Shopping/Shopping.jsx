@@ -9,7 +9,7 @@ import { useGroceryPlanSummaries } from '../../../hooks/useGroceryLine.js'
 import { useGroceryPlan } from '../../../hooks/useGroceryPlan.js'
 import { icons } from '../../../theme/icons.js'
 import { space } from '../../../theme/sizes.js'
-import { Button, EmptyState, FilterSheet, IconButton, List, Screen, goTo, showUndoBar } from '../../Common/index.js'
+import { Button, EmptyState, FilterSheet, IconButton, List, Screen, goTo } from '../../Common/index.js'
 import { PaidSheet } from '../Dialogs/PaidSheet.jsx'
 import { CategoryHeading } from '../Parts/CategoryHeading.jsx'
 import { FinishedTrip } from '../Parts/DeadEnd.jsx'
@@ -39,7 +39,7 @@ export default function Shopping ({ route }) {
       moveOn (item) {
         forget(item)
         setMovedItems(moved => [...moved, item])
-        showUndoBar(`Moved ${item.name} to next time.`, actions.moveOn([item]).undo)
+        actions.moveOn([item])
       },
       bringBack (item) {
         actions.bringBack(item)

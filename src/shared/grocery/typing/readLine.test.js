@@ -1,0 +1,98 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+import { nameKey } from '../names.js'
+import { costOf } from '../pricing.js'
+import { describeLine } from '../wording.js'
+import { readLine } from './readLine.js'
+
+const read = (text, ...remembered) =>
+  readLine(text, { memory: new Map(remembered.map(line => [nameKey(line.name), line])), schoolDays: 11_000 })
+
+const said = ({ item }) => `${item.name}: ${describeLine(item)}`
+
+const SPELLINGS = {
+  'bigas: 2 kg at ₱52.00 a kilo': [
+    '2 kg bigas 52', '2kg bigas @52', 'bigas 2 kilos P52.00', 'bigas - 2kls - php 52', 'bigas (2kg) ₱52', 'bigas, 2 kg, 52',
+    'bigas\t2\tkg\t52', 'bigas 2 x 52', 'bigas 2k x 52', 'bigas 52/kg 2 kg', 'bigas2kg 52', '2 kg bigas @52 = 104',
+    'pabili po ng dalawang kilo ng bigas 52 ang kilo', '2 KG bigas 52 pesos per kilo'
+  ],
+  'baboy: 1/2 kg at ₱320.00 a kilo': [
+    '1/2 kilo baboy @320', '½ kl baboy 320/kl', 'kalahating kilo ng baboy 320', '.5 kg baboy 320', '0,5 kg baboy 320',
+    'half a kilo of baboy at 320', '1/2 baboy 320'
+  ],
+  'manok: 1 1/2 kg': ['1 1/2 kg manok', '1½kg manok', '1-1/2 kilo manok', "isa't kalahating kilo manok", 'manok 1.5 kg po'],
+  'itlog: 12 piraso at ₱8.50 each': [
+    'itlog x12 ₱8.50', '12 itlog 8.50', 'itlog 12 x 8.50', 'itlog 8.50 x 12', 'itlog ₱8.50 × 12', 'itlog 12pcs 8.50 isa',
+    '12x itlog tig-8.50', 'itlog 12 piraso 8.50 each'
+  ],
+  'kamatis: ₱20.00 worth': ['kamatis ₱20', 'kamatis 20', '20 pesos kamatis', '₱20 worth of kamatis', 'bente pesos na kamatis', 'kamatis 20 lang'],
+  'mansanas: 3 piraso for ₱100.00': ['mansanas 3 for ₱100', '3 for 100 mansanas', '3 mansanas for 100', 'mansanas 3/100', 'mansanas tatlo 100'],
+  'mansanas: 6 piraso for ₱200.00': ['6 mansanas 3 for 100'],
+  'baboy: 250 g at ₱320.00 a kilo': ['250 g baboy at ₱320 a kilo', 'baboy 250 grams @320'],
+  'baboy: 250 g for ₱80.00': ['250g baboy 80'],
+  'bigas: 25 kg for ₱1,250.00': ['bigas 25kg 1,250'],
+  'baon: 10 days at ₱50.00 a day': ['baon 50 x 10 days', 'baon 50 x 10', 'baon 10 x 50', 'baon ₱50 x 10', 'baon 50 kada araw 10 araw'],
+  'baon ni Ana: 11 days at ₱50.00 a day': ['baon ni Ana 50', 'baon ni Ana 50/day'],
+  'kangkong: 2 tali at ₱15.00 a tali': ['dalawang tali kangkong tig-15', '2 kangkong 15'],
+  'sardinas: 3 lata': ['sardinas 3', '3 cans sardinas', 'bili ka ng tatlong lata ng sardinas'],
+  'eggs: 1 dosena': ['a dozen eggs'],
+  'kamatis: 3': ['3 kamatis'],
+  'Coke: 1 1/2 L for ₱75.00': ['Coke 1.5L 75'],
+  'toyo 350ml: 2 bote at ₱25.00 a bote': ['2 bote toyo 350ml 25', 'toyo 350ml x2 25'],
+  '555 sardines: 1 lata at ₱25.00 a lata': ['555 sardines 25'],
+  'kape 3 in 1: 10 sachet at ₱8.00 a sachet': ['10 sachet kape 3 in 1 @8'],
+  'diaper size 4: 2 pack at ₱399.00 a pack': ['diaper size 4 2 packs 399'],
+  'C2 apple: 2 bote': ['C2 apple 2 bote'],
+  'gasul: 1 tangke at ₱1,000.00 a tangke': ['gasul ₱1k', 'gasul 1,000']
+}
+
+for (const [meaning, spellings] of Object.entries(SPELLINGS)) {
+  test(`reads every spelling of ${meaning}`, () => {
+    for (const spelling of spellings) assert.equal(said(read(spelling)), meaning, spelling)
+  })
+}
+
+test('1.15 kg at ₱52.50, 250 g at ₱320 a kilo and 3 for ₱100 come to ₱60.38, ₱80.00 and ₱100.00', () => {
+  const lines = ['1.15 kg bigas at ₱52.50', '250 g baboy at ₱320 a kilo', 'mansanas 3 for ₱100']
+  assert.deepEqual(lines.map(line => costOf(read(line).item)), [6038, 8000, 10_000])
+})
+
+test('a line that is not understood is kept whole, with the reason and no price', () => {
+  const reasons = {
+    'gatas 52,50': /comma needs three digits/,
+    'bigas 1.500': /Centavos take two digits/,
+    '0 kg bigas': /above zero/,
+    'sabon ₱25 ₱30': /more than one price/,
+    '12 itlog 100/dosena': /by the dosena/,
+    '99999 kg bigas @999999999': /more than ₱999,999,999.99/,
+    '2 kg': /names no item/
+  }
+  for (const [line, reason] of Object.entries(reasons)) {
+    const { item, problem } = read(line)
+    assert.deepEqual([item.name, item.quantity, item.price], [line, 1000, undefined])
+    assert.match(problem, reason)
+  }
+})
+
+test('a bare price offers its other reading, and one that says what it is for does not', () => {
+  assert.equal(costOf(read('1/2 kilo baboy 160').other), 16_000)
+  assert.equal(read('1/2 kilo baboy @320').other, undefined)
+  assert.equal(read('1 kg baboy 320').other, undefined)
+})
+
+test('the catalog sets category and unit in either language, and never a price', () => {
+  const filed = ['rice', 'BIGAS', 'tomatoes', 'Surf powder', 'shampoo', 'diaper', 'pamasahe'].map(name => read(name).item)
+  assert.deepEqual(filed.map(item => item.category), ['food', 'food', 'food', 'household', 'personal_care', 'baby_kids', 'baon'])
+  assert.deepEqual(filed.map(item => item.unit), ['kg', 'kg', 'kg', undefined, 'sachet', 'pack', 'day'])
+  assert.ok(filed.every(item => item.price === undefined))
+})
+
+test("the borrower's last line comes before the catalog", () => {
+  const last = { name: 'Baboy', category: 'pantry', quantity: 2000, unit: 'kg', price: 32_000, store: 'Palengke' }
+  assert.equal(said(read('baboy', last)), 'baboy: 2 kg at ₱320.00 a kilo')
+  assert.equal(said(read('250 g baboy', last)), 'baboy: 250 g at ₱320.00 a kilo')
+  assert.equal(said(read('2 pack baboy', last)), 'baboy: 2 pack')
+  assert.equal(said(read('1/2 kilo baboy 165', last)), 'baboy: 1/2 kg for ₱165.00')
+  assert.equal(said(read('1/2 kilo baboy 330', last)), 'baboy: 1/2 kg at ₱330.00 a kilo')
+  assert.deepEqual([read('baboy', last).item.category, read('baboy', last).item.store], ['pantry', 'Palengke'])
+})

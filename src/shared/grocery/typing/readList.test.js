@@ -1,0 +1,92 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+import fc from 'fast-check'
+import { periodOf } from '../../periods.js'
+import { findProblems } from '../../records/fields.js'
+import { CATEGORIES } from '../categories.js'
+import { groupByCategory } from '../listing.js'
+import { costOf } from '../pricing.js'
+import { groceryLineSchema } from '../records.js'
+import { writeList } from '../sharedList.js'
+import { UNIT_NAMES } from '../units.js'
+import { readList } from './readList.js'
+
+const CONTEXT = { memory: new Map(), schoolDays: 11_000 }
+const itemsIn = text => readList(text, CONTEXT).readings.map(reading => reading.item)
+const namesIn = text => itemsIn(text).map(item => item.name)
+
+test('bullets, numbering, chat stamps, blank lines and line endings change nothing', () => {
+  const clean = itemsIn('1.5 kg manok 205\nitlog x12\nkamatis ₱20')
+  const pastes = [
+    '- 1.5 kg manok 205\r\n\r\n• itlog x12\r\n* kamatis ₱20\r\n',
+    '1. 1.5 kg manok 205\n2) itlog x12\n(3) kamatis ₱20',
+    '\ufeff- [ ] 1.5\u00a0kg manok 205\n✅ itlog x12\n🍅 kamatis ₱20',
+    '[10:32, 1/6/2027] Mama: 1.5 kg manok 205\n1/6/27, 10:33 AM - Mama: itlog x12\n3️⃣ kamatis ₱20',
+    '1.5 kg manok 205, itlog x12 at kamatis ₱20'
+  ]
+  assert.deepEqual(clean.map(costOf), [30_750, 0, 2000])
+  for (const paste of pastes) assert.deepEqual(itemsIn(paste), clean, paste)
+})
+
+test('a comma or "and" splits items, but not an item from its amount or its remark', () => {
+  assert.deepEqual(namesIn('bigas, 2 kg, 52\ngatas, yung maliit\n2 pork and beans\nasin and paminta'),
+    ['bigas', 'gatas, yung maliit', 'pork and beans', 'asin', 'paminta'])
+})
+
+test('a category heading files what follows, and every other line is an item', () => {
+  const { readings, headings } = readList('Baon:\nitlog\nSa palengke:\nsibuyas\nwag kalimutan ang sukli\n???\nTotal: 500', CONTEXT)
+  assert.deepEqual(headings, ['Baon:', 'Total: 500'])
+  assert.deepEqual(readings.map(({ item }) => `${item.name} ${item.category}`),
+    ['itlog baon', 'Sa palengke food', 'sibuyas food', 'wag kalimutan ang sukli food', '??? food'])
+})
+
+test('a line too long for one name loses no word', () => {
+  const line = 'pakibili na rin yung sinabi ko kahapon '.repeat(8).trim()
+  assert.equal(namesIn(line).join(' '), line)
+})
+
+test('a paste past the limits is refused with the reason', () => {
+  assert.match(readList('bigas\n'.repeat(501), CONTEXT).problem, /up to 500 items/)
+  assert.match(readList('x'.repeat(50_001), CONTEXT).problem, /too much text/)
+})
+
+test('any line gives at least one item that can be saved', () => {
+  const piece = fc.oneof(
+    fc.constantFrom('bigas', 'baon', 'itlog', 'kg', 'g', 'x', '@', '₱', 'for', '/', '1/2', '½', '0', '3', '52', '1,5', '99999', '999999999', '.', ',',
+      ' at ', '=', '(', ')', '-', 'isa', 'days', 'k', '☐ ', ' — ', 'each', 'in all', 'constructor', 'pabili', 'po', '\u0301', '\ud83c', '🍅'),
+    fc.string({ unit: 'binary', maxLength: 4 }))
+  const line = fc.array(fc.tuple(piece, fc.constantFrom('', ' ', ' ')), { maxLength: 12 }).map(pairs => pairs.flat().join(''))
+  fc.assert(fc.property(line, text => {
+    const items = itemsIn(text)
+    if (/[a-z0-9]/.test(text)) assert.notEqual(items.length, 0)
+    for (const item of items) assert.equal(findProblems(groceryLineSchema, item), null)
+  }), { seed: 4, numRuns: 4000 })
+})
+
+test('long runs of one character are read to the end', { timeout: 20_000 }, () => {
+  for (const run of ['1', '1,', '-', '- ', '(', '☐ — 1', 'a at ', ', ', ' po', '[1:11']) {
+    const { readings, problem } = readList(run.repeat(Math.floor(50_000 / run.length)), CONTEXT)
+    assert.ok(readings?.length > 0 || problem, run)
+  }
+})
+
+test('a shared list pastes back in as the same list', () => {
+  const price = fc.option(fc.record({ amount: fc.nat(5_000_000), basis: fc.constantFrom('unit', 'line') }), { nil: undefined })
+  const item = fc.record({
+    name: fc.constantFrom('Bigas', '555 sardines', 'Coke 1.5L', 'asin, paminta at 2 suka', 'Piña — hinog', '₱20 load', 'Baon:', 'Total 5', '1. lapis'),
+    category: fc.constantFrom(...CATEGORIES),
+    quantity: fc.oneof(fc.integer({ min: 1, max: 2_000_000 }), fc.constantFrom(500, 1000, 1750)),
+    unit: fc.constantFrom(undefined, ...UNIT_NAMES),
+    store: fc.constantFrom(undefined, 'Palengke', 'SM (2nd floor), Cubao'),
+    bought: fc.boolean(),
+    estimate: price,
+    paid: price
+  }).map(({ estimate, paid, ...fields }) => {
+    const counted = fields.bought ? paid : undefined
+    return { ...fields, price: estimate?.amount, priceFor: estimate?.basis, paid: counted?.amount, paidFor: counted?.basis }
+  })
+  fc.assert(fc.property(fc.array(item, { minLength: 1, maxLength: 12 }), items => {
+    const text = writeList(periodOf('cutoff', '2027-01-15'), items)
+    assert.deepEqual(itemsIn(text), groupByCategory(items).flatMap(group => group.items))
+  }), { seed: 8, numRuns: 300 })
+})
