@@ -2,7 +2,19 @@ import assert from 'node:assert/strict'
 import { randomUUID } from 'node:crypto'
 import { once } from 'node:events'
 import { setTimeout as sleep } from 'node:timers/promises'
+import express from 'express'
 import { WebSocket } from 'ws'
+import { SIGNED_IN_ROUTES } from '../../src/backend/routes/index.js'
+
+/** Every forum, moderation and lender route that the server has, as "GET /threads/:id". */
+export function forumRoutes () {
+  const app = express()
+  for (const addRoutes of SIGNED_IN_ROUTES) addRoutes(app)
+  return app.router.stack
+    .filter(({ route }) => /^\/(threads|replies|forum|reports|moderation|lenders)/.test(route.path))
+    .flatMap(({ route }) => Object.keys(route.methods).filter(method => method !== '_all').map(method => `${method.toUpperCase()} ${route.path}`))
+    .sort()
+}
 
 export const threadTarget = thread => ({ targetType: 'thread', targetId: thread.id })
 export const replyTarget = reply => ({ targetType: 'reply', targetId: reply.id })
@@ -58,11 +70,9 @@ export async function waitUntil (isDone, what) {
   }
 }
 
-export const socketUrl = (server, token) => `${server.url.replace('http', 'ws')}/ws?token=${token}`
-
 /** An open socket that watches the thread, if one is given. `events` holds all it has heard. */
 export async function listen (server, member, thread, options) {
-  const socket = new WebSocket(socketUrl(server, member.token), options)
+  const socket = new WebSocket(`${server.url.replace('http', 'ws')}/ws?token=${member.token}`, options)
   const events = []
   let pongs = 0
   socket.on('message', data => {

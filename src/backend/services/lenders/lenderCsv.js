@@ -98,7 +98,7 @@ function joinRows (earlier, later) {
  * file or `defaults` give. Throws a CsvProblem that names the row.
  */
 export function readLenderCsv (text, defaults = {}) {
-  const { rows, headerAt, headings, fields } = findTable(text.replace(/\r\n?/g, '\n'))
+  const { rows, headerAt, headings, fields } = findTable(text.replace(/\r\n?/g, '\n').replaceAll('\0', ''))
   const entries = new Map()
   rows.forEach((row, index) => {
     const isBlank = row.every(cell => !cell.trim())

@@ -1,0 +1,93 @@
+import assert from 'node:assert/strict'
+import { writeFileSync } from 'node:fs'
+import { join } from 'node:path'
+import { after, before, test } from 'node:test'
+import { importLendersCommand } from '../../src/backend/commands/importLenders.js'
+import { STARTING_ENTRIES } from '../../src/backend/services/lenders/startingEntries.js'
+import { lenderEntrySchema } from '../../src/shared/lenders/entry.js'
+import { findProblems } from '../../src/shared/records/fields.js'
+import { idsOf, newMember, readOn, signInModerator } from '../support/forum.js'
+import { scratchFolder } from '../support/scratch.js'
+import { startTestServer } from '../support/server.js'
+
+let server, moderator
+async function start (options) {
+  server = await startTestServer(options)
+  moderator = await signInModerator(server)
+}
+before(() => start())
+after(() => server.stop())
+
+const search = q => moderator.get('/lenders', { q })
+const namesFor = async q => (await search(q)).items.map(entry => entry.name)
+const entryFor = async q => (await search(q)).items[0]
+
+async function importCsv (t, content, ...flags) {
+  const file = join(scratchFolder(), 'lenders.csv')
+  writeFileSync(file, content)
+  const log = t.mock.method(console, 'log', () => {})
+  await importLendersCommand.run({ db: server.db, args: [file], flags: new Set(flags) }).finally(() => log.mock.restore())
+  return log.mock.calls.map(call => call.arguments[0]).join('\n')
+}
+
+test('each starting entry is valid, with a dated fact and its link', async () => {
+  for (const entry of STARTING_ENTRIES) {
+    assert.equal(findProblems(lenderEntrySchema, entry), null)
+    assert.match(entry.registrationNote + entry.redFlags, /\w+ \d+, 20\d\d/)
+    assert.ok(entry.links.length > 0)
+  }
+  assert.equal(new Set((await readOn(moderator, '/lenders')).map(entry => entry.id)).size, 23)
+})
+
+test('a name or alias is found whatever its case or spacing, and punctuation finds nothing', async () => {
+  for (const q of ['UnaCash', ' una  CASH ', 'digido finance corporation', 'Una-Pay']) {
+    assert.deepEqual((await search(q)).items.map(({ name, exact }) => [name, exact]), [['Digido Finance Corp.', true]], q)
+  }
+  assert.deepEqual((await search('konek')).items.map(({ name, exact }) => [name, exact]), [['Cash Konek', false]])
+  for (const q of ['%', '_', '...', 'Walang Ganito']) assert.deepEqual(await search(q), { items: [], nextCursor: null, similar: [] }, q)
+})
+
+test('a near match gives a similar name and none of its warnings', async () => {
+  const { id } = await entryFor('Cash Konek')
+  const { items, similar } = await search('Cash Konect')
+  assert.deepEqual([items, similar[0]], [[], { id, name: 'Cash Konek' }])
+})
+
+test('a thread can name an entry, and outlives it', async () => {
+  const member = await newMember(server)
+  const entry = await moderator.ok('POST', '/lenders', { name: '<b>A&B</b>', links: ['https://example.com/a'] })
+  const thread = await member.ask({ lenderEntryId: entry.id })
+  await member.ask()
+  assert.equal(thread.lenderName, '<b>A&B</b>')
+  assert.deepEqual(idsOf(await member.get('/threads', { lenderEntryId: entry.id })), [thread.id])
+  assert.equal(await moderator.statusOf('POST', '/lenders', { name: 'b a b b' }), 409)
+  assert.equal(await moderator.statusOf('POST', '/lenders', { name: 'Iba', links: ['javascript:alert(1)'] }), 400)
+
+  await moderator.ok('DELETE', `/lenders/${entry.id}`)
+  assert.equal((await member.get(`/threads/${thread.id}`)).lenderEntryId, null)
+  assert.equal(await member.statusOf('POST', '/threads', { category: 'ask', title: 'Tanong', body: '', lenderEntryId: entry.id }), 400)
+  assert.deepEqual((await moderator.get('/moderation/actions')).items.map(({ action }) => action), ['remove_lender', 'add_lender'])
+})
+
+test('an import says what it changes, can be run twice, and never overrules a warning or a moderator', async t => {
+  const csv = 'Company Name,SEC Registration No.,App Names\nAlpha Lending Inc.,CS1,AlphaCash; Alpha Pay\nBeta Corp,CS2,\nDigido Finance Corporation,CS3,\n'
+  assert.match(await importCsv(t, csv, '--dry-run'), /Add +Alpha Lending Inc\.[^]*Keep +Digido[^]*Nothing was saved/)
+  assert.deepEqual(await namesFor('alphacash'), [])
+  assert.match(await importCsv(t, csv), /2 added, 0 changed/)
+  assert.equal((await entryFor('alphapay')).registrationStatus, 'unknown')
+  assert.match(await importCsv(t, csv), /0 added, 0 changed, 2 already up to date, 1 kept/)
+
+  await moderator.ok('PUT', `/lenders/${(await entryFor('beta')).id}`, { name: 'Beta Renamed', signal: 'high' })
+  assert.match(await importCsv(t, csv, '--status=registered'), /Change +Alpha.*\s+registrationStatus: registered[^]*0 added, 1 changed/)
+  assert.deepEqual([await namesFor('beta'), (await entryFor('digido')).registrationStatus], [['Beta Renamed'], 'revoked'])
+  await assert.rejects(importCsv(t, Buffer.from('Name\nPi\xf1a', 'latin1')), /not UTF-8/)
+})
+
+test('a moderator\'s edit or removal of a starting entry survives a restart', async () => {
+  await moderator.ok('PUT', `/lenders/${(await entryFor('PesoBee')).id}`, { name: 'Peso Bee App', signal: 'caution' })
+  await moderator.ok('DELETE', `/lenders/${(await entryFor('SkyMart')).id}`)
+  await server.stop()
+  await start({ dataDir: server.dataDir })
+  assert.deepEqual((await search('pesobee')).items.map(({ name, signal }) => [name, signal]), [['Peso Bee App', 'caution']])
+  assert.deepEqual(await namesFor('SkyMart'), [])
+})

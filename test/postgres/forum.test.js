@@ -1,0 +1,106 @@
+// Two server processes on one PostgreSQL database. The embedded one runs a query at a time, which hides races.
+import assert from 'node:assert/strict'
+import { randomUUID } from 'node:crypto'
+import { after, before, test } from 'node:test'
+import { asMember, listen, newMember, newMembers, readOn, replyTarget, signInModerator, threadTarget, waitUntil } from '../support/forum.js'
+import { fuzzForum } from '../support/forumFuzz.js'
+import { createTestDatabase, startPostgres } from '../support/postgres.js'
+import { callerAt, runNode, spawnServer } from '../support/server.js'
+
+let cluster, env, servers, moderator
+before(async () => {
+  cluster = await startPostgres()
+  env = { DATABASE_URL: await createTestDatabase(cluster.url) }
+  servers = await Promise.all([spawnServer({ env }), spawnServer({ env })])
+  moderator = await signInModerator(servers[0])
+})
+after(async () => {
+  await Promise.all(servers.map(server => server.stop()))
+  await cluster.stop()
+})
+
+/** The member, calling the two servers by turns. */
+const onServer = (turn, member) => asMember({ ...member, call: callerAt(servers[turn % 2].url, member.token) })
+const atOnce = (count, request) => Promise.all(Array.from({ length: count }, (_, turn) => request(turn)))
+const admin = (...args) => runNode('src/backend/commands/index.js', args, env).ended
+
+test('30 simultaneous threads save exactly 10', async () => {
+  const member = await newMember(servers[0])
+  const statuses = await atOnce(30, turn => onServer(turn, member).statusOf('POST', '/threads', { category: 'ask', title: `Tanong ${turn}`, body: '' }))
+  assert.deepEqual(statuses.sort(), [...Array(10).fill(200), ...Array(20).fill(429)])
+  assert.equal((await member.get('/threads', { view: 'mine' })).items.length, 10)
+})
+
+test('three simultaneous reports hide a post, and of two simultaneous decisions one counts', async () => {
+  const [author, ...reporters] = await newMembers(servers[0], 4)
+  const thread = await author.ask()
+  for (let round = 0; round < 10; round++) {
+    const reply = await author.reply(thread)
+    await atOnce(3, turn => onServer(turn, reporters[turn]).report(replyTarget(reply)))
+    assert.equal((await author.get(`/replies/${reply.id}`)).status, 'under_review')
+    const decisions = await atOnce(2, turn => onServer(turn, moderator).statusOf('POST', '/reports/resolution', { ...replyTarget(reply), status: 'upheld' }))
+    assert.deepEqual(decisions.sort(), [200, 409])
+  }
+  assert.equal((await author.get(`/threads/${thread.id}`)).replyCount, 0)
+})
+
+test('simultaneous replies and their retries are each saved once, and reach a socket on the other process', async () => {
+  const members = await newMembers(servers[0], 10)
+  const thread = await members[0].ask()
+  const watcher = await listen(servers[1], members[0], thread)
+  const ids = members.map(() => randomUUID())
+  await atOnce(30, turn => onServer(Math.floor(turn / 10), members[turn % 10]).reply(thread, 'Sabay', { id: ids[turn % 10] }))
+  const last = await members[0].reply(thread)
+
+  assert.equal((await watcher.hear('reply.created', 11)).replyId, last.id)
+  assert.deepEqual((await readOn(members[0], '/replies', { threadId: thread.id })).map(reply => reply.number), [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11])
+  assert.equal((await members[0].get(`/threads/${thread.id}`)).replyCount, 11)
+})
+
+test('of members who take one name at once, one gets it', async () => {
+  const members = await newMembers(servers[0], 6)
+  const statuses = await atOnce(6, turn => onServer(turn, members[turn]).statusOf('PUT', '/forum/profile', { pseudonym: turn % 2 ? 'AteLola' : 'ateloIa' }))
+  assert.deepEqual(statuses.sort(), [200, 409, 409, 409, 409, 409])
+})
+
+test('no reply slips past a suspension that hides all posts, which also closes a socket on the other process', async () => {
+  const [asker, spammer] = await newMembers(servers[0], 2)
+  const thread = await asker.ask()
+  const first = await spammer.reply(thread)
+  const { closed } = await listen(servers[1], spammer)
+  await atOnce(21, turn => (turn === 10
+    ? moderator.act('suspend', replyTarget(first), { hidePosts: true })
+    : onServer(turn, spammer).call('POST', '/replies', { threadId: thread.id, body: 'Spam' })))
+  assert.equal(await closed, 4403)
+  assert.deepEqual([(await asker.get('/replies', { threadId: thread.id })).items, (await asker.get(`/threads/${thread.id}`)).replyCount], [[], 0])
+})
+
+test('one command appoints a moderator while the servers run, and takes the role away', async () => {
+  const [member, author] = await newMembers(servers[0], 2)
+  const watcher = await listen(servers[1], member)
+  assert.match((await admin('appoint-moderator', 'Walang')).output, /No member is called Walang/)
+  assert.equal((await admin('appoint-moderator', member.pseudonym.toUpperCase())).exitCode, 0)
+  await member.report(threadTarget(await author.ask()))
+  await watcher.hear('report.opened')
+  assert.equal(await member.statusOf('GET', '/reports'), 200)
+  await admin('appoint-moderator', member.pseudonym, '--remove')
+  assert.equal(await member.statusOf('GET', '/reports'), 403)
+})
+
+test('after PostgreSQL crashes and restarts, open sockets are told to refetch and hear new replies', async () => {
+  const member = await newMember(servers[0])
+  const thread = await member.ask()
+  const watcher = await listen(servers[1], member, thread)
+  await member.reply(thread)
+  for (const restarts of [1, 2]) {
+    await cluster.crash()
+    await assert.rejects(listen(servers[1], member), /503/)
+    await cluster.start()
+    await watcher.hear('forum.changed', restarts)
+    const reply = await member.reply(thread)
+    await waitUntil(() => watcher.events.some(event => event.replyId === reply.id), 'the new reply')
+  }
+  assert.equal((await member.get(`/threads/${thread.id}`)).replyCount, 3)
+})
+
+test('malformed input to any forum route is refused with a message', () => fuzzForum(servers[0], 60))
