@@ -4,23 +4,27 @@ import { useReplies } from '../../../hooks/useReplies.js'
 import { useThreadActions } from '../../../hooks/useThreads.js'
 
 const LATEST_SHOWN = 5
+const SHOWN_BEFORE = 2
+const NEAR_THE_START = 6
+
+const firstToLoad = (goal = 1) => (goal <= NEAR_THE_START ? 1 : goal - SHOWN_BEFORE)
 
 /**
- * Where the member is in a thread: the replies from the one `askedFor`, else from the first unread.
- * `jumps` counts the times that the screen should scroll to the first of them.
+ * Where the member is in a thread. `goal` is the number of the reply to scroll to: the one `askedFor`, else the
+ * first unread. Replies are loaded from just before it, so a long thread opens as quickly as a short one.
  */
 export function useReading ({ threadId, thread, summary, askedFor }) {
-  const [place, setPlace] = useState(askedFor ? { from: askedFor, jumps: 1 } : null)
+  const [place, setPlace] = useState(askedFor ? { goal: askedFor } : null)
   if (thread && !place) {
-    const firstNew = thread.firstUnreadNumber
-    setPlace({ from: firstNew ?? 1, firstNew, jumps: firstNew ? 1 : 0 })
+    const firstNew = thread.firstUnreadNumber ?? undefined
+    setPlace({ goal: firstNew, firstNew })
   }
   // With nothing unread in the list, the first replies need not wait for the thread.
-  const replies = useReplies(threadId, place?.from ?? (summary?.unreadCount ? undefined : 1))
+  const replies = useReplies(threadId, !place && summary?.unreadCount ? undefined : firstToLoad(place?.goal))
 
-  const jumpTo = from => setPlace(current => ({ ...current, from, jumps: current.jumps + 1 }))
+  const jumpTo = goal => setPlace({ ...place, goal })
   const jumpToLatest = () => jumpTo(Math.max(1, thread.replyCount - LATEST_SHOWN + 1))
-  return { replies, firstNew: place?.firstNew, jumps: place?.jumps ?? 0, jumpTo, jumpToLatest }
+  return { ...place, replies, jumpTo, jumpToLatest }
 }
 
 /** Tells the server how far the member has read. Returns the list's `onViewableItemsChanged`. */

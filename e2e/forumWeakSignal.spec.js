@@ -1,0 +1,93 @@
+import { joinForum, openThread, post, typeReply } from './support/forum.js'
+import { button, expect, field, keptOffline, openTab, test, text } from './support/test.js'
+
+/** The next POST to `path` reaches the server, but its answer never reaches the phone. */
+async function loseNextAnswer (page, path) {
+  let isLost = false
+  await page.route(url => url.pathname === path, async route => {
+    if (isLost || route.request().method() !== 'POST') return route.continue()
+    isLost = true
+    await route.fetch()
+    await route.abort()
+  })
+}
+
+test('offline, the forum says "Needs internet." and a draft survives a restart', async ({ openPhone, server }) => {
+  const member = await joinForum(server)
+  const page = await openPhone({ name: member.name })
+  await keptOffline(page)
+  await openTab(page, 'Forum')
+  await button(page, 'Start a thread').click()
+  await page.context().setOffline(true)
+  await field(page, 'Title').fill('Mahina ang signal dito')
+  await field(page, 'Details').fill('Sana hindi mawala ito.')
+  await button(page, 'Post').click()
+  await expect(button(page, 'Retry')).toBeVisible()
+  await expect(text(page, 'Needs internet.')).toBeVisible()
+
+  await page.goto('/forum')
+  await expect(text(page, 'Needs internet.')).toBeVisible()
+  await button(page, 'Continue your draft').click()
+  await expect(field(page, 'Details')).toHaveValue('Sana hindi mawala ito.')
+  await page.context().setOffline(false)
+  await button(page, 'Retry').click()
+  await expect(post(page, 'Sana hindi mawala ito.')).toBeVisible()
+  await button(page, 'Back').click()
+  await expect(button(page, 'Start a thread')).toBeVisible()
+})
+
+test('when the answer to a reply is lost, Retry posts it once, with any change made since', async ({ openPhone, server }) => {
+  const member = await joinForum(server)
+  const thread = await member.ask()
+  const page = await openPhone({ name: member.name, serviceWorkers: 'block' })
+  await openThread(page, thread)
+  await loseNextAnswer(page, '/replies')
+
+  await typeReply(page, 'Isang beses lang')
+  await button(page, 'Post reply').click()
+  await expect(text(page, 'Needs internet.')).toBeVisible()
+  await field(page, 'Your reply').fill('Isang beses lang po')
+  await button(page, 'Retry').click()
+  await expect(button(page, 'Write a reply')).toBeVisible()
+  await expect(post(page, 'Isang beses lang')).toHaveCount(1)
+  expect((await member.ok('GET', `/replies?threadId=${thread.id}`)).items.map(({ body }) => body)).toEqual(['Isang beses lang po'])
+})
+
+test('a refusal shows the server’s message and keeps the text', async ({ openPhone, server }) => {
+  const member = await joinForum(server)
+  for (let count = 0; count < 10; count++) await member.ask()
+  const page = await openPhone({ name: member.name })
+  await openTab(page, 'Forum')
+  await button(page, 'Start a thread').click()
+  await field(page, 'Title').fill('Pang-labing-isa')
+  await button(page, 'Post').click()
+  await expect(page.getByRole('alert')).toContainText('10 threads')
+  await expect(field(page, 'Title')).toHaveValue('Pang-labing-isa')
+})
+
+test('replies that came while the socket was down appear when it reconnects', async ({ openPhone, server }) => {
+  const member = await joinForum(server)
+  const thread = await member.ask()
+  const page = await openPhone({ name: member.name })
+  const links = []
+  let isDown = false
+  let refusals = 0
+  await page.routeWebSocket(/\/ws/, link => {
+    if (!isDown) return links.push(link.connectToServer())
+    refusals++
+    return link.close()
+  })
+  await page.reload()
+  await openThread(page, thread)
+  await expect.poll(() => links.length).toBe(1)
+  await member.reply(thread, 'Bago maputol')
+  await expect(post(page, 'Bago maputol')).toBeVisible()
+
+  isDown = true
+  await links[0].close({ code: 1012 })
+  await expect.poll(() => refusals).toBe(1)
+  await member.reply(thread, 'Habang putol')
+  isDown = false
+  await expect(post(page, 'Habang putol')).toBeVisible()
+  expect(links).toHaveLength(2)
+})
