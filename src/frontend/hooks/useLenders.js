@@ -6,6 +6,7 @@ import { useDebounced } from './useDebounced.js'
 import { usePagedList } from './usePagedList.js'
 
 const SEARCHES = ['lenders', 'search']
+const STILL_TYPING = { lenders: [], similar: [], isLoading: true, isLoaded: false, isError: false, error: null, hasMore: false }
 const entryKey = lenderId => ['lenders', 'entry', lenderId]
 const lenderPath = lenderId => `/lenders/${encodeURIComponent(lenderId)}`
 
@@ -16,13 +17,8 @@ export function useLenderSearch (typed, { listsAll = false } = {}) {
   const enabled = listsAll || q !== ''
   const { items, firstPage, ...list } = usePagedList({ queryKey: [...SEARCHES, q], path: '/lenders', params: { q }, enabled })
   // What was found for an earlier name must not pass for this one's.
-  const isBehind = q !== text
-  return {
-    ...list,
-    lenders: isBehind ? [] : items,
-    similar: (!isBehind && firstPage?.similar) || [],
-    isLoading: isBehind || (enabled && list.isLoading)
-  }
+  if (q !== text) return { ...list, ...STILL_TYPING }
+  return { ...list, lenders: items, similar: firstPage?.similar ?? [], isLoading: enabled && list.isLoading }
 }
 
 export function useLender (lenderId) {

@@ -12,7 +12,7 @@ export const SIGNAL_LABELS = { low: 'Low signal', caution: 'Caution', high: 'Hig
 
 export const LONGEST_LENDER_NAME = 250
 
-const WEB_ADDRESS = /^https?:\/\/[^\s/@]+\.[^\s/@]+(\/\S*)?$/i
+const WEB_ADDRESS = /^https:\/\/[\w-]+(\.[\w-]+)+(\/\S*)?$/
 
 const lenderName = () => text(LONGEST_LENDER_NAME).required()
   .test('letters', 'Use letters or digits in a name.', value => !value || lenderKey(value) !== '')

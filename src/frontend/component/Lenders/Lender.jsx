@@ -1,0 +1,39 @@
+import { SIGNAL_LABELS } from '../../../shared/lenders/entry.js'
+import { useLender } from '../../hooks/useLenders.js'
+import { useSession } from '../../hooks/useSession.js'
+import { useThreads } from '../../hooks/useThreads.js'
+import { icons } from '../../theme/icons.js'
+import { Button, Card, Hero, IconButton, QueryState, Screen, Section, Txt, goTo } from '../Common/index.js'
+import { PagedList } from '../Forum/PagedList.jsx'
+import { ThreadRow } from '../Forum/ThreadRow.jsx'
+import { LenderFacts, otherNamesOf } from './LenderFacts.jsx'
+import { OfficialLists } from './OfficialLists.jsx'
+
+const drawThread = ({ item }) => <ThreadRow thread={item} />
+
+function LenderPage ({ lender, onPull }) {
+  const { user } = useSession()
+  const threads = useThreads({ lenderEntryId: lender.id })
+  const edit = user?.isModerator && <IconButton icon={icons.edit} label='Edit entry' onPress={() => goTo('LenderForm', { lenderId: lender.id })} />
+  const ask = <Button onPress={() => goTo('ThreadForm', { category: 'lender_talk', lenderEntryId: lender.id })}>Ask about this lender</Button>
+  const header = (
+    <>
+      <Hero label={lender.name} figure={SIGNAL_LABELS[lender.signal]} caption={otherNamesOf(lender)} alert={lender.signal === 'high'} />
+      <Card><LenderFacts lender={lender} /></Card>
+      <OfficialLists />
+      <Section title='Forum threads' />
+    </>
+  )
+  const noThreads = <Txt tone='muted'>Nobody has written about this lender yet. Ask, or share what happened to you.</Txt>
+  return (
+    <Screen title='Lender' scroll={false} actions={edit} footer={ask}>
+      <PagedList list={threads} header={header} renderItem={drawThread} empty={noThreads} onPull={onPull} />
+    </Screen>
+  )
+}
+
+export default function Lender ({ route: { params: { lenderId } } }) {
+  const query = useLender(lenderId)
+  if (query.data && query.error?.status !== 404) return <LenderPage lender={query.data} onPull={query.refetch} />
+  return <Screen title='Lender'><QueryState query={query} /></Screen>
+}

@@ -1,0 +1,62 @@
+import { mdiShieldSearch } from '@mdi/js'
+import { useState } from 'react'
+import { LONGEST_LENDER_NAME } from '../../../shared/lenders/entry.js'
+import { NEEDS_INTERNET } from '../../helpers/apiClient.js'
+import { useLenderSearch } from '../../hooks/useLenders.js'
+import { useOnline } from '../../hooks/useOnline.js'
+import { useSession } from '../../hooks/useSession.js'
+import { icons } from '../../theme/icons.js'
+import { Button, Card, Column, EmptyState, ErrorState, IconButton, ListRow, Notice, Screen, SearchField, goTo } from '../Common/index.js'
+import { PagedList } from '../Forum/PagedList.jsx'
+import { LenderRow, openLender } from './LenderRow.jsx'
+import { OfficialLists } from './OfficialLists.jsx'
+
+const drawLender = ({ item }) => <LenderRow lender={item} />
+
+const NoEntry = () => (
+  <EmptyState icon={mdiShieldSearch} title='No entry; be careful and ask the community.'>
+    <Button onPress={() => goTo('ThreadForm', { category: 'lender_talk' })}>Ask the community</Button>
+  </EmptyState>
+)
+
+function SimilarNames ({ names }) {
+  return names.length > 0 && (
+    <Card flush>
+      {names.map(lender => (
+        <ListRow key={lender.id} title={lender.name} subtitle='Similar name. It may be another lender.' endIcon={icons.next} onPress={() => openLender(lender)} />
+      ))}
+    </Card>
+  )
+}
+
+function Results ({ typed, onType }) {
+  const search = useLenderSearch(typed, { listsAll: true })
+  const { lenders, similar, isLoaded, hasMore } = search
+  const isSearching = typed.trim() !== ''
+  const hasExactName = lenders[0]?.exact
+  const header = (
+    <>
+      <SearchField label='Lender or loan app' value={typed} onChange={onType} maxLength={LONGEST_LENDER_NAME} />
+      {!isSearching && <OfficialLists />}
+      {isSearching && lenders.length > 0 && !hasExactName && (
+        <Notice>These names contain what you typed. Make sure that one is your lender before you rely on it.</Notice>
+      )}
+    </>
+  )
+  const afterResults = isLoaded && !hasMore && isSearching && {
+    ListFooterComponent: <Column>{!hasExactName && <SimilarNames names={similar} />}<OfficialLists /></Column>
+  }
+  return <PagedList list={{ ...search, items: lenders }} header={header} renderItem={drawLender} empty={<NoEntry />} {...afterResults} />
+}
+
+export default function LoanChecker () {
+  const isOnline = useOnline()
+  const { user } = useSession()
+  const [typed, setTyped] = useState('')
+  const add = user?.isModerator && <IconButton icon={icons.add} label='Add an entry' onPress={() => goTo('LenderForm')} />
+  return (
+    <Screen title='Loan checker' scroll={!isOnline} actions={add}>
+      {isOnline ? <Results typed={typed} onType={setTyped} /> : <ErrorState error={{ message: NEEDS_INTERNET, unreachable: true }} />}
+    </Screen>
+  )
+}
