@@ -1,0 +1,136 @@
+import AxeBuilder from '@axe-core/playwright'
+import { budgetLine } from '../test/support/budgetSources.js'
+import { debtRecord } from '../test/support/records.js'
+import { button, choice, expect, field, figure, openTab, signIn, test, text } from './support/test.js'
+
+const NOW = '2027-01-06T10:00:00+08:00'
+const WARNING = 'Your minimums exceed capacity.'
+
+const line = (label, ...terms) => ({ collection: 'budgetLines', data: { ...budgetLine(...terms), label } })
+const row = (page, label) => page.getByRole('button', { name: new RegExp(`^${label}`) })
+
+const HOUSEHOLD = [
+  line('Sweldo', 'income', 1_000_000, '2026-11-15', 'cutoff'),
+  line('Rent', 'recurring', 400_000, '2026-12-05', 'month'),
+  debtRecord('card', { lenderName: 'Card', dueDay: 20 })
+]
+
+async function addLine (page, section, name, amount) {
+  await button(page, `Add to ${section}`).click()
+  await field(page, 'Name').fill(name)
+  await field(page, 'Amount').fill(amount)
+  await button(page, 'Save').click()
+}
+
+async function openBudget (openPhone, payFrequency = 'monthly') {
+  const page = await openPhone({ now: NOW, records: HOUSEHOLD, profile: { payFrequency } })
+  await openTab(page, 'Budget')
+  return page
+}
+
+for (const payFrequency of ['Weekly', '15th and 30th', 'Monthly']) {
+  test(`check 5: ₱20,000 less ₱15,000 and ₱7,000 of minimums is a ₱2,000 shortfall (${payFrequency})`, async ({ openPhone }) => {
+    const page = await openPhone({ signedIn: false })
+    await signIn(page, page.accountName)
+    await choice(page, payFrequency).click()
+    await field(page, 'Income each payday').fill('20,000')
+    await button(page, 'Continue').click()
+
+    await button(page, 'Add your first debt').click()
+    await field(page, 'Lender name').fill('Card')
+    await field(page, 'Current balance').fill('50,000')
+    await field(page, 'Monthly interest rate (%)').fill('0')
+    await field(page, 'Minimum payment').fill('7,000')
+    await button(page, 'Save').click()
+
+    await openTab(page, 'Budget')
+    await addLine(page, 'Expenses', 'Bahay', '15,000')
+    await expect(text(page, /^Shortfall$/)).toBeVisible()
+    await expect(figure(page).last()).toHaveText('₱2,000.00')
+    await expect(figure(page).last()).toHaveCSS('color', 'rgb(163, 34, 27)')
+    await expect(text(page, WARNING)).toBeVisible()
+
+    await openTab(page, 'Home')
+    await expect(row(page, 'Shortfall this')).toContainText('₱2,000.00')
+  })
+}
+
+test('0.30 less 0.10 and 0.20 leaves ₱0.00 of room, and an unclear amount is refused', async ({ openPhone }) => {
+  const page = await openPhone()
+  await expect(row(page, 'Add your income')).toContainText('₱0.00')
+  await openTab(page, 'Budget')
+  await addLine(page, 'Income', 'Barya', '0.30')
+  await addLine(page, 'Expenses', 'Kendi', '0.10')
+  await addLine(page, 'Expenses', 'Yelo', '125,00')
+  await expect(text(page, /A comma needs three digits/)).toBeVisible()
+  await field(page, 'Amount').fill('0.20')
+  await button(page, 'Save').click()
+
+  await expect(text(page, 'Yelo added')).toBeVisible()
+  await expect(figure(page).last()).toHaveText('₱0.00')
+  await expect(text(page, /Shortfall|−/)).toHaveCount(0)
+})
+
+test('a recurring line changes once or from then on, never before, and a delete can be undone', async ({ openPhone }) => {
+  const page = await openBudget(openPhone)
+  async function expectRent (step, amount) {
+    if (step) await button(page, `${step} month`).click()
+    await expect(row(page, 'Rent')).toContainText(amount)
+  }
+  async function choose (action, scope) {
+    await row(page, 'Rent').click()
+    await button(page, action).click()
+    await button(page, scope).click()
+  }
+  async function setRent (scope, amount) {
+    await choose('Edit', scope)
+    await field(page, 'Amount').fill(amount)
+    await button(page, 'Save').click()
+    await expectRent(null, amount)
+  }
+
+  await setRent('This time only', '3,500')
+  await expectRent('Later', '₱4,000.00')
+  await setRent('This time and after', '4,500')
+  await expectRent('Later', '₱4,500.00')
+
+  await choose('Delete', 'This time and after')
+  await expect(row(page, 'Rent ')).toHaveCount(0)
+  await button(page, 'Undo').click()
+  await expectRent(null, '₱4,500.00')
+  for (const amount of ['₱4,500.00', '₱3,500.00', '₱4,000.00']) await expectRent('Earlier', amount)
+})
+
+test('a cutoff names the next one’s minimums, and its month is the same after a change of pay frequency', async ({ openPhone }) => {
+  const page = await openBudget(openPhone, 'semimonthly')
+  await expect(figure(page).last()).toHaveText('₱6,000.00')
+  await expect(text(page, 'Due next cutoff')).toBeVisible()
+  await expect(row(page, 'Card')).toContainText('Jan 20')
+  await choice(page, 'By month').click()
+  await expect(figure(page).last()).toHaveText('₱15,000.00')
+
+  await button(page, 'Menu').click()
+  await button(page, 'Settings').last().click()
+  await choice(page, 'Monthly').click()
+  await button(page, 'Back').click()
+  await expect(choice(page, 'By month')).toHaveCount(0)
+  await expect(figure(page).last()).toHaveText('₱15,000.00')
+})
+
+test('cash flow breaks a period down and leaves periods with no data blank', async ({ openPhone }) => {
+  const page = await openBudget(openPhone)
+  await button(page, 'Cash flow').click()
+  await expect(page.getByText(/Income₱20,000\.00Savings₱0\.00Expenses₱4,000\.00Debt payments₱1,000\.00Room₱15,000\.00/)).toBeVisible()
+  await expect(page.getByLabel(/^Room over 6 months/)).toHaveAccessibleName(/Oct 2026: Room no data. Nov 2026: Room ₱20,000.00. Dec 2026: Room ₱16,000.00/)
+})
+
+test('the habit estimate has five bars, a total and its banner, and no total when empty', async ({ openPhone }) => {
+  for (const [records, total] of [[[], 'No total yet'], [HOUSEHOLD, '20 of 100']]) {
+    const page = await openPhone({ now: NOW, records })
+    await button(page, 'Habit estimate').first().click()
+    await expect(figure(page)).toHaveText(total)
+    await expect(page.getByRole('progressbar')).toHaveCount(5)
+    await expect(text(page, 'Personal planning estimate — not an official credit score.')).toBeInViewport()
+    expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([])
+  }
+})

@@ -1,0 +1,99 @@
+import { budgetLine } from '../test/support/budgetSources.js'
+import { debtRecord } from '../test/support/records.js'
+import { button, expect, field, keptOffline, test, text } from './support/test.js'
+
+const MORNING = '2027-01-06T07:50:00+08:00'
+const DUE_TOMORROW = debtRecord('nena', { dueDay: 7, reminderOn: true })
+const BILL_TOMORROW = {
+  collection: 'budgetLines',
+  data: budgetLine('recurring', 185_000, '2027-01-07', 'month', { label: 'Kuryente', isBill: true, reminderOn: true })
+}
+
+const shownTitles = page => page.evaluate(async () => {
+  const registration = await navigator.serviceWorker.ready
+  return (await registration.getNotifications()).map(({ title }) => title).sort()
+})
+
+async function openAllowed (openPhone, options) {
+  const page = await openPhone({ now: MORNING, permissions: ['notifications'], ...options })
+  await keptOffline(page)
+  await page.clock.runFor(1000)
+  return page
+}
+
+/** No driver can tap the system's tray, so the service worker is handed the event that a tap raises. */
+function tapReminder (page) {
+  return page.context().serviceWorkers()[0].evaluate(async () => {
+    const [notification] = await self.registration.getNotifications()
+    const tap = new globalThis.NotificationEvent('notificationclick', { notification })
+    tap.waitUntil = work => work.catch(() => {})
+    self.dispatchEvent(tap)
+  })
+}
+
+test('check 12: a due tomorrow is announced at the set time, again on the day, and a tap opens it', async ({ openPhone }) => {
+  const page = await openAllowed(openPhone, { records: [DUE_TOMORROW] })
+  await button(page, 'Settings').first().click()
+  await expect(text(page, 'In a browser, reminders appear only while Ahon is open.')).toBeVisible()
+  await field(page, 'Reminder time').fill('18:30')
+  await page.clock.runFor(1000)
+
+  await page.clock.pauseAt('2027-01-06T18:29:55+08:00')
+  expect(await shownTitles(page)).toEqual([])
+  await page.clock.runFor(5000)
+  await expect.poll(() => shownTitles(page)).toEqual(['You have something due tomorrow'])
+
+  await page.clock.fastForward('24:00:00')
+  await expect.poll(() => shownTitles(page)).toEqual(['You have something due today', 'You have something due tomorrow'])
+
+  await page.clock.resume()
+  await tapReminder(page)
+  await expect(field(page, 'Amount')).toHaveValue('1,000.00')
+})
+
+test('opening three times after the set time shows nothing until tomorrow', async ({ openPhone }) => {
+  const page = await openAllowed(openPhone, { now: '2027-01-06T09:05:00+08:00', records: [DUE_TOMORROW] })
+  for (let opening = 0; opening < 2; opening++) {
+    await page.reload()
+    await page.getByRole('tab', { name: 'Home' }).waitFor()
+    await page.clock.runFor(1000)
+  }
+  expect(await shownTitles(page)).toEqual([])
+  await page.clock.pauseAt('2027-01-07T08:00:01+08:00')
+  await expect.poll(() => shownTitles(page)).toEqual(['You have something due today'])
+})
+
+test('a bill’s reminder opens the bill, and marking it paid stops the next', async ({ openPhone }) => {
+  const page = await openAllowed(openPhone, { records: [BILL_TOMORROW] })
+  await page.clock.fastForward('11:00')
+  await expect.poll(() => shownTitles(page)).toHaveLength(1)
+  await tapReminder(page)
+  await expect(text(page, '₱1,850.00, due Jan 7, 2027.')).toBeVisible()
+  await button(page, 'Mark as paid').click()
+  await button(page, 'Close').click()
+  await expect(text(page, 'Due Jan 7 · paid')).toBeVisible()
+
+  await page.clock.runFor(1000)
+  await page.clock.fastForward('24:00:00')
+  expect(await shownTitles(page)).toEqual([])
+})
+
+test('signing out takes shown and pending reminders away', async ({ openPhone }) => {
+  const page = await openAllowed(openPhone, { records: [DUE_TOMORROW] })
+  await page.clock.fastForward('11:00')
+  await expect.poll(() => shownTitles(page)).toHaveLength(1)
+  await button(page, 'Settings').first().click()
+  await page.getByRole('button', { name: /^Sign out/ }).click()
+  await button(page, 'Sign out').click()
+  await expect.poll(() => shownTitles(page)).toEqual([])
+  await page.clock.fastForward('24:00:00')
+  expect(await shownTitles(page)).toEqual([])
+})
+
+test('with permission denied the toggle is disabled and says where to allow it', async ({ openPhone }) => {
+  // Granting a list denies whatever is not on it.
+  const page = await openPhone({ permissions: [] })
+  await button(page, 'Add your first debt').click()
+  await expect(page.getByRole('switch', { name: 'Remind me' })).toBeDisabled()
+  await expect(text(page, /Turn them on in your browser’s site settings/)).toBeVisible()
+})
