@@ -101,3 +101,24 @@ test('a token that lapses offline locks nobody out, and an ageing one is renewed
   await page.context().setOffline(false)
   expect((await renewal).status()).toBe(200)
 })
+
+test('in public mode the token from Google\'s button goes to the server', async ({ browser, server }) => {
+  const context = await browser.newContext({ baseURL: server.url, bypassCSP: true, serviceWorkers: 'block' })
+  await context.route('**/auth/config', route => route.fulfill({ json: { mode: 'public', googleWebClientId: 'web-client' } }))
+  // A stand-in for Google Identity Services, whose token is one that this local server accepts.
+  await context.route('https://accounts.google.com/**', route => route.fulfill({
+    contentType: 'text/javascript',
+    body: `window.google = { accounts: { id: {
+      initialize (options) { window.googleOptions = options },
+      renderButton: holder => holder.append(Object.assign(document.createElement('button'), {
+        textContent: 'Google for ' + googleOptions.client_id,
+        onclick: () => googleOptions.callback({ credential: 'local:through-google:${server.code}' })
+      }))
+    } } }`
+  }))
+  const page = await context.newPage()
+  await page.goto('/')
+  await button(page, 'Google for web-client').click()
+  await expect(button(page, 'Skip')).toBeVisible()
+  await context.close()
+})

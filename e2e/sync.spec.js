@@ -1,6 +1,6 @@
-import { pullAll } from '../test/support/records.js'
+import { debtRecord, pullAll } from '../test/support/records.js'
 import { inDialog, openSettings, row, saveFullName, signOut, storedText } from './support/account.js'
-import { button, choice, expect, keptOffline, test, text } from './support/test.js'
+import { button, choice, expect, field, keptOffline, openTab, test, text } from './support/test.js'
 
 const profileOn = async (server, page) => (await pullAll(await server.signIn(page.accountName))).records[0].data
 
@@ -10,6 +10,30 @@ async function openSecondTab (page) {
   await row(tab, 'Profile').waitFor()
   return tab
 }
+
+test('check 7: a debt edited offline appears on a second phone after reconnecting', async ({ openPhone }) => {
+  const first = await openPhone({ records: [debtRecord('debt')] })
+  const second = await openPhone({ name: first.accountName })
+  await openTab(second, 'Debts')
+  await keptOffline(first)
+
+  await first.context().setOffline(true)
+  await first.goto('/debts/debt')
+  await button(first, 'Edit debt').click()
+  await field(first, 'Lender name').fill('Mang Tomas')
+  await button(first, 'Save').click()
+  await expect(text(first, '1 change waiting')).toBeVisible()
+  await first.reload()
+  await expect(text(first, 'Mang Tomas').first()).toBeVisible()
+
+  await first.context().setOffline(false)
+  await expect(async () => {
+    // The second phone comes to the front.
+    await second.evaluate(() => document.dispatchEvent(new Event('visibilitychange')))
+    await expect(text(second, 'Mang Tomas').first()).toBeVisible({ timeout: 1000 })
+  }).toPass({ timeout: 20_000 })
+  await expect(text(first, '1 change waiting')).toHaveCount(0)
+})
 
 test('two offline tabs see each other\'s edits, undo none, and sign out together', async ({ openPhone, server }) => {
   const page = await openPhone()

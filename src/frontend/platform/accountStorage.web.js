@@ -2,12 +2,15 @@ import { deleteDB, openDB } from 'idb'
 
 const ROWS = 'rows'
 
-/** Applies one write unless it yields to the stored row, and resolves to whether it did. */
+/**
+ * Applies one write unless it yields to the stored row, and resolves to whether it did. Yielding is rare, so the
+ * write goes out with the read, and is put back within the same transaction if need be.
+ */
 async function apply (rows, { key, text, yieldsTo }) {
-  const stored = yieldsTo && await rows.get(key)
-  if (stored && yieldsTo(stored)) return false
-  await (text === null ? rows.delete(key) : rows.put(text, key))
-  return true
+  const [stored] = await Promise.all([yieldsTo && rows.get(key), text === null ? rows.delete(key) : rows.put(text, key)])
+  if (!stored || !yieldsTo(stored)) return true
+  await rows.put(stored, key)
+  return false
 }
 
 /** One account's rows of text in a database of its own, which every tab shares and hears about. */
