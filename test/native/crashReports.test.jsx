@@ -4,6 +4,7 @@ import { reportCrash, startCrashReports } from '../../src/frontend/platform/cras
 // The real notifier builds the report. Only its delivery is a stand-in, so nothing leaves this machine.
 jest.mock('@bugsnag/expo', () => jest.requireActual('@bugsnag/expo'))
 jest.mock('@bugsnag/delivery-expo', () => () => ({ sendEvent: mockSend, sendSession: mockSend }))
+jest.mock('expo-secure-store', () => ({ getItem: () => null, setItem () {} }))
 const mockSend = jest.fn()
 
 test('nothing starts without a key, and a report holds no amount, name, address or device id', async () => {
