@@ -36,7 +36,10 @@ test('a taken name is refused, and the composer warns of a real name and offers 
   await field(page, 'Title').fill('Hirap na hirap na')
   await field(page, 'Details').fill('Ako si Luzviminda. Ayoko nang mabuhay.')
   await expect(text(page, 'This looks like your real name.')).toBeVisible()
+  await expect(text(page, 'at any hour: 1553')).toBeInViewport()
+  await text(page, 'at any hour: 1553').click()
   await expect(button(page, '1553')).toBeVisible()
+  await button(page, 'Back to my post').click()
   await button(page, 'Post').click()
   await expect(post(page, 'Ayoko nang mabuhay.')).toBeVisible()
 })
@@ -152,4 +155,32 @@ test('a blocked member disappears until unblocked', async ({ openPhone, server }
   await button(page, 'Blocked members').click()
   await button(page, `Unblock ${pest.pseudonym}`).click()
   await expect(text(page, 'You have blocked nobody.')).toBeVisible()
+})
+
+test('a thread can name a lender, and leads to its entry', async ({ openPhone, server }) => {
+  const member = await joinForum(server)
+  const [lender] = (await member.get('/lenders')).items
+  const page = await openPhone({ name: member.name })
+  await openTab(page, 'Forum')
+  await button(page, 'Start a thread').click()
+  await field(page, 'Title').fill('May nakasubok na ba?')
+  await button(page, 'Name a lender').click()
+  await field(page, 'Lender or app').fill(lender.name)
+  await page.getByRole('dialog').getByRole('button', { name: lender.name }).first().click()
+  await button(page, 'Post').click()
+  await button(page, lender.name).click()
+  await expect(page.getByRole('button', { name: 'May nakasubok na ba?' })).toBeVisible()
+})
+
+test('in a long thread, a member jumps to the latest replies and sees their own arrive', async ({ openPhone, server }) => {
+  const [asker, reader] = [await joinForum(server), await joinForum(server)]
+  const thread = await asker.ask()
+  for (let number = 1; number <= 45; number++) await asker.reply(thread, `Sagot ${number}.`)
+  const page = await openPhone({ name: reader.name })
+  await openThread(page, thread)
+  await button(page, 'Jump to latest').click()
+  await expect(post(page, 'Sagot 41.')).toBeInViewport()
+  await typeReply(page, 'Huli na ako')
+  await button(page, 'Post reply').click()
+  await expect(post(page, 'Huli na ako')).toBeInViewport()
 })

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query'
-import { useCallback, useRef, useState } from 'react'
+import { useCallback, useEffect, useRef, useState } from 'react'
 import { findProblems } from '../../shared/records/fields.js'
 import { newId } from '../platform/ids'
 import { useAccountValue } from './useAccountValue.js'
@@ -7,17 +7,28 @@ import { useStore } from './useRecords.js'
 
 const NO_PROBLEMS = {}
 
+const isRefusal = ({ status }) => status >= 400 && status < 500
 const keyOf = name => `forum.draft.${name}`
 
-/** The stored draft of that name, or undefined, and its setter. */
-export const useStoredDraft = name => useAccountValue(keyOf(name))
+/**
+ * Whether a draft holds words that are still to be posted. If the answer to its post was lost
+ * but the post is among `posts`, the draft is dropped once its composer `isClosed`.
+ */
+export function useWaitingDraft (name, { posts, isClosed }) {
+  const [draft, setDraft] = useAccountValue(keyOf(name))
+  const hasArrived = isClosed && draft?.isAsSent && posts.some(({ id }) => id === draft.id)
+  useEffect(() => {
+    if (hasArrived) setDraft(undefined)
+  }, [hasArrived, setDraft])
+  return Boolean(draft?.title || draft?.body)
+}
 
 /** Sets fields of a draft, beginning it from `blank` if need be, without redrawing when it changes. */
 export function useDraftChange (name, blank) {
   const store = useStore()
   return useCallback(fields => {
     const current = store.getValue(keyOf(name)) ?? { ...blank, id: newId() }
-    store.setValue(keyOf(name), { ...current, ...fields })
+    store.setValue(keyOf(name), { ...current, isAsSent: false, ...fields })
   }, [store, name, blank])
 }
 
@@ -26,7 +37,7 @@ export function useDraftChange (name, blank) {
  * so neither a restart nor a retry loses or doubles it. `send(fields, isRetry)` gets `toFields(draft)` once that fits `schema`.
  */
 export function useForumDraft ({ name, blank, schema, toFields, send, onSent }) {
-  const [stored, setStored] = useStoredDraft(name)
+  const [stored, setStored] = useAccountValue(keyOf(name))
   const [problems, setProblems] = useState(NO_PROBLEMS)
   const isSending = useRef(false)
   const draft = stored ?? blank
@@ -34,9 +45,14 @@ export function useForumDraft ({ name, blank, schema, toFields, send, onSent }) 
 
   const request = useMutation({
     mutationFn: ({ fields, isRetry }) => send(fields, isRetry),
-    onSuccess: () => setStored(undefined),
+    // Words typed while the answer was on its way stay, and are sent as an edit.
+    onSuccess: () => setStored(current => (current?.isAsSent ? undefined : current)),
     // A refusal settles this try, but not an earlier one that went unanswered.
-    onError: (error, { isRetry }) => keep({ isUnconfirmed: isRetry || error.unreachable || error.status >= 500 }),
+    onError: (error, { isRetry }) => {
+      const isUnconfirmed = isRetry || !isRefusal(error)
+      // After a failed retry, the words that arrived may be older than these.
+      setStored(current => current && { ...current, isUnconfirmed, isAsSent: current.isAsSent && !isRetry })
+    },
     onSettled: () => { isSending.current = false }
   })
 
@@ -53,7 +69,7 @@ export function useForumDraft ({ name, blank, schema, toFields, send, onSent }) 
     setProblems(found ?? NO_PROBLEMS)
     if (found) return
     isSending.current = true
-    keep({ id, isUnconfirmed: true })
+    keep({ id, isUnconfirmed: true, isAsSent: true })
     request.mutate({ fields, isRetry: Boolean(draft.isUnconfirmed) }, { onSuccess: onSent })
   }
 

@@ -7,11 +7,19 @@ import { useRememberedMember } from './useForumBadge.js'
 import { useProfile } from './useProfile.js'
 import { useSession } from './useSession.js'
 
+const FRESH_MS = 60_000
+
 /** `member` is my `{ pseudonym, avatarKey }`, or null before joining. `isKnown` is false until that can be told. */
 export function useForumProfile () {
   const api = useApi()
   const [remembered, remember] = useRememberedMember()
-  const query = useQuery({ queryKey: KEYS.profile, queryFn: () => api.get('/forum/profile'), staleTime: 60_000 })
+  const query = useQuery({
+    queryKey: KEYS.profile,
+    queryFn: () => api.get('/forum/profile'),
+    staleTime: FRESH_MS,
+    // A suspended member has no socket to hear that it was lifted.
+    refetchInterval: ({ state }) => Boolean(state.data?.suspension) && FRESH_MS
+  })
   const { data } = query
 
   useEffect(() => {

@@ -1,7 +1,8 @@
-import { mdiAccountCircleOutline, mdiForumOutline } from '@mdi/js'
+import { mdiAccountCircleOutline, mdiForumOutline, mdiRefresh } from '@mdi/js'
+import { useIsFocused } from '@react-navigation/native'
 import { useState } from 'react'
 import { useDebounced } from '../../hooks/useDebounced.js'
-import { useStoredDraft } from '../../hooks/useForumDraft.js'
+import { useWaitingDraft } from '../../hooks/useForumDraft.js'
 import { useForumLive } from '../../hooks/useForumLive.js'
 import { useForumProfile } from '../../hooks/useForumProfile.js'
 import { useThreads } from '../../hooks/useThreads.js'
@@ -20,9 +21,9 @@ const LONGEST_SEARCH = 100
 
 const drawThread = ({ item }) => <ThreadRow thread={item} />
 
-function WriteButton ({ category }) {
-  const [draft] = useStoredDraft('thread')
-  return <Button icon={icons.edit} onPress={() => goTo('ThreadForm', category && { category })}>{draft ? 'Continue your draft' : 'Start a thread'}</Button>
+function WriteButton ({ category, threads }) {
+  const isWaiting = useWaitingDraft('thread', { posts: threads, isClosed: useIsFocused() })
+  return <Button icon={icons.edit} onPress={() => goTo('ThreadForm', category && { category })}>{isWaiting ? 'Continue your draft' : 'Start a thread'}</Button>
 }
 
 function Threads () {
@@ -41,7 +42,7 @@ function Threads () {
     <>
       <Notices />
       <Row gap='xs'>
-        <Column grow><SearchField label='Search the forum' value={search} onChange={setSearch} maxLength={LONGEST_SEARCH} /></Column>
+        <Column grow><SearchField label='Search the forum' placeholder='Search' value={search} onChange={setSearch} maxLength={LONGEST_SEARCH} /></Column>
         <IconButton icon={icons.filter} label='Sort and filter' onPress={() => setIsFiltering(true)} />
       </Row>
       <Choices scroll label='Category' options={CATEGORY_FILTERS} value={filters.category} onChange={category => setFilters({ ...filters, category })} />
@@ -53,13 +54,15 @@ function Threads () {
     </>
   )
 
+  const actions = (
+    <>
+      <IconButton icon={mdiRefresh} label='Refresh' disabled={threads.isFetching} onPress={() => threads.refetch()} />
+      <IconButton icon={mdiAccountCircleOutline} label='My forum profile' onPress={() => goTo('ForumProfile')} />
+    </>
+  )
+
   return (
-    <Screen
-      title='Forum'
-      scroll={false}
-      actions={<IconButton icon={mdiAccountCircleOutline} label='My forum profile' onPress={() => goTo('ForumProfile')} />}
-      footer={!suspension && <WriteButton category={filters.category} />}
-    >
+    <Screen title='Forum' scroll={false} actions={actions} footer={!suspension && <WriteButton category={filters.category} threads={threads.items} />}>
       <PagedList
         list={threads}
         renderItem={drawThread}

@@ -1,15 +1,26 @@
 import { useState } from 'react'
 import { NEEDS_INTERNET } from '../../helpers/apiClient.js'
 import { useOnline } from '../../hooks/useOnline.js'
+import { themedStyles } from '../../styles/themedStyles.js'
 import { icons } from '../../theme/icons.js'
-import { Button, Column, List, Notice, QueryState } from '../Common/index.js'
+import { Button, Column, Icon, List, QueryState, Row, Txt } from '../Common/index.js'
+
+const useStyles = themedStyles(({ colors, space }) => ({
+  strip: { paddingLeft: space.lg, paddingRight: space.sm, backgroundColor: colors.warningSurface }
+}))
 
 /** Says that what is on screen may be out of date. */
-function StaleNotice ({ list }) {
+function StaleStrip ({ list }) {
+  const styles = useStyles()
   const isOnline = useOnline()
   if (!list.isLoaded || (isOnline && !list.isError)) return null
-  const retry = <Button kind='quiet' busy={list.isFetching} onPress={() => list.refetch()}>Retry</Button>
-  return <Notice tone='warning' icon={icons.offline} title={list.error?.message ?? NEEDS_INTERNET} actions={retry} />
+  return (
+    <Row role='status' style={styles.strip}>
+      <Icon icon={icons.offline} size={20} tone='warning' />
+      <Txt variant='label' tone='warning' grow>{list.error?.message ?? NEEDS_INTERNET}</Txt>
+      <Button kind='quiet' busy={list.isFetching} onPress={() => list.refetch()}>Retry</Button>
+    </Row>
+  )
 }
 
 /** A `usePagedList` that scrolls endlessly and refreshes on a pull, with its loading, failed and `empty` states. */
@@ -24,7 +35,7 @@ export function PagedList ({ list, header, empty, onPull, ...props }) {
 
   return (
     <>
-      <StaleNotice list={list} />
+      <StaleStrip list={list} />
       <List
         data={list.items}
         tabIndex={0}

@@ -1,5 +1,6 @@
 import { mdiAccountLockOutline, mdiFlagOutline, mdiForumOutline } from '@mdi/js'
 import { memo } from 'react'
+import { dayOf, formatDay } from '../../../shared/calendar.js'
 import { countOf } from '../../../shared/text.js'
 import { Badge, Button, Card, Column, Row, Txt, goTo } from '../Common/index.js'
 import { Byline, timeAgo } from '../Forum/Byline.jsx'
@@ -9,7 +10,7 @@ import { StatusBadge } from '../Forum/ThreadBadges.jsx'
 
 function describeRecord (record) {
   if (!record) return 'This account was erased'
-  return `Joined ${timeAgo(record.joinedAt)} · ${countOf(record.postCount, 'post')} · ${record.removedCount} removed`
+  return `Joined ${formatDay(dayOf(record.joinedAt))}\n${countOf(record.postCount, 'post')} · ${record.removedCount} removed`
 }
 
 function ReportedWords ({ card: { targetType, threadTitle, context, title, body, reportedTexts } }) {
@@ -35,7 +36,7 @@ export const ReportCard = memo(function ReportCard ({ card, isResting, onResolve
   return (
     <Card role='article'>
       <Row wrap>
-        <Txt variant='label' tone='muted'>{countOf(card.reportCount, 'report')} · first {timeAgo(card.firstReportedAt)}</Txt>
+        <Txt variant='label' tone='muted'>{countOf(card.reportCount, 'report')} · {timeAgo(card.firstReportedAt)}</Txt>
         {card.deleted ? <Badge>Deleted by its author</Badge> : <StatusBadge status={card.status} />}
       </Row>
       <Row wrap gap='xs'>

@@ -31,7 +31,7 @@ export const DRAWINGS = {
     area('#8CC777', 'M4 47.5q28-5 56 0a32 32 0 0 1-56 0z'), line('#7A5230', 3, 'M20 44v9M44 44v9'),
     area('#EFCB8B', 'M17 30h30v16H17z'), area('#B57B3C', 'M27 11h10l18 21H9z'),
     line('#8F5C28', 1.3, 'M28 17l-7 11M32 17v11M36 17l7 11'), line('#7A5230', 1.5, 'M29 46v10M35 46v10M29 50h6M29 54h6'), face(32, 37)),
-  parol: drawing('Parol', '#34448B',
+  parol: drawing('Parol', '#1B2350',
     line('#FFD23F', 2, 'M20 45v9M23 47v10M44 45v9M41 47v10'), line(CREAM, 2.4, 'M13 30a19 19 0 1 0 38 0a19 19 0 1 0-38 0'),
     star('#EE5A4F', 32, 30, 24, 12.5, 5), oval('#FFD23F', 32, 30, 10.5), face(32, 28.5, 3.6)),
   halohalo: drawing('Halo-halo', '#FBD5E0',

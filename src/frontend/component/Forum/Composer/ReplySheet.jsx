@@ -5,7 +5,6 @@ import { useReplyActions } from '../../../hooks/useReplies.js'
 import { icons } from '../../../theme/icons.js'
 import { Button, Column, IconButton, Row, Sheet, SwitchField, showUndoBar } from '../../Common/index.js'
 import { Quote } from '../Thread/Quote.jsx'
-import { CrisisNote } from './CrisisNote.jsx'
 import { GuardedField } from './GuardedField.jsx'
 import { SendBar } from './SendBar.jsx'
 
@@ -44,7 +43,6 @@ function ReplyComposer ({ title, sendLabel, replies, onClose, ...options }) {
         error={problems.body}
         onChange={body => change({ body })}
       />
-      <CrisisNote text={draft.body} />
       <SwitchField label='Attach the Help card' hint='Offices and hotlines, since phone numbers cannot be typed.' value={draft.helpCard} onChange={helpCard => change({ helpCard })} />
       {composer.isStored && <Row><Button kind='quiet' icon={icons.delete} disabled={isSending} onPress={discard}>Discard draft</Button></Row>}
     </Sheet>

@@ -2,6 +2,7 @@ import { mdiSendOutline } from '@mdi/js'
 import { NEEDS_INTERNET } from '../../../helpers/apiClient.js'
 import { useOnline } from '../../../hooks/useOnline.js'
 import { Button, Notice } from '../../Common/index.js'
+import { CrisisNote } from './CrisisNote.jsx'
 
 function SendStatus ({ composer: { draft, problems, error, isSending } }) {
   const isOnline = useOnline()
@@ -17,6 +18,7 @@ export function SendBar ({ composer, label }) {
   const { draft, isSending, submit } = composer
   return (
     <>
+      <CrisisNote text={`${draft.title ?? ''} ${draft.body}`} />
       <SendStatus composer={composer} />
       <Button icon={mdiSendOutline} busy={isSending} onPress={submit}>{draft.isUnconfirmed && !isSending ? 'Retry' : label}</Button>
     </>

@@ -5,11 +5,10 @@ import { useForumDraft } from '../../../hooks/useForumDraft.js'
 import { useForumProfile } from '../../../hooks/useForumProfile.js'
 import { useThread, useThreadActions } from '../../../hooks/useThreads.js'
 import { icons } from '../../../theme/icons.js'
-import { ChoiceField, IconButton, QueryState, Row, Screen, goBack, showUndoBar } from '../../Common/index.js'
+import { FieldFrame, IconButton, QueryState, Row, Screen, Segments, goBack, showUndoBar } from '../../Common/index.js'
 import { Byline } from '../Byline.jsx'
 import { categoryOf } from '../forumChoices.js'
 import { MembersOnly } from '../Member/MembersOnly.jsx'
-import { CrisisNote } from './CrisisNote.jsx'
 import { GuardedField } from './GuardedField.jsx'
 import { LenderField } from './LenderField.jsx'
 import { SendBar } from './SendBar.jsx'
@@ -26,21 +25,21 @@ function ThreadComposer ({ title, sendLabel, isNew, ...options }) {
   return (
     <Screen title={title} actions={composer.isStored && !isSending && discard} footer={<SendBar composer={composer} label={sendLabel} />}>
       <Row><Byline author={member} detail={composer.isStored ? 'Draft kept on this phone' : 'Members see only this name'} /></Row>
-      <ChoiceField scroll label='Category' hint={categoryOf(draft.category)?.hint} options={CATEGORIES} value={draft.category} error={problems.category} onChange={category => change({ category })} />
+      <FieldFrame label='Category' hint={categoryOf(draft.category)?.hint} error={problems.category}>
+        <Segments label='Category' options={CATEGORIES} value={draft.category} onChange={category => change({ category })} />
+      </FieldFrame>
       <GuardedField label='Title' longest={LIMITS.title.max} readOnly={isSending} value={draft.title} error={problems.title} onChange={title => change({ title })} />
+      {isNew && <SimilarThreads title={draft.title} />}
       <GuardedField
         multiline
         label='Details'
         placeholder='What happened, and what would help? English, Filipino or Taglish.'
-        numberOfLines={7}
         longest={LIMITS.threadBody}
         readOnly={isSending}
         value={draft.body}
         error={problems.body}
         onChange={body => change({ body })}
       />
-      <CrisisNote text={`${draft.title} ${draft.body}`} />
-      {isNew && <SimilarThreads title={draft.title} />}
       <LenderField value={draft.lenderEntryId} onChange={lenderEntryId => change({ lenderEntryId })} />
     </Screen>
   )

@@ -1,7 +1,7 @@
 import { useState } from 'react'
 import { AVATAR_KEYS } from '../../../../shared/forum/constants.js'
 import { offerPseudonym } from '../../../../shared/forum/pseudonyms.js'
-import { Button, FormProblems, Screen } from '../../Common/index.js'
+import { Button, FormProblems, Screen, Txt } from '../../Common/index.js'
 import { HouseRules } from './HouseRules.jsx'
 import { ProfileFields, useProfileForm } from './ProfileFields.jsx'
 
@@ -16,6 +16,7 @@ export function Join ({ title }) {
   const footer = (
     <>
       <FormProblems form={form} />
+      <Txt variant='small' tone='muted' centered>Joining means keeping the house rules.</Txt>
       <Button busy={form.saving} onPress={form.submit}>Join the forum</Button>
     </>
   )

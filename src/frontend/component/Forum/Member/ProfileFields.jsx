@@ -32,9 +32,9 @@ export function ProfileFields ({ form }) {
   return (
     <>
       <Column centered>
-        <Avatar avatarKey={avatarKey} size={88} />
+        <Avatar avatarKey={avatarKey} size={72} />
         <Txt variant='title' tone='primary' centered>Ask without being known</Txt>
-        <Txt tone='muted' centered>Members and moderators see only this name and avatar, never your Google account or your debts.</Txt>
+        <Txt tone='muted' centered>Others see only this name and avatar, never your Google account or your debts.</Txt>
       </Column>
       <FormFields form={form} after={{ pseudonym: afterName }} />
     </>
