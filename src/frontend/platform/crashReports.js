@@ -5,9 +5,9 @@ const DEVICE_FACTS = ['manufacturer', 'model', 'osName', 'osVersion', 'runtimeVe
 /** Leaves the kind of error and where in the code it happened. A message may quote an amount, a name or a post. */
 function keepOnlyCodeFacts (event) {
   for (const error of event.errors) {
+    // The lines of a long message can be misread as frames.
+    error.stacktrace = error.stacktrace.filter(({ file, lineNumber }) => lineNumber !== undefined && !error.errorMessage.includes(file))
     error.errorMessage = ''
-    // A message of several lines is read as frames, which have no line number.
-    error.stacktrace = error.stacktrace.filter(frame => frame.lineNumber !== undefined)
   }
   event.device = Object.fromEntries(DEVICE_FACTS.map(fact => [fact, event.device[fact]]))
   event.breadcrumbs = []
