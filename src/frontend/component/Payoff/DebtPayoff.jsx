@@ -15,10 +15,11 @@ const NO_ROWS = []
 
 /** The month in which the roadmap, with its extra and the minimums that other debts free, clears this debt. */
 function OnTheRoadmap ({ course }) {
-  const roadmap = useLiveRoadmap(useStanding())
+  const standing = useStanding()
+  const roadmap = useLiveRoadmap(standing)
   const planned = roadmap.courses.find(({ debtId }) => debtId === course.debtId)
   if (!planned?.freeOn || describeEnd(planned) === describeEnd(course)) return null
-  return <Fact label='On your roadmap' value={describeEnd(planned)} tone='good' />
+  return <Fact label={standing.plan ? 'With your plan' : 'With freed minimums'} value={describeEnd(planned)} tone='good' />
 }
 
 function NoEnd ({ debt, course }) {

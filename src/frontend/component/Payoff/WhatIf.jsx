@@ -38,8 +38,8 @@ export function WhatIf ({ course }) {
   const amount = useDeferredValue(extra.amount)
   return (
     <Section title='What if I pay more?'>
+      <Segments label='How often' options={WAY_OPTIONS} value={way} onChange={setWay} />
       <Card>
-        <Segments label='How often' options={WAY_OPTIONS} value={way} onChange={setWay} />
         <ExtraAmountField label='Pay this much more' extra={extra} />
         <View aria-live='polite'>
           {amount > 0

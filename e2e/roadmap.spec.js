@@ -1,0 +1,142 @@
+import { button, choice, expect, field, figure, openTab, test, text } from './support/test.js'
+
+const JANUARY_6 = '2027-01-06T09:00:00+08:00'
+
+const debt = (id, fields) => ({
+  collection: 'debts',
+  id,
+  data: {
+    lenderName: id,
+    type: 'other',
+    originalAmount: fields.openingBalance,
+    dueDay: 20,
+    reminderOn: false,
+    trackedSince: '2027-01-06',
+    ...fields
+  }
+})
+const CARD = debt('Card', { openingBalance: 1_000_000, monthlyRatePct: '3', minPayment: 100_000 })
+const HOUSEHOLD = [
+  debt('Card', { openingBalance: 3_800_000, monthlyRatePct: '3', minPayment: 190_000 }),
+  debt('App', { openingBalance: 1_488_000, monthlyRatePct: '0', minPayment: 248_000 }),
+  debt('Pag-IBIG', { openingBalance: 2_500_000, monthlyRatePct: '1.4583', minPayment: 124_211 }),
+  debt('Tab', { openingBalance: 185_000, monthlyRatePct: '0', minPayment: 50_000 })
+]
+
+async function openRoadmap (page) {
+  await openTab(page, 'Home')
+  await button(page, 'Roadmap').click()
+}
+
+async function moveTo (page, day) {
+  await page.clock.setSystemTime(`${day}T09:00:00+08:00`)
+  await page.clock.fastForward('01:00')
+}
+
+async function payAsPlanned (page, expectedAmount) {
+  await page.getByRole('button', { name: /^Card By/ }).click()
+  await expect(field(page, 'Amount')).toHaveValue(expectedAmount)
+  await button(page, 'Save').click()
+}
+
+test('check 2: ₱10,000 at 3% paying ₱1,000 is paid off within 12 months', async ({ openPhone }) => {
+  const page = await openPhone({ now: JANUARY_6 })
+  await button(page, 'Add your first debt').click()
+  const typed = { 'Lender name': 'Card', 'Current balance': '10,000', 'Monthly interest rate (%)': '3', 'Minimum payment': '1,000', 'Due day': '20' }
+  for (const [label, value] of Object.entries(typed)) await field(page, label).fill(value)
+  await button(page, 'Save').click()
+
+  await openRoadmap(page)
+  await expect(figure(page)).toHaveText('Dec 2027')
+  await expect(text(page, 'in 12 months, with ₱2,065.58 of interest')).toBeVisible()
+  await page.getByRole('button', { name: /^Card .* Dec 2027$/ }).click()
+  await expect(text(page, '12 payments, the last ₱1,065.58')).toBeVisible()
+})
+
+test('both strategies stand side by side, and a plan beyond the budget says so', async ({ openPhone }) => {
+  const income = { collection: 'budgetLines', data: { category: 'income', label: 'Pay', amount: 700_000, date: '2027-01-15', repeat: 'month' } }
+  const page = await openPhone({ now: JANUARY_6, records: [...HOUSEHOLD, income] })
+  await openRoadmap(page)
+  await expect(text(page, 'What to improve')).toBeVisible()
+  await expect(text(page, 'more than your capacity')).toHaveCount(0)
+
+  await field(page, 'Extra each month').fill('1,500')
+  await expect(page.getByRole('radio', { name: /Smallest balance first/ })).toContainText(/Jan 2028\s*₱12,829\.32 interest/)
+  await expect(page.getByRole('radio', { name: /Highest rate first/ })).toContainText(/Dec 2027\s*₱10,717\.91 interest/)
+  await expect(text(page, 'It needs ₱7,622.11 a month. Your budget leaves ₱7,000.00.')).toBeVisible()
+
+  await page.getByRole('radio', { name: /Highest rate first/ }).click()
+  await expect(figure(page)).toHaveText('Dec 2027')
+  await expect(page.getByRole('button', { name: /^Card By/ })).toContainText('₱3,400.00')
+
+  await field(page, 'Extra each month').fill('1,50')
+  await expect(text(page, 'A comma needs three digits')).toBeVisible()
+  await expect(button(page, 'Save this plan')).toBeDisabled()
+})
+
+test('a saved plan follows the payments as months pass, goes off track and recovers', async ({ openPhone }) => {
+  const page = await openPhone({ now: JANUARY_6, records: [CARD] })
+  await openRoadmap(page)
+  await choice(page, '₱500').click()
+  await button(page, 'Save this plan').click()
+  await expect(text(page, 'No due date has passed yet.')).toBeVisible()
+
+  await moveTo(page, '2027-01-20')
+  await payAsPlanned(page, '1,500.00')
+  await moveTo(page, '2027-01-21')
+  await expect(text(page, 'You have paid ₱1,500.00 of the ₱1,500.00 planned so far.')).toBeVisible()
+  await expect(figure(page)).toHaveText('Aug 2027')
+
+  await moveTo(page, '2027-02-21')
+  await expect(text(page, '₱1,500.00 more would catch you up')).toBeVisible()
+  await expect(page.getByRole('img', { name: /Feb 21, 2027: Planned ₱3,000\.00, Paid ₱1,500\.00/ })).toBeVisible()
+  await button(page, 'Back').click()
+  await expect(text(page, 'Off track')).toBeVisible()
+
+  await openRoadmap(page)
+  await page.getByRole('button', { name: /^Card By/ }).click()
+  await field(page, 'Amount').fill('1,200')
+  await button(page, 'Save').click()
+  await expect(text(page, 'You have paid ₱2,700.00 of the ₱3,000.00 planned so far.')).toBeVisible()
+  await expect(text(page, 'Off track')).toHaveCount(0)
+})
+
+test('a debt shows what paying more saves, and its chart answers a touch', async ({ openPhone }) => {
+  const page = await openPhone({ now: JANUARY_6, records: [CARD] })
+  await button(page, 'Payoff progress').click()
+  await page.getByRole('button', { name: /^Card .* Dec 2027$/ }).click()
+
+  await field(page, 'Pay this much more').fill('500')
+  await expect(text(page, '4 months sooner and ₱736.38 less interest')).toBeVisible()
+
+  const chart = page.getByRole('img', { name: /^Balance over time/ })
+  await expect(chart.locator('path[stroke-dasharray]')).toHaveCount(1)
+  await chart.tap({ position: { x: 30, y: 60 } })
+  await expect(text(page, 'End of Jan 2027')).toBeVisible()
+  await expect(text(page, '₱9,300.00')).toBeVisible()
+})
+
+test('a debt that interest outruns says so, beside the month in which freed minimums clear it', async ({ openPhone }) => {
+  const stuck = debt('Stuck', { openingBalance: 2_000_000, monthlyRatePct: '5', minPayment: 100_000 })
+  const page = await openPhone({ now: JANUARY_6, records: [stuck, debt('Small', { openingBalance: 300_000, monthlyRatePct: '0', minPayment: 100_000 })] })
+  await openRoadmap(page)
+  await expect(page.getByRole('button', { name: /^Stuck .*never pays off at this amount.*Jun 2028/ })).toBeVisible()
+})
+
+test("the sample household comes, goes and comes again, and the borrower's own lines stay", async ({ openPhone }) => {
+  const own = { collection: 'budgetLines', data: { category: 'income', label: 'My pay', amount: 900_000, date: '2027-01-15', repeat: 'month' } }
+  const page = await openPhone({ now: JANUARY_6, records: [own] })
+  for (let round = 0; round < 2; round++) {
+    await button(page, 'Try a sample household').click()
+    await expect(text(page, '6 debts to go, 1 paid off')).toBeVisible()
+    await button(page, 'Remove sample').click()
+    await expect(figure(page)).toHaveText('₱0.00')
+  }
+  await button(page, 'Undo').click()
+  await expect(text(page, 'On track')).toBeVisible()
+  await button(page, 'Remove sample').click()
+
+  await openTab(page, 'Budget')
+  await expect(text(page, 'My pay')).toBeVisible()
+  await expect(text(page, '(sample)')).toHaveCount(0)
+})
