@@ -66,12 +66,12 @@ test('each view holds its own threads', async () => {
 
 test('search finds roots inside Filipino words, parts of words and replies, titles first', async () => {
   const [writer] = await newMembers(server, 1)
-  const inTitle = await writer.ask({ title: 'Nag-harass ang COLLECTOR sa Parañaque', body: 'Hiniram ko ay ₱10,000 sa 5-6.' })
+  const inTitle = await writer.ask({ title: 'Nag-harass ang COLLECTOR sa Parañaque', body: 'Hiniram ko ay ₱10,000 sa 5-6, 高利贷.' })
   const inReply = await writer.ask({ title: 'Tanong lang po', body: '' })
   const reply = await reader.reply(inReply, 'Isa dalawa tatlo apat lima anim pito, hinaharass din ako ng collector nila.')
 
   for (const q of ['harass', 'collect', 'Collector  HARASS']) assert.deepEqual(await found(q), [inTitle.id, inReply.id], q)
-  for (const q of ['paranaque', 'nagharass', 'nag-harass', '10000', '5-6', 'hiniram collector']) assert.deepEqual(await found(q), [inTitle.id], q)
+  for (const q of ['paranaque', 'nagharass', 'nag-harass', '10000', '5-6', '利贷', 'hiniram collector']) assert.deepEqual(await found(q), [inTitle.id], q)
   for (const q of ['%', '_', '\\', "' or 1=1", 'harass wala']) assert.deepEqual(await found(q), [], q)
   assert.deepEqual((await reader.get('/threads', { q: 'hinaharass' })).items[0].match,
     { replyId: reply.id, number: 1, excerpt: '…tatlo apat lima anim pito, hinaharass din ako ng collector nila.' })

@@ -6,7 +6,10 @@ import { shownTo, unreadReplies } from './visibility.js'
 /** Enough of a text for excerptOf to tell whether there is more. */
 export const startOf = text => sql`left(${text}, ${literal(EXCERPT_LENGTH + 1)})`
 
-/** A lateral join with a limit is always one index lookup a row, whatever the statistics say. */
+// Parsing each time into a Date only to print it again took a sixth of the server's work on a list.
+const isoTime = column => sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`
+
+// A lateral join with a limit stays one lookup a row, whatever the statistics say.
 export const joinAuthor = sql`left join lateral (select * from forum_profiles where user_id = p.author_id limit 1) author on true`
 
 export const joinOpening = sql`join lateral (select * from forum_posts where thread_seq = t.seq and number = 0 limit 1) p on true`
@@ -15,18 +18,20 @@ export const joinFollow = viewer =>
   sql`left join lateral (select * from forum_follows where user_id = ${viewer.id} and thread_seq = t.seq limit 1) f on true`
 
 export const headColumns = viewer => sql`
-  p.id, p.status, p.created_at, author.pseudonym, author.avatar_key, (p.author_id = ${viewer.id}) is true as is_mine`
+  p.id, p.status, ${isoTime(sql`p.created_at`)} as created_at,
+  author.pseudonym, author.avatar_key, (p.author_id = ${viewer.id}) is true as is_mine`
 
 export const helpedColumns = viewer => sql`
   (select count(*)::int from forum_helped where post_id = p.id) as helped_count,
   (select true from forum_helped where post_id = p.id and user_id = ${viewer.id}) is true as helped_me`
 
-export const bodyColumns = viewer => sql`p.body, p.edited_at, p.hidden_reason, ${helpedColumns(viewer)}`
+export const bodyColumns = viewer => sql`p.body, ${isoTime(sql`p.edited_at`)} as edited_at, p.hidden_reason, ${helpedColumns(viewer)}`
 
 /** Needs joinAuthor and joinFollow. */
 export const summaryColumns = viewer => sql`
   ${headColumns(viewer)}, p.title, ${startOf(sql`p.body`)} as opening,
-  t.category, t.last_activity_at, t.reply_count, t.pinned, t.locked, t.lender_id, f.saved is true as saved,
+  ${isoTime(sql`t.last_activity_at`)} as last_activity_at,
+  t.category, t.reply_count, t.pinned, t.locked, t.lender_id, f.saved is true as saved,
   (select name from lenders where t.lender_id is not null and id = t.lender_id and removed_at is null) as lender_name,
   (select status = 'visible' from forum_posts where t.accepted_reply_id is not null and id = t.accepted_reply_id) is true as solved,
   (select count(*)::int ${unreadReplies(viewer)}) as unread_count`

@@ -6,7 +6,14 @@ const SHORTEST_PART = 3
 // nag-loan and nagloan, 'di and di, 10,000 and 10000 are each one word.
 const JOINERS = /(?<=\p{L})[-‐‑'’](?=\p{L})|(?<=\d),(?=\d{3})|\p{Cf}/gu
 
-const plainWords = text => foldText(text.normalize('NFKC')).replace(JOINERS, '').replace(/[^\p{L}\p{N}]+/gu, ' ').trim()
+// In some locales the trigram index skips letters outside ASCII, so those are spelled out by number.
+const spellOut = letter => `u${letter.codePointAt(0).toString(16)}`
+
+const plainWords = text => foldText(text.normalize('NFKC'))
+  .replace(JOINERS, '')
+  .replace(/[^\p{L}\p{N}]+/gu, ' ')
+  .replace(/[^ -~]/gu, spellOut)
+  .trim()
 
 /** A text as search reads it: letters and digits only, with a space before every word. */
 export const searchableWords = text => ` ${plainWords(text)}`

@@ -48,7 +48,9 @@ const movedSince = (threads, asOf, before) => sql`
 
 /** The cursor carries the newest activity that the first page saw, and later pages keep the order of that moment. */
 async function listByActivity (db, viewer, threads, cursor, { pinsFirst }) {
-  const [asOf, before] = readCursor(cursor, isPosition, isPosition)
+  const keys = readCursor(cursor, isPosition, isPosition)
+  // As subqueries the keys tell the planner nothing, so it keeps one plan instead of making one for each page.
+  const [asOf, before] = keys.map(key => sql`(select ${key}::int)`)
   const inOrder = pinsFirst ? sql`${threads} and not t.pinned` : threads
   const pins = sql`union all select t.seq, ${literal(LARGEST_POSITION)} ${threads} and t.pinned`
   const chosen = cursor
@@ -56,7 +58,7 @@ async function listByActivity (db, viewer, threads, cursor, { pinsFirst }) {
     : sql`${topBy(sql`t.activity_seq`, inOrder)} ${when(pinsFirst, pins)}`
   const rows = await readSummaries(db, viewer, chosen)
   const newest = rows.find(row => row.position < LARGEST_POSITION)
-  return pageOf(rows, describeSummary, row => [asOf ?? newest.position, row.position])
+  return pageOf(rows, describeSummary, row => [keys[0] ?? newest.position, row.position])
 }
 
 export function listThreads (db, viewer, { cursor, ...filters }) {
