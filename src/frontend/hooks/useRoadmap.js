@@ -34,15 +34,27 @@ export function useStanding () {
   }, [debts, saved, today])
 }
 
+const latestRoadmaps = new WeakMap()
+
+/** Home, a debt and both payoff screens ask for the same roadmap, so the latest of each strategy is kept. */
+function roadmapFor (debts, { strategy, extraMonthly }) {
+  const latest = latestRoadmaps.get(debts) ?? {}
+  if (latest[strategy]?.extraMonthly !== extraMonthly) {
+    latest[strategy] = buildRoadmap(openDebts(debts).map(positionOf), { strategy, extraMonthly })
+    latestRoadmaps.set(debts, latest)
+  }
+  return latest[strategy]
+}
+
 /** Today's balances projected under the saved plan's choices, or else on minimums alone. */
-export function useLiveRoadmap ({ open, plan }) {
-  return useMemo(() => buildRoadmap(open.map(positionOf), plan ?? MINIMUMS_ONLY), [open, plan])
+export function useLiveRoadmap ({ debts, plan }) {
+  return useMemo(() => roadmapFor(debts, plan ?? MINIMUMS_ONLY), [debts, plan])
 }
 
 /** `{ snowball, avalanche }`: the roadmap of each strategy with this extra amount. */
-export function useBothRoadmaps ({ open }, extraMonthly) {
+export function useBothRoadmaps ({ debts }, extraMonthly) {
   return useMemo(() => Object.fromEntries(STRATEGIES.map(strategy =>
-    [strategy, buildRoadmap(open.map(positionOf), { strategy, extraMonthly })])), [open, extraMonthly])
+    [strategy, roadmapFor(debts, { strategy, extraMonthly })])), [debts, extraMonthly])
 }
 
 /** The budget's `capacity` for a month and the roadmap's `shortfall` against it. A budget with no income gives neither. */

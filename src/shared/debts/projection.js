@@ -2,7 +2,7 @@ import { sumBy } from '../money.js'
 import { compareText } from '../text.js'
 import { interestAt, monthlyInterest } from './rate.js'
 
-export const LONGEST_PROJECTION = 360
+const LONGEST_PROJECTION = 360
 
 const smallestBalanceFirst = (left, right) => left.balance - right.balance || compareText(left.id, right.id)
 const highestRateFirst = (left, right) =>
@@ -82,7 +82,6 @@ export function projectPayoff ({ debts, strategy, extraMonthly = 0, lumpSum }) {
 
   const courses = debts.map(debt => ({ debt, schedule: [], interestOn: interestAt(debt.monthlyRatePct) }))
   let open = courses.filter(isOpen).sort((left, right) => inOrder(left.debt, right.debt))
-  const order = open.filter(({ debt }) => !debt.dueOnce).map(({ debt }) => debt.id)
   const monthlySum = extraMonthly + recurringMinimums(open)
 
   let months = 0
@@ -99,7 +98,6 @@ export function projectPayoff ({ debts, strategy, extraMonthly = 0, lumpSum }) {
     months: cleared ? months : null,
     totalInterest: cleared ? sumBy(results, result => result.totalInterest) : null,
     monthlySum,
-    order,
     debts: results
   }
 }

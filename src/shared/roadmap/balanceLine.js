@@ -7,7 +7,7 @@ const MONTHS_BACK = 24
 const MOST_POINTS = 48
 
 /** A projection with no end is shown this far, since a growing balance soon dwarfs the rest. */
-export const MONTHS_SHOWN_WITHOUT_END = 24
+const MONTHS_SHOWN_WITHOUT_END = 24
 
 /** `{ month, paid, interest, balance }` for each calendar month from this one to the last payment. */
 export function monthByMonth ({ courses, freeOn }, today) {

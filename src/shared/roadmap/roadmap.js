@@ -30,10 +30,10 @@ function courseOf (position, { months, totalInterest, neverAtThisAmount, schedul
 export function buildRoadmap (positions, { strategy, extraMonthly, lumpSum }) {
   const projection = projectPayoff({ debts: positions.map(projectedDebt), strategy, extraMonthly, lumpSum })
   const courses = positions.map((position, index) => courseOf(position, projection.debts[index]))
-  const { months, monthlySum, order, totalInterest } = projection
+  const { months, monthlySum, totalInterest } = projection
   const freeOn = months === null ? null : courses.map(course => course.freeOn).sort().at(-1) ?? null
   const neverAtThisAmount = courses.some(course => course.freeOn === null && course.neverAtThisAmount)
-  return { strategy, extraMonthly, monthlySum, months, order, courses, freeOn, totalInterest, neverAtThisAmount }
+  return { strategy, extraMonthly, monthlySum, months, courses, freeOn, totalInterest, neverAtThisAmount }
 }
 
 /** Month 1 of a course: `{ total, overdue, extra, dues }`, where `dues` leaves the catch-up out. */

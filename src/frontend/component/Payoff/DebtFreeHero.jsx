@@ -1,7 +1,7 @@
 import { formatMoney } from '../../../shared/money.js'
 import { NEVER, describeEnd, describeWait } from '../../../shared/roadmap/wording.js'
 import { useCapacity } from '../../hooks/useRoadmap.js'
-import { Hero, Notice } from '../Common/index.js'
+import { AfterPaint, Hero, Notice } from '../Common/index.js'
 
 function wordsFor (roadmap, today) {
   const { freeOn, totalInterest, neverAtThisAmount } = roadmap
@@ -31,7 +31,7 @@ export function DebtFreeHero ({ roadmap, today, children }) {
   return (
     <Hero label='Debt-free date' {...wordsFor(roadmap, today)}>
       {children}
-      <OverCapacity roadmap={roadmap} today={today} />
+      <AfterPaint><OverCapacity roadmap={roadmap} today={today} /></AfterPaint>
     </Hero>
   )
 }

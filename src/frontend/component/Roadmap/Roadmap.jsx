@@ -41,7 +41,7 @@ function Builder ({ standing }) {
   const [picked, setPicked] = useState()
   const strategy = picked ?? saved.strategy
   const extra = useExtraAmount(saved.extraMonthly)
-  const roadmaps = useBothRoadmaps(standing, useDeferredValue(extra.amount))
+  const roadmaps = useBothRoadmaps(standing, extra.amount)
   const roadmap = roadmaps[strategy]
   const alternative = Object.values(roadmaps).find(other => other !== roadmap)
   const isSaved = standing.plan?.strategy === strategy && standing.plan.extraMonthly === extra.amount
