@@ -1,5 +1,6 @@
 import cors from 'cors'
 import express from 'express'
+import { SetupError } from './errors.js'
 import { answerError, answerUnknownRoute } from './middlewares/errorAnswers.js'
 import { jsonBody } from './middlewares/jsonBody.js'
 import { limitAccountWrites } from './middlewares/rateLimits.js'
@@ -12,12 +13,20 @@ import { OPEN_ROUTES, SIGNED_IN_ROUTES } from './routes/index.js'
 // Expo's development server shows the app from another port of the same machine.
 const THIS_MACHINE = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/
 
+function trustProxies (app, proxies) {
+  try {
+    app.set('trust proxy', proxies)
+  } catch {
+    throw new SetupError(`TRUST_PROXY must be a number of proxies, or their addresses separated by commas, not "${proxies}".`)
+  }
+}
+
 /** `services` become `req.app.locals`, where controllers find them. */
 export function createApp (services) {
   const { mode, trustProxy, webDir } = services.config
   const app = express()
   Object.assign(app.locals, services)
-  app.set('trust proxy', trustProxy)
+  trustProxies(app, trustProxy)
   app.disable('etag')
   app.disable('x-powered-by')
 

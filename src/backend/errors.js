@@ -17,8 +17,8 @@ export class SetupError extends Error {}
  */
 export function logFault (during, error) {
   const code = error.code ?? error.cause?.code ?? ''
-  const frames = error.stack.slice(error.stack.indexOf(error.message) + error.message.length)
-  console.error(`${during} failed: ${error.constructor.name} ${code}${frames}`)
+  const frames = error.stack.replace(error.message, '').match(/^ +at .*$/gm) ?? []
+  console.error([`${during} failed: ${error.constructor.name} ${code}`, ...frames].join('\n'))
 }
 
 /** Runs a program's entry point, and ends the process with a plain message if it cannot do its job. */

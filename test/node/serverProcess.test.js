@@ -37,6 +37,8 @@ test('a bad setting or a port in use gets a plain message', async t => {
   await refusal({ PORT: 'eighty' }, /^PORT must be a number.*\n$/)
   await refusal({ HOST: '0.0.0.0' }, /^Local mode serves this machine only.*\n$/)
 
+  await assert.rejects(startTestServer({ dataDir: DATA_DIR, trustProxy: 'true' }), /TRUST_PROXY must be/)
+
   const other = await startTestServer()
   t.after(other.stop)
   await refusal({ PORT: String(other.port) }, /^Port \d+ is already in use.*\n$/)

@@ -69,6 +69,13 @@ test('a transaction that cannot begin gives its connection back', async () => {
   await close()
 })
 
+test('a database that is missing or read-only gets a plain message', async () => {
+  const url = await createTestDatabase()
+  await assert.rejects(spawnServer({ env: { DATABASE_URL: `${url}_missing` } }), { message: /^Cannot use .* does not exist\n$/ })
+  const readOnly = `${url}?options=-c%20default_transaction_read_only%3Don`
+  await assert.rejects(spawnServer({ env: { DATABASE_URL: readOnly } }), { message: /^Cannot set up the tables .* read-only transaction\n$/ })
+})
+
 test('public mode logs no query string, and local mode refuses its database', async t => {
   const DATABASE_URL = await createTestDatabase()
   const server = await spawnFor(t, { env: { ...PUBLIC_MODE, DATABASE_URL }, args: ['--public'] })

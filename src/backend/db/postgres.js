@@ -23,6 +23,8 @@ async function migrateInTurn (pool, migrations) {
   try {
     await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK])
     await migrate(drizzle(client), migrations)
+  } catch (error) {
+    throw new SetupError(`Cannot set up the tables in the database at DATABASE_URL: ${(error.cause ?? error).message}`)
   } finally {
     // Closing the connection frees the lock.
     client.release(true)
