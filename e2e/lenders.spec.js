@@ -23,7 +23,7 @@ test('an unreachable server says the same, and Retry keeps the search', async ({
   await expect(text(page, /^Needs internet\.$/)).toBeVisible()
   await page.unroute('**/lenders*')
   await button(page, 'Retry').click()
-  await expect(text(page, 'High signal')).toBeVisible()
+  await expect(text(page, 'High warning')).toBeVisible()
 })
 
 test('an app\'s name finds its company\'s facts and threads, and a near match finds only a similar name', async ({ openPhone, server }) => {
@@ -37,13 +37,13 @@ test('an app\'s name finds its company\'s facts and threads, and a near match fi
   await search(page, 'Cash Konect')
   await expect(text(page, NO_ENTRY)).toBeVisible()
   await expect(page.getByRole('button', { name: /Cash Konek Similar name/ })).toBeVisible()
-  await expect(text(page, 'High signal')).toHaveCount(0)
+  await expect(text(page, 'High warning')).toHaveCount(0)
 
   await search(page, 'una CASH')
   await expect(text(page, 'May 9, 2025: the SEC revoked')).toBeVisible()
   await expect(button(page, 'mb.com.ph')).toBeVisible()
   await button(page, 'See forum threads').click()
-  await expect(figure(page)).toHaveText('High signal')
+  await expect(figure(page)).toHaveText('High warning')
   await expect(text(page, 'Sinisingil pa rin ako')).toBeVisible()
 })
 
@@ -66,10 +66,10 @@ test('a moderator adds, edits and removes an entry', async ({ openPhone }) => {
   await expect(text(page, '<b>A&B</b>')).toBeVisible()
 
   await button(page, 'Edit entry').click()
-  await choice(page, 'Low signal').click()
+  await choice(page, 'Low warning').click()
   await field(page, 'Red flags').fill('')
   await button(page, 'Save').click()
-  await expect(figure(page)).toHaveText('Low signal')
+  await expect(figure(page)).toHaveText('Low warning')
   await expect(text(page, 'None recorded')).toBeVisible()
 
   await button(page, 'Edit entry').click()

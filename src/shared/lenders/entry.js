@@ -8,7 +8,7 @@ export const REGISTRATION_LABELS = {
   unknown: 'Not checked'
 }
 
-export const SIGNAL_LABELS = { low: 'Low signal', caution: 'Caution', high: 'High signal' }
+export const SIGNAL_LABELS = { low: 'Low warning', caution: 'Caution', high: 'High warning' }
 
 export const LONGEST_LENDER_NAME = 250
 

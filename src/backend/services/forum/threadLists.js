@@ -29,7 +29,7 @@ export const readSummaries = (db, viewer, chosen, options) => rowsOf(db, sql`
   from (select * from (${chosen}) candidates order by position desc limit ${PAGE_AND_ONE}) chosen
     join lateral (select * from forum_threads where seq = chosen.seq limit 1) t on true
     ${joinOpening} ${joinAuthor} ${joinFollow(viewer)}
-  order by chosen.position desc`, options)
+  order by chosen.position desc, t.seq desc`, options)
 
 const topBy = (key, threads) => sql`(select t.seq, ${key} as position ${threads} order by ${key} desc limit ${PAGE_AND_ONE})`
 

@@ -22,7 +22,7 @@ const linesField = (name, label, hint, props) => ({
 export const LENDER_FIELDS = [
   { name: 'name', kind: 'text', label: 'Name' },
   linesField('aliases', 'Other names', 'Its apps and trade names, one a line.'),
-  { name: 'signal', kind: 'choice', label: 'Signal', options: optionsOf(SIGNAL_LABELS) },
+  { name: 'signal', kind: 'choice', label: 'Warning signal', options: optionsOf(SIGNAL_LABELS) },
   { name: 'registrationStatus', kind: 'choice', label: 'Registration', options: optionsOf(REGISTRATION_LABELS) },
   { name: 'registrationNote', kind: 'longText', label: 'About its registration', hint: 'What an office said, and when.' },
   linesField('redFlags', 'Red flags', 'One a line, each with its date. Write only what a source shows.'),
