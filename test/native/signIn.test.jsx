@@ -8,7 +8,6 @@ import { open, press, renderApp, settle } from './support/app.jsx'
 jest.mock('@react-native-google-signin/google-signin', () => ({
   GoogleSignin: { configure: jest.fn(), hasPlayServices: jest.fn(), signIn: jest.fn(), signOut: jest.fn() }
 }))
-jest.mock('expo-video', () => ({}))
 jest.mock('expo-local-authentication', () => ({ hasHardwareAsync: async () => true, isEnrolledAsync: async () => true, authenticateAsync: jest.fn() }))
 
 const ACCESS_TOKEN = 'e30.e30.unsigned'

@@ -1,7 +1,8 @@
 import { recordKey } from '../../../shared/records/merge.js'
 import { createEntityTable } from './entityTable.js'
 
-const toEntity = ({ id, updatedAt, deleted, data }) => (deleted ? undefined : { ...data, id, updatedAt })
+// Object.assign, because a spread followed by more keys is slower in V8, and opening makes one for every record.
+const toEntity = ({ id, updatedAt, deleted, data }) => (deleted ? undefined : Object.assign({}, data, { id, updatedAt }))
 const isSameWrite = (before, after) => before?.writeId === after.writeId && before.updatedAt === after.updatedAt
 
 function keepIf (map, key, entry, belongs) {

@@ -4,24 +4,24 @@
 import { COLLECTIONS } from '../../../shared/records/collections.js'
 import { recordKey, supersedes } from '../../../shared/records/merge.js'
 
-const ENVELOPE = Object.entries({ collection: 'string', id: 'string', updatedAt: 'string', writeId: 'string', deleted: 'boolean' })
-
 // Running every schema on opening would take seconds, so stored data is held only to the types of its required fields.
 const REQUIRED_TYPES = new Map(Object.entries(COLLECTIONS).map(([collection, { schema }]) => [
   collection,
   Object.entries(schema.describe().fields)
     .filter(([, { optional }]) => optional === false)
-    .map(([field, { type }]) => [field, type === 'array' ? 'object' : type])
-    .filter(([, type]) => type !== 'mixed')
+    .map(([field, { type }]) => ({ field, type: type === 'array' ? 'object' : type }))
+    .filter(({ type }) => type !== 'mixed')
 ]))
 
 const typeOf = value => typeof value
-const hasTypes = (object, types) => types.every(([field, type]) => typeOf(object[field]) === type)
+const isText = value => typeof value === 'string'
 
-const isEntry = row => hasTypes(row, ENVELOPE) && Boolean(row.data) &&
-  (row.deleted || hasTypes(row.data, REQUIRED_TYPES.get(row.collection) ?? []))
+function isEntry ({ collection, id, updatedAt, writeId, deleted, data }) {
+  if (!isText(collection) || !isText(id) || !isText(updatedAt) || !isText(writeId) || typeof deleted !== 'boolean' || !data) return false
+  return deleted || (REQUIRED_TYPES.get(collection) ?? []).every(({ field, type }) => typeOf(data[field]) === type)
+}
 
-export const isValueRow = row => typeof row.name === 'string'
+export const isValueRow = row => isText(row.name)
 export const rowKey = row => (isValueRow(row) ? `value:${row.name}` : recordKey(row))
 
 /** The row in a stored text, or null when the text is damaged. */
