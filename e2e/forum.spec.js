@@ -96,6 +96,7 @@ test('the tab counts unread threads, and a thread opens at its first unread repl
   await openTab(page, 'Forum, 1 unread')
   await text(page, '2 new').click()
   await expect(post(page, 'Sagot 29.')).toBeInViewport()
+  await expect.poll(async () => (await asker.get('/forum/unread')).threads).toBe(0)
   await button(page, 'Show earlier replies').click()
   await expect(post(page, 'Sagot 7.')).toBeVisible()
   await button(page, 'Back').click()

@@ -1,4 +1,5 @@
 const INVISIBLE = /[\u0300-\u036f]|[\u00ad\u061c\u115f\u1160\u180e\u200b-\u200f\u202a-\u202e\u2060-\u206f\u3164\ufeff]|[\ufe00-\ufe0f]|\u20e3/g
+const BEYOND_ASCII = /[\ud800-\udbff][\udc00-\udfff]|[\u0080-\uffff]/g
 
 // Cyrillic and Greek letters, and other full stops, that read as Latin ones.
 const FOREIGN = 'аеорсухіјѕкмтοαιν。·'
@@ -10,7 +11,7 @@ const ZEROS = '٠۰०⓿'
 
 function plainFormOf (character) {
   const code = character.codePointAt(0)
-  if (code < 0x80) return character.toLowerCase()
+  if (code < 0x80) return character
   if (ZEROS.includes(character)) return '0'
   const first = FIRST_DIGITS.find(one => code >= one && code < one + 9)
   if (first) return String(code - first + 1)
@@ -18,27 +19,31 @@ function plainFormOf (character) {
   return plain.length === 1 && FOREIGN.includes(plain) ? LATIN[FOREIGN.indexOf(plain)] : plain
 }
 
+/** For each character of the plain text, where its original starts and ends. Invisible ones go with the one before. */
+function traceOrigins (text) {
+  const origins = []
+  let start = 0
+  for (const character of text) {
+    const { length } = plainFormOf(character)
+    const end = start + character.length
+    if (length === 0 && origins.length > 0) origins.at(-1).end = end
+    for (let index = 0; index < length; index++) origins.push({ start, end })
+    start = end
+  }
+  return origins
+}
+
 /**
  * Text as a reader sees it: lower case, with no accents, invisible characters or fancy digits.
  * `spanOf` turns a range of the plain text back into the range of the original that it came from.
  */
 export function toPlainText (text) {
-  const starts = []
-  const ends = []
-  let plain = ''
-  let offset = 0
-  for (const character of text) {
-    const form = plainFormOf(character)
-    const end = offset + character.length
-    if (form === '' && ends.length > 0) ends[ends.length - 1] = end
-    for (let index = 0; index < form.length; index++) {
-      starts.push(offset)
-      ends.push(end)
-    }
-    plain += form
-    offset = end
+  let origins
+  function spanOf ({ start, end }) {
+    origins ??= traceOrigins(text)
+    return { start: origins[start].start, end: origins[end - 1].end }
   }
-  return { plain, spanOf: ({ start, end }) => ({ start: starts[start], end: ends[end - 1] }) }
+  return { plain: text.replace(BEYOND_ASCII, plainFormOf).toLowerCase(), spanOf }
 }
 
 /** Whether a reader would see nothing at all. */

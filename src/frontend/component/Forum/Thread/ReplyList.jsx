@@ -1,4 +1,4 @@
-import { useEffect, useImperativeHandle, useState } from 'react'
+import { memo, useEffect, useImperativeHandle, useState } from 'react'
 import { countOf } from '../../../../shared/text.js'
 import { Badge, Button, Column, Row, Txt } from '../../Common/index.js'
 import { PagedList } from '../PagedList.jsx'
@@ -8,7 +8,7 @@ import { createScroller } from './scroller.js'
 import { useReadMark } from './useReading.js'
 
 /** The opening post and the replies under it. `ref.showEnd()` scrolls to the newest reply. */
-export function ReplyList ({ ref, thread, reading, onPull, ...handlers }) {
+export const ReplyList = memo(function ReplyList ({ ref, thread, reading, onPull, ...handlers }) {
   const { replies, firstNew, goal, jumpToLatest } = reading
   const { acceptedReply, replyCount } = thread
   const noteSeen = useReadMark(thread)
@@ -56,4 +56,4 @@ export function ReplyList ({ ref, thread, reading, onPull, ...handlers }) {
       onViewableItemsChanged={noteSeen}
     />
   )
-}
+})
