@@ -29,7 +29,7 @@ export function useGroceryPlan (linkedId) {
   const purchases = useRecordsBy('adjustments', 'groceryPlanId', id)
 
   return useMemo(() => {
-    const plan = record ?? newPlan(period, today)
+    const plan = record ?? newPlan(period, items.length > 0 ? period.start : today)
     const totals = planTotals(plan, items, sumBy(purchases, purchase => purchase.amount))
     return { ...plan, id, period, started: record !== undefined, items, totals, debtId: purchases[0]?.debtId }
   }, [id, period, record, items, purchases, today])

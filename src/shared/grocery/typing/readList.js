@@ -20,6 +20,7 @@ const BULLETS = new RegExp(`^(?:${BULLET.source}){1,4}`, 'iu')
 // Whole words where it can. Half a name's length, since an emoji takes two places.
 const NAME_SIZED_PARTS = new RegExp(`\\S.{0,${LONGEST_NAME / 2 - 1}}(?= |$)|\\S{1,${LONGEST_NAME / 2}}`, 'gu')
 const LONGEST_WRITTEN_LINE = 300
+const LONGEST_RUN_OF_ITEMS = 3000
 
 const HEADINGS = new Map([
   ...CATEGORIES.map(category => [nameKey(CATEGORY_LABELS[category]), category]),
@@ -30,7 +31,7 @@ const cleanLine = line => tidyText(line.replace(/\s/g, ' ').replace(INVISIBLE, '
 
 /** "bigas, itlog at mantika" is three items; "gatas, yung maliit" and "bigas, 2 kg" are one. */
 function splitItems (line, context) {
-  if (findKnown(line, context.memory)) return [line]
+  if (line.length > LONGEST_RUN_OF_ITEMS || findKnown(line, context.memory)) return [line]
   const [first, ...rest] = line.split(SEPARATOR)
   const items = [first]
   for (let index = 0; index < rest.length; index += 2) {
