@@ -1,16 +1,19 @@
 import { STRATEGIES } from '../debts/projection.js'
 import { debtSchema } from '../debts/records.js'
-import { centavos, day, instant, oneOf, recordId, shape } from '../records/fields.js'
+import { centavos, day, instant, oneOf, recordId, shape, wholeNumber } from '../records/fields.js'
+
+// Unpaid interest can carry a balance past the most that anyone may type.
+const derivedAmount = () => wholeNumber(0, Number.MAX_SAFE_INTEGER).required()
 
 const positionSchema = shape({
   planId: recordId().required(),
   // Not a parent: deleting a debt must not rewrite what was planned for the others.
   debtId: recordId().required(),
   day: day().required(),
-  balance: centavos(1).required(),
-  overdue: centavos().required(),
+  balance: derivedAmount(),
+  overdue: derivedAmount(),
   ...debtSchema.pick(['monthlyRatePct', 'minPayment', 'dueDay', 'schedule']).fields,
-  firstDue: shape({ day: day().required(), left: centavos().required(), interest: centavos().required() }).required()
+  firstDue: shape({ day: day().required(), left: derivedAmount(), interest: derivedAmount() }).required()
 })
 
 // The whole schedule follows from the positions and the two choices, so freezing them freezes it.

@@ -2,7 +2,7 @@ import { useDeferredValue, useMemo, useState } from 'react'
 import { View } from 'react-native'
 import { formatMoney } from '../../../shared/money.js'
 import { MINIMUMS_ONLY, buildRoadmap, monthAfterThirteenthPay, savingOver } from '../../../shared/roadmap/roadmap.js'
-import { describeEnd, describeSaving } from '../../../shared/roadmap/wording.js'
+import { describeEnd, describeSaving, describeWait } from '../../../shared/roadmap/wording.js'
 import { Card, Notice, Section, Segments, Txt } from '../Common/index.js'
 import { ExtraAmountField, useExtraAmount } from './ExtraAmountField.jsx'
 
@@ -26,7 +26,7 @@ function Outcome ({ course, way, amount }) {
 
   if (!faster.freeOn) return <Notice tone='warning' title='Not enough yet'>{paying}, it still has no end within 30 years. Try a larger amount.</Notice>
   const saving = savingOver(course, faster)
-  const gain = saving ? describeSaving(saving) : 'it comes to an end'
+  const gain = saving ? describeSaving(saving) : `it ends ${describeWait(course.position.day, faster.freeOn)}`
   if (!gain) return <Notice tone='muted' title={`Still paid off in ${describeEnd(faster)}`}>{paying}, the month and the interest stay the same.</Notice>
   return <Notice tone='good' title={`Paid off in ${describeEnd(faster)}`}>{paying}: {gain}.</Notice>
 }
