@@ -1,5 +1,4 @@
 // A derived debt: the stored record plus everything that follows from its entries. None of it is ever synced.
-import { addMonths, monthOf } from '../calendar.js'
 import { sumBy } from '../money.js'
 import { describeDue, upcomingDues } from './dues.js'
 import { runLedger } from './ledger.js'
@@ -33,26 +32,14 @@ function paidOffDay (entries) {
   return entries[index].day
 }
 
+/** The oldest uncovered due, and how many dues are covered, those paid early included. */
 function outlookOf (debt) {
-  let interestAhead = 0
-  let coveredAhead = 0
-  let nextUpcoming
+  let coveredDueCount = debt.pastDues.length - debt.unpaidDues.length
   for (const due of upcomingDues(debt)) {
-    if (due.left > 0) {
-      nextUpcoming = due
-      break
-    }
-    interestAhead += due.interest
-    coveredAhead++
+    if (due.left > 0) return { coveredDueCount, nextDue: debt.unpaidDues[0] ?? due }
+    coveredDueCount++
   }
-  const month = monthOf(debt.today)
-  const interestDays = [month, addMonths(month, 1)].flatMap(debt.ledger.schedule.interestIn)
-  return {
-    nextDue: debt.unpaidDues[0] ?? nextUpcoming,
-    interestAhead,
-    coveredDueCount: debt.pastDues.length - debt.unpaidDues.length + coveredAhead,
-    nextInterestOn: interestDays.find(({ day }) => day > debt.today)?.day
-  }
+  return { coveredDueCount, nextDue: debt.unpaidDues[0] }
 }
 
 export function deriveDebt (record, entryRecords, today) {

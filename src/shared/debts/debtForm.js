@@ -4,33 +4,10 @@ import { MAX_CENTAVOS } from '../money.js'
 import { periodOf } from '../periods.js'
 import { centavos, day, shape, wholeNumber } from '../records/fields.js'
 import { entryChange } from './changes.js'
+import { refuseFuture, refuseTooFar } from './dateChecks.js'
+import { DEBT_KINDS, isRevolving, kindOf } from './kinds.js'
 import { debtSchema } from './records.js'
 import { frequencyOf, instalmentOf, monthlyEquivalent, termsOf } from './terms.js'
-
-export const PAYDAYS = { dueDay: 15, secondDay: 30 }
-const MONTHLY = { every: 'month', inFull: false }
-
-/** The familiar kinds of debt. `interest` is 'rate', 'included' or 'unknown'. */
-export const DEBT_KINDS = {
-  app: { type: 'online_app', schedule: MONTHLY, charges: { interest: 'included', monthlyRatePct: '0' } },
-  card: { type: 'bank_card', schedule: MONTHLY, charges: { interest: 'rate', monthlyRatePct: '3' } },
-  loan: { type: 'bank_loan', schedule: MONTHLY, charges: { interest: 'rate', monthlyRatePct: undefined } },
-  fiveSix: { type: 'informal', schedule: { every: 'day', inFull: false }, charges: { interest: 'included', monthlyRatePct: '0' } },
-  tab: { type: 'store_credit', schedule: { every: 'halfMonth', inFull: true, ...PAYDAYS }, charges: { interest: 'rate', monthlyRatePct: '0' } },
-  family: { type: 'informal', schedule: MONTHLY, charges: { interest: 'rate', monthlyRatePct: '0' } },
-  other: { type: 'other', schedule: MONTHLY, charges: { interest: 'rate', monthlyRatePct: undefined } }
-}
-
-const KIND_BY_TYPE = { online_app: 'app', bank_card: 'card', bank_loan: 'loan', informal: 'family', store_credit: 'tab', other: 'other' }
-
-/** A record need not name its kind. */
-export function kindOf (debt) {
-  if (DEBT_KINDS[debt.kind]?.type === debt.type) return debt.kind
-  return debt.type === 'informal' && debt.interestIncluded ? 'fiveSix' : KIND_BY_TYPE[debt.type]
-}
-
-/** Cards and tabs grow with purchases, and may start from nothing. */
-export const isRevolving = type => type === 'bank_card' || type === 'store_credit'
 
 export const asksInstalment = ({ every, inFull }) => every !== 'once' && !inFull
 export const asksDueDay = ({ every }) => every === 'month' || every === 'halfMonth'
@@ -139,14 +116,14 @@ export function debtEditChanges (debt, values, { shownBalance, statementId, now 
 export function findDebtProblems (values, today) {
   const { type, originalAmount, minPayment } = newDebtData(values, today)
   const { borrowedOn, dueOn, firstDueOn, amountReceived } = values
-  const BEFORE_BORROWED = 'This is before the date borrowed.'
+  const refuseDue = day => (day < borrowedOn ? 'This is before the date borrowed.' : refuseTooFar(day, today))
   return {
     originalAmount: originalAmount === 0 && !isRevolving(type) && 'Enter the amount that you borrowed.',
     instalment: minPayment > MAX_CENTAVOS && 'This adds up to more in a month than a debt can hold.',
     secondDay: values.every === 'halfMonth' && values.secondDay === values.dueDay && 'Choose two different days.',
-    borrowedOn: borrowedOn > today && 'Choose today or an earlier date.',
-    dueOn: dueOn < borrowedOn && BEFORE_BORROWED,
-    firstDueOn: firstDueOn < borrowedOn && BEFORE_BORROWED,
+    borrowedOn: refuseFuture(borrowedOn, today),
+    dueOn: refuseDue(dueOn),
+    firstDueOn: refuseDue(firstDueOn),
     amountReceived: amountReceived > originalAmount && 'This is more than the original amount.'
   }
 }

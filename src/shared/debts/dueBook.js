@@ -1,8 +1,10 @@
 // Which payment covers which due. The ledger walks a debt's history once and tells the book each event in turn.
 import { addDays, monthOf } from '../calendar.js'
+import { MAX_CENTAVOS } from '../money.js'
+import { monthlyInterest } from './rate.js'
 import { frequencyOf } from './terms.js'
 
-export const NOTHING_AHEAD = { paid: 0, interestBase: 0 }
+const NOTHING_AHEAD = { paid: 0, interestBase: 0 }
 
 /** A slot as a due: it asks for no more than was owed, beyond earlier dues, before its own payments. */
 export function dueFrom ({ day, instalment }, owedBeyondArrears, { paid, lastPaidOn }) {
@@ -23,6 +25,12 @@ export function openDueBook (record, schedule) {
   let oneOff
 
   const paidAhead = day => ahead.get(day) ?? NOTHING_AHEAD
+
+  /** A month's interest on what was owed before its due's early payments. It never takes a debt past the largest amount. */
+  function interestOn (owed, { ratePct, dueOn }) {
+    if (owed <= 0 || owed >= MAX_CENTAVOS) return 0
+    return Math.min(monthlyInterest(owed + paidAhead(dueOn).interestBase, ratePct), MAX_CENTAVOS - owed)
+  }
 
   function reduce (due, amount, day) {
     const taken = Math.min(amount, due.left)
@@ -107,5 +115,5 @@ export function openDueBook (record, schedule) {
     if (owed === 0) ahead.forEach(early => { early.interestBase = 0 })
   }
 
-  return { fallen, ahead, paidAhead, pay, fall, reach, fit }
+  return { fallen, ahead, paidAhead, interestOn, pay, fall, reach, fit }
 }

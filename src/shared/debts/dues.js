@@ -3,7 +3,6 @@ import { daysBetween } from '../calendar.js'
 import { sumBy } from '../money.js'
 import { periodHolds } from '../periods.js'
 import { dueFrom } from './dueBook.js'
-import { monthlyInterest } from './rate.js'
 
 function stateOf ({ day, left, paid }, today) {
   if (left === 0) return 'covered'
@@ -28,7 +27,7 @@ export function * upcomingDues (debt) {
   for (const event of schedule.eventsAfter(debt.today)) {
     if (owed <= 0 && event.day > paidAheadUntil) return
     if (event.ratePct) {
-      const charge = owed > 0 ? monthlyInterest(owed + book.paidAhead(event.dueOn).interestBase, event.ratePct) : 0
+      const charge = book.interestOn(owed, event)
       interest += charge
       owed += charge
       continue

@@ -1,7 +1,6 @@
 // A debt's history, worked out from its records: every entry with its running balance, and every due so far.
 import { monthOf } from '../calendar.js'
 import { openDueBook } from './dueBook.js'
-import { monthlyInterest } from './rate.js'
 import { scheduleOf } from './schedule.js'
 import { byRecording, postingOrder } from './timeline.js'
 
@@ -39,9 +38,10 @@ export function runLedger (record, sources, today) {
     entries.push({ key: record.id, kind, day, postedOn: day, amount: record.amount, record, change: 0, ...covered })
   }
 
-  function chargeInterest ({ day, ratePct, dueOn }) {
+  function chargeInterest (event) {
     if (balance <= 0) return
-    const estimate = monthlyInterest(balance + book.paidAhead(dueOn).interestBase, ratePct)
+    const { day, ratePct } = event
+    const estimate = book.interestOn(balance, event)
     const override = overrides.get(monthOf(day))
     const amount = override?.amount ?? estimate
     enter({ key: `interest:${day}`, kind: 'interest', day, postedOn: day, amount, estimate, ratePct, record: override }, amount)

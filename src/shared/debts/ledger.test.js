@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { debtRecord, openDebt, pesos } from '../../../test/support/debtBook.js'
+import { MAX_CENTAVOS } from '../money.js'
 import { interestOverrideChange } from './changes.js'
 import { balanceOn, deriveDebt, progressOf } from './debt.js'
-import { balanceThatMayHold, excessOf, paymentChanges } from './paying.js'
+import { balanceThatMayHold, outcomeOf, paymentChanges } from './paying.js'
 
 const interestOf = ({ entries }) => entries.filter(({ kind }) => kind === 'interest').map(({ day, amount }) => [day, amount])
 
@@ -67,13 +68,18 @@ test('a payment dated before a balance that was recorded first reduces it, unles
 
 test('an overpayment is measured on its own date, and two phones that overpay together keep both payments', () => {
   const { debt } = openDebt({ monthlyRatePct: '3' }).on('2027-01-21')
-  const excess = payment => excessOf(debt, paymentChanges(debt, { id: 'p', ...payment }, [debt.nextDue], 0))
+  const excess = payment => outcomeOf(debt, paymentChanges(debt, { id: 'p', ...payment }, [debt.nextDue], 0)).excess
   assert.equal(excess({ amount: pesos(12_000), paidOn: '2027-01-21' }), pesos(1700))
   assert.equal(excess({ amount: pesos(10_300), paidOn: '2027-01-21' }), 0)
   assert.equal(excess({ amount: pesos(10_300), paidOn: '2027-01-19' }), pesos(300))
 
   const both = openDebt().pay({ amount: pesos(6000) }).pay({ amount: pesos(6000) }).debt
   assert.deepEqual([both.balance, both.overpaid, both.payments.length], [0, pesos(2000), 2])
+})
+
+test('interest left to run for centuries stops at the largest amount', () => {
+  const { debt } = openDebt({ monthlyRatePct: '30', schedule: { every: 'once', dueOn: '2999-01-20' } }).on('2047-01-01')
+  assert.deepEqual([debt.balance, debt.nextDue.left], [MAX_CENTAVOS, MAX_CENTAVOS])
 })
 
 test('progress is rounded down and held to 0–100', () => {

@@ -1,5 +1,5 @@
 // The rules of the payment form.
-import { addDays } from '../calendar.js'
+import { addDays, isDay } from '../calendar.js'
 import { formatMoney, sumBy } from '../money.js'
 import { entryChange } from './changes.js'
 import { debtAfter } from './debt.js'
@@ -20,7 +20,7 @@ export function duesToChoose (debt, named) {
 
 /** The due on `day` and the uncovered ones after it, `count` in all. */
 export function duesFrom (debt, day, count = 1) {
-  if (!day) return []
+  if (!isDay(day)) return []
   if (count === 1) return duesBetween(debt, day, day)
   return uncoveredDues(debt, debt.unpaidDues.length + DUES_OFFERED + count).filter(due => due.day >= day).slice(0, count)
 }
@@ -62,10 +62,10 @@ export function paymentChanges (debt, { id, amount, eachOnItsDay, ...fields }, d
   return changes
 }
 
-/** How much too much these changes would take off the balance. An edit that lessens an overpayment passes. */
-export function excessOf (debt, changes) {
-  const { overpaid } = debtAfter(debt, changes)
-  return overpaid > debt.overpaid ? overpaid : 0
+/** By how much these changes would overpay the debt, and whether they clear it. An edit that lessens an overpayment passes. */
+export function outcomeOf (debt, changes) {
+  const { overpaid, balance } = debtAfter(debt, changes)
+  return { excess: overpaid > debt.overpaid ? overpaid : 0, clears: debt.balance > 0 && balance === 0 }
 }
 
 export const describeExcess = excess => `This exceeds balance by ${formatMoney(excess)}.`

@@ -4,7 +4,7 @@ import fc from 'fast-check'
 import { openDebt, pesos } from '../../../test/support/debtBook.js'
 import { addDays } from '../calendar.js'
 import { sumBy } from '../money.js'
-import { uncoveredDues } from './dues.js'
+import { duesBetween, uncoveredDues } from './dues.js'
 import { projectPayoff } from './projection.js'
 
 const CHECK_2 = { id: 'debt', balance: pesos(10_000), monthlyRatePct: '3', minPayment: pesos(1000) }
@@ -22,7 +22,7 @@ test("check 2: paying each due with the form's defaults follows the projection t
 
 test('interest still to fall on a due paid early is known ahead', () => {
   const { debt } = openDebt({ monthlyRatePct: '3' }).pay()
-  assert.deepEqual([debt.balance, debt.interestAhead, debt.nextDue.interest], [pesos(9000), pesos(300), pesos(279)])
+  assert.deepEqual([debt.balance, ...duesBetween(debt, '2027-01-01', '2027-02-28').map(due => due.interest)], [pesos(9000), pesos(300), pesos(279)])
 })
 
 const amount = fc.integer({ min: 1, max: pesos(3000) })

@@ -1,7 +1,7 @@
 import { centavos, clockTime, day, flag, instant, listOf, oneOf, recordId, shape, text, wholeNumber } from '../records/fields.js'
 import { RATE_RANGE_MESSAGE, isRate } from './rate.js'
 
-export const DEBT_TYPES = ['online_app', 'bank_card', 'bank_loan', 'informal', 'store_credit', 'other']
+const DEBT_TYPES = ['online_app', 'bank_card', 'bank_loan', 'informal', 'store_credit', 'other']
 const FREQUENCIES = ['month', 'halfMonth', 'week', 'day', 'once']
 const PAYMENT_METHODS = ['cash', 'gcash', 'maya', 'bank', 'counter', 'salary', 'other']
 const ADJUSTMENT_KINDS = ['penalty', 'fee', 'purchase', 'discount', 'extension']

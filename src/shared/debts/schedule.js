@@ -67,13 +67,14 @@ export function scheduleOf (record, extensions) {
   }
 
   const monthsWithMoves = extensions.map(({ dueOn }) => monthOf(dueOn))
+  const slotsAfterMoves = month =>
+    [...new Set([month, ...monthsWithMoves])].flatMap(unmovedSlotsIn).map(extended).filter(({ day }) => day.startsWith(month))
   const slotsByMonth = new Map()
 
   /** A month's slots, those from before the debt was added included. */
   function slotsIn (month) {
     if (!slotsByMonth.has(month)) {
-      const slots = [...new Set([month, ...monthsWithMoves])].flatMap(unmovedSlotsIn).map(extended)
-      slotsByMonth.set(month, mergeSameDay(slots.filter(({ day }) => day.startsWith(month))))
+      slotsByMonth.set(month, mergeSameDay(extensions.length > 0 ? slotsAfterMoves(month) : unmovedSlotsIn(month)))
     }
     return slotsByMonth.get(month)
   }
@@ -112,5 +113,5 @@ export function scheduleOf (record, extensions) {
     }
   }
 
-  return { slotsFrom, slotNamed, eventsBetween, interestIn, eventsAfter: day => eventsBetween(addDays(day, 1), end) }
+  return { slotsFrom, slotNamed, eventsBetween, eventsAfter: day => eventsBetween(addDays(day, 1), end) }
 }

@@ -1,7 +1,7 @@
 import {
   mdiAccountHeartOutline, mdiBankOutline, mdiCashMultiple, mdiCellphone, mdiCreditCardOutline, mdiMotorbike, mdiStorefrontOutline
 } from '@mdi/js'
-import { kindOf } from '../../../shared/debts/debtForm.js'
+import { kindOf } from '../../../shared/debts/kinds.js'
 import { TYPE_LABELS } from '../../../shared/debts/labels.js'
 
 export const KIND_OPTIONS = [

@@ -2,18 +2,30 @@ import { mdiCalendarBlankOutline, mdiClockAlertOutline } from '@mdi/js'
 import { memo } from 'react'
 import { describeWhenDue } from '../../../../shared/debts/dueRows.js'
 import { formatMoney } from '../../../../shared/money.js'
-import { Badge, Button, ListRow, goTo } from '../../Common/index.js'
+import { Badge, Button, Column, ListRow, Row, Txt, goTo } from '../../Common/index.js'
 
-export function DueBadge ({ due, today }) {
+function DueBadge ({ due, today }) {
   const overdue = due.state === 'overdue'
   const calmTone = due.day === today ? 'warning' : 'muted'
   return <Badge tone={overdue ? 'danger' : calmTone} icon={overdue ? mdiClockAlertOutline : mdiCalendarBlankOutline}>{describeWhenDue(due, today)}</Badge>
 }
 
 /** What a row's amount is made of, when it is not simply one whole due. */
-export function describeRow ({ dues }) {
+function describeRow ({ dues }) {
   if (dues.length > 1) return `${dues.length} daily dues`
   return dues[0].paid > 0 ? `Partly paid: ${formatMoney(dues[0].paid)} so far` : undefined
+}
+
+export function DueAmount ({ row, detail = describeRow(row) }) {
+  return (
+    <Column gap='xs'>
+      <Row wrap style={{ rowGap: 0 }}>
+        <Txt variant='strong'>{formatMoney(row.left)}</Txt>
+        <DueBadge due={row.dues[0]} today={row.debt.today} />
+      </Row>
+      {detail ? <Txt variant='small' tone='muted'>{detail}</Txt> : null}
+    </Column>
+  )
 }
 
 /** Opens the payment form on a row's dues, or on none for a debt that has no row. */
@@ -23,16 +35,14 @@ export const openPayment = (debt, row) =>
 export const PayButton = ({ debt, row }) => <Button label={`Pay ${debt.lenderName}`} onPress={() => openPayment(debt, row)}>Pay</Button>
 
 export const DueRow = memo(function DueRow ({ row }) {
-  const { debt, dues, left } = row
+  const { debt } = row
   return (
     <ListRow
       title={debt.lenderName}
-      subtitle={describeRow(row)}
-      value={formatMoney(left)}
       trailing={<PayButton debt={debt} row={row} />}
       onPress={() => goTo('DebtDetail', { debtId: debt.id })}
     >
-      <DueBadge due={dues[0]} today={debt.today} />
+      <DueAmount row={row} />
     </ListRow>
   )
 }, (before, after) => before.row.debt === after.row.debt && before.row.key === after.row.key && before.row.left === after.row.left)

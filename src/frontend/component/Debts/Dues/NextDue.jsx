@@ -2,8 +2,8 @@ import { mdiArchiveOutline } from '@mdi/js'
 import { nextDueRow } from '../../../../shared/debts/dueRows.js'
 import { formatMoney } from '../../../../shared/money.js'
 import { icons } from '../../../theme/icons.js'
-import { Badge, Column, Row, Txt } from '../../Common/index.js'
-import { DueBadge, describeRow } from './DueRow.jsx'
+import { Badge } from '../../Common/index.js'
+import { DueAmount } from './DueRow.jsx'
 
 /** Where a debt stands, in one line: paid, archived, or what it asks for next. */
 export function NextDue ({ debt }) {
@@ -11,15 +11,5 @@ export function NextDue ({ debt }) {
   if (debt.status === 'paid') return <Badge tone='good' icon={icons.done}>Paid</Badge>
   const row = nextDueRow(debt)
   if (!row) return <Badge>No due date</Badge>
-
-  const detail = debt.overdueAmount > row.left ? `${formatMoney(debt.overdueAmount)} overdue in all` : describeRow(row)
-  return (
-    <Column gap='xs'>
-      <Row wrap>
-        <Txt variant='strong'>{formatMoney(row.left)}</Txt>
-        <DueBadge due={row.dues[0]} today={debt.today} />
-      </Row>
-      {detail ? <Txt variant='small' tone='muted'>{detail}</Txt> : null}
-    </Column>
-  )
+  return <DueAmount row={row} detail={debt.overdueAmount > row.left ? `${formatMoney(debt.overdueAmount)} overdue in all` : undefined} />
 }

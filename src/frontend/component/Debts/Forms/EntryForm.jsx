@@ -1,4 +1,5 @@
 import { useState } from 'react'
+import { refuseFuture } from '../../../../shared/debts/dateChecks.js'
 import { ENTRY_LABELS } from '../../../../shared/debts/labels.js'
 import { formatMoney } from '../../../../shared/money.js'
 import { useDebtActions } from '../../../hooks/useDebtActions.js'
@@ -21,8 +22,8 @@ function EntryEditor ({ debt, entry, kind, opened }) {
     schema,
     toData: values => ({ ...values, id, debtId: debt.id }),
     check (data) {
-      if (data.day > debt.today && data.day !== initial.day) return { day: 'Choose today or an earlier date.' }
-      return check?.(data, changes(data, now()))
+      const day = data.day !== initial.day && refuseFuture(data.day, debt.today)
+      return day ? { day } : check?.(data, changes(data, now()))
     },
     onSave (data) {
       showUndoBar(`${ENTRY_LABELS[data.kind ?? kind]} saved.`, save(changes(data, now())))

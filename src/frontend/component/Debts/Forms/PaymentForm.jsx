@@ -1,9 +1,10 @@
 import { StackActions, useNavigation } from '@react-navigation/native'
-import { useMemo, useState } from 'react'
+import { useMemo, useRef, useState } from 'react'
 import { entryChange } from '../../../../shared/debts/changes.js'
+import { refuseFuture } from '../../../../shared/debts/dateChecks.js'
 import { debtAfter } from '../../../../shared/debts/debt.js'
 import { ENTRY_LABELS } from '../../../../shared/debts/labels.js'
-import { describeExcess, duesFrom, excessOf, offeredAmount, paymentChanges } from '../../../../shared/debts/paying.js'
+import { describeExcess, duesFrom, offeredAmount, outcomeOf, paymentChanges } from '../../../../shared/debts/paying.js'
 import { paymentSchema } from '../../../../shared/debts/records.js'
 import { formatMoney } from '../../../../shared/money.js'
 import { useDebtActions } from '../../../hooks/useDebtActions.js'
@@ -14,11 +15,13 @@ import { DeleteEntryButton } from './DeleteEntryButton.jsx'
 import { MissingCharge } from './MissingCharge.jsx'
 import { paymentFields } from './paymentFields.js'
 
+const MOST_DUES_AHEAD = 31
+
 /** A link may name a due that has since been covered or moved. The form then starts at the next one. */
 function newPaymentValues (debt, link) {
   const [linked] = duesFrom(debt, link.dueOn)
   const dueOn = linked?.left > 0 ? linked.day : debt.nextDue?.day
-  const dues = duesFrom(debt, dueOn, Number(link.count) || 1)
+  const dues = duesFrom(debt, dueOn, Math.max(1, Math.min(Number(link.count) || 1, debt.unpaidDues.length + MOST_DUES_AHEAD)))
   const method = debt.payments.at(-1)?.record.method
   const amount = Number.isInteger(link.amount) ? Math.min(link.amount, debt.balance) : offeredAmount(debt, dues)
   return { amount, paidOn: debt.today, dueOn, count: Math.max(1, dues.length), alreadyCounted: false, method }
@@ -36,6 +39,8 @@ function PaymentEditor ({ debt, entry, link }) {
   const unpaid = useMemo(() => (entry ? debtAfter(debt, [{ collection: 'payments', id, deleted: true }]) : debt), [debt, entry, id])
   const fields = useMemo(() => paymentFields(unpaid, initial, entry?.record), [unpaid, initial, entry])
   const [excess, setExcess] = useState(0)
+  // What the check worked out, so that the save need not run the ledger again.
+  const checked = useRef(null)
 
   function changesFor ({ count, amountTyped, alreadyCounted, ...payment }) {
     const dues = count > 1 ? duesFrom(unpaid, payment.dueOn, count) : []
@@ -43,18 +48,20 @@ function PaymentEditor ({ debt, entry, link }) {
   }
 
   function check (_, values) {
-    if (values.paidOn > debt.today && values.paidOn !== initial.paidOn) return { paidOn: 'Choose today or an earlier date.' }
-    const found = excessOf(debt, changesFor(values))
-    setExcess(found)
-    return { amount: found > 0 && describeExcess(found) }
+    const paidOn = values.paidOn !== initial.paidOn && refuseFuture(values.paidOn, debt.today)
+    if (paidOn) return { paidOn }
+    const changes = changesFor(values)
+    const outcome = outcomeOf(debt, changes)
+    checked.current = { changes, ...outcome }
+    setExcess(outcome.excess)
+    return { amount: outcome.excess > 0 && describeExcess(outcome.excess) }
   }
 
   function onSave (_, values) {
-    const changes = changesFor(values)
-    // A tab that is settled every payday is no occasion.
-    const clears = debt.balance > 0 && !debt.schedule?.inFull && debtAfter(debt, changes).balance === 0
+    const { changes, clears } = checked.current
     showUndoBar(entry ? 'Payment changed.' : `${formatMoney(values.amount)} payment saved.`, save(changes))
-    if (clears) navigation.dispatch(StackActions.popTo('DebtDetail', { debtId: debt.id }))
+    // The detail celebrates a cleared debt. A tab that is settled every payday is no occasion.
+    if (clears && !debt.schedule?.inFull) navigation.dispatch(StackActions.popTo('DebtDetail', { debtId: debt.id }))
     else goBack()
   }
 

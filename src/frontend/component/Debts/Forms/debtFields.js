@@ -1,5 +1,6 @@
 import { formatWeekday } from '../../../../shared/calendar.js'
-import { DEBT_KINDS, PAYDAYS, asksDueDay, asksInstalment, isRevolving, termsDiffer } from '../../../../shared/debts/debtForm.js'
+import { asksDueDay, asksInstalment, termsDiffer } from '../../../../shared/debts/debtForm.js'
+import { DEBT_KINDS, PAYDAYS, isRevolving } from '../../../../shared/debts/kinds.js'
 import { readRate } from '../../../../shared/debts/rate.js'
 import { ReminderToggle } from '../../Reminders/ReminderToggle.jsx'
 import { KIND_OPTIONS, optionsFrom } from '../kinds.js'

@@ -2,8 +2,9 @@
 // its `title`, `about`, `fields`, `initial` values, `schema`, the `changes` that it saves, and any further `check`.
 import { formatNearDay } from '../../../../shared/calendar.js'
 import { entryChange, interestOverrideChange } from '../../../../shared/debts/changes.js'
+import { refuseTooFar } from '../../../../shared/debts/dateChecks.js'
 import { ENTRY_LABELS } from '../../../../shared/debts/labels.js'
-import { describeExcess, excessOf } from '../../../../shared/debts/paying.js'
+import { describeExcess, outcomeOf } from '../../../../shared/debts/paying.js'
 import { adjustmentSchema, interestOverrideSchema, statementSchema } from '../../../../shared/debts/records.js'
 import { formatMoney } from '../../../../shared/money.js'
 
@@ -22,7 +23,7 @@ function charge (debt, entry, kind) {
     changes: (values, now) => [entryChange(debt, 'adjustments', values, now)],
     check (values, changes) {
       if (values.amount === 0) return { amount: 'Enter an amount above ₱0.00.' }
-      const excess = values.kind === 'discount' ? excessOf(debt, changes) : 0
+      const excess = values.kind === 'discount' ? outcomeOf(debt, changes).excess : 0
       return { amount: excess > 0 && describeExcess(excess) }
     }
   }
@@ -44,7 +45,7 @@ function extension (debt, entry) {
       const fee = { id: `${id}:fee`, amount, paidOn: day, dueOn: movedTo, note: 'Extension fee' }
       return [entryChange(debt, 'adjustments', values, now), ...(feePaid ? [entryChange(debt, 'payments', fee, now + 1)] : [])]
     },
-    check: ({ movedTo }) => ({ movedTo: movedTo <= dueOn && `Choose a date after ${formatNearDay(dueOn, debt.today)}.` })
+    check: ({ movedTo }) => ({ movedTo: movedTo <= dueOn ? `Choose a date after ${formatNearDay(dueOn, debt.today)}.` : refuseTooFar(movedTo, debt.today) })
   }
 }
 

@@ -17,7 +17,7 @@ const styles = StyleSheet.create({ summary: { paddingHorizontal: space.lg, paddi
 export const DebtCard = memo(function DebtCard ({ debt }) {
   const summary = (
     <Column gap='xs' style={styles.summary}>
-      <DebtProgress debt={debt} />
+      <DebtProgress debt={debt} aside={debt.balance > 0 && describeTerms(debt)} />
       <Row>
         <Column grow><NextDue debt={debt} /></Column>
         {debt.status === 'active' && <PayButton debt={debt} row={nextDueRow(debt)} />}
@@ -25,7 +25,7 @@ export const DebtCard = memo(function DebtCard ({ debt }) {
     </Column>
   )
   return (
-    <UnfoldingRow icon={kindOptionOf(debt).icon} title={debt.lenderName} subtitle={describeTerms(debt)} value={formatMoney(debt.balance)} summary={summary}>
+    <UnfoldingRow icon={kindOptionOf(debt).icon} title={debt.lenderName} value={formatMoney(debt.balance)} summary={summary}>
       <Button kind='secondary' onPress={() => goTo('DebtDetail', { debtId: debt.id })}>History and details</Button>
       <Fact label='Original amount' value={formatMoney(debt.originalAmount)} />
       <Fact label='Interest' value={describeRate(debt)} />
