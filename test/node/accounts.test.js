@@ -14,7 +14,10 @@ test('each local name is one account, and only "moderator" moderates', async () 
   const [ana, again, moderator] = await Promise.all(['ana', 'ana', 'moderator'].map(server.signIn))
   assert.deepEqual(ana.user, { id: again.user.id, googleSubject: 'local:ana', displayName: 'ana', isModerator: false, deletionRequestedAt: null })
   assert.equal(moderator.user.isModerator, true)
-  assert.deepEqual((await ana.call('GET', '/account')).body, ana.user)
+
+  const members = Array(10).fill([ana, moderator]).flat()
+  const answers = await Promise.all(members.map(member => member.call('GET', '/account')))
+  assert.deepEqual(answers.map(answer => answer.body), members.map(member => member.user), 'simultaneous requests are not mixed up')
 })
 
 test('the sign-in method is told without the code', async () => {

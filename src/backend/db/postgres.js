@@ -9,6 +9,12 @@ const MIGRATION_LOCK = 0x61686f6e
 // The query in flight gets the same error and the pool replaces the connection. Unheard, it would end the process.
 const ignoreDroppedConnection = () => {}
 
+function setUpConnection (client) {
+  client.on('error', ignoreDroppedConnection)
+  // On large tables PostgreSQL would spend far longer compiling our short queries than running them.
+  return client.query('set jit = off')
+}
+
 async function connect (pool) {
   try {
     return await pool.connect()
@@ -42,9 +48,8 @@ const transactionOn = pool => async (work, options) => {
 }
 
 export async function openPostgres (connectionString, migrations) {
-  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT_MS, keepAlive: true })
+  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT_MS, keepAlive: true, onConnect: setUpConnection })
   pool.on('error', ignoreDroppedConnection)
-  pool.on('connect', client => client.on('error', ignoreDroppedConnection))
   await migrateInTurn(pool, migrations)
   const db = Object.assign(drizzle(pool), { transaction: transactionOn(pool) })
   return { db, close: () => pool.end() }

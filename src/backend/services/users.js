@@ -1,15 +1,30 @@
-import { eq, sql } from 'drizzle-orm'
+import { setImmediate as nextTurn } from 'node:timers/promises'
+import { sql } from 'drizzle-orm'
 import { prepared } from '../db/prepared.js'
 import { users } from '../db/schema/users.js'
 
 /** The display name of an account whose Google name is not known. */
 export const UNNAMED = 'Borrower'
 
-const selectUser = prepared('user_by_id', db => db.select().from(users).where(eq(users.id, sql.placeholder('id'))))
+const selectUsers = prepared('users_by_id', db => db.select().from(users).where(sql`${users.id} = any(${sql.placeholder('ids')}::uuid[])`))
 
+const waitingLookups = new WeakMap()
+
+function startLookup (db) {
+  const ids = []
+  const rows = nextTurn().then(() => {
+    waitingLookups.delete(db)
+    return selectUsers(db, { ids })
+  })
+  waitingLookups.set(db, { ids, rows })
+  return { ids, rows }
+}
+
+/** Requests that arrive together share one query. It starts after they all arrived, so no row is stale. */
 export async function findUser (db, id) {
-  const [user] = await selectUser(db, { id })
-  return user
+  const { ids, rows } = waitingLookups.get(db) ?? startLookup(db)
+  ids.push(id)
+  return (await rows).find(user => user.id === id)
 }
 
 /** The account of a confirmed identity, made on its first sign-in. */
