@@ -74,6 +74,7 @@ function PaymentEditor ({ debt, entry, link }) {
     form.setValues({})
   }
 
+  const exceeds = form.errors.amount === describeExcess(excess)
   const wholeBalance = !entry && debt.balance > 0 && form.values.amount !== debt.balance && (
     <Row><Chip onPress={() => form.setValues({ amount: debt.balance, amountTyped: true })}>Pay the whole balance</Chip></Row>
   )
@@ -83,7 +84,7 @@ function PaymentEditor ({ debt, entry, link }) {
       form={form}
       actions={entry && <DeleteEntryButton form={form} collection='payments' id={id} label='Delete payment' message='Payment deleted.' />}
       intro={<Hero label={`You owe ${debt.lenderName}`} figure={formatMoney(debt.balance)} />}
-      after={{ amount: excess > 0 && form.errors.amount === describeExcess(excess) ? <MissingCharge excess={excess} onAdd={addMissingCharge} /> : wholeBalance }}
+      after={{ amount: <>{wholeBalance}{exceeds && <MissingCharge excess={excess} onAdd={addMissingCharge} />}</> }}
     />
   )
 }
