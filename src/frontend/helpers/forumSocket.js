@@ -10,7 +10,7 @@ const SUSPENDED = 4403
  * `connected`, after which whatever was missed must be fetched, and `suspended`.
  * `getUrl` is asked before every attempt, because the address holds a token that lasts a minute.
  */
-export function openForumSocket ({ getUrl, onEvent, Socket = WebSocket, random = Math.random }) {
+export function openForumSocket ({ getUrl, onEvent, Socket = globalThis.WebSocket, random = Math.random }) {
   const watchers = new Map()
   let socket = null
   let timer = null
@@ -23,7 +23,7 @@ export function openForumSocket ({ getUrl, onEvent, Socket = WebSocket, random =
   }
 
   function send (message) {
-    if (socket?.readyState === Socket.OPEN) socket.send(JSON.stringify(message))
+    if (socket && socket.readyState === Socket.OPEN) socket.send(JSON.stringify(message))
   }
 
   // On a dead link the close event can take minutes to come, so we stop listening and do not wait for it.

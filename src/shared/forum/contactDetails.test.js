@@ -26,7 +26,7 @@ const BLOCKED = {
   'e-mail addresses': [
     'juan@example.com', 'JUAN.cruz+utang@example.com.ph', 'juan @ example.com', 'juan (at) example (dot) com', 'juan[at]example[.]org',
     'juan at gmail dot com', 'juan at gmail.com', 'juan at example dot com', 'juan＠example．com', 'juan@gmail', 'juan@example . com',
-    'juan_88 at yahoo', 'email ko juan at example.com', 'niño@example.museum'
+    'juan_88 at yahoo', 'email ko juan at example.com', 'niño@example.museum', 'j u a n @ g m a i l . c o m', 'juan@example,com'
   ]
 }
 
@@ -34,7 +34,7 @@ const ALLOWED = {
   amounts: [
     'utang ko ₱15,000.00', 'naging 9,171,234.00 na', '91,712,345.00', 'hulog ko 1500 2000 2500', 'mga 5000-10000 lang', '8000-9000 kada buwan',
     '950 950 1000', '900, 1000, 500', '500 o 950 1000 200', '5000 + 1500 + 2000', '+1500 2000 2500', '2 kilo @ 52.50', '950.50 12345', 'P917 P123 P4567',
-    'tawag sa 8000-9000', '6390 1500 2000', '9500 9500 50'
+    'tawag sa 8000-9000', '6390 1500 2000', '9500 9500 50', 'hulog 925 925 1850', '9999 1250 75'
   ],
   dates: ['due sa 2027-01-15', '09/15/2026 ang due', '09/15/2026 500', '09-15-26 15000', '2025-2026 pa ito', '09/15 - 10/15 500', '03/20/2026 09:30', '9/15/2026 750'],
   references: [

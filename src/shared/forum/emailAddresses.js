@@ -13,6 +13,7 @@ const atStart = pattern => new RegExp(`^(?:${pattern})`)
 const PLAIN_DOMAIN = atStart(`(?:${LABEL}\\.){1,4}[a-z]{2,24}\\b`)
 const KNOWN_DOMAIN = atStart(`(?:${LABEL}${ANY_DOT}){1,4}${ENDING}`)
 const SPELT_DOMAIN = atStart(`(?:${LABEL}${SPELT_DOT}){1,4}${ENDING}`)
+const BROKEN_DOMAIN = atStart(`(?:(?:[a-z0-9] ){2,30}\\. ?|${LABEL},)c ?o ?m\\b`)
 const PROVIDER_DOMAIN = atStart(`${PROVIDER}(?:${ANY_DOT}|[ ,]{0,2})com\\b(?:${ANY_DOT}ph\\b)?`)
 const PROVIDER_ALONE = atStart(`${PROVIDER}\\b`)
 
@@ -22,10 +23,10 @@ const MENTIONS_MAIL = /\be-?mail(?: (?:ko|mo|me|is|ay|sa|add|address)){0,3}\W{1,
 
 /** The ways that a domain may be written after this "at". The bare word is also Filipino for "and", so it needs more proof. */
 function domainShapes (at, mailbox, before) {
-  if (at[0] === '@') return [PLAIN_DOMAIN, KNOWN_DOMAIN, PROVIDER_DOMAIN, PROVIDER_ALONE]
+  if (at[0] === '@') return [PLAIN_DOMAIN, KNOWN_DOMAIN, BROKEN_DOMAIN, PROVIDER_DOMAIN, PROVIDER_ALONE]
   const isSign = at[1] !== undefined
   const isSurelyAnAddress = isSign || NOT_A_WORD.test(mailbox) || MENTIONS_MAIL.test(before)
-  return isSurelyAnAddress ? [KNOWN_DOMAIN, PROVIDER_DOMAIN, PROVIDER_ALONE] : [SPELT_DOMAIN, PROVIDER_DOMAIN]
+  return isSurelyAnAddress ? [KNOWN_DOMAIN, BROKEN_DOMAIN, PROVIDER_DOMAIN, PROVIDER_ALONE] : [SPELT_DOMAIN, PROVIDER_DOMAIN]
 }
 
 /** Ranges of plain text that hold an e-mail address. */

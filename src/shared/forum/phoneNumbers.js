@@ -19,6 +19,7 @@ const AFTER_CALL_WORD = /\b(?:tel|telepono|telephone|phone|landline|hotline|call
 const THREE_THREE_FOUR = /^\d{3}\D+\d{3}\D+\d{4}$/
 const NORTH_AMERICAN = /^(?:1[-. ]\(?)?[2-9]\d\d(?:\) ?|[-.])\d{3}[-. ]\d{4}$/
 const LOCAL_LANDLINE = /^[2-8]\d{2,3}[- ]?\d{4}$/
+const LISTED_AMOUNTS = /^[1-9]\d{0,5}[059](?:[ ,]+[1-9]\d{0,5}[05])+$/
 const ROUND_AMOUNTS = /^[1-9]\d{0,5}0(?:\D+(?:[1-9]\d{0,5}0|\d))+$/
 
 /** A full mobile number is always one. Shapes that other figures share are judged by how they are written and what precedes them. */
@@ -28,7 +29,7 @@ function isPhoneNumber ({ digits, written, before, isWholeRun }) {
 
   const standsOut = isWholeRun || written === digits || THREE_THREE_FOUR.test(written)
   const hasPhoneShape = DIALLED_IN_FULL.test(digits) ||
-    (standsOut && BARE_MOBILE.test(digits)) ||
+    (standsOut && BARE_MOBILE.test(digits) && !LISTED_AMOUNTS.test(written)) ||
     (isWholeRun && NORTH_AMERICAN.test(written)) ||
     (isWholeRun && LOCAL_LANDLINE.test(written) && AFTER_CALL_WORD.test(before))
   return hasPhoneShape && !ROUND_AMOUNTS.test(written) && !AFTER_REFERENCE_LABEL.test(before)
