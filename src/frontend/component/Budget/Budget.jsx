@@ -1,4 +1,4 @@
-import { memo, useCallback, useMemo } from 'react'
+import { memo, useDeferredValue, useMemo } from 'react'
 import { formatMoney } from '../../../shared/money.js'
 import { nextPeriod } from '../../../shared/periods.js'
 import { useBudget } from '../../hooks/useBudget.js'
@@ -13,7 +13,9 @@ import { LineRow } from './LineRow.jsx'
 import { GroceryRow, MinimumRow } from './LinkedRows.jsx'
 import { PeriodPicker, useShownPeriod } from './PeriodPicker.jsx'
 
-function Heading ({ title, note, total, newCategory, onAdd }) {
+const NO_ROWS = []
+
+function Heading ({ title, note, total, newLine }) {
   return (
     <Row gap='none' style={{ minHeight: sizes.touch }}>
       <Row grow spread wrap>
@@ -23,8 +25,8 @@ function Heading ({ title, note, total, newCategory, onAdd }) {
         </Column>
         <Txt variant='heading' tone='primary'>{formatMoney(total)}</Txt>
       </Row>
-      {newCategory
-        ? <IconButton icon={icons.add} label={`Add to ${title}`} onPress={() => onAdd(newCategory)} />
+      {newLine
+        ? <IconButton icon={icons.add} label={`Add to ${title}`} onPress={() => goTo('BudgetLineForm', newLine)} />
         : <Column style={{ width: sizes.touch }} />}
     </Row>
   )
@@ -37,19 +39,21 @@ const ROW_BY_TYPE = {
   minimum: memo(MinimumRow)
 }
 
+function renderRow ({ item: { type, ...row } }) {
+  const BudgetRow = ROW_BY_TYPE[type]
+  return <BudgetRow {...row} />
+}
+
 export default function Budget ({ navigation, route: { params } }) {
   const shown = useShownPeriod(params)
   const { period, day } = shown
   const budget = useBudget(period)
   const nextBudget = useBudget(nextPeriod(period))
-  const rows = useMemo(() => budgetRows(budget, nextBudget), [budget, nextBudget])
+  // The figure is drawn first and the rows a moment later.
+  const rows = useDeferredValue(useMemo(() => budgetRows(budget, nextBudget, day), [budget, nextBudget, day]), NO_ROWS)
   const tappedBill = params?.billId && budget.occurrences.find(({ lineId, date }) => lineId === params.billId && date === params.day)
 
-  const add = useCallback(category => goTo('BudgetLineForm', { category, day }), [day])
-  const renderItem = useCallback(({ item: { type, ...row } }) => {
-    const BudgetRow = ROW_BY_TYPE[type]
-    return <BudgetRow {...row} onAdd={add} />
-  }, [add])
+  const add = category => goTo('BudgetLineForm', { category, day })
 
   return (
     <Screen
@@ -60,7 +64,7 @@ export default function Budget ({ navigation, route: { params } }) {
     >
       <List
         data={rows}
-        renderItem={renderItem}
+        renderItem={renderRow}
         ListHeaderComponent={
           <Column gap='md'>
             <PeriodPicker shown={shown} />

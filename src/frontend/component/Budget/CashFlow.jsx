@@ -1,4 +1,4 @@
-import { useMemo } from 'react'
+import { memo, useDeferredValue, useMemo } from 'react'
 import { formatShortDay, formatShortMonth } from '../../../shared/calendar.js'
 import { formatMoney } from '../../../shared/money.js'
 import { formatPeriod, periodsUpTo } from '../../../shared/periods.js'
@@ -39,7 +39,7 @@ function Breakdown ({ budget }) {
   )
 }
 
-function RoomLine ({ period }) {
+const RoomLine = memo(function RoomLine ({ period }) {
   const { colors } = useTheme()
   const periods = useMemo(() => periodsUpTo(period, PERIODS_CHARTED), [period])
   const budgets = useBudgets(periods)
@@ -58,12 +58,13 @@ function RoomLine ({ period }) {
       </Card>
     </Section>
   )
-}
+})
 
 export default function CashFlow ({ route }) {
   const shown = useShownPeriod(route.params)
   const { period, day } = shown
   const budget = useBudget(period)
+  const chartedPeriod = useDeferredValue(period)
   return (
     <Screen title='Cash flow'>
       <PeriodPicker shown={shown} />
@@ -74,7 +75,7 @@ export default function CashFlow ({ route }) {
           <Button onPress={() => goTo('BudgetLineForm', { category: 'income', day })}>Add your income</Button>
         </EmptyState>
       )}
-      <AfterPaint><RoomLine period={period} /></AfterPaint>
+      <AfterPaint><RoomLine period={chartedPeriod} /></AfterPaint>
     </Screen>
   )
 }

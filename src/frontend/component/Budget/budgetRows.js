@@ -1,6 +1,6 @@
 import { EXPENSE_CATEGORIES } from '../../../shared/budget/records.js'
 
-const heading = (title, total, newCategory) => ({ type: 'heading', id: title, title, total, newCategory })
+const heading = (title, total, newLine) => ({ type: 'heading', id: title, title, total, newLine })
 
 const minimumRows = ({ period, debtMinimums }, isAhead) =>
   debtMinimums.map(minimum => ({ type: 'minimum', id: `${period.start}:${minimum.debt.id}`, minimum, isAhead }))
@@ -11,18 +11,18 @@ function rowsAhead (next) {
   return [{ ...heading(`Due next ${next.period.kind}`, next.minimums), note: 'Not counted above' }, ...minimumRows(next, true)]
 }
 
-/** A budget as one flat list of headings and rows, so that a long one draws only what is in view. */
-export function budgetRows (budget, next) {
+/** A budget as one flat list of headings and rows, so that a long one draws only what is in view. New lines start on `day`. */
+export function budgetRows (budget, next, day) {
   const linesIn = categories => budget.occurrences
     .filter(({ category }) => categories.includes(category))
     .map(occurrence => ({ type: 'line', id: occurrence.key, occurrence }))
 
   return [
-    heading('Income', budget.income, 'income'),
+    heading('Income', budget.income, { category: 'income', day }),
     ...linesIn(['income']),
-    heading('Savings', budget.savings, 'savings'),
+    heading('Savings', budget.savings, { category: 'savings', day }),
     ...linesIn(['savings']),
-    heading('Expenses', budget.expenses, 'household'),
+    heading('Expenses', budget.expenses, { category: 'household', day }),
     { type: 'groceries', id: 'groceries', groceryLine: budget.groceryLine },
     ...linesIn(EXPENSE_CATEGORIES),
     heading('Debt minimums', budget.minimums),
