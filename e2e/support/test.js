@@ -7,7 +7,10 @@ export * from './phone.js'
 
 /** `server` is the real one, shared by a worker's tests. `openPhone(options)` is described in phone.js. */
 export const test = base.extend({
-  server: [async ({ browserName }, use) => {
+  // A file that sets this gets a server of its own.
+  serverName: ['shared', { scope: 'worker', option: true }],
+
+  server: [async ({ serverName }, use) => {
     const server = await spawnServer()
     await use(server)
     await server.stop()

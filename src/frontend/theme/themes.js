@@ -68,4 +68,4 @@ export const darkTheme = {
 }
 
 /** For whatever sits on a navy bar or card, in either mode. */
-export const navyTheme = { ...darkTheme, colors: { ...darkTheme.colors, panel: '#46559B' } }
+export const navyTheme = { ...darkTheme, colors: { ...darkTheme.colors, panel: '#3B4A8F' } }

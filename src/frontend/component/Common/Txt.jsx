@@ -7,7 +7,7 @@ const TONES = ['text', 'muted', 'primary', 'onPrimary', 'onBar', 'out', 'in', 'g
 const useStyles = themedStyles(({ colors, type }) => ({
   ...type,
   ...Object.fromEntries(TONES.map(tone => [tone, { color: colors[tone] }])),
-  base: { flexShrink: 1, fontVariant: ['tabular-nums'] },
+  base: { flexShrink: 1, minWidth: 0, fontVariant: ['tabular-nums'] },
   centered: { textAlign: 'center' },
   grow: { flex: 1 }
 }))

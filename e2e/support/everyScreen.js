@@ -1,0 +1,77 @@
+import { planIdOf } from '../../src/shared/grocery/plans.js'
+import { periodOf } from '../../src/shared/periods.js'
+import { buildSampleHousehold } from '../../src/shared/sample/household.js'
+import { joinForum } from './forum.js'
+import { todayOnPhone } from './phone.js'
+
+/** The `openPhone` options for an account with something on every screen, and each screen's address by its name. */
+export async function furnishEveryScreen (server) {
+  const today = todayOnPhone()
+  const draft = { collection: 'drafts', id: 'draft', data: { templateKey: 'request', title: 'Request', body: 'Dear [name of the lender]' } }
+  const records = [...buildSampleHousehold({ today }), draft]
+  const firstOf = collection => records.find(record => record.collection === collection).id
+  const debt = `/debts/${firstOf('debts')}`
+  const plan = `planId=${planIdOf(periodOf('cutoff', today))}`
+
+  const [asker, moderator] = [await joinForum(server), await joinForum(server, { name: 'moderator' })]
+  const thread = await asker.ask({ title: 'Paano makipag-usap sa collector?', body: 'Araw-araw silang tumatawag. Ano ang sinabi ninyo?' })
+  await moderator.ok('POST', '/replies', { threadId: thread.id, body: 'Humingi ka ng statement of account, at itala ang bawat tawag.' })
+  await moderator.ok('POST', '/reports', { targetType: 'thread', targetId: thread.id, reason: 'Spam' })
+  const { items: [lender] } = await moderator.ok('GET', '/lenders?q=digido')
+
+  return {
+    phone: { name: 'moderator', records, profile: { payFrequency: 'semimonthly' } },
+    addresses: {
+      Home: '/',
+      Debts: '/debts',
+      DuesBeforePayday: '/dues',
+      DebtForm: '/debt-form',
+      DebtDetail: debt,
+      DebtHistory: `${debt}/history`,
+      PaymentForm: `${debt}/payment`,
+      EntryForm: `${debt}/entry/penalty`,
+      DebtLog: `${debt}/log`,
+      LogForm: `${debt}/log-form`,
+      Roadmap: '/roadmap',
+      PayoffProgress: '/payoff',
+      Grocery: '/grocery',
+      GroceryAdd: `/grocery/add?${plan}`,
+      GroceryPaste: `/grocery/paste?${plan}`,
+      GroceryItem: `/grocery/item?${plan}`,
+      GroceryStaples: '/grocery/staples',
+      GroceryShop: `/grocery/shop?${plan}`,
+      GroceryFinish: `/grocery/finish?${plan}`,
+      GroceryInsights: `/grocery/insights?${plan}`,
+      GroceryPrices: '/grocery/prices',
+      GroceryPriceHistory: `/grocery/price-history?itemId=${firstOf('groceryItems')}`,
+      Budget: '/budget',
+      BudgetLineForm: '/budget-line?category=household',
+      CashFlow: '/cash-flow',
+      Habits: '/habits',
+      Forum: '/forum',
+      Thread: `/forum/threads/${thread.id}`,
+      ThreadForm: '/forum/write',
+      ForumProfile: '/forum/me',
+      BlockedMembers: '/forum/blocked',
+      Moderation: '/moderation',
+      LoanChecker: '/loan-checker',
+      Lender: `/loan-checker/${lender.id}`,
+      LenderForm: '/loan-checker/edit',
+      Documents: '/documents',
+      DocumentForm: '/documents/new',
+      DocumentEditor: '/documents/draft',
+      Help: '/help',
+      Disclaimers: '/disclaimers',
+      Settings: '/settings',
+      Profile: '/settings/profile',
+      AppLock: '/settings/lock',
+      ParkedRecords: '/settings/not-synced'
+    }
+  }
+}
+
+/** Opens an address and waits for what loads late: charts, forum pages and parts below the fold. */
+export async function visit (page, address) {
+  await page.goto(address, { waitUntil: 'networkidle' })
+  await page.getByRole('heading', { level: 1 }).waitFor()
+}
