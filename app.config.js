@@ -7,6 +7,30 @@ const googleSignIn = iosClientId
   ? [['@react-native-google-signin/google-signin', { iosUrlScheme: iosClientId.split('.').reverse().join('.') }]]
   : []
 
+// Expo's template and the libraries behind expo-notifications ask for these: storage, overlays, push and launcher badges.
+const UNUSED_PERMISSIONS = [
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.READ_APP_BADGE',
+  'com.google.android.c2dm.permission.RECEIVE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE'
+]
+
 export default {
   name: 'Ahon',
   slug: 'ahon',
@@ -21,13 +45,16 @@ export default {
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: NAVY },
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
-    blockedPermissions: ['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW'].map(name => `android.permission.${name}`)
+    blockedPermissions: UNUSED_PERMISSIONS
   },
   web: { output: 'single' },
   plugins: [
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: NAVY }],
     ['expo-local-authentication', { faceIDPermission: 'Ahon uses Face ID to unlock your records.' }],
     './plugins/withRoomForRecords.cjs',
+    // Listed first, so that it has the last word.
+    './plugins/withoutPush.cjs',
+    ['expo-notifications', { icon: './assets/mark.png', color: NAVY }],
     ...googleSignIn
   ]
 }

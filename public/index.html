@@ -10,6 +10,7 @@
     <style>
       html, body, #root { height: 100%; margin: 0; }
       body { overflow: hidden; background: #242F5C; }
+      ::selection { color: #FFFFFF; background: #1565C0; }
       #root { display: flex; }
       #root:empty { background: url(/icon.svg) center / 160px no-repeat; }
     </style>

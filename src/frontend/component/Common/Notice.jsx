@@ -8,7 +8,7 @@ import { Txt } from './Txt.jsx'
 const ICON_BY_TONE = { in: icons.info, muted: icons.info, good: icons.done, warning: icons.alert, danger: icons.alert }
 
 const useStyles = themedStyles(({ colors, radius, space }) => ({
-  notice: { padding: space.md, borderRadius: radius.card },
+  notice: { gap: space.xs, padding: space.md, borderRadius: radius.card },
   actions: { justifyContent: 'flex-end' },
   badge: { alignSelf: 'flex-start', maxWidth: '100%', paddingHorizontal: space.sm, paddingVertical: 3, borderRadius: radius.small },
   muted: { backgroundColor: colors.panel },
