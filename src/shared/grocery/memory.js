@@ -10,23 +10,28 @@ export const oldestFirst = plans =>
 const weightOf = item => (isPriced(item) ? 1 + Number(item.bought) : 0)
 
 /** An item as a fresh line for another list, with the price last paid as its estimate. */
-export const lineOf = item => ({
-  name: item.name, category: item.category, quantity: item.quantity, unit: item.unit, ...knownPriceOf(item), store: item.store
-})
+export function lineOf (item) {
+  const { name, category, quantity, unit, store } = item
+  const { price, priceFor } = knownPriceOf(item)
+  return { name, category, quantity, unit, price, priceFor, store }
+}
 
 /** Map of name key → the line as it was last bought, with the `times` it was listed; the most listed first. */
 export function rememberItems (planSummaries) {
   const seen = new Map()
   for (const { items } of oldestFirst(planSummaries)) {
     for (const item of items) {
-      const before = seen.get(keyOf(item))
-      const best = before && weightOf(before.best) > weightOf(item) ? before.best : item
-      seen.set(keyOf(item), { best, latest: item, times: (before?.times ?? 0) + 1 })
+      const key = keyOf(item)
+      if (!seen.has(key)) seen.set(key, { best: item, latest: item, times: 0 })
+      const entry = seen.get(key)
+      if (weightOf(item) >= weightOf(entry.best)) entry.best = item
+      entry.latest = item
+      entry.times += 1
     }
   }
   return new Map([...seen]
     .sort(([, left], [, right]) => right.times - left.times)
-    .map(([key, { best, latest, times }]) => [key, { ...lineOf(best), name: latest.name, category: latest.category, times }]))
+    .map(([key, { best, latest, times }]) => [key, Object.assign(lineOf(best), { name: latest.name, category: latest.category, times })]))
 }
 
 /** The list to copy into a period: the latest earlier one of its kind, else the latest of any kind. */

@@ -1,10 +1,15 @@
 // Prices really paid, by the kilo, litre or piece. An estimate is never history.
 import { oldestFirst } from './memory.js'
-import { keyOf, nameKey } from './names.js'
+import { keyOf } from './names.js'
 import { hasPricePaid, isWorth, unitPriceOf } from './pricing.js'
 import { priceUnitOf } from './units.js'
 
 const isComparable = item => hasPricePaid(item) && !isWorth(item)
+
+function addTo (groups, key, member) {
+  if (groups.has(key)) groups.get(key).push(member)
+  else groups.set(key, [member])
+}
 
 const paidByItems = new WeakMap()
 
@@ -12,7 +17,7 @@ const paidByItems = new WeakMap()
 function paidItemsOf (items) {
   if (!paidByItems.has(items)) {
     const paid = new Map()
-    for (const item of items.filter(isComparable)) paid.set(keyOf(item), [...(paid.get(keyOf(item)) ?? []), item])
+    for (const item of items.filter(isComparable)) addTo(paid, keyOf(item), item)
     paidByItems.set(items, paid)
   }
   return paidByItems.get(items)
@@ -23,7 +28,7 @@ const purchaseOf = (item, day) =>
 
 /** The store whose latest price is lowest, once two stores can be compared. */
 function cheapestOf (purchases) {
-  const latestByStore = new Map(purchases.filter(({ store }) => store).map(purchase => [nameKey(purchase.store), purchase]))
+  const latestByStore = new Map(purchases.filter(({ store }) => store).map(purchase => [keyOf({ name: purchase.store }), purchase]))
   if (latestByStore.size < 2) return undefined
   return [...latestByStore.values()].reduce((best, purchase) => (purchase.unitPrice < best.unitPrice ? purchase : best))
 }
@@ -39,7 +44,7 @@ function trendOf (key, all) {
 /** One item's `{ key, latest, purchases, change?, cheapest? }`, oldest purchase first; undefined if it was never priced. */
 export function priceTrend (key, planSummaries) {
   const purchases = oldestFirst(planSummaries).flatMap(({ items, shoppingDate }) =>
-    (paidItemsOf(items).get(key) ?? []).map(item => purchaseOf(item, shoppingDate)))
+    items.filter(item => keyOf(item) === key && isComparable(item)).map(item => purchaseOf(item, shoppingDate)))
   return purchases.length > 0 ? trendOf(key, purchases) : undefined
 }
 
@@ -47,10 +52,7 @@ export function priceTrend (key, planSummaries) {
 export function priceTrends (planSummaries) {
   const purchasesByKey = new Map()
   for (const { items, shoppingDate } of oldestFirst(planSummaries)) {
-    for (const item of items.filter(isComparable)) {
-      if (!purchasesByKey.has(keyOf(item))) purchasesByKey.set(keyOf(item), [])
-      purchasesByKey.get(keyOf(item)).push(purchaseOf(item, shoppingDate))
-    }
+    for (const item of items.filter(isComparable)) addTo(purchasesByKey, keyOf(item), purchaseOf(item, shoppingDate))
   }
   return [...purchasesByKey]
     .sort(([, left], [, right]) => right.length - left.length)

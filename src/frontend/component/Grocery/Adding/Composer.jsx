@@ -4,7 +4,7 @@ import { keyOf } from '../../../../shared/grocery/names.js'
 import { suggestItems } from '../../../../shared/grocery/suggestions.js'
 import { readLine } from '../../../../shared/grocery/typing/readLine.js'
 import { readList } from '../../../../shared/grocery/typing/readList.js'
-import { describeAmount } from '../../../../shared/grocery/wording.js'
+import { describeLineBriefly } from '../../../../shared/grocery/wording.js'
 import { countOf, tidyText } from '../../../../shared/text.js'
 import { useLineContext } from '../../../hooks/useGroceryHistory.js'
 import { icons } from '../../../theme/icons.js'
@@ -16,7 +16,9 @@ import { useTypedText } from './useTypedText.js'
 const NO_READINGS = []
 
 const styles = StyleSheet.create({
-  preview: { gap: 0, paddingVertical: space.sm },
+  // However large the text, the field must stay above the keyboard.
+  previewFrame: { flexGrow: 0, maxHeight: 128 },
+  preview: { gap: 0, paddingVertical: space.xs },
   strip: { flexGrow: 0 },
   chips: { columnGap: space.sm }
 })
@@ -24,12 +26,14 @@ const styles = StyleSheet.create({
 function Preview ({ readings, onSwap }) {
   const [{ item, other, problem }] = readings
   return (
-    <Card role='status' aria-label='Read as' style={styles.preview}>
-      {readings.length === 1
-        ? <Row><Reading item={item} problem={problem} /></Row>
-        : <Txt numberOfLines={3}>{countOf(readings.length, 'item')}: {readings.map(({ item }) => `${item.name} (${describeAmount(item)})`).join(', ')}</Txt>}
-      {readings.length === 1 && other && <SwapReading to={other} onPress={onSwap} />}
-    </Card>
+    <ScrollView tabIndex={0} keyboardShouldPersistTaps='always' style={styles.previewFrame}>
+      <Card role='status' aria-label='Read as' style={styles.preview}>
+        {readings.length === 1
+          ? <Row><Reading item={item} problem={problem} /></Row>
+          : <Txt>{countOf(readings.length, 'item')}: {readings.map(({ item }) => `${item.name} (${describeLineBriefly(item)})`).join(', ')}</Txt>}
+        {readings.length === 1 && other && <SwapReading to={other} onPress={onSwap} />}
+      </Card>
+    </ScrollView>
   )
 }
 

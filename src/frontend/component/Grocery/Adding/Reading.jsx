@@ -5,9 +5,10 @@ import { costOf, isPriced } from '../../../../shared/grocery/pricing.js'
 import { describeLine, describeUnitPrice } from '../../../../shared/grocery/wording.js'
 import { formatMoney } from '../../../../shared/money.js'
 import { Button, Row, Txt } from '../../Common/index.js'
+import { wordsColumn } from '../Parts/wordsColumn.js'
 
 const styles = StyleSheet.create({
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  words: wordsColumn,
   swap: { alignSelf: 'flex-start' }
 })
 

@@ -5,13 +5,14 @@ import { describeLineBriefly } from '../../../../shared/grocery/wording.js'
 import { formatMoney } from '../../../../shared/money.js'
 import { themedStyles } from '../../../styles/themedStyles.js'
 import { Card, Checkbox, Row, Touch, Txt } from '../../Common/index.js'
+import { wordsColumn } from '../Parts/wordsColumn.js'
 import { ItemDetail } from './ItemDetail.jsx'
 
 const useStyles = themedStyles(({ space }) => ({
   tick: { alignSelf: 'stretch', paddingLeft: space.md, paddingRight: space.sm },
   summary: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', alignContent: 'center', columnGap: space.sm, minHeight: 56, paddingVertical: space.sm, paddingRight: space.md },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
-  paid: { textAlign: 'right' }
+  words: wordsColumn,
+  cost: { marginLeft: 'auto', alignItems: 'flex-end' }
 }))
 
 function subtitleOf (item, finished) {
@@ -34,9 +35,9 @@ export const ItemRow = memo(function ItemRow ({ item, finished, actions }) {
             <Txt variant='small' tone='muted'>{subtitleOf(item, finished)}</Txt>
           </View>
           {counts && (
-            <View>
+            <View style={styles.cost}>
               <Txt variant='strong' tone={item.bought ? 'out' : 'text'}>{formatMoney(costOf(item))}</Txt>
-              {hasPricePaid(item) && <Txt variant='caption' tone='muted' style={styles.paid}>paid</Txt>}
+              {hasPricePaid(item) && <Txt variant='caption' tone='muted'>paid</Txt>}
             </View>
           )}
         </Touch>

@@ -7,12 +7,13 @@ import { formatMoney } from '../../../../shared/money.js'
 import { themedStyles } from '../../../styles/themedStyles.js'
 import { Checkbox, Icon, IconButton, Row, Touch, Txt } from '../../Common/index.js'
 import { lookOfChange } from '../Parts/PriceChange.jsx'
+import { wordsColumn } from '../Parts/wordsColumn.js'
 
 // Ticking, pricing and moving change no width or height here, so nothing shifts under the thumb.
 const useStyles = themedStyles(({ colors, radius, sizes, space }) => ({
   row: { borderRadius: radius.card, backgroundColor: colors.card },
   settled: { backgroundColor: colors.panel },
-  tick: { flexGrow: 1, flexShrink: 1, flexBasis: 120, gap: space.sm, minHeight: 60, paddingLeft: space.md, paddingVertical: space.sm },
+  tick: { ...wordsColumn, gap: space.sm, minHeight: 60, paddingLeft: space.md, paddingVertical: space.sm },
   words: { flex: 1 },
   struck: { textDecorationLine: 'line-through' },
   controls: { marginLeft: 'auto' },
@@ -50,7 +51,7 @@ export const ShopRow = memo(function ShopRow (props) {
       <Checkbox label={`${item.name}, ${describeAmount(item)}`} checked={item.bought} disabled={isMoved} onChange={bought => handlers.tick(item, bought)} style={styles.tick}>
         <View style={styles.words}>
           <Txt variant='strong' tone={isSettled ? 'muted' : 'text'} style={item.bought && styles.struck}>{item.name}</Txt>
-          <Txt variant='small' tone='muted' numberOfLines={1}>{describeLineBriefly(item)}{item.store ? ` · ${item.store}` : ''}</Txt>
+          <Txt variant='small' tone='muted'>{describeLineBriefly({ ...item, paid: undefined })}</Txt>
         </View>
       </Checkbox>
       <Row gap='none' style={styles.controls}>
