@@ -1,5 +1,5 @@
 import { mdiAccountCashOutline, mdiTrayArrowDown } from '@mdi/js'
-import { useMemo, useState } from 'react'
+import { memo, useMemo, useState } from 'react'
 import { listDebts } from '../../../../shared/debts/listing.js'
 import { useAccountValue } from '../../../hooks/useAccountValue.js'
 import { useDebts } from '../../../hooks/useDebts.js'
@@ -12,6 +12,15 @@ import { USUAL_VIEW, VIEW_GROUPS, describeFilters } from './listOptions.js'
 import { RecordPaymentButton } from './RecordPaymentButton.jsx'
 
 const drawCard = ({ item }) => <DebtCard debt={item} />
+
+const SearchRow = memo(function SearchRow ({ search, setSearch, setChoosing }) {
+  return (
+    <Row>
+      <Column grow><SearchField label='Search lenders' value={search} onChange={setSearch} /></Column>
+      <IconButton filled icon={icons.filter} label='Sort and filter' onPress={() => setChoosing(true)} />
+    </Row>
+  )
+})
 
 function NoneListed ({ debts, narrowed, onShowAll, onShowArchive }) {
   if (debts.length === 0) {
@@ -48,12 +57,7 @@ export default function Debts () {
   const header = (
     <Column>
       <DebtsSummary debts={debts} />
-      {debts.length > 0 && (
-        <Row>
-          <Column grow><SearchField label='Search lenders' value={search} onChange={setSearch} /></Column>
-          <IconButton filled icon={icons.filter} label='Sort and filter' onPress={() => setChoosing(true)} />
-        </Row>
-      )}
+      {debts.length > 0 && <SearchRow search={search} setSearch={setSearch} setChoosing={setChoosing} />}
       {filterWords ? <Row><Chip icon={icons.close} label={`Clear filter: ${filterWords}`} onPress={showAll}>{filterWords}</Chip></Row> : null}
     </Column>
   )
@@ -68,7 +72,7 @@ export default function Debts () {
 
   return (
     <Screen title='Debts' scroll={false} footer={footer}>
-      <List data={listed} renderItem={drawCard} initialNumToRender={3} ListHeaderComponent={header} ListEmptyComponent={empty} ListFooterComponent={exportAll} />
+      <List data={listed} renderItem={drawCard} initialNumToRender={2} maxToRenderPerBatch={2} windowSize={3} ListHeaderComponent={header} ListEmptyComponent={empty} ListFooterComponent={exportAll} />
       {choosing && <FilterSheet groups={VIEW_GROUPS} values={{ ...filters, order }} onChange={changeView} onClose={() => setChoosing(false)} />}
     </Screen>
   )

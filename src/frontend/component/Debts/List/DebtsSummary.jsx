@@ -1,8 +1,18 @@
 import { mdiCalendarClockOutline, mdiChartTimelineVariant } from '@mdi/js'
+import { memo } from 'react'
 import { totalOwed } from '../../../../shared/debts/debt.js'
 import { formatMoney, sumBy } from '../../../../shared/money.js'
 import { countOf } from '../../../../shared/text.js'
 import { Chip, Hero, Row, goTo } from '../../Common/index.js'
+
+const SummaryLinks = memo(function SummaryLinks () {
+  return (
+    <Row wrap style={{ rowGap: 0 }}>
+      <Chip icon={mdiCalendarClockOutline} label='Due before next payday' onPress={() => goTo('DuesBeforePayday')}>Before next payday</Chip>
+      <Chip icon={mdiChartTimelineVariant} label='Payoff progress' onPress={() => goTo('PayoffProgress')}>Progress</Chip>
+    </Row>
+  )
+})
 
 export function DebtsSummary ({ debts }) {
   const active = debts.filter(({ status }) => status === 'active')
@@ -15,12 +25,7 @@ export function DebtsSummary ({ debts }) {
   ]
   return (
     <Hero label='Total owed' figure={formatMoney(totalOwed(debts))} caption={caption.filter(Boolean).join(' · ')}>
-      {debts.length > 0 && (
-        <Row wrap style={{ rowGap: 0 }}>
-          <Chip icon={mdiCalendarClockOutline} label='Due before next payday' onPress={() => goTo('DuesBeforePayday')}>Before next payday</Chip>
-          <Chip icon={mdiChartTimelineVariant} label='Payoff progress' onPress={() => goTo('PayoffProgress')}>Progress</Chip>
-        </Row>
-      )}
+      {debts.length > 0 && <SummaryLinks />}
     </Hero>
   )
 }
