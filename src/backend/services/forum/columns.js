@@ -17,7 +17,7 @@ export const joinOpening = sql`join lateral (select * from forum_posts where thr
 export const joinFollow = viewer =>
   sql`left join lateral (select * from forum_follows where user_id = ${viewer.id} and thread_seq = t.seq limit 1) f on true`
 
-export const headColumns = viewer => sql`
+const headColumns = viewer => sql`
   p.id, p.status, ${isoTime(sql`p.created_at`)} as created_at,
   author.pseudonym, author.avatar_key, (p.author_id = ${viewer.id}) is true as is_mine`
 
