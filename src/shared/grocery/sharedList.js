@@ -53,6 +53,7 @@ export function readWrittenItem (line) {
   }
 }
 
-const TITLE_OR_TOTAL = new RegExp(`^(?:${TITLE}(?::| ?$)|${TOTAL}\\b[ :=-]*(?:₱|php|p)? ?[\\d,.]+$)`, 'i')
+const PERIOD = '[a-z]{3} (?:\\d{4}|\\d+ – [a-z]{3} \\d+)'
+const TITLE_OR_TOTAL = new RegExp(`^(?:${TITLE}:?(?: ${PERIOD})?|${TOTAL}[ :=-]*(?:₱|php|p)? ?[\\d,.]+)$`, 'i')
 
 export const isTitleOrTotal = line => TITLE_OR_TOTAL.test(line)

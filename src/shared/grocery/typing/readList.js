@@ -50,11 +50,16 @@ function readPiece (piece, context) {
   return piece.match(NAME_SIZED_PARTS).map(part => plainReading(part.trim(), 'It is too long for one item.', context.memory))
 }
 
-function readItems (line, context) {
+/** A heading files what follows it, but an amount by the day is baon wherever it stands. */
+const filed = (item, category) => (item && category && item.unit !== 'day' ? { ...item, category } : item)
+
+function readItems (line, category, context) {
   const written = line.length <= LONGEST_WRITTEN_LINE ? readWrittenItem(line) : undefined
-  const item = written && { ...written, category: findAlike(written.name, context.memory)?.category ?? 'food' }
+  const item = written && { ...written, category: category ?? findAlike(written.name, context.memory)?.category ?? 'food' }
   if (item && !findProblems(groceryLineSchema, item)) return [{ item }]
-  return splitItems(line.replace(BULLETS, '') || line, context).flatMap(piece => readPiece(piece, context))
+  return splitItems(line.replace(BULLETS, '') || line, context)
+    .flatMap(piece => readPiece(piece, context))
+    .map(({ item, other, problem }) => ({ item: filed(item, category), other: filed(other, category), problem }))
 }
 
 /** `{ readings, headings }`, a reading being what `readLine` gives; or `{ problem }` for a paste past the limits. */
@@ -71,8 +76,7 @@ export function readList (text, context) {
       headings.push(line)
       continue
     }
-    const filed = item => item && { ...item, category: category ?? item.category }
-    for (const { item, other, problem } of readItems(line, context)) readings.push({ item: filed(item), other: filed(other), problem })
+    readings.push(...readItems(line, category, context))
     if (readings.length > MOST_ITEMS) return { problem: `A paste can hold up to ${MOST_ITEMS} items. Paste it in parts.` }
   }
   return { readings, headings }

@@ -40,6 +40,11 @@ test('a category heading files what follows, and every other line is an item', (
     ['itlog baon', 'Sa palengke food', 'sibuyas food', 'wag kalimutan ang sukli food', '??? food'])
 })
 
+test('a line that only starts like a title keeps its items, and baon stays baon under any heading', () => {
+  assert.deepEqual(namesIn('Grocery list\nGrocery list: bigas, itlog'), ['Grocery list: bigas', 'itlog'])
+  assert.equal(itemsIn('Food:\nbaon 50 x 10')[0].category, 'baon')
+})
+
 test('a line too long for one name loses no word', () => {
   const line = 'pakibili na rin yung sinabi ko kahapon '.repeat(8).trim()
   assert.equal(namesIn(line).join(' '), line)

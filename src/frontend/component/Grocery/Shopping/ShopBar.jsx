@@ -2,15 +2,23 @@ import { useState } from 'react'
 import { View } from 'react-native'
 import { itemTotals } from '../../../../shared/grocery/totals.js'
 import { formatMoney } from '../../../../shared/money.js'
+import { textSize } from '../../../platform/textSize'
 import { themedStyles } from '../../../styles/themedStyles.js'
 import { navyTheme } from '../../../theme/themes.js'
 import { ThemeContext } from '../../../theme/useTheme.js'
 import { Button, Row, Touch, Txt, goTo } from '../../Common/index.js'
 import { LimitSheet } from '../Dialogs/LimitSheet.jsx'
 
+// The bar is always on screen, so its text grows only so far, or it would leave no room for the list.
+const LARGEST_SCALE = 1.3
+
+const capped = (size, line) => ({ fontSize: textSize(size, LARGEST_SCALE), lineHeight: textSize(line, LARGEST_SCALE) })
+
 const useStyles = themedStyles(({ colors, radius, space }) => ({
   bar: { columnGap: space.sm, paddingHorizontal: space.md, paddingVertical: space.xs, borderRadius: radius.card, backgroundColor: colors.bar },
-  cell: { flexGrow: 1 }
+  cell: { flexGrow: 1 },
+  label: capped(12, 16),
+  value: capped(17, 23)
 }))
 
 function Figure ({ label, value, tone = 'text', ...touch }) {
@@ -18,8 +26,8 @@ function Figure ({ label, value, tone = 'text', ...touch }) {
   const Box = touch.onPress ? Touch : View
   return (
     <Box style={styles.cell} {...touch}>
-      <Txt variant='caption' tone='muted' maxFontSizeMultiplier={1.5}>{label}</Txt>
-      <Txt variant='heading' tone={tone} maxFontSizeMultiplier={1.5}>{value}</Txt>
+      <Txt variant='caption' tone='muted' maxFontSizeMultiplier={LARGEST_SCALE} style={styles.label}>{label}</Txt>
+      <Txt variant='heading' tone={tone} maxFontSizeMultiplier={LARGEST_SCALE} style={styles.value}>{value}</Txt>
     </Box>
   )
 }
@@ -35,6 +43,7 @@ export function ShopBar ({ plan, left }) {
   const styles = useStyles()
   const [editingLimit, setEditingLimit] = useState(false)
   const { spent, toBuy } = plan.totals
+  const progress = `${itemTotals(plan.items).boughtCount} of ${plan.items.length} bought`
   return (
     <>
       <Row wrap gap='none' role='group' aria-label='Totals' style={styles.bar}>
@@ -45,7 +54,7 @@ export function ShopBar ({ plan, left }) {
         </ThemeContext>
       </Row>
       <Row spread>
-        <Txt variant='label' tone='muted' grow>{itemTotals(plan.items).boughtCount} of {plan.items.length} bought</Txt>
+        <Txt variant='label' tone='muted' grow>{progress}</Txt>
         <Button onPress={() => goTo('GroceryFinish', { planId: plan.id })}>Finish trip</Button>
       </Row>
       {editingLimit && <LimitSheet plan={plan} onClose={() => setEditingLimit(false)} />}
