@@ -27,7 +27,10 @@ export function openAccountStorage (accountKey) {
 
     async write (writes) {
       const transaction = (await opening).transaction(ROWS, 'readwrite')
-      const [applied] = await Promise.all([Promise.all(writes.map(write => apply(transaction.store, write))), transaction.done])
+      const applying = Promise.all(writes.map(write => apply(transaction.store, write)))
+      // With nothing to read back, the browser need not wait for the page to finish drawing.
+      if (!writes.some(({ yieldsTo }) => yieldsTo)) transaction.commit()
+      const [applied] = await Promise.all([applying, transaction.done])
       channel.postMessage(writes.filter((_, index) => applied[index]).map(({ yieldsTo, ...write }) => write))
     },
 

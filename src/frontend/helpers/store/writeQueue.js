@@ -1,8 +1,14 @@
+import { isAutomatic } from './changes.js'
 import { isNewerFromAnotherTab, isValueRow, readRow, rowKey } from './rows.js'
+
+/** A record that the borrower has just made here is the only one that no other tab can have a newer copy of. */
+const mayBeOutdated = (entry, replacedWriteId) => replacedWriteId !== undefined || !entry.unsent || isAutomatic(entry)
 
 function toWrite ({ key, row, replacedWriteId }) {
   const write = { key, text: row && JSON.stringify(row), replacedWriteId }
-  if (row && !isValueRow(row)) write.yieldsTo = storedText => isNewerFromAnotherTab(readRow(storedText), row, replacedWriteId)
+  if (row && !isValueRow(row) && mayBeOutdated(row, replacedWriteId)) {
+    write.yieldsTo = storedText => isNewerFromAnotherTab(readRow(storedText), row, replacedWriteId)
+  }
   return write
 }
 
