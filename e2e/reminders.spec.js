@@ -9,10 +9,19 @@ const BILL_TOMORROW = {
   data: budgetLine('recurring', 185_000, '2027-01-07', 'month', { label: 'Kuryente', isBill: true, reminderOn: true })
 }
 
-const shownTitles = page => page.evaluate(async () => {
-  const registration = await navigator.serviceWorker.ready
-  return (await registration.getNotifications()).map(({ title }) => title).sort()
-})
+async function shownTitles (page) {
+  // Showing takes the browser a moment, and a list read during it would prove nothing.
+  await page.waitForTimeout(500)
+  return page.evaluate(async () => {
+    const registration = await navigator.serviceWorker.ready
+    return (await registration.getNotifications()).map(({ title }) => title).sort()
+  })
+}
+
+async function jumpTo (page, dayAndTime) {
+  await page.clock.pauseAt(`${dayAndTime}+08:00`)
+  await page.clock.resume()
+}
 
 async function openAllowed (openPhone, options) {
   const page = await openPhone({ now: MORNING, permissions: ['notifications'], ...options })
@@ -65,7 +74,7 @@ test('opening three times after the set time shows nothing until tomorrow', asyn
 
 test('a bill’s reminder opens the bill, and marking it paid stops the next', async ({ openPhone }) => {
   const page = await openAllowed(openPhone, { records: [BILL_TOMORROW] })
-  await page.clock.fastForward('11:00')
+  await jumpTo(page, '2027-01-06T08:01:00')
   await expect.poll(() => shownTitles(page)).toHaveLength(1)
   await tapReminder(page)
   await expect(text(page, '₱1,850.00, due Jan 7, 2027.')).toBeVisible()
@@ -74,19 +83,19 @@ test('a bill’s reminder opens the bill, and marking it paid stops the next', a
   await expect(text(page, 'Due Jan 7 · paid')).toBeVisible()
 
   await page.clock.runFor(1000)
-  await page.clock.fastForward('24:00:00')
+  await jumpTo(page, '2027-01-07T08:01:00')
   expect(await shownTitles(page)).toEqual([])
 })
 
 test('signing out takes shown and pending reminders away', async ({ openPhone }) => {
   const page = await openAllowed(openPhone, { records: [DUE_TOMORROW] })
-  await page.clock.fastForward('11:00')
+  await jumpTo(page, '2027-01-06T08:01:00')
   await expect.poll(() => shownTitles(page)).toHaveLength(1)
   await button(page, 'Settings').first().click()
   await page.getByRole('button', { name: /^Sign out/ }).click()
   await button(page, 'Sign out').click()
   await expect.poll(() => shownTitles(page)).toEqual([])
-  await page.clock.fastForward('24:00:00')
+  await jumpTo(page, '2027-01-07T08:01:00')
   expect(await shownTitles(page)).toEqual([])
 })
 
