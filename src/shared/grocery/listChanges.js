@@ -11,7 +11,7 @@ export const itemChange = ({ id }, data) => ({ collection: 'groceryItems', id, d
 export const itemRemoval = ({ id }) => ({ collection: 'groceryItems', id, deleted: true })
 
 // Folding can lengthen a name, and an id holds 200 characters.
-export const stapleIdOf = line => Array.from(keyOf(line)).slice(0, 150).join('')
+const stapleIdOf = line => Array.from(keyOf(line)).slice(0, 150).join('')
 
 /** The id that any phone gives to a staple or copied item in a plan, so that two phones add it once. */
 export const derivedItemId = (planId, line) => `${planId}:${stapleIdOf(line)}`

@@ -6,7 +6,7 @@ import { PRICE_BASES } from './pricing.js'
 import { MAX_QUANTITY, UNIT_NAMES } from './units.js'
 
 export const LONGEST_NAME = 120
-export const LONGEST_STORE = 40
+const LONGEST_STORE = 40
 
 // What an item and a staple have in common. A price with no basis is for one unit.
 const lineFields = {
@@ -30,7 +30,7 @@ export const groceryPlanSchema = shape({
   receiptTotal: centavos()
 })
 
-export const groceryItemSchema = groceryLineSchema.shape({
+const groceryItemSchema = groceryLineSchema.shape({
   planId: recordId().required().test('plan', 'This is not a grocery list.', isPlanId),
   bought: flag().required(),
   carriedOver: flag()

@@ -14,7 +14,7 @@ const isUntouched = ({ updatedAt }) => updatedAt.startsWith('1970')
 export const tabsAndCards = debts => debts.filter(({ type, status }) => status !== 'archived' && DEBTS_FOR_GROCERIES.includes(type))
 
 /** The first later period whose trip is not finished, since a finished one would not count what it is given. */
-export function nextOpenPeriod (store, period) {
+function nextOpenPeriod (store, period) {
   let next = nextPeriod(period)
   while (store.get('groceryPlans', planIdOf(next))?.finished) next = nextPeriod(next)
   return next

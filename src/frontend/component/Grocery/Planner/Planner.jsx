@@ -65,7 +65,7 @@ export default function Planner ({ navigation, route }) {
 
   return (
     <Screen title='Grocery' scroll={false} actions={headerActions} footer={footer}>
-      <List data={rows} renderItem={renderItem} initialNumToRender={5} ListHeaderComponent={header} ListEmptyComponent={finished ? null : <EmptyList plan={plan} />} />
+      <List data={rows} renderItem={renderItem} initialNumToRender={4} ListHeaderComponent={header} ListEmptyComponent={finished ? null : <EmptyList plan={plan} />} />
       {menuOpen && <ListMenu plan={plan} onClose={() => setMenuOpen(false)} />}
     </Screen>
   )
