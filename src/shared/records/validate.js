@@ -1,6 +1,7 @@
 // The one check of a record, run by the phone on what it writes and by the server on what it is sent.
 import { COLLECTIONS } from './collections.js'
 import { findProblems } from './fields.js'
+import { quickCheckOf } from './quickCheck.js'
 
 export const MAX_RECORDS_A_PUSH = 500
 
@@ -11,6 +12,8 @@ const ISO_INSTANT = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(?:\.\d+)?(?:Z|[+-]\d\d:\d\d
 const LAST_INSTANT_MS = Date.UTC(9999, 0)
 // No control character or half of a pair, which a database would refuse or alter in a key.
 const IDENTIFIER = /^[^\p{Cc}\p{Cs}]{1,200}$/u
+
+const QUICK_CHECKS = new Map(Object.entries(COLLECTIONS).map(([name, { schema }]) => [name, quickCheckOf(schema)]))
 
 const isObject = value => typeof value === 'object' && value !== null && !Array.isArray(value)
 const isIdentifier = value => typeof value === 'string' && IDENTIFIER.test(value)
@@ -27,6 +30,7 @@ function findDataProblem (collection, data) {
   if (!isObject(data)) return 'The record has no data.'
   if (nestsDeeperThan(MAX_DATA_DEPTH, data)) return 'The record is nested too deeply.'
   if (JSON.stringify(data).length > MAX_DATA_CHARACTERS) return 'The record is too large.'
+  if (QUICK_CHECKS.get(collection)(data)) return null
   const problems = findProblems(COLLECTIONS[collection].schema, data)
   return problems && Object.entries(problems).map(([field, message]) => (field ? `${field}: ${message}` : message)).join(' ')
 }
