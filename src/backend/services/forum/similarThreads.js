@@ -1,9 +1,10 @@
 import { joinSql, literal, sql } from '../../db/statements.js'
 import { EMPTY_PAGE, pageOf } from '../paging.js'
+import { joinOpening } from './columns.js'
 import { describeSummary } from './describe.js'
 import { RECENT_THREADS, lookUp, scanFor } from './search.js'
 import { searchableWords } from './searchWords.js'
-import { filteredThreads, readSummaries } from './threadLists.js'
+import { LISTED_COLUMNS, filteredThreads, readSummaries } from './threadLists.js'
 import { shownTo } from './visibility.js'
 
 const MOST_SHOWN = literal(5)
@@ -33,13 +34,15 @@ export async function findSimilarThreads (db, viewer, title) {
     with older as materialized (
       select p.thread_seq as seq, p.title_words from forum_posts p
       where p.number = 0 and ${shownTo(sql`p`, viewer)} and (${joinSql(pairs.map(pair => lookUp(sql`p.title_words`, pair)), sql`or`)})
+    ), closest as (
+      select seq, ${shared} + similarity(title_words, ${searchableWords(title)}) as position
+      from (
+        (select t.seq, p.title_words ${filteredThreads(viewer, {})} order by t.seq desc limit ${literal(RECENT_THREADS)})
+        union (select * from older order by ${shared} desc, seq desc limit ${MOST_OLDER_THREADS})
+      ) titles
+      where ${shared} > 0
+      order by position desc, seq desc limit ${MOST_SHOWN}
     )
-    select seq, ${shared} + similarity(title_words, ${searchableWords(title)}) as position
-    from (
-      (select t.seq, p.title_words ${filteredThreads(viewer, {})} order by t.seq desc limit ${literal(RECENT_THREADS)})
-      union (select * from older order by ${shared} desc, seq desc limit ${MOST_OLDER_THREADS})
-    ) titles
-    where ${shared} > 0
-    order by position desc, seq desc limit ${MOST_SHOWN}`, { replan: true })
+    select ${LISTED_COLUMNS}, closest.position from closest join forum_threads t on t.seq = closest.seq ${joinOpening}`, { replan: true })
   return pageOf(rows, describeSummary)
 }

@@ -23,15 +23,17 @@ export function filteredThreads (viewer, { view, category, lenderEntryId }, { ow
       ${when(view === 'saved', followed(sql`saved`))}`
 }
 
-/** Summaries of the threads that `chosen` selects as `(seq, position)`, highest position first. */
-export const readSummaries = (db, viewer, chosen, options) => rowsOf(db, sql`
-  select ${summaryColumns(viewer)}, chosen.position
-  from (select * from (${chosen}) candidates order by position desc limit ${PAGE_AND_ONE}) chosen
-    join lateral (select * from forum_threads where seq = chosen.seq limit 1) t on true
-    ${joinOpening} ${joinAuthor} ${joinFollow(viewer)}
-  order by chosen.position desc, t.seq desc`, options)
+/** What a summary needs of a thread and its opening post, so that neither is looked up twice. */
+export const LISTED_COLUMNS = sql`t.*, p.id, p.status, p.author_id, p.created_at, p.title, p.body`
 
-const topBy = (key, threads) => sql`(select t.seq, ${key} as position ${threads} order by ${key} desc limit ${PAGE_AND_ONE})`
+/** Summaries of the threads that `chosen` selects as LISTED_COLUMNS and a `position`, highest position first. */
+export const readSummaries = (db, viewer, chosen, options) => rowsOf(db, sql`
+  select ${summaryColumns(viewer)}, t.position
+  from (select * from (${chosen}) candidates order by position desc limit ${PAGE_AND_ONE}) t
+    cross join lateral (select t.*) p ${joinAuthor} ${joinFollow(viewer)}
+  order by t.position desc, t.seq desc`, options)
+
+const topBy = (key, threads) => sql`(select ${LISTED_COLUMNS}, ${key} as position ${threads} order by ${key} desc limit ${PAGE_AND_ONE})`
 
 async function listByAge (db, viewer, threads, cursor) {
   const [before = LARGEST_POSITION] = readCursor(cursor, isPosition)
@@ -41,8 +43,8 @@ async function listByAge (db, viewer, threads, cursor) {
 
 /** Threads that got a reply after `asOf`, each at the position that it had then. */
 const movedSince = (threads, asOf, before) => sql`
-  select moved.seq, earlier.seq as position
-  from (select t.seq ${threads} and t.activity_seq > ${asOf} and t.seq < ${before} order by t.activity_seq limit ${MOST_MOVED_THREADS}) moved,
+  select moved.*, earlier.seq as position
+  from (select ${LISTED_COLUMNS} ${threads} and t.activity_seq > ${asOf} and t.seq < ${before} order by t.activity_seq limit ${MOST_MOVED_THREADS}) moved,
     lateral (select seq from forum_posts where thread_seq = moved.seq and seq <= ${asOf} order by number desc limit 1) earlier
   where earlier.seq < ${before}`
 
@@ -52,7 +54,7 @@ async function listByActivity (db, viewer, threads, cursor, { pinsFirst }) {
   // As subqueries the keys tell the planner nothing, so it keeps one plan instead of making one for each page.
   const [asOf, before] = keys.map(key => sql`(select ${key}::int)`)
   const inOrder = pinsFirst ? sql`${threads} and not t.pinned` : threads
-  const pins = sql`union all select t.seq, ${literal(LARGEST_POSITION)} ${threads} and t.pinned`
+  const pins = sql`union all select ${LISTED_COLUMNS}, ${literal(LARGEST_POSITION)} ${threads} and t.pinned`
   const chosen = cursor
     ? sql`${topBy(sql`t.activity_seq`, sql`${inOrder} and t.activity_seq < ${before}`)} union all ${movedSince(inOrder, asOf, before)}`
     : sql`${topBy(sql`t.activity_seq`, inOrder)} ${when(pinsFirst, pins)}`
