@@ -3,20 +3,17 @@ import { useCallback, useMemo, useState } from 'react'
 import { groupByCategory, rowsOf } from '../../../../shared/grocery/listing.js'
 import { planIdOf } from '../../../../shared/grocery/plans.js'
 import { costOf } from '../../../../shared/grocery/pricing.js'
-import { PERIOD_KINDS, periodHolds, periodOf } from '../../../../shared/periods.js'
 import { useGroceryActions } from '../../../hooks/useGroceryActions.js'
-import { useGroceryPeriodKind, useGroceryPlan } from '../../../hooks/useGroceryPlan.js'
-import { currentDay } from '../../../hooks/useToday.js'
+import { useGroceryPlan } from '../../../hooks/useGroceryPlan.js'
 import { icons } from '../../../theme/icons.js'
-import { Button, Column, IconButton, List, PeriodStepper, Row, Screen, Segments, goTo } from '../../Common/index.js'
+import { Button, Column, IconButton, List, Row, Screen, goTo } from '../../Common/index.js'
 import { ListMenu } from '../Dialogs/ListMenu.jsx'
 import { CategoryHeading } from '../Parts/CategoryHeading.jsx'
 import { EmptyList } from './EmptyList.jsx'
 import { FinishedNotice } from './FinishedNotice.jsx'
 import { ItemRow } from './ItemRow.jsx'
+import { PeriodChooser } from './PeriodChooser.jsx'
 import { OtherLists, PlanSummary } from './PlanSummary.jsx'
-
-const KIND_OPTIONS = PERIOD_KINDS.map(kind => ({ value: kind, label: kind[0].toUpperCase() + kind.slice(1) }))
 
 const costIfBought = item => (item.bought ? costOf(item) : 0)
 
@@ -24,16 +21,10 @@ export default function Planner ({ navigation, route }) {
   const plan = useGroceryPlan(route.params?.planId)
   const { id: planId, period, items, finished } = plan
   const actions = useGroceryActions(period)
-  const [, rememberKind] = useGroceryPeriodKind()
   const [menuOpen, setMenuOpen] = useState(false)
   const rows = useMemo(() => rowsOf(groupByCategory(items, finished ? costIfBought : costOf)), [items, finished])
 
-  const show = shown => navigation.setParams({ planId: planIdOf(shown) })
-
-  function chooseKind (kind) {
-    rememberKind(kind)
-    show(periodOf(kind, periodHolds(period, currentDay()) ? currentDay() : period.start))
-  }
+  const show = useCallback(shown => navigation.setParams({ planId: planIdOf(shown) }), [navigation])
 
   const renderItem = useCallback(({ item: row }) => row.heading
     ? <CategoryHeading category={row.heading} total={row.total} />
@@ -41,8 +32,7 @@ export default function Planner ({ navigation, route }) {
 
   const header = (
     <Column>
-      <Segments label='Plan by' options={KIND_OPTIONS} value={period.kind} onChange={chooseKind} />
-      <PeriodStepper period={period} onChange={show} />
+      <PeriodChooser period={period} onShow={show} />
       <PlanSummary plan={plan} />
       {finished && <FinishedNotice plan={plan} />}
       <OtherLists plan={plan} onShow={show} />
@@ -65,7 +55,14 @@ export default function Planner ({ navigation, route }) {
 
   return (
     <Screen title='Grocery' scroll={false} actions={headerActions} footer={footer}>
-      <List data={rows} renderItem={renderItem} initialNumToRender={4} ListHeaderComponent={header} ListEmptyComponent={finished ? null : <EmptyList plan={plan} />} />
+      <List
+        strictMode
+        data={rows}
+        renderItem={renderItem}
+        initialNumToRender={4}
+        ListHeaderComponent={header}
+        ListEmptyComponent={finished ? null : <EmptyList plan={plan} />}
+      />
       {menuOpen && <ListMenu plan={plan} onClose={() => setMenuOpen(false)} />}
     </Screen>
   )

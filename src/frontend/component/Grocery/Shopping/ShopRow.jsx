@@ -21,14 +21,14 @@ const useStyles = themedStyles(({ colors, radius, sizes, space }) => ({
   slot: { width: sizes.touch, alignItems: 'center' }
 }))
 
-function captionOf (item, isMoved) {
-  if (isMoved) return 'next time'
+function captionOf (item) {
+  if (item.isMoved) return 'next time'
   return hasPricePaid(item) ? 'paid' : 'enter price'
 }
 
-function EndSlot ({ item, isMoved, isOver, change, handlers }) {
+function EndSlot ({ item, isOver, change, handlers }) {
   const styles = useStyles()
-  if (isMoved) return <IconButton icon={mdiUndo} label={`Bring back ${item.name}`} onPress={() => handlers.bringBack(item)} />
+  if (item.isMoved) return <IconButton icon={mdiUndo} label={`Bring back ${item.name}`} onPress={() => handlers.bringBack(item)} />
   if (!item.bought) {
     return <IconButton icon={mdiCalendarArrowRight} tone={isOver ? 'danger' : 'muted'} label={`Move ${item.name} to next time`} onPress={() => handlers.moveOn(item)} />
   }
@@ -41,11 +41,12 @@ function EndSlot ({ item, isMoved, isOver, change, handlers }) {
 }
 
 export const ShopRow = memo(function ShopRow (props) {
-  const { item, isMoved, handlers } = props
+  const { item, handlers } = props
+  const { isMoved } = item
   const styles = useStyles()
   const isSettled = item.bought || isMoved
   const cost = isPriced(item) ? formatMoney(costOf(item)) : '₱ –'
-  const caption = captionOf(item, isMoved)
+  const caption = captionOf(item)
   return (
     <Row gap='none' wrap style={[styles.row, isSettled && styles.settled]}>
       <Checkbox label={`${item.name}, ${describeAmount(item)}`} checked={item.bought} disabled={isMoved} onChange={bought => handlers.tick(item, bought)} style={styles.tick}>

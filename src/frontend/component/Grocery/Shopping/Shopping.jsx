@@ -1,5 +1,5 @@
 import { mdiBasketOutline } from '@mdi/js'
-import { useMemo, useState } from 'react'
+import { useCallback, useMemo, useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { changeSinceLastTime, plansBefore } from '../../../../shared/grocery/priceHistory.js'
 import { countOf } from '../../../../shared/text.js'
@@ -23,7 +23,9 @@ export default function Shopping ({ route }) {
   const plan = useGroceryPlan(route.params?.planId)
   const actions = useGroceryActions(plan.period)
   const { room } = usePlanBudget(plan)
-  const earlierPlans = plansBefore(plan, useGroceryPlanSummaries())
+  const summaries = useGroceryPlanSummaries()
+  // Read once, so that a tick redraws one row.
+  const [earlierPlans] = useState(() => plansBefore(plan, summaries))
   const [movedItems, setMovedItems] = useState([])
   const view = useShopRows(plan.items, movedItems)
   const [filtering, setFiltering] = useState(false)
@@ -38,7 +40,7 @@ export default function Shopping ({ route }) {
       price: item => setPricingId(item.id),
       moveOn (item) {
         forget(item)
-        setMovedItems(moved => [...moved, item])
+        setMovedItems(moved => [...moved, { ...item, isMoved: true }])
         actions.moveOn([item])
       },
       bringBack (item) {
@@ -48,19 +50,21 @@ export default function Shopping ({ route }) {
     }
   }, [actions])
 
+  const left = plan.limit === undefined ? room : plan.limit - plan.totals.total
+  const isOver = left < 0
+  const renderItem = useCallback(({ item: row }) => {
+    if (row.heading) return <CategoryHeading category={row.heading} total={row.total} />
+    return <ShopRow item={row} isOver={isOver} change={changeSinceLastTime(row, earlierPlans)} handlers={handlers} />
+  }, [isOver, earlierPlans, handlers])
+
   if (plan.finished) return <FinishedTrip screenTitle='Shopping' plan={plan} />
 
-  const left = plan.limit === undefined ? room : plan.limit - plan.totals.total
   const pricing = plan.items.find(item => item.id === pricingId)
 
   function savePaid (fields) {
     actions.edit(pricing, fields)
     if (fields.store !== pricing.store) setLastStore(fields.store)
   }
-
-  const renderItem = ({ item: row }) => row.heading
-    ? <CategoryHeading category={row.heading} total={row.total} />
-    : <ShopRow item={row} isMoved={view.movedIds.has(row.id)} isOver={left < 0} change={changeSinceLastTime(row, earlierPlans)} handlers={handlers} />
 
   const headerActions = (
     <>
@@ -72,6 +76,7 @@ export default function Shopping ({ route }) {
   return (
     <Screen title={view.filter.store || 'Shopping'} scroll={false} actions={headerActions} footer={<ShopBar plan={plan} left={left} />}>
       <List
+        strictMode
         data={view.rows}
         renderItem={renderItem}
         initialNumToRender={9}

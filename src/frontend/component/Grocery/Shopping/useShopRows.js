@@ -18,24 +18,22 @@ function idsLeftOut (items, { store, show }) {
 
 /**
  * The rows of shopping mode. None leaves while the borrower shops: a filter picks its items at the moment it is
- * chosen, and an item moved to next time keeps its place.
+ * chosen, and an item moved to next time keeps its place, marked `isMoved`.
  */
 export function useShopRows (items, movedItems) {
   const [{ filter, hiddenIds }, setView] = useState({ filter: UNFILTERED, hiddenIds: new Set() })
 
-  const { rows, movedIds } = useMemo(() => {
+  const rows = useMemo(() => {
     const listedIds = new Set(items.map(item => item.id))
     const gone = movedItems.filter(item => !listedIds.has(item.id))
     const shown = [...items, ...gone].filter(item => !hiddenIds.has(item.id))
-    const groups = groupByCategory(shown, item => (listedIds.has(item.id) ? costOf(item) : 0))
-    return { rows: rowsOf(groups), movedIds: new Set(gone.map(item => item.id)) }
+    return rowsOf(groupByCategory(shown, item => (item.isMoved ? 0 : costOf(item))))
   }, [items, movedItems, hiddenIds])
 
   const setFilter = chosen => setView({ filter: chosen, hiddenIds: idsLeftOut([...items, ...movedItems], chosen) })
 
   return {
     rows,
-    movedIds,
     filter,
     hiddenCount: items.filter(item => hiddenIds.has(item.id)).length,
     filterGroups: () => filterGroupsFor(items),
