@@ -1,6 +1,7 @@
 import AxeBuilder from '@axe-core/playwright'
 import { budgetLine } from '../test/support/budgetSources.js'
 import { debtRecord } from '../test/support/records.js'
+import { budgetGroceries, typeItems } from './support/grocery.js'
 import { button, choice, expect, field, figure, openTab, signIn, test, text } from './support/test.js'
 
 const NOW = '2027-01-06T10:00:00+08:00'
@@ -115,6 +116,25 @@ test('a cutoff names the next one’s minimums, and its month is the same after 
   await button(page, 'Back').click()
   await expect(choice(page, 'By month')).toHaveCount(0)
   await expect(figure(page).last()).toHaveText('₱15,000.00')
+})
+
+test('a cutoff with no payday in it says when the pay comes, and does not ask for it again', async ({ openPhone }) => {
+  const records = [line('Sweldo', 'income', 2_000_000, '2026-12-20', 'month')]
+  const page = await openPhone({ now: NOW, records, profile: { payFrequency: 'semimonthly' } })
+  await expect(row(page, 'Room this cutoff')).toContainText('No pay until Jan 20')
+  await openTab(page, 'Budget')
+  await expect(text(page, 'Sweldo comes next on Jan 20.')).toBeVisible()
+  await expect(button(page, 'Add your income')).toHaveCount(0)
+  await button(page, 'See the whole month').click()
+  await expect(figure(page).last()).toHaveText('₱20,000.00')
+})
+
+test('the grocery line of a later period opens that period’s list', async ({ openPhone }) => {
+  const page = await openBudget(openPhone, 'semimonthly')
+  await button(page, 'Later cutoff').click()
+  await row(page, 'Groceries').click()
+  await typeItems(page, 'bigas ₱300')
+  await expect(await budgetGroceries(page)).toContainText('₱300.00')
 })
 
 test('cash flow breaks a period down and leaves periods with no data blank', async ({ openPhone }) => {

@@ -1,3 +1,4 @@
+import { addDays } from '../calendar.js'
 import { minimumsIn } from '../debts/dues.js'
 import { sumBy } from '../money.js'
 import { compareNames, compareText } from '../text.js'
@@ -5,6 +6,7 @@ import { occurrencesIn } from './occurrences.js'
 import { EXPENSE_CATEGORIES } from './records.js'
 
 const EARLIEST_DAY = '1900-01-01'
+const LONGEST_MONTH = 31
 
 const amountOf = ({ amount }) => amount
 
@@ -39,18 +41,30 @@ export function minimumsByDebt (period, debts) {
     .sort((left, right) => compareText(left.dues[0].day, right.dues[0].day) || compareNames(left.debt.lenderName, right.debt.lenderName))
 }
 
+/**
+ * The next recurring income after a week or cutoff. Pay that comes less often than the periods, as after a
+ * change of pay frequency, leaves some of them with none, and adding it again would count it twice.
+ */
+function nextPayAfter ({ kind, end }, book) {
+  if (kind === 'month') return undefined
+  return occurrencesIn(book, { start: addDays(end, 1), end: addDays(end, LONGEST_MONTH) })
+    .find(({ category, terms }) => category === 'income' && terms.repeat !== 'once' && terms.repeat !== kind)
+}
+
 /** The budget of any `{ start, end }`, from the budget's lines, the derived debts and the grocery line. */
 export function budgetFor (period, { book, debts, groceryLineOf }) {
   const occurrences = occurrencesIn(book, period)
   const groceryLine = groceryLineOf(period)
   const debtMinimums = minimumsByDebt(period, debts)
+  const totals = totalsOf(occurrences, groceryLine.amount, sumBy(debtMinimums, amountOf))
   return {
     period,
     occurrences,
     groceryLine,
     debtMinimums,
     hasData: occurrences.length + groceryLine.plans.length + debtMinimums.length > 0,
-    ...totalsOf(occurrences, groceryLine.amount, sumBy(debtMinimums, amountOf))
+    nextPay: totals.hasIncome ? undefined : nextPayAfter(period, book),
+    ...totals
   }
 }
 

@@ -60,7 +60,7 @@ export default function Budget ({ navigation, route: { params } }) {
       title='Budget'
       scroll={false}
       actions={<IconButton icon={MODULES.CashFlow.icon} label='Cash flow' onPress={() => goTo('CashFlow', { day, kind: period.kind })} />}
-      footer={<Button icon={icons.add} onPress={() => add(budget.hasIncome ? 'household' : 'income')}>Add a line</Button>}
+      footer={<Button icon={icons.add} onPress={() => add(budget.hasIncome || budget.nextPay ? 'household' : 'income')}>Add a line</Button>}
     >
       <List
         data={rows}
@@ -68,7 +68,7 @@ export default function Budget ({ navigation, route: { params } }) {
         ListHeaderComponent={
           <Column gap='md'>
             <PeriodPicker shown={shown} />
-            <BudgetSummary budget={budget} onAddIncome={() => add('income')} />
+            <BudgetSummary budget={budget} onAddIncome={() => add('income')} onShowMonth={() => shown.showKind('month')} />
           </Column>
         }
       />

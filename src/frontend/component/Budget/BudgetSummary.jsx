@@ -1,9 +1,25 @@
+import { formatShortDay } from '../../../shared/calendar.js'
 import { formatMoney } from '../../../shared/money.js'
 import { Button, Column, Fact, Notice, goTo } from '../Common/index.js'
 import { RoomHero } from './RoomHero.jsx'
 
-export function BudgetSummary ({ budget, onAddIncome }) {
-  const { period, room, capacity, minimums, hasIncome, minimumsExceedCapacity } = budget
+function NoIncomeNotice ({ budget: { period, nextPay }, onAddIncome, onShowMonth }) {
+  if (nextPay) {
+    return (
+      <Notice title={`No pay falls in this ${period.kind}.`} actions={<Button kind='quiet' onPress={onShowMonth}>See the whole month</Button>}>
+        {nextPay.label} comes next on {formatShortDay(nextPay.date)}. If you are paid each {period.kind}, edit that line to say so.
+      </Notice>
+    )
+  }
+  return (
+    <Notice title={`No income this ${period.kind} yet.`} actions={<Button kind='quiet' onPress={onAddIncome}>Add your income</Button>}>
+      Add it to see what you have left.
+    </Notice>
+  )
+}
+
+export function BudgetSummary ({ budget, onAddIncome, onShowMonth }) {
+  const { room, capacity, minimums, hasIncome, minimumsExceedCapacity } = budget
   return (
     <>
       <RoomHero room={room}>
@@ -12,11 +28,7 @@ export function BudgetSummary ({ budget, onAddIncome }) {
           <Fact label='Minimums due' value={formatMoney(minimums)} />
         </Column>
       </RoomHero>
-      {!hasIncome && (
-        <Notice title={`No income this ${period.kind} yet.`} actions={<Button kind='quiet' onPress={onAddIncome}>Add your income</Button>}>
-          Add it to see what you have left.
-        </Notice>
-      )}
+      {!hasIncome && <NoIncomeNotice budget={budget} onAddIncome={onAddIncome} onShowMonth={onShowMonth} />}
       {minimumsExceedCapacity && (
         <Notice
           tone='warning'

@@ -1,7 +1,10 @@
 // The budget's rows that are not typed in: they come from the grocery planner and from debts.
 import { formatShortDay } from '../../../shared/calendar.js'
+import { planIdOf } from '../../../shared/grocery/plans.js'
 import { formatMoney, sumBy } from '../../../shared/money.js'
+import { periodOf } from '../../../shared/periods.js'
 import { countOf } from '../../../shared/text.js'
+import { useGroceryPeriodKind } from '../../hooks/useGroceryPlan.js'
 import { icons } from '../../theme/icons.js'
 import { Card, ListRow, goTo } from '../Common/index.js'
 
@@ -13,8 +16,10 @@ function describeGroceries ({ plans, onDebt }) {
   return onDebt > 0 ? `${source}. Another ${formatMoney(onDebt)} went on a tab or card.` : source
 }
 
-export function GroceryRow ({ groceryLine }) {
-  const [plan] = groceryLine.plans
+/** Opens the line's first list, or with none, the list for `day`. */
+export function GroceryRow ({ groceryLine, day }) {
+  const [kind] = useGroceryPeriodKind()
+  const planId = groceryLine.plans[0]?.id ?? planIdOf(periodOf(kind, day))
   return (
     <Card flush>
       <ListRow
@@ -23,7 +28,7 @@ export function GroceryRow ({ groceryLine }) {
         value={formatMoney(groceryLine.amount)}
         valueTone='out'
         endIcon={icons.next}
-        onPress={() => goTo('Grocery', plan && { planId: plan.id })}
+        onPress={() => goTo('Grocery', { planId })}
       />
     </Card>
   )

@@ -23,7 +23,7 @@ export function budgetRows (budget, next, day) {
     heading('Savings', budget.savings, { category: 'savings', day }),
     ...linesIn(['savings']),
     heading('Expenses', budget.expenses, { category: 'household', day }),
-    { type: 'groceries', id: 'groceries', groceryLine: budget.groceryLine },
+    { type: 'groceries', id: 'groceries', groceryLine: budget.groceryLine, day },
     ...linesIn(EXPENSE_CATEGORIES),
     heading('Debt minimums', budget.minimums),
     ...minimumRows(budget),
