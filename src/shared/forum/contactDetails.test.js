@@ -8,11 +8,13 @@ const BLOCKED = {
   'mobile numbers': [
     'text me 09170000123', '0917-000-0123 po', '+63 917 000 0123', '639170000123', 'tawag sa 9170000123', '917 000 0123',
     '0895 000 0123', '0817 000 0123', '+63 (0) 917 000 0123', '0063 917 000 0123', 'wa.me/639170000123', '0917 500 1000',
-    'call09170000123lang', 'ko09170000123', 'ref 09170000123', '₱500 09170000123', 'viber 9170000123 o 500'
+    'call09170000123lang', 'ko09170000123', 'ref 09170000123', '₱500 09170000123', 'viber 9170000123 o 500',
+    'Need a loan? 917 000 0123', 'pa-order 9170000123', 'text 920 900 5000'
   ],
   'any separator': [
     '0917.000.0123', '0 9 1 7 0 0 0 0 1 2 3', '0917/000/0123', '0917,000,0123', '0917_000_0123', '0917 - 000 - 0123',
-    '0917\n000\n0123', '0917🌸000🌸0123', '09-17-00-00-123', '09.17.10.20.123', '0917 dash 000 dash 0123', '0917x000x0123', '(0917) 0000123'
+    '0917\n000\n0123', '0917🌸000🌸0123', '09-17-00-00-123', '09.17.10.20.123', '0917 dash 000 dash 0123', '0917x000x0123', '(0917) 0000123',
+    '0917          000          0123', '0917 tapos 000 tapos 0123'
   ],
   'disguised digits': [
     'O917 OOO O123', '09l7 ooo ol23', '０９１７００００１２３', '0917\u200b000\u200b0123', '𝟎𝟗𝟏𝟕𝟎𝟎𝟎𝟎𝟏𝟐𝟑', '⓪⑨①⑦⓪⓪⓪⓪①②③', '٠٩١٧٠٠٠٠١٢٣', '\u041e917 000 \u041e123',
@@ -20,13 +22,14 @@ const BLOCKED = {
     'zero nine one seven 000 0123', 'sero siyam isa pito 000 0123'
   ],
   'landlines and numbers abroad': [
-    '(02) 8000 0123', '(032) 000-0123', '02-8000-0123', '+63 2 8000 0123', 'tawag sa 8000-0123',
+    '(02) 8000 0123', '(032) 000-0123', '02-8000-0123', '+63 2 8000 0123', 'tawag sa 8000-0123', 'tawag po kayo 8000-0123', '1-800-10-000-0123',
     '+971 50 000 0123', '+1 (415) 555-0123', '415-555-0123', '+85260000123', '00966 50 000 0123', '+65 6000 0123'
   ],
   'e-mail addresses': [
     'juan@example.com', 'JUAN.cruz+utang@example.com.ph', 'juan @ example.com', 'juan (at) example (dot) com', 'juan[at]example[.]org',
     'juan at gmail dot com', 'juan at gmail.com', 'juan at example dot com', 'juan＠example．com', 'juan@gmail', 'juan@example . com',
-    'juan_88 at yahoo', 'email ko juan at example.com', 'niño@example.museum', 'j u a n @ g m a i l . c o m', 'juan@example,com'
+    'juan_88 at yahoo', 'email ko juan at example.com', 'niño@example.museum', 'j u a n @ g m a i l . c o m', 'juan@example,com',
+    'email ko juan88 sa gmail'
   ]
 }
 
@@ -34,15 +37,18 @@ const ALLOWED = {
   amounts: [
     'utang ko ₱15,000.00', 'naging 9,171,234.00 na', '91,712,345.00', 'hulog ko 1500 2000 2500', 'mga 5000-10000 lang', '8000-9000 kada buwan',
     '950 950 1000', '900, 1000, 500', '500 o 950 1000 200', '5000 + 1500 + 2000', '+1500 2000 2500', '2 kilo @ 52.50', '950.50 12345', 'P917 P123 P4567',
-    'tawag sa 8000-9000', '6390 1500 2000', '9500 9500 50', 'hulog 925 925 1850', '9999 1250 75'
+    'tawag sa 8000-9000', '6390 1500 2000', '9500 9500 50', 'hulog 925 925 1850', '9999 1250 75',
+    '985, 1241, 763', '923+1245+678', '9251\n3176\n81', '952 tapos 1234 tapos 567', 'tubo +15% 2026-2027'
   ],
-  dates: ['due sa 2027-01-15', '09/15/2026 ang due', '09/15/2026 500', '09-15-26 15000', '2025-2026 pa ito', '09/15 - 10/15 500', '03/20/2026 09:30', '9/15/2026 750'],
+  dates: ['due sa 2027-01-15', '09/15/2026 ang due', '09/15/2026 500', '09-15-26 15000', '2025-2026 pa ito', '09/15 - 10/15 500', '03/20/2026 09:30', '9/15/2026 750', 'tumawag sa 2025-2026'],
   references: [
-    'SEC no. CS201825672', 'reg. 2021090025243-01', 'ref no. 1009 876 543210', 'ref no. 9012345678', '9012 345 678901', 'TIN 123-456-789-000', 'RA 11765 at MC 18'
+    'SEC no. CS201825672', 'reg. 2021090025243-01', 'ref no. 1009 876 543210', 'ref no. 9012345678', '9012 345 678901', 'TIN 123-456-789-000', 'RA 11765 at MC 18',
+    'Loan no. 9012345678', 'ticket #9012345678', 'ang ref ko po ay 9012345678', 'confirmation code 9012345678', 'policy no. 0212345678'
   ],
   'ordinary talk': [
     '5-6 ang inutangan ko, 15/30 ang sweldo', 'tumawag sa 1553 o 911', 'bayad at interes, dot com daw sila', 'file at privacy.gov.ph',
-    'facebook at gmail ko', 'bili @ palengke. Mura doon', 'salamat @MatatagNarra42', 'loooooooooool', '1 2 3 4 5 6 7 8 9 10 11 12', ''
+    'facebook at gmail ko', 'bili @ palengke. Mura doon', 'salamat @MatatagNarra42', 'loooooooooool', '1 2 3 4 5 6 7 8 9 10 11 12', '',
+    'punta sa sec.gov.ph at bsp.gov.ph', 'nag-email ako at gmail ang gamit nila', 'Salamat @Maya. Me too', 'nag-login sa gmail.com'
   ]
 }
 

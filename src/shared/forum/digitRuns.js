@@ -5,7 +5,7 @@ const DIGIT_WORDS = new Map([
   'six anim sais', 'seven pito siyete syete', 'eight walo otso', 'nine siyam nuwebe nwebe'
 ].flatMap((words, digit) => words.split(' ').map(word => [word, String(digit)])))
 
-const SEPARATOR_WORDS = new Set(['dash', 'dot', 'space', 'tuldok', 'gitling', 'x'])
+const SEPARATOR_WORDS = new Set(['dash', 'dot', 'space', 'tuldok', 'gitling', 'x', 'tapos', 'then'])
 const LOOK_ALIKES = { o: '0', l: '1', i: '1' }
 const LONGEST_SEPARATOR = 8
 
@@ -18,6 +18,7 @@ const OTHER_FIGURES = new RegExp('(?<!\\d[.,/:]?)(?:' + [
   `(?<!\\d-)${MONTH_OR_DAY}[-/.]${MONTH_OR_DAY}[-/.](?:${YEAR}|\\d\\d)(?!-\\d)`,
   `${MONTH_OR_DAY}/${MONTH_OR_DAY}`,
   '[012]?\\d:[0-5]\\d',
+  '[1-9]\\d?%',
   '[1-9]\\d{0,2}(?:,\\d{3}){1,3}(?:\\.\\d\\d?)?',
   '[1-9]\\d{0,8}\\.\\d\\d',
   '(?<=₱ ?|php ?|\\bp)[1-9]\\d{0,8}'
@@ -46,9 +47,10 @@ function digitsInLetters (letters, start, plain) {
 export function findDigitRuns (plainText) {
   const plain = plainText.replace(OTHER_FIGURES, figure => 'z'.repeat(figure.length))
   const runs = [[]]
+  const areApart = (left, right) => plain.slice(left.end, right.start).replace(/\s/g, '').length > LONGEST_SEPARATOR
   const add = digit => {
     const previous = runs.at(-1).at(-1)
-    if (previous && (!digit || digit.start - previous.end > LONGEST_SEPARATOR)) runs.push([])
+    if (previous && (!digit || areApart(previous, digit))) runs.push([])
     if (digit) runs.at(-1).push(digit)
   }
   for (const { 0: token, index } of plain.matchAll(/\d|[a-z]+/g)) {

@@ -13,26 +13,45 @@ const FULL_MOBILE = exactly(`(?:0|(?:00)?630?)${MOBILE}`)
 const BARE_MOBILE = exactly(MOBILE)
 const DIALLED_IN_FULL = exactly(`(?:0|(?:00)?63)${LANDLINE}|00${COUNTRY}\\d{8,10}|(?:971|966)5\\d{8}`)
 
+const either = words => `(?:${words.replace(/ /g, '|')})`
+const after = (label, fillers) => new RegExp(`\\b(?:${label})\\W{0,3}(?:${either(fillers)}\\W{1,3}){0,4}$`)
+
+const REFERENCES = either('ref refno reference rrn reg transaction txn trace tracking confirmation invoice receipt resibo tin sss')
+// "Loan no." names a reference, but "Need a loan?" comes before a phone number.
+const NUMBERED = `${either('loan order case ticket contract policy trans')} ?(?:no|num|number|id|#)`
+const CALL_WORDS = either('tel telepono telephone phone landline hotline call tawag tumawag tawagan text txt viber contact kontak')
+
 const AFTER_PLUS = /(?<!\d ?)\+[ (]?$/
-const AFTER_REFERENCE_LABEL = /\b(?:ref|reference|reg|transaction|txn|trace|ticket|case|invoice|receipt|contract|loan|order|tin|sss)\b\W{0,3}(?:(?:no|num|number|id|code|ko|ay|is)\W{1,3}){0,3}$/
-const AFTER_CALL_WORD = /\b(?:tel|telepono|telephone|phone|landline|hotline|call|tawag|tumawag|tawagan)\b\W{0,3}(?:(?:no|number|me|us|at|sa|ko|ako|mo|lang)\W{1,3}){0,3}$/
+const AFTER_REFERENCE_LABEL = after(`${REFERENCES}|${NUMBERED}`, 'no num number id code ko po ay is')
+const AFTER_CALL_WORD = after(CALL_WORDS, 'no number me us at sa ko ako mo nyo niyo ka kayo kami namin po dito lang')
 const THREE_THREE_FOUR = /^\d{3}\D+\d{3}\D+\d{4}$/
 const NORTH_AMERICAN = /^(?:1[-. ]\(?)?[2-9]\d\d(?:\) ?|[-.])\d{3}[-. ]\d{4}$/
-const LOCAL_LANDLINE = /^[2-8]\d{2,3}[- ]?\d{4}$/
+const TOLL_FREE = /^1[-. ]?800(?:-\d+){2,3}$/
+const LOCAL_LANDLINE = /^(?!20\d\d\D20\d\d)[2-8] ?\d{2,3}[- ]?\d{4}$/
 const LISTED_AMOUNTS = /^[1-9]\d{0,5}[059](?:[ ,]+[1-9]\d{0,5}[05])+$/
+const SUM_OR_LIST = /^[1-9]\d{1,6}(?:(?:, | ?[+=] ?| *\n\s*| tapos | then )[1-9]\d{1,6})+$/
 const ROUND_AMOUNTS = /^[1-9]\d{0,5}0(?:\D+(?:[1-9]\d{0,5}0|\d))+$/
 
-/** A full mobile number is always one. Shapes that other figures share are judged by how they are written and what precedes them. */
-function isPhoneNumber ({ digits, written, before, isWholeRun }) {
-  if (FULL_MOBILE.test(digits)) return !ROUND_AMOUNTS.test(written)
-  if (digits.length >= 8 && digits[0] !== '0' && AFTER_PLUS.test(before)) return !ROUND_AMOUNTS.test(written)
-
+/** A mobile number without its leading zero is ten digits, as a few amounts in a row can be. */
+function isBareMobile ({ digits, written, before, isWholeRun }) {
+  if (!BARE_MOBILE.test(digits)) return false
+  if (THREE_THREE_FOUR.test(written) && AFTER_CALL_WORD.test(before)) return true
   const standsOut = isWholeRun || written === digits || THREE_THREE_FOUR.test(written)
-  const hasPhoneShape = DIALLED_IN_FULL.test(digits) ||
-    (standsOut && BARE_MOBILE.test(digits) && !LISTED_AMOUNTS.test(written)) ||
-    (isWholeRun && NORTH_AMERICAN.test(written)) ||
-    (isWholeRun && LOCAL_LANDLINE.test(written) && AFTER_CALL_WORD.test(before))
-  return hasPhoneShape && !ROUND_AMOUNTS.test(written) && !AFTER_REFERENCE_LABEL.test(before)
+  return standsOut && ![LISTED_AMOUNTS, SUM_OR_LIST, ROUND_AMOUNTS].some(amounts => amounts.test(written))
+}
+
+function isOtherPhone ({ digits, written, before, isWholeRun }) {
+  if (ROUND_AMOUNTS.test(written)) return false
+  if (DIALLED_IN_FULL.test(digits)) return true
+  return isWholeRun && (NORTH_AMERICAN.test(written) || TOLL_FREE.test(written) || (LOCAL_LANDLINE.test(written) && AFTER_CALL_WORD.test(before)))
+}
+
+/** A full mobile number is always one. Shapes that other figures share are judged by how they are written and what precedes them. */
+function isPhoneNumber (candidate) {
+  const { digits, written, before } = candidate
+  const isInternational = digits.length >= 8 && digits[0] !== '0' && AFTER_PLUS.test(before)
+  if (FULL_MOBILE.test(digits) || isInternational) return !ROUND_AMOUNTS.test(written)
+  return (isBareMobile(candidate) || isOtherPhone(candidate)) && !AFTER_REFERENCE_LABEL.test(before)
 }
 
 /** A number never begins or ends in the middle of an unbroken string of typed digits. */

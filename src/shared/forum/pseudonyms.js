@@ -10,10 +10,12 @@ const asRead = text => foldText(text).replace(/[013457l_]/g, character => READS_
 const anyOf = words => `(?:${words.split(' ').map(asRead).join('|')})`
 
 const OFFICES = 'sec bsp npc nbi pnp acg cic ncmh doj dti dict'
-const POSTS = 'mod mods staff support system gov govt atty attorney'
-const STAFF_ANYWHERE = new RegExp(`(?<!b)${anyOf('admin')}|${anyOf('moderator official opisyal police pulis bangkosentral cybercrime helpdesk deleteduser')}`)
+const POSTS = 'mod mods staff support system gov govt atty attorney sheriff prosecutor'
+const TITLES = 'moderator moderador official opisyal police pulis bangkosentral cybercrime privacycommission helpdesk customersupport deleteduser'
+const BESIDE_AN_OFFICE = 'ph philippines hq team forum app agent office officer member help legal lawyer'
+const STAFF_ANYWHERE = new RegExp(`(?<!b)${anyOf('admin')}|${anyOf(TITLES)}|^${anyOf('atty')}`)
 const STAFF_WORD = new RegExp(`^${anyOf(`${OFFICES} ${POSTS}`)}$`)
-const STAFF_PHRASE = new RegExp(`^${anyOf('the team forum')}?${anyOf(`${OFFICES} ${POSTS} ahon pao`)}${anyOf(`${POSTS} ph team app agent office officer help legal`)}{0,2}$`)
+const STAFF_PHRASE = new RegExp(`^${anyOf('the team forum')}?${anyOf(`${OFFICES} ${POSTS} ahon pao`)}${anyOf(`${POSTS} ${BESIDE_AN_OFFICE}`)}{0,2}$`)
 
 function posesAsStaff (pseudonym) {
   const words = pseudonym.match(/[A-ZÑ]+(?![a-zñ])|[A-ZÑ]?[a-zñ]+/g) ?? []

@@ -8,6 +8,7 @@ test('names that look alike share a key', () => {
   for (const name of ['atelola', 'ATELOLA', 'AteLoIa', 'AteL0la', 'Ate_Lo1a']) assert.equal(pseudonymKey(name), pseudonymKey('AteLola'), name)
   assert.equal(pseudonymKey('Rnaria'), pseudonymKey('Maria'))
   assert.equal(pseudonymKey('Nin\u0303o'), pseudonymKey('NIÑO'))
+  assert.equal(pseudonymKey('VVa5ak_Nino'), pseudonymKey('WasakNiño'))
   assert.notEqual(pseudonymKey('AteLila'), pseudonymKey('AteLola'))
 })
 
@@ -22,7 +23,8 @@ test('each refusal names its cause', () => {
     [/only letters/, ['AteL\u043ela', 'Ate\u200bLola', 'Ate Lola', '<b>hi</b>']],
     [/3 to 20/, ['', 'ab', 'a'.repeat(21)]],
     [/Remove contact details/, ['09170000123', 'txt_0917_000_0123', 'juan_at_gmail_com']],
-    [/staff or an office/, ['Admin', '4dm1n_ko', 'M0derator', 'Mod_Ana', 'SEC_Agent', 'secph', 'NBI2027', 'AhonTeam', 'deleted_user', 'BSPhelp']]
+    [/staff or an office/, ['Admin', '4dm1n_ko', 'M0derator', 'Mod_Ana', 'SEC_Agent', 'secph', 'NBI2027', 'AhonTeam', 'deleted_user', 'BSPhelp']],
+    [/staff or an office/, ['attycruz', 'Sheriff_Juan', 'secphilippines', 'Ahon_Forum', 'PAO_Lawyer', 'Moderador']]
   ]
   for (const [message, names] of refusals) {
     for (const name of names) assert.match(findPseudonymProblem(name) ?? 'allowed', message, name)

@@ -7,13 +7,17 @@ test('words of distress are noticed in English and Filipino', () => {
   const texts = [
     'I want to die', 'thinking of SUICIDE', 'I don’t want to live anymore', 'they are better off without me', 'self-harm',
     'gusto ko na lang mamatay', 'Magpapakamatay na ako', 'naisip kong magpakamatay', 'ayoko nang mabuhay', 'Ayaw ko na po mabuhay',
-    'tatapusin ko na ang buhay ko', 'hindi ko na kaya.', 'pagod na akong mabuhay'
+    'tatapusin ko na ang buhay ko', 'hindi ko na kaya.', 'pagod na akong mabuhay', 'diko na po talaga kaya', 'gusto ko nang mawala',
+    'sana di na ako magising', 'wala na akong pag-asa', 'tatalon na lang ako sa tulay', 'i dont wanna live anymore', 'thinking of ending things'
   ]
   assert.deepEqual(texts.filter(text => !soundsDistressed(text)), [])
 })
 
 test('ordinary talk of debt is not distress', () => {
-  const texts = ['the deadline is killing my budget', 'namatay ang phone ko', 'gusto kong tapusin ang utang', 'hindi ko na kaya bayaran ito', 'I want to diet']
+  const texts = [
+    'the deadline is killing my budget', 'namatay ang phone ko', 'gusto kong tapusin ang utang', 'hindi ko na kaya bayaran ito', 'I want to diet',
+    'gusto ko nang mawala ang utang'
+  ]
   assert.deepEqual(texts.filter(soundsDistressed), [])
 })
 
