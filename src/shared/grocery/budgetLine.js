@@ -5,6 +5,25 @@ import { planTotals } from './totals.js'
 
 const NOTHING = []
 
+function summarize (id, record, items, purchases) {
+  const period = periodOfPlanId(id)
+  // Sync can bring an item a page before its plan.
+  const plan = record ?? newPlan(period, period.start)
+  const onDebt = sumBy(purchases, purchase => purchase.amount)
+  return { id, period, shoppingDate: plan.shoppingDate, finished: plan.finished === true, items, ...planTotals(plan, items, onDebt) }
+}
+
+const lastByItems = new WeakMap()
+
+/** A tick changes one plan's items, so years of other plans keep their summaries. */
+function summaryOf (id, record, items, purchases) {
+  const last = lastByItems.get(items)
+  if (last?.summary.id === id && last.record === record && last.purchases === purchases) return last.summary
+  const summary = summarize(id, record, items, purchases)
+  lastByItems.set(items, { record, purchases, summary })
+  return summary
+}
+
 /**
  * Every plan that holds items or money, as `{ id, period, shoppingDate, finished, items, ...its totals }`.
  * `itemsByPlan` and `purchasesByPlan` map a plan's id to its items and to the debt purchases that name it.
@@ -13,14 +32,7 @@ const NOTHING = []
 export function summarizePlans ({ plans, itemsByPlan, purchasesByPlan }) {
   const plansById = new Map(plans.map(plan => [plan.id, plan]))
   return [...new Set([...plansById.keys(), ...itemsByPlan.keys()])]
-    .map(id => {
-      const period = periodOfPlanId(id)
-      // Sync can bring an item a page before its plan.
-      const plan = plansById.get(id) ?? newPlan(period, period.start)
-      const items = itemsByPlan.get(id) ?? NOTHING
-      const onDebt = sumBy(purchasesByPlan.get(id) ?? NOTHING, purchase => purchase.amount)
-      return { id, period, shoppingDate: plan.shoppingDate, finished: plan.finished === true, items, ...planTotals(plan, items, onDebt) }
-    })
+    .map(id => summaryOf(id, plansById.get(id), itemsByPlan.get(id) ?? NOTHING, purchasesByPlan.get(id) ?? NOTHING))
     .filter(({ items, total }) => items.length > 0 || total > 0)
 }
 
