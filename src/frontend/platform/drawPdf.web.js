@@ -1,10 +1,12 @@
 // The fonts built into PDF have no peso sign, so the letter carries its own.
 import roboto from '@expo-google-fonts/roboto/400Regular/Roboto_400Regular.ttf'
 import { jsPDF as JsPdf } from 'jspdf'
+import { printedLines } from '../../shared/letters/layout.js'
 
 const MARGIN = 64
 const FONT_SIZE = 11
 const LINE_HEIGHT = 16
+const LIST_INDENT = 20
 
 async function openPdf () {
   const pdf = new JsPdf({ unit: 'pt', format: 'a4', compress: true, putOnlyUsedFonts: true })
@@ -21,16 +23,23 @@ function refuseUnprintable (pdf, text) {
   if (missing.length > 0) throw new Error(`A PDF cannot show ${missing.slice(0, 8).join(' ')}. Take that out, or use Copy.`)
 }
 
+function wrapLine (pdf, { marker, words }) {
+  const left = MARGIN + (marker ? LIST_INDENT : 0)
+  return pdf.splitTextToSize(words, pdf.internal.pageSize.getWidth() - MARGIN - left)
+    .map((part, index) => ({ marker: index === 0 && marker, words: part, left }))
+}
+
 export async function drawPdf (body) {
   const text = body.normalize('NFC').replace(/\p{Default_Ignorable_Code_Point}|\r/gu, '').replace(/[^\S\n]/g, ' ')
   const pdf = await openPdf()
   refuseUnprintable(pdf, text)
 
-  const { pageSize } = pdf.internal
-  const linesAPage = Math.floor((pageSize.getHeight() - 2 * MARGIN) / LINE_HEIGHT)
-  pdf.splitTextToSize(text, pageSize.getWidth() - 2 * MARGIN).forEach((line, index) => {
+  const linesAPage = Math.floor((pdf.internal.pageSize.getHeight() - 2 * MARGIN) / LINE_HEIGHT)
+  printedLines(text).flatMap(line => wrapLine(pdf, line)).forEach(({ marker, words, left }, index) => {
     if (index > 0 && index % linesAPage === 0) pdf.addPage()
-    pdf.text(line, MARGIN, MARGIN + (index % linesAPage) * LINE_HEIGHT, { baseline: 'top' })
+    const top = MARGIN + (index % linesAPage) * LINE_HEIGHT
+    if (marker) pdf.text(marker, MARGIN, top, { baseline: 'top' })
+    pdf.text(words, left, top, { baseline: 'top' })
   })
   return pdf.output('blob')
 }

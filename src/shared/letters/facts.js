@@ -1,9 +1,9 @@
 // The pieces that letters are made of. What the app does not know becomes a blank in square brackets.
 import { formatClockTime, formatLongDay } from '../calendar.js'
 import { LOG_LABELS, METHOD_LABELS } from '../debts/labels.js'
-import { instalmentOf } from '../debts/terms.js'
+import { describeTerms, instalmentOf } from '../debts/terms.js'
 import { formatMoney } from '../money.js'
-import { countOf } from '../text.js'
+import { countOf, tidyText } from '../text.js'
 
 // A letter has a length limit, and a long history belongs in an attachment.
 const ROOM_FOR_A_LIST = 6000
@@ -31,13 +31,19 @@ function describePayment ({ day, amount, record: { method, reference } }) {
 }
 
 const describeContact = ({ day, time, kind, who, note }) =>
-  `${formatLongDay(day)}, ${formatClockTime(time)}. ${LOG_LABELS[kind]}${who ? `, ${who}` : ''}: ${note}`
+  `${formatLongDay(day)}, ${formatClockTime(time)}. ${LOG_LABELS[kind]}${who ? `, ${who}` : ''}: ${tidyText(note)}`
 
 function describeInstalment (debt) {
-  const instalment = instalmentOf(debt)
-  if (instalment === 0) return 'no fixed instalment'
-  return instalment === Infinity ? 'payment in full' : `about ${formatMoney(debt.minPayment)} a month`
+  return instalmentOf(debt) === 0 ? 'no fixed instalment' : describeTerms(debt).replace('In full', 'payment in full')
 }
+
+// Neither the SEC nor the BSP handles a corner store, a relative or a government lender, so those are left to the borrower.
+const SUPERVISOR_BY_TYPE = {
+  online_app: 'Securities and Exchange Commission',
+  bank_card: 'Bangko Sentral ng Pilipinas\nConsumer Assistance',
+  bank_loan: blank('Bangko Sentral ng Pilipinas for a bank, or the head office of a government lender')
+}
+const ANY_OFFICE = blank('the office: SEC for a lending company, BSP for a bank, your barangay for a person or a store')
 
 /** `debt` is a derived debt, if one was chosen, and `log` its calls and texts, newest first. */
 export function letterFacts ({ debt, log = [], profile, today }) {
@@ -52,7 +58,7 @@ export function letterFacts ({ debt, log = [], profile, today }) {
     account: blank('account or loan number'),
     balance: debt ? formatMoney(debt.balance) : blank('balance'),
     instalment: debt ? describeInstalment(debt) : blank('your present instalment'),
-    isBank: debt?.type === 'bank_card' || debt?.type === 'bank_loan',
+    supervisor: SUPERVISOR_BY_TYPE[debt?.type] ?? ANY_OFFICE,
     payments: debt?.payments.length > 0
       ? listNewest(debt.payments.map(describePayment), MOST_PAYMENTS_LISTED, ['earlier payment'])
       : undefined,

@@ -32,6 +32,19 @@ test('a payment proposal holds the balance and the payments', () => {
   assert.match(write('payment_proposal').body, /balance is ₱8,750\.00 as of March 1, 2027[\s\S]*January 20, 2027: ₱1,250\.00 \(GCash, reference R-77\)/)
 })
 
+test('a payment proposal states the terms as the lender knows them', () => {
+  const termsOf = changes => /present terms call for (.*)\.$/m.exec(write('payment_proposal', { debt: { ...debt, ...changes } }).body)[1]
+  assert.equal(termsOf({}), '₱1,000.00 every 20th')
+  assert.equal(termsOf({ minPayment: 216667, schedule: { every: 'week', weekday: 5, amount: 50000 } }), '₱500.00 every Friday')
+  assert.equal(termsOf({ schedule: { every: 'once', dueOn: '2027-03-05' } }), 'payment in full on Mar 5, 2027')
+  assert.equal(termsOf({ minPayment: 0 }), 'no fixed instalment')
+})
+
+test('an address or a note of several lines stays inside its sentence', () => {
+  const { body } = write('affidavit_style', { profile: { ...profile, address: '1 Example Street,\nMalinao\nPasig' }, log: [{ ...call, note: 'Shouted.\nHung up.' }] })
+  assert.match(body, /residing at 1 Example Street, Malinao, Pasig, having[\s\S]*Shouted\. Hung up\./)
+})
+
 test('a dispute admits no debt', () => {
   const { body } = write('dispute')
   assert.doesNotMatch(body, /₱|I owe|my (debt|loan|balance)/)
@@ -40,7 +53,8 @@ test('a dispute admits no debt', () => {
 
 test('a complaint quotes the log and goes to the office that supervises the lender', () => {
   assert.match(write('complaint').body, /Securities and Exchange[\s\S]*February 21, 2027, 11:15 PM\. Call, a collector: Threatened/)
-  assert.match(write('complaint', { debt: { ...debt, type: 'bank_card' } }).body, /Bangko Sentral/)
+  assert.match(write('complaint', { debt: { ...debt, type: 'bank_card' } }).body, /^Bangko Sentral/m)
+  assert.match(write('complaint', { debt: { ...debt, type: 'store_credit' } }).body, /^\[the office: .*barangay/m)
 })
 
 test('with no debt and no profile, what is unknown is a marked blank', () => {
@@ -59,5 +73,7 @@ test('a long history still fits in a draft, and says what it left out', () => {
 })
 
 test('markup in a letter is printed as text', () => {
-  assert.match(letterHtml('<b>A&B</b>'), /<body>&#60;b&#62;A&#38;B&#60;\/b&#62;<\/body>/)
+  const escaped = '&#60;b&#62;A&#38;B&#60;/b&#62;'
+  const [, page] = letterHtml('<b>A&B</b>\n\n1. <b>A&B</b>').split(/<\/?body>/)
+  assert.equal(page, `<p>${escaped}</p><p><br></p><p class="item"><span>1.</span>${escaped}</p>`)
 })

@@ -9,9 +9,9 @@ const toLender = (facts, subject) => ({
 export const writePaymentProposal = facts => businessLetter(
   facts,
   toLender(facts, 'Payment proposal'),
-  `I am writing to propose a payment plan for my account with ${facts.lender}. By my own records, which your statement should confirm, the balance is ${facts.balance} as of ${facts.date}, and the present terms call for ${facts.instalment}.`,
+  `I am writing to propose a payment plan for my account with ${facts.lender}. By my own estimate, subject to your statement, the balance is ${facts.balance} as of ${facts.date}. The present terms call for ${facts.instalment}.`,
   facts.payments && `My records show these payments:\n${facts.payments}`,
-  `I cannot keep to those terms because ${blank('your reason, in a sentence')}. After my household's basic needs, I can pay ${blank('amount you can afford')} every ${blank('payday or month')}, starting on ${blank('first payment date')}.`,
+  `I cannot pay as first agreed because ${blank('your reason, in a sentence')}. After my household's basic needs, I can pay ${blank('amount you can afford')} every ${blank('payday or month')}, starting on ${blank('first payment date')}.`,
   `I ask that you:\n${numbered(
     'accept this plan and confirm it in writing;',
     'waive the penalties, and add no new ones while I keep to the plan;',

@@ -1,14 +1,11 @@
 import { blank } from './facts.js'
-import { businessLetter, numbered, paragraphs } from './layout.js'
+import { businessLetter, numbered, numberedParagraphs, paragraphs } from './layout.js'
 
 const EVIDENCE = `I attach ${blank('screenshots, call records, receipts and a copy of your ID')}.`
 
 export const writeComplaint = facts => businessLetter(
   facts,
-  {
-    to: facts.isBank ? 'Bangko Sentral ng Pilipinas\nConsumer Assistance' : 'Securities and Exchange Commission',
-    subject: `Complaint against ${facts.lender}`
-  },
+  { to: facts.supervisor, subject: `Complaint against ${facts.lender}` },
   `I wish to complain about the conduct of ${facts.lender} concerning account ${facts.account}. ${blank('say in a sentence or two what they did')}`,
   `This is my record of what happened:\n${facts.contacts}`,
   facts.payments && `My records show these payments:\n${facts.payments}`,
@@ -34,10 +31,10 @@ export const writeReport = facts => businessLetter(
 export const writeAffidavitStyle = facts => paragraphs(
   `Republic of the Philippines\n${blank('city or municipality')}`,
   'AFFIDAVIT',
-  `I, ${facts.name}, of legal age, ${blank('citizenship and civil status')}, residing at ${facts.address}, having been duly sworn, state:`,
-  numbered(
+  `I, ${facts.name}, of legal age, ${blank('citizenship and civil status')}, residing at ${facts.address.replace(/,?\s*\n\s*/g, ', ')}, having been duly sworn, state:`,
+  numberedParagraphs(
     `I have personal knowledge of the matters below, which concern ${facts.lender} and account ${facts.account}.`,
-    ...(facts.payments ? [`My records show these payments:\n${facts.payments}`] : []),
+    facts.payments && `My records show these payments:\n${facts.payments}`,
     `I was contacted as follows:\n${facts.contacts}`,
     blank('any other fact that you saw or heard yourself'),
     `I make this statement to attest to the truth of these facts, in support of ${blank('your complaint or other purpose')}.`

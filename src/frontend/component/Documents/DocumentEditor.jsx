@@ -14,9 +14,12 @@ function describeBlanks ({ body = '' }) {
   return blanks > 0 ? `Letter: fill in ${countOf(blanks, 'blank')} in [square brackets]` : 'Letter'
 }
 
+// A phone's text box grows with its text. `fieldSizing` asks the same of a browser, so that only the page scrolls.
+const WHOLE_LETTER = { minHeight: 400, fieldSizing: 'content' }
+
 const FIELDS = [
   { name: 'title', kind: 'text', label: 'Title, for your list only' },
-  { name: 'body', kind: 'longText', label: describeBlanks, 'aria-label': 'Letter', inputStyle: { minHeight: 400 } }
+  { name: 'body', kind: 'longText', label: describeBlanks, 'aria-label': 'Letter', inputStyle: WHOLE_LETTER }
 ]
 
 function Editor ({ draft: { id, templateKey, debtId, title, body } }) {
