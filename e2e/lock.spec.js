@@ -1,4 +1,4 @@
-import { home, openSettings, row } from './support/account.js'
+import { home, inDialog, openSettings, row, storedText } from './support/account.js'
 import { button, expect, field, figure, signIn, test, text } from './support/test.js'
 
 const PIN = '290417'
@@ -61,6 +61,33 @@ test('after a minute away the app is hidden, dialogs too, and typed text is kept
   await tapPin(page, PIN)
   await button(page, 'Keep editing').click()
   await expect(field(page, 'Full name')).toHaveValue('Half typed')
+})
+
+test('"Lock now" locks the other tabs too', async ({ openPhone }) => {
+  const { page } = await openWithLock(openPhone)
+  const otherTab = await page.context().newPage()
+  await otherTab.goto('/')
+  await tapPin(otherTab, PIN)
+  await expect(home(otherTab)).toBeVisible()
+
+  await row(page, 'Lock now').click()
+  await expect(text(otherTab, 'Enter your PIN')).toBeVisible()
+  await tapPin(page, PIN)
+  await expect(row(page, 'Lock now')).toBeVisible()
+  await expect(home(otherTab)).toBeHidden()
+})
+
+test('the PIN outlasts a deletion request, so that nobody else can cancel it and read the records', async ({ openPhone }) => {
+  const { page } = await openWithLock(openPhone)
+  await button(page, 'Back').click()
+  await row(page, 'Request account deletion').click()
+  await inDialog(page, 'Request deletion').click()
+  await expect.poll(() => storedText(page)).not.toContain('Private Name')
+
+  await signIn(page, page.accountName)
+  await expect(text(page, 'Enter your PIN')).toBeVisible()
+  await tapPin(page, PIN)
+  await expect(button(page, 'Cancel the deletion request')).toBeVisible()
 })
 
 test('the recovery code removes the PIN and keeps the records', async ({ openPhone }) => {

@@ -1,7 +1,7 @@
 import { createHash, timingSafeEqual } from 'node:crypto'
 import { Refusal } from '../errors.js'
 
-const LOCAL_TOKEN = /^local:([a-z0-9-]{1,64}):(.+)$/
+const LOCAL_TOKEN = /^local:([a-z0-9-]{1,200}):(.+)$/
 const LOCAL_MODERATOR = 'moderator'
 
 const digest = text => createHash('sha256').update(text).digest()
@@ -10,7 +10,7 @@ const digest = text => createHash('sha256').update(text).digest()
 function localIdentity (signInCode) {
   return async idToken => {
     const [, name, code] = LOCAL_TOKEN.exec(idToken) ?? []
-    if (!name) throw new Refusal(401, 'Sign in with the code, and a name of small letters, digits and dashes.')
+    if (!name) throw new Refusal(401, 'Sign in with the code, and a name of up to 200 small letters, digits and dashes.')
     if (!timingSafeEqual(digest(code), digest(signInCode))) {
       throw new Refusal(401, 'That sign-in code is not right. Use the link that the server printed.')
     }

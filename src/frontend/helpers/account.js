@@ -1,6 +1,7 @@
 import { openAccountStorage } from '../platform/accountStorage'
 import { newId } from '../platform/ids'
 import { eraseSavedPdfs } from '../platform/letterPdf'
+import { eraseSavedFiles } from '../platform/saveFile'
 import { readSecret, watchSecret, writeSecret } from '../platform/secrets'
 import { serverUrl } from '../platform/serverAddress'
 import { createApiClient } from './apiClient.js'
@@ -36,10 +37,13 @@ export async function openAccount ({ userId, getToken, onTokenRejected }) {
   return { userId, store, lock, api, sync, close }
 }
 
-export async function eraseAccountFromPhone (userId) {
+export const hasLock = async userId => Boolean(await lockStorage(userId).read())
+export const eraseLock = userId => lockStorage(userId).write(null)
+
+export async function eraseRecordsFromPhone (userId) {
   const storage = openAccountStorage(accountKeyOf(userId))
   await storage.erase()
   storage.close()
   eraseSavedPdfs(userId)
-  await writeSecret(lockKeyOf(userId), null)
+  eraseSavedFiles()
 }

@@ -2,7 +2,7 @@ import { jwtDecode } from 'jwt-decode'
 import { forgetOpenPage } from '../platform/addressBar'
 import { readSecret, watchSecret, writeSecret } from '../platform/secrets'
 import { serverUrl } from '../platform/serverAddress'
-import { eraseAccountFromPhone, keyOnThisServer, openAccount } from './account.js'
+import { eraseLock, eraseRecordsFromPhone, hasLock, keyOnThisServer, openAccount } from './account.js'
 import { ApiError, createApiClient } from './apiClient.js'
 import { createObservable } from './observable.js'
 
@@ -22,7 +22,10 @@ function isPastHalfLife (accessToken, now) {
 async function eraseFormerSelf ({ id, googleSubject }) {
   const key = keyOnThisServer('userId', googleSubject)
   const formerId = await readSecret(key)
-  if (formerId && formerId !== id) await eraseAccountFromPhone(formerId)
+  if (formerId && formerId !== id) {
+    await eraseRecordsFromPhone(formerId)
+    await eraseLock(formerId)
+  }
   await writeSecret(key, id)
 }
 
@@ -73,8 +76,9 @@ export function createSession () {
 
   async function eraseAndSignOut ({ id, googleSubject }) {
     await keep(null, DELETION_REQUESTED)
-    await eraseAccountFromPhone(id)
-    await writeSecret(keyOnThisServer('userId', googleSubject), null)
+    await eraseRecordsFromPhone(id)
+    // A PIN stays until the server has erased the account: anyone could otherwise sign in here, cancel, and read it all.
+    if (!await hasLock(id)) await writeSecret(keyOnThisServer('userId', googleSubject), null)
   }
 
   const restore = () => readSecret(SIGN_IN_KEY).catch(() => null).then(follow)

@@ -1,11 +1,12 @@
 import { COLLECTIONS } from '../../shared/records/collections.js'
+import { ApiError } from '../helpers/apiClient.js'
 import { saveFile } from '../platform/saveFile'
 import { useAction } from './useAction.js'
 import { useAccount, useSession } from './useSession.js'
 import { currentDay } from './useToday.js'
 
 const ABOUT = 'Everything Ahon keeps for this account. Amounts are in centavos: 150050 is ₱1,500.50.'
-const SERVER_PART_MISSING = 'Forum posts and unlocks are not in this file, because the server could not be reached.'
+const SERVER_PART_MISSING = 'The server could not be reached, so this file has no forum posts, unlocks or newer changes from other phones.'
 
 /** Saves all of the account's data as one JSON file. `onSaved` hears what is missing from it, if anything. */
 export function useDataExport (onSaved) {
@@ -14,7 +15,7 @@ export function useDataExport (onSaved) {
 
   async function fetchServerPart () {
     const [forum, unlocks] = await Promise.all([api.get('/forum/export'), api.get('/unlocks')])
-    await sync.syncNow()
+    if (!await sync.syncNow()) throw new ApiError()
     return { forum, unusedUnlocks: unlocks.items }
   }
 

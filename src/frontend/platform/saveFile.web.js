@@ -7,3 +7,6 @@ export async function saveFile ({ name, mimeType, content }) {
   Object.assign(document.createElement('a'), { href, download: safeFileName(name) }).click()
   setTimeout(() => URL.revokeObjectURL(href), TIME_TO_DOWNLOAD_MS)
 }
+
+/** Downloads belong to the browser, and are out of the app's reach. */
+export function eraseSavedFiles () {}

@@ -6,7 +6,7 @@ import { PinCheck } from '../Login/Lock/PinCheck.jsx'
 import { PinSetup } from './PinSetup.jsx'
 
 function LockChoices ({ onAsk }) {
-  const { settings, engage, allowFingerprint } = useLock()
+  const { settings, lockEveryTab, allowFingerprint } = useLock()
   const canUseFingerprint = useCanUseFingerprint()
   return (
     <>
@@ -19,7 +19,7 @@ function LockChoices ({ onAsk }) {
         />
       )}
       <Card flush>
-        <ListRow icon={mdiLockOutline} title='Lock now' onPress={engage} />
+        <ListRow icon={mdiLockOutline} title='Lock now' onPress={lockEveryTab} />
         <ListRow icon={mdiFormTextboxPassword} title='Change PIN' onPress={() => onAsk('change')} />
         <ListRow icon={mdiLockOpenVariantOutline} title='Turn off the lock' onPress={() => onAsk('remove')} />
       </Card>
@@ -46,7 +46,7 @@ export default function AppLockScreen () {
     showUndoBar('Your PIN is set.')
   }
 
-  if (choosingPin) return <Screen title='App lock'><PinSetup onDone={finishSetup} /></Screen>
+  if (choosingPin) return <PinSetup onDone={finishSetup} />
   if (asked && settings) return <Screen title='App lock'><PinCheck prompt='Enter your present PIN' onRight={carryOut} /></Screen>
 
   return (

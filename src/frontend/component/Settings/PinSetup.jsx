@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { PIN_LENGTH, RESET_WAIT_HOURS } from '../../helpers/lock/lock.js'
 import { useAction } from '../../hooks/useAction.js'
 import { useLock } from '../../hooks/useLock.js'
-import { Button, Hero, Notice, Txt } from '../Common/index.js'
+import { Button, Hero, Notice, Screen, Txt } from '../Common/index.js'
 import { Keypad } from '../Login/Lock/Keypad.jsx'
 
 function RecoveryCodeStep ({ pin, onDone }) {
@@ -10,13 +10,12 @@ function RecoveryCodeStep ({ pin, onDone }) {
   const [code] = useState(newRecoveryCode)
   const saving = useAction(() => setPin(pin, code).then(onDone))
   return (
-    <>
+    <Screen title='App lock' footer={<Button busy={saving.busy} onPress={saving.run}>I wrote it down</Button>}>
       <Hero label='Your recovery code' figure={code} caption='It is shown only this once.' />
       <Txt>Write it down and keep it away from this phone. It removes the PIN if you forget it.</Txt>
       <Txt tone='muted'>Without it you wait {RESET_WAIT_HOURS / 24} days. Your records are safe either way.</Txt>
       {saving.error && <Notice tone='danger'>This phone could not store the PIN. Free some space and try again.</Notice>}
-      <Button busy={saving.busy} onPress={saving.run} style={{ marginTop: 'auto' }}>I wrote it down</Button>
-    </>
+    </Screen>
   )
 }
 
@@ -27,6 +26,11 @@ export function PinSetup ({ onDone }) {
   const confirm = again => setStep(again === pin ? { pin, confirmed: true } : { problem: 'The two did not match. Choose a PIN again.' })
 
   if (confirmed) return <RecoveryCodeStep pin={pin} onDone={onDone} />
-  if (pin) return <Keypad prompt='Type it once more' onPin={confirm} />
-  return <Keypad prompt={`Choose a ${PIN_LENGTH}-digit PIN`} problem={problem} onPin={chosen => setStep({ pin: chosen })} />
+  return (
+    <Screen title='App lock'>
+      {pin
+        ? <Keypad prompt='Type it once more' onPin={confirm} />
+        : <Keypad prompt={`Choose a ${PIN_LENGTH}-digit PIN`} problem={problem} onPin={chosen => setStep({ pin: chosen })} />}
+    </Screen>
+  )
 }

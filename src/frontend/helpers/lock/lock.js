@@ -22,8 +22,13 @@ export const resetReadyAt = ({ resetAskedAt }) => resetAskedAt + RESET_WAIT_HOUR
 export async function openLock ({ storage, newId, clock = Date.now }) {
   const stored = await storage.read()
   const state = createObservable({ settings: stored, locked: Boolean(stored), resetWasCancelled: false })
-  const adopt = settings => state.update({ settings, locked: state.get().locked && Boolean(settings) })
   const stopWatching = storage.watch(adopt)
+
+  // A new `lockNowId` is "Lock now", pressed here or in another tab.
+  function adopt (settings) {
+    const { locked, settings: former } = state.get()
+    state.update({ settings, locked: Boolean(settings) && (locked || settings.lockNowId !== former?.lockNowId) })
+  }
 
   async function save (settings) {
     await storage.write(settings)
@@ -54,17 +59,24 @@ export async function openLock ({ storage, newId, clock = Date.now }) {
     state.update({ locked: false, resetWasCancelled: Boolean(resetAskedAt) })
   }
 
+  const engage = () => state.update({ locked: Boolean(state.get().settings) })
   const remove = () => save(null)
+
+  async function lockEveryTab () {
+    engage()
+    await change({ lockNowId: newId() })
+  }
 
   return {
     state,
     pauseLeftMs,
     unlock,
     remove,
+    engage,
+    lockEveryTab,
     close: stopWatching,
     checkPin: pin => check('pin', pin),
     checkRecoveryCode: code => check('recoveryCode', tidyCode(code)),
-    engage: () => state.update({ locked: Boolean(state.get().settings) }),
     allowFingerprint: fingerprint => change({ fingerprint }),
     dismissResetNotice: () => state.update({ resetWasCancelled: false }),
 
