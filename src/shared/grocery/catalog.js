@@ -4,12 +4,12 @@ import { nameKey } from './names.js'
 
 const LONGEST_PHRASE = 3
 
-/** `{ name, alias?, category, unit, alwaysWeighed }` for every name, so an item with two names is here twice. */
+/** `{ name, alias?, listedAs, category, unit, alwaysWeighed }` for every name, so an item with two names is here twice. */
 export const CATALOG = Object.entries(CATALOG_ITEMS).flatMap(([category, byUnit]) =>
   Object.entries(byUnit).flatMap(([unit, items]) => items.flatMap(item => {
     const names = item.split(' = ')
     const alwaysWeighed = ALWAYS_WEIGHED.includes(names[0])
-    return names.map((name, index) => ({ name, alias: names[1 - index], category, unit, alwaysWeighed }))
+    return names.map((name, index) => ({ name, alias: names[1 - index], listedAs: names[0], category, unit, alwaysWeighed }))
   })))
 
 const CATALOG_BY_KEY = new Map(CATALOG.map(entry => [nameKey(entry.name), entry]))
@@ -20,7 +20,7 @@ function inCatalog (key) {
 }
 
 /**
- * What is known under exactly this name: `{ category, unit?, alwaysWeighed?, last? }`, where `last` is the
+ * What is known under exactly this name: `{ category, unit?, listedAs?, alwaysWeighed?, last? }`, where `last` is the
  * borrower's own remembered line, which comes before the catalog.
  */
 export function findKnown (name, memory) {

@@ -60,7 +60,7 @@ export const CATALOG_ITEMS = {
     bote: ['Sabong panghugas = Dishwashing liquid', 'Zonrox = Bleach', 'Panlinis ng banyo = Toilet cleaner', 'Insect spray'],
     piraso: [
       'Bareta = Laundry bar', 'Espongha = Sponge', 'Walis = Broom', 'Basahan = Rag', 'Bumbilya = Light bulb',
-      'Kandila = Candle', 'Baterya = Battery', 'Lighter'
+      'Kandila = Candle', 'Baterya = Battery', 'Lighter', 'Load'
     ],
     pack: ['Tisyu = Tissue', 'Plastik ng basura = Trash bags', 'Sipit = Clothes pegs', 'Uling = Charcoal', 'Foil'],
     kahon: ['Posporo = Matches', 'Katol = Mosquito coil'],

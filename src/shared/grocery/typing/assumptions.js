@@ -2,10 +2,12 @@
 import { priceLike, unitPriceOf } from '../pricing.js'
 import { readQuantity } from '../quantity.js'
 import { ONE, isMeasure, priceUnitOf, quantityPerPrice } from '../units.js'
+import { roughUnitPrice } from './priceScale.js'
 
 const CONTAINERS = ['bote', 'lata', 'pack', 'sachet', 'kahon', 'tangke']
 const BULK_UNITS = ['dosena', 'tray', 'sako']
 const SACK = { quantity: 10 * ONE, price: 500_00 }
+const CLEAR_ODDS = 1.5
 
 /** "itlog 12" and "sardinas 3" are counts; "kamatis 20" and "sardinas 25" are prices. */
 export function isCount ({ digits }, usual) {
@@ -31,23 +33,33 @@ export function usualAmount ({ last, unit, isGuess }, schoolDays) {
 export function amountForPrice ({ per, basis }, usual, schoolDays) {
   const unit = per ?? usual.unit
   if (basis === 'line') return { quantity: ONE, unit: undefined, basis }
-  if (unit === 'day') return { quantity: schoolDays, unit, basis: 'unit' }
+  if (unit === 'day') return { quantity: schoolDays, unit, basis }
   // "kamatis ₱20" is twenty pesos' worth, not a kilo.
   const isSoldLoose = isMeasure(unit) || (usual.category === 'food' && ['piraso', 'tali'].includes(unit))
   if (basis === undefined && isSoldLoose) return { quantity: ONE, unit: undefined, basis: 'line' }
   return { quantity: ONE, unit: unit && priceUnitOf(unit), basis: 'unit' }
 }
 
+/** How much nearer to a `likely` unit price the line reading is than the unit reading, as a ratio. */
+function oddsOfLine (line, price, likely) {
+  const gap = priceFor => {
+    const ratio = unitPriceOf({ ...line, price, priceFor }) / likely
+    return Math.max(ratio, 1 / ratio)
+  }
+  return gap('unit') / gap('line')
+}
+
 /**
- * Whether a bare price after an amount is for one unit or the line. The reading nearer to the last price wins;
- * else it is for one unit, except for "250 g", a "1.5 L" bottle or a sack of rice.
+ * Whether a bare price after an amount is for one unit or the line. The reading nearer to the last price wins, else
+ * one clearly nearer to the item's rough price. Failing both it is for one unit, except for "250 g", a "1.5 L" bottle or a sack.
  */
 export function assumedBasis (line, price, usual) {
-  const before = usual.last && priceLike(usual.last, line)
-  const lastUnitPrice = before && unitPriceOf({ ...line, ...before })
-  if (lastUnitPrice > 0 && price > 0 && line.quantity !== quantityPerPrice(line.unit)) {
-    const distance = priceFor => Math.abs(Math.log(unitPriceOf({ ...line, price, priceFor }) / lastUnitPrice))
-    return distance('line') < distance('unit') ? 'line' : 'unit'
+  if (price > 0 && line.quantity !== quantityPerPrice(line.unit)) {
+    const before = usual.last && priceLike(usual.last, line)
+    const lastUnitPrice = before && unitPriceOf({ ...line, ...before })
+    if (lastUnitPrice > 0) return oddsOfLine(line, price, lastUnitPrice) > 1 ? 'line' : 'unit'
+    const roughPrice = roughUnitPrice(usual, line.unit)
+    if (roughPrice) return oddsOfLine(line, price, roughPrice) > CLEAR_ODDS ? 'line' : 'unit'
   }
   if (!isMeasure(line.unit)) return 'unit'
   const isSack = line.quantity >= SACK.quantity && price >= SACK.price

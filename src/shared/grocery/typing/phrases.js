@@ -1,9 +1,10 @@
 // Finds the amount and the price in a line's tokens. What is left over is the item's name.
 import { isMeasure } from '../units.js'
-import { tokenize } from './tokens.js'
+import { tokenize, touch } from './tokens.js'
 
 const TAKEN = '_'
 const COURTESIES = /^(?:(?:pa|paki)?bili(?:ng)?|buy) (?:(?:ka|mo|po|rin|din|ako|ng|mga) )*|(?: (?:po|lang|pls|please|rin|din))+$/gi
+const DOT_LEADERS = /(?:\.{2,}|…) ?(?=[₱\d])/g
 const LOOSE_LINKERS = /^(?:ng|na|of) | (?:ng|na|of|mga)$/gi
 const EDGE_MARKS = /^[\s,;:|~–—.-]+|[\s,;:|~–—.=-]+$/g
 
@@ -54,12 +55,14 @@ function takeStatedAmount ({ take, giveBack, has }, hasPrice) {
   return count ?? measured
 }
 
-/** "12 x 8.50" is a count and a price, and so is "8.50 x 12". */
+/** "12 x 8.50" is a count and a price, and so are "8.50 x 12" and "25 x2". */
 function takeProduct ({ take }) {
   const product = take(/NXN/)
   if (!product) return undefined
-  const priceFirst = hasCentavos(product.number) && !hasCentavos(product.second)
-  const [count, price] = priceFirst ? [product.second, product.number] : [product.number, product.second]
+  const [first, times, second] = product.parts
+  const endsInCount = touch(times, second) && !touch(first, times)
+  const priceFirst = (hasCentavos(first) || endsInCount) && !hasCentavos(second)
+  const [count, price] = priceFirst ? [second, first] : [first, second]
   return { amount: { number: count }, price: { number: price, basis: 'unit' } }
 }
 
@@ -75,7 +78,7 @@ function nameWithout (line, taken) {
  * `lone` is a last number that could be either: "itlog 12", "kamatis 20".
  */
 export function findPhrases (typed) {
-  const line = typed.replace(COURTESIES, '')
+  const line = typed.replace(COURTESIES, '').replace(DOT_LEADERS, ' ')
   const finder = phraseFinder(tokenize(line))
   const { take, has } = finder
   let price = takeStatedPrice(finder)

@@ -29,6 +29,14 @@ const SPELLINGS = {
   'mansanas: 3 piraso for ₱100.00': ['mansanas 3 for ₱100', '3 for 100 mansanas', '3 mansanas for 100', 'mansanas 3/100', 'mansanas tatlo 100'],
   'mansanas: 6 piraso for ₱200.00': ['6 mansanas 3 for 100'],
   'baboy: 250 g at ₱320.00 a kilo': ['250 g baboy at ₱320 a kilo', 'baboy 250 grams @320'],
+  'bigas: 5 kg for ₱260.00': ['5kg bigas 260', 'bigas 5 kilos - ₱260', '5 bigas 260', 'bigas 5 kg.....260'],
+  'giniling: 1/4 kg for ₱90.00': ['1/4 giniling 90'],
+  'sibuyas: 1/4 kg for ₱40.00': ['1/4 kl sibuyas 40'],
+  'itlog: 12 piraso for ₱102.00': ['itlog 12 pcs 102', 'itlog x12 ₱102'],
+  'pandesal: 20 piraso for ₱50.00': ['pandesal 20 pcs 50'],
+  'sardinas: 3 lata for ₱75.00': ['3 sardinas 75'],
+  'baon: 11 days for ₱500.00': ['baon 500'],
+  'sabon: 2 piraso at ₱25.00 each': ['sabon 25 x2', 'sabon 2x25', 'sabon 2 x 25'],
   'baboy: 250 g for ₱80.00': ['250g baboy 80'],
   'bigas: 25 kg for ₱1,250.00': ['bigas 25kg 1,250'],
   'baon: 10 days at ₱50.00 a day': ['baon 50 x 10 days', 'baon 50 x 10', 'baon 10 x 50', 'baon ₱50 x 10', 'baon 50 kada araw 10 araw'],
@@ -75,7 +83,8 @@ test('a line that is not understood is kept whole, with the reason and no price'
 })
 
 test('a bare price offers its other reading, and one that says what it is for does not', () => {
-  assert.equal(costOf(read('1/2 kilo baboy 160').other), 16_000)
+  const { item, other } = read('1/2 kilo baboy 160')
+  assert.deepEqual([costOf(item), costOf(other)], [16_000, 8000])
   assert.equal(read('1/2 kilo baboy @320').other, undefined)
   assert.equal(read('1 kg baboy 320').other, undefined)
 })
@@ -93,6 +102,7 @@ test("the borrower's last line comes before the catalog", () => {
   assert.equal(said(read('250 g baboy', last)), 'baboy: 250 g at ₱320.00 a kilo')
   assert.equal(said(read('2 pack baboy', last)), 'baboy: 2 pack')
   assert.equal(said(read('1/2 kilo baboy 165', last)), 'baboy: 1/2 kg for ₱165.00')
+  assert.equal(said(read('1/2 kilo baboy 165', { ...last, price: 17_000 })), 'baboy: 1/2 kg at ₱165.00 a kilo')
   assert.equal(said(read('1/2 kilo baboy 330', last)), 'baboy: 1/2 kg at ₱330.00 a kilo')
   assert.deepEqual([read('baboy', last).item.category, read('baboy', last).item.store], ['pantry', 'Palengke'])
 })

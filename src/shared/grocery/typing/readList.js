@@ -1,33 +1,37 @@
 // Reads a list pasted from a chat or a note. No line is lost: each is an item, or is named as a heading.
 import { findProblems } from '../../records/fields.js'
-import { tidyText } from '../../text.js'
 import { findAlike, findKnown } from '../catalog.js'
 import { CATEGORIES, CATEGORY_LABELS } from '../categories.js'
 import { nameKey } from '../names.js'
 import { LONGEST_NAME, groceryLineSchema } from '../records.js'
 import { isTitleOrTotal, readWrittenItem } from '../sharedList.js'
+import { pastedLines, withoutLayout } from './pastedLines.js'
 import { plainReading, readLine } from './readLine.js'
 
 const MOST_ITEMS = 500
 const LONGEST_PASTE = 50_000
 
-const LINE_BREAK = /\r\n|[\n\r\u2028\u2029]/
-const INVISIBLE = /[\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]|\p{Cc}|\p{Cs}/gu
-const CHAT_STAMP = /^(?:\[[^\]]{0,40}\d:\d\d[^\]]{0,40}\]|\d+\/\d+\/\d+, \d+:\d\d(?: ?[ap]m)? -) [^:]{1,40}: /i
-const BULLET = /(?:[-–—*•·▪◦‣●○■□>+☐☑☒✓✔✅]\ufe0f?|\[[ x✓]?\]|\d\ufe0f?\u20e3|\(?\d{1,3}(?:\.?\)|\.(?!\d))|[a-z][.)] |\p{Extended_Pictographic}\ufe0f?)\s*/iu
 const SEPARATOR = /(;\s*|,(?!\d)\s*|\s(?:at|and|saka|tsaka|&)\s(?![\d₱]+(?:\.\d+)?$))/i
-const BULLETS = new RegExp(`^(?:${BULLET.source}){1,4}`, 'iu')
 // Whole words where it can. Half a name's length, since an emoji takes two places.
 const NAME_SIZED_PARTS = new RegExp(`\\S.{0,${LONGEST_NAME / 2 - 1}}(?= |$)|\\S{1,${LONGEST_NAME / 2}}`, 'gu')
 const LONGEST_WRITTEN_LINE = 300
 const LONGEST_RUN_OF_ITEMS = 3000
 
+const CATEGORY_BY_LABEL = new Map(CATEGORIES.map(category => [nameKey(CATEGORY_LABELS[category]), category]))
 const HEADINGS = new Map([
-  ...CATEGORIES.map(category => [nameKey(CATEGORY_LABELS[category]), category]),
+  ...CATEGORY_BY_LABEL,
   ['pagkain', 'food'], ['ulam', 'food'], ['gamitsabahay', 'household'], ['toiletries', 'personal_care'], ['baby', 'baby_kids']
 ])
 
-const cleanLine = line => tidyText(line.replace(/\s/g, ' ').replace(INVISIBLE, '')).replace(CHAT_STAMP, '')
+const COLUMN_TITLES = /^(?:items?|name)(?:[ ,;|]+(?:qty|quantity|unit|price|presyo|amount|total)){1,5}$/i
+// These add up or cap the other lines, and as items would count the list twice.
+const SUM = /^(?:sub[ -]?total|grand total|kabuuan|lahat|budget)[ :=-]*(?:₱|php|p)? ?[\d,.]+$/i
+
+/** The category that a heading names. Without a colon, "baon" is an item, and so is any word typed alone. */
+function categoryNamedBy (line, isPaste, memory) {
+  if (line.endsWith(':')) return HEADINGS.get(nameKey(line.slice(0, -1)))
+  return isPaste && !findKnown(line, memory) ? CATEGORY_BY_LABEL.get(nameKey(line)) : undefined
+}
 
 /** "bigas, itlog at mantika" is three items; "gatas, yung maliit" and "bigas, 2 kg" are one. */
 function splitItems (line, context) {
@@ -57,7 +61,7 @@ function readItems (line, category, context) {
   const written = line.length <= LONGEST_WRITTEN_LINE ? readWrittenItem(line) : undefined
   const item = written && { ...written, category: category ?? findAlike(written.name, context.memory)?.category ?? 'food' }
   if (item && !findProblems(groceryLineSchema, item)) return [{ item }]
-  return splitItems(line.replace(BULLETS, '') || line, context)
+  return splitItems(withoutLayout(line), context)
     .flatMap(piece => readPiece(piece, context))
     .map(({ item, other, problem }) => ({ item: filed(item, category), other: filed(other, category), problem }))
 }
@@ -69,10 +73,12 @@ export function readList (text, context) {
   const readings = []
   const headings = []
   let category
-  for (const line of text.split(LINE_BREAK).map(cleanLine).filter(Boolean)) {
-    const heading = line.endsWith(':') ? HEADINGS.get(nameKey(line.slice(0, -1))) : undefined
-    if (line.endsWith(':')) category = heading
-    if (heading || isTitleOrTotal(line)) {
+  const lines = pastedLines(text)
+  const isPaste = lines.length > 1
+  for (const line of lines) {
+    const heading = categoryNamedBy(line, isPaste, context.memory)
+    if (heading || line.endsWith(':')) category = heading
+    if (heading || (isPaste && (isTitleOrTotal(line) || COLUMN_TITLES.test(line) || SUM.test(line)))) {
       headings.push(line)
       continue
     }

@@ -15,17 +15,32 @@ const CONTEXT = { memory: new Map(), schoolDays: 11_000 }
 const itemsIn = text => readList(text, CONTEXT).readings.map(reading => reading.item)
 const namesIn = text => itemsIn(text).map(item => item.name)
 
-test('bullets, numbering, chat stamps, blank lines and line endings change nothing', () => {
+test('bullets, numbering, chat stamps, bold, columns, sums, blank lines and line endings change nothing', () => {
   const clean = itemsIn('1.5 kg manok 205\nitlog x12\nkamatis ₱20')
   const pastes = [
     '- 1.5 kg manok 205\r\n\r\n• itlog x12\r\n* kamatis ₱20\r\n',
     '1. 1.5 kg manok 205\n2) itlog x12\n(3) kamatis ₱20',
     '\ufeff- [ ] 1.5\u00a0kg manok 205\n✅ itlog x12\n🍅 kamatis ₱20',
     '[10:32, 1/6/2027] Mama: 1.5 kg manok 205\n1/6/27, 10:33 AM - Mama: itlog x12\n3️⃣ kamatis ₱20',
-    '1.5 kg manok 205, itlog x12 at kamatis ₱20'
+    '1.5 kg manok 205, itlog x12 at kamatis ₱20',
+    '*FOOD*\n1.5 kg *manok* 205\n_itlog_ x12\n**kamatis** ₱20\n-------\nSubtotal: ₱327.50\nbudget 500',
+    'Item,Qty,Price\nmanok,1.5,205\nitlog,12,pcs\nkamatis ₱20'
   ]
   assert.deepEqual(clean.map(costOf), [30_750, 0, 2000])
   for (const paste of pastes) assert.deepEqual(itemsIn(paste), clean, paste)
+})
+
+test('numbering with no mark or no space is no quantity, and amounts that happen to count up stay amounts', () => {
+  const quantitiesIn = text => itemsIn(text).map(item => item.quantity / 1000)
+  assert.deepEqual(quantitiesIn('1 bigas\n2 toyo\n3- suka\n4 12 itlog'), [1, 1, 1, 12])
+  assert.deepEqual(quantitiesIn('1.bigas\n2.toyo\n3.2 kg manok\n4.suka'), [1, 1, 2, 1])
+  assert.deepEqual(quantitiesIn('1 kg bigas\n2 lata sardinas\n3 itlog\n4 tokwa'), [1, 2, 3, 4])
+  assert.deepEqual(quantitiesIn('1 toyo\n2.5 kg manok\n3 itlog\n4 tokwa'), [1, 2.5, 3, 4])
+  assert.deepEqual(quantitiesIn('1 1/2 baboy\n2 toyo\n3 itlog\n4 tokwa'), [1.5, 2, 3, 4])
+})
+
+test('a word typed alone is an item, even one that could be a heading or a sum', () => {
+  assert.deepEqual(['Food', 'total 300', 'budget 500'].flatMap(namesIn), ['Food', 'total 300', 'budget'])
 })
 
 test('a comma or "and" splits items, but not an item from its amount or its remark', () => {
@@ -69,7 +84,7 @@ test('any line gives at least one item that can be saved', () => {
 })
 
 test('long runs of one character are read to the end', { timeout: 20_000 }, () => {
-  for (const run of ['1', '1,', '-', '- ', '(', '☐ — 1', 'a at ', ', ', ' po', '[1:11']) {
+  for (const run of ['1', '1,', '-', '- ', '(', '☐ — 1', 'a at ', ', ', ' po', '[1:11', '.', ' *a', 'a,1']) {
     const { readings, problem } = readList(run.repeat(Math.floor(50_000 / run.length)), CONTEXT)
     assert.ok(readings?.length > 0 || problem, run)
   }

@@ -56,7 +56,7 @@ function tokenOf (match) {
   return { ...place, kind: 'W', ...MEANINGS.get(place.text) }
 }
 
-const touch = (left, right) => left !== undefined && right !== undefined && left.to === right.from
+export const touch = (left, right) => left !== undefined && right !== undefined && left.to === right.from
 
 /** The digits of "C2" and "12s" belong to a name; those of "bigas2kg" and "bigas52" do not. */
 function isInsideName (token, before, after) {

@@ -10,7 +10,7 @@ import { useLineContext } from '../../../hooks/useGroceryHistory.js'
 import { icons } from '../../../theme/icons.js'
 import { space } from '../../../theme/sizes.js'
 import { Card, Chip, Column, IconButton, LeaveGuard, Row, TextField, Txt } from '../../Common/index.js'
-import { Reading, SwapReading, swapped } from './Reading.jsx'
+import { Reading, SwapReading, readAs } from './Reading.jsx'
 import { useTypedText } from './useTypedText.js'
 
 const NO_READINGS = []
@@ -23,7 +23,7 @@ const styles = StyleSheet.create({
   chips: { columnGap: space.sm }
 })
 
-function Preview ({ readings, onSwap }) {
+function Preview ({ readings, onChooseBasis }) {
   const [{ item, other, problem }] = readings
   return (
     <ScrollView tabIndex={0} keyboardShouldPersistTaps='always' style={styles.previewFrame}>
@@ -31,7 +31,7 @@ function Preview ({ readings, onSwap }) {
         {readings.length === 1
           ? <Row><Reading item={item} problem={problem} /></Row>
           : <Txt>{countOf(readings.length, 'item')}: {readings.map(({ item }) => `${item.name} (${describeLineBriefly(item)})`).join(', ')}</Txt>}
-        {readings.length === 1 && other && <SwapReading to={other} onPress={onSwap} />}
+        {readings.length === 1 && other && <SwapReading to={other} onChoose={onChooseBasis} />}
       </Card>
     </ScrollView>
   )
@@ -42,17 +42,22 @@ export function Composer ({ plan, onAdd }) {
   const context = useLineContext(plan.period)
   const input = useRef(null)
   const [text, setText, guard] = useTypedText()
-  const [isSwapped, setSwapped] = useState(false)
+  const [basis, setBasis] = useState()
   const listedKeys = useMemo(() => new Set(plan.items.map(keyOf)), [plan.items])
 
   const { readings: found = NO_READINGS, problem } = useMemo(() => readList(text, context), [text, context])
-  const readings = found.map(reading => swapped(reading, isSwapped))
+  const readings = found.map(reading => readAs(reading, basis))
   const typedName = found[0]?.item.name ?? ''
   const suggestions = found.length > 1 ? [] : suggestItems(typedName, context.memory, listedKeys)
 
   function type (typed) {
     setText(typed)
-    setSwapped(false)
+    setBasis(undefined)
+  }
+
+  function chooseBasis (chosen) {
+    setBasis(chosen)
+    input.current.focus()
   }
 
   function add (lines) {
@@ -67,14 +72,14 @@ export function Composer ({ plan, onAdd }) {
   function addSuggested (name) {
     const completed = typedName && tidyText(text).includes(typedName) ? tidyText(text).replace(typedName, () => name) : name
     const reading = readList(completed, context).readings.find(({ item }) => item.name === name) ?? readLine(name, context)
-    add([swapped(reading, isSwapped).item])
+    add([readAs(reading, basis).item])
   }
 
   const addTyped = () => add(readings.map(reading => reading.item))
 
   return (
     <Column gap='xs'>
-      {readings.length > 0 && <Preview readings={readings} onSwap={() => { setSwapped(!isSwapped); input.current.focus() }} />}
+      {readings.length > 0 && <Preview readings={readings} onChooseBasis={chooseBasis} />}
       <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps='always' style={styles.strip} contentContainerStyle={styles.chips}>
         {suggestions.map(({ key, name, alias, isListed }) => (
           <Chip key={key} icon={isListed ? icons.check : undefined} label={`Add ${isListed ? 'more ' : ''}${name}`} onPress={() => addSuggested(name)}>

@@ -10,7 +10,7 @@ import { useGroceryPlan } from '../../../hooks/useGroceryPlan.js'
 import { space } from '../../../theme/sizes.js'
 import { Button, Card, Checkbox, Column, LeaveGuard, List, Screen, TextField, Txt, goTo, showUndoBar } from '../../Common/index.js'
 import { FinishedTrip } from '../Parts/DeadEnd.jsx'
-import { Reading, SwapReading, swapped } from './Reading.jsx'
+import { Reading, SwapReading, readAs } from './Reading.jsx'
 import { useTypedText } from './useTypedText.js'
 
 const styles = StyleSheet.create({
@@ -18,11 +18,11 @@ const styles = StyleSheet.create({
   text: { height: 150 }
 })
 
-const PastedRow = memo(function PastedRow ({ id, item, other, problem, isSkipped, onToggle }) {
+const PastedRow = memo(function PastedRow ({ id, item, other, problem, isSkipped, onChoose }) {
   return (
     <Card style={styles.row}>
-      <Checkbox checked={!isSkipped} onChange={() => onToggle(id, 'isSkipped')}><Reading item={item} problem={problem} /></Checkbox>
-      {other && <SwapReading to={other} onPress={() => onToggle(id, 'isSwapped')} />}
+      <Checkbox checked={!isSkipped} onChange={() => onChoose(id, { isSkipped: !isSkipped })}><Reading item={item} problem={problem} /></Checkbox>
+      {other && <SwapReading to={other} onChoose={basis => onChoose(id, { basis })} />}
     </Card>
   )
 })
@@ -34,7 +34,7 @@ function withChoices (readings, choices) {
     const { name } = reading.item
     counts.set(name, (counts.get(name) ?? 0) + 1)
     const id = `${counts.get(name)}:${name}`
-    return { id, ...swapped(reading, choices[id]?.isSwapped), isSkipped: choices[id]?.isSkipped }
+    return { id, ...readAs(reading, choices[id]?.basis), isSkipped: choices[id]?.isSkipped }
   })
 }
 
@@ -48,8 +48,8 @@ export default function PasteList ({ route }) {
   const { readings, headings = [], problem } = useMemo(() => readList(readText, context), [readText, context])
   const rows = useMemo(() => withChoices(readings ?? [], choices), [readings, choices])
 
-  const toggle = useCallback((id, choice) => setChoices(all => ({ ...all, [id]: { ...all[id], [choice]: !all[id]?.[choice] } })), [])
-  const renderItem = useCallback(({ item: row }) => <PastedRow {...row} onToggle={toggle} />, [toggle])
+  const choose = useCallback((id, choice) => setChoices(all => ({ ...all, [id]: { ...all[id], ...choice } })), [])
+  const renderItem = useCallback(({ item: row }) => <PastedRow {...row} onChoose={choose} />, [choose])
   if (plan.finished) return <FinishedTrip screenTitle='Paste a list' plan={plan} />
 
   const lines = rows.filter(row => !row.isSkipped).map(row => row.item)

@@ -28,10 +28,11 @@ export function Reading ({ item, problem }) {
 }
 
 /** Offers the other reading of a price that could be for one unit or for the line. */
-export function SwapReading ({ to: { name, price, priceFor, unit }, onPress }) {
+export function SwapReading ({ to: { name, price, priceFor, unit }, onChoose }) {
   const words = `Make it ${priceFor === 'line' ? `${formatMoney(price)} in all` : describeUnitPrice(price, unit)}`
-  return <Button kind='quiet' icon={mdiSwapHorizontal} label={`${words}, ${name}`} onPress={onPress} style={styles.swap}>{words}</Button>
+  return <Button kind='quiet' icon={mdiSwapHorizontal} label={`${words}, ${name}`} onPress={() => onChoose(priceFor)} style={styles.swap}>{words}</Button>
 }
 
-export const swapped = (reading, isSwapped) =>
-  (isSwapped && reading.other ? { ...reading, item: reading.other, other: reading.item } : reading)
+/** The reading whose price is for `basis`, 'unit' or 'line', if one was chosen. */
+export const readAs = (reading, basis) =>
+  (basis && reading.other?.priceFor === basis ? { ...reading, item: reading.other, other: reading.item } : reading)
