@@ -80,6 +80,8 @@ test('shopping offline, no tick, price or move shifts a row, and the bar keeps c
   await field(page, 'Limit (optional)').fill('410')
   await button(page, 'Save').click()
   await button(page, 'Shop').click()
+  await shopTotals(page).waitFor()
+  expect(await button(page, 'Undo').count()).toBe(0)
   await expect(shopTotals(page)).toHaveText('Spent₱0.00Still to buy₱400.00Left₱10.00')
   const places = () => Promise.all(['baboy', 'bigas', 'itlog', 'kamatis', 'shampoo'].map(name => tickBox(page, name).boundingBox()))
   const before = await places()
@@ -117,6 +119,21 @@ test('a trip put on a tab is one purchase there, and the rest waits on the next 
   await expect(await budgetGroceries(page)).toContainText('₱0.00')
   await openTab(page, 'Debts')
   await expect(figure(page)).toHaveText('₱10,110.00')
+})
+
+test('a list begun days before is dated when it is shopped, and its baon stays in the budget', async ({ openPhone }) => {
+  const page = await openPlanner(openPhone, { now: '2027-01-15T10:00:00+08:00', records: [debtRecord('tab', { monthlyRatePct: '0' })] })
+  await typeItems(page, '5 kg bigas 260', 'baon 50 x 10 days')
+  await page.clock.setSystemTime('2027-01-23T10:00:00+08:00')
+  await button(page, 'Shop').click()
+  await tickBox(page, 'bigas').click()
+  await button(page, 'Finish trip').click()
+  await expect(field(page, 'Shopping date')).toHaveValue('2027-01-23')
+  await page.getByRole('button', { name: /^Paid with/ }).click()
+  await choice(page, 'Aling Nena').click()
+  await button(page, 'Finish').click()
+  await expect(text(page, '₱260.00 is on Aling Nena')).toBeVisible()
+  await expect(await budgetGroceries(page)).toContainText('₱500.00')
 })
 
 test('the next list starts from the prices paid, and shows what went up and where it is cheapest', async ({ openPhone }) => {

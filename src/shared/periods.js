@@ -1,5 +1,5 @@
 // Periods run payday to payday and are computed, never stored. One is `{ kind, start, end }`, both days included.
-import { addDays, addMonths, dayInMonth, formatMonth, formatShortDay, monthOf, weekdayOf } from './calendar.js'
+import { addDays, addMonths, dayInMonth, formatMonth, formatShortDay, formatShortMonth, monthOf, weekdayOf } from './calendar.js'
 
 export const PERIOD_KINDS = ['week', 'cutoff', 'month']
 export const PERIOD_KIND_BY_PAY_FREQUENCY = { weekly: 'week', semimonthly: 'cutoff', monthly: 'month' }
@@ -38,3 +38,6 @@ export function periodsUpTo (last, count) {
 
 export const formatPeriod = ({ kind, start, end }) =>
   kind === 'month' ? formatMonth(monthOf(start)) : `${formatShortDay(start)} – ${formatShortDay(end)}`
+
+/** For a chart's axis: "Jan" or "Jan 15". */
+export const formatShortPeriod = ({ kind, start }) => (kind === 'month' ? formatShortMonth(start) : formatShortDay(start))

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { addLine, copyItems, editPlan, itemRemoval, stapleChange } from '../../src/shared/grocery/listChanges.js'
+import { planIdOf, tripDate } from '../../src/shared/grocery/plans.js'
 import { finishTrip, moveToNextTime, reopenTrip } from '../../src/shared/grocery/tripChanges.js'
-import { nextPeriod, periodOf } from '../../src/shared/periods.js'
+import { nextPeriod, periodOf, previousPeriod } from '../../src/shared/periods.js'
 import { openShopper } from '../support/groceries.js'
 
 const TODAY = '2027-01-20'
@@ -60,6 +61,35 @@ test('a trip on a tab is one purchase on that debt and nothing in the budget, un
   finishOnTab()
   shopper.store.commit([{ collection: 'debts', id: 'tab', deleted: true }])
   assert.equal(shopper.line(NOW), 11_000)
+})
+
+test('baon stays in its period’s budget whatever the trip: it is not carried over, replaced by a receipt or put on a tab', async () => {
+  const shopper = await midTrip()
+  shopper.opensTab()
+  shopper.types(NOW, 'baon 50 x 10 days\npamasahe 20 x 10 days')
+  shopper.ticks(NOW, 'pamasahe')
+  shopper.does(finishTrip, NOW, { ...TRIP, receiptTotal: 12_000 })
+  assert.deepEqual([shopper.line(NOW), shopper.names(NEXT)], [82_000, ['baboy', 'kamatis']])
+  shopper.does(finishTrip, NOW, { ...TRIP, debt: shopper.debt() })
+  assert.deepEqual([shopper.line(NOW), shopper.debt().balance], [70_000, 61_000])
+})
+
+test('a trip is dated the day it ends, unless its date was chosen or its period is over', async () => {
+  const shopper = await midTrip()
+  const dateOn = today => tripDate({ ...shopper.store.get('groceryPlans', planIdOf(NOW)), period: NOW }, today)
+  assert.deepEqual([dateOn('2027-01-27'), dateOn('2027-02-02')], ['2027-01-27', TODAY])
+  shopper.does(finishTrip, NOW, { ...TRIP, shoppingDate: '2027-01-18' })
+  shopper.does(reopenTrip, NOW)
+  assert.equal(dateOn('2027-01-27'), '2027-01-18')
+})
+
+test('what an old trip carries over goes to today’s list, and changes no past budget', async () => {
+  const shopper = await openShopper(TODAY)
+  const last = previousPeriod(NOW)
+  const older = previousPeriod(last)
+  shopper.types(older, 'kamatis ₱20')
+  shopper.does(finishTrip, older, { shoppingDate: older.start, carryOver: true })
+  assert.deepEqual([older, last, NOW].map(shopper.line), [0, 0, 2000])
 })
 
 test('an item moved on skips a trip that is already finished', async () => {

@@ -17,3 +17,6 @@ export const newPlan = (period, today) => ({
   start: period.start,
   shoppingDate: periodHolds(period, today) ? today : period.start
 })
+
+/** The date to offer for a trip that ends now. A list is often begun days before it is shopped. */
+export const tripDate = ({ period, shoppingDate, dateChosen }, today) => (!dateChosen && periodHolds(period, today) ? today : shoppingDate)

@@ -25,6 +25,8 @@ export const groceryPlanSchema = shape({
   periodKind: oneOf(PERIOD_KINDS).required(),
   start: day().required(),
   shoppingDate: day().required(),
+  // Until the borrower sets or confirms it, the shopping date is only the day on which the list began.
+  dateChosen: flag(),
   limit: centavos(),
   finished: flag(),
   receiptTotal: centavos()

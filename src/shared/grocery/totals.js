@@ -1,23 +1,36 @@
 import { costOf, isPriced } from './pricing.js'
+import { isDaily } from './units.js'
 
 // The store keeps a plan's array until one of its items changes, so a tick adds up one plan only.
 const totalsByItems = new WeakMap()
 
 function addUp (items) {
-  const totals = { spent: 0, toBuy: 0, boughtCount: 0, unpricedCount: 0 }
+  const totals = { spent: 0, toBuy: 0, daily: { spent: 0, toBuy: 0 }, boughtCount: 0, unpricedCount: 0 }
   for (const item of items) {
-    totals[item.bought ? 'spent' : 'toBuy'] += costOf(item)
+    const state = item.bought ? 'spent' : 'toBuy'
+    const cost = costOf(item)
+    totals[state] += cost
+    if (isDaily(item)) totals.daily[state] += cost
     if (item.bought) totals.boughtCount += 1
     if (!isPriced(item)) totals.unpricedCount += 1
   }
   return totals
 }
 
-/** `{ spent, toBuy, boughtCount, unpricedCount }` of a list. */
+/** `{ spent, toBuy, boughtCount, unpricedCount }` of a list, and under `daily` the part of each sum that is baon. */
 export function itemTotals (items) {
   if (!totalsByItems.has(items)) totalsByItems.set(items, addUp(items))
   return totalsByItems.get(items)
 }
+
+/** What the trip itself came to, which leaves out baon. */
+export function tripTotal (items, receiptTotal) {
+  const { spent, daily } = itemTotals(items)
+  return receiptTotal ?? spent - daily.spent
+}
+
+/** An item that a finished trip leaves uncounted, or carries over. */
+export const isLeftBehind = item => !item.bought && !isDaily(item)
 
 /**
  * A plan's money: its `total`, of which `spent` is gone and `toBuy` is still to come, and of which
@@ -25,9 +38,9 @@ export function itemTotals (items) {
  */
 export function planTotals (plan, items, onDebt = 0) {
   const listed = itemTotals(items)
-  const rungUp = plan.finished ? plan.receiptTotal ?? listed.spent : listed.spent
+  const rungUp = tripTotal(items, plan.finished ? plan.receiptTotal : undefined)
   // The purchase can be raised on the debt's own screen, and then it is the better record.
-  const spent = Math.max(rungUp, onDebt)
-  const toBuy = plan.finished ? 0 : listed.toBuy
+  const spent = Math.max(rungUp, onDebt) + listed.daily.spent
+  const toBuy = plan.finished ? listed.daily.toBuy : listed.toBuy
   return { total: spent + toBuy, spent, toBuy, onDebt, inBudget: spent + toBuy - onDebt }
 }

@@ -1,9 +1,9 @@
 // The changes that shopping makes: moving items on, finishing a trip and reopening it.
 import { purchaseChange } from '../debts/changes.js'
-import { formatPeriod, nextPeriod } from '../periods.js'
+import { formatPeriod, nextPeriod, periodOf } from '../periods.js'
 import { derivedItemId, editPlan, itemChange, itemRemoval, itemsOf, startPlan } from './listChanges.js'
 import { planIdOf } from './plans.js'
-import { planTotals } from './totals.js'
+import { isLeftBehind, tripTotal } from './totals.js'
 
 const DEBTS_FOR_GROCERIES = ['store_credit', 'bank_card']
 
@@ -13,9 +13,9 @@ const isUntouched = ({ updatedAt }) => updatedAt.startsWith('1970')
 /** A paid tab is offered too: a purchase reopens it. */
 export const tabsAndCards = debts => debts.filter(({ type, status }) => status !== 'archived' && DEBTS_FOR_GROCERIES.includes(type))
 
-/** The first later period whose trip is not finished, since a finished one would not count what it is given. */
-function nextOpenPeriod (store, period) {
-  let next = nextPeriod(period)
+/** The first later period that is neither over nor finished, since a finished one would not count what it is given. */
+function nextOpenPeriod ({ store, today }, period) {
+  let next = period.end < today ? periodOf(period.kind, today) : nextPeriod(period)
   while (store.get('groceryPlans', planIdOf(next))?.finished) next = nextPeriod(next)
   return next
 }
@@ -23,7 +23,7 @@ function nextOpenPeriod (store, period) {
 /** Moves the records themselves, so that no sync can leave an item counted in two plans. */
 export function moveToNextTime (context, period, items) {
   if (items.length === 0) return []
-  const next = nextOpenPeriod(context.store, period)
+  const next = nextOpenPeriod(context, period)
   const planId = planIdOf(next)
   // A staple that joined the next list by itself gives way to the same thing carried over.
   const replacedIds = new Set(items.map(item => derivedItemId(planId, item)))
@@ -43,7 +43,7 @@ export function finishTrip (context, period, { shoppingDate, receiptTotal, carry
   const { store, today } = context
   const planId = planIdOf(period)
   const items = itemsOf(store, planId)
-  const { total } = planTotals({ finished: true, receiptTotal }, items)
+  const total = tripTotal(items, receiptTotal)
   const purchase = {
     id: `grocery:${planId}`,
     amount: total,
@@ -52,8 +52,8 @@ export function finishTrip (context, period, { shoppingDate, receiptTotal, carry
     groceryPlanId: planId
   }
   return [
-    ...editPlan(context, period, { finished: true, shoppingDate, receiptTotal }),
-    ...moveToNextTime(context, period, carryOver ? items.filter(item => !item.bought) : []),
+    ...editPlan(context, period, { finished: true, shoppingDate, dateChosen: true, receiptTotal }),
+    ...moveToNextTime(context, period, carryOver ? items.filter(isLeftBehind) : []),
     ...(debt && total > 0 ? [purchaseChange(debt, purchase, store.now())] : purchaseRemovals(store, planId))
   ]
 }

@@ -38,4 +38,7 @@ export const priceUnitOf = (unit = 'piraso') => UNITS[unit].pricedBy ?? unit
 /** How many thousandths of `unit` make one of the unit that it is priced by. */
 export const quantityPerPrice = (unit = 'piraso') => (UNITS[unit].pricedBy ? 1000 * ONE : ONE)
 
+/** Baon and fares are handed out day by day, and are no part of a trip to the store. */
+export const isDaily = ({ unit }) => unit === 'day'
+
 export const isMeasure = unit => ['kg', 'L'].includes(priceUnitOf(unit))

@@ -1,7 +1,6 @@
 import { memo, useDeferredValue, useMemo } from 'react'
-import { formatShortDay, formatShortMonth } from '../../../shared/calendar.js'
 import { formatMoney } from '../../../shared/money.js'
-import { formatPeriod, periodsUpTo } from '../../../shared/periods.js'
+import { formatPeriod, formatShortPeriod, periodsUpTo } from '../../../shared/periods.js'
 import { useBudget, useBudgets } from '../../hooks/useBudget.js'
 import { useTheme } from '../../theme/useTheme.js'
 import { LineChart } from '../Charts/LineChart.jsx'
@@ -44,7 +43,7 @@ const RoomLine = memo(function RoomLine ({ period }) {
   const periods = useMemo(() => periodsUpTo(period, PERIODS_CHARTED), [period])
   const budgets = useBudgets(periods)
   const chart = useMemo(() => ({
-    labels: periods.map(({ kind, start }) => (kind === 'month' ? formatShortMonth(start) : formatShortDay(start))),
+    labels: periods.map(formatShortPeriod),
     captions: periods.map(formatPeriod),
     series: [{ name: 'Room', color: colors.inFill, values: budgets.map(({ hasData, room }) => (hasData ? room : null)) }]
   }), [periods, budgets, colors])

@@ -1,7 +1,7 @@
 import { useState } from 'react'
 import { oversizeProblem } from '../../../../shared/grocery/pricing.js'
 import { groceryLineSchema } from '../../../../shared/grocery/records.js'
-import { ONE } from '../../../../shared/grocery/units.js'
+import { ONE, isDaily } from '../../../../shared/grocery/units.js'
 import { newItemId, useGroceryActions } from '../../../hooks/useGroceryActions.js'
 import { useLineContext } from '../../../hooks/useGroceryHistory.js'
 import { useGroceryItem, useGroceryPlan } from '../../../hooks/useGroceryPlan.js'
@@ -44,7 +44,7 @@ export default function ItemForm ({ route: { params: { itemId, planId } = {} } }
   const actions = useGroceryActions(plan.period)
 
   if (itemId && !item) return <DeadEnd screenTitle='Edit item' title='This item is gone' message='It was deleted, perhaps on another phone.' />
-  if (plan.finished) return <FinishedTrip screenTitle='Edit item' plan={plan} />
+  if (plan.finished && !(item && isDaily(item))) return <FinishedTrip screenTitle='Edit item' plan={plan} />
   if (!item) return <NewItem period={plan.period} actions={actions} />
   return <LineForm title='Edit item' fields={EDIT_FIELDS} item={item} save={line => actions.edit(item, line)} />
 }

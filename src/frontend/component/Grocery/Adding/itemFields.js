@@ -1,15 +1,13 @@
 import { findAlike } from '../../../../shared/grocery/catalog.js'
 import { CATEGORIES, CATEGORY_LABELS } from '../../../../shared/grocery/categories.js'
 import { estimateOf } from '../../../../shared/grocery/pricing.js'
-import { UNIT_NAMES } from '../../../../shared/grocery/units.js'
+import { UNIT_NAMES, isDaily } from '../../../../shared/grocery/units.js'
 import { formatMoney } from '../../../../shared/money.js'
 import { CATEGORY_ICONS } from '../categoryIcons.js'
 import { basisOptions, quantityField, storeField } from '../fields.js'
 
 const CATEGORY_OPTIONS = CATEGORIES.map(value => ({ value, label: CATEGORY_LABELS[value], icon: CATEGORY_ICONS[value] }))
 const UNIT_OPTIONS = [{ value: undefined, label: 'No unit' }, ...UNIT_NAMES.map(value => ({ value, label: value === 'day' ? 'days' : value }))]
-
-const isDaily = ({ unit }) => unit === 'day'
 
 /** A new item takes its category and unit from its name, until a category is chosen. */
 function guessFromName (memory) {

@@ -17,7 +17,7 @@ export function LimitSheet ({ plan: { period, limit, shoppingDate }, onClose }) 
     initial: { limit, shoppingDate },
     schema: SCHEMA,
     onSave (data) {
-      actions.editPlan(data)
+      actions.editPlan(data.shoppingDate === shoppingDate ? data : { ...data, dateChosen: true })
       onClose()
     }
   })

@@ -1,11 +1,11 @@
 import { mdiTagOutline } from '@mdi/js'
 import { useMemo } from 'react'
-import { formatShortDay, formatShortMonth } from '../../../../shared/calendar.js'
 import { CATEGORY_LABELS } from '../../../../shared/grocery/categories.js'
 import { estimateAgainstPaid, spendingUpTo } from '../../../../shared/grocery/insights.js'
 import { groupByCategory } from '../../../../shared/grocery/listing.js'
+import { isLeftBehind } from '../../../../shared/grocery/totals.js'
 import { formatMoney } from '../../../../shared/money.js'
-import { formatPeriod } from '../../../../shared/periods.js'
+import { formatPeriod, formatShortPeriod } from '../../../../shared/periods.js'
 import { useGroceryPlanSummaries } from '../../../hooks/useGroceryLine.js'
 import { useGroceryPlan } from '../../../hooks/useGroceryPlan.js'
 import { useTheme } from '../../../theme/useTheme.js'
@@ -18,7 +18,7 @@ const Hint = ({ children }) => <Card><Txt tone='muted'>{children}</Txt></Card>
 function Spending ({ spending }) {
   const { colors } = useTheme()
   const chart = useMemo(() => ({
-    labels: spending.map(({ period }) => (period.kind === 'month' ? formatShortMonth(period.start) : formatShortDay(period.start))),
+    labels: spending.map(({ period }) => formatShortPeriod(period)),
     captions: spending.map(({ period }) => formatPeriod(period)),
     series: [{ name: 'Spent', values: spending.map(({ spent }) => spent), color: colors.outFill }]
   }), [spending, colors])
@@ -27,7 +27,7 @@ function Spending ({ spending }) {
 }
 
 function Categories ({ plan: { items, finished } }) {
-  const slices = useMemo(() => groupByCategory(finished ? items.filter(item => item.bought) : items)
+  const slices = useMemo(() => groupByCategory(finished ? items.filter(item => !isLeftBehind(item)) : items)
     .map(({ category, total }) => ({ label: CATEGORY_LABELS[category], value: total })), [items, finished])
   if (!slices.some(({ value }) => value > 0)) return <Hint>Give items a price to see where the money goes.</Hint>
   return <Card><DonutChart title='This list by category' totalLabel='Items' slices={slices} /></Card>

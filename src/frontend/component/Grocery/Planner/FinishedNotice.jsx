@@ -1,5 +1,6 @@
 import { mdiBasketOutline } from '@mdi/js'
 import { useState } from 'react'
+import { isDaily } from '../../../../shared/grocery/units.js'
 import { formatMoney } from '../../../../shared/money.js'
 import { useDebt } from '../../../hooks/useDebts.js'
 import { useGroceryActions } from '../../../hooks/useGroceryActions.js'
@@ -23,7 +24,7 @@ export function FinishedNotice ({ plan }) {
   return (
     <>
       <Notice tone='good' title='Trip finished' actions={buttons}>
-        {plan.receiptTotal === undefined ? 'It counts the items that you bought.' : 'It counts your receipt total.'}
+        It counts {plan.receiptTotal === undefined ? 'the items that you bought' : 'your receipt total'}{plan.items.some(isDaily) && ', and your baon'}.
         {debt && ` ${onDebt} is on ${debt.lenderName}, and reaches your budget through that debt.`}
       </Notice>
       {asking && debt && (

@@ -3,6 +3,7 @@ import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { formatShortDay } from '../../../../shared/calendar.js'
 import { itemTotals } from '../../../../shared/grocery/totals.js'
+import { isDaily } from '../../../../shared/grocery/units.js'
 import { formatMoney } from '../../../../shared/money.js'
 import { formatPeriod } from '../../../../shared/periods.js'
 import { countOf } from '../../../../shared/text.js'
@@ -56,7 +57,7 @@ export function PlanSummary ({ plan }) {
   const { total, onDebt } = plan.totals
   const isSamePeriod = period.kind === plan.period.kind && period.start === plan.period.start
   return (
-    <Hero label={plan.finished ? 'Spent on this trip' : 'List total'} figure={formatMoney(total)} caption={captionOf(plan)}>
+    <Hero label={plan.finished && !plan.items.some(isDaily) ? 'Spent on this trip' : 'List total'} figure={formatMoney(total)} caption={captionOf(plan)}>
       {(plan.started || plan.items.length > 0) && (
         <>
           <Column gap='none'>

@@ -3,6 +3,8 @@ import { useCallback, useMemo, useState } from 'react'
 import { groupByCategory, rowsOf } from '../../../../shared/grocery/listing.js'
 import { planIdOf } from '../../../../shared/grocery/plans.js'
 import { costOf } from '../../../../shared/grocery/pricing.js'
+import { isLeftBehind } from '../../../../shared/grocery/totals.js'
+import { isDaily } from '../../../../shared/grocery/units.js'
 import { useGroceryActions } from '../../../hooks/useGroceryActions.js'
 import { useGroceryPlan } from '../../../hooks/useGroceryPlan.js'
 import { icons } from '../../../theme/icons.js'
@@ -15,20 +17,20 @@ import { ItemRow } from './ItemRow.jsx'
 import { PeriodChooser } from './PeriodChooser.jsx'
 import { OtherLists, PlanSummary } from './PlanSummary.jsx'
 
-const costIfBought = item => (item.bought ? costOf(item) : 0)
+const costAfterTrip = item => (isLeftBehind(item) ? 0 : costOf(item))
 
 export default function Planner ({ navigation, route }) {
   const plan = useGroceryPlan(route.params?.planId)
   const { id: planId, period, items, finished } = plan
   const actions = useGroceryActions(period)
   const [menuOpen, setMenuOpen] = useState(false)
-  const rows = useMemo(() => rowsOf(groupByCategory(items, finished ? costIfBought : costOf)), [items, finished])
+  const rows = useMemo(() => rowsOf(groupByCategory(items, finished ? costAfterTrip : costOf)), [items, finished])
 
   const show = useCallback(shown => navigation.setParams({ planId: planIdOf(shown) }), [navigation])
 
   const renderItem = useCallback(({ item: row }) => row.heading
     ? <CategoryHeading category={row.heading} total={row.total} />
-    : <ItemRow item={row} finished={finished} actions={actions} />, [finished, actions])
+    : <ItemRow item={row} finished={finished && !isDaily(row)} actions={actions} />, [finished, actions])
 
   const header = (
     <Column>

@@ -1,5 +1,5 @@
 import { mdiBasketOutline } from '@mdi/js'
-import { useCallback, useMemo, useState } from 'react'
+import { useCallback, useEffect, useMemo, useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { changeSinceLastTime, plansBefore } from '../../../../shared/grocery/priceHistory.js'
 import { countOf } from '../../../../shared/text.js'
@@ -10,6 +10,7 @@ import { useGroceryPlan } from '../../../hooks/useGroceryPlan.js'
 import { icons } from '../../../theme/icons.js'
 import { space } from '../../../theme/sizes.js'
 import { Button, EmptyState, FilterSheet, IconButton, List, Screen, goTo } from '../../Common/index.js'
+import { hideUndoBar } from '../../Common/UndoBar.jsx'
 import { PaidSheet } from '../Dialogs/PaidSheet.jsx'
 import { CategoryHeading } from '../Parts/CategoryHeading.jsx'
 import { FinishedTrip } from '../Parts/DeadEnd.jsx'
@@ -32,6 +33,9 @@ export default function Shopping ({ route }) {
   const [pricingId, setPricingId] = useState()
   // Where the last price was paid is most likely where the next one is.
   const [lastStore, setLastStore] = useState()
+
+  // An Undo left over from the planner would lie on the rows, where a thumb could take the whole list back.
+  useEffect(hideUndoBar, [])
 
   const handlers = useMemo(() => {
     const forget = item => setMovedItems(moved => moved.filter(({ id }) => id !== item.id))
