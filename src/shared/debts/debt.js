@@ -21,9 +21,18 @@ function statusOf (record, balance) {
   return balance === 0 ? 'paid' : 'active'
 }
 
-function totalsOf (entries) {
+/** What leads from the original amount to the balance. `beforeAdded` and `corrections` are signed changes to it. */
+function totalsOf ({ originalAmount, openingBalance }, entries) {
   const sumOf = (...kinds) => sumBy(entries, ({ kind, amount }) => (kinds.includes(kind) ? amount : 0))
-  return { paid: sumOf('payment'), charges: sumOf(...CHARGE_KINDS), purchases: sumOf('purchase') }
+  const paidIntoOpening = sumBy(entries, ({ kind, amount, change }) => (kind === 'payment' && change === 0 ? amount : 0))
+  return {
+    beforeAdded: openingBalance + paidIntoOpening - originalAmount,
+    paid: sumOf('payment'),
+    charges: sumOf(...CHARGE_KINDS),
+    purchases: sumOf('purchase'),
+    discounts: sumOf('discount'),
+    corrections: sumBy(entries, ({ kind, change }) => (kind === 'statement' ? change : 0))
+  }
 }
 
 function paidOffDay (entries) {
@@ -64,7 +73,7 @@ export function deriveDebt (record, entryRecords, today) {
     progress: progressOf(balance, record.originalAmount),
     paidOffOn: balance === 0 ? paidOffDay(entries) : undefined,
     dueInFull: isDueInFull(record),
-    totals: totalsOf(entries),
+    totals: totalsOf(record, entries),
     entries,
     payments: entries.filter(({ kind }) => kind === 'payment'),
     pastDues,

@@ -85,3 +85,13 @@ test('interest left to run for centuries stops at the largest amount', () => {
 test('progress is rounded down and held to 0–100', () => {
   assert.deepEqual([progressOf(1, 1_000_000), progressOf(0, 0), progressOf(200, 100), progressOf(71, 100)], [99, 100, 0, 29])
 })
+
+test('the totals lead from the original amount to the balance', () => {
+  const book = openDebt({ openingBalance: pesos(8000), monthlyRatePct: '3' })
+  book.pay({ amount: pesos(500), paidOn: '2027-01-02', alreadyCounted: true, dues: [] })
+  book.on('2027-01-21').pay().charge('purchase', pesos(300)).charge('discount', pesos(40)).match(pesos(7600))
+  assert.deepEqual(book.debt.totals, {
+    beforeAdded: pesos(-1500), paid: pesos(1500), charges: pesos(240), purchases: pesos(300), discounts: pesos(40), corrections: pesos(100)
+  })
+  assert.equal(book.debt.balance, pesos(10_000 - 1500 - 1500 + 240 + 300 - 40 + 100))
+})

@@ -5,6 +5,7 @@ import { formatMoney } from '../../../../shared/money.js'
 import { themedStyles } from '../../../styles/themedStyles.js'
 import { icons } from '../../../theme/icons.js'
 import { Badge, Row, Touch, Txt, goTo } from '../../Common/index.js'
+import { describeChange } from './describeChange.js'
 
 const useStyles = themedStyles(({ colors, space }) => ({
   row: { gap: 2, paddingHorizontal: space.lg, paddingVertical: space.md },
@@ -14,8 +15,8 @@ const useStyles = themedStyles(({ colors, space }) => ({
 
 function amountOf ({ kind, amount, change }) {
   if (kind === 'opening' || kind === 'statement') return { words: formatMoney(amount) }
-  if (kind === 'payment' || change < 0) return { words: formatMoney(-amount), tone: 'in' }
-  return { words: `+${formatMoney(amount)}`, tone: 'out' }
+  // A payment that the opening balance already holds moves nothing, but still shows what was paid.
+  return describeChange(kind === 'payment' ? -amount : change)
 }
 
 function detailsOf ({ kind, change, record = {} }, today) {
