@@ -1,6 +1,6 @@
 // Dues of all debts as rows: `{ key, debt, dues, left }`. A daily debt's dues share one row.
 import { addDays, formatNearDay } from '../calendar.js'
-import { sumBy } from '../money.js'
+import { formatMoney, sumBy } from '../money.js'
 import { compareNames, compareText, countOf } from '../text.js'
 import { duesBetween, uncoveredDues } from './dues.js'
 import { frequencyOf } from './terms.js'
@@ -30,6 +30,20 @@ export function nextDueRow (debt) {
 
 export const nextDueRows = (debts, count) =>
   rowsOf(debts, debt => (isDaily(debt) ? nextDueRow(debt)?.dues ?? [] : uncoveredDues(debt, count))).slice(0, count)
+
+/** What a row's amount is made of, when it is not simply one whole due. */
+export function describeRow ({ debt: { today }, dues, left }) {
+  if (dues.length === 1) return dues[0].paid > 0 ? `Partly paid: ${formatMoney(dues[0].paid)} so far` : undefined
+  const span = `${dues.length} daily dues, to ${formatNearDay(dues.at(-1).day, today)}`
+  const overdue = sumBy(dues, due => (due.state === 'overdue' ? due.left : 0))
+  return overdue > 0 && overdue < left ? `${span} · ${formatMoney(overdue)} is overdue` : span
+}
+
+/** A row's badge. A run of daily dues is not all due on its first day. */
+export function describeWhenRowIsDue ({ debt: { today }, dues }) {
+  const when = describeWhenDue(dues[0], today)
+  return dues.length > 1 && dues[0].state !== 'overdue' ? when.replace(/^Due/, 'From') : when
+}
 
 /** "3 days overdue", "Due today", "Due Mar 20". */
 export function describeWhenDue ({ day, state, daysOverdue }, today) {

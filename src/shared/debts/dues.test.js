@@ -4,7 +4,7 @@ import { debtRecord, openDebt, pesos } from '../../../test/support/debtBook.js'
 import { sumBy } from '../money.js'
 import { periodOf } from '../periods.js'
 import { deriveDebt } from './debt.js'
-import { dueRowsUntil, nextDueRows } from './dueRows.js'
+import { describeRow, describeWhenRowIsDue, dueRowsUntil, nextDueRows } from './dueRows.js'
 import { duesBetween, minimumsIn, uncoveredDues } from './dues.js'
 
 const daysOf = dues => dues.map(({ day }) => day)
@@ -110,4 +110,13 @@ test('the period in which a debt is added counts its earlier dues, unless it was
   assert.equal(minimums(openDebt({ dueDay: 2 }), 'month', '2027-01-06'), pesos(1000))
   assert.equal(minimums(openDebt({ dueDay: 2, borrowedOn: '2027-01-04' }), 'month', '2027-01-06'), 0)
   assert.equal(minimums(openDebt({ dueDay: 2 }), 'month', '2026-12-06'), 0)
+})
+
+test('a row of daily dues does not pass for one sum that is due today, or all overdue', () => {
+  const wordsOn = day => {
+    const [row] = dueRowsUntil([openDebt(DAILY).on(day).debt], '2027-01-14')
+    return [describeWhenRowIsDue(row), describeRow(row)]
+  }
+  assert.deepEqual(wordsOn('2027-01-07'), ['From today', '8 daily dues, to Jan 14'])
+  assert.deepEqual(wordsOn('2027-01-09'), ['2 days overdue', '8 daily dues, to Jan 14 · ₱200.00 is overdue'])
 })

@@ -1,19 +1,14 @@
 import { mdiCalendarBlankOutline, mdiClockAlertOutline } from '@mdi/js'
 import { memo } from 'react'
-import { describeWhenDue } from '../../../../shared/debts/dueRows.js'
+import { describeRow, describeWhenRowIsDue } from '../../../../shared/debts/dueRows.js'
 import { formatMoney } from '../../../../shared/money.js'
 import { Badge, Button, Column, ListRow, Row, Txt, goTo } from '../../Common/index.js'
 
-function DueBadge ({ due, today }) {
+function DueBadge ({ row }) {
+  const [due] = row.dues
   const overdue = due.state === 'overdue'
-  const calmTone = due.day === today ? 'warning' : 'muted'
-  return <Badge tone={overdue ? 'danger' : calmTone} icon={overdue ? mdiClockAlertOutline : mdiCalendarBlankOutline}>{describeWhenDue(due, today)}</Badge>
-}
-
-/** What a row's amount is made of, when it is not simply one whole due. */
-function describeRow ({ dues }) {
-  if (dues.length > 1) return `${dues.length} daily dues`
-  return dues[0].paid > 0 ? `Partly paid: ${formatMoney(dues[0].paid)} so far` : undefined
+  const calmTone = due.day === row.debt.today ? 'warning' : 'muted'
+  return <Badge tone={overdue ? 'danger' : calmTone} icon={overdue ? mdiClockAlertOutline : mdiCalendarBlankOutline}>{describeWhenRowIsDue(row)}</Badge>
 }
 
 export function DueAmount ({ row, detail = describeRow(row) }) {
@@ -21,7 +16,7 @@ export function DueAmount ({ row, detail = describeRow(row) }) {
     <Column gap='xs'>
       <Row wrap style={{ rowGap: 0 }}>
         <Txt variant='strong'>{formatMoney(row.left)}</Txt>
-        <DueBadge due={row.dues[0]} today={row.debt.today} />
+        <DueBadge row={row} />
       </Row>
       {detail ? <Txt variant='small' tone='muted'>{detail}</Txt> : null}
     </Column>
