@@ -1,26 +1,14 @@
+import { fillForm, storedDebt } from './support/debts.js'
 import { button, choice, expect, field, figure, openTab, test, text } from './support/test.js'
 
 const JANUARY_6 = '2027-01-06T09:00:00+08:00'
 
-const debt = (id, fields) => ({
-  collection: 'debts',
-  id,
-  data: {
-    lenderName: id,
-    type: 'other',
-    originalAmount: fields.openingBalance,
-    dueDay: 20,
-    reminderOn: false,
-    trackedSince: '2027-01-06',
-    ...fields
-  }
-})
-const CARD = debt('Card', { openingBalance: 1_000_000, monthlyRatePct: '3', minPayment: 100_000 })
+const CARD = storedDebt('Card', { originalAmount: 1_000_000, monthlyRatePct: '3', minPayment: 100_000 })
 const HOUSEHOLD = [
-  debt('Card', { openingBalance: 3_800_000, monthlyRatePct: '3', minPayment: 190_000 }),
-  debt('App', { openingBalance: 1_488_000, monthlyRatePct: '0', minPayment: 248_000 }),
-  debt('Pag-IBIG', { openingBalance: 2_500_000, monthlyRatePct: '1.4583', minPayment: 124_211 }),
-  debt('Tab', { openingBalance: 185_000, monthlyRatePct: '0', minPayment: 50_000 })
+  storedDebt('Card', { originalAmount: 3_800_000, monthlyRatePct: '3', minPayment: 190_000 }),
+  storedDebt('App', { originalAmount: 1_488_000, monthlyRatePct: '0', minPayment: 248_000 }),
+  storedDebt('Pag-IBIG', { originalAmount: 2_500_000, monthlyRatePct: '1.4583', minPayment: 124_211 }),
+  storedDebt('Tab', { originalAmount: 185_000, monthlyRatePct: '0', minPayment: 50_000 })
 ]
 
 async function openRoadmap (page) {
@@ -43,7 +31,7 @@ test('check 2: ₱10,000 at 3% paying ₱1,000 is paid off within 12 months', as
   const page = await openPhone({ now: JANUARY_6 })
   await button(page, 'Add your first debt').click()
   const typed = { 'Lender name': 'Card', 'Current balance': '10,000', 'Monthly interest rate (%)': '3', 'Minimum payment': '1,000', 'Due day': '20' }
-  for (const [label, value] of Object.entries(typed)) await field(page, label).fill(value)
+  await fillForm(page, typed)
   await button(page, 'Save').click()
 
   await openRoadmap(page)
@@ -101,6 +89,23 @@ test('a saved plan follows the payments as months pass, goes off track and recov
   await expect(text(page, 'Off track')).toHaveCount(0)
 })
 
+test('a paid debt leaves its minimum in the saved plan, and the date holds', async ({ openPhone }) => {
+  const small = storedDebt('Small', { originalAmount: 100_000, monthlyRatePct: '0', minPayment: 100_000, dueDay: 10 })
+  const page = await openPhone({ now: JANUARY_6, records: [CARD, small] })
+  await openRoadmap(page)
+  await button(page, 'Save this plan').click()
+  await expect(figure(page)).toHaveText('Jul 2027')
+  await page.getByRole('button', { name: /^Small By/ }).click()
+  await button(page, 'Save').click()
+  await expect(text(page, 'Bayad na!')).toBeVisible()
+  await button(page, 'Back').click()
+
+  await expect(text(page, 'Includes ₱1,000.00 freed by debts that you paid off.')).toBeVisible()
+  await expect(figure(page)).toHaveText('Jul 2027')
+  await payAsPlanned(page, '1,000.00')
+  await expect(page.getByRole('button', { name: /^Card By Feb 20/ })).toContainText('₱2,000.00')
+})
+
 test('a debt shows what paying more saves, and its chart answers a touch', async ({ openPhone }) => {
   const page = await openPhone({ now: JANUARY_6, records: [CARD] })
   await button(page, 'Payoff progress').click()
@@ -117,8 +122,8 @@ test('a debt shows what paying more saves, and its chart answers a touch', async
 })
 
 test('a debt that interest outruns says so, beside the month in which freed minimums clear it', async ({ openPhone }) => {
-  const stuck = debt('Stuck', { openingBalance: 2_000_000, monthlyRatePct: '5', minPayment: 100_000 })
-  const page = await openPhone({ now: JANUARY_6, records: [stuck, debt('Small', { openingBalance: 300_000, monthlyRatePct: '0', minPayment: 100_000 })] })
+  const stuck = storedDebt('Stuck', { originalAmount: 2_000_000, monthlyRatePct: '5', minPayment: 100_000 })
+  const page = await openPhone({ now: JANUARY_6, records: [stuck, storedDebt('Small', { originalAmount: 300_000, monthlyRatePct: '0', minPayment: 100_000 })] })
   await openRoadmap(page)
   await expect(page.getByRole('button', { name: /^Stuck .*never pays off at this amount.*Jun 2028/ })).toBeVisible()
 })

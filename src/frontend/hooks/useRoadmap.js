@@ -2,6 +2,7 @@ import { useDeferredValue, useMemo } from 'react'
 import { STRATEGIES } from '../../shared/debts/projection.js'
 import { compareWithPlan, openDebts, planChanges } from '../../shared/roadmap/plan.js'
 import { positionOf } from '../../shared/roadmap/position.js'
+import { resumePlan } from '../../shared/roadmap/resume.js'
 import { MINIMUMS_ONLY, buildRoadmap, shortfallAgainst } from '../../shared/roadmap/roadmap.js'
 import { compareText } from '../../shared/text.js'
 import { newId } from '../platform/ids'
@@ -20,7 +21,8 @@ function useSavedPlan () {
 }
 
 /**
- * `{ debts, open, today, plan, comparison }`, with no plan or comparison until one is saved.
+ * `{ debts, open, today, plan, comparison, choice }`, with no plan or comparison until one is saved.
+ * `choice` carries the saved plan on, or else is minimums alone.
  * It follows a change a moment later, so that a payment's new balance is drawn before any projection is redone.
  */
 export function useStanding () {
@@ -30,31 +32,33 @@ export function useStanding () {
   const today = debts[0]?.today ?? clockDay
   return useMemo(() => {
     const comparison = saved && compareWithPlan(saved, debts, today)
-    return { debts, open: openDebts(debts), today, plan: comparison ? saved : undefined, comparison }
+    const plan = comparison ? saved : undefined
+    return { debts, open: openDebts(debts), today, plan, comparison, choice: plan ? resumePlan(plan, debts) : MINIMUMS_ONLY }
   }, [debts, saved, today])
 }
 
 const latestRoadmaps = new WeakMap()
 
 /** Home, a debt and both payoff screens ask for the same roadmap, so the latest of each strategy is kept. */
-function roadmapFor (debts, { strategy, extraMonthly }) {
+function roadmapFor (debts, choice) {
   const latest = latestRoadmaps.get(debts) ?? {}
-  if (latest[strategy]?.extraMonthly !== extraMonthly) {
-    latest[strategy] = buildRoadmap(openDebts(debts).map(positionOf), { strategy, extraMonthly })
+  const key = JSON.stringify([choice.extraMonthly, choice.underWay])
+  if (latest[choice.strategy]?.key !== key) {
+    latest[choice.strategy] = { key, roadmap: buildRoadmap(openDebts(debts).map(positionOf), choice) }
     latestRoadmaps.set(debts, latest)
   }
-  return latest[strategy]
+  return latest[choice.strategy].roadmap
 }
 
 /** Today's balances projected under the saved plan's choices, or else on minimums alone. */
-export function useLiveRoadmap ({ debts, plan }) {
-  return useMemo(() => roadmapFor(debts, plan ?? MINIMUMS_ONLY), [debts, plan])
+export function useLiveRoadmap ({ debts, choice }) {
+  return useMemo(() => roadmapFor(debts, choice), [debts, choice])
 }
 
 /** `{ snowball, avalanche }`: the roadmap of each strategy with this extra amount. */
-export function useBothRoadmaps ({ debts }, extraMonthly) {
+export function useBothRoadmaps ({ debts, choice }, extraMonthly) {
   return useMemo(() => Object.fromEntries(STRATEGIES.map(strategy =>
-    [strategy, roadmapFor(debts, { strategy, extraMonthly })])), [debts, extraMonthly])
+    [strategy, roadmapFor(debts, { ...choice, strategy, extraMonthly })])), [debts, choice, extraMonthly])
 }
 
 /** The budget's `capacity` for a month and the roadmap's `shortfall` against it. A budget with no income gives neither. */

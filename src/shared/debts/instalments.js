@@ -2,7 +2,7 @@
 import { daysBetween } from '../calendar.js'
 import { sumBy } from '../money.js'
 import { interestAt } from './rate.js'
-import { frequencyOf, instalmentOf, instalmentsPerMonth, isDueInFull } from './terms.js'
+import { frequencyOf, instalmentOf, instalmentsPerMonth, isDueInFull, isSmallRemainder } from './terms.js'
 
 const LONGEST_MONTHS = 360
 const DAYS_A_MONTH = 30
@@ -19,7 +19,7 @@ function paymentsToClear (balance, terms) {
     const atMonth = (payments.length + 1) * months / count
     if (atMonth > LONGEST_MONTHS || owed > Number.MAX_SAFE_INTEGER) return null
     for (; monthsCharged + 1 <= atMonth; monthsCharged++) owed += Number(interestOn(BigInt(owed)))
-    const amount = (owed - instalment) * 10 <= instalment ? owed : instalment
+    const amount = isSmallRemainder(owed - instalment, instalment) ? owed : instalment
     payments.push({ amount, atMonth })
     owed -= amount
   }

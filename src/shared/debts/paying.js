@@ -4,7 +4,7 @@ import { formatMoney, sumBy } from '../money.js'
 import { entryChange } from './changes.js'
 import { debtAfter } from './debt.js'
 import { duesBetween, uncoveredDues } from './dues.js'
-import { instalmentOf } from './terms.js'
+import { instalmentOf, isSmallRemainder } from './terms.js'
 import { byRecording } from './timeline.js'
 
 const DUES_OFFERED = 12
@@ -30,7 +30,7 @@ export function offeredAmount (debt, dues) {
   const left = sumBy(dues, due => due.left)
   if (left === 0) return undefined
   const minimum = debt.dueInFull ? 0 : instalmentOf(debt)
-  return (debt.balance - left) * 10 <= minimum ? debt.balance : left
+  return isSmallRemainder(debt.balance - left, minimum) ? debt.balance : left
 }
 
 /**

@@ -1,6 +1,7 @@
 import { sumBy } from '../money.js'
 import { compareText } from '../text.js'
 import { interestAt, monthlyInterest } from './rate.js'
+import { isSmallRemainder } from './terms.js'
 
 const LONGEST_PROJECTION = 360
 
@@ -14,11 +15,11 @@ export const STRATEGIES = Object.keys(ORDER_BY_STRATEGY)
 /** Adds a month's interest to a debt and pays what is due on it. Returns the part of its minimum that is left over. */
 function payWhatIsDue ({ debt, schedule, interestOn }) {
   const before = schedule[schedule.length - 1]
-  const underWay = before ? undefined : debt.firstMonth
+  const known = before ? undefined : debt.firstMonth
   const balance = before ? before.balance : debt.balance
-  const interest = underWay ? underWay.interest : Number(interestOn(BigInt(balance)))
+  const interest = known ? known.interest : Number(interestOn(BigInt(balance)))
   const owed = balance + interest
-  const due = underWay ? underWay.due : debt.minPayment
+  const due = known ? known.due : debt.minPayment
   const payment = debt.dueOnce ? owed : Math.min(due, owed)
   schedule.push({ interest, payment, extra: 0, balance: owed - payment })
   return debt.dueOnce ? 0 : Math.min(due - payment, debt.minPayment)
@@ -29,16 +30,22 @@ function pay (row, amount) {
   row.balance -= amount
 }
 
-/** One month for the debts still open, which are in the strategy's order. */
-function runMonth (open, beyondMinimums) {
-  let spare = beyondMinimums + sumBy(open, payWhatIsDue)
-  for (const { debt, schedule } of open) {
+/** One month for the debts still open, which are in the strategy's order. Those in `paidIds` have had their payment. */
+function runMonth (open, beyondMinimums, paidIds = []) {
+  const isPaid = ({ debt }) => paidIds.includes(debt.id)
+  let spare = Math.max(0, beyondMinimums + sumBy(open, course => (isPaid(course) ? 0 : payWhatIsDue(course))))
+  for (const course of open) {
+    // A debt that is still open after its payment took whatever came down the order.
+    if (isPaid(course)) {
+      spare = 0
+      continue
+    }
+    const { debt, schedule } = course
     const row = schedule[schedule.length - 1]
     row.extra = Math.min(spare, row.balance)
     pay(row, row.extra)
     spare -= row.extra
-    // Lenders fold a small remainder into the last payment rather than bill another month for it.
-    if (row.balance * 10 <= debt.minPayment) pay(row, row.balance)
+    if (isSmallRemainder(row.balance, debt.minPayment)) pay(row, row.balance)
   }
 }
 
@@ -72,11 +79,13 @@ function summarise (course) {
  * - `dueOnce`: it is paid whole in its first month, outside the monthly sum;
  * - `firstMonth: { interest, due }`: what is really still to fall and to pay in a month that is under way.
  * `lumpSum: { amount, month }` is one further payment, in a month counted from 1.
+ * `underWay: { paidIds, spent }` says that month 1 has begun: those debts have had their payment and start in month 2,
+ * and `spent` went to debts that it cleared.
  *
  * Figures are null for what is not cleared within 360 months. Each debt's `schedule` has a
  * `{ interest, payment, extra, balance }` a month, where `extra` is the part sent down the order.
  */
-export function projectPayoff ({ debts, strategy, extraMonthly = 0, lumpSum }) {
+export function projectPayoff ({ debts, strategy, extraMonthly = 0, lumpSum, underWay }) {
   const inOrder = ORDER_BY_STRATEGY[strategy]
   if (!inOrder) throw new Error(`The strategy must be ${STRATEGIES.join(' or ')}, not "${strategy}".`)
 
@@ -88,7 +97,8 @@ export function projectPayoff ({ debts, strategy, extraMonthly = 0, lumpSum }) {
   while (open.length > 0 && months < LONGEST_PROJECTION) {
     months += 1
     const oneOff = lumpSum?.month === months ? lumpSum.amount : 0
-    runMonth(open, monthlySum - recurringMinimums(open) + oneOff)
+    const { paidIds, spent = 0 } = (months === 1 && underWay) || {}
+    runMonth(open, monthlySum - recurringMinimums(open) + oneOff - spent, paidIds)
     open = open.filter(isOpen)
   }
 

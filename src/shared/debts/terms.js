@@ -47,6 +47,9 @@ export const monthlyEquivalent = (amount, every) => scaleMoney(amount, ...FREQUE
 /** What one due asks for, before it is capped at what is owed. */
 export const instalmentOf = terms => (isDueInFull(terms) ? Infinity : terms.schedule?.amount ?? terms.minPayment)
 
+/** Lenders fold a tenth of an instalment or less into the last payment rather than bill again for it. */
+export const isSmallRemainder = (remainder, instalment) => remainder * 10 <= instalment
+
 /** "₱1,000.00 every 20th". */
 export function describeTerms (terms) {
   const instalment = instalmentOf(terms)

@@ -39,7 +39,8 @@ function pastPoints (debts, lastDay) {
   }
   for (let back = Math.min(months, MONTHS_BACK); back > 0; back--) {
     const day = dayInMonth(addMonths(monthOf(lastDay), -back), 31)
-    points.push({ kind: 'past', day, balance: sumBy(debts, debt => balanceOn(debt, day)) })
+    const balance = sumBy(debts, debt => balanceOn(debt, day))
+    if (day !== since || balance !== points[0]?.balance) points.push({ kind: 'past', day, balance })
   }
   return points
 }

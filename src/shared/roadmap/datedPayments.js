@@ -1,5 +1,5 @@
 // The projection counts in months. This puts its payments on a debt's real due days.
-import { frequencyOf, instalmentOf, isDueInFull } from '../debts/terms.js'
+import { frequencyOf, instalmentOf, isDueInFull, isSmallRemainder } from '../debts/terms.js'
 import { sumBy } from '../money.js'
 import { dueDaysAfter, duesWithin } from './position.js'
 
@@ -20,10 +20,12 @@ const oneAMonth = schedule => schedule.map(({ payment, extra, interest }) => ({ 
 
 /** Minimums go as real instalments. A month's interest comes with its first one, and its extra with its last. */
 function asInstalments (position, schedule) {
+  const instalment = instalmentOf(position)
   const payments = []
   let left = sumBy(schedule, row => row.payment - row.extra)
   do {
-    const amount = Math.min(left, payments.length === 0 ? position.firstDue.left : instalmentOf(position))
+    const due = payments.length === 0 ? position.firstDue.left : instalment
+    const amount = isSmallRemainder(left - due, instalment) ? left : due
     payments.push({ amount, extra: 0, interest: 0 })
     left -= amount
   } while (left > 0)

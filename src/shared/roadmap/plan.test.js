@@ -1,12 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
-import { openDebt, pesos } from '../../../test/support/debtBook.js'
-import { compareWithPlan, planChanges, planLine } from './plan.js'
-
-function savePlan (books, extraMonthly = 0) {
-  const [record, ...positions] = planChanges(books.map(book => book.debt), { strategy: 'snowball', extraMonthly }, { id: 'plan', now: books[0].now() + 60_000 })
-  return { ...record.data, positions: positions.map(({ data }) => data) }
-}
+import { openDebt, pesos, savePlan } from '../../../test/support/debtBook.js'
+import { compareWithPlan, planLine } from './plan.js'
 
 const compare = (plan, ...books) => compareWithPlan(plan, books.map(book => book.debt), books[0].debt.today)
 const summary = ({ status, planned, actual }) => [status, planned, actual]
@@ -20,7 +15,7 @@ test('only due days that have passed count as planned', () => {
 
 test('90% of the plan is on track, and a centavo less is off track', () => {
   const book = openDebt()
-  const plan = savePlan([book], pesos(1000))
+  const plan = savePlan([book], { extraMonthly: pesos(1000) })
   assert.equal(compare(plan, book.on('2027-01-21').pay({ amount: pesos(1799.99) })).status, 'offTrack')
   assert.equal(compare(plan, book.pay({ amount: 1 })).status, 'onTrack')
 })

@@ -24,16 +24,16 @@ function courseOf (position, { months, totalInterest, neverAtThisAmount, schedul
 }
 
 /**
- * `positions` are of debts with something owed, and `choice` is `{ strategy, extraMonthly, lumpSum? }`.
+ * `positions` are of debts with something owed, and `choice` is `{ strategy, extraMonthly, lumpSum?, underWay? }`.
  * There is a course for each position. `freeOn` and `totalInterest` are null past 30 years.
  */
-export function buildRoadmap (positions, { strategy, extraMonthly, lumpSum }) {
-  const projection = projectPayoff({ debts: positions.map(projectedDebt), strategy, extraMonthly, lumpSum })
+export function buildRoadmap (positions, { strategy, extraMonthly, lumpSum, underWay }) {
+  const projection = projectPayoff({ debts: positions.map(projectedDebt), strategy, extraMonthly, lumpSum, underWay })
   const courses = positions.map((position, index) => courseOf(position, projection.debts[index]))
   const { months, monthlySum, totalInterest } = projection
   const freeOn = months === null ? null : courses.map(course => course.freeOn).sort().at(-1) ?? null
   const neverAtThisAmount = courses.some(course => course.freeOn === null && course.neverAtThisAmount)
-  return { strategy, extraMonthly, monthlySum, months, courses, freeOn, totalInterest, neverAtThisAmount }
+  return { strategy, extraMonthly, underWay, monthlySum, months, courses, freeOn, totalInterest, neverAtThisAmount }
 }
 
 /** Month 1 of a course: `{ total, overdue, extra, dues }`, where `dues` leaves the catch-up out. */

@@ -124,3 +124,9 @@ test('any mix of debts is paid exactly, on days from today on, and can be saved'
     }
   }), { seed: 11, numRuns: 200 })
 })
+
+test('a small remainder goes with the last weekly instalment, as the payment form offers it', () => {
+  const schedule = { every: 'week', weekday: 5, amount: pesos(300) }
+  const book = openDebt({ originalAmount: pesos(2120), minPayment: monthlyEquivalent(schedule.amount, 'week'), schedule })
+  assert.equal(describePayments(roadmapOf([book]).courses[0]), '7 payments, the last ₱320.00')
+})

@@ -78,7 +78,8 @@ function payALittleMore ({ roadmap, capacity }) {
   const more = capacity === undefined ? SMALL_EXTRA : roundedDown((capacity - roadmap.monthlySum) / 2)
   if (more <= 0) return undefined
   const positions = roadmap.courses.map(course => course.position)
-  const faster = buildRoadmap(positions, { strategy: roadmap.strategy, extraMonthly: roadmap.extraMonthly + more })
+  const { strategy, extraMonthly, underWay } = roadmap
+  const faster = buildRoadmap(positions, { strategy, underWay, extraMonthly: extraMonthly + more })
   const saving = savingOver(roadmap, faster)
   const gain = saving ? describeSaving(saving) : faster.freeOn && `debt-free in ${describeEnd(faster)}`
   const source = capacity === undefined ? 'If you can spare it' : 'That is half of what your budget has spare'

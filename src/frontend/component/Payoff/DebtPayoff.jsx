@@ -30,12 +30,12 @@ function NoEnd ({ debt, course }) {
   return <Notice tone='warning' title={title}>{reason}</Notice>
 }
 
-function End ({ course }) {
+function End ({ debt, course }) {
   return (
     <>
       <Column gap='none'>
         <Txt variant='title' tone='primary'>Paid off in {describeEnd(course)}</Txt>
-        <Txt variant='small' tone='muted'>{describePayments(course)}</Txt>
+        <Txt variant='small' tone='muted'>{describePayments(course)}{debt.dueInFull ? '' : ', on minimums alone'}</Txt>
       </Column>
       <Fact label='Last payment' value={formatDay(course.freeOn)} />
       <Fact label='Interest still to come' value={formatMoney(course.totalInterest)} />
@@ -53,7 +53,7 @@ function Outlook ({ debt }) {
     <Column gap='lg'>
       <Section title='Payoff'>
         <Card>
-          {course.freeOn ? <End course={course} /> : <NoEnd debt={debt} course={course} />}
+          {course.freeOn ? <End debt={debt} course={course} /> : <NoEnd debt={debt} course={course} />}
           <AfterPaint><OnTheRoadmap course={course} /></AfterPaint>
           {debt.overdueAmount > 0 && <Txt variant='small' tone='muted'>This counts on paying the overdue {formatMoney(debt.overdueAmount)} now.</Txt>}
           {debt.rateUnknown && <Txt variant='small' tone='muted'>The rate is not known, so no interest is counted.</Txt>}

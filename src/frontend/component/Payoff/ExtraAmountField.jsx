@@ -13,6 +13,7 @@ export function useExtraAmount (initial = 0) {
   return {
     ...entry,
     choose: amount => setTyped(entryOf(amount)),
+    reset: () => setTyped(undefined),
     type (text) {
       const { value, problem } = text.trim() === '' ? { value: 0 } : readMoney(text)
       setTyped({ text, problem, amount: value ?? entry.amount })

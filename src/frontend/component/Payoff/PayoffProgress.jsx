@@ -47,14 +47,14 @@ function Split ({ open }) {
 }
 
 function UnderWay ({ standing, debts }) {
-  const { open, plan, today } = standing
+  const { open, plan, choice, today } = standing
   const roadmap = useLiveRoadmap(standing)
   const rows = useMemo(() => monthByMonth(roadmap, today), [roadmap, today])
   return (
     <>
       <DebtFreeHero roadmap={roadmap} today={today}>
         <PaidOffBar debts={debts} />
-        <Txt variant='small' tone='muted'>{plan ? `Your plan: ${describeChoice(plan)}.` : 'On minimums alone. As a debt ends, its minimum goes to the smallest one left.'}</Txt>
+        <Txt variant='small' tone='muted'>{plan ? `Your plan: ${describeChoice(choice)}.` : 'On minimums alone. As a debt ends, its minimum goes to the smallest one left.'}</Txt>
       </DebtFreeHero>
       <AfterPaint>
         <TotalOverTime debts={debts} rows={rows} today={today}><MonthTable rows={rows} ends={roadmap.freeOn !== null} /></TotalOverTime>

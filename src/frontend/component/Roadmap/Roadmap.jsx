@@ -1,6 +1,5 @@
 import { useDeferredValue, useState } from 'react'
 import { formatMoney } from '../../../shared/money.js'
-import { MINIMUMS_ONLY } from '../../../shared/roadmap/roadmap.js'
 import { useBothRoadmaps, useStanding } from '../../hooks/useRoadmap.js'
 import { AfterPaint, Screen, Section, Txt } from '../Common/index.js'
 import { MODULES } from '../Main/modules.js'
@@ -17,9 +16,10 @@ import { WhatToPay } from './WhatToPay.jsx'
 
 const { label: TITLE, icon: ICON } = MODULES.Roadmap
 
-function describeMonthlySum ({ monthlySum, extraMonthly }) {
+function describeMonthlySum ({ monthlySum, extraMonthly }, freed) {
   if (extraMonthly === 0) return `On top of ${formatMoney(monthlySum)} a month in minimums.`
-  return `With minimums, ${formatMoney(monthlySum)} a month.`
+  const sum = `With minimums, ${formatMoney(monthlySum)} a month.`
+  return freed > 0 && extraMonthly >= freed ? `Includes ${formatMoney(freed)} freed by debts that you paid off. ${sum}` : sum
 }
 
 function Details (latest) {
@@ -37,16 +37,17 @@ function Details (latest) {
 }
 
 function Builder ({ standing }) {
-  const saved = standing.plan ?? MINIMUMS_ONLY
+  const saved = standing.choice
   const [picked, setPicked] = useState()
   const strategy = picked ?? saved.strategy
   const extra = useExtraAmount(saved.extraMonthly)
   const roadmaps = useBothRoadmaps(standing, extra.amount)
   const roadmap = roadmaps[strategy]
   const alternative = Object.values(roadmaps).find(other => other !== roadmap)
-  const isSaved = standing.plan?.strategy === strategy && standing.plan.extraMonthly === extra.amount
+  const isSaved = standing.plan !== undefined && saved.strategy === strategy && saved.extraMonthly === extra.amount
 
-  const footer = <SavePlanButton standing={standing} choice={{ strategy, extraMonthly: extra.amount }} isSaved={isSaved} disabled={Boolean(extra.problem)} />
+  const choice = { strategy, extraMonthly: extra.amount }
+  const footer = <SavePlanButton standing={standing} choice={choice} isSaved={isSaved} disabled={Boolean(extra.problem)} onSaved={extra.reset} />
   return (
     <Screen title={TITLE} footer={footer}>
       <DebtFreeHero roadmap={roadmap} today={standing.today}>
@@ -55,7 +56,7 @@ function Builder ({ standing }) {
       <Section title='Which debt gets the extra first?'>
         <StrategyCards roadmaps={roadmaps} value={strategy} onChange={setPicked} />
       </Section>
-      <ExtraAmountField label='Extra each month' hint={describeMonthlySum(roadmap)} extra={extra} />
+      <ExtraAmountField label='Extra each month' hint={describeMonthlySum(roadmap, saved.freed)} extra={extra} />
       <AfterPaint><Details standing={standing} roadmap={roadmap} alternative={alternative} /></AfterPaint>
     </Screen>
   )

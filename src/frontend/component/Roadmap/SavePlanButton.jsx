@@ -4,7 +4,7 @@ import { Button, ConfirmDialog, showUndoBar } from '../Common/index.js'
 import { MODULES } from '../Main/modules.js'
 
 /** Saves `choice` as the plan. Replacing one that has begun starts the comparison again, so it asks first. */
-export function SavePlanButton ({ standing: { plan, comparison }, choice, isSaved, disabled }) {
+export function SavePlanButton ({ standing: { plan, comparison }, choice, isSaved, disabled, onSaved }) {
   const savePlan = useSavePlan()
   const [asking, setAsking] = useState(false)
   const hasBegun = plan !== undefined && comparison.planned + comparison.actual > 0
@@ -12,6 +12,7 @@ export function SavePlanButton ({ standing: { plan, comparison }, choice, isSave
   function save () {
     setAsking(false)
     showUndoBar('Plan saved.', savePlan(choice).undo)
+    onSaved()
   }
 
   return (

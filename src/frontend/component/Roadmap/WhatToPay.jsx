@@ -42,7 +42,7 @@ export const WhatToPay = memo(function WhatToPay ({ open, roadmap }) {
   return (
     <Section title='What to pay each lender'>
       <Txt variant='small' tone='muted'>
-        The plan’s first month, counted from each debt’s next due: {formatMoney(sumBy(rows, row => row.total))} in all. Tap one to record it.
+        A month of payments, from each debt’s next due: {formatMoney(sumBy(rows, row => row.total))} in all. Tap one to record it.
       </Txt>
       <Card flush>
         <Paged items={rows} what='lenders'>{row => <LenderRow key={row.debt.id} {...row} />}</Paged>
