@@ -88,7 +88,7 @@ test('progress is rounded down and held to 0–100', () => {
 
 test('the totals lead from the original amount to the balance', () => {
   const book = openDebt({ openingBalance: pesos(8000), monthlyRatePct: '3' })
-  book.pay({ amount: pesos(500), paidOn: '2027-01-02', alreadyCounted: true, dues: [] })
+  book.pay({ amount: pesos(500), paidOn: '2026-12-20', alreadyCounted: true, dues: [] })
   book.on('2027-01-21').pay().charge('purchase', pesos(300)).charge('discount', pesos(40)).match(pesos(7600))
   assert.deepEqual(book.debt.totals, {
     beforeAdded: pesos(-1500), paid: pesos(1500), charges: pesos(240), purchases: pesos(300), discounts: pesos(40), corrections: pesos(100)
