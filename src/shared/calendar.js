@@ -69,13 +69,27 @@ const SPELLED_DAYS = ['YYYY M D', 'YYYY MM DD', ...['MMM', 'MMMM'].flatMap(month
 const MONTH_FIRST = ['M D YYYY', 'MM DD YYYY']
 const DAY_FIRST = ['D M YYYY', 'DD MM YYYY']
 
-/** Reads a date as people spell it: `{ value }`, or `{ problem }` when it is no date or could be two. */
-export function readDay (text) {
-  const words = text.trim().replace(/[\s,./-]+/g, ' ')
-  const readings = new Set([SPELLED_DAYS, MONTH_FIRST, DAY_FIRST]
-    .map(formats => moment(words, formats, true).format('YYYY-MM-DD'))
-    .filter(isDay))
-  const [value, other] = readings
-  if (other) return { problem: `"${text}" could be ${formatDay(value)} or ${formatDay(other)}. Write it as ${value}.` }
-  return value ? { value } : { problem: `"${text}" is not a date. Write it like 2027-01-15.` }
+const WEEKDAY_OR_TIME = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\W+|[ T]\d\d?:\d\d(?::\d\d)?(?: ?[ap]m)?$/gi
+const SHORT_YEAR = /^(\d\d?\/\d\d?\/|\d\d?-[a-z]{3}-)(\d\d)$/i
+
+function dayAs (formats, text) {
+  const date = text.trim().replace(WEEKDAY_OR_TIME, '').replace(SHORT_YEAR, (_, start, year) => `${start}20${year}`).replace(/\bsept\b/i, 'Sep')
+  const day = moment(date.replace(/[\s,./-]+/g, ' '), formats, true).format('YYYY-MM-DD')
+  return isDay(day) ? day : undefined
+}
+
+/**
+ * A function that reads a date as people and spreadsheets spell it: `{ value }`, or `{ problem }` when it is
+ * no date or could be two. In a `column` that holds 8/14/2026, the date 8/4/2026 can only be in August.
+ */
+export function dayReaderFor (column) {
+  const orders = [MONTH_FIRST, DAY_FIRST]
+  const numeric = [...new Set(column)].filter(text => dayAs(orders.flat(), text))
+  const fitting = orders.filter(order => numeric.every(text => dayAs(order, text)))
+  const spellings = [SPELLED_DAYS, ...(fitting.length > 0 ? fitting : orders)]
+  return text => {
+    const [value, other] = new Set(spellings.map(formats => dayAs(formats, text)).filter(Boolean))
+    if (other) return { problem: `"${text}" could be ${formatDay(value)} or ${formatDay(other)}. Write it as ${value} or ${other}.` }
+    return value ? { value } : { problem: `"${text}" is not a date. Write it like 2027-01-15.` }
+  }
 }

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import fc from 'fast-check'
 import {
-  addDays, addMonths, dayInMonth, dayOf, daysBetween, formatDay, isDay, manilaDayOf, monthsBetween, readDay, weekdayOf
+  addDays, addMonths, dayInMonth, dayOf, dayReaderFor, daysBetween, formatDay, isDay, manilaDayOf, monthsBetween, weekdayOf
 } from './calendar.js'
 
 test('a due day past the end of a month falls on its last day', () => {
@@ -34,6 +34,7 @@ test('adding days or months and counting them agree', () => {
 })
 
 test('a date is read in its usual spellings and refused when it could be two', () => {
+  const readDay = dayReaderFor([])
   for (const text of ['2027-01-15', '2027/1/15', 'Jan 15, 2027', '15 january 2027', '15-Jan-2027', '1/15/2027', '15.01.2027']) {
     assert.deepEqual(readDay(text), { value: '2027-01-15' }, text)
   }

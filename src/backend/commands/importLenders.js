@@ -1,7 +1,8 @@
 import { readFile, stat } from 'node:fs/promises'
 import { SetupError } from '../errors.js'
 import { addStartingLenders, importLenders } from '../services/lenders/importLenders.js'
-import { CsvProblem, readCells, readLenderCsv } from '../services/lenders/lenderCsv.js'
+import { CsvProblem, readCells } from '../services/lenders/lenderColumns.js'
+import { readLenderCsv } from '../services/lenders/lenderCsv.js'
 
 const LARGEST_FILE_BYTES = 5_000_000
 const FIELD_BY_OPTION = { '--status': 'registrationStatus', '--checked': 'checkedOn', '--link': 'links' }
@@ -49,12 +50,13 @@ export const importLendersCommand = {
   async run ({ db, args: [file, ...extra], flags }) {
     if (!file || extra.length > 0) throw new SetupError('Name one file, as in: import-lenders lenders.csv --status=registered')
     const dryRun = flags.has('--dry-run')
-    const { entries, unusedHeadings } = await readList(file, flags)
+    const { entries, footnotes, unusedHeadings } = await readList(file, flags)
     // Before a server's first start too, so that an imported row never takes the place of a dated warning.
     await addStartingLenders(db)
     const steps = await importLenders(db, entries, { source: 'import', dryRun })
 
     if (unusedHeadings.length > 0) console.log(`Columns not used: ${unusedHeadings.join(', ')}`)
+    for (const footnote of footnotes) console.log(`Row not used: ${footnote}`)
     for (const step of steps) if (step.outcome !== 'same') console.log(describeStep(step))
     const count = outcome => steps.filter(step => step.outcome === outcome).length
     const totals = `${count('add')} added, ${count('change')} changed, ${count('same')} already up to date, ${count('keep')} kept as they are.`

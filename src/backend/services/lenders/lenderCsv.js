@@ -1,75 +1,38 @@
 import Papa from 'papaparse'
-import { readDay } from '../../../shared/calendar.js'
-import { REGISTRATION_LABELS, SIGNAL_LABELS, lenderEntrySchema } from '../../../shared/lenders/entry.js'
-import { companyKey, lenderKey } from '../../../shared/lenders/names.js'
+import { dayReaderFor } from '../../../shared/calendar.js'
+import { lenderEntrySchema } from '../../../shared/lenders/entry.js'
+import { companyKey } from '../../../shared/lenders/names.js'
 import { findProblems } from '../../../shared/records/fields.js'
-import { tidyText } from '../../../shared/text.js'
-
-/** A fault in the file that whoever made it can mend. */
-export class CsvProblem extends Error {}
+import { CsvProblem, fieldOf, readCells } from './lenderColumns.js'
 
 const SEPARATORS = [',', ';', '\t', '|']
-const NO_VALUE = /^(|-+|—|n\/?a|none|null)$/i
+const MOST_TITLE_ROWS = 100
 const TRADE_NAMES_START = /[\s,(]+(?:doing business|operating under|under the business|formerly)\b/i
+const FOOTNOTE = /^(?:(?:grand |sub)?total\b(?:[\s\d]*$|(?: \w+){0,3} ?:)|(?:sources?|notes?):)/i
 
-const listIn = cell => cell.split(/[;\n]/).map(tidyText).filter(Boolean)
+const isFilled = cell => cell.trim() !== ''
+const knownIn = ({ fields }) => fields.filter(Boolean).length
 
-function dayIn (cell) {
-  const { value, problem } = readDay(cell)
-  if (problem) throw new CsvProblem(problem)
-  return value
-}
-
-const choiceIn = labels => cell => {
-  const choice = Object.keys(labels).find(key => [key, labels[key]].map(lenderKey).includes(lenderKey(cell)))
-  if (!choice) throw new CsvProblem(`"${cell}" is not one of ${Object.keys(labels).join(', ')}.`)
-  return choice
-}
-
-/** Each field with the headings that name it, as lender keys, and how its cell is read. */
-const COLUMNS = {
-  name: { headings: /^(name|company|lender|(company|lender|corporate|registered)name|nameof(company|lender))$/, read: tidyText },
-  number: { headings: /^(sec)?(registration|reg)(no|number)$/, read: tidyText },
-  aliases: { headings: /^(alias(es)?|apps?|(app|other|trade)names?|onlinelendingplatforms?)$/, read: listIn },
-  registrationStatus: { headings: /^(registration)?status$/, read: choiceIn(REGISTRATION_LABELS) },
-  registrationNote: { headings: /^(registration)?notes?$/, read: tidyText },
-  redFlags: { headings: /^redflags?$/, read: listIn },
-  links: { headings: /^(links?|sources?|urls?)$/, read: listIn },
-  signal: { headings: /^signal$/, read: choiceIn(SIGNAL_LABELS) },
-  checkedOn: { headings: /^(checked(on)?|datechecked|asof)$/, read: dayIn }
-}
-
-const fieldOf = heading => Object.keys(COLUMNS).find(field => COLUMNS[field].headings.test(lenderKey(heading)))
-
-/** Finds the header, under any title, with the separator that makes most sense of it. */
+/** Finds the header: the row, under any title and with any separator, that names the most columns. */
 function findTable (text) {
-  const tables = SEPARATORS.map(delimiter => {
+  const tables = SEPARATORS.flatMap(delimiter => {
     const { data: rows, errors } = Papa.parse(text, { delimiter })
-    const headerAt = rows.findIndex(row => row.some(cell => fieldOf(cell) === 'name'))
-    const headings = rows[headerAt] ?? []
-    return { rows, errors, headerAt, headings, fields: headings.map(fieldOf) }
+    return rows.slice(0, MOST_TITLE_ROWS).map((headings, headerAt) => ({ rows, errors, headerAt, headings, fields: headings.map(fieldOf) }))
   })
-  const knownIn = table => table.fields.filter(Boolean).length
-  const [table] = tables.sort((left, right) => knownIn(right) - knownIn(left))
-  if (table.headerAt < 0) throw new CsvProblem('No column is headed "Name" or "Company Name".')
+  const [table] = tables.filter(({ fields }) => fields.includes('name')).sort((left, right) => knownIn(right) - knownIn(left))
+  if (!table) throw new CsvProblem('No column is headed "Name" or "Company Name".')
   if (table.errors.length > 0) throw new CsvProblem(`Row ${table.errors[0].row + 1}: a quotation mark is out of place or never closed.`)
   const repeated = table.fields.findIndex((field, index) => field && table.fields.indexOf(field) !== index)
   if (repeated >= 0) throw new CsvProblem(`The column "${table.headings[repeated]}" repeats an earlier one.`)
   return table
 }
 
-/** Reads the given text of each field, leaving out the empty ones. */
-export function readCells (cells) {
-  const filled = Object.entries(cells).filter(([, cell]) => !NO_VALUE.test(cell.trim()))
-  return Object.fromEntries(filled.map(([field, cell]) => [field, COLUMNS[field].read(cell)]))
-}
-
-function readRow (row, fields, defaults) {
-  if (row.slice(fields.length).some(cell => cell.trim())) {
+function readRow (row, { headings, fields }, { defaults, readDay }) {
+  if (row.findLastIndex(isFilled) > headings.findLastIndex(isFilled)) {
     throw new CsvProblem('It has more cells than the header. Put quotation marks around a name that holds the separator.')
   }
   const cells = Object.fromEntries(fields.flatMap((field, index) => (field ? [[field, row[index] ?? '']] : [])))
-  const { number, ...entry } = { ...defaults, ...readCells(cells) }
+  const { number, ...entry } = { ...defaults, ...readCells(cells, readDay) }
   if (!entry.name) throw new CsvProblem('It has no name.')
   if (number) entry.registrationNote = `SEC registration no. ${number}, as given in an imported list. ${entry.registrationNote ?? ''}`.trim()
 
@@ -78,7 +41,7 @@ function readRow (row, fields, defaults) {
   if (company !== entry.name) entry.aliases = [company, ...entry.aliases ?? []]
 
   const [problem] = Object.entries(findProblems(lenderEntrySchema, entry) ?? {})
-  if (problem) throw new CsvProblem(`${problem[0]}: ${problem[1]}`)
+  if (problem) throw new CsvProblem(`${problem[0].replace(/\[.*/, '')}: ${problem[1]}`)
   return entry
 }
 
@@ -94,23 +57,27 @@ function joinRows (earlier, later) {
 }
 
 /**
- * Reads a list of lenders into `{ entries, unusedHeadings }`. An entry holds only the fields that the
- * file or `defaults` give. Throws a CsvProblem that names the row.
+ * Reads a list of lenders into `{ entries, footnotes, unusedHeadings }`. An entry holds only the fields that
+ * the file or `defaults` give. Throws a CsvProblem that names the row.
  */
 export function readLenderCsv (text, defaults = {}) {
-  const { rows, headerAt, headings, fields } = findTable(text.replace(/\r\n?/g, '\n').replaceAll('\0', ''))
+  const table = findTable(text.replace(/\r\n?/g, '\n').replaceAll('\0', ''))
+  const { rows, headerAt, headings, fields } = table
+  const cellOf = (row, field) => row[fields.indexOf(field)] ?? ''
+  const readDay = dayReaderFor(rows.slice(headerAt).map(row => cellOf(row, 'checkedOn')))
   const entries = new Map()
+  const footnotes = []
   rows.forEach((row, index) => {
-    const isBlank = row.every(cell => !cell.trim())
-    const isHeader = fieldOf(row[fields.indexOf('name')] ?? '') === 'name'
-    if (index <= headerAt || isBlank || isHeader) return
+    const label = [cellOf(row, 'name'), ...row].find(isFilled)?.trim()
+    if (index <= headerAt || !label || fieldOf(label) === 'name') return
+    if (FOOTNOTE.test(label)) return footnotes.push(label)
     try {
-      const entry = readRow(row, fields, defaults)
+      const entry = readRow(row, table, { defaults, readDay })
       const key = companyKey(entry.name)
       entries.set(key, joinRows(entries.get(key) ?? {}, entry))
     } catch (error) {
       throw error instanceof CsvProblem ? new CsvProblem(`Row ${index + 1}: ${error.message}`) : error
     }
   })
-  return { entries: [...entries.values()], unusedHeadings: headings.filter((heading, index) => heading.trim() && !fields[index]) }
+  return { entries: [...entries.values()], footnotes, unusedHeadings: headings.filter((heading, index) => isFilled(heading) && !fields[index]) }
 }
