@@ -173,9 +173,10 @@ test('a thread can name a lender, and leads to its entry', async ({ openPhone, s
   await expect(page.getByRole('button', { name: 'May nakasubok na ba?' })).toBeVisible()
 })
 
-test('in a long thread, a member jumps to the latest replies and sees their own arrive', async ({ openPhone, server }) => {
+test('in a long thread, a member jumps past deleted replies to the latest and sees their own arrive', async ({ openPhone, server }) => {
   const [asker, reader] = [await joinForum(server), await joinForum(server)]
   const thread = await asker.ask()
+  for (let count = 0; count < 25; count++) await asker.ok('DELETE', `/replies/${(await asker.reply(thread)).id}`)
   for (let number = 1; number <= 45; number++) await asker.reply(thread, `Sagot ${number}.`)
   const page = await openPhone({ name: reader.name })
   await openThread(page, thread)

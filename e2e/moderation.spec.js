@@ -2,8 +2,8 @@ import { replyTarget, signInModerator } from '../test/support/forum.js'
 import { chooseOption, joinForum, openThread, post, uniqueWord } from './support/forum.js'
 import { button, choice, expect, openTab, test, text } from './support/test.js'
 
-async function openQueue (openPhone) {
-  const page = await openPhone({ name: 'moderator' })
+async function openQueue (openPhone, options) {
+  const page = await openPhone({ name: 'moderator', ...options })
   await button(page, 'Menu').click()
   await text(page, 'Moderation').last().click()
   await choice(page, 'Queue').waitFor()
@@ -79,6 +79,36 @@ test('a second moderator is told that a post is already reviewed', async ({ open
   await button(post(page, reply.body), 'Uphold').click()
   await expect(text(page, 'Already reviewed.')).toBeVisible()
   await expect(post(page, reply.body)).toHaveCount(0)
+})
+
+test('when another moderator takes a card away, the buttons rest before the next one can be judged', async ({ openPhone, server }) => {
+  const [first, second] = [await threadWithReply(server), await threadWithReply(server)]
+  for (const { asker, reply } of [first, second]) await asker.report(replyTarget(reply))
+  const page = await openQueue(openPhone, { now: new Date() })
+  const uphold = button(post(page, second.reply.body), 'Uphold')
+  await expect(uphold).toBeEnabled()
+
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 1000))
+  await (await signInModerator(server)).resolve(replyTarget(first.reply), 'dismissed')
+  await expect(async () => {
+    await page.clock.runFor(5)
+    expect(await post(page, first.reply.body).count()).toBe(0)
+  }).toPass({ intervals: [200] })
+  await expect(uphold).toBeDisabled()
+  await page.clock.resume()
+  await uphold.click()
+  await expect(text(page, 'Reports upheld')).toBeVisible()
+})
+
+test('a reported reply can still be judged after its thread is deleted', async ({ openPhone, server }) => {
+  const { asker, thread, reply } = await threadWithReply(server)
+  await asker.report(replyTarget(reply))
+  await asker.ok('DELETE', `/threads/${thread.id}`)
+  const page = await openQueue(openPhone)
+  await expect(post(page, reply.body)).toContainText('Reply in a deleted thread')
+  await expect(button(post(page, reply.body), 'Open thread')).toHaveCount(0)
+  await button(post(page, reply.body), 'Uphold').click()
+  await expect(text(page, 'Reports upheld')).toBeVisible()
 })
 
 test('from a thread, a moderator suspends a member with their posts and locks it; a member has no such tools', async ({ openPhone, server }) => {

@@ -24,6 +24,6 @@ test('a found lender shows its red flags, opens its source and leads to its thre
   const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue()
   await press('example.com')
   expect(openURL).toHaveBeenCalledWith('https://example.com/order')
-  await press('See forum threads')
+  await press('Read or ask about this lender')
   expect(screen.getByText(/Nobody has written about this lender yet/)).toBeOnTheScreen()
 })

@@ -51,7 +51,6 @@ export function createEventHandler (client, api) {
     'reply.hidden': hideReply,
     'thread.changed': updateThread,
     'thread.hidden': hideThread,
-    'unread.changed': refreshing(KEYS.unread),
     'notice.created': refreshing(KEYS.notices, KEYS.unread),
     'report.opened': refreshing(KEYS.queue),
     'report.resolved': refreshing(KEYS.queue, KEYS.log)

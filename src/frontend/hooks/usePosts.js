@@ -1,5 +1,5 @@
 // What can be done to any post, whether it opens a thread or replies to one.
-import { KEYS, editItems, patchThread } from '../helpers/forumCache.js'
+import { KEYS, editCached, editItems, patchThread } from '../helpers/forumCache.js'
 import { defineActions, optimistically } from './useForumActions.js'
 import { replyPath } from './useReplies.js'
 import { threadPath } from './useThreads.js'
@@ -12,7 +12,9 @@ export const targetOf = post => ({ targetType: isReply(post) ? 'reply' : 'thread
 export const usePostActions = defineActions((api, client) => {
   function patchPost (post, fields) {
     if (!isReply(post)) return patchThread(client, post.id, fields)
-    editItems(client, KEYS.replies(post.threadId), items => items.map(reply => (reply.id === post.id ? { ...reply, ...fields } : reply)))
+    const patched = reply => (reply?.id === post.id ? { ...reply, ...fields } : reply)
+    editItems(client, KEYS.replies(post.threadId), items => items.map(patched))
+    editCached(client, KEYS.thread(post.threadId), thread => ({ ...thread, acceptedReply: patched(thread.acceptedReply) }))
   }
 
   return {

@@ -66,5 +66,5 @@ export const describeSummary = row => ({
 export const describeThread = (row, acceptedReply) => Object.assign(describeSummary(row), describePost(row), {
   acceptedReply,
   firstUnreadNumber: row.first_unread,
-  reportedByMe: row.reported_by_me
+  lastNumber: row.last_shown ?? 0
 })

@@ -8,7 +8,7 @@ import { describeThread } from './describe.js'
 import { MANILA_MIDNIGHT } from './members.js'
 import { announcePost, editPost, findPost, isPublic, lockOwnPost, notAvailable, postOnce, wordsOfPost } from './posts.js'
 import { findReply } from './replyLists.js'
-import { openTo, unreadReplies } from './visibility.js'
+import { openTo, shownTo, unreadReplies } from './visibility.js'
 
 const threadTarget = targetId => ({ targetType: 'thread', targetId })
 
@@ -16,7 +16,7 @@ export async function readThread (db, viewer, id) {
   const row = await rowOf(db, sql`
     select ${summaryColumns(viewer)}, ${bodyColumns(viewer)}, t.accepted_reply_id,
       (select min(unread.number) ${unreadReplies(viewer)}) as first_unread,
-      exists (select from forum_reports where post_id = p.id and revision = p.revision and reporter_id = ${viewer.id}) as reported_by_me
+      (select number from forum_posts reply where thread_seq = t.seq and ${shownTo(sql`reply`, viewer)} order by number desc limit 1) as last_shown
     from forum_posts p join forum_threads t on t.seq = p.thread_seq ${joinAuthor} ${joinFollow(viewer)}
     where p.id = ${id} and p.number = 0 and ${openTo(sql`p`, viewer)}`)
   if (!row) throw notAvailable('thread')

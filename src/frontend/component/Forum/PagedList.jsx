@@ -23,9 +23,11 @@ function StaleStrip ({ list }) {
   )
 }
 
-/** A `usePagedList` that scrolls endlessly and refreshes on a pull, with its loading, failed and `empty` states. */
-export function PagedList ({ list, header, empty, onPull, ...props }) {
+/** A `usePagedList` that scrolls endlessly and refreshes on a pull, with its loading, failed and `empty` states. `footer` follows the last page. */
+export function PagedList ({ list, header, footer, empty, onPull, ...props }) {
   const [isPulled, setIsPulled] = useState(false)
+  const showMore = <Button kind='quiet' busy={list.isFetching} onPress={list.loadMore}>Show more</Button>
+  const ending = list.isLoaded && footer ? <Column>{footer}</Column> : null
 
   async function pull () {
     setIsPulled(true)
@@ -45,7 +47,7 @@ export function PagedList ({ list, header, empty, onPull, ...props }) {
         onEndReachedThreshold={1}
         ListHeaderComponent={header && <Column>{header}</Column>}
         ListEmptyComponent={<Column grow>{list.isLoaded ? !list.hasMore && empty : <QueryState query={list} />}</Column>}
-        ListFooterComponent={list.hasMore ? <Button kind='quiet' busy={list.isFetching} onPress={list.loadMore}>Show more</Button> : null}
+        ListFooterComponent={list.hasMore ? showMore : ending}
         {...props}
       />
     </>

@@ -20,14 +20,13 @@ function LenderPage ({ lender, onPull }) {
     <>
       <Hero label={lender.name} figure={SIGNAL_LABELS[lender.signal]} caption={otherNamesOf(lender)} alert={lender.signal === 'high'} />
       <Card><LenderFacts lender={lender} /></Card>
-      <OfficialLists />
       <Section title='Forum threads' />
     </>
   )
   const noThreads = <Txt tone='muted'>Nobody has written about this lender yet. Ask, or share what happened to you.</Txt>
   return (
     <Screen title='Lender' scroll={false} actions={edit} footer={ask}>
-      <PagedList list={threads} header={header} renderItem={drawThread} empty={noThreads} onPull={onPull} />
+      <PagedList list={threads} header={header} footer={<OfficialLists />} renderItem={drawThread} empty={noThreads} onPull={onPull} />
     </Screen>
   )
 }

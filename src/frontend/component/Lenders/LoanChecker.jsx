@@ -6,7 +6,7 @@ import { useLenderSearch } from '../../hooks/useLenders.js'
 import { useOnline } from '../../hooks/useOnline.js'
 import { useSession } from '../../hooks/useSession.js'
 import { icons } from '../../theme/icons.js'
-import { Button, Card, Column, EmptyState, ErrorState, IconButton, ListRow, Notice, Screen, SearchField, goTo } from '../Common/index.js'
+import { Button, Card, EmptyState, ErrorState, IconButton, ListRow, Notice, Screen, SearchField, goTo } from '../Common/index.js'
 import { PagedList } from '../Forum/PagedList.jsx'
 import { LenderRow, openLender } from './LenderRow.jsx'
 import { OfficialLists } from './OfficialLists.jsx'
@@ -31,7 +31,7 @@ function SimilarNames ({ names }) {
 
 function Results ({ typed, onType }) {
   const search = useLenderSearch(typed, { listsAll: true })
-  const { lenders, similar, isLoaded, hasMore } = search
+  const { lenders, similar } = search
   const isSearching = typed.trim() !== ''
   const hasExactName = lenders[0]?.exact
   const header = (
@@ -43,10 +43,8 @@ function Results ({ typed, onType }) {
       )}
     </>
   )
-  const afterResults = isLoaded && !hasMore && isSearching && {
-    ListFooterComponent: <Column>{!hasExactName && <SimilarNames names={similar} />}<OfficialLists /></Column>
-  }
-  return <PagedList list={{ ...search, items: lenders }} header={header} renderItem={drawLender} empty={<NoEntry />} {...afterResults} />
+  const footer = isSearching && <>{!hasExactName && <SimilarNames names={similar} />}<OfficialLists /></>
+  return <PagedList list={{ ...search, items: lenders }} header={header} footer={footer} renderItem={drawLender} empty={<NoEntry />} />
 }
 
 export default function LoanChecker () {

@@ -16,7 +16,7 @@ function describeRecord (record) {
 function ReportedWords ({ card: { targetType, threadTitle, context, title, body, reportedTexts } }) {
   return (
     <>
-      {targetType === 'reply' && <Quote heading={`Reply in “${threadTitle}”`} excerpt={context ?? ''} lines={2} />}
+      {targetType === 'reply' && <Quote heading={threadTitle ? `Reply in “${threadTitle}”` : 'Reply in a deleted thread'} excerpt={context ?? ''} lines={2} />}
       {title ? <Txt variant='heading'>{title}</Txt> : null}
       {body ? <Txt selectable>{body}</Txt> : null}
       {reportedTexts.map((text, index) => (
@@ -47,7 +47,7 @@ export const ReportCard = memo(function ReportCard ({ card, isResting, onResolve
       </Row>
       <ReportedWords card={card} />
       <Row wrap spread>
-        <PostAction icon={mdiForumOutline} onPress={openThread}>Open thread</PostAction>
+        {card.threadTitle !== null && <PostAction icon={mdiForumOutline} onPress={openThread}>Open thread</PostAction>}
         {authorRecord && !authorRecord.suspended && <PostAction icon={mdiAccountLockOutline} onPress={() => onSuspend(card)}>Suspend</PostAction>}
       </Row>
       <Row wrap>

@@ -10,18 +10,29 @@ import { SuspendSheet } from './Dialogs/ActionSheets.jsx'
 import { ReportCard } from './ReportCard.jsx'
 import { useUndoableActions } from './useUndoableActions.js'
 
+const REST_MS = 400
+
+/**
+ * When a card leaves, by my verdict or another moderator's, the next one slides under the thumb.
+ * The buttons then rest for a moment, so that a tap never judges a post that was not read.
+ */
+function useRestingButtons (cards) {
+  const [verdicts, setVerdicts] = useState(0)
+  const layout = `${verdicts} ${cards.map(cardIdOf).join(' ')}`
+  const isResting = !layout.startsWith(useDebounced(layout, REST_MS))
+  return [isResting, useCallback(() => setVerdicts(count => count + 1), [])]
+}
+
 export function ReportQueue ({ switcher }) {
   const queue = useReportQueue()
   const { resolve } = useUndoableActions()
   const [suspect, setSuspect] = useState(null)
+  const [isResting, rest] = useRestingButtons(queue.items)
 
-  // The next card slides under the thumb, so the buttons rest for a moment and a double tap judges one post.
-  const [verdicts, setVerdicts] = useState(0)
-  const isResting = useDebounced(verdicts, 400) !== verdicts
   const judge = useCallback((card, status) => {
-    setVerdicts(count => count + 1)
+    rest()
     resolve(card, status).catch(sayFailure)
-  }, [resolve])
+  }, [rest, resolve])
 
   const waiting = queue.hasMore ? `${queue.items.length}+ posts` : countOf(queue.items.length, 'post')
   const hero = <Hero label='Waiting for review' figure={waiting} caption='Restore keeps a post. Uphold removes it and tells its author why.' />

@@ -51,7 +51,7 @@ export const ReplyList = memo(function ReplyList ({ ref, thread, reading, onPull
       header={header}
       renderItem={drawReply}
       initialNumToRender={(reached.index ?? 0) + 3}
-      empty={replyCount === 0 && <Txt tone='muted'>{thread.isMine ? 'Replies will show here as they come.' : 'A few kind words can help a lot.'}</Txt>}
+      empty={replyCount === 0 && !thread.locked && !thread.hidden && <Txt tone='muted'>{thread.isMine ? 'Replies will show here as they come.' : 'A few kind words can help a lot.'}</Txt>}
       onPull={onPull}
       onViewableItemsChanged={noteSeen}
     />

@@ -23,7 +23,7 @@ export function useReading ({ threadId, thread, summary, askedFor }) {
   const replies = useReplies(threadId, !place && summary?.unreadCount ? undefined : firstToLoad(place?.goal))
 
   const jumpTo = goal => setPlace({ ...place, goal })
-  const jumpToLatest = () => jumpTo(Math.max(1, thread.replyCount - LATEST_SHOWN + 1))
+  const jumpToLatest = () => jumpTo(Math.max(1, thread.lastNumber - LATEST_SHOWN + 1))
   return { ...place, replies, jumpTo, jumpToLatest }
 }
 
