@@ -11,7 +11,7 @@ export function describeEnd ({ freeOn, neverAtThisAmount }) {
   return neverAtThisAmount ? NEVER : 'over 30 years'
 }
 
-export function describeMonths (months) {
+function describeMonths (months) {
   if (months < 24) return countOf(months, 'month')
   const years = countOf(Math.floor(months / 12), 'year')
   return months % 12 === 0 ? years : `${years} ${countOf(months % 12, 'month')}`
