@@ -26,6 +26,13 @@ function readStamp (text) {
   return time >= 0 && time < LAST_INSTANT_MS ? new Date(time).toISOString() : null
 }
 
+/** Other programs write null for a field that they leave out. */
+function withoutNullFields (collection, data) {
+  if (!isObject(data) || !Object.values(data).includes(null)) return data
+  const { fields } = COLLECTIONS[collection].schema
+  return Object.fromEntries(Object.entries(data).filter(([name, value]) => value !== null || !Object.hasOwn(fields, name)))
+}
+
 function findDataProblem (collection, data) {
   if (!isObject(data)) return 'The record has no data.'
   if (nestsDeeperThan(MAX_DATA_DEPTH, data)) return 'The record is nested too deeply.'
@@ -38,13 +45,14 @@ function findDataProblem (collection, data) {
 /** Reads anything as `{ record }`, with only its six fields and its stamp in one spelling, or says why not as `{ problem }`. */
 export function checkRecord (candidate) {
   if (!isObject(candidate)) return { problem: 'This is not a record.' }
-  const { collection, id, writeId, deleted = false, data } = candidate
+  const { collection, id, writeId, deleted = false } = candidate
   const updatedAt = readStamp(candidate.updatedAt)
   if (typeof collection !== 'string' || !Object.hasOwn(COLLECTIONS, collection)) return { problem: 'This kind of record is not known.' }
   if (!isIdentifier(id)) return { problem: 'The record needs an id of 1 to 200 characters.' }
   if (!isIdentifier(writeId)) return { problem: 'The record needs a writeId of 1 to 200 characters.' }
   if (!updatedAt) return { problem: 'updatedAt must be a date and time in ISO form.' }
   if (typeof deleted !== 'boolean') return { problem: 'deleted must be true or false.' }
+  const data = deleted ? {} : withoutNullFields(collection, candidate.data)
   const problem = deleted ? null : findDataProblem(collection, data)
-  return problem ? { problem } : { record: { collection, id, updatedAt, writeId, deleted, data: deleted ? {} : data } }
+  return problem ? { problem } : { record: { collection, id, updatedAt, writeId, deleted, data } }
 }

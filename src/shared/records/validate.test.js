@@ -37,3 +37,10 @@ test('any JSON in any field gets a record or a problem, and never throws', () =>
     assert.notEqual(Boolean(record), Boolean(problem))
   }
 ), { seed: 3, numRuns: 500 }))
+
+test('null in a known field is a field left out', () => {
+  const payment = { debtId: 'debt', amount: 100, paidOn: '2027-01-15' }
+  const check = data => checkRecord({ collection: 'payments', id: 'one', updatedAt: '2027-01-15T00:00:00Z', writeId: 'w', data })
+  assert.deepEqual(check({ ...payment, note: null, later: null }).record.data, { ...payment, later: null })
+  assert.equal(check({ ...payment, amount: null }).problem, 'amount: Fill this in.')
+})
