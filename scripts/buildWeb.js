@@ -48,7 +48,8 @@ async function addServiceWorker () {
     // These names hold a hash of their content, so the browser's own copy is good.
     dontCacheBustURLsMatching: /^(_expo|assets)\//,
     swDest: join(UNFINISHED, 'service-worker.js'),
-    importScripts: ['/reminder-taps.js'],
+    importScripts: ['/reminder-taps.js', '/former-version.js'],
+    runtimeCaching: [{ urlPattern: /\/(_expo|assets)\/.*\.(js|ttf)$/, handler: 'CacheFirst', options: { cacheName: 'former-version' } }],
     navigateFallback: '/index.html',
     navigateFallbackDenylist: [/^\/health$/],
     inlineWorkboxRuntime: true,
