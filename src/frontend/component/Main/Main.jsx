@@ -3,7 +3,7 @@ import { createDrawerNavigator } from '@react-navigation/drawer'
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { useEffect, useMemo } from 'react'
-import { enableScreens, screensEnabled } from 'react-native-screens'
+import { COVERED_BY_STACK, ScreenCover } from '../../platform/ScreenCover'
 import { useTheme } from '../../theme/useTheme.js'
 import { ErrorBoundary } from '../Common/ErrorBoundary.jsx'
 import { goTo, navigationRef } from '../Common/navigate.js'
@@ -13,21 +13,21 @@ import { BottomBar } from './BottomBar.jsx'
 import { DrawerMenu } from './DrawerMenu.jsx'
 import { LINKING, STACK_SCREENS, TAB_SCREENS } from './screenList.js'
 
-// Already on for phones. In a browser it hides the tabs that are not open, which a keyboard would otherwise reach.
-if (!screensEnabled()) enableScreens()
-
 const Drawer = createDrawerNavigator()
 const Stack = createNativeStackNavigator()
 const Tab = createBottomTabNavigator()
 
 const OWN_HEADER = { headerShown: false }
+const STACK_OPTIONS = { ...OWN_HEADER, ...COVERED_BY_STACK }
 // A swipe from the edge means Back, so the drawer opens only from its button.
 const DRAWER_OPTIONS = { ...OWN_HEADER, drawerType: 'front', swipeEdgeWidth: 0, drawerStyle: { width: 300, overflow: 'hidden' } }
 // The browser's history is shared with the family, so no title names a screen or a lender.
 const PLAIN_TITLE = { enabled: false }
 
 const guardScreen = ({ route, children }) => (
-  <ErrorBoundary onLeave={route.name === 'Home' ? undefined : () => goTo('Home')}>{children}</ErrorBoundary>
+  <ScreenCover>
+    <ErrorBoundary onLeave={route.name === 'Home' ? undefined : () => goTo('Home')}>{children}</ErrorBoundary>
+  </ScreenCover>
 )
 
 function Tabs () {
@@ -40,7 +40,7 @@ function Tabs () {
 
 function Pages () {
   return (
-    <Stack.Navigator screenOptions={OWN_HEADER} screenLayout={guardScreen}>
+    <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={guardScreen}>
       <Stack.Screen name='Tabs' component={Tabs} />
       {STACK_SCREENS.map(({ name, getComponent }) => <Stack.Screen key={name} name={name} getComponent={getComponent} />)}
     </Stack.Navigator>

@@ -32,13 +32,8 @@ export function FormFields ({ form, only, after }) {
 
 /** Beside the Save button: why the save failed, or which fields to look at, as they may be out of view. */
 export function FormProblems ({ form: { shownFields, values, errors } }) {
-  const labels = []
-  const messages = []
-  for (const [name, message] of Object.entries(errors)) {
-    const field = shownFields.find(field => field.name === name)
-    if (message && field) labels.push(resolve(field.label, values))
-    else if (message) messages.push(message)
-  }
+  const labels = shownFields.filter(({ name }) => errors[name]).map(({ label }) => resolve(label, values))
   if (labels.length > 0) return <Notice tone='warning'>Not saved yet. Check: {labels.join(', ')}</Notice>
-  return messages.length > 0 && <Notice tone='danger'>{messages[0]}</Notice>
+  const message = Object.values(errors).find(Boolean)
+  return message ? <Notice tone='danger'>{message}</Notice> : null
 }

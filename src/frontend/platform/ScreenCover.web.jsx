@@ -1,0 +1,12 @@
+// The navigators either leave a covered screen within a keyboard's reach or set display: none, after which
+// going back must lay it out and measure its lists again. Hiding it this way keeps that work.
+import { useIsFocused } from '@react-navigation/native'
+
+const SHOWN = { display: 'flex', flexDirection: 'column', flex: 1, minHeight: 0 }
+const COVERED = { ...SHOWN, visibility: 'hidden' }
+
+export const COVERED_BY_STACK = { presentation: 'transparentModal' }
+
+export function ScreenCover ({ children }) {
+  return <div style={useIsFocused() ? SHOWN : COVERED}>{children}</div>
+}
