@@ -51,6 +51,16 @@ test('a line is shown as it was read, a suggestion completes it, and the keyboar
   await expect(text(page, 'Leave without saving?')).toBeVisible()
 })
 
+test('a whole list pasted into the one-line field keeps its lines, and what was typed', async ({ openPhone }) => {
+  const page = await openPlanner(openPhone, { permissions: ['clipboard-read', 'clipboard-write'] })
+  await button(page, 'Add items').click()
+  await field(page, 'Item to add').fill('asin ₱10')
+  await page.evaluate(list => navigator.clipboard.writeText(list), MARKET_LIST)
+  await page.keyboard.press('ControlOrMeta+V')
+  await button(page, 'Add 6 items · ₱410.00').click()
+  await expect(heading(page, 'Food, ₱386.00')).toBeVisible()
+})
+
 test('an item is resized, edited, deleted and brought back', async ({ openPhone }) => {
   const page = await openPlanner(openPhone)
   await typeItems(page, '2 kg bigas 52')

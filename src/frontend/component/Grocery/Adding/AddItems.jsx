@@ -9,6 +9,7 @@ import { Button, Card, Chip, Column, Fact, List, Row, Screen, Txt, goBack, goTo 
 import { FinishedTrip } from '../Parts/DeadEnd.jsx'
 import { ItemRow } from '../Planner/ItemRow.jsx'
 import { Composer } from './Composer.jsx'
+import PasteList from './PasteList.jsx'
 
 const EXAMPLES = [
   ['2 kg bigas 52', '₱52 a kilo'],
@@ -40,7 +41,9 @@ export default function AddItems ({ route }) {
   const plan = useGroceryPlan(route.params?.planId)
   const actions = useGroceryActions(plan.period)
   const [addedKeys, setAddedKeys] = useState([])
+  const [pasted, setPasted] = useState()
   const renderItem = useCallback(({ item }) => <ItemRow item={item} actions={actions} />, [actions])
+  if (pasted) return <PasteList route={route} pasted={pasted} />
   if (plan.finished) return <FinishedTrip screenTitle='Add items' plan={plan} />
 
   function add (lines) {
@@ -51,8 +54,10 @@ export default function AddItems ({ route }) {
 
   const added = addedKeys.flatMap(key => plan.items.filter(item => keyOf(item) === key))
 
+  const composer = <Composer plan={plan} onAdd={add} onPasteList={setPasted} />
+
   return (
-    <Screen title='Add items' scroll={false} actions={<Button kind='quiet' onPress={goBack}>Done</Button>} footer={<Composer plan={plan} onAdd={add} />}>
+    <Screen title='Add items' scroll={false} actions={<Button kind='quiet' onPress={goBack}>Done</Button>} footer={composer}>
       <List
         data={added}
         renderItem={renderItem}

@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState } from 'react'
+import { useEffect, useMemo, useRef, useState } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
 import { keyOf } from '../../../../shared/grocery/names.js'
 import { suggestItems } from '../../../../shared/grocery/suggestions.js'
@@ -7,6 +7,7 @@ import { readList } from '../../../../shared/grocery/typing/readList.js'
 import { describeLineBriefly } from '../../../../shared/grocery/wording.js'
 import { countOf, tidyText } from '../../../../shared/text.js'
 import { useLineContext } from '../../../hooks/useGroceryHistory.js'
+import { listenForPastedLines } from '../../../platform/paste'
 import { icons } from '../../../theme/icons.js'
 import { space } from '../../../theme/sizes.js'
 import { Card, Chip, Column, IconButton, LeaveGuard, Row, TextField, Txt } from '../../Common/index.js'
@@ -37,8 +38,11 @@ function Preview ({ readings, onChooseBasis }) {
   )
 }
 
-/** The field, what it was read as, and suggestions, all just above the keyboard, which stays open. */
-export function Composer ({ plan, onAdd }) {
+/**
+ * The field, what it was read as, and suggestions, all just above the keyboard, which stays open.
+ * Several lines pasted into it go to `onPasteList`.
+ */
+export function Composer ({ plan, onAdd, onPasteList }) {
   const context = useLineContext(plan.period)
   const input = useRef(null)
   const [text, setText, guard] = useTypedText()
@@ -50,7 +54,10 @@ export function Composer ({ plan, onAdd }) {
   const typedName = found[0]?.item.name ?? ''
   const suggestions = found.length > 1 ? [] : suggestItems(typedName, context.memory, listedKeys)
 
+  useEffect(() => listenForPastedLines(input.current, pasted => onPasteList(`${text}\n${pasted}`.trim())), [text, onPasteList])
+
   function type (typed) {
+    if (typed.trim().includes('\n')) return onPasteList(typed)
     setText(typed)
     setBasis(undefined)
   }

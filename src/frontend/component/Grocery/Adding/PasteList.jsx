@@ -38,11 +38,12 @@ function withChoices (readings, choices) {
   })
 }
 
-export default function PasteList ({ route }) {
+/** `pasted` is text to start from. */
+export default function PasteList ({ route, pasted }) {
   const plan = useGroceryPlan(route.params?.planId)
   const actions = useGroceryActions(plan.period)
   const context = useLineContext(plan.period)
-  const [text, setText, guard] = useTypedText()
+  const [text, setText, guard] = useTypedText(pasted)
   const [choices, setChoices] = useState({})
   const readText = useDeferredValue(text)
   const { readings, headings = [], problem } = useMemo(() => readList(readText, context), [readText, context])
