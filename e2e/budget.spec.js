@@ -29,13 +29,23 @@ async function openBudget (openPhone, payFrequency = 'monthly') {
   return page
 }
 
-for (const payFrequency of ['Weekly', '15th and 30th', 'Monthly']) {
-  test(`check 5: ₱20,000 less ₱15,000 and ₱7,000 of minimums is a ₱2,000 shortfall (${payFrequency})`, async ({ openPhone }) => {
+async function giveIncome (page, payFrequency, amount) {
+  if (payFrequency) {
+    await choice(page, payFrequency).click()
+    await field(page, 'Income each payday').fill(amount)
+    return button(page, 'Continue').click()
+  }
+  await button(page, 'Skip').click()
+  await row(page, 'Add your income').click()
+  await field(page, 'Amount').fill(amount)
+  await button(page, 'Save').click()
+}
+
+for (const payFrequency of ['Weekly', '15th and 30th', 'Monthly', undefined]) {
+  test(`check 5: ₱20,000 less ₱15,000 and ₱7,000 of minimums is a ₱2,000 shortfall (${payFrequency ?? 'onboarding skipped'})`, async ({ openPhone }) => {
     const page = await openPhone({ signedIn: false })
     await signIn(page, page.accountName)
-    await choice(page, payFrequency).click()
-    await field(page, 'Income each payday').fill('20,000')
-    await button(page, 'Continue').click()
+    await giveIncome(page, payFrequency, '20,000')
 
     await button(page, 'Add your first debt').click()
     await field(page, 'Lender name').fill('Card')

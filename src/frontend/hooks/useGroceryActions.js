@@ -43,5 +43,3 @@ export function useStapleActions () {
     step: (staple, direction) => store.commit(resize('groceryStaples', staple, stepQuantity(staple, direction)))
   }), [store])
 }
-
-export { newId as newItemId }

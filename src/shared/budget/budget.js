@@ -31,7 +31,7 @@ export function totalsOf (occurrences, groceries, minimums) {
 }
 
 /** Each debt with a minimum in the period, paid or not, as `{ debt, dues, amount, left }`, soonest first. */
-export function minimumsByDebt (period, debts) {
+function minimumsByDebt (period, debts) {
   return debts
     .map(debt => {
       const dues = minimumsIn(debt, period)

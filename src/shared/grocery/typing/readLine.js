@@ -4,7 +4,7 @@ import { tidyText } from '../../text.js'
 import { findAlike, findKnown } from '../catalog.js'
 import { oversizeProblem, priceLike } from '../pricing.js'
 import { readQuantity } from '../quantity.js'
-import { ONE, priceUnitOf, quantityPerPrice } from '../units.js'
+import { ONE, isDaily, priceUnitOf, quantityPerPrice } from '../units.js'
 import { amountForPrice, assumedBasis, assumedUnit, isCount, usualAmount } from './assumptions.js'
 import { findPhrases } from './phrases.js'
 
@@ -22,7 +22,7 @@ function valueOf (read, { digits }) {
 function assignNumbers ({ amount, price, lone }, usual) {
   if (lone) return isCount(lone.number, usual) ? { amount: lone } : { price: lone }
   // "baon 50 x 10" is ₱50 for ten days.
-  const isBaonBackwards = usual.unit === 'day' && amount && price && !amount.unit &&
+  const isBaonBackwards = isDaily(usual) && amount && price && !amount.unit &&
     Number(amount.number.digits) > Number(price.number.digits)
   if (isBaonBackwards) return { amount: { number: price.number }, price: { number: amount.number, basis: 'unit' } }
   return { amount: amount ?? price?.covers, price }
@@ -51,7 +51,7 @@ function understand (text, { memory, schoolDays }) {
   const numbers = assignNumbers(phrases, usual)
   const { basis, ...line } = amountOf(numbers, usual, schoolDays)
   const priced = numbers.price ? priceOf(numbers.price, line, basis, usual) : usual.last && priceLike(usual.last, line)
-  const category = line.unit === 'day' ? 'baon' : usual.category
+  const category = isDaily(line) ? 'baon' : usual.category
   const item = { name: phrases.name, category, ...line, ...priced, store: usual.last?.store }
   if (oversizeProblem(item)) throw new Unclear(oversizeProblem(item))
 

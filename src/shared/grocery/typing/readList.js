@@ -5,6 +5,7 @@ import { CATEGORIES, CATEGORY_LABELS } from '../categories.js'
 import { nameKey } from '../names.js'
 import { LONGEST_NAME, groceryLineSchema } from '../records.js'
 import { isTitleOrTotal, readWrittenItem } from '../sharedList.js'
+import { isDaily } from '../units.js'
 import { pastedLines, withoutLayout } from './pastedLines.js'
 import { plainReading, readLine } from './readLine.js'
 
@@ -55,7 +56,7 @@ function readPiece (piece, context) {
 }
 
 /** A heading files what follows it, but an amount by the day is baon wherever it stands. */
-const filed = (item, category) => (item && category && item.unit !== 'day' ? { ...item, category } : item)
+const filed = (item, category) => (item && category && !isDaily(item) ? { ...item, category } : item)
 
 function readItems (line, category, context) {
   const written = line.length <= LONGEST_WRITTEN_LINE ? readWrittenItem(line) : undefined

@@ -2,9 +2,10 @@ import { useState } from 'react'
 import { oversizeProblem } from '../../../../shared/grocery/pricing.js'
 import { groceryLineSchema } from '../../../../shared/grocery/records.js'
 import { ONE, isDaily } from '../../../../shared/grocery/units.js'
-import { newItemId, useGroceryActions } from '../../../hooks/useGroceryActions.js'
+import { useGroceryActions } from '../../../hooks/useGroceryActions.js'
 import { useLineContext } from '../../../hooks/useGroceryHistory.js'
 import { useGroceryItem, useGroceryPlan } from '../../../hooks/useGroceryPlan.js'
+import { newId } from '../../../platform/ids'
 import { RecordForm, goBack, showUndoBar, useForm } from '../../Common/index.js'
 import { DeadEnd, FinishedTrip } from '../Parts/DeadEnd.jsx'
 import { itemFields } from './itemFields.js'
@@ -34,7 +35,7 @@ function LineForm ({ title, fields, item, save }) {
 function NewItem ({ period, actions }) {
   const { memory } = useLineContext(period)
   const [fields] = useState(() => itemFields(memory))
-  const [id] = useState(newItemId)
+  const [id] = useState(newId)
   return <LineForm title='New item' fields={fields} item={NEW_ITEM} save={line => actions.create(id, line)} />
 }
 
