@@ -44,6 +44,17 @@ test('a taken name is refused, and the composer warns of a real name and offers 
   await expect(post(page, 'Ayoko nang mabuhay.')).toBeVisible()
 })
 
+test('a reader who joins in order to reply is brought back to the thread', async ({ openPhone, server }) => {
+  const thread = await (await joinForum(server)).ask()
+  const page = await openPhone()
+  await page.goto(`/forum/threads/${thread.id}`)
+  await button(page, 'Join the forum to reply').click()
+  await button(page, 'Join the forum').click()
+  await typeReply(page, 'Bago lang ako rito')
+  await button(page, 'Post reply').click()
+  await expect(post(page, 'Bago lang ako rito')).toBeVisible()
+})
+
 test('a conversation is live: replies, quotes, the Help card, "this helped", the answer, edits and deletes', async ({ openPhone, server }) => {
   const [asker, helper] = [await joinForum(server), await joinForum(server)]
   const thread = await asker.ask()

@@ -33,6 +33,7 @@ function ProfileEditor () {
   )
 }
 
+/** Someone who has not joined yet comes here from a thread, and returns to it. */
 export default function ForumProfile () {
-  return <MembersOnly title={TITLE}><ProfileEditor /></MembersOnly>
+  return <MembersOnly title={TITLE} onJoined={goBack}><ProfileEditor /></MembersOnly>
 }

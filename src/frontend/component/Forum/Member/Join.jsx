@@ -10,9 +10,9 @@ const offerProfile = () => ({
   avatarKey: AVATAR_KEYS[Math.floor(Math.random() * AVATAR_KEYS.length)]
 })
 
-export function Join ({ title }) {
+export function Join ({ title, onJoined }) {
   const [offer] = useState(offerProfile)
-  const form = useProfileForm(offer)
+  const form = useProfileForm(offer, onJoined)
   const footer = (
     <>
       <FormProblems form={form} />

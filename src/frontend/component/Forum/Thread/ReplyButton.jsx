@@ -9,6 +9,6 @@ export function ReplyButton ({ thread, replies, profile: { member, suspension },
   const isWaiting = useWaitingDraft(replyDraftName(thread.id), { posts: replies, isClosed: !isWriting })
   if (suspension) return <SuspensionNotice suspension={suspension} />
   if (thread.locked || thread.hidden) return <Notice tone='muted' icon={mdiLockOutline}>This thread takes no new replies.</Notice>
-  if (!member) return <Button onPress={() => goTo('Forum')}>Join the forum to reply</Button>
+  if (!member) return <Button onPress={() => goTo('ForumProfile')}>Join the forum to reply</Button>
   return <Button icon={mdiReplyOutline} onPress={onPress}>{isWaiting ? 'Continue your reply' : 'Write a reply'}</Button>
 }
