@@ -113,6 +113,10 @@ test('the tab counts unread threads, and a thread opens at its first unread repl
   await button(page, 'Back').click()
   await expect(page.getByRole('tab', { name: 'Forum', exact: true })).toBeVisible()
   await expect(text(page, '2 new')).toHaveCount(0)
+
+  await helper.reply(thread)
+  await button(page, 'Refresh').click()
+  await expect(page.getByRole('tab', { name: 'Forum, 1 unread' })).toBeVisible()
 })
 
 test('threads are found by scrolling, search, category, saving and a similar title', async ({ openPhone, server }) => {
@@ -144,7 +148,10 @@ test('threads are found by scrolling, search, category, saving and a similar tit
 
   await button(page, 'Start a thread').click()
   await field(page, 'Title').fill('humingi ng palugit')
-  await expect(page.getByRole('button', { name: oldest.title })).toBeVisible()
+  const similar = page.getByRole('button', { name: oldest.title })
+  await expect(similar).toBeVisible()
+  await writers[0].ok('DELETE', `/threads/${oldest.id}`)
+  await expect(similar).toHaveCount(0)
 })
 
 test('a blocked member disappears until unblocked', async ({ openPhone, server }) => {

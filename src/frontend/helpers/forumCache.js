@@ -7,7 +7,7 @@ export const KEYS = {
   notices: ['forum', 'notices'],
   blocks: ['forum', 'blocks'],
   lists: ['forum', 'lists'],
-  similar: title => ['forum', 'similar', title],
+  similar: ['forum', 'similar'],
   thread: threadId => ['forum', 'thread', threadId],
   replies: threadId => ['forum', 'replies', threadId],
   queue: ['forum', 'queue'],

@@ -33,6 +33,7 @@ export function createEventHandler (client, api) {
 
   function hideThread ({ threadId }) {
     dropItems(client, KEYS.lists, ({ id, isMine }) => id === threadId && !isMine)
+    refresh(client, KEYS.similar)
     updateThread({ threadId })
   }
 

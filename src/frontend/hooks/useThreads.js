@@ -37,7 +37,7 @@ export function useSimilarThreads (typedTitle) {
   const title = useDebounced(typedTitle.trim().slice(0, LIMITS.title.max), 500)
   const enabled = title.length >= LIMITS.title.min && !hasContactDetails(title)
   const { data } = useQuery({
-    queryKey: KEYS.similar(title),
+    queryKey: [...KEYS.similar, title],
     queryFn: () => api.get('/threads/similar', { title }),
     placeholderData: keepPreviousData,
     gcTime: 0,
@@ -74,6 +74,8 @@ export const useThreadActions = defineActions((api, client) => {
     /** `reply` is null to take the choice back. */
     acceptAnswer: (thread, reply) =>
       change(thread, { acceptedReply: reply, solved: Boolean(reply) }, () => api.put(`${threadPath(thread.id)}/answer`, { replyId: reply?.id ?? null })),
+
+    recountUnread: () => refresh(client, KEYS.unread),
 
     async markRead (threadId, number) {
       await api.put(`${threadPath(threadId)}/read`, { number })

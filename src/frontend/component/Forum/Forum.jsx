@@ -5,7 +5,7 @@ import { useDebounced } from '../../hooks/useDebounced.js'
 import { useWaitingDraft } from '../../hooks/useForumDraft.js'
 import { useForumLive } from '../../hooks/useForumLive.js'
 import { useForumProfile } from '../../hooks/useForumProfile.js'
-import { useThreads } from '../../hooks/useThreads.js'
+import { useThreadActions, useThreads } from '../../hooks/useThreads.js'
 import { icons } from '../../theme/icons.js'
 import { Button, Chip, Choices, Column, EmptyState, FilterSheet, IconButton, Row, Screen, SearchField, goTo } from '../Common/index.js'
 import { CATEGORY_FILTERS, VIEWS } from './forumChoices.js'
@@ -33,6 +33,7 @@ function Threads () {
   const q = useDebounced(search.trim())
   const threads = useThreads({ ...filters, q })
   const { suspension } = useForumProfile()
+  const { recountUnread } = useThreadActions()
   useForumLive()
 
   const view = VIEWS.find(({ value }) => value === filters.view)
@@ -56,7 +57,7 @@ function Threads () {
 
   const actions = (
     <>
-      <IconButton icon={mdiRefresh} label='Refresh' disabled={threads.isFetching} onPress={() => threads.refetch()} />
+      <IconButton icon={mdiRefresh} label='Refresh' disabled={threads.isFetching} onPress={() => Promise.all([threads.refetch(), recountUnread()])} />
       <IconButton icon={mdiAccountCircleOutline} label='My forum profile' onPress={() => goTo('ForumProfile')} />
     </>
   )
@@ -68,6 +69,7 @@ function Threads () {
         renderItem={drawThread}
         initialNumToRender={3}
         header={header}
+        onPull={recountUnread}
         empty={<EmptyState icon={mdiForumOutline} title={emptyTitle} message={emptyMessage} />}
       />
       {isFiltering && <FilterSheet groups={FILTER_GROUPS} values={filters} onChange={setFilters} onClose={() => setIsFiltering(false)} />}
