@@ -91,6 +91,8 @@ test('a draft is copied, saved, kept from being lost, deleted and brought back',
 
   await button(page, 'Back').click()
   await button(page, 'Keep editing').click()
+  await button(page, 'Delete draft').click()
+  await button(page, 'Cancel').click()
   await button(page, 'Save').click()
   await expect(text(page, 'Draft saved.')).toBeVisible()
   await button(page, 'Delete draft').click()

@@ -5,7 +5,7 @@ import { countOf } from '../../../shared/text.js'
 import { useDraft, useDraftActions } from '../../hooks/useDrafts.js'
 import { icons } from '../../theme/icons.js'
 import {
-  Button, EmptyState, FormFields, FormProblems, IconButton, LeaveGuard, Screen, goBack, showUndoBar, useForm
+  Button, ConfirmDialog, EmptyState, FormFields, FormProblems, IconButton, LeaveGuard, Screen, goBack, showUndoBar, useForm
 } from '../Common/index.js'
 import { ExportButtons } from './ExportButtons.jsx'
 
@@ -24,6 +24,7 @@ const FIELDS = [
 
 function Editor ({ draft: { id, templateKey, debtId, title, body } }) {
   const { saveDraft, deleteDraft } = useDraftActions()
+  const [askingToDelete, setAskingToDelete] = useState(false)
   const form = useForm({
     fields: FIELDS,
     initial: { templateKey, debtId, title, body },
@@ -40,6 +41,9 @@ function Editor ({ draft: { id, templateKey, debtId, title, body } }) {
     showUndoBar('Draft deleted.', deleteDraft(id).undo)
   }
 
+  // Undo brings back only what was saved.
+  const onDelete = form.edited ? () => setAskingToDelete(true) : remove
+
   const footer = (
     <>
       <FormProblems form={form} />
@@ -49,9 +53,12 @@ function Editor ({ draft: { id, templateKey, debtId, title, body } }) {
     </>
   )
   return (
-    <Screen title='Edit letter' actions={<IconButton icon={icons.delete} label='Delete draft' onPress={remove} />} footer={footer}>
+    <Screen title='Edit letter' actions={<IconButton icon={icons.delete} label='Delete draft' onPress={onDelete} />} footer={footer}>
       <FormFields form={form} />
       <LeaveGuard form={form} />
+      {askingToDelete && (
+        <ConfirmDialog danger title='Delete this draft?' message='What you typed since saving will be lost.' confirmLabel='Delete' onConfirm={remove} onClose={() => setAskingToDelete(false)} />
+      )}
     </Screen>
   )
 }

@@ -18,7 +18,7 @@ function SponsorVideo ({ offer }) {
   return <SponsorClip ref={sponsor} style={CLIP_STYLE} />
 }
 
-/** A `useUnlock` offer: the question, then the video. It is one dialog, since iOS opens none while another is closing. */
+/** A `useUnlock` offer: the question, then the video. It is one dialog, since iOS may not open one while another is closing. */
 export function SponsorOffer ({ offer }) {
   const [watching, setWatching] = useState(false)
   const actions = (
