@@ -1,12 +1,19 @@
 const AS_IT_STANDS = { strict: true, disableStackTrace: true }
 
+/** Calls the schema's own tests, without the paths, options and callbacks that yup builds to word a refusal. */
+function testsOf (schema) {
+  const tests = [...Object.values(schema.internalTests), ...schema.tests].filter(Boolean).map(test => test.OPTIONS)
+  const context = { schema, resolve: limit => limit, createError: () => false }
+  return value => tests.every(({ test, skipAbsent }) => (skipAbsent && value == null) || test.call(context, value, context))
+}
+
 /**
- * Says whether data fits a yup object schema, in half the time: yup spends as long on an optional field
- * that is left out as on one that is filled in. A field that another can make needed must say so with `when`.
+ * Says whether data fits a yup schema, several times faster than yup's own validation.
+ * A rule that looks at another field must say so with `when`; yup itself runs those, and lists.
  */
 export function quickCheckOf (schema) {
-  const optional = Object.entries(schema.fields).filter(([, field]) => field.spec.optional && field.deps.length === 0)
-  const needed = schema.omit(optional.map(([name]) => name))
-  return data => needed.isValidSync(data, AS_IT_STANDS) &&
-    optional.every(([name, field]) => data[name] === undefined || field.isValidSync(data[name], AS_IT_STANDS))
+  if (schema.deps.length > 0 || schema.innerType) return (value, parent) => schema.isValidSync(value, { ...AS_IT_STANDS, parent })
+  const passesTests = testsOf(schema)
+  const fields = Object.entries(schema.fields ?? {}).map(([name, field]) => [name, quickCheckOf(field)])
+  return value => passesTests(value) && (value == null || fields.every(([name, fits]) => fits(value[name], value)))
 }
