@@ -1,8 +1,7 @@
-import { createServer } from 'node:http'
 import { createApp } from './app.js'
 import { startErasureSweep } from './cronjobs/erasureSweep.js'
 import { openDatabase } from './db/database.js'
-import { drain, listen } from './httpServer.js'
+import { createHttpServer, drain, listen } from './httpServer.js'
 import { createIdentifier } from './services/identity.js'
 import { claimDatabase } from './services/installation.js'
 import { addStartingLenders } from './services/lenders/importLenders.js'
@@ -30,10 +29,9 @@ export async function startServer (settings) {
     await addStartingLenders(db)
     stopSteps.push(await startErasureSweep(db))
 
-    const server = createServer()
+    const server = createHttpServer(createApp({ config, db, signIns, identify }))
     stopSteps.push(() => drain(server))
     stopSteps.push(await startRealtime(server, { db, signIns, heartbeatMs: config.heartbeatMs }))
-    server.on('request', createApp({ config, db, signIns, identify }))
     await listen(server, config)
     return { port: server.address().port, config, db, stop }
   } catch (error) {
