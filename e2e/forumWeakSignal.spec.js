@@ -1,4 +1,4 @@
-import { joinForum, openThread, post, typeReply } from './support/forum.js'
+import { joinForum, openThread, post, typeReply, uniqueWord } from './support/forum.js'
 import { button, expect, field, keptOffline, openTab, test, text } from './support/test.js'
 
 /** The next POST to `path` reaches the server, but its answer never reaches the phone. */
@@ -51,6 +51,28 @@ test('when the answer to a reply is lost, Retry posts it once, with any change m
   await expect(button(page, 'Write a reply')).toBeVisible()
   await expect(post(page, 'Isang beses lang')).toHaveCount(1)
   expect((await member.ok('GET', `/replies?threadId=${thread.id}`)).items.map(({ body }) => body)).toEqual(['Isang beses lang po'])
+})
+
+test('a thread opens with one request, and one Retry brings both it and its replies', async ({ openPhone, server }) => {
+  const [asker, helper] = [await joinForum(server), await joinForum(server)]
+  const title = `Isang hiling ${uniqueWord()}`
+  const thread = await asker.ask({ title })
+  await helper.reply(thread, 'Unang sagot')
+  const page = await openPhone({ name: helper.name, serviceWorkers: 'block' })
+  // A socket that connects fetches everything again.
+  await page.routeWebSocket(/\/ws/, link => link.close())
+  await page.reload()
+  const asked = []
+  await page.route(url => url.href.includes(thread.id), route => {
+    asked.push(new URL(route.request().url()).pathname)
+    return asked.length === 1 ? route.abort() : route.continue()
+  })
+
+  await openTab(page, 'Forum')
+  await text(page, title).click()
+  await button(page, 'Retry').click()
+  await expect(post(page, 'Unang sagot')).toBeVisible()
+  expect(asked).toEqual(Array(2).fill(`/threads/${thread.id}/view`))
 })
 
 test('a refusal shows the server’s message and keeps the text', async ({ openPhone, server }) => {

@@ -19,7 +19,7 @@ test('a member joins, reads a thread, and cannot post a phone number', async () 
       'PUT /forum/profile': fields => (profile = fields),
       'GET /threads': list([thread]),
       'GET /threads/t1': thread,
-      'GET /replies': list([reply]),
+      'GET /threads/t1/view': { thread, replies: list([reply]) },
       'POST /replies': postReply
     }
   })

@@ -1,12 +1,10 @@
 import assert from 'node:assert/strict'
 import { after, test } from 'node:test'
-import { eq } from 'drizzle-orm'
 import fc from 'fast-check'
-import { users } from '../../src/backend/db/schema/users.js'
 import { COLLECTIONS } from '../../src/shared/records/collections.js'
 import { newMember } from '../support/forum.js'
 import { debtRecord, paymentRecord, pullAll, push } from '../support/records.js'
-import { allRoutes, exampleLender, makeExamples } from '../support/routeExamples.js'
+import { allRoutes, encode, exampleFor, makeExamples, makeModerator, requestFor } from '../support/routeExamples.js'
 import { startTestServer } from '../support/server.js'
 
 const server = await startTestServer()
@@ -19,28 +17,20 @@ const AWKWARD = [
 ]
 const randomValues = (seed, count) => fc.sample(fc.jsonValue({ stringUnit: 'binary', maxDepth: 2 }), { seed: SEED + seed, numRuns: count })
 
-const encode = value => encodeURIComponent((typeof value === 'string' ? value : JSON.stringify(value)).toWellFormed())
-const queryOf = input => Object.entries(input)
-  .flatMap(([name, value]) => (value === undefined ? [] : [value].flat().map(item => `${name}=${encode(item)}`)))
-  .join('&')
-
 function assertHandled ({ status, body }, request) {
   const isRefusal = status >= 400 && status < 500 && typeof body?.message === 'string'
   assert.ok(status < 300 || isRefusal, `${JSON.stringify(request).slice(0, 300)} got ${status}`)
 }
 
 /** A sender for one route, as a new moderator: no role or daily limit then stops the input short of the database. */
-async function prepare ({ method, path }) {
-  const { member, inputs, target, idByResource } = await makeExamples(server, await newMember(server))
-  await server.db.update(users).set({ isModerator: true }).where(eq(users.id, member.user.id))
-  if (path === '/reports/resolution') await member.report(target)
-  if (path === '/lenders/:id') idByResource.lenders = (await member.ok('POST', '/lenders', exampleLender())).id
+async function prepare (route) {
+  const examples = await makeExamples(server, await newMember(server))
+  await makeModerator(server.db, examples.member)
+  const { input: example, id: exampleId } = await exampleFor(server, route, examples)
 
-  const example = inputs[`${method} ${path}`]
-  async function send (input, id = idByResource[path.split('/')[1]] ?? '1') {
-    const address = path.replace(':id', id)
-    const request = method === 'GET' ? [method, `${address}?${queryOf(input ?? {})}`] : [method, address, input]
-    const answer = await member.call(...request)
+  async function send (input, id = exampleId) {
+    const request = requestFor(route, { input, id })
+    const answer = await examples.member.call(...request)
     assertHandled(answer, request)
     return answer
   }
@@ -103,7 +93,7 @@ test('each malformed record gets its own result, and what is saved can be pulled
 
 test('a body nested a hundred thousand deep is refused', async () => {
   const { member, inputs } = await makeExamples(server, await newMember(server))
-  await server.db.update(users).set({ isModerator: true }).where(eq(users.id, member.user.id))
+  await makeModerator(server.db, member)
   const nested = '['.repeat(100_000) + ']'.repeat(100_000)
   for (const [name, example] of Object.entries(inputs).filter(([name]) => name.startsWith('POST'))) {
     for (const field of Object.keys(example)) {

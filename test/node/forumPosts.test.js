@@ -150,6 +150,20 @@ test('unread replies are counted in threads that I wrote, answered or saved', as
   assert.deepEqual(await unreadOf(saver), [0, null, 0])
 })
 
+test('a thread comes with its replies from just before the first unread, or from a given one', async () => {
+  const [asker, helper] = await newMembers(server, 2)
+  const thread = await asker.ask()
+  for (let count = 0; count < 12; count++) await helper.reply(thread)
+  await asker.ok('PUT', `/threads/${thread.id}/read`, { number: 9 })
+  const path = `/threads/${thread.id}/view`
+  assert.deepEqual(await asker.get(path), {
+    thread: await asker.get(`/threads/${thread.id}`),
+    replies: await asker.get('/replies', { threadId: thread.id, from: 8 })
+  })
+  assert.equal((await helper.get(path)).replies.items[0].number, 1)
+  assert.equal((await asker.get(path, { from: 3 })).replies.items[0].number, 3)
+})
+
 test('a blocked member leaves my lists, searches, quotes and unread counts, and nobody else\'s', async () => {
   const [me, pest, other] = await newMembers(server, 3)
   const mine = await me.ask()

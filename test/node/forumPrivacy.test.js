@@ -3,7 +3,8 @@ import { after, before, test } from 'node:test'
 import { rowsOf, run, sql } from '../../src/backend/db/statements.js'
 import { readAllTables } from '../../src/backend/db/wholeDatabase.js'
 import { eraseDueAccounts } from '../../src/backend/services/erasure.js'
-import { forumRoutes, hideByReports, listen, newMember, newMembers, replyTarget, signInModerator, threadTarget } from '../support/forum.js'
+import { hideByReports, listen, newMember, newMembers, replyTarget, signInModerator, threadTarget } from '../support/forum.js'
+import { forumRoutes } from '../support/routeExamples.js'
 import { startTestServer } from '../support/server.js'
 
 const HIDDEN = 'lihim'
@@ -71,6 +72,7 @@ async function walk (member, { lender, threads, replies }) {
       await visit(`POST /${kind}`, { body: { ...fields, id } })
       await visit('POST /replies', { body: { ...fields, quoteId: id } })
       await visit('GET /replies', { query: { threadId } })
+      await visit('GET /threads/:id/view', { id: threadId })
       await visit('POST /reports', { body: { ...targetOf(post), reason: 'Spam' } })
       const block = await visit('POST /forum/blocks', { body: targetOf(post) })
       await visit('GET /forum/blocks')
@@ -98,7 +100,7 @@ test('no route or event names a user, and none shows a member hidden text', asyn
   const asMember = await walk(scene.viewer, scene)
   const asModerator = await walk(moderator, scene)
   const [memberEvents, moderatorEvents] = await Promise.all(scene.listeners.map(listener => listener.settle().then(() => listener.events)))
-  assert.deepEqual(asMember.called, forumRoutes())
+  assert.deepEqual(asMember.called, forumRoutes)
 
   const everything = asMember.text + asModerator.text + JSON.stringify([memberEvents, moderatorEvents])
   for (const { id } of await rowsOf(server.db, sql`select id from users`)) assert.ok(!everything.includes(id))

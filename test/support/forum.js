@@ -2,19 +2,7 @@ import assert from 'node:assert/strict'
 import { randomUUID } from 'node:crypto'
 import { once } from 'node:events'
 import { setTimeout as sleep } from 'node:timers/promises'
-import express from 'express'
 import { WebSocket } from 'ws'
-import { SIGNED_IN_ROUTES } from '../../src/backend/routes/index.js'
-
-/** Every forum, moderation and lender route that the server has, as "GET /threads/:id". */
-export function forumRoutes () {
-  const app = express()
-  for (const addRoutes of SIGNED_IN_ROUTES) addRoutes(app)
-  return app.router.stack
-    .filter(({ route }) => /^\/(threads|replies|forum|reports|moderation|lenders)/.test(route.path))
-    .flatMap(({ route }) => Object.keys(route.methods).filter(method => method !== '_all').map(method => `${method.toUpperCase()} ${route.path}`))
-    .sort()
-}
 
 export const threadTarget = thread => ({ targetType: 'thread', targetId: thread.id })
 export const replyTarget = reply => ({ targetType: 'reply', targetId: reply.id })

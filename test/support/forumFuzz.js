@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict'
 import fc from 'fast-check'
 import { writeCursor } from '../../src/backend/services/paging.js'
-import { forumRoutes, newMember, signInModerator } from './forum.js'
+import { newMember, signInModerator } from './forum.js'
+import { forumRoutes } from './routeExamples.js'
 
 const ODD_VALUES = [
   '', ' ', '\0', 'a\0b', '\ud800', '%', '\\', '"{,}', 'NULL', '__proto__', 'x'.repeat(6000), 'ﷺ'.repeat(110), '😀'.repeat(50),
@@ -26,7 +27,7 @@ export async function fuzzForum (server, requestsARoute) {
     odd: fc.dictionary(fc.constantFrom(...Object.keys(valid), ...optional), fc.constantFrom(...ODD_VALUES), { minKeys: 1, maxKeys: 2 }),
     cursor: fc.oneof(fc.constant(''), fc.constantFrom('?', ...ODD_CURSORS))
   })
-  const deletesLast = forumRoutes().reverse()
+  const deletesLast = forumRoutes.toReversed()
   for (const [seed, route] of deletesLast.entries()) {
     const [method, path] = route.split(' ')
     for (const { id, odd, cursor } of fc.sample(request, { seed, numRuns: requestsARoute })) {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto'
+import { MAX_RECORDS_A_PUSH } from '../../src/shared/records/validate.js'
 
 export const stampAt = offsetMs => new Date(Date.now() + offsetMs).toISOString()
 
@@ -29,6 +30,15 @@ export async function push (member, ...records) {
   const { status, body } = await member.call('POST', '/sync', { records })
   if (status !== 200) throw new Error(`The push got ${status}: ${body.message}`)
   return body.results
+}
+
+/** Pushes any number of records a page at a time, and fails if one is rejected. */
+export async function pushAll (member, records) {
+  for (let start = 0; start < records.length; start += MAX_RECORDS_A_PUSH) {
+    const results = await push(member, ...records.slice(start, start + MAX_RECORDS_A_PUSH))
+    const refused = results.find(result => result.outcome === 'rejected')
+    if (refused) throw new Error(`A record was not saved: ${refused.message}`)
+  }
 }
 
 /** Pulls every page after `since`, and resolves to `{ records, cursor, epoch, pages }`. */

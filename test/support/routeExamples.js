@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto'
+import { eq } from 'drizzle-orm'
 import express from 'express'
+import { users } from '../../src/backend/db/schema/users.js'
 import { OPEN_ROUTES, SIGNED_IN_ROUTES } from '../../src/backend/routes/index.js'
-import { newMember, replyTarget } from './forum.js'
+import { newMember, replyTarget, signInModerator } from './forum.js'
 import { debtRecord } from './records.js'
 
 function listRoutes (routeGroups) {
@@ -16,7 +18,15 @@ function listRoutes (routeGroups) {
 export const signedInRoutes = listRoutes(SIGNED_IN_ROUTES)
 export const allRoutes = [...listRoutes(OPEN_ROUTES), ...signedInRoutes]
 
-export const exampleLender = () => ({
+export const nameOfRoute = ({ method, path }) => `${method} ${path}`
+
+/** Every forum, moderation and lender route, as "GET /threads/:id". */
+export const forumRoutes = signedInRoutes
+  .filter(({ path }) => /^\/(threads|replies|forum|reports|moderation|lenders)/.test(path))
+  .map(nameOfRoute)
+  .sort()
+
+const exampleLender = () => ({
   name: `Lender ${randomUUID()}`,
   aliases: [],
   registrationStatus: 'unknown',
@@ -27,9 +37,9 @@ export const exampleLender = () => ({
   checkedOn: '2027-01-06'
 })
 
-/** A new member's posts, and for each route that reads a query or a body, one that it accepts. */
-export async function makeExamples (server, neighbour) {
-  const member = await newMember(server)
+/** New posts of a member, and for each route that reads a query or a body, one that it accepts. */
+export async function makeExamples (server, neighbour, member) {
+  member ??= await newMember(server)
   const thread = await member.ask()
   const [reply, othersReply] = [await member.reply(thread), await neighbour.reply(thread)]
   const target = replyTarget(othersReply)
@@ -47,6 +57,7 @@ export async function makeExamples (server, neighbour) {
     'POST /forum/blocks': target,
     'GET /threads': { category: 'ask', view: 'latest', lenderEntryId: undefined, q: undefined, ...page },
     'GET /threads/similar': { title: 'utang' },
+    'GET /threads/:id/view': { from: 1 },
     'POST /threads': { id: undefined, ...post },
     'PATCH /threads/:id': post,
     'PUT /threads/:id/read': { number: 1 },
@@ -63,5 +74,40 @@ export async function makeExamples (server, neighbour) {
     'POST /lenders': exampleLender(),
     'PUT /lenders/:id': exampleLender()
   }
-  return { member, inputs, target, idByResource: { threads: thread.id, replies: reply.id } }
+  return { member, neighbour, inputs, target, idByResource: { threads: thread.id, replies: reply.id } }
+}
+
+export const makeModerator = (db, member) => db.update(users).set({ isModerator: true }).where(eq(users.id, member.user.id))
+
+// What must exist before a route can act. Each resolves to the thing that its address names.
+const SET_UPS = {
+  '/reports/resolution': ({ member, target }) => member.report(target),
+  '/threads/:id/helped': ({ neighbour }) => neighbour.ask(),
+  '/replies/:id/helped': ({ target }) => ({ id: target.targetId }),
+  '/lenders/:id': ({ member }) => member.ok('POST', '/lenders', exampleLender()),
+  '/forum/blocks/:id': ({ member, target }) => member.ok('POST', '/forum/blocks', target),
+  '/unlocks/:id/use': ({ member }) => member.ok('POST', '/unlocks', { feature: 'pdf' }),
+  '/moderation/actions/:id/undo': async ({ member, target }) => ({ id: (await member.act('hide', target)).actionId }),
+  async '/forum/notices/:id' ({ member, idByResource }, server) {
+    await (await signInModerator(server)).act('hide', replyTarget({ id: idByResource.replies }))
+    return (await member.get('/forum/notices')).items[0]
+  }
+}
+
+/** The `{ input, id }` with which the route succeeds for the member of `examples`, who must be a moderator. */
+export async function exampleFor (server, route, examples) {
+  const named = await SET_UPS[route.path]?.(examples, server)
+  return { input: examples.inputs[nameOfRoute(route)], id: named?.id ?? examples.idByResource[route.path.split('/')[1]] }
+}
+
+export const encode = value => encodeURIComponent((typeof value === 'string' ? value : JSON.stringify(value)).toWellFormed())
+
+const queryOf = input => Object.entries(input)
+  .flatMap(([name, value]) => (value === undefined ? [] : [value].flat().map(item => `${name}=${encode(item)}`)))
+  .join('&')
+
+/** The arguments of `call`: a GET's input goes in its query, and any other's in its body. */
+export function requestFor ({ method, path }, { input, id }) {
+  const address = path.replace(':id', id)
+  return method === 'GET' ? [method, `${address}?${queryOf(input ?? {})}`] : [method, address, input]
 }

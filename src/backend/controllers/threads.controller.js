@@ -5,9 +5,9 @@ import { markRead, saveThread, unsaveThread } from '../services/forum/follows.js
 import { searchThreads } from '../services/forum/search.js'
 import { findSimilarThreads } from '../services/forum/similarThreads.js'
 import { VIEWS, listThreads } from '../services/forum/threadLists.js'
-import { acceptAnswer, createThread, editThread, readThread } from '../services/forum/threads.js'
+import { acceptAnswer, createThread, editThread, readThread, viewThread } from '../services/forum/threads.js'
 import { LARGEST_POSITION } from '../services/paging.js'
-import { checkNewId, readBody, readChoice, readId, readQuery } from './forumInput.js'
+import { checkNewId, readBody, readChoice, readId, readNumber, readQuery } from './forumInput.js'
 
 const readMarkSchema = shape({ number: wholeNumber(0, LARGEST_POSITION).required() })
 const answerSchema = shape({ replyId: recordId().nullable().defined() })
@@ -25,6 +25,11 @@ export async function showSimilarThreads (req, res) {
 
 export async function showThread (req, res) {
   res.json(await readThread(req.app.locals.db, req.user, readId(req)))
+}
+
+export async function showThreadView (req, res) {
+  const { from } = readQuery(req)
+  res.json(await viewThread(req.app.locals.db, req.user, readId(req), from && readNumber(from, 'from')))
 }
 
 export async function postThread (req, res) {

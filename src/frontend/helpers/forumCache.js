@@ -10,6 +10,7 @@ export const KEYS = {
   similar: ['forum', 'similar'],
   thread: threadId => ['forum', 'thread', threadId],
   replies: threadId => ['forum', 'replies', threadId],
+  view: threadId => ['forum', 'view', threadId],
   queue: ['forum', 'queue'],
   log: ['forum', 'log']
 }

@@ -4,13 +4,17 @@ import { usePagedList } from './usePagedList.js'
 
 export const replyPath = replyId => `/replies/${encodeURIComponent(replyId)}`
 
-/** A thread's replies, starting at the number `from`. Nothing is fetched until that is known. */
-export const useReplies = (threadId, from) => usePagedList({
-  queryKey: [...KEYS.replies(threadId), from],
+/**
+ * A thread's replies, starting at the number `from`; until that is known, `fetchView` brings them.
+ * Each `askedFrom`, where the member chose to start, is a list of its own.
+ */
+export const useReplies = ({ threadId, from, askedFrom, fetchView, enabled }) => usePagedList({
+  queryKey: [...KEYS.replies(threadId), askedFrom],
   path: '/replies',
   params: { threadId },
   start: { from },
-  enabled: from !== undefined,
+  fetchFirstPage: from ? undefined : async () => (await fetchView()).replies,
+  enabled,
   gcTime: 0
 })
 

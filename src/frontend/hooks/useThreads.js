@@ -23,12 +23,31 @@ export function useThreads (filters) {
   return usePagedList({ queryKey: [...KEYS.lists, filters], path: '/threads', params: filters, staleTime: LIST_FRESH_MS })
 }
 
-/** Nothing is kept once the screen closes, as a post might be hidden while no one is listening. `summary` is its row, if a list has it. */
-export function useThread (threadId) {
+/** Returns a function that fetches `{ thread, replies }`. Callers that ask at the same time share one request. */
+export function useThreadView (threadId, from) {
+  const api = useApi()
+  const client = useQueryClient()
+  return () => client.fetchQuery({
+    queryKey: [...KEYS.view(threadId), from],
+    queryFn: () => api.get(`${threadPath(threadId)}/view`, { from }),
+    gcTime: 0,
+    retry: false
+  })
+}
+
+/**
+ * Nothing is kept once the screen closes, as a post might be hidden while no one is listening. `summary` is its row,
+ * if a list has it. Given `fetchView`, the thread first comes with its replies, and is refreshed alone.
+ */
+export function useThread (threadId, fetchView) {
   const api = useApi()
   const client = useQueryClient()
   const [summary] = useState(() => cachedItems(client, KEYS.lists).find(({ id }) => id === threadId))
-  const query = useQuery({ queryKey: KEYS.thread(threadId), queryFn: () => api.get(threadPath(threadId)), gcTime: 0 })
+  const query = useQuery({
+    queryKey: KEYS.thread(threadId),
+    queryFn: async ({ queryKey }) => (fetchView && !client.getQueryData(queryKey) ? (await fetchView()).thread : api.get(threadPath(threadId))),
+    gcTime: 0
+  })
   return { query, summary, thread: query.error?.status === 404 ? undefined : query.data }
 }
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { LIMITS } from '../../../shared/forum/constants.js'
+import { firstToLoad } from '../../../shared/forum/reading.js'
 import { inTransaction, rowOf, run, sql } from '../../db/statements.js'
 import { Refusal } from '../../errors.js'
 import { lenderExists } from '../lenders/entries.js'
@@ -7,7 +8,7 @@ import { bodyColumns, joinAuthor, joinFollow, summaryColumns } from './columns.j
 import { describeThread } from './describe.js'
 import { MANILA_MIDNIGHT } from './members.js'
 import { announcePost, editPost, findPost, isPublic, lockOwnPost, notAvailable, postOnce, wordsOfPost } from './posts.js'
-import { findReply } from './replyLists.js'
+import { findReply, listReplies } from './replyLists.js'
 import { openTo, shownTo, unreadReplies } from './visibility.js'
 
 const threadTarget = targetId => ({ targetType: 'thread', targetId })
@@ -21,6 +22,12 @@ export async function readThread (db, viewer, id) {
     where p.id = ${id} and p.number = 0 and ${openTo(sql`p`, viewer)}`)
   if (!row) throw notAvailable('thread')
   return describeThread(row, row.solved ? await findReply(db, viewer, row.accepted_reply_id) : null)
+}
+
+/** All that opening a thread shows. Its replies start at the number `from`, or else just before the first unread. */
+export async function viewThread (db, viewer, id, from) {
+  const thread = await readThread(db, viewer, id)
+  return { thread, replies: await listReplies(db, viewer, { threadId: id, from: from ?? firstToLoad(thread.firstUnreadNumber) }) }
 }
 
 async function checkLender (tx, lenderEntryId) {

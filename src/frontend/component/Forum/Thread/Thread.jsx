@@ -3,7 +3,7 @@ import { useCallback, useRef, useState } from 'react'
 import { useDraftChange } from '../../../hooks/useForumDraft.js'
 import { useForumLive } from '../../../hooks/useForumLive.js'
 import { useForumProfile } from '../../../hooks/useForumProfile.js'
-import { useThread, useThreadActions } from '../../../hooks/useThreads.js'
+import { useThreadActions } from '../../../hooks/useThreads.js'
 import { Button, EmptyState, IconButton, QueryState, Screen, goTo } from '../../Common/index.js'
 import { BLANK_REPLY, NewReplySheet, replyDraftName } from '../Composer/ReplySheet.jsx'
 import { PostMenu } from '../Dialogs/PostMenu.jsx'
@@ -55,8 +55,7 @@ function OpenThread ({ thread, reading, onPull }) {
 }
 
 function LiveThread ({ threadId, askedFor }) {
-  const { query, thread, summary } = useThread(threadId)
-  const reading = useReading({ threadId, thread, summary, askedFor })
+  const { query, thread, summary, reading } = useReading(threadId, askedFor)
   useForumLive(threadId)
 
   if (thread) return <OpenThread thread={thread} reading={reading} onPull={query.refetch} />

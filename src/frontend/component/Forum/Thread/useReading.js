@@ -1,30 +1,33 @@
 import { useCallback, useEffect, useState } from 'react'
+import { firstToLoad } from '../../../../shared/forum/reading.js'
 import { useDebounced } from '../../../hooks/useDebounced.js'
 import { useReplies } from '../../../hooks/useReplies.js'
-import { useThreadActions } from '../../../hooks/useThreads.js'
+import { useThread, useThreadActions, useThreadView } from '../../../hooks/useThreads.js'
 
 const LATEST_SHOWN = 5
-const SHOWN_BEFORE = 2
-const NEAR_THE_START = 6
-
-const firstToLoad = (goal = 1) => (goal <= NEAR_THE_START ? 1 : goal - SHOWN_BEFORE)
 
 /**
- * Where the member is in a thread. `goal` is the number of the reply to scroll to: the one `askedFor`, else the
- * first unread. Replies are loaded from just before it, so a long thread opens as quickly as a short one.
+ * A thread, and where the member is in it. `goal` is the number of the reply to scroll to: the one `askedFor`, else
+ * the first unread. Replies are loaded from just before it, so a long thread opens as quickly as a short one.
  */
-export function useReading ({ threadId, thread, summary, askedFor }) {
-  const [place, setPlace] = useState(askedFor ? { goal: askedFor } : null)
-  if (thread && !place) {
-    const firstNew = thread.firstUnreadNumber ?? undefined
-    setPlace({ goal: firstNew, firstNew })
-  }
-  // With nothing unread in the list, the first replies need not wait for the thread.
-  const replies = useReplies(threadId, !place && summary?.unreadCount ? undefined : firstToLoad(place?.goal))
+export function useReading (threadId, askedFor) {
+  const [askedGoal, jumpTo] = useState(askedFor)
+  const askedFrom = askedGoal && firstToLoad(askedGoal)
+  const fetchView = useThreadView(threadId, askedFrom)
+  const { query, thread, summary } = useThread(threadId, fetchView)
 
-  const jumpTo = goal => setPlace({ ...place, goal })
+  // Reading moves the first unread on, so it is noted as it was on arrival.
+  const [arrival, setArrival] = useState(null)
+  if (thread && !arrival) setArrival({ firstNew: askedFor ? undefined : thread.firstUnreadNumber ?? undefined })
+  const firstNew = arrival?.firstNew
+  const goal = askedGoal ?? firstNew
+
+  // Trying a failed thread again makes it pending, and its replies then share that request too.
+  const enabled = Boolean(thread) || query.isPending
+  const replies = useReplies({ threadId, from: arrival && firstToLoad(goal), askedFrom, fetchView, enabled })
+
   const jumpToLatest = () => jumpTo(Math.max(1, thread.lastNumber - LATEST_SHOWN + 1))
-  return { ...place, replies, jumpTo, jumpToLatest }
+  return { query, thread, summary, reading: { goal, firstNew, replies, jumpTo, jumpToLatest } }
 }
 
 /** Tells the server how far the member has read. Returns the list's `onViewableItemsChanged`. */
