@@ -2,22 +2,17 @@
 import { randomUUID } from 'node:crypto'
 import { manilaDayOf } from '../../src/shared/calendar.js'
 import { PROFILE_ID } from '../../src/shared/profile/records.js'
+import { pushAll } from '../../test/support/records.js'
 
 const PHONE = { viewport: { width: 360, height: 740 }, hasTouch: true, isMobile: true, locale: 'en-PH', timezoneId: 'Asia/Manila' }
-const RECORDS_A_PUSH = 500
 
 /** Today on a test phone whose clock was not set. */
 export const todayOnPhone = () => manilaDayOf(Date.now())
 
 /** Stores records, each at least `{ collection, data }`, in an account as another phone would. */
 export async function pushRecords (server, name, records) {
-  const { call } = await server.signIn(name)
   const whole = records.map(record => ({ id: randomUUID(), updatedAt: new Date().toISOString(), writeId: randomUUID(), deleted: false, ...record }))
-  for (let start = 0; start < whole.length; start += RECORDS_A_PUSH) {
-    const { body } = await call('POST', '/sync', { records: whole.slice(start, start + RECORDS_A_PUSH) })
-    const refusal = body.results?.find(({ outcome }) => outcome === 'rejected') ?? body
-    if (refusal.message) throw new Error(`The server refused a test record: ${refusal.message}`)
-  }
+  await pushAll(await server.signIn(name), whole)
 }
 
 export async function signIn (page, name) {
