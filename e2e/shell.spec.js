@@ -48,6 +48,17 @@ test("the browser's Back asks before typed text is lost", async ({ openPhone }) 
   await expect(text(page, 'Total debt')).toBeVisible()
 })
 
+test('the second half of a double tap on Save presses nothing on the screen underneath', async ({ openPhone }) => {
+  const page = await openPhone()
+  await openTab(page, 'Budget')
+  await button(page, 'Add a line').click()
+  await field(page, 'Name').fill('Sweldo')
+  await field(page, 'Amount').fill('100')
+  await button(page, 'Save').dblclick({ delay: 60 })
+  await expect(figure(page)).toHaveText('₱100.00')
+  await expect(page).toHaveURL('/budget')
+})
+
 test('after one visit, every tile opens with no connection', async ({ openPhone }) => {
   const page = await openPhone()
   await keptOffline(page)

@@ -27,6 +27,7 @@ export const lightTheme = {
     good: '#1B5E20',
     warning: '#744600',
     danger: '#A3221B',
+    mutedSurface: '#D9DBDC',
     inSurface: '#D5E5F6',
     goodSurface: '#D7EBD8',
     warningSurface: '#FAEBC8',
@@ -58,6 +59,7 @@ export const darkTheme = {
     good: '#A5D6A7',
     warning: '#FFD180',
     danger: '#FFAB91',
+    mutedSurface: '#1A2248',
     inSurface: '#1B3A6B',
     goodSurface: '#1C4436',
     warningSurface: '#4D3B1A',
@@ -68,4 +70,4 @@ export const darkTheme = {
 }
 
 /** For whatever sits on a navy bar or card, in either mode. */
-export const navyTheme = { ...darkTheme, colors: { ...darkTheme.colors, panel: '#3B4A8F' } }
+export const navyTheme = { ...darkTheme, colors: { ...darkTheme.colors, panel: '#46559B', mutedSurface: '#34448B' } }

@@ -1,10 +1,10 @@
-import { memo, useDeferredValue, useMemo } from 'react'
+import { memo, useMemo } from 'react'
 import { formatMoney } from '../../../shared/money.js'
 import { nextPeriod } from '../../../shared/periods.js'
 import { useBudget } from '../../hooks/useBudget.js'
 import { icons } from '../../theme/icons.js'
 import { sizes } from '../../theme/sizes.js'
-import { Button, Column, IconButton, List, Row, Screen, Txt, goTo } from '../Common/index.js'
+import { Button, Column, IconButton, List, Row, Screen, Txt, goTo, useAfterPaint } from '../Common/index.js'
 import { MODULES } from '../Main/modules.js'
 import { budgetRows } from './budgetRows.js'
 import { BudgetSummary } from './BudgetSummary.jsx'
@@ -50,7 +50,7 @@ export default function Budget ({ navigation, route: { params } }) {
   const budget = useBudget(period)
   const nextBudget = useBudget(nextPeriod(period))
   // The figure is drawn first and the rows a moment later.
-  const rows = useDeferredValue(useMemo(() => budgetRows(budget, nextBudget, day), [budget, nextBudget, day]), NO_ROWS)
+  const rows = useAfterPaint(useMemo(() => budgetRows(budget, nextBudget, day), [budget, nextBudget, day]), NO_ROWS)
   const tappedBill = params?.billId && budget.occurrences.find(({ lineId, date }) => lineId === params.billId && date === params.day)
 
   const add = category => goTo('BudgetLineForm', { category, day })

@@ -1,11 +1,14 @@
 import { startTransition, useEffect, useState } from 'react'
 
-/** Holds back what lies below the fold until the top of the screen has been drawn. */
-export function AfterPaint ({ placeholder = null, children }) {
-  const [painted, setPainted] = useState(false)
+/** `value`, but only once the screen has been drawn since it changed. React's useDeferredValue can still run before that frame. */
+export function useAfterPaint (value, initial) {
+  const [painted, setPainted] = useState(initial)
   useEffect(() => {
-    const frame = requestAnimationFrame(() => startTransition(() => setPainted(true)))
+    const frame = requestAnimationFrame(() => startTransition(() => setPainted(value)))
     return () => cancelAnimationFrame(frame)
-  }, [])
-  return painted ? children : placeholder
+  }, [value])
+  return painted
 }
+
+/** Holds back what lies below the fold until the top of the screen has been drawn. */
+export const AfterPaint = ({ placeholder = null, children }) => (useAfterPaint(true, false) ? children : placeholder)

@@ -11,7 +11,7 @@ const useStyles = themedStyles(({ colors, radius, space }) => ({
   notice: { gap: space.xs, padding: space.md, borderRadius: radius.card },
   actions: { justifyContent: 'flex-end' },
   badge: { alignSelf: 'flex-start', maxWidth: '100%', paddingHorizontal: space.sm, paddingVertical: 3, borderRadius: radius.small },
-  muted: { backgroundColor: colors.panel },
+  muted: { backgroundColor: colors.mutedSurface },
   in: { backgroundColor: colors.inSurface },
   good: { backgroundColor: colors.goodSurface },
   warning: { backgroundColor: colors.warningSurface },

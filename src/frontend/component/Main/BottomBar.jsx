@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { Text, View } from 'react-native'
 import { useForumBadge } from '../../hooks/useForumBadge.js'
 import { themedStyles } from '../../styles/themedStyles.js'
@@ -20,17 +21,17 @@ const useStyles = themedStyles(({ colors, radius }) => ({
   count: { fontSize: 11, lineHeight: 18, fontWeight: '700', textAlign: 'center', color: '#FFFFFF' }
 }))
 
-function Tab ({ name, active, unread, onPress }) {
+const Tab = memo(function Tab ({ name, active, unread, navigation }) {
   const styles = useStyles()
   const { label, icon } = MODULES[name]
   return (
-    <Touch role='tab' aria-selected={active} label={unread ? `${label}, ${unread} unread` : label} onPress={onPress} style={styles.tab}>
+    <Touch role='tab' aria-selected={active} label={unread ? `${label}, ${unread} unread` : label} onPress={() => navigation.navigate(name, undefined, { merge: true })} style={styles.tab}>
       <View style={[styles.seat, active && styles.disc]}><Icon icon={icon} size={active ? 26 : 24} tone='onBar' /></View>
       <Text maxFontSizeMultiplier={1.2} style={[styles.label, active && styles.activeLabel]}>{label}</Text>
       {unread > 0 && <View style={styles.badge}><Text allowFontScaling={false} style={styles.count}>{unread > 99 ? '99+' : unread}</Text></View>}
     </Touch>
   )
-}
+})
 
 export function BottomBar ({ state, navigation, insets }) {
   const styles = useStyles()
@@ -38,8 +39,8 @@ export function BottomBar ({ state, navigation, insets }) {
   return (
     <View role='tablist' style={[styles.box, { paddingBottom: insets.bottom }]}>
       <View style={styles.bar} />
-      {state.routes.map(({ key, name, params }, index) => (
-        <Tab key={key} name={name} active={index === state.index} unread={name === 'Forum' ? forumUnread : 0} onPress={() => navigation.navigate(name, params)} />
+      {state.routes.map(({ key, name }, index) => (
+        <Tab key={key} name={name} active={index === state.index} unread={name === 'Forum' ? forumUnread : 0} navigation={navigation} />
       ))}
     </View>
   )

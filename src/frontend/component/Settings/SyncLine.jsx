@@ -12,7 +12,7 @@ const SLOW_AFTER_MS = 8000
 
 const useStyles = themedStyles(({ colors, space }) => ({
   line: { justifyContent: 'center', paddingHorizontal: space.lg, paddingVertical: space.xs },
-  muted: { backgroundColor: colors.panel },
+  muted: { backgroundColor: colors.mutedSurface },
   warning: { backgroundColor: colors.warningSurface },
   danger: { backgroundColor: colors.dangerSurface }
 }))

@@ -8,7 +8,7 @@ import { isDaily } from '../../../../shared/grocery/units.js'
 import { useGroceryActions } from '../../../hooks/useGroceryActions.js'
 import { useGroceryPlan } from '../../../hooks/useGroceryPlan.js'
 import { icons } from '../../../theme/icons.js'
-import { Button, Column, IconButton, List, Row, Screen, goTo } from '../../Common/index.js'
+import { Button, Column, IconButton, List, Row, Screen, goTo, useAfterPaint } from '../../Common/index.js'
 import { ListMenu } from '../Dialogs/ListMenu.jsx'
 import { CategoryHeading } from '../Parts/CategoryHeading.jsx'
 import { EmptyList } from './EmptyList.jsx'
@@ -16,6 +16,8 @@ import { FinishedNotice } from './FinishedNotice.jsx'
 import { ItemRow } from './ItemRow.jsx'
 import { PeriodChooser } from './PeriodChooser.jsx'
 import { OtherLists, PlanSummary } from './PlanSummary.jsx'
+
+const NO_ROWS = []
 
 const costAfterTrip = item => (isLeftBehind(item) ? 0 : costOf(item))
 
@@ -25,6 +27,8 @@ export default function Planner ({ navigation, route }) {
   const actions = useGroceryActions(period)
   const [menuOpen, setMenuOpen] = useState(false)
   const rows = useMemo(() => rowsOf(groupByCategory(items, finished ? costAfterTrip : costOf)), [items, finished])
+  // Another period's figure is drawn first, and its rows a moment later.
+  const rowsAreDue = useAfterPaint(planId) === planId
 
   const show = useCallback(shown => navigation.setParams({ planId: planIdOf(shown) }), [navigation])
 
@@ -59,11 +63,11 @@ export default function Planner ({ navigation, route }) {
     <Screen title='Grocery' scroll={false} actions={headerActions} footer={footer}>
       <List
         strictMode
-        data={rows}
+        data={rowsAreDue ? rows : NO_ROWS}
         renderItem={renderItem}
         initialNumToRender={4}
         ListHeaderComponent={header}
-        ListEmptyComponent={finished ? null : <EmptyList plan={plan} />}
+        ListEmptyComponent={finished || items.length > 0 ? null : <EmptyList plan={plan} />}
       />
       {menuOpen && <ListMenu plan={plan} onClose={() => setMenuOpen(false)} />}
     </Screen>
