@@ -4,6 +4,7 @@ import { rememberItems } from '../../shared/grocery/memory.js'
 import { keyOf } from '../../shared/grocery/names.js'
 import { priceTrend } from '../../shared/grocery/priceHistory.js'
 import { schoolDaysIn } from '../../shared/grocery/quantity.js'
+import { useAfterPaint } from './useAfterPaint.js'
 import { useGroceryPlanSummaries } from './useGroceryLine.js'
 import { useStore } from './useRecords.js'
 
@@ -12,7 +13,9 @@ const FIRST_STORES = ['Palengke', 'Sari-sari store', 'Supermarket']
 
 /** What the line reader needs for a period: `{ memory, schoolDays }`. */
 export function useLineContext (period) {
-  const summaries = useGroceryPlanSummaries()
+  const latest = useGroceryPlanSummaries()
+  // Going through years of lists again can wait until the item just added shows.
+  const summaries = useAfterPaint(latest, latest)
   return useMemo(() => ({ memory: rememberItems(summaries), schoolDays: schoolDaysIn(period) }), [summaries, period])
 }
 

@@ -1,3 +1,4 @@
+import { cached } from '../cached.js'
 import { addDays } from '../calendar.js'
 import { minimumsIn } from '../debts/dues.js'
 import { sumBy } from '../money.js'
@@ -30,13 +31,23 @@ export function totalsOf (occurrences, groceries, minimums) {
   }
 }
 
+const knownMinimumsOf = cached(() => new Map())
+
+/** Kept with the derived debt, so that a change to a line or a grocery list walks no debt's dues again. */
+function minimumOf (debt, period) {
+  const known = knownMinimumsOf(debt)
+  const range = `${period.start}/${period.end}`
+  if (!known.has(range)) {
+    const dues = minimumsIn(debt, period)
+    known.set(range, { debt, dues, amount: sumBy(dues, amountOf), left: sumBy(dues, due => due.left) })
+  }
+  return known.get(range)
+}
+
 /** Each debt with a minimum in the period, paid or not, as `{ debt, dues, amount, left }`, soonest first. */
 function minimumsByDebt (period, debts) {
   return debts
-    .map(debt => {
-      const dues = minimumsIn(debt, period)
-      return { debt, dues, amount: sumBy(dues, amountOf), left: sumBy(dues, due => due.left) }
-    })
+    .map(debt => minimumOf(debt, period))
     .filter(({ amount }) => amount > 0)
     .sort((left, right) => compareText(left.dues[0].day, right.dues[0].day) || compareNames(left.debt.lenderName, right.debt.lenderName))
 }

@@ -1,14 +1,4 @@
-import { startTransition, useEffect, useState } from 'react'
-
-/** `value`, but only once the screen has been drawn since it changed. React's useDeferredValue can still run before that frame. */
-export function useAfterPaint (value, initial) {
-  const [painted, setPainted] = useState(initial)
-  useEffect(() => {
-    const frame = requestAnimationFrame(() => startTransition(() => setPainted(value)))
-    return () => cancelAnimationFrame(frame)
-  }, [value])
-  return painted
-}
+import { useAfterPaint } from '../../hooks/useAfterPaint.js'
 
 /** Holds back what lies below the fold until the top of the screen has been drawn. */
 export const AfterPaint = ({ placeholder = null, children }) => (useAfterPaint(true, false) ? children : placeholder)

@@ -8,6 +8,8 @@ const idOf = item => item.id
 export function List ({ contentContainerStyle, ...list }) {
   return (
     <FlatList
+      // Leaves a row alone while its item and renderItem stay the same.
+      strictMode
       keyExtractor={idOf}
       initialNumToRender={6}
       maxToRenderPerBatch={4}

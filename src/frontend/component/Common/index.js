@@ -1,4 +1,4 @@
-export { AfterPaint, useAfterPaint } from './AfterPaint.jsx'
+export { AfterPaint } from './AfterPaint.jsx'
 export { Button, IconButton } from './Button.jsx'
 export { Card, Fact, Section } from './Card.jsx'
 export { Checkbox } from './Checkbox.jsx'

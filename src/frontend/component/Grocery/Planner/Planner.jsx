@@ -5,10 +5,11 @@ import { planIdOf } from '../../../../shared/grocery/plans.js'
 import { costOf } from '../../../../shared/grocery/pricing.js'
 import { isLeftBehind } from '../../../../shared/grocery/totals.js'
 import { isDaily } from '../../../../shared/grocery/units.js'
+import { useAfterPaint } from '../../../hooks/useAfterPaint.js'
 import { useGroceryActions } from '../../../hooks/useGroceryActions.js'
 import { useGroceryPlan } from '../../../hooks/useGroceryPlan.js'
 import { icons } from '../../../theme/icons.js'
-import { Button, Column, IconButton, List, Row, Screen, goTo, useAfterPaint } from '../../Common/index.js'
+import { Button, Column, IconButton, List, Row, Screen, goTo } from '../../Common/index.js'
 import { ListMenu } from '../Dialogs/ListMenu.jsx'
 import { CategoryHeading } from '../Parts/CategoryHeading.jsx'
 import { EmptyList } from './EmptyList.jsx'
@@ -62,7 +63,6 @@ export default function Planner ({ navigation, route }) {
   return (
     <Screen title='Grocery' scroll={false} actions={headerActions} footer={footer}>
       <List
-        strictMode
         data={rowsAreDue ? rows : NO_ROWS}
         renderItem={renderItem}
         initialNumToRender={4}

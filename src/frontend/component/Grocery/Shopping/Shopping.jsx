@@ -80,7 +80,6 @@ export default function Shopping ({ route }) {
   return (
     <Screen title={view.filter.store || 'Shopping'} scroll={false} actions={headerActions} footer={<ShopBar plan={plan} left={left} />}>
       <List
-        strictMode
         data={view.rows}
         renderItem={renderItem}
         initialNumToRender={9}
