@@ -150,7 +150,7 @@ test('unread replies are counted in threads that I wrote, answered or saved', as
   assert.deepEqual(await unreadOf(saver), [0, null, 0])
 })
 
-test('a thread comes with its replies from just before the first unread, or from a given one', async () => {
+test('a thread comes with its replies from just before the first unread, or a given one', async () => {
   const [asker, helper] = await newMembers(server, 2)
   const thread = await asker.ask()
   for (let count = 0; count < 12; count++) await helper.reply(thread)
@@ -161,7 +161,8 @@ test('a thread comes with its replies from just before the first unread, or from
     replies: await asker.get('/replies', { threadId: thread.id, from: 8 })
   })
   assert.equal((await helper.get(path)).replies.items[0].number, 1)
-  assert.equal((await asker.get(path, { from: 3 })).replies.items[0].number, 3)
+  for (const [at, first] of [[6, 1], [7, 5]]) assert.equal((await asker.get(path, { at })).replies.items[0].number, first)
+  assert.deepEqual((await asker.get(path, { at: 99 })).replies.items, [])
 })
 
 test('a blocked member leaves my lists, searches, quotes and unread counts, and nobody else\'s', async () => {

@@ -20,7 +20,7 @@ export async function fuzzForum (server, requestsARoute) {
   const post = { threadId: thread.id, category: 'ask', title: 'Pamagat', body: 'Laman', number: 1, replyId: reply.id }
   const report = { targetType: 'thread', targetId: thread.id, reason: 'Spam', status: 'dismissed', action: 'pin' }
   const valid = { ...post, ...report, pseudonym: 'Bantay', name: 'Pautang' }
-  const optional = 'id quoteId helpCard lenderEntryId avatarKey hidePosts aliases links redFlags signal checkedOn registrationNote q view from'.split(' ')
+  const optional = 'id quoteId helpCard lenderEntryId avatarKey hidePosts aliases links redFlags signal checkedOn registrationNote q view from at'.split(' ')
 
   const request = fc.record({
     id: fc.constantFrom(thread.id, own.id, reply.id, '1', '%00', '%E0%A4%A', '99999999999', '-1'),

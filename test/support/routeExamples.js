@@ -57,7 +57,7 @@ export async function makeExamples (server, neighbour, member) {
     'POST /forum/blocks': target,
     'GET /threads': { category: 'ask', view: 'latest', lenderEntryId: undefined, q: undefined, ...page },
     'GET /threads/similar': { title: 'utang' },
-    'GET /threads/:id/view': { from: 1 },
+    'GET /threads/:id/view': { at: 1 },
     'POST /threads': { id: undefined, ...post },
     'PATCH /threads/:id': post,
     'PUT /threads/:id/read': { number: 1 },

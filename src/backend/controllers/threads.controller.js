@@ -5,7 +5,8 @@ import { markRead, saveThread, unsaveThread } from '../services/forum/follows.js
 import { searchThreads } from '../services/forum/search.js'
 import { findSimilarThreads } from '../services/forum/similarThreads.js'
 import { VIEWS, listThreads } from '../services/forum/threadLists.js'
-import { acceptAnswer, createThread, editThread, readThread, viewThread } from '../services/forum/threads.js'
+import { readThread, viewThread } from '../services/forum/threadViews.js'
+import { acceptAnswer, createThread, editThread } from '../services/forum/threads.js'
 import { LARGEST_POSITION } from '../services/paging.js'
 import { checkNewId, readBody, readChoice, readId, readNumber, readQuery } from './forumInput.js'
 
@@ -28,8 +29,8 @@ export async function showThread (req, res) {
 }
 
 export async function showThreadView (req, res) {
-  const { from } = readQuery(req)
-  res.json(await viewThread(req.app.locals.db, req.user, readId(req), from && readNumber(from, 'from')))
+  const { at } = readQuery(req)
+  res.json(await viewThread(req.app.locals.db, req.user, readId(req), at && readNumber(at, 'at')))
 }
 
 export async function postThread (req, res) {

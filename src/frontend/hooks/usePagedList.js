@@ -4,17 +4,11 @@ import { useApi } from './useApi.js'
 
 const ownId = item => item.id
 
-/**
- * One of the server's `{ items, nextCursor }` lists, as far as it has been read.
- * `start` is sent for the first page only, unless `fetchFirstPage` gets that page another way.
- */
-export function usePagedList ({ path, params, start, fetchFirstPage, idOf = ownId, ...options }) {
+/** One of the server's `{ items, nextCursor }` lists, as far as it has been read. `fetchFirstPage` gets that page another way. */
+export function usePagedList ({ path, params, fetchFirstPage, idOf = ownId, ...options }) {
   const api = useApi()
   const query = useInfiniteQuery({
-    queryFn: ({ pageParam: cursor }) => {
-      if (cursor) return api.get(path, { ...params, cursor })
-      return fetchFirstPage ? fetchFirstPage() : api.get(path, { ...params, ...start })
-    },
+    queryFn: ({ pageParam: cursor }) => (fetchFirstPage && !cursor ? fetchFirstPage() : api.get(path, { ...params, cursor })),
     initialPageParam: '',
     getNextPageParam: page => page.nextCursor,
     getPreviousPageParam: page => page.previousCursor,

@@ -4,16 +4,12 @@ import { usePagedList } from './usePagedList.js'
 
 export const replyPath = replyId => `/replies/${encodeURIComponent(replyId)}`
 
-/**
- * A thread's replies, starting at the number `from`; until that is known, `fetchView` brings them.
- * Each `askedFrom`, where the member chose to start, is a list of its own.
- */
-export const useReplies = ({ threadId, from, askedFrom, fetchView, enabled }) => usePagedList({
-  queryKey: [...KEYS.replies(threadId), askedFrom],
+/** A thread's replies, starting with those that `fetchView` brings. Each `askedGoal` that a member jumps to starts a list of its own. */
+export const useReplies = ({ threadId, askedGoal, fetchView, enabled }) => usePagedList({
+  queryKey: [...KEYS.replies(threadId), askedGoal],
   path: '/replies',
   params: { threadId },
-  start: { from },
-  fetchFirstPage: from ? undefined : async () => (await fetchView()).replies,
+  fetchFirstPage: async () => (await fetchView()).replies,
   enabled,
   gcTime: 0
 })

@@ -23,13 +23,16 @@ export function useThreads (filters) {
   return usePagedList({ queryKey: [...KEYS.lists, filters], path: '/threads', params: filters, staleTime: LIST_FRESH_MS })
 }
 
-/** Returns a function that fetches `{ thread, replies }`. Callers that ask at the same time share one request. */
-export function useThreadView (threadId, from) {
+/**
+ * Returns `fetchView(at)`, which gives `{ thread, replies }` with the replies from just before the one numbered `at`,
+ * or else the first unread. Callers that ask at the same time share one request.
+ */
+export function useThreadView (threadId) {
   const api = useApi()
   const client = useQueryClient()
-  return () => client.fetchQuery({
-    queryKey: [...KEYS.view(threadId), from],
-    queryFn: () => api.get(`${threadPath(threadId)}/view`, { from }),
+  return at => client.fetchQuery({
+    queryKey: [...KEYS.view(threadId), at],
+    queryFn: () => api.get(`${threadPath(threadId)}/view`, { at }),
     gcTime: 0,
     retry: false
   })

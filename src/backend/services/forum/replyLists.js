@@ -24,9 +24,9 @@ export async function readReply (db, viewer, id) {
 }
 
 /** Up to a page and one replies beyond `number`, nearest first. A thread without any gives one empty row. */
-async function readBeyond (db, viewer, threadId, direction, number) {
+export function selectBeyond (viewer, threadId, direction, number) {
   const [beyond, order] = direction === 'after' ? [sql`>`, sql`asc`] : [sql`<`, sql`desc`]
-  const rows = await rowsOf(db, sql`
+  return sql`
     select ${replyColumns(viewer)}
     from forum_posts opening join forum_threads t on t.seq = opening.thread_seq
       left join lateral (
@@ -34,21 +34,26 @@ async function readBeyond (db, viewer, threadId, direction, number) {
         order by p.number ${order} limit ${PAGE_AND_ONE}
       ) p on true ${joinAuthor}
     where opening.id = ${threadId} and opening.number = 0 and ${openTo(sql`opening`, viewer)}
-    order by p.number ${order}`)
-  if (rows.length === 0) throw notAvailable('thread')
-  return rows.filter(row => row.id)
+    order by p.number ${order}`
 }
+
+const isReply = row => row.id !== null
+
+/** The page that the rows of selectBeyond make, going forward from `number`. */
+export const pageAfter = (rows, number) => ({
+  ...pageOf(rows.filter(isReply), describeReply, row => ['after', row.number]),
+  previousCursor: number > 0 ? writeCursor(['before', number + 1]) : null
+})
+
+const pageBefore = (rows, number) => ({
+  items: rows.filter(isReply).slice(0, PAGE_SIZE).reverse().map(describeReply),
+  nextCursor: writeCursor(['after', Math.max(number - 1, 0)]),
+  previousCursor: rows.length > PAGE_SIZE ? writeCursor(['before', rows[PAGE_SIZE - 1].number]) : null
+})
 
 export async function listReplies (db, viewer, { threadId, from = 1, cursor }) {
   const [direction = 'after', number = Math.max(from - 1, 0)] = readCursor(cursor, isDirection, isPosition)
-  const rows = await readBeyond(db, viewer, threadId, direction, number)
-  if (direction === 'after') {
-    const page = pageOf(rows, describeReply, row => ['after', row.number])
-    return { ...page, previousCursor: number > 0 ? writeCursor(['before', number + 1]) : null }
-  }
-  return {
-    items: rows.slice(0, PAGE_SIZE).reverse().map(describeReply),
-    nextCursor: writeCursor(['after', Math.max(number - 1, 0)]),
-    previousCursor: rows.length > PAGE_SIZE ? writeCursor(['before', rows[PAGE_SIZE - 1].number]) : null
-  }
+  const rows = await rowsOf(db, selectBeyond(viewer, threadId, direction, number))
+  if (rows.length === 0) throw notAvailable('thread')
+  return direction === 'after' ? pageAfter(rows, number) : pageBefore(rows, number)
 }

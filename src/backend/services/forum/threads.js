@@ -1,34 +1,13 @@
 import { randomUUID } from 'node:crypto'
 import { LIMITS } from '../../../shared/forum/constants.js'
-import { firstToLoad } from '../../../shared/forum/reading.js'
 import { inTransaction, rowOf, run, sql } from '../../db/statements.js'
 import { Refusal } from '../../errors.js'
 import { lenderExists } from '../lenders/entries.js'
-import { bodyColumns, joinAuthor, joinFollow, summaryColumns } from './columns.js'
-import { describeThread } from './describe.js'
 import { MANILA_MIDNIGHT } from './members.js'
 import { announcePost, editPost, findPost, isPublic, lockOwnPost, notAvailable, postOnce, wordsOfPost } from './posts.js'
-import { findReply, listReplies } from './replyLists.js'
-import { openTo, shownTo, unreadReplies } from './visibility.js'
+import { readThread } from './threadViews.js'
 
 const threadTarget = targetId => ({ targetType: 'thread', targetId })
-
-export async function readThread (db, viewer, id) {
-  const row = await rowOf(db, sql`
-    select ${summaryColumns(viewer)}, ${bodyColumns(viewer)}, t.accepted_reply_id,
-      (select min(unread.number) ${unreadReplies(viewer)}) as first_unread,
-      (select number from forum_posts reply where thread_seq = t.seq and ${shownTo(sql`reply`, viewer)} order by number desc limit 1) as last_shown
-    from forum_posts p join forum_threads t on t.seq = p.thread_seq ${joinAuthor} ${joinFollow(viewer)}
-    where p.id = ${id} and p.number = 0 and ${openTo(sql`p`, viewer)}`)
-  if (!row) throw notAvailable('thread')
-  return describeThread(row, row.solved ? await findReply(db, viewer, row.accepted_reply_id) : null)
-}
-
-/** All that opening a thread shows. Its replies start at the number `from`, or else just before the first unread. */
-export async function viewThread (db, viewer, id, from) {
-  const thread = await readThread(db, viewer, id)
-  return { thread, replies: await listReplies(db, viewer, { threadId: id, from: from ?? firstToLoad(thread.firstUnreadNumber) }) }
-}
 
 async function checkLender (tx, lenderEntryId) {
   if (lenderEntryId && !await lenderExists(tx, lenderEntryId)) throw new Refusal(400, 'That lender entry no longer exists. Choose another, or none.')

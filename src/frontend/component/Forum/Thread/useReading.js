@@ -1,5 +1,4 @@
 import { useCallback, useEffect, useState } from 'react'
-import { firstToLoad } from '../../../../shared/forum/reading.js'
 import { useDebounced } from '../../../hooks/useDebounced.js'
 import { useReplies } from '../../../hooks/useReplies.js'
 import { useThread, useThreadActions, useThreadView } from '../../../hooks/useThreads.js'
@@ -12,9 +11,8 @@ const LATEST_SHOWN = 5
  */
 export function useReading (threadId, askedFor) {
   const [askedGoal, jumpTo] = useState(askedFor)
-  const askedFrom = askedGoal && firstToLoad(askedGoal)
-  const fetchView = useThreadView(threadId, askedFrom)
-  const { query, thread, summary } = useThread(threadId, fetchView)
+  const fetchView = useThreadView(threadId)
+  const { query, thread, summary } = useThread(threadId, () => fetchView(askedFor))
 
   // Reading moves the first unread on, so it is noted as it was on arrival.
   const [arrival, setArrival] = useState(null)
@@ -24,7 +22,7 @@ export function useReading (threadId, askedFor) {
 
   // Trying a failed thread again makes it pending, and its replies then share that request too.
   const enabled = Boolean(thread) || query.isPending
-  const replies = useReplies({ threadId, from: arrival && firstToLoad(goal), askedFrom, fetchView, enabled })
+  const replies = useReplies({ threadId, askedGoal, enabled, fetchView: () => fetchView(arrival ? goal ?? 1 : askedFor) })
 
   const jumpToLatest = () => jumpTo(Math.max(1, thread.lastNumber - LATEST_SHOWN + 1))
   return { query, thread, summary, reading: { goal, firstNew, replies, jumpTo, jumpToLatest } }
