@@ -4,6 +4,9 @@ export const tidyText = text => text.normalize('NFC').replace(/\s+/g, ' ').trim(
 /** Text without case or accents, for searching and sorting. */
 export const foldText = text => tidyText(text).normalize('NFD').replace(/[\u0300-\u036f]/g, '').toLowerCase()
 
+/** What two spellings of one name share, whatever their case, accents or spaces. */
+export const nameKey = name => foldText(name).replace(/ /g, '')
+
 export const compareText = (left, right) => (left < right ? -1 : left > right ? 1 : 0)
 
 /** Orders names as a person expects: asin, Bigas, Ñame, Zonrox. */

@@ -5,7 +5,7 @@ import { debtAfter, deriveDebt } from '../../src/shared/debts/debt.js'
 import { offeredAmount, paymentChanges } from '../../src/shared/debts/paying.js'
 import { debtCollections } from '../../src/shared/debts/records.js'
 import { findProblems } from '../../src/shared/records/fields.js'
-import { planChanges } from '../../src/shared/roadmap/plan.js'
+import { newPlanChanges } from '../../src/shared/roadmap/plan.js'
 
 export const pesos = amount => Math.round(amount * 100)
 
@@ -59,6 +59,6 @@ export function openDebt (fields) {
 
 /** A plan saved over these books' debts, as the app reads it back. */
 export function savePlan (books, { strategy = 'snowball', extraMonthly = 0 } = {}) {
-  const [record, ...positions] = planChanges(books.map(book => book.debt), { strategy, extraMonthly }, { id: 'plan', now: books[0].now() + 60_000 })
+  const [record, ...positions] = newPlanChanges(books.map(book => book.debt), { strategy, extraMonthly }, { id: 'plan', now: books[0].now() + 60_000 })
   return { ...record.data, positions: positions.map(({ data }) => data) }
 }

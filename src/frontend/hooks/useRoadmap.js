@@ -1,6 +1,8 @@
 import { useDeferredValue, useMemo } from 'react'
+import { cached } from '../../shared/cached.js'
+import { openDebts } from '../../shared/debts/debt.js'
 import { STRATEGIES } from '../../shared/debts/projection.js'
-import { compareWithPlan, openDebts, planChanges } from '../../shared/roadmap/plan.js'
+import { compareWithPlan, newPlanChanges } from '../../shared/roadmap/plan.js'
 import { positionOf } from '../../shared/roadmap/position.js'
 import { resumePlan } from '../../shared/roadmap/resume.js'
 import { MINIMUMS_ONLY, buildRoadmap, shortfallAgainst } from '../../shared/roadmap/roadmap.js'
@@ -37,15 +39,14 @@ export function useStanding () {
   }, [debts, saved, today])
 }
 
-const latestRoadmaps = new WeakMap()
+const latestRoadmapsOf = cached(() => ({}))
 
 /** Home, a debt and both payoff screens ask for the same roadmap, so the latest of each strategy is kept. */
 function roadmapFor (debts, choice) {
-  const latest = latestRoadmaps.get(debts) ?? {}
+  const latest = latestRoadmapsOf(debts)
   const key = JSON.stringify([choice.extraMonthly, choice.underWay])
   if (latest[choice.strategy]?.key !== key) {
     latest[choice.strategy] = { key, roadmap: buildRoadmap(openDebts(debts).map(positionOf), choice) }
-    latestRoadmaps.set(debts, latest)
   }
   return latest[choice.strategy].roadmap
 }
@@ -73,6 +74,6 @@ export function useSavePlan () {
   const debts = useDebts()
   return choice => store.commit([
     ...store.list('roadmapPlans').map(({ id }) => ({ collection: 'roadmapPlans', id, deleted: true })),
-    ...planChanges(debts, choice, { id: newId(), now: store.now() })
+    ...newPlanChanges(debts, choice, { id: newId(), now: store.now() })
   ])
 }

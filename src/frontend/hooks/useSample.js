@@ -1,3 +1,4 @@
+import { cached } from '../../shared/cached.js'
 import { SAMPLE_COLLECTIONS, buildSampleHousehold, isSample, removeSampleHousehold } from '../../shared/sample/household.js'
 import { newId } from '../platform/ids'
 import { useProfile } from './useProfile.js'
@@ -5,12 +6,7 @@ import { useStore, useStoreReading } from './useRecords.js'
 import { useSession } from './useSession.js'
 import { currentDay } from './useToday.js'
 
-const sampleIn = new WeakMap()
-
-function holdsSample (records) {
-  if (!sampleIn.has(records)) sampleIn.set(records, records.some(isSample))
-  return sampleIn.get(records)
-}
+const holdsSample = cached(records => records.some(isSample))
 
 /** The sample household: whether it `isPresent` or `isOffered`, with `add()` and `remove()`, which return `{ undo }`. */
 export function useSample () {

@@ -105,4 +105,9 @@ export function balanceOn ({ entries }, day) {
   return Math.max(0, entries[low - 1]?.balance ?? 0)
 }
 
-export const totalOwed = debts => sumBy(debts, ({ status, balance }) => (status === 'active' ? balance : 0))
+export const openDebts = debts => debts.filter(({ status }) => status === 'active')
+
+/** A debt archived with something still owed was set aside, not paid, so it is no part of progress. */
+export const countedDebts = debts => debts.filter(({ status, balance }) => status !== 'archived' || balance === 0)
+
+export const totalOwed = debts => sumBy(openDebts(debts), debt => debt.balance)

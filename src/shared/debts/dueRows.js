@@ -2,16 +2,17 @@
 import { addDays, formatNearDay } from '../calendar.js'
 import { formatMoney, sumBy } from '../money.js'
 import { compareNames, compareText, countOf } from '../text.js'
+import { openDebts } from './debt.js'
 import { duesBetween, uncoveredDues } from './dues.js'
 import { frequencyOf } from './terms.js'
 
-const isDaily = debt => frequencyOf(debt) === 'day'
+const isPaidDaily = debt => frequencyOf(debt) === 'day'
 const rowOf = (debt, dues) => ({ key: `${debt.id}:${dues[0].day}`, debt, dues, left: sumBy(dues, due => due.left) })
 
 function rowsOf (debts, duesOf) {
-  const rows = debts.filter(({ status }) => status === 'active').flatMap(debt => {
+  const rows = openDebts(debts).flatMap(debt => {
     const dues = duesOf(debt)
-    return isDaily(debt) && dues.length > 0 ? [rowOf(debt, dues)] : dues.map(due => rowOf(debt, [due]))
+    return isPaidDaily(debt) && dues.length > 0 ? [rowOf(debt, dues)] : dues.map(due => rowOf(debt, [due]))
   })
   return rows.sort((left, right) => compareText(left.dues[0].day, right.dues[0].day) || compareNames(left.debt.lenderName, right.debt.lenderName))
 }
@@ -25,11 +26,11 @@ export const dueRowsUntil = (debts, lastDay) => rowsOf(debts, debt => [
 /** What a debt asks for next, if anything. A daily debt asks for every due that has fallen. */
 export function nextDueRow (debt) {
   if (debt.status !== 'active' || !debt.nextDue) return undefined
-  return rowOf(debt, isDaily(debt) && debt.unpaidDues.length > 0 ? debt.unpaidDues : [debt.nextDue])
+  return rowOf(debt, isPaidDaily(debt) && debt.unpaidDues.length > 0 ? debt.unpaidDues : [debt.nextDue])
 }
 
 export const nextDueRows = (debts, count) =>
-  rowsOf(debts, debt => (isDaily(debt) ? nextDueRow(debt)?.dues ?? [] : uncoveredDues(debt, count))).slice(0, count)
+  rowsOf(debts, debt => (isPaidDaily(debt) ? nextDueRow(debt)?.dues ?? [] : uncoveredDues(debt, count))).slice(0, count)
 
 /** What a row's amount is made of, when it is not simply one whole due. */
 export function describeRow ({ debt: { today }, dues, left }) {

@@ -1,5 +1,5 @@
 // Searching, filtering and sorting the list of debts.
-import { compareNames, compareText, foldText } from '../text.js'
+import { compareNames, compareText, nameKey } from '../text.js'
 
 const NO_DUE = '9999'
 
@@ -20,13 +20,11 @@ const ORDERS = {
   name: byName
 }
 
-const searchable = text => foldText(text).replace(/ /g, '')
-
 /** Paid debts come last in every order. `type` is one of a debt's types, or 'any'. */
 export function listDebts (debts, { search, show, type, order }) {
-  const wanted = searchable(search)
+  const wanted = nameKey(search)
   return debts
     .filter(debt => SHOWN[show](debt) && (type === 'any' || type === debt.type))
-    .filter(debt => searchable(debt.lenderName).includes(wanted))
+    .filter(debt => nameKey(debt.lenderName).includes(wanted))
     .sort((left, right) => (left.balance === 0) - (right.balance === 0) || ORDERS[order](left, right) || byName(left, right))
 }

@@ -1,6 +1,5 @@
-import { foldText } from '../text.js'
+import { foldText, nameKey } from '../text.js'
 import { ALWAYS_WEIGHED, CATALOG_ITEMS } from './catalogItems.js'
-import { nameKey } from './names.js'
 
 const LONGEST_PHRASE = 3
 

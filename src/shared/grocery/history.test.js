@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { periodOf } from '../periods.js'
+import { nameKey } from '../text.js'
 import { summarizePlans } from './budgetLine.js'
 import { CATALOG } from './catalog.js'
 import { estimateAgainstPaid, spendingUpTo } from './insights.js'
 import { groupByCategory, itemsAt, storesOf } from './listing.js'
 import { lastListBefore, rememberItems } from './memory.js'
-import { nameKey } from './names.js'
 import { changeSinceLastTime, plansBefore, priceTrend, priceTrends } from './priceHistory.js'
 import { suggestItems } from './suggestions.js'
 

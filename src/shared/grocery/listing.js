@@ -1,16 +1,11 @@
 // The order of a list. It never depends on ticks or prices, so a row stays under the thumb.
+import { cached } from '../cached.js'
 import { sumBy } from '../money.js'
-import { compareText, foldText } from '../text.js'
+import { compareText, foldText, nameKey } from '../text.js'
 import { CATEGORIES } from './categories.js'
-import { nameKey } from './names.js'
 import { costOf } from './pricing.js'
 
-const foldedNames = new WeakMap()
-
-function foldedName (item) {
-  if (!foldedNames.has(item)) foldedNames.set(item, foldText(item.name))
-  return foldedNames.get(item)
-}
+const foldedName = cached(item => foldText(item.name))
 
 const byName = (left, right) => compareText(foldedName(left), foldedName(right)) || compareText(left.id, right.id)
 

@@ -1,7 +1,4 @@
-import { foldText } from '../text.js'
-
-/** What two spellings of one item share, whatever their case, accents or spaces. */
-export const nameKey = name => foldText(name).replace(/ /g, '')
+import { nameKey } from '../text.js'
 
 const keys = new Map()
 

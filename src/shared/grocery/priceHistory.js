@@ -1,4 +1,6 @@
 // Prices really paid, by the kilo, litre or piece. An estimate is never history.
+import { cached } from '../cached.js'
+import { addToGroup, groupBy } from '../groups.js'
 import { oldestFirst } from './memory.js'
 import { keyOf } from './names.js'
 import { hasPricePaid, isWorth, unitPriceOf } from './pricing.js'
@@ -6,22 +8,8 @@ import { priceUnitOf } from './units.js'
 
 const isComparable = item => hasPricePaid(item) && !isWorth(item)
 
-function addTo (groups, key, member) {
-  if (groups.has(key)) groups.get(key).push(member)
-  else groups.set(key, [member])
-}
-
-const paidByItems = new WeakMap()
-
 /** Map of name key → a list's items with a price paid. */
-function paidItemsOf (items) {
-  if (!paidByItems.has(items)) {
-    const paid = new Map()
-    for (const item of items.filter(isComparable)) addTo(paid, keyOf(item), item)
-    paidByItems.set(items, paid)
-  }
-  return paidByItems.get(items)
-}
+const paidItemsOf = cached(items => groupBy(items.filter(isComparable), keyOf))
 
 const purchaseOf = (item, day) =>
   ({ id: item.id, name: item.name, day, store: item.store, unit: priceUnitOf(item.unit), unitPrice: unitPriceOf(item) })
@@ -52,7 +40,7 @@ export function priceTrend (key, planSummaries) {
 export function priceTrends (planSummaries) {
   const purchasesByKey = new Map()
   for (const { items, shoppingDate } of oldestFirst(planSummaries)) {
-    for (const item of items.filter(isComparable)) addTo(purchasesByKey, keyOf(item), purchaseOf(item, shoppingDate))
+    for (const item of items.filter(isComparable)) addToGroup(purchasesByKey, keyOf(item), purchaseOf(item, shoppingDate))
   }
   return [...purchasesByKey]
     .sort(([, left], [, right]) => right.length - left.length)

@@ -1,5 +1,6 @@
+import { nameKey } from '../text.js'
 import { CATALOG } from './catalog.js'
-import { keyOf, nameKey } from './names.js'
+import { keyOf } from './names.js'
 
 const MOST = 8
 const FIRST_SUGGESTIONS = ['Bigas', 'Itlog', 'Manok', 'Sibuyas', 'Bawang', 'Kamatis', 'Mantika', 'Sardinas', 'Kape', 'Asukal', 'Baon', 'Sabon']

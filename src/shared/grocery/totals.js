@@ -1,8 +1,6 @@
+import { cached } from '../cached.js'
 import { costOf, isPriced } from './pricing.js'
 import { isDaily } from './units.js'
-
-// The store keeps a plan's array until one of its items changes, so a tick adds up one plan only.
-const totalsByItems = new WeakMap()
 
 function addUp (items) {
   const totals = { spent: 0, toBuy: 0, daily: { spent: 0, toBuy: 0 }, boughtCount: 0, unpricedCount: 0 }
@@ -18,10 +16,7 @@ function addUp (items) {
 }
 
 /** `{ spent, toBuy, boughtCount, unpricedCount }` of a list, and under `daily` the part of each sum that is baon. */
-export function itemTotals (items) {
-  if (!totalsByItems.has(items)) totalsByItems.set(items, addUp(items))
-  return totalsByItems.get(items)
-}
+export const itemTotals = cached(addUp)
 
 /** What the trip itself came to, which leaves out baon. */
 export function tripTotal (items, receiptTotal) {

@@ -1,14 +1,12 @@
 // The changes that shopping makes: moving items on, finishing a trip and reopening it.
 import { purchaseChange } from '../debts/changes.js'
 import { formatPeriod, nextPeriod, periodOf } from '../periods.js'
+import { isAutomatic } from '../records/stamps.js'
 import { derivedItemId, editPlan, itemChange, itemRemoval, itemsOf, startPlan } from './listChanges.js'
 import { planIdOf } from './plans.js'
 import { isLeftBehind, tripTotal } from './totals.js'
 
 const DEBTS_FOR_GROCERIES = ['store_credit', 'bank_card']
-
-// Automatic records are stamped in 1970, so that any real edit is later.
-const isUntouched = ({ updatedAt }) => updatedAt.startsWith('1970')
 
 /** A paid tab is offered too: a purchase reopens it. */
 export const tabsAndCards = debts => debts.filter(({ type, status }) => status !== 'archived' && DEBTS_FOR_GROCERIES.includes(type))
@@ -27,7 +25,7 @@ export function moveToNextTime (context, period, items) {
   const planId = planIdOf(next)
   // A staple that joined the next list by itself gives way to the same thing carried over.
   const replacedIds = new Set(items.map(item => derivedItemId(planId, item)))
-  const replaced = itemsOf(context.store, planId).filter(item => replacedIds.has(item.id) && isUntouched(item))
+  const replaced = itemsOf(context.store, planId).filter(item => replacedIds.has(item.id) && isAutomatic(item))
   return [
     ...startPlan(context, next, items),
     ...replaced.map(itemRemoval),

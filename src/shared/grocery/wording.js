@@ -35,7 +35,7 @@ export function describeLineBriefly (item) {
 }
 
 /** "Up ₱2.00 a kilo", "Down ₱0.50 each", "Same price". */
-export function describeChange (change, unit) {
+export function describePriceChange (change, unit) {
   if (change === 0) return 'Same price'
   return `${change > 0 ? 'Up' : 'Down'} ${describeUnitPrice(Math.abs(change), unit)}`
 }

@@ -1,5 +1,6 @@
 // Five factors of 0 to 20 points. Each rounds down, so 20 means that it is fully met.
 import { addDays, addMonths, dayInMonth, dayOfMonth, daysBetween, formatDay, monthOf } from '../calendar.js'
+import { countedDebts } from '../debts/debt.js'
 import { duesBetween } from '../debts/dues.js'
 import { formatMoney, sumBy } from '../money.js'
 import { countOf } from '../text.js'
@@ -30,8 +31,7 @@ function budgetCapacity ({ month }) {
 }
 
 function balanceProgress ({ debts }) {
-  // A paid debt still counts once archived. One archived with a balance is out of every total.
-  const counted = debts.filter(({ status, balance }) => status !== 'archived' || balance === 0)
+  const counted = countedDebts(debts)
   const original = sumBy(counted, debt => debt.originalAmount)
   if (original === 0) return unmeasured('Add a debt to fill this in.')
   const balance = sumBy(counted, debt => debt.balance)

@@ -1,17 +1,17 @@
 // The projection counts in months. This puts its payments on a debt's real due days.
+import { cached } from '../cached.js'
 import { frequencyOf, instalmentOf, isDueInFull, isSmallRemainder } from '../debts/terms.js'
 import { sumBy } from '../money.js'
 import { dueDaysAfter, duesWithin } from './position.js'
 
-const knownDays = new WeakMap()
+const knownDaysOf = cached(position => {
+  const { day } = position.firstDue
+  return { days: [day], later: dueDaysAfter(position, day) }
+})
 
 /** The day of a position's due, counted from 0. Every roadmap over one position shares the list. */
 function dayOfDue (position, index) {
-  if (!knownDays.has(position)) {
-    const { day } = position.firstDue
-    knownDays.set(position, { days: [day], later: dueDaysAfter(position, day) })
-  }
-  const { days, later } = knownDays.get(position)
+  const { days, later } = knownDaysOf(position)
   while (days.length <= index) days.push(later.next().value)
   return days[index]
 }

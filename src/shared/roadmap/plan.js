@@ -1,17 +1,16 @@
 // The saved plan, and how the payments since compare with it.
+import { cached } from '../cached.js'
 import { addDays, addMonths, dayInMonth, monthOf, monthsBetween } from '../calendar.js'
+import { countedDebts, openDebts } from '../debts/debt.js'
 import { recordedAtOf } from '../debts/timeline.js'
 import { sumBy } from '../money.js'
 import { positionOf } from './position.js'
-import { countedDebts } from './progress.js'
 import { buildRoadmap } from './roadmap.js'
 
 const MONTHS_AHEAD = 4
 
-export const openDebts = debts => debts.filter(debt => debt.status === 'active')
-
 /** The store changes that save a plan under `id` at `now`, in milliseconds. Read back, a plan carries its `positions`. */
-export function planChanges (debts, { strategy, extraMonthly }, { id, now }) {
+export function newPlanChanges (debts, { strategy, extraMonthly }, { id, now }) {
   const positions = openDebts(debts).map(positionOf)
   const { freeOn } = buildRoadmap(positions, { strategy, extraMonthly })
   const data = { strategy, extraMonthly, createdAt: new Date(now).toISOString(), projectedFreeDate: freeOn ?? undefined }
@@ -23,12 +22,7 @@ export function planChanges (debts, { strategy, extraMonthly }, { id, now }) {
 
 const startOf = plan => plan.positions[0].day
 
-const frozenRoadmaps = new WeakMap()
-
-function frozenRoadmapOf (plan) {
-  if (!frozenRoadmaps.has(plan)) frozenRoadmaps.set(plan, buildRoadmap(plan.positions, plan))
-  return frozenRoadmaps.get(plan)
-}
+const frozenRoadmapOf = cached(plan => buildRoadmap(plan.positions, plan))
 
 /** A payment that the frozen balances did not yet hold, even one dated earlier and recorded late. */
 const cameAfter = (plan, { day, record }) =>

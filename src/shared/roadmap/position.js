@@ -1,4 +1,5 @@
 // A position is where a debt stands on one day, as plain data: all that a roadmap needs, and what a saved plan freezes.
+import { cached } from '../cached.js'
 import { addMonths, dayInMonth, monthOf } from '../calendar.js'
 import { upcomingDues } from '../debts/dues.js'
 import { monthlyInterest } from '../debts/rate.js'
@@ -45,22 +46,15 @@ function firstDueOf (debt) {
   }
 }
 
-const positions = new WeakMap()
-
-export function positionOf (debt) {
-  if (!positions.has(debt)) {
-    positions.set(debt, {
-      debtId: debt.id,
-      day: debt.today,
-      balance: debt.balance,
-      overdue: debt.overdueAmount,
-      monthlyRatePct: debt.monthlyRatePct,
-      minPayment: debt.minPayment,
-      dueDay: debt.dueDay,
-      // With no instalment there are no dues, so whatever the plan sends goes monthly.
-      ...(debt.schedule && instalmentOf(debt) > 0 && { schedule: debt.schedule }),
-      firstDue: firstDueOf(debt)
-    })
-  }
-  return positions.get(debt)
-}
+export const positionOf = cached(debt => ({
+  debtId: debt.id,
+  day: debt.today,
+  balance: debt.balance,
+  overdue: debt.overdueAmount,
+  monthlyRatePct: debt.monthlyRatePct,
+  minPayment: debt.minPayment,
+  dueDay: debt.dueDay,
+  // With no instalment there are no dues, so whatever the plan sends goes monthly.
+  ...(debt.schedule && instalmentOf(debt) > 0 && { schedule: debt.schedule }),
+  firstDue: firstDueOf(debt)
+}))

@@ -1,9 +1,6 @@
 import { progressOf } from '../debts/debt.js'
 import { sumBy } from '../money.js'
 
-/** A debt archived with something still owed was set aside, not paid, so it is no part of progress. */
-export const countedDebts = debts => debts.filter(debt => debt.status !== 'archived' || debt.balance === 0)
-
 /** Progress over several debts, worked out as for one. */
 export function overallProgress (debts) {
   const owed = sumBy(debts, debt => debt.balance)

@@ -7,7 +7,7 @@ import { monthlyEquivalent } from '../debts/terms.js'
 import { sumBy } from '../money.js'
 import { findProblems } from '../records/fields.js'
 import { balanceLine, monthByMonth } from './balanceLine.js'
-import { planChanges } from './plan.js'
+import { newPlanChanges } from './plan.js'
 import { positionOf } from './position.js'
 import { roadmapCollections } from './records.js'
 import { MINIMUMS_ONLY, buildRoadmap, firstMonthOf, monthAfterThirteenthPay, savingOver, shortfallAgainst } from './roadmap.js'
@@ -119,7 +119,7 @@ test('any mix of debts is paid exactly, on days from today on, and can be saved'
       if (freeOn) assert.equal(sumBy(payments, payment => payment.amount), position.balance + totalInterest)
     }
     if (roadmap.freeOn) assert.equal(monthByMonth(roadmap, today).at(-1).balance, 0)
-    for (const { collection, data } of planChanges(books.map(book => book.debt), roadmap, { id: 'plan', now: 0 })) {
+    for (const { collection, data } of newPlanChanges(books.map(book => book.debt), roadmap, { id: 'plan', now: 0 })) {
       assert.equal(findProblems(roadmapCollections[collection].schema, data), null)
     }
   }), { seed: 11, numRuns: 200 })

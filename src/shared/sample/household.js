@@ -1,7 +1,7 @@
 // A sample household to look around in. Each of its records says `sample: true`, which edits and undo both keep.
 import { addDays, dateAt } from '../calendar.js'
 import { deriveDebt } from '../debts/debt.js'
-import { planChanges } from '../roadmap/plan.js'
+import { newPlanChanges } from '../roadmap/plan.js'
 import { sampleBudgetLines } from './budget.js'
 import { sampleDebts, sampleStart } from './debts.js'
 import { sampleGroceryItems } from './groceries.js'
@@ -18,7 +18,7 @@ const marked = name => `${name} (sample)`
 function samplePlan (debts, today, id) {
   const savedOn = addDays(sampleStart(today), 6)
   const owedThen = debts.filter(debt => debt.trackedSince <= savedOn).map(debt => deriveDebt(debt, {}, savedOn))
-  return planChanges(owedThen, SAMPLE_CHOICE, { id, now: dateAt(savedOn).getTime() })
+  return newPlanChanges(owedThen, SAMPLE_CHOICE, { id, now: dateAt(savedOn).getTime() })
 }
 
 /**

@@ -1,4 +1,4 @@
-import { totalOwed } from '../../../shared/debts/debt.js'
+import { openDebts, totalOwed } from '../../../shared/debts/debt.js'
 import { formatMoney } from '../../../shared/money.js'
 import { countOf } from '../../../shared/text.js'
 import { useDebts } from '../../hooks/useDebts.js'
@@ -13,7 +13,7 @@ import { ModuleTiles } from './ModuleTiles.jsx'
 
 function describeDebts (debts) {
   if (debts.length === 0) return 'Add a debt to see your way out.'
-  const active = debts.filter(({ status }) => status === 'active').length
+  const active = openDebts(debts).length
   const paid = debts.filter(({ balance }) => balance === 0).length
   if (active === 0) return 'Nothing left to pay.'
   return `${countOf(active, 'debt')} to go${paid > 0 ? `, ${paid} paid off` : ''}`

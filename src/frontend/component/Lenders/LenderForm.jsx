@@ -10,7 +10,7 @@ import { LENDER_FIELDS } from './lenderFields.js'
 // An emptied field is sent as blank, since one that is left out would keep its value.
 const toEntry = values => Object.fromEntries(LENDER_FIELDS.map(({ name }) => [name, values[name] ?? BLANK_ENTRY[name]]))
 
-function EntryForm ({ lender }) {
+function LenderEditor ({ lender }) {
   const navigation = useNavigation()
   const { saveLender, removeLender } = useLenderActions()
   const [isRemoving, setIsRemoving] = useState(false)
@@ -54,5 +54,5 @@ function EntryForm ({ lender }) {
 export default function LenderForm ({ route: { params: { lenderId } = {} } }) {
   const query = useLender(lenderId)
   if (lenderId && !query.data) return <Screen title='Edit entry'><QueryState query={query} /></Screen>
-  return <EntryForm lender={query.data} />
+  return <LenderEditor lender={query.data} />
 }

@@ -1,4 +1,4 @@
-import { countedDebts } from '../../../shared/roadmap/progress.js'
+import { countedDebts } from '../../../shared/debts/debt.js'
 import { describeEnd, describeStanding } from '../../../shared/roadmap/wording.js'
 import { useCapacity, useLiveRoadmap, useStanding } from '../../hooks/useRoadmap.js'
 import { icons } from '../../theme/icons.js'

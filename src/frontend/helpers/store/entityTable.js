@@ -1,14 +1,4 @@
-function addToGroup (groups, value, entity) {
-  const group = groups.get(value)
-  if (group) group.push(entity)
-  else groups.set(value, [entity])
-}
-
-function groupBy (entities, field) {
-  const groups = new Map()
-  for (const entity of entities) addToGroup(groups, entity[field], entity)
-  return groups
-}
+import { addToGroup, groupBy } from '../../../shared/groups.js'
 
 /** A copy of `groups` in which only the groups that `swaps` leave or join are new arrays. */
 function regroup (groups, field, swaps) {
@@ -46,7 +36,7 @@ export function createEntityTable () {
     list: () => (list ??= Array.from(entities.values())),
 
     groups (field) {
-      if (!groupsByField.has(field)) groupsByField.set(field, groupBy(entities.values(), field))
+      if (!groupsByField.has(field)) groupsByField.set(field, groupBy(entities.values(), entity => entity[field]))
       return groupsByField.get(field)
     },
 

@@ -1,5 +1,5 @@
 import { COLLECTIONS } from '../../../shared/records/collections.js'
-import { isAutomatic } from './changes.js'
+import { isAutomatic } from '../../../shared/records/stamps.js'
 import { childCollectionsOf, isFinalTombstone, isOrphan, recordsPointingAt } from './family.js'
 
 const parentIdOf = ({ collection, data }) => data[COLLECTIONS[collection].parent?.field]

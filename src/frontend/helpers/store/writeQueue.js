@@ -1,4 +1,4 @@
-import { isAutomatic } from './changes.js'
+import { isAutomatic } from '../../../shared/records/stamps.js'
 import { isNewerFromAnotherTab, isValueRow, readRow, rowKey } from './rows.js'
 
 /** A record that the borrower has just made here is the only one that no other tab can have a newer copy of. */

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
-import { nameKey } from '../names.js'
+import { nameKey } from '../../text.js'
 import { costOf } from '../pricing.js'
 import { describeLine } from '../wording.js'
 import { readLine } from './readLine.js'

@@ -1,8 +1,8 @@
 // Reads a list pasted from a chat or a note. No line is lost: each is an item, or is named as a heading.
 import { findProblems } from '../../records/fields.js'
+import { nameKey } from '../../text.js'
 import { findAlike, findKnown } from '../catalog.js'
 import { CATEGORIES, CATEGORY_LABELS } from '../categories.js'
-import { nameKey } from '../names.js'
 import { LONGEST_NAME, groceryLineSchema } from '../records.js'
 import { isTitleOrTotal, readWrittenItem } from '../sharedList.js'
 import { isDaily } from '../units.js'

@@ -1,5 +1,6 @@
 import { useMemo } from 'react'
 import { addDays, formatNearDay } from '../../../../shared/calendar.js'
+import { openDebts } from '../../../../shared/debts/debt.js'
 import { dueRowsUntil } from '../../../../shared/debts/dueRows.js'
 import { formatMoney, sumBy } from '../../../../shared/money.js'
 import { periodOf } from '../../../../shared/periods.js'
@@ -18,7 +19,7 @@ export default function DuesBeforePayday () {
   const today = useToday()
   const { end } = periodOf(useProfile().periodKind, today)
   const rows = useMemo(() => dueRowsUntil(debts, end), [debts, end])
-  const overdue = sumBy(debts, debt => (debt.status === 'active' ? debt.overdueAmount : 0))
+  const overdue = sumBy(openDebts(debts), debt => debt.overdueAmount)
 
   const header = (
     <Hero

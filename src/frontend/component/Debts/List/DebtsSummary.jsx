@@ -1,6 +1,6 @@
 import { mdiCalendarClockOutline, mdiChartTimelineVariant } from '@mdi/js'
 import { memo } from 'react'
-import { totalOwed } from '../../../../shared/debts/debt.js'
+import { openDebts, totalOwed } from '../../../../shared/debts/debt.js'
 import { formatMoney, sumBy } from '../../../../shared/money.js'
 import { countOf } from '../../../../shared/text.js'
 import { Chip, Hero, Row, goTo } from '../../Common/index.js'
@@ -15,7 +15,7 @@ const SummaryLinks = memo(function SummaryLinks () {
 })
 
 export function DebtsSummary ({ debts }) {
-  const active = debts.filter(({ status }) => status === 'active')
+  const active = openDebts(debts)
   const overdue = sumBy(active, debt => debt.overdueAmount)
   const archivedOwed = sumBy(debts, debt => (debt.status === 'archived' ? debt.balance : 0))
   const caption = [

@@ -1,4 +1,5 @@
 import { useState } from 'react'
+import { openDebts } from '../../../../shared/debts/debt.js'
 import { nextDueRow } from '../../../../shared/debts/dueRows.js'
 import { formatMoney } from '../../../../shared/money.js'
 import { compareNames } from '../../../../shared/text.js'
@@ -8,7 +9,7 @@ import { openPayment } from '../Dues/DueRow.jsx'
 /** Asks which debt, unless only one is open. */
 export function RecordPaymentButton ({ debts }) {
   const [choosing, setChoosing] = useState(false)
-  const active = debts.filter(({ status }) => status === 'active')
+  const active = openDebts(debts)
   if (active.length === 0) return null
 
   function pay (debt) {

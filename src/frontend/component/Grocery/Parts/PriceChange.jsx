@@ -1,5 +1,5 @@
 import { mdiArrowDown, mdiArrowUp, mdiEqual } from '@mdi/js'
-import { describeChange } from '../../../../shared/grocery/wording.js'
+import { describePriceChange } from '../../../../shared/grocery/wording.js'
 import { Badge } from '../../Common/index.js'
 
 const LOOKS = {
@@ -12,5 +12,5 @@ const LOOKS = {
 export const lookOfChange = change => LOOKS[Math.sign(change)]
 
 export function PriceChange ({ change, unit }) {
-  return change !== undefined && <Badge {...lookOfChange(change)}>{describeChange(change, unit)}</Badge>
+  return change !== undefined && <Badge {...lookOfChange(change)}>{describePriceChange(change, unit)}</Badge>
 }

@@ -2,7 +2,7 @@ import { mdiCalendarArrowRight, mdiUndo } from '@mdi/js'
 import { memo } from 'react'
 import { View } from 'react-native'
 import { costOf, hasPricePaid, isPriced } from '../../../../shared/grocery/pricing.js'
-import { describeAmount, describeChange, describeLineBriefly } from '../../../../shared/grocery/wording.js'
+import { describeAmount, describePriceChange, describeLineBriefly } from '../../../../shared/grocery/wording.js'
 import { formatMoney } from '../../../../shared/money.js'
 import { themedStyles } from '../../../styles/themedStyles.js'
 import { Checkbox, Icon, IconButton, Row, Touch, Txt } from '../../Common/index.js'
@@ -34,7 +34,7 @@ function EndSlot ({ item, isOver, change, handlers }) {
   }
   if (!change) return <View style={styles.slot} />
   return (
-    <View accessible role='img' aria-label={`${describeChange(change, item.unit)} since last time`} style={styles.slot}>
+    <View accessible role='img' aria-label={`${describePriceChange(change, item.unit)} since last time`} style={styles.slot}>
       <Icon {...lookOfChange(change)} size={20} />
     </View>
   )
