@@ -1,10 +1,11 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query'
 import { useEffect, useState } from 'react'
-import { AppState } from 'react-native'
 import { rememberLinkCodes } from '../helpers/localCode.js'
 import { createSession } from '../helpers/session.js'
+import { watchAppState } from '../platform/appState.js'
 import { isOnline, watchOnline } from '../platform/connectivity'
-import { AccountContext, SessionContext, useObservable } from './useSession.js'
+import { useObservable } from './useObservable.js'
+import { AccountContext, SessionContext } from './useSession.js'
 
 const REFRESH_EVERY_MS = 30 * 60_000
 
@@ -27,14 +28,14 @@ function useCatchingUp (session, account) {
     session.refresh()
     const timer = setInterval(session.refresh, REFRESH_EVERY_MS)
     const stopWatching = watchOnline(() => isOnline() && catchUp())
-    const appState = AppState.addEventListener('change', state => {
+    const stopWatchingApp = watchAppState(state => {
       if (state === 'active') catchUp()
       else if (account.store.status.get().waiting > 0) account.sync.syncNow()
     })
     return () => {
       clearInterval(timer)
       stopWatching()
-      appState.remove()
+      stopWatchingApp()
     }
   }, [session, account])
 }

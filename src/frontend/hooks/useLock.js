@@ -1,8 +1,9 @@
 import { createContext, useContext, useEffect, useState } from 'react'
-import { AppState } from 'react-native'
 import { fetchServerTime } from '../helpers/sync/syncOnce.js'
+import { watchAppState } from '../platform/appState.js'
 import { canUseFingerprint } from '../platform/fingerprint'
-import { useAccount, useObservable } from './useSession.js'
+import { useObservable } from './useObservable.js'
+import { useAccount } from './useSession.js'
 
 const AWAY_BEFORE_LOCKING_MS = 60_000
 
@@ -27,7 +28,7 @@ export function useLockingWhenAway () {
   const { lock } = useAccount()
   useEffect(() => {
     let leftAt = null
-    const appState = AppState.addEventListener('change', state => {
+    return watchAppState(state => {
       if (state === 'background') leftAt ??= Date.now()
       if (state !== 'active' || leftAt === null) return
       // A clock that was turned back counts as a long absence.
@@ -35,7 +36,6 @@ export function useLockingWhenAway () {
       if (awayMs < 0 || awayMs >= AWAY_BEFORE_LOCKING_MS) lock.engage()
       leftAt = null
     })
-    return () => appState.remove()
   }, [lock])
 }
 

@@ -1,8 +1,8 @@
 import { useEffect } from 'react'
-import { AppState } from 'react-native'
 import { createObservable } from '../helpers/observable.js'
+import { watchAppState } from '../platform/appState.js'
 import { DELIVERY_NOTE, DENIED_HINT, openNotificationSettings, readPermission, requestPermission } from '../platform/notifications'
-import { useObservable } from './useSession.js'
+import { useObservable } from './useObservable.js'
 
 const state = createObservable({ permission: null })
 
@@ -24,8 +24,7 @@ export function useNotificationPermission () {
   const { permission } = useObservable(state)
   useEffect(() => {
     refresh()
-    const returning = AppState.addEventListener('change', appState => appState === 'active' && refresh())
-    return () => returning.remove()
+    return watchAppState(appState => appState === 'active' && refresh())
   }, [])
   return { permission, ask, openSettings: openNotificationSettings, deniedHint: DENIED_HINT, deliveryNote: DELIVERY_NOTE }
 }

@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react'
-import { AppState } from 'react-native'
 import { duesToRemind } from '../../shared/reminders/duesToRemind.js'
 import { planReminders } from '../../shared/reminders/planReminders.js'
+import { watchAppState } from '../platform/appState.js'
 import { reportCrash } from '../platform/crashReports'
 import { clearReminders, listenForTaps, replaceReminders } from '../platform/notifications'
 import { useBudgetBook } from './useBudgetLines.js'
@@ -40,13 +40,13 @@ export function useScheduledReminders () {
 
     const timer = setTimeout(rebuild, REBUILD_AFTER_MS)
     // Leaving stops the timer, and by the time of coming back the phone may have dropped what was pending.
-    const appState = AppState.addEventListener('change', state => {
+    const stopWatchingApp = watchAppState(state => {
       if (state === 'active') scheduledPlan.current = null
       rebuild()
     })
     return () => {
       clearTimeout(timer)
-      appState.remove()
+      stopWatchingApp()
     }
   }, [debts, book, today, reminderTime, permission])
 }

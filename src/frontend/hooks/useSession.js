@@ -1,9 +1,8 @@
-import { createContext, useContext, useSyncExternalStore } from 'react'
+import { createContext, useContext } from 'react'
+import { useObservable } from './useObservable.js'
 
 export const SessionContext = createContext(null)
 export const AccountContext = createContext(null)
-
-export const useObservable = observable => useSyncExternalStore(observable.subscribe, observable.get)
 
 /** `{ status: 'loading' | 'signedOut' | 'signedIn', user, notice, cannotOpen }` and the session's actions. */
 export function useSession () {

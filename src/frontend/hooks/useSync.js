@@ -1,7 +1,8 @@
-import { useMemo } from 'react'
+import { useMemo, useState } from 'react'
 import { SYNC_VALUES } from '../helpers/store/recordStore.js'
+import { useObservable } from './useObservable.js'
 import { useStoreReading } from './useRecords.js'
-import { useAccount, useObservable } from './useSession.js'
+import { useAccount } from './useSession.js'
 
 /** `{ waiting, parked, storageRefused, failing, syncNow }`. `syncNow()` resolves to whether it went through. */
 export function useSync () {
@@ -11,6 +12,13 @@ export function useSync () {
 
 /** Whether this phone has ever fetched all of the account's records. Until then its totals may be short. */
 export const useHasPulledOnce = () => useStoreReading(store => Boolean(store.getValue(SYNC_VALUES.pulledOnce)))
+
+/** Whether changes were already waiting to be sent when the caller first appeared. */
+export function useHadChangesWaiting () {
+  const { store } = useAccount()
+  const [hadWaiting] = useState(() => store.status.get().waiting > 0)
+  return hadWaiting
+}
 
 /** The changes that the server refused, each of which can be sent again or given up. */
 export function useParkedRecords () {

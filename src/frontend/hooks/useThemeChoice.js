@@ -1,6 +1,6 @@
-import { useSyncExternalStore } from 'react'
 import { createObservable } from '../helpers/observable.js'
 import { loadThemeChoice, saveThemeChoice } from '../platform/themeChoice'
+import { useObservable } from './useObservable.js'
 
 const state = createObservable({ choice: 'system' })
 
@@ -15,4 +15,4 @@ function setChoice (choice) {
 }
 
 /** `[choice, setChoice]`, where a choice is 'system', 'light' or 'dark'. */
-export const useThemeChoice = () => [useSyncExternalStore(state.subscribe, state.get).choice, setChoice]
+export const useThemeChoice = () => [useObservable(state).choice, setChoice]

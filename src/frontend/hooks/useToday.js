@@ -1,15 +1,15 @@
 import { useSyncExternalStore } from 'react'
-import { AppState } from 'react-native'
 import { dayOf } from '../../shared/calendar.js'
+import { watchAppState } from '../platform/appState.js'
 
 const CHECK_EVERY_MS = 30_000
 
 function subscribe (check) {
   const timer = setInterval(check, CHECK_EVERY_MS)
-  const waking = AppState.addEventListener('change', check)
+  const stopWatchingApp = watchAppState(check)
   return () => {
     clearInterval(timer)
-    waking.remove()
+    stopWatchingApp()
   }
 }
 

@@ -3,6 +3,7 @@ import { radius, sizes, space, type } from './sizes.js'
 
 const NAVY = '#242F5C'
 const PALE = '#E3E7E8'
+const BADGE = { badge: '#C62F0A', onBadge: '#FFFFFF' }
 const inBothModes = { icons, radius, sizes, space, type }
 
 export const lightTheme = {
@@ -12,6 +13,7 @@ export const lightTheme = {
     background: PALE,
     bar: NAVY,
     onBar: PALE,
+    ...BADGE,
     card: '#F7F9F9',
     panel: '#D9DBDC',
     line: '#C3C8CE',
@@ -44,6 +46,7 @@ export const darkTheme = {
     background: NAVY,
     bar: '#171F42',
     onBar: PALE,
+    ...BADGE,
     card: '#34448B',
     panel: '#232B5D',
     line: '#5463A6',

@@ -3,17 +3,13 @@ import { answersFrom, termsFrom, usualTiming } from '../../../shared/budget/line
 import { LINE_CATEGORIES, budgetLineSchema } from '../../../shared/budget/records.js'
 import { formatShortDay, isDay } from '../../../shared/calendar.js'
 import { useBudgetLineActions } from '../../hooks/useBudgetLines.js'
+import { useFound } from '../../hooks/useFound.js'
 import { useProfile } from '../../hooks/useProfile.js'
 import { currentDay } from '../../hooks/useToday.js'
 import { newId } from '../../platform/ids'
-import { Button, EmptyState, Notice, RecordForm, Screen, goBack, showUndoBar, useForm } from '../Common/index.js'
+import { DeadEnd, Notice, RecordForm, goBackSaying, useForm } from '../Common/index.js'
 import { MODULES } from '../Main/modules.js'
 import { ONE_OCCURRENCE_FIELDS, lineFields } from './lineFields.js'
-
-function leaveSaying (message, { undo }) {
-  showUndoBar(message, undo)
-  goBack()
-}
 
 function NewLineForm ({ category, day }) {
   const lines = useBudgetLineActions()
@@ -26,7 +22,7 @@ function NewLineForm ({ category, day }) {
     initial: { category, ...timingOf(category) },
     schema: budgetLineSchema,
     toData: answers => termsFrom(answers),
-    onSave: terms => leaveSaying(`${terms.label} added for ${formatShortDay(terms.date)}.`, lines.add(id, terms))
+    onSave: terms => goBackSaying(`${terms.label} added for ${formatShortDay(terms.date)}.`, lines.add(id, terms).undo)
   })
   return <RecordForm title='Add a line' form={form} />
 }
@@ -39,7 +35,7 @@ function OnwardForm ({ occurrence }) {
     initial: answersFrom(occurrence),
     schema: budgetLineSchema,
     toData: answers => termsFrom(answers, occurrence),
-    onSave: terms => leaveSaying(`${terms.label} saved.`, lines.changeOnward(occurrence, terms))
+    onSave: terms => goBackSaying(`${terms.label} saved.`, lines.changeOnward(occurrence, terms).undo)
   })
   const intro = occurrence.terms.repeat !== 'once' && <Notice>This changes {formatShortDay(occurrence.on)} and every time after it.</Notice>
   return <RecordForm title='Edit line' form={form} intro={intro} />
@@ -52,7 +48,7 @@ function OneOccurrenceForm ({ occurrence }) {
     initial: occurrence,
     schema: budgetLineSchema.pick(ONE_OCCURRENCE_FIELDS.map(({ name }) => name)),
     toData: ({ label, amount, date }) => ({ label, amount, date }),
-    onSave: fields => leaveSaying(`${fields.label} saved.`, lines.changeOnce(occurrence, fields))
+    onSave: fields => goBackSaying(`${fields.label} saved.`, lines.changeOnce(occurrence, fields).undo)
   })
   return <RecordForm title='Edit line' form={form} intro={<Notice>This changes {formatShortDay(occurrence.date)} only.</Notice>} />
 }
@@ -61,16 +57,9 @@ function OneOccurrenceForm ({ occurrence }) {
 export default function BudgetLineForm ({ route }) {
   const { category, day, lineId, on, scope } = route.params ?? {}
   const lines = useBudgetLineActions()
-  // Found once, so that a sync while typing does not take the form away.
-  const [occurrence] = useState(() => isDay(on) && lines.find(lineId, on))
+  const occurrence = useFound(() => (isDay(on) ? lines.find(lineId, on) : undefined))
 
   if (!lineId) return <NewLineForm category={LINE_CATEGORIES.includes(category) ? category : 'household'} day={isDay(day) ? day : currentDay()} />
   if (occurrence) return scope === 'once' ? <OneOccurrenceForm occurrence={occurrence} /> : <OnwardForm occurrence={occurrence} />
-  return (
-    <Screen title='Edit line'>
-      <EmptyState icon={MODULES.Budget.icon} title='This line is no longer in your budget.'>
-        <Button onPress={goBack}>Go back</Button>
-      </EmptyState>
-    </Screen>
-  )
+  return <DeadEnd screenTitle='Edit line' icon={MODULES.Budget.icon} title='This line is no longer in your budget.' />
 }

@@ -1,12 +1,12 @@
 import { CATEGORY_LABELS, mayMeanLastDay, termsFrom } from '../../../shared/budget/lineTerms.js'
-import { EXPENSE_CATEGORIES, LINE_CATEGORIES, LINE_REPEATS } from '../../../shared/budget/records.js'
+import { EXPENSE_CATEGORIES } from '../../../shared/budget/records.js'
 import { describeRepeat } from '../../../shared/budget/repeats.js'
 import { isDay } from '../../../shared/calendar.js'
+import { optionsFrom } from '../Common/index.js'
 import { ReminderToggle } from '../Reminders/ReminderToggle.jsx'
 
 const REPEAT_LABELS = { once: 'One time', week: 'Each week', cutoff: 'Each cutoff', month: 'Monthly' }
 
-const optionsOf = (values, labels) => values.map(value => ({ value, label: labels[value] }))
 const isExpense = ({ category }) => EXPENSE_CATEGORIES.includes(category)
 
 const LABEL = { name: 'label', kind: 'text', label: 'Name', placeholder: 'Sweldo, rent, electricity…' }
@@ -17,10 +17,10 @@ export const ONE_OCCURRENCE_FIELDS = [LABEL, AMOUNT, DATE]
 
 /** `edited` is the occurrence being changed. For a new line, `timingOf(category)` sets its usual repeat and date. */
 export const lineFields = ({ edited, timingOf }) => [
-  { name: 'category', kind: 'choice', label: 'Kind', options: optionsOf(LINE_CATEGORIES, CATEGORY_LABELS), follow: timingOf },
+  { name: 'category', kind: 'choice', label: 'Kind', options: optionsFrom(CATEGORY_LABELS), follow: timingOf },
   LABEL,
   AMOUNT,
-  { name: 'repeat', kind: 'choice', label: 'Repeats', options: optionsOf(LINE_REPEATS, REPEAT_LABELS) },
+  { name: 'repeat', kind: 'choice', label: 'Repeats', options: optionsFrom(REPEAT_LABELS) },
   {
     ...DATE,
     hint: answers => (answers.repeat !== 'once' && isDay(answers.date) ? `${describeRepeat(termsFrom(answers, edited))}, from this date.` : undefined)

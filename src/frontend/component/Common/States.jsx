@@ -1,6 +1,6 @@
-import { useEffect, useState } from 'react'
 import { View } from 'react-native'
 import { ActivityIndicator } from 'react-native-paper'
+import { useHasLasted } from '../../hooks/useHasLasted.js'
 import { themedStyles } from '../../styles/themedStyles.js'
 import { icons } from '../../theme/icons.js'
 import { Button } from './Button.jsx'
@@ -27,19 +27,14 @@ export function EmptyState ({ icon, title, message, children }) {
   )
 }
 
-/** A spinner that, given `onRetry`, offers Retry once the wait grows long. */
-export function Loading ({ label = 'Loading', onRetry }) {
+/** A spinner that says so once the wait grows long. */
+export function Loading ({ label = 'Loading' }) {
   const styles = useStyles()
-  const [slow, setSlow] = useState(false)
-  useEffect(() => {
-    const timer = setTimeout(setSlow, SLOW_AFTER_MS, true)
-    return () => clearTimeout(timer)
-  }, [])
+  const slow = useHasLasted(true, SLOW_AFTER_MS)
   return (
     <View style={styles.state}>
       <ActivityIndicator size='large' accessibilityLabel={label} />
       {slow && <Txt tone='muted' centered>This is taking longer than usual.</Txt>}
-      {slow && onRetry && <Button kind='secondary' onPress={onRetry}>Retry</Button>}
     </View>
   )
 }

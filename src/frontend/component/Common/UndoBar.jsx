@@ -1,6 +1,6 @@
-import { useSyncExternalStore } from 'react'
 import { AccessibilityInfo, View } from 'react-native'
 import { createObservable } from '../../helpers/observable.js'
+import { useObservable } from '../../hooks/useObservable.js'
 import { themedStyles } from '../../styles/themedStyles.js'
 import { Touch } from './Touch.jsx'
 import { Txt } from './Txt.jsx'
@@ -44,7 +44,7 @@ const useStyles = themedStyles(({ colors, radius, sizes, space }) => ({
 
 export function UndoBar () {
   const styles = useStyles()
-  const { notice } = useSyncExternalStore(shown.subscribe, shown.get)
+  const { notice } = useObservable(shown)
   if (!notice) return null
 
   function undo () {

@@ -1,4 +1,5 @@
 import { createNavigationContainerRef } from '@react-navigation/native'
+import { showUndoBar } from './UndoBar.jsx'
 
 export const TAB_NAMES = ['Debts', 'Grocery', 'Home', 'Budget', 'Forum']
 
@@ -12,4 +13,10 @@ export function goTo (name, params) {
 
 export function goBack () {
   if (navigationRef.canGoBack()) navigationRef.goBack()
+}
+
+/** Leaves a form, and says on the screen behind it what happened, with Undo when `undo` is given. */
+export function goBackSaying (message, undo) {
+  showUndoBar(message, undo)
+  goBack()
 }

@@ -15,6 +15,3 @@ export const KIND_OPTIONS = [
 ]
 
 export const kindOptionOf = debt => KIND_OPTIONS.find(({ value }) => value === kindOf(debt))
-
-/** `{ value: label }` as the options of a choice. */
-export const optionsFrom = labels => Object.entries(labels).map(([value, label]) => ({ value, label }))

@@ -3,10 +3,9 @@ import { countBlanks } from '../../../shared/letters/facts.js'
 import { draftSchema } from '../../../shared/letters/records.js'
 import { countOf } from '../../../shared/text.js'
 import { useDraft, useDraftActions } from '../../hooks/useDrafts.js'
+import { useFound } from '../../hooks/useFound.js'
 import { icons } from '../../theme/icons.js'
-import {
-  Button, ConfirmDialog, EmptyState, FormFields, FormProblems, IconButton, LeaveGuard, Screen, goBack, showUndoBar, useForm
-} from '../Common/index.js'
+import { Button, ConfirmDialog, DeadEnd, FormFields, FormProblems, IconButton, LeaveGuard, Screen, goBackSaying, showUndoBar, useForm } from '../Common/index.js'
 import { ExportButtons } from './ExportButtons.jsx'
 
 function describeBlanks ({ body = '' }) {
@@ -37,8 +36,7 @@ function Editor ({ draft: { id, templateKey, debtId, title, body } }) {
 
   function remove () {
     form.release()
-    goBack()
-    showUndoBar('Draft deleted.', deleteDraft(id).undo)
+    goBackSaying('Draft deleted.', deleteDraft(id).undo)
   }
 
   // Undo brings back only what was saved.
@@ -65,9 +63,7 @@ function Editor ({ draft: { id, templateKey, debtId, title, body } }) {
 
 export default function DocumentEditor ({ route }) {
   const stored = useDraft(route.params.draftId)
-  // A draft deleted on another phone stays open here, so that what is being typed is not lost.
-  const [opened] = useState(stored)
-  const draft = opened ?? stored
+  const draft = useFound(() => stored)
   if (draft) return <Editor draft={draft} />
-  return <Screen title='Edit letter'><EmptyState icon={icons.info} title='This draft is not here.' message='It may have been deleted.' /></Screen>
+  return <DeadEnd screenTitle='Edit letter' title='This draft is not here.' message='It may have been deleted.' />
 }

@@ -1,4 +1,3 @@
-import { mdiRadioboxBlank, mdiRadioboxMarked } from '@mdi/js'
 import { useState } from 'react'
 import { TEMPLATES } from '../../../shared/letters/templates.js'
 import { formatMoney } from '../../../shared/money.js'
@@ -8,7 +7,7 @@ import { useProfile } from '../../hooks/useProfile.js'
 import { useToday } from '../../hooks/useToday.js'
 import { useUnlock } from '../../hooks/useUnlock.js'
 import { newId } from '../../platform/ids'
-import { Badge, Button, Card, FieldFrame, ListRow, Notice, Screen, SelectField, goTo } from '../Common/index.js'
+import { Badge, Button, FieldFrame, Notice, RadioList, Screen, SelectField, goTo } from '../Common/index.js'
 import { SponsorOffer } from '../Sponsor/SponsorOffer.jsx'
 
 const debtOptions = debts => [
@@ -16,27 +15,8 @@ const debtOptions = debts => [
   { value: null, label: 'None of these' }
 ]
 
-function TemplateChoice ({ value, onChange }) {
-  return (
-    <FieldFrame label='Kind of letter'>
-      <Card flush role='radiogroup' aria-label='Kind of letter'>
-        {Object.entries(TEMPLATES).map(([key, { name, purpose, premium }]) => (
-          <ListRow
-            key={key}
-            role='radio'
-            aria-checked={key === value}
-            icon={key === value ? mdiRadioboxMarked : mdiRadioboxBlank}
-            title={name}
-            subtitle={purpose}
-            onPress={() => onChange(key)}
-          >
-            {premium && <Badge tone='in'>Unlocks with a short video</Badge>}
-          </ListRow>
-        ))}
-      </Card>
-    </FieldFrame>
-  )
-}
+const TEMPLATE_OPTIONS = Object.entries(TEMPLATES).map(([value, { name, purpose, premium }]) =>
+  ({ value, title: name, subtitle: purpose, children: premium && <Badge tone='in'>Unlocks with a short video</Badge> }))
 
 export default function DocumentForm ({ navigation, route }) {
   const debts = useDebts()
@@ -69,7 +49,9 @@ export default function DocumentForm ({ navigation, route }) {
   return (
     <Screen title='Write a letter' footer={footer}>
       {debts.length > 0 && <SelectField label='About which debt' options={debtOptions(debts)} value={debtId} onChange={setDebtId} />}
-      <TemplateChoice value={templateKey} onChange={setTemplateKey} />
+      <FieldFrame label='Kind of letter'>
+        <RadioList label='Kind of letter' options={TEMPLATE_OPTIONS} value={templateKey} onChange={setTemplateKey} />
+      </FieldFrame>
       {!profile.fullName && (
         <Notice actions={<Button kind='quiet' onPress={() => goTo('Profile')}>Open profile</Button>}>
           Add your name and address to your profile, and every letter will have them.

@@ -12,14 +12,12 @@ import { CATEGORY_FILTERS, VIEWS } from './forumChoices.js'
 import { MembersOnly } from './Member/MembersOnly.jsx'
 import { Notices } from './Member/Notices.jsx'
 import { PagedList } from './PagedList.jsx'
-import { ThreadRow } from './ThreadRow.jsx'
+import { renderThread } from './ThreadRow.jsx'
 
 const [DEFAULT_VIEW] = VIEWS
 const FILTER_GROUPS = [{ name: 'view', label: 'Show', options: VIEWS }]
 const NOTHING_FOUND = ['Nothing found.', 'Try fewer words, or start a thread and ask.']
 const LONGEST_SEARCH = 100
-
-const drawThread = ({ item }) => <ThreadRow thread={item} />
 
 function WriteButton ({ category, threads }) {
   const isWaiting = useWaitingDraft('thread', { posts: threads, isClosed: useIsFocused() })
@@ -66,7 +64,7 @@ function Threads () {
     <Screen title='Forum' scroll={false} actions={actions} footer={!suspension && <WriteButton category={filters.category} threads={threads.items} />}>
       <PagedList
         list={threads}
-        renderItem={drawThread}
+        renderItem={renderThread}
         initialNumToRender={3}
         header={header}
         onPull={recountUnread}

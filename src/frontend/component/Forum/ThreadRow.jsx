@@ -7,7 +7,7 @@ import { categoryOf } from './forumChoices.js'
 import { StatusBadge, ThreadBadges } from './ThreadBadges.jsx'
 
 /** A thread in a list. A search result shows the words that matched, and opens at them. */
-export const ThreadRow = memo(function ThreadRow ({ thread }) {
+const ThreadRow = memo(function ThreadRow ({ thread }) {
   const { id, author, title, match, replyCount, unreadCount } = thread
   const excerpt = match?.excerpt ?? thread.excerpt
   return (
@@ -32,3 +32,5 @@ export const ThreadRow = memo(function ThreadRow ({ thread }) {
     </Card>
   )
 })
+
+export const renderThread = ({ item }) => <ThreadRow thread={item} />

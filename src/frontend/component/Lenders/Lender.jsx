@@ -5,11 +5,9 @@ import { useThreads } from '../../hooks/useThreads.js'
 import { icons } from '../../theme/icons.js'
 import { Button, Card, Hero, IconButton, QueryState, Screen, Section, Txt, goTo } from '../Common/index.js'
 import { PagedList } from '../Forum/PagedList.jsx'
-import { ThreadRow } from '../Forum/ThreadRow.jsx'
+import { renderThread } from '../Forum/ThreadRow.jsx'
 import { LenderFacts, otherNamesOf } from './LenderFacts.jsx'
 import { OfficialLists } from './OfficialLists.jsx'
-
-const drawThread = ({ item }) => <ThreadRow thread={item} />
 
 function LenderPage ({ lender, onPull }) {
   const { user } = useSession()
@@ -26,7 +24,7 @@ function LenderPage ({ lender, onPull }) {
   const noThreads = <Txt tone='muted'>Nobody has written about this lender yet. Ask, or share what happened to you.</Txt>
   return (
     <Screen title='Lender' scroll={false} actions={edit} footer={ask}>
-      <PagedList list={threads} header={header} footer={<OfficialLists />} renderItem={drawThread} empty={noThreads} onPull={onPull} />
+      <PagedList list={threads} header={header} footer={<OfficialLists />} renderItem={renderThread} empty={noThreads} onPull={onPull} />
     </Screen>
   )
 }

@@ -11,7 +11,7 @@ import { PagedList } from '../Forum/PagedList.jsx'
 import { LenderRow, openLender } from './LenderRow.jsx'
 import { OfficialLists } from './OfficialLists.jsx'
 
-const drawLender = ({ item }) => <LenderRow lender={item} />
+const renderLender = ({ item }) => <LenderRow lender={item} />
 
 const NoEntry = () => (
   <EmptyState icon={mdiShieldSearch} title='No entry; be careful and ask the community.'>
@@ -44,7 +44,7 @@ function Results ({ typed, onType }) {
     </>
   )
   const footer = isSearching && <>{!hasExactName && <SimilarNames names={similar} />}<OfficialLists /></>
-  return <PagedList list={{ ...search, items: lenders }} header={header} footer={footer} renderItem={drawLender} empty={<NoEntry />} />
+  return <PagedList list={{ ...search, items: lenders }} header={header} footer={footer} renderItem={renderLender} empty={<NoEntry />} />
 }
 
 export default function LoanChecker () {

@@ -1,8 +1,7 @@
 import { REGISTRATION_LABELS, SIGNAL_LABELS, lenderEntrySchema } from '../../../shared/lenders/entry.js'
 import { findProblems, shape } from '../../../shared/records/fields.js'
 import { tidyText } from '../../../shared/text.js'
-
-const optionsOf = labels => Object.entries(labels).map(([value, label]) => ({ value, label }))
+import { optionsFrom } from '../Common/index.js'
 
 /** A list typed one item a line. A fault in any line is shown beside the field. */
 const linesField = (name, label, hint, props) => ({
@@ -22,8 +21,8 @@ const linesField = (name, label, hint, props) => ({
 export const LENDER_FIELDS = [
   { name: 'name', kind: 'text', label: 'Name' },
   linesField('aliases', 'Other names', 'Its apps and trade names, one a line.'),
-  { name: 'signal', kind: 'choice', label: 'Warning signal', options: optionsOf(SIGNAL_LABELS) },
-  { name: 'registrationStatus', kind: 'choice', label: 'Registration', options: optionsOf(REGISTRATION_LABELS) },
+  { name: 'signal', kind: 'choice', label: 'Warning signal', options: optionsFrom(SIGNAL_LABELS) },
+  { name: 'registrationStatus', kind: 'choice', label: 'Registration', options: optionsFrom(REGISTRATION_LABELS) },
   { name: 'registrationNote', kind: 'longText', label: 'About its registration', hint: 'What an office said, and when.' },
   linesField('redFlags', 'Red flags', 'One a line, each with its date. Write only what a source shows.'),
   linesField('links', 'Sources', 'One link a line.', { autoCapitalize: 'none', autoCorrect: false }),

@@ -2,9 +2,8 @@ import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { CoveredByLockContext, useLock, useLockingWhenAway } from '../../hooks/useLock.js'
 import { useIsNewAccount } from '../../hooks/useOnboarding.js'
-import { useStore } from '../../hooks/useRecords.js'
 import { useSession } from '../../hooks/useSession.js'
-import { useHasPulledOnce } from '../../hooks/useSync.js'
+import { useHadChangesWaiting, useHasPulledOnce } from '../../hooks/useSync.js'
 import { ErrorState, Loading, PlainScreen } from '../Common/index.js'
 import DeletionOfferScreen from './DeletionOfferScreen.jsx'
 import FirstSyncScreen from './FirstSyncScreen.jsx'
@@ -39,9 +38,8 @@ function BehindLock ({ children }) {
 function AfterFirstSync ({ children }) {
   const hasPulledOnce = useHasPulledOnce()
   const isNewAccount = useIsNewAccount()
-  const store = useStore()
   // Waiting changes mean that the borrower went ahead on an earlier visit.
-  const [isInside, setIsInside] = useState(() => store.status.get().waiting > 0)
+  const [isInside, setIsInside] = useState(useHadChangesWaiting())
   if (!isInside && hasPulledOnce && !isNewAccount) setIsInside(true)
 
   if (isInside) return children

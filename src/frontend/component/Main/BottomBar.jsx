@@ -17,8 +17,8 @@ const useStyles = themedStyles(({ colors, radius }) => ({
   disc: { justifyContent: 'center', paddingBottom: 0, borderRadius: DISC / 2, borderWidth: 3, borderColor: colors.onBar, backgroundColor: colors.bar },
   label: { fontSize: 12, lineHeight: 16, color: colors.onBar, backgroundColor: colors.bar },
   activeLabel: { fontWeight: '700' },
-  badge: { position: 'absolute', top: RISE + 2, left: '55%', minWidth: 18, paddingHorizontal: 4, borderRadius: 9, backgroundColor: '#C62F0A' },
-  count: { fontSize: 11, lineHeight: 18, fontWeight: '700', textAlign: 'center', color: '#FFFFFF' }
+  badge: { position: 'absolute', top: RISE + 2, left: '55%', minWidth: 18, paddingHorizontal: 4, borderRadius: 9, backgroundColor: colors.badge },
+  count: { fontSize: 11, lineHeight: 18, fontWeight: '700', textAlign: 'center', color: colors.onBadge }
 }))
 
 const Tab = memo(function Tab ({ name, active, unread, navigation }) {

@@ -1,7 +1,7 @@
 import { mdiCloudUploadOutline } from '@mdi/js'
 import { useRoute } from '@react-navigation/native'
-import { useEffect, useState } from 'react'
 import { countOf } from '../../../shared/text.js'
+import { useHasLasted } from '../../hooks/useHasLasted.js'
 import { useOnline } from '../../hooks/useOnline.js'
 import { useSync } from '../../hooks/useSync.js'
 import { themedStyles } from '../../styles/themedStyles.js'
@@ -19,19 +19,6 @@ const useStyles = themedStyles(({ colors, space }) => ({
 
 export const describeWaiting = count => `${countOf(count, 'change')} waiting`
 export const describeParked = count => `${countOf(count, 'change')} could not be synced`
-
-function useHasLasted (condition, ms) {
-  const [lasted, setLasted] = useState(false)
-  useEffect(() => {
-    if (!condition) return
-    const timer = setTimeout(setLasted, ms, true)
-    return () => {
-      clearTimeout(timer)
-      setLasted(false)
-    }
-  }, [condition, ms])
-  return lasted
-}
 
 function Line ({ tone, icon, children }) {
   const styles = useStyles()

@@ -1,11 +1,11 @@
-import AppLockScreen from './AppLockScreen.jsx'
-import ParkedRecordsScreen from './ParkedRecordsScreen.jsx'
-import ProfileScreen from './ProfileScreen.jsx'
-import SettingsScreen from './SettingsScreen.jsx'
+import AppLock from './AppLock.jsx'
+import ParkedRecords from './ParkedRecords.jsx'
+import Profile from './Profile.jsx'
+import Settings from './Settings.jsx'
 
 export const settingsScreens = [
-  { name: 'Settings', path: 'settings', getComponent: () => SettingsScreen },
-  { name: 'Profile', path: 'settings/profile', getComponent: () => ProfileScreen },
-  { name: 'AppLock', path: 'settings/lock', getComponent: () => AppLockScreen },
-  { name: 'ParkedRecords', path: 'settings/not-synced', getComponent: () => ParkedRecordsScreen }
+  { name: 'Settings', path: 'settings', getComponent: () => Settings },
+  { name: 'Profile', path: 'settings/profile', getComponent: () => Profile },
+  { name: 'AppLock', path: 'settings/lock', getComponent: () => AppLock },
+  { name: 'ParkedRecords', path: 'settings/not-synced', getComponent: () => ParkedRecords }
 ]

@@ -11,20 +11,20 @@ import { FieldFrame } from './FieldFrame.jsx'
 import { usePillStyles } from './pillStyles.js'
 
 /** One of a few `options`, all in view. */
-export function ChoiceField ({ label, hint, error, options, value, onChange, scroll }) {
+export function ChoiceField ({ label, hint, error, options, value, onChange }) {
   return (
     <FieldFrame label={label} hint={hint} error={error}>
-      <Choices label={label} options={options} value={value} onChange={onChange} scroll={scroll} />
+      <Choices label={label} options={options} value={value} onChange={onChange} />
     </FieldFrame>
   )
 }
 
 /** One of many `options`, each `{ value, label, detail?, icon? }`, chosen from a sheet. */
-export function SelectField ({ label, hint, error, options, value, onChange, placeholder = 'Choose' }) {
+export function SelectField ({ label, hint, error, options, value, onChange }) {
   const styles = usePillStyles()
   const [open, setOpen] = useState(false)
   const chosen = options.find(option => option.value === value)
-  const shown = chosen?.label ?? placeholder
+  const shown = chosen?.label ?? 'Choose'
   const tone = chosen ? 'onBar' : 'muted'
 
   function choose (option) {

@@ -1,4 +1,5 @@
 import { Fragment, memo } from 'react'
+import { Button } from '../Button.jsx'
 import { Notice } from '../Notice.jsx'
 
 const resolve = (prop, values) => (typeof prop === 'function' ? prop(values) : prop)
@@ -36,4 +37,14 @@ export function FormProblems ({ form: { shownFields, values, errors } }) {
   if (labels.length > 0) return <Notice tone='warning'>Not saved yet. Check: {labels.join(', ')}</Notice>
   const message = Object.values(errors).find(Boolean)
   return message ? <Notice tone='danger'>{message}</Notice> : null
+}
+
+/** A form's footer: its problems, then the button that saves it. */
+export function SaveBar ({ form, label = 'Save', disabled }) {
+  return (
+    <>
+      <FormProblems form={form} />
+      <Button busy={form.saving} disabled={disabled} onPress={form.submit}>{label}</Button>
+    </>
+  )
 }

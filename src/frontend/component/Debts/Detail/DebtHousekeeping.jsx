@@ -5,17 +5,14 @@ import { countOf } from '../../../../shared/text.js'
 import { useDebtActions } from '../../../hooks/useDebtActions.js'
 import { useDebtLog } from '../../../hooks/useDebts.js'
 import { icons } from '../../../theme/icons.js'
-import { Card, ConfirmDialog, IconButton, ListRow, goBack, goTo, showUndoBar } from '../../Common/index.js'
+import { Card, ConfirmDialog, IconButton, ListRow, goBackSaying, goTo, showUndoBar } from '../../Common/index.js'
 import { useExport } from '../useExport.js'
 
 export function DeleteDebtButton ({ debt }) {
   const { remove } = useDebtActions()
   const [asking, setAsking] = useState(false)
 
-  function deleteDebt () {
-    goBack()
-    showUndoBar('Debt deleted.', remove('debts', debt.id))
-  }
+  const deleteDebt = () => goBackSaying('Debt deleted.', remove('debts', debt.id))
 
   return (
     <>

@@ -12,7 +12,7 @@ import { Card, EmptyState, Fact, Hero, List, Screen } from '../../Common/index.j
 import { DueRow } from './DueRow.jsx'
 
 const keyOf = row => row.key
-const drawRow = ({ item }) => <Card flush><DueRow row={item} /></Card>
+const renderRow = ({ item }) => <Card flush><DueRow row={item} /></Card>
 
 export default function DuesBeforePayday () {
   const debts = useDebts()
@@ -34,7 +34,7 @@ export default function DuesBeforePayday () {
 
   return (
     <Screen title='Due before next payday' scroll={false}>
-      <List data={rows} keyExtractor={keyOf} renderItem={drawRow} ListHeaderComponent={header} ListEmptyComponent={empty} />
+      <List data={rows} keyExtractor={keyOf} renderItem={renderRow} ListHeaderComponent={header} ListEmptyComponent={empty} />
     </Screen>
   )
 }

@@ -5,7 +5,7 @@ import { useDebtActions } from '../../../hooks/useDebtActions.js'
 import { useProfile } from '../../../hooks/useProfile.js'
 import { useToday } from '../../../hooks/useToday.js'
 import { newId } from '../../../platform/ids'
-import { RecordForm, goBack, showUndoBar, useForm } from '../../Common/index.js'
+import { RecordForm, goBackSaying, useForm } from '../../Common/index.js'
 import { TrueCost } from '../TrueCost.jsx'
 import { withDebt } from '../withDebt.jsx'
 import { debtFields } from './debtFields.js'
@@ -29,8 +29,7 @@ function DebtEditor ({ debt }) {
     const changes = debt
       ? debtEditChanges(debt, values, { shownBalance: initial.balance, statementId: id, now: now() })
       : [{ collection: 'debts', id, data: newDebtData(values, today) }]
-    showUndoBar(debt ? 'Changes saved.' : 'Debt added.', save(changes))
-    goBack()
+    goBackSaying(debt ? 'Changes saved.' : 'Debt added.', save(changes))
   }
 
   const form = useForm({ fields, initial, schema: debtFormSchema, check: values => findDebtProblems(values, today), onSave })

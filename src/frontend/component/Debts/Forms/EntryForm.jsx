@@ -3,9 +3,10 @@ import { refuseFuture } from '../../../../shared/debts/dateChecks.js'
 import { ENTRY_LABELS } from '../../../../shared/debts/labels.js'
 import { formatMoney } from '../../../../shared/money.js'
 import { useDebtActions } from '../../../hooks/useDebtActions.js'
+import { useFound } from '../../../hooks/useFound.js'
 import { newId } from '../../../platform/ids'
-import { Hero, RecordForm, goBack, showUndoBar, useForm } from '../../Common/index.js'
-import { Missing, useFound, withDebt } from '../withDebt.jsx'
+import { Hero, RecordForm, goBackSaying, useForm } from '../../Common/index.js'
+import { Missing, withDebt } from '../withDebt.jsx'
 import { DeleteEntryButton } from './DeleteEntryButton.jsx'
 import { entryForm } from './entryForms.js'
 
@@ -26,8 +27,7 @@ function EntryEditor ({ debt, entry, kind, opened }) {
       return day ? { day } : check?.(data, changes(data, now()))
     },
     onSave (data) {
-      showUndoBar(`${ENTRY_LABELS[data.kind ?? kind]} saved.`, save(changes(data, now())))
-      goBack()
+      goBackSaying(`${ENTRY_LABELS[data.kind ?? kind]} saved.`, save(changes(data, now())))
     }
   })
 

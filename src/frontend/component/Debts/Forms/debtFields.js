@@ -2,8 +2,9 @@ import { formatWeekday } from '../../../../shared/calendar.js'
 import { asksDueDay, asksInstalment, termsDiffer } from '../../../../shared/debts/debtForm.js'
 import { DEBT_KINDS, PAYDAYS, isRevolving } from '../../../../shared/debts/kinds.js'
 import { readRate } from '../../../../shared/debts/rate.js'
+import { optionsFrom } from '../../Common/index.js'
 import { ReminderToggle } from '../../Reminders/ReminderToggle.jsx'
-import { KIND_OPTIONS, optionsFrom } from '../kinds.js'
+import { KIND_OPTIONS } from '../kinds.js'
 
 const FREQUENCY_OPTIONS = optionsFrom({ month: 'Monthly', halfMonth: 'Twice a month', week: 'Weekly', day: 'Daily', once: 'Once' })
 const INTEREST_OPTIONS = optionsFrom({ rate: 'Added monthly', included: 'Interest already included', unknown: "I don't know the rate" })

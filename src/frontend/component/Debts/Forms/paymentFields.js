@@ -4,7 +4,7 @@ import { METHOD_LABELS } from '../../../../shared/debts/labels.js'
 import { balanceThatMayHold, duesFrom, duesToChoose, offeredAmount } from '../../../../shared/debts/paying.js'
 import { frequencyOf } from '../../../../shared/debts/terms.js'
 import { formatMoney } from '../../../../shared/money.js'
-import { optionsFrom } from '../kinds.js'
+import { optionsFrom } from '../../Common/index.js'
 
 const A_WEEK = 7
 const ALREADY_COUNTED_OPTIONS = [{ value: false, label: 'No, take it off' }, { value: true, label: 'Yes, already in it' }]

@@ -11,7 +11,7 @@ import { DebtsSummary } from './DebtsSummary.jsx'
 import { USUAL_VIEW, VIEW_GROUPS, describeFilters } from './listOptions.js'
 import { RecordPaymentButton } from './RecordPaymentButton.jsx'
 
-const drawCard = ({ item }) => <DebtCard debt={item} />
+const renderCard = ({ item }) => <DebtCard debt={item} />
 
 const SearchRow = memo(function SearchRow ({ search, setSearch, setChoosing }) {
   return (
@@ -72,7 +72,7 @@ export default function Debts () {
 
   return (
     <Screen title='Debts' scroll={false} footer={footer}>
-      <List data={listed} renderItem={drawCard} initialNumToRender={2} maxToRenderPerBatch={2} windowSize={3} ListHeaderComponent={header} ListEmptyComponent={empty} ListFooterComponent={exportAll} />
+      <List data={listed} renderItem={renderCard} initialNumToRender={2} maxToRenderPerBatch={2} windowSize={3} ListHeaderComponent={header} ListEmptyComponent={empty} ListFooterComponent={exportAll} />
       {choosing && <FilterSheet groups={VIEW_GROUPS} values={{ ...filters, order }} onChange={changeView} onClose={() => setChoosing(false)} />}
     </Screen>
   )

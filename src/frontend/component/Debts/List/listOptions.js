@@ -1,5 +1,5 @@
 import { TYPE_LABELS } from '../../../../shared/debts/labels.js'
-import { optionsFrom } from '../kinds.js'
+import { optionsFrom } from '../../Common/index.js'
 
 export const USUAL_VIEW = { order: 'due', show: 'current', type: 'any' }
 

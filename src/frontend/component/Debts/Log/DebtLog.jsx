@@ -24,7 +24,7 @@ const LogRow = memo(function LogRow ({ entry: { id, debtId, kind, day, time, who
   )
 })
 
-const drawRow = ({ item }) => <LogRow entry={item} />
+const renderRow = ({ item }) => <LogRow entry={item} />
 
 function DebtLog ({ debt }) {
   const log = useDebtLog(debt.id)
@@ -35,7 +35,7 @@ function DebtLog ({ debt }) {
     <Screen title='Private log' scroll={false} footer={<Button icon={icons.add} onPress={() => goTo('LogForm', { debtId: debt.id })}>Add to the log</Button>}>
       <List
         data={log}
-        renderItem={drawRow}
+        renderItem={renderRow}
         ListHeaderComponent={<Txt tone='muted'>{`Your own record of contact with ${debt.lenderName}. The lender never sees it.`}</Txt>}
         ListEmptyComponent={empty}
       />

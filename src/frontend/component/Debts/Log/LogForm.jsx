@@ -4,11 +4,11 @@ import { LOG_LABELS } from '../../../../shared/debts/labels.js'
 import { logEntrySchema } from '../../../../shared/debts/records.js'
 import { useDebtActions } from '../../../hooks/useDebtActions.js'
 import { useDebtLog } from '../../../hooks/useDebts.js'
+import { useFound } from '../../../hooks/useFound.js'
 import { newId } from '../../../platform/ids'
-import { RecordForm, goBack, showUndoBar, useForm } from '../../Common/index.js'
+import { RecordForm, goBackSaying, optionsFrom, useForm } from '../../Common/index.js'
 import { DeleteEntryButton } from '../Forms/DeleteEntryButton.jsx'
-import { optionsFrom } from '../kinds.js'
-import { Missing, useFound, withDebt } from '../withDebt.jsx'
+import { Missing, withDebt } from '../withDebt.jsx'
 
 const FIELDS = [
   { name: 'kind', kind: 'choice', label: 'What it was', options: optionsFrom(LOG_LABELS) },
@@ -26,8 +26,7 @@ function LogEditor ({ debt, entry }) {
     initial,
     schema: logEntrySchema,
     onSave ({ id, ...data }) {
-      showUndoBar('Saved to the log.', save([{ collection: 'debtLog', id, data }]))
-      goBack()
+      goBackSaying('Saved to the log.', save([{ collection: 'debtLog', id, data }]))
     }
   })
   return <RecordForm title={entry ? 'Edit log entry' : 'Add to the log'} form={form} actions={entry && <DeleteEntryButton form={form} collection='debtLog' id={entry.id} />} />

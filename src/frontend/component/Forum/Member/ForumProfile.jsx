@@ -1,7 +1,7 @@
 import { mdiAccountCancelOutline } from '@mdi/js'
 import { useForumProfile } from '../../../hooks/useForumProfile.js'
 import { icons } from '../../../theme/icons.js'
-import { Button, Card, FormProblems, LeaveGuard, ListRow, Notice, Screen, goBack, goTo, showUndoBar } from '../../Common/index.js'
+import { Card, LeaveGuard, ListRow, Notice, SaveBar, Screen, goBack, goBackSaying, goTo } from '../../Common/index.js'
 import { HouseRules } from './HouseRules.jsx'
 import { MembersOnly } from './MembersOnly.jsx'
 import { ProfileFields, useProfileForm } from './ProfileFields.jsx'
@@ -10,18 +10,9 @@ const TITLE = 'My forum profile'
 
 function ProfileEditor () {
   const { member } = useForumProfile()
-  const form = useProfileForm(member, () => {
-    goBack()
-    showUndoBar('Forum profile saved.')
-  })
-  const footer = form.edited && (
-    <>
-      <FormProblems form={form} />
-      <Button busy={form.saving} onPress={form.submit}>Save</Button>
-    </>
-  )
+  const form = useProfileForm(member, () => goBackSaying('Forum profile saved.'))
   return (
-    <Screen title={TITLE} footer={footer}>
+    <Screen title={TITLE} footer={form.edited && <SaveBar form={form} />}>
       <Card flush>
         <ListRow icon={mdiAccountCancelOutline} title='Blocked members' endIcon={icons.next} onPress={() => goTo('BlockedMembers')} />
       </Card>

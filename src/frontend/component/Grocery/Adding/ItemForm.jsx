@@ -6,8 +6,8 @@ import { useGroceryActions } from '../../../hooks/useGroceryActions.js'
 import { useLineContext } from '../../../hooks/useGroceryHistory.js'
 import { useGroceryItem, useGroceryPlan } from '../../../hooks/useGroceryPlan.js'
 import { newId } from '../../../platform/ids'
-import { RecordForm, goBack, showUndoBar, useForm } from '../../Common/index.js'
-import { DeadEnd, FinishedTrip } from '../Parts/DeadEnd.jsx'
+import { RecordForm, goBackSaying, useForm } from '../../Common/index.js'
+import { ListDeadEnd, FinishedTrip } from '../Parts/ListDeadEnd.jsx'
 import { itemFields } from './itemFields.js'
 
 const NEW_ITEM = { isNew: true, category: 'food', quantity: ONE }
@@ -25,8 +25,7 @@ function LineForm ({ title, fields, item, save }) {
     check: line => ({ price: oversizeProblem({ ...item, ...line }) }),
     onSave (line) {
       const { undo } = save(line)
-      goBack()
-      showUndoBar(`Saved ${line.name}.`, undo)
+      goBackSaying(`Saved ${line.name}.`, undo)
     }
   })
   return <RecordForm title={title} form={form} />
@@ -44,7 +43,7 @@ export default function ItemForm ({ route: { params: { itemId, planId } = {} } }
   const plan = useGroceryPlan(item?.planId ?? planId)
   const actions = useGroceryActions(plan.period)
 
-  if (itemId && !item) return <DeadEnd screenTitle='Edit item' title='This item is gone' message='It was deleted, perhaps on another phone.' />
+  if (itemId && !item) return <ListDeadEnd screenTitle='Edit item' title='This item is gone' message='It was deleted, perhaps on another phone.' />
   if (plan.finished && !(item && isDaily(item))) return <FinishedTrip screenTitle='Edit item' plan={plan} />
   if (!item) return <NewItem period={plan.period} actions={actions} />
   return <LineForm title='Edit item' fields={EDIT_FIELDS} item={item} save={line => actions.edit(item, line)} />

@@ -9,7 +9,7 @@ import { useLineContext } from '../../../hooks/useGroceryHistory.js'
 import { useGroceryPlan } from '../../../hooks/useGroceryPlan.js'
 import { space } from '../../../theme/sizes.js'
 import { Button, Card, Checkbox, Column, LeaveGuard, List, Screen, TextField, Txt, goTo, showUndoBar } from '../../Common/index.js'
-import { FinishedTrip } from '../Parts/DeadEnd.jsx'
+import { FinishedTrip } from '../Parts/ListDeadEnd.jsx'
 import { Reading, SwapReading, readAs } from './Reading.jsx'
 import { useTypedText } from './useTypedText.js'
 

@@ -1,8 +1,7 @@
 import { groceryPlanSchema } from '../../../../shared/grocery/records.js'
 import { useGroceryActions } from '../../../hooks/useGroceryActions.js'
-import { FormFields, useForm } from '../../Common/index.js'
+import { FormFields, SaveBar, Sheet, useForm } from '../../Common/index.js'
 import { shoppingDateField } from '../fields.js'
-import { FormSheet } from './FormSheet.jsx'
 
 const FIELDS = [
   { name: 'limit', kind: 'money', label: 'Limit (optional)', hint: 'The most you want to spend on this list.', autoFocus: true },
@@ -21,5 +20,5 @@ export function LimitSheet ({ plan: { period, limit, shoppingDate }, onClose }) 
       onClose()
     }
   })
-  return <FormSheet title='Limit and date' form={form} onClose={onClose}><FormFields form={form} /></FormSheet>
+  return <Sheet title='Limit and date' footer={<SaveBar form={form} />} onClose={onClose}><FormFields form={form} /></Sheet>
 }

@@ -3,9 +3,8 @@ import { asPaid, costOf, isPriced, oversizeProblem, unitPriceOf } from '../../..
 import { groceryLineSchema } from '../../../../shared/grocery/records.js'
 import { describeAmount, describeLine } from '../../../../shared/grocery/wording.js'
 import { formatMoney } from '../../../../shared/money.js'
-import { Button, FormFields, useForm } from '../../Common/index.js'
+import { Button, FormFields, SaveBar, Sheet, useForm } from '../../Common/index.js'
 import { basisOptions, quantityField, storeField } from '../fields.js'
-import { FormSheet } from './FormSheet.jsx'
 
 const SCHEMA = groceryLineSchema.pick(['paid', 'paidFor', 'quantity', 'store'])
 
@@ -55,13 +54,13 @@ export function PaidSheet ({ item, usualStore, onSave, onClose }) {
   useEffect(() => { latestForm.current = form })
 
   return (
-    <FormSheet title={item.name} form={form} onClose={onClose}>
+    <Sheet title={item.name} footer={<SaveBar form={form} />} onClose={onClose}>
       <FormFields form={form} only={expanded ? undefined : ['paid', 'paidFor']} />
       {!expanded && (
         <Button kind='quiet' onPress={() => setExpanded(true)}>
           {describeAmount(item)}{form.values.store ? ` at ${form.values.store}` : ', no store'} · Change
         </Button>
       )}
-    </FormSheet>
+    </Sheet>
   )
 }

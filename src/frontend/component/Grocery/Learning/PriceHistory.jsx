@@ -7,7 +7,7 @@ import { usePriceTrend } from '../../../hooks/useGroceryHistory.js'
 import { useGroceryItem } from '../../../hooks/useGroceryPlan.js'
 import { LineChart } from '../../Charts/LineChart.jsx'
 import { AfterPaint, Card, Column, Hero, List, ListRow, Notice, Screen } from '../../Common/index.js'
-import { DeadEnd } from '../Parts/DeadEnd.jsx'
+import { ListDeadEnd } from '../Parts/ListDeadEnd.jsx'
 import { PriceChange } from '../Parts/PriceChange.jsx'
 
 const CHARTED = 12
@@ -30,7 +30,7 @@ const renderPurchase = ({ item: { day, store, unitPrice } }) =>
 
 export default function PriceHistory ({ route }) {
   const trend = usePriceTrend(useGroceryItem(route.params?.itemId))
-  if (!trend) return <DeadEnd screenTitle='Price history' title='No prices for this item' message='Enter what you pay for it while shopping.' />
+  if (!trend) return <ListDeadEnd screenTitle='Price history' title='No prices for this item' message='Enter what you pay for it while shopping.' />
 
   const { latest, purchases, change, cheapest } = trend
   const header = (

@@ -12,7 +12,7 @@ import { useGroceryActions } from '../../../hooks/useGroceryActions.js'
 import { useGroceryPlan } from '../../../hooks/useGroceryPlan.js'
 import { currentDay } from '../../../hooks/useToday.js'
 import { Hero, RecordForm, goTo, showUndoBar, useForm } from '../../Common/index.js'
-import { FinishedTrip } from '../Parts/DeadEnd.jsx'
+import { FinishedTrip } from '../Parts/ListDeadEnd.jsx'
 import { finishFields } from './finishFields.js'
 
 const SCHEMA = groceryPlanSchema.pick(['receiptTotal', 'shoppingDate'])

@@ -13,7 +13,7 @@ import { Button, EmptyState, FilterSheet, IconButton, List, Screen, goTo } from 
 import { hideUndoBar } from '../../Common/UndoBar.jsx'
 import { PaidSheet } from '../Dialogs/PaidSheet.jsx'
 import { CategoryHeading } from '../Parts/CategoryHeading.jsx'
-import { FinishedTrip } from '../Parts/DeadEnd.jsx'
+import { FinishedTrip } from '../Parts/ListDeadEnd.jsx'
 import { ShopBar } from './ShopBar.jsx'
 import { ShopRow } from './ShopRow.jsx'
 import { useShopRows } from './useShopRows.js'

@@ -14,7 +14,7 @@ const THEME_OPTIONS = [{ value: 'system', label: 'Same as phone' }, { value: 'li
 
 const LinkRow = ({ to, ...row }) => <ListRow endIcon={icons.next} onPress={() => goTo(to)} {...row} />
 
-export default function SettingsScreen () {
+export default function Settings () {
   const { user } = useSession()
   const { profile, updateProfile } = useProfile()
   const { settings: lock } = useLock()

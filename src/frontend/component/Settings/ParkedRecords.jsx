@@ -27,7 +27,7 @@ function ParkedCard ({ entry, onDiscard }) {
   )
 }
 
-export default function ParkedRecordsScreen () {
+export default function ParkedRecords () {
   const { entries, sendAgain, discard } = useParkedRecords()
   const [discarding, setDiscarding] = useState(null)
   const any = entries.length > 0

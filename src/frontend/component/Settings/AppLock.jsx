@@ -27,7 +27,7 @@ function LockChoices ({ onAsk }) {
   )
 }
 
-export default function AppLockScreen () {
+export default function AppLock () {
   const { settings, unlock, remove, allowFingerprint } = useLock()
   // The change that waits for the present PIN, since the app may have been left open.
   const [asked, setAsked] = useState(null)

@@ -1,0 +1,2 @@
+/** `{ value: label }` as the options of a choice. */
+export const optionsFrom = labels => Object.entries(labels).map(([value, label]) => ({ value, label }))

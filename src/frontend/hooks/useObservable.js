@@ -1,0 +1,3 @@
+import { useSyncExternalStore } from 'react'
+
+export const useObservable = observable => useSyncExternalStore(observable.subscribe, observable.get)
