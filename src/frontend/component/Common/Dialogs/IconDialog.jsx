@@ -32,20 +32,20 @@ function DialogBox ({ icon, tone, title, message, actions, children }) {
 }
 
 /** A dialog topped by an icon. It shows while it is rendered. Give its `actions` (Buttons) `grow`. */
-export function IconDialog ({ onClose, ...box }) {
-  return <Overlay label={box.title} onClose={onClose} justifyContent='center'><DialogBox {...box} /></Overlay>
+export function IconDialog ({ onClose, overAnyScreen, ...box }) {
+  return <Overlay label={box.title} onClose={onClose} overAnyScreen={overAnyScreen} justifyContent='center'><DialogBox {...box} /></Overlay>
 }
 
-/** Asks before an action. `danger` is for one that destroys something. */
+/** Asks before an action. `danger` is for one that destroys something. While `busy` it stays open, as closing would stop nothing. */
 export function ConfirmDialog ({ icon, danger, confirmLabel, cancelLabel = 'Cancel', busy, onConfirm, onClose, ...dialog }) {
   return (
     <IconDialog
       icon={icon ?? (danger ? icons.delete : icons.info)}
       tone={danger ? 'danger' : 'primary'}
-      onClose={onClose}
+      onClose={() => busy || onClose()}
       actions={
         <>
-          <Button grow kind='secondary' onPress={onClose}>{cancelLabel}</Button>
+          <Button grow kind='secondary' disabled={busy} onPress={onClose}>{cancelLabel}</Button>
           <Button grow kind={danger ? 'danger' : 'primary'} busy={busy} onPress={() => onConfirm()}>{confirmLabel}</Button>
         </>
       }

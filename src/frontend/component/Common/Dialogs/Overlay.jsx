@@ -1,3 +1,5 @@
+import { NavigationContext } from '@react-navigation/native'
+import { useCallback, useContext, useSyncExternalStore } from 'react'
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useIsCoveredByLock } from '../../../hooks/useLock.js'
@@ -8,13 +10,27 @@ const useStyles = themedStyles(({ colors }) => ({
   backdrop: { flex: 1, alignItems: 'center', backgroundColor: colors.backdrop }
 }))
 
-/** Dims the page, holds the focus, and closes on Back, Escape or a tap outside. */
-export function Overlay ({ label, onClose, justifyContent, children }) {
+/** True outside the navigator too, as on the sign-in screen. */
+function useIsOnOpenScreen () {
+  const navigation = useContext(NavigationContext)
+  const subscribe = useCallback(onChange => {
+    const stops = ['focus', 'blur'].map(event => navigation?.addListener(event, onChange))
+    return () => stops.forEach(stop => stop?.())
+  }, [navigation])
+  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true)
+}
+
+/**
+ * Dims the page, holds the focus, and closes on Back, Escape or a tap outside. A modal is drawn above everything,
+ * so it hides while the lock covers its screen or, unless `overAnyScreen`, while another screen does.
+ */
+export function Overlay ({ label, onClose, justifyContent, overAnyScreen, children }) {
   const styles = useStyles()
   const { top } = useSafeAreaInsets()
-  const covered = useIsCoveredByLock()
+  const isLocked = useIsCoveredByLock()
+  const isInPlace = useIsOnOpenScreen() || overAnyScreen === true
   return (
-    <Modal visible={!covered} transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
+    <Modal visible={isInPlace && !isLocked} transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
       {/* It may have been opened from a navy header or card. */}
       <ThemeContext value={usePageTheme()}>
         <KeyboardAvoidingView behavior='padding' style={[styles.backdrop, { justifyContent, paddingTop: top }]}>

@@ -49,7 +49,7 @@ export function TextField ({ ref, label, hideLabel, hint, error, value = '', onC
           style={[styles.box, styles.text, (icon || prefix) && styles.afterPrefix, filled && styles.filledText, multiline && styles.longText, inputStyle]}
           {...input}
         />
-        {filled && <IconButton icon={icons.close} label={`Clear ${label}`} tone='onBar' tabIndex={-1} onPress={clear} />}
+        {filled && <IconButton icon={icons.close} label={`Clear ${label}`} tone='onBar' tabIndex={-1} disabled={input.readOnly} onPress={clear} />}
       </View>
     </FieldFrame>
   )

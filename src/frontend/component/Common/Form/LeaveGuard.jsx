@@ -15,6 +15,8 @@ export function LeaveGuard ({ form: { edited, settled } }) {
   return heldAction && (
     <ConfirmDialog
       danger
+      // Going to a tab also removes the screens under the open one.
+      overAnyScreen
       icon={icons.edit}
       title='Leave without saving?'
       message='What you typed here will be lost.'

@@ -2,7 +2,7 @@ import { useCallback, useMemo, useRef, useState } from 'react'
 import { findProblems } from '../../../../shared/records/fields.js'
 import { withKind } from './fieldKinds.js'
 
-const NO_ERRORS = {}
+const NO_REFUSAL = { problems: {} }
 
 function toEntries (fields, values) {
   const entries = { ...values }
@@ -30,6 +30,15 @@ function readEntries (fields, entries) {
   return { values, unreadable, shownFields }
 }
 
+const hasAny = problems => Object.values(problems).some(Boolean)
+
+/** A problem stands until its field changes or is hidden, also when another field did that. */
+function standingProblems (refusal, entries, shownFields) {
+  const isAmong = (fields, name) => fields.some(field => field.name === name)
+  const stands = name => entries[name] === refusal.entries[name] && isAmong(shownFields, name) === isAmong(refusal.shownFields, name)
+  return Object.fromEntries(Object.entries(refusal.problems).filter(([name]) => stands(name)))
+}
+
 /**
  * A form's state. What was typed stays as typed; `values` is its reading, with empty and hidden fields undefined.
  * - `fields`: a constant or memoised list of `{ name, kind, label, when?(values), follow?(value, values), ...props }`.
@@ -41,13 +50,14 @@ function readEntries (fields, entries) {
 export function useForm ({ fields: fieldList, initial = {}, schema, toData = values => values, check, onSave }) {
   const fields = useMemo(() => fieldList.map(withKind), [fieldList])
   const [entries, setEntries] = useState(() => toEntries(fields, initial))
-  const [errors, setErrors] = useState(NO_ERRORS)
+  const [refusal, setRefusal] = useState(NO_REFUSAL)
   const [edited, setEdited] = useState(false)
   const [saving, setSaving] = useState(false)
   // True once nothing typed is left to lose. A ref, since a save navigates away before the next render.
   const settled = useRef(false)
   const inputs = useRef({})
   const { values, unreadable, shownFields } = useMemo(() => readEntries(fields, entries), [fields, entries])
+  const errors = standingProblems(refusal, entries, shownFields)
 
   const change = useCallback(update => {
     settled.current = false
@@ -57,7 +67,7 @@ export function useForm ({ fields: fieldList, initial = {}, schema, toData = val
 
   const setValues = useCallback(patch => {
     change(current => ({ ...current, ...toEntries(fields, patch) }))
-    setErrors(NO_ERRORS)
+    setRefusal(NO_REFUSAL)
   }, [change, fields])
 
   const setEntry = useCallback((name, entry) => {
@@ -68,7 +78,6 @@ export function useForm ({ fields: fieldList, initial = {}, schema, toData = val
       const { values } = readEntries(fields, next)
       return { ...next, ...toEntries(fields, follow(values[name], values) ?? {}) }
     })
-    setErrors(current => (current[name] ? { ...current, [name]: undefined } : current))
   }, [change, fields])
 
   async function submit () {
@@ -76,7 +85,7 @@ export function useForm ({ fields: fieldList, initial = {}, schema, toData = val
     const data = toData(values)
     const invalid = { ...(schema && findProblems(schema, data)), ...unreadable }
     const problems = hasAny(invalid) ? invalid : { ...check?.(data, values) }
-    setErrors(hasAny(problems) ? problems : NO_ERRORS)
+    setRefusal({ problems, entries, shownFields })
     if (hasAny(problems)) return inputs.current[shownFields.find(({ name }) => problems[name])?.name]?.focus()
 
     settled.current = true
@@ -86,10 +95,11 @@ export function useForm ({ fields: fieldList, initial = {}, schema, toData = val
         setSaving(true)
         await pending
       }
-      setEdited(false)
+      // What was typed while the save was under way is still unsaved.
+      setEdited(!settled.current)
     } catch (error) {
       settled.current = false
-      setErrors({ '': error.message })
+      setRefusal({ problems: { '': error.message }, entries, shownFields })
     }
     setSaving(false)
   }
@@ -101,5 +111,3 @@ export function useForm ({ fields: fieldList, initial = {}, schema, toData = val
 
   return { shownFields, entries, values, errors, edited, saving, settled, inputs, setEntry, setValues, submit, release }
 }
-
-const hasAny = problems => Object.values(problems).some(Boolean)
