@@ -1,11 +1,12 @@
 import { readFileSync } from 'node:fs'
 import { extractText } from 'unpdf'
+import { debtData } from '../test/support/debtData.js'
 import { button, expect, field, test, text, todayOnPhone } from './support/test.js'
 
 const LENDER = '<b>A&B</b>'
 const debt = {
   collection: 'debts',
-  data: { lenderName: LENDER, type: 'online_app', originalAmount: 1200000, openingBalance: 1000000, monthlyRatePct: '3', minPayment: 100000, dueDay: 20, reminderOn: false, trackedSince: todayOnPhone() }
+  data: debtData({ lenderName: LENDER, type: 'online_app', originalAmount: 1200000, openingBalance: 1000000, monthlyRatePct: '3', trackedSince: todayOnPhone() })
 }
 
 async function startLetter (openPhone, template, options) {

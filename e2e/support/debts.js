@@ -1,4 +1,5 @@
 // A borrower's steps on the debt screens.
+import { debtData } from '../../test/support/debtData.js'
 import { button, choice, field, openTab } from './phone.js'
 
 /** The form's steps in order: a string is a choice to tap, and an object is fields to fill by their labels. */
@@ -46,19 +47,4 @@ export async function addCharge (page, lender, kind, amount) {
 /** A line of the history, by its first words. */
 export const historyRow = (page, words) => page.getByRole('button', { name: new RegExp(`^${words}.*Balance`) })
 
-export const storedDebt = (id, data) => ({
-  collection: 'debts',
-  id,
-  data: {
-    lenderName: id,
-    type: 'other',
-    originalAmount: 1_000_000,
-    openingBalance: data?.originalAmount ?? 1_000_000,
-    monthlyRatePct: '0',
-    minPayment: 100_000,
-    dueDay: 20,
-    reminderOn: false,
-    trackedSince: '2027-01-06',
-    ...data
-  }
-})
+export const storedDebt = (id, data) => ({ collection: 'debts', id, data: debtData({ lenderName: id, ...data }) })

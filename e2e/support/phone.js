@@ -1,7 +1,7 @@
 // Drives the real app in a phone-sized browser. The browser tests and the bench both use it.
 import { randomUUID } from 'node:crypto'
-import { manilaDayOf } from '../../src/shared/calendar.js'
 import { PROFILE_ID } from '../../src/shared/profile/records.js'
+import { manilaDayOf } from '../../test/support/manila.js'
 import { pushAll } from '../../test/support/records.js'
 
 const PHONE = { viewport: { width: 360, height: 740 }, hasTouch: true, isMobile: true, locale: 'en-PH', timezoneId: 'Asia/Manila' }
@@ -10,7 +10,7 @@ const PHONE = { viewport: { width: 360, height: 740 }, hasTouch: true, isMobile:
 export const todayOnPhone = () => manilaDayOf(Date.now())
 
 /** Stores records, each at least `{ collection, data }`, in an account as another phone would. */
-export async function pushRecords (server, name, records) {
+async function pushRecords (server, name, records) {
   const whole = records.map(record => ({ id: randomUUID(), updatedAt: new Date().toISOString(), writeId: randomUUID(), deleted: false, ...record }))
   await pushAll(await server.signIn(name), whole)
 }

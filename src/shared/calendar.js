@@ -3,7 +3,6 @@
 import moment from 'moment'
 
 const DAY_MS = 86_400_000
-const MANILA_OFFSET_MS = 8 * 3_600_000
 const DAY_SHAPE = /^(?:19|2\d)\d\d-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])$/
 
 const twoDigits = number => (number < 10 ? `0${number}` : `${number}`)
@@ -21,7 +20,6 @@ export const isDay = value =>
 
 /** The day that a moment (a Date, milliseconds or ISO text) falls on where the phone is. */
 export const dayOf = time => moment(time).format('YYYY-MM-DD')
-export const manilaDayOf = time => dayInUtc(new Date(time).getTime() + MANILA_OFFSET_MS)
 
 /** The 'HH:mm' of a moment where the phone is. */
 export const clockTimeOf = time => moment(time).format('HH:mm')

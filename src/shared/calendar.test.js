@@ -1,9 +1,8 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import fc from 'fast-check'
-import {
-  addDays, addMonths, dayInMonth, dayOf, dayReaderFor, daysBetween, formatDay, isDay, manilaDayOf, monthsBetween, weekdayOf
-} from './calendar.js'
+import { manilaDayOf } from '../../test/support/manila.js'
+import { addDays, addMonths, dayInMonth, dayOf, dayReaderFor, daysBetween, formatDay, isDay, monthsBetween, weekdayOf } from './calendar.js'
 
 test('a due day past the end of a month falls on its last day', () => {
   const dues = [0, 1, 2, 3, 13].map(count => dayInMonth(addMonths('2027-01', count), 31))

@@ -2,18 +2,9 @@ import Clipboard from '@react-native-clipboard/clipboard'
 import { screen } from '@testing-library/react-native'
 import { printToFileAsync } from 'expo-print'
 import { shareAsync } from 'expo-sharing'
+import { debtData } from '../support/debtData.js'
 import { open, press, renderApp, settle } from './support/app.jsx'
 
-jest.mock('expo-print', () => ({ printToFileAsync: jest.fn(async () => ({ uri: 'cache/printed.pdf' })) }))
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }))
-jest.mock('expo-file-system', () => {
-  class Entry {
-    constructor (...parts) { this.uri = parts.map(part => part.uri ?? part).join('/') }
-    create () {}
-    async move () {}
-  }
-  return { Directory: Entry, File: Entry, Paths: { document: 'documents' } }
-})
 jest.mock('expo-video', () => {
   const player = new (require('node:events'))()
   const stand = {
@@ -26,7 +17,7 @@ jest.mock('expo-video', () => {
 
 const debt = {
   collection: 'debts',
-  data: { lenderName: '<b>A&B</b>', type: 'other', originalAmount: 500000, openingBalance: 500000, monthlyRatePct: '0', minPayment: 50000, dueDay: 5, reminderOn: false, trackedSince: '2027-01-06' }
+  data: debtData({ lenderName: '<b>A&B</b>', originalAmount: 500000, minPayment: 50000, dueDay: 5 })
 }
 
 async function startProposal (answers) {

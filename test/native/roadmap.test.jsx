@@ -2,13 +2,12 @@ import { render, screen } from '@testing-library/react-native'
 import { Path } from 'react-native-svg'
 import { scaleOf } from '../../src/frontend/component/Charts/axis.js'
 import { Bars, Lines, Ring } from '../../src/frontend/component/Charts/drawing/index.js'
+import { debtData } from '../support/debtData.js'
 import { open, press, renderApp, settle, type } from './support/app.jsx'
-
-jest.mock('expo-video', () => ({}))
 
 const card = {
   collection: 'debts',
-  data: { lenderName: 'Card', type: 'bank_card', originalAmount: 1000000, openingBalance: 1000000, monthlyRatePct: '3', minPayment: 100000, dueDay: 20, reminderOn: false, trackedSince: '2027-01-06' }
+  data: debtData({ lenderName: 'Card', type: 'bank_card', monthlyRatePct: '3' })
 }
 
 beforeEach(() => jest.setSystemTime(new Date(2027, 0, 6, 9)))

@@ -2,8 +2,8 @@ import assert from 'node:assert/strict'
 import { randomUUID } from 'node:crypto'
 import { after, before, test } from 'node:test'
 import { run, sql } from '../../src/backend/db/statements.js'
-import { manilaDayOf } from '../../src/shared/calendar.js'
 import { asMember, idsOf, listen, newMember, newMembers, readOn, replyTarget } from '../support/forum.js'
+import { manilaDayOf } from '../support/manila.js'
 import { startTestServer } from '../support/server.js'
 
 const A_THREAD = { category: 'ask', title: 'Isa pang tanong', body: '' }

@@ -6,25 +6,14 @@ import { offeredAmount, paymentChanges } from '../../src/shared/debts/paying.js'
 import { debtCollections } from '../../src/shared/debts/records.js'
 import { findProblems } from '../../src/shared/records/fields.js'
 import { newPlanChanges } from '../../src/shared/roadmap/plan.js'
+import { debtData } from './debtData.js'
 
 export const pesos = amount => Math.round(amount * 100)
 
-export const debtRecord = fields => ({
-  id: 'debt',
-  lenderName: 'Lender',
-  type: 'other',
-  originalAmount: pesos(10_000),
-  openingBalance: fields?.originalAmount ?? pesos(10_000),
-  monthlyRatePct: '0',
-  minPayment: pesos(1000),
-  dueDay: 20,
-  reminderOn: false,
-  trackedSince: '2027-01-06',
-  ...fields
-})
+export const debtEntity = fields => ({ id: 'debt', ...debtData(fields) })
 
 export function openDebt (fields) {
-  const record = debtRecord(fields)
+  const record = debtEntity(fields)
   assert.equal(findProblems(debtCollections.debts.schema, record), null)
   let ids = 0
   const newId = () => `entry-${++ids}`

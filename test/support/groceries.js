@@ -7,7 +7,7 @@ import { groupByCategory } from '../../src/shared/grocery/listing.js'
 import { addLines, itemChange, itemsOf } from '../../src/shared/grocery/listChanges.js'
 import { planIdOf } from '../../src/shared/grocery/plans.js'
 import { readList } from '../../src/shared/grocery/typing/readList.js'
-import { debtRecord } from './debtBook.js'
+import { debtEntity } from './debtBook.js'
 import { createDisk } from './phone.js'
 
 export function shopperOn (store, today) {
@@ -28,7 +28,7 @@ export function shopperOn (store, today) {
     ticks: (period, name, fields) => store.commit([itemChange(shopper.item(period, name), { bought: true, ...fields })]),
     line: period => groceryLineFor(period, summaries()).amount,
     opensTab (id = 'tab') {
-      store.commit([{ collection: 'debts', id, data: debtRecord({ type: 'store_credit', originalAmount: 50_000, trackedSince: '2026-01-01' }) }])
+      store.commit([{ collection: 'debts', id, data: debtEntity({ type: 'store_credit', originalAmount: 50_000, trackedSince: '2026-01-01' }) }])
     },
     debt (id = 'tab') {
       const sources = LEDGER_COLLECTIONS.map(name => [name, store.groups(name, 'debtId').get(id) ?? []])

@@ -1,22 +1,13 @@
 import { randomUUID } from 'node:crypto'
 import { MAX_RECORDS_A_PUSH } from '../../src/shared/records/validate.js'
+import { debtData } from './debtData.js'
 
 export const stampAt = offsetMs => new Date(Date.now() + offsetMs).toISOString()
 
 const record = (collection, id, data, envelope) =>
   ({ collection, id, updatedAt: stampAt(0), writeId: randomUUID(), deleted: false, data, ...envelope })
 
-const DEBT = {
-  lenderName: 'Aling Nena',
-  type: 'store_credit',
-  originalAmount: 1_000_000,
-  openingBalance: 1_000_000,
-  monthlyRatePct: '3',
-  minPayment: 100_000,
-  dueDay: 15,
-  reminderOn: false,
-  trackedSince: '2027-01-06'
-}
+const DEBT = debtData({ lenderName: 'Aling Nena', type: 'store_credit', monthlyRatePct: '3', dueDay: 15 })
 
 export const debtRecord = (id, data, envelope) => record('debts', id, { ...DEBT, ...data }, envelope)
 

@@ -1,5 +1,5 @@
 import { tidyPseudonym } from '../../shared/forum/pseudonyms.js'
-import { profileSchema, reportSchema } from '../../shared/forum/schemas.js'
+import { forumProfileSchema, reportSchema } from '../../shared/forum/schemas.js'
 import { blockAuthor, listBlocks, unblock } from '../services/forum/blocks.js'
 import { countUnreadThreads } from '../services/forum/follows.js'
 import { findMembership, saveProfile } from '../services/forum/members.js'
@@ -14,7 +14,7 @@ export async function showMembership (req, res) {
 }
 
 export async function setProfile (req, res) {
-  const { pseudonym, avatarKey } = readBody(profileSchema, req)
+  const { pseudonym, avatarKey } = readBody(forumProfileSchema, req)
   res.json(await saveProfile(req.app.locals.db, req.user, { pseudonym: tidyPseudonym(pseudonym), avatarKey }))
 }
 

@@ -1,12 +1,10 @@
 import { COLLECTIONS } from '../../shared/records/collections.js'
-import { MAX_CLOCK_LEAD_MS, recordKey, supersedes } from '../../shared/records/merge.js'
+import { MAX_CLOCK_LEAD_MS, isFinalTombstone, isLive, recordKey, supersedes } from '../../shared/records/merge.js'
 
 const MAX_RECORDS_AN_ACCOUNT = 200_000
 const RESET_WRITES_REMEMBERED = 20
 const PARENT_COLLECTIONS = new Set(Object.values(COLLECTIONS).map(({ parent }) => parent?.collection))
 
-const isLive = record => record !== undefined && !record.deleted
-const isFinallyDeleted = record => record?.deleted === true && COLLECTIONS[record.collection].deleteIsFinal
 const couldBeAnId = id => id !== undefined && id.isWellFormed() && !id.includes('\0')
 
 /** `{ collection, id }` of the record whose final deletion takes this one with it, if there is one. */
@@ -50,7 +48,7 @@ export class SyncBatch {
 
     const parent = parentOf(incoming)
     const parentKey = parent && recordKey(parent)
-    if (isFinallyDeleted(this.#rows.get(parentKey)?.record)) {
+    if (isFinalTombstone(this.#rows.get(parentKey)?.record)) {
       return { outcome: 'stale', record: this.#deleteOrphan(incoming) }
     }
     if (isLive(incoming) && !isLive(current) && this.recordCount >= MAX_RECORDS_AN_ACCOUNT) {
@@ -94,6 +92,6 @@ export class SyncBatch {
     this.#rows.set(key, row)
     this.#changed.set(key, row)
     this.recordCount += Number(isLive(record)) - Number(isLive(before?.record))
-    if (isFinallyDeleted(record) && PARENT_COLLECTIONS.has(record.collection)) this.#newlyDeletedKeys.push(key)
+    if (isFinalTombstone(record) && PARENT_COLLECTIONS.has(record.collection)) this.#newlyDeletedKeys.push(key)
   }
 }

@@ -1,9 +1,9 @@
+import { CLOSE_CODES } from '../../shared/forum/constants.js'
+
 const HEARTBEAT_MS = 25_000
 const ANSWER_WITHIN_MS = 10_000
 const FIRST_RETRY_MS = 1000
 const LONGEST_RETRY_MS = 30_000
-const SIGN_IN_ENDED = 4401
-const SUSPENDED = 4403
 
 /**
  * Keeps the forum's WebSocket open until `close()`. `onEvent` gets the server's events, and two of our own:
@@ -61,9 +61,9 @@ export function openForumSocket ({ getUrl, onEvent, Socket = globalThis.WebSocke
   }
 
   function handleClose ({ code }) {
-    if (code !== SIGN_IN_ENDED && code !== SUSPENDED) return retry()
+    if (code !== CLOSE_CODES.signInEnded && code !== CLOSE_CODES.suspended) return retry()
     drop()
-    if (code === SUSPENDED) onEvent({ event: 'suspended' })
+    if (code === CLOSE_CODES.suspended) onEvent({ event: 'suspended' })
   }
 
   async function connect () {

@@ -3,6 +3,7 @@ import { useEffect, useSyncExternalStore } from 'react'
 import { AppState } from 'react-native'
 import { createEventHandler } from '../helpers/forumEvents.js'
 import { openForumSocket } from '../helpers/forumSocket.js'
+import { watchAppState } from '../platform/appState.js'
 import { useApi } from './useApi.js'
 import { useForumProfile } from './useForumProfile.js'
 import { useOnline } from './useOnline.js'
@@ -23,11 +24,6 @@ function holdSocket (client, api) {
     connections.delete(client)
   }
   return { watch: connection.socket.watch, release }
-}
-
-function watchAppState (listener) {
-  const subscription = AppState.addEventListener('change', listener)
-  return () => subscription.remove()
 }
 
 /** Keeps the forum's cache live while the screen is mounted, online and in front, with a thread's events if one is named. */

@@ -1,8 +1,9 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query'
-import { useMemo } from 'react'
 import { LONGEST_LENDER_NAME } from '../../shared/lenders/entry.js'
+import { cachedItems } from '../helpers/forumCache.js'
 import { useApi } from './useApi.js'
 import { useDebounced } from './useDebounced.js'
+import { defineActions } from './useForumActions.js'
 import { usePagedList } from './usePagedList.js'
 
 const SEARCHES = ['lenders', 'search']
@@ -24,28 +25,22 @@ export function useLenderSearch (typed, { listsAll = false } = {}) {
 export function useLender (lenderId) {
   const api = useApi()
   const client = useQueryClient()
-  const listed = () => client.getQueriesData({ queryKey: SEARCHES })
-    .flatMap(([, list]) => list?.pages.flatMap(page => page.items) ?? [])
-    .find(({ id }) => id === lenderId)
+  const listed = () => cachedItems(client, SEARCHES).find(({ id }) => id === lenderId)
   return useQuery({ queryKey: entryKey(lenderId), queryFn: () => api.get(lenderPath(lenderId)), placeholderData: listed, enabled: Boolean(lenderId) })
 }
 
 /** For moderators. */
-export function useLenderActions () {
-  const api = useApi()
-  const client = useQueryClient()
-  return useMemo(() => ({
-    async saveLender (lenderId, fields) {
-      const entry = await (lenderId ? api.put(lenderPath(lenderId), fields) : api.post('/lenders', fields))
-      client.setQueryData(entryKey(entry.id), entry)
-      client.resetQueries({ queryKey: SEARCHES })
-      return entry
-    },
+export const useLenderActions = defineActions((api, client) => ({
+  async saveLender (lenderId, fields) {
+    const entry = await (lenderId ? api.put(lenderPath(lenderId), fields) : api.post('/lenders', fields))
+    client.setQueryData(entryKey(entry.id), entry)
+    client.resetQueries({ queryKey: SEARCHES })
+    return entry
+  },
 
-    async removeLender (lenderId) {
-      await api.delete(lenderPath(lenderId))
-      client.resetQueries({ queryKey: SEARCHES })
-      client.invalidateQueries({ queryKey: entryKey(lenderId), refetchType: 'none' })
-    }
-  }), [api, client])
-}
+  async removeLender (lenderId) {
+    await api.delete(lenderPath(lenderId))
+    client.resetQueries({ queryKey: SEARCHES })
+    client.invalidateQueries({ queryKey: entryKey(lenderId), refetchType: 'none' })
+  }
+}))

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
-import { debtRecord, openDebt, pesos } from '../../../test/support/debtBook.js'
+import { debtEntity, openDebt, pesos } from '../../../test/support/debtBook.js'
 import { sumBy } from '../money.js'
 import { periodOf } from '../periods.js'
 import { deriveDebt } from './debt.js'
@@ -48,7 +48,7 @@ test('a surplus covers other overdue dues, never future ones', () => {
 
 test('payments that name no due take the oldest uncovered, or their own month before the debt was added', () => {
   const payments = ['2026-12-22', '2027-01-21', '2027-01-22'].map((paidOn, id) => ({ id: `${id}`, amount: pesos(1000), paidOn }))
-  const debt = deriveDebt(debtRecord(), { payments }, '2027-01-22')
+  const debt = deriveDebt(debtEntity(), { payments }, '2027-01-22')
   assert.deepEqual(debt.payments.map(({ dueOn, onTime }) => [dueOn, onTime]), [['2026-12-20', false], ['2027-01-20', false], ['2027-02-20', true]])
 })
 

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
-import { debtRecord, openDebt, pesos } from '../../../test/support/debtBook.js'
+import { debtEntity, openDebt, pesos } from '../../../test/support/debtBook.js'
 import { instalmentCount, trueCost } from './instalments.js'
 
 function addOnLoan (addOnPct, months) {
   const originalAmount = pesos(100_000 * (1 + addOnPct / 100 * months))
-  return debtRecord({ amountReceived: pesos(100_000), originalAmount, minPayment: Math.round(originalAmount / months), interestIncluded: true })
+  return debtEntity({ amountReceived: pesos(100_000), originalAmount, minPayment: Math.round(originalAmount / months), interestIncluded: true })
 }
 
 test("a 1.20% add-on rate over 12 to 36 months spans BPI's published 25.03% to 25.74% a year", () => {
@@ -20,13 +20,13 @@ test('2.95% add-on over three months is 4.36% on the diminishing balance', () =>
 
 test('a 15-day loan that pays out 4,000 of 5,000 costs 1.25² − 1 a month', () => {
   const schedule = { every: 'once', dueOn: '2027-01-21' }
-  const loan = debtRecord({ originalAmount: pesos(5000), amountReceived: pesos(4000), borrowedOn: '2027-01-06', schedule })
+  const loan = debtEntity({ originalAmount: pesos(5000), amountReceived: pesos(4000), borrowedOn: '2027-01-06', schedule })
   assert.deepEqual([trueCost(loan).cost, trueCost(loan).monthlyPct.toFixed(2)], [pesos(1000), '56.25'])
   assert.equal(trueCost({ ...loan, borrowedOn: undefined }), null)
 })
 
 test('a loan with no fees costs its own rate, and one that never ends has no figure', () => {
-  const loan = debtRecord({ monthlyRatePct: '3', amountReceived: pesos(10_000) })
+  const loan = debtEntity({ monthlyRatePct: '3', amountReceived: pesos(10_000) })
   assert.deepEqual([trueCost(loan).cost, trueCost(loan).monthlyPct.toFixed(2)], [pesos(2065.58), '3.00'])
   assert.equal(trueCost({ ...loan, monthlyRatePct: '30' }), null)
 })

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
-import { debtRecord, openDebt, pesos } from '../../../test/support/debtBook.js'
+import { debtEntity, openDebt, pesos } from '../../../test/support/debtBook.js'
 import { MAX_CENTAVOS } from '../money.js'
 import { interestOverrideChange } from './changes.js'
 import { balanceOn, deriveDebt, progressOf } from './debt.js'
@@ -39,7 +39,7 @@ test('a later charge reopens a paid debt, and the payment that cleared it earns 
 })
 
 test('a statement absorbs interest and whatever was recorded before it, whichever syncs first', () => {
-  const record = debtRecord({ monthlyRatePct: '3' })
+  const record = debtEntity({ monthlyRatePct: '3' })
   const payments = [{ id: 'p', amount: pesos(1000), paidOn: '2027-01-20', updatedAt: '2027-01-20T01:00:00.000Z' }]
   const statements = [{ id: 's', balance: pesos(9000), day: '2027-01-20', recordedAt: '2027-01-20T02:00:00.000Z' }]
   assert.equal(deriveDebt(record, { statements }, '2027-01-21').balance, pesos(9000))

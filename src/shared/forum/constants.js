@@ -31,3 +31,6 @@ export const LIMITS = {
   reportsPerDay: 30,
   reportsToHide: 3
 }
+
+/** Why the server closes a socket that must not reconnect. */
+export const CLOSE_CODES = { signInEnded: 4401, suspended: 4403 }

@@ -24,7 +24,7 @@ const title = publicText({ ...LIMITS.title, whenShort: `Write a title of at leas
 const threadBody = publicText({ min: 0, max: LIMITS.threadBody })
 const replyBody = publicText({ max: LIMITS.replyBody, whenShort: 'Write your reply first.' })
 
-export const profileSchema = shape({
+export const forumProfileSchema = shape({
   pseudonym: checkedBy(findPseudonymProblem).defined(),
   avatarKey: oneOf(AVATAR_KEYS)
 })

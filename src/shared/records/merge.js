@@ -6,6 +6,10 @@ export const MAX_CLOCK_LEAD_MS = 5 * 60_000
 
 export const recordKey = ({ collection, id }) => `${collection}/${id}`
 
+export const isLive = record => Boolean(record) && !record.deleted
+
+export const isFinalTombstone = record => Boolean(record?.deleted && COLLECTIONS[record.collection]?.deleteIsFinal)
+
 /** Whether `incoming` takes the place of `current`, which may be missing. Stamps are as `toISOString` writes them. */
 export function supersedes (incoming, current) {
   if (!current) return true

@@ -6,6 +6,9 @@ jest.mock('@react-native-async-storage/async-storage', () => require('@react-nat
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'))
 jest.mock('@react-native-clipboard/clipboard', () => require('@react-native-clipboard/clipboard/jest/clipboard-mock'))
 jest.mock('@bugsnag/expo', () => ({ start: jest.fn(), notify: jest.fn(), isStarted: () => false }))
+jest.mock('expo-file-system', () => require('./fileSystem.js'))
+jest.mock('expo-print', () => ({ printToFileAsync: jest.fn(async () => ({ uri: 'cache/printed.pdf' })) }))
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }))
 jest.mock('expo-video', () => ({}))
 jest.mock('expo-crypto', () => ({ ...jest.requireActual('expo-crypto'), randomUUID: require('node:crypto').randomUUID }))
 

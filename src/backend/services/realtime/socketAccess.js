@@ -1,8 +1,6 @@
+import { CLOSE_CODES } from '../../../shared/forum/constants.js'
 import { rowsOf, sql } from '../../db/statements.js'
 import { findMembership } from '../forum/members.js'
-
-const SIGN_IN_ENDED = 4401
-const SUSPENDED = 4403
 
 /** `{ user }` for a request that may open a socket, else `{ status }`. */
 export async function admit ({ db, signIns }, request) {
@@ -24,8 +22,8 @@ export async function recheck (db, clients) {
   const accounts = new Map(rows.map(row => [row.id, row]))
   for (const { socket, user } of clients) {
     const account = accounts.get(user.id)
-    if (account?.sign_in_version !== user.signInVersion) socket.close(SIGN_IN_ENDED)
-    else if (account.suspension_reason) socket.close(SUSPENDED)
+    if (account?.sign_in_version !== user.signInVersion) socket.close(CLOSE_CODES.signInEnded)
+    else if (account.suspension_reason) socket.close(CLOSE_CODES.suspended)
     else user.isModerator = account.is_moderator
   }
 }

@@ -1,8 +1,8 @@
 // Turns the changes of one action into stamped, checked entries. Nothing here alters the store.
-import { recordKey } from '../../../shared/records/merge.js'
+import { isFinalTombstone, recordKey } from '../../../shared/records/merge.js'
 import { isAutomatic, nextStamp } from '../../../shared/records/stamps.js'
 import { checkRecord } from '../../../shared/records/validate.js'
-import { childrenOf, isFinalTombstone, isOrphan } from './family.js'
+import { childrenOf, isOrphan } from './family.js'
 
 const ALREADY_DELETED = 'This was deleted, perhaps on another phone, so it cannot be changed.'
 

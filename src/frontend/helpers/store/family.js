@@ -1,5 +1,6 @@
 // Which records go with which, from the `parent` and `deleteIsFinal` of each collection.
 import { COLLECTIONS } from '../../../shared/records/collections.js'
+import { isFinalTombstone } from '../../../shared/records/merge.js'
 
 export const childCollectionsOf = parentCollection => Object.entries(COLLECTIONS)
   .filter(([, { parent }]) => parent?.collection === parentCollection)
@@ -11,8 +12,6 @@ export const recordsPointingAt = (memory, id, { collection, field }) =>
 
 export const childrenOf = (memory, { collection, id }) =>
   childCollectionsOf(collection).flatMap(link => recordsPointingAt(memory, id, link))
-
-export const isFinalTombstone = entry => Boolean(entry?.deleted && COLLECTIONS[entry.collection]?.deleteIsFinal)
 
 /** Whether a live record's parent is deleted for good. `find` gives the entry of a `{ collection, id }`. */
 export function isOrphan (find, { collection, deleted, data }) {

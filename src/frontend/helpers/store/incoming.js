@@ -1,6 +1,6 @@
 // What the server's answers do to the phone's entries. Each function returns the entries to keep.
-import { supersedes } from '../../../shared/records/merge.js'
-import { childrenOf, isFinalTombstone, isOrphan } from './family.js'
+import { isFinalTombstone, supersedes } from '../../../shared/records/merge.js'
+import { childrenOf, isOrphan } from './family.js'
 import { isMarked, withoutMarks } from './rows.js'
 
 function replaces (record, held) {

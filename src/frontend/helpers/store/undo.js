@@ -1,9 +1,9 @@
 import { COLLECTIONS } from '../../../shared/records/collections.js'
+import { isFinalTombstone, isLive } from '../../../shared/records/merge.js'
 import { isAutomatic } from '../../../shared/records/stamps.js'
-import { childCollectionsOf, isFinalTombstone, isOrphan, recordsPointingAt } from './family.js'
+import { childCollectionsOf, isOrphan, recordsPointingAt } from './family.js'
 
 const parentIdOf = ({ collection, data }) => data[COLLECTIONS[collection].parent?.field]
-const isLive = entry => Boolean(entry) && !entry.deleted
 const blanked = data => Object.fromEntries(Object.keys(data).map(field => [field, undefined]))
 
 /**

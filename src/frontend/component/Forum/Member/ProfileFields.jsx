@@ -1,7 +1,7 @@
 import { mdiDiceMultipleOutline } from '@mdi/js'
 import { hintsAtRealName } from '../../../../shared/forum/realName.js'
 import { offerPseudonym } from '../../../../shared/forum/pseudonyms.js'
-import { profileSchema } from '../../../../shared/forum/schemas.js'
+import { forumProfileSchema } from '../../../../shared/forum/schemas.js'
 import { useForumProfileActions, useRealNames } from '../../../hooks/useForumProfile.js'
 import { Button, Column, FormFields, Notice, Txt, useForm } from '../../Common/index.js'
 import { Avatar } from '../Avatars/Avatar.jsx'
@@ -14,7 +14,7 @@ const FIELDS = [
 
 export function useProfileForm (initial, onSaved) {
   const { saveProfile } = useForumProfileActions()
-  return useForm({ fields: FIELDS, initial, schema: profileSchema, onSave: profile => saveProfile(profile).then(onSaved) })
+  return useForm({ fields: FIELDS, initial, schema: forumProfileSchema, onSave: profile => saveProfile(profile).then(onSaved) })
 }
 
 /** The name and avatar, under a preview of how other members will see them. */

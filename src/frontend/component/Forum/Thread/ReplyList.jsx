@@ -24,7 +24,7 @@ export const ReplyList = memo(function ReplyList ({ ref, thread, reading, onPull
   }, [reached, scroller])
 
   const firstNewId = firstNew && replies.items.find(({ number }) => number >= firstNew)?.id
-  const drawReply = ({ item }) => (
+  const renderReply = ({ item }) => (
     <Column>
       {item.id === firstNewId && <Badge tone='in'>New since your last visit</Badge>}
       <ReplyCard reply={item} isAccepted={item.id === acceptedReply?.id} {...handlers} />
@@ -49,7 +49,7 @@ export const ReplyList = memo(function ReplyList ({ ref, thread, reading, onPull
       {...scroller.listProps}
       list={replies}
       header={header}
-      renderItem={drawReply}
+      renderItem={renderReply}
       initialNumToRender={(reached.index ?? 0) + 3}
       empty={replyCount === 0 && !thread.locked && !thread.hidden && <Txt tone='muted'>{thread.isMine ? 'Replies will show here as they come.' : 'A few kind words can help a lot.'}</Txt>}
       onPull={onPull}

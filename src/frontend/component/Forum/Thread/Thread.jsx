@@ -4,7 +4,7 @@ import { useDraftChange } from '../../../hooks/useForumDraft.js'
 import { useForumLive } from '../../../hooks/useForumLive.js'
 import { useForumProfile } from '../../../hooks/useForumProfile.js'
 import { useThreadActions } from '../../../hooks/useThreads.js'
-import { Button, EmptyState, IconButton, QueryState, Screen, goTo } from '../../Common/index.js'
+import { DeadEnd, IconButton, QueryState, Screen, goTo } from '../../Common/index.js'
 import { BLANK_REPLY, NewReplySheet, replyDraftName } from '../Composer/ReplySheet.jsx'
 import { PostMenu } from '../Dialogs/PostMenu.jsx'
 import { sayFailure } from '../feedback.js'
@@ -61,11 +61,14 @@ function LiveThread ({ threadId, askedFor }) {
   if (thread) return <OpenThread thread={thread} reading={reading} onPull={query.refetch} />
   if (query.error?.status === 404) {
     return (
-      <Screen title='Thread'>
-        <EmptyState icon={mdiEyeOffOutline} title='This thread is not here any more.' message='Its author deleted it, or it is hidden.'>
-          <Button kind='secondary' onPress={() => goTo('Forum')}>Back to the forum</Button>
-        </EmptyState>
-      </Screen>
+      <DeadEnd
+        screenTitle='Thread'
+        icon={mdiEyeOffOutline}
+        title='This thread is not here any more.'
+        message='Its author deleted it, or it is hidden.'
+        leaveLabel='Back to the forum'
+        onLeave={() => goTo('Forum')}
+      />
     )
   }
   return (
