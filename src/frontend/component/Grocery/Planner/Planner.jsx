@@ -1,4 +1,4 @@
-import { mdiBasketCheckOutline, mdiChartDonut } from '@mdi/js'
+import { mdiBasketCheckOutline, mdiChartBar } from '@mdi/js'
 import { useCallback, useMemo, useState } from 'react'
 import { groupByCategory, rowsOf } from '../../../../shared/grocery/listing.js'
 import { planIdOf } from '../../../../shared/grocery/plans.js'
@@ -55,7 +55,7 @@ export default function Planner ({ navigation, route }) {
 
   const headerActions = (
     <>
-      <IconButton icon={mdiChartDonut} label='Spending and prices' onPress={() => goTo('GroceryInsights', { planId })} />
+      <IconButton icon={mdiChartBar} label='Spending and prices' onPress={() => goTo('GroceryInsights', { planId })} />
       <IconButton icon={icons.more} label='List options' onPress={() => setMenuOpen(true)} />
     </>
   )

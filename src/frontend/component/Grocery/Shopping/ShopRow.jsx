@@ -52,7 +52,8 @@ export const ShopRow = memo(function ShopRow (props) {
       <Checkbox label={`${item.name}, ${describeAmount(item)}`} checked={item.bought} disabled={isMoved} onChange={bought => handlers.tick(item, bought)} style={styles.tick}>
         <View style={styles.words}>
           <Txt variant='strong' tone={isSettled ? 'muted' : 'text'} style={item.bought && styles.struck}>{item.name}</Txt>
-          <Txt variant='small' tone='muted'>{describeLineBriefly({ ...item, paid: undefined })}</Txt>
+          {/* The estimate stays, to keep the row's size, and is struck out once the price paid replaces it. */}
+          <Txt variant='small' tone='muted' style={hasPricePaid(item) && styles.struck}>{describeLineBriefly({ ...item, paid: undefined })}</Txt>
         </View>
       </Checkbox>
       <Row gap='none' style={styles.controls}>
