@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react'
+import { memo, useMemo, useState } from 'react'
 import { isDay } from '../../../shared/calendar.js'
 import { periodHolds, periodOf } from '../../../shared/periods.js'
 import { useProfile } from '../../hooks/useProfile.js'
@@ -22,17 +22,17 @@ export function useShownPeriod (params) {
   const period = useMemo(() => periodOf(kind, chosenDay), [kind, chosenDay])
   const day = periodHolds(period, today) ? today : period.start
 
-  return {
+  return useMemo(() => ({
     period,
     // Where a new line starts, and what the other kind of period is found by.
     day,
     periodKind,
     showPeriod: next => setChoice({ params, kind: choice.kind, day: periodHolds(next, today) ? undefined : next.start }),
     showKind: next => setChoice({ params, kind: next, day: day === today ? undefined : day })
-  }
+  }), [period, day, periodKind, params, choice.kind, today])
 }
 
-export function PeriodPicker ({ shown: { period, periodKind, showPeriod, showKind } }) {
+export const PeriodPicker = memo(function PeriodPicker ({ shown: { period, periodKind, showPeriod, showKind } }) {
   const options = [periodKind, 'month'].map(value => ({ value, label: KIND_LABELS[value] }))
   return (
     <Column gap='xs'>
@@ -40,4 +40,4 @@ export function PeriodPicker ({ shown: { period, periodKind, showPeriod, showKin
       <PeriodStepper period={period} onChange={showPeriod} />
     </Column>
   )
-}
+})

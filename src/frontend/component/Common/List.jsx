@@ -13,7 +13,7 @@ export function List ({ contentContainerStyle, ...list }) {
       keyExtractor={idOf}
       initialNumToRender={6}
       maxToRenderPerBatch={4}
-      windowSize={5}
+      windowSize={3}
       keyboardShouldPersistTaps='handled'
       contentContainerStyle={[styles.content, contentContainerStyle]}
       {...list}

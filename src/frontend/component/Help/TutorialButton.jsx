@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { memo, useState } from 'react'
 import { icons } from '../../theme/icons.js'
 import { Button, IconButton } from '../Common/Button.jsx'
 import { IconDialog } from '../Common/Dialogs/IconDialog.jsx'
@@ -21,7 +21,7 @@ function Tutorial ({ steps, onClose }) {
   )
 }
 
-export function TutorialButton ({ tab }) {
+export const TutorialButton = memo(function TutorialButton ({ tab }) {
   const [open, setOpen] = useState(false)
   return (
     <>
@@ -29,4 +29,4 @@ export function TutorialButton ({ tab }) {
       {open && <Tutorial steps={TUTORIALS[tab]} onClose={() => setOpen(false)} />}
     </>
   )
-}
+})

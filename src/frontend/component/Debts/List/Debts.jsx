@@ -72,7 +72,7 @@ export default function Debts () {
 
   return (
     <Screen title='Debts' scroll={false} footer={footer}>
-      <List data={listed} renderItem={renderCard} initialNumToRender={2} maxToRenderPerBatch={2} windowSize={3} ListHeaderComponent={header} ListEmptyComponent={empty} ListFooterComponent={exportAll} />
+      <List data={listed} renderItem={renderCard} initialNumToRender={2} maxToRenderPerBatch={2} ListHeaderComponent={header} ListEmptyComponent={empty} ListFooterComponent={exportAll} />
       {choosing && <FilterSheet groups={VIEW_GROUPS} values={{ ...filters, order }} onChange={changeView} onClose={() => setChoosing(false)} />}
     </Screen>
   )
