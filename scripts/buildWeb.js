@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process'
 import { createHash } from 'node:crypto'
 import { existsSync, readFileSync, readdirSync, renameSync, rmSync, statSync, writeFileSync } from 'node:fs'
 import { createRequire } from 'node:module'
-import { join } from 'node:path'
+import { join, relative } from 'node:path'
 import { fileURLToPath } from 'node:url'
 import { promisify } from 'node:util'
 import { brotliCompress, constants, gzip } from 'node:zlib'
@@ -23,7 +23,7 @@ function filesUnder (path) {
 function fingerprintSources () {
   const hash = createHash('sha256')
   for (const file of SOURCES.flatMap(source => filesUnder(join(ROOT, source)))) {
-    if (!file.endsWith('.test.js')) hash.update(readFileSync(file))
+    if (!file.endsWith('.test.js')) hash.update(relative(ROOT, file)).update(readFileSync(file))
   }
   return hash.digest('hex')
 }

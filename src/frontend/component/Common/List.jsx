@@ -1,8 +1,17 @@
-import { FlatList, StyleSheet } from 'react-native'
+import { FlatList, StyleSheet, View } from 'react-native'
+import { ListCell } from '../../platform/ListCell'
 import { space } from '../../theme/sizes.js'
 
-const styles = StyleSheet.create({ content: { flexGrow: 1, gap: space.sm, padding: space.lg, paddingBottom: 72 } })
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, padding: space.lg, paddingBottom: 72 },
+  gap: { height: space.sm },
+  header: { paddingBottom: space.sm },
+  footer: { paddingTop: space.sm }
+})
 const idOf = item => item.id
+
+// Part of the row above it: a list whose edge falls between two rows cannot tell where to stop drawing.
+const Gap = () => <View style={styles.gap} />
 
 /** A FlatList with the page's padding that draws only what is near the screen. Use in a Screen with `scroll={false}`. */
 export function List ({ contentContainerStyle, ...list }) {
@@ -15,6 +24,10 @@ export function List ({ contentContainerStyle, ...list }) {
       maxToRenderPerBatch={4}
       windowSize={3}
       keyboardShouldPersistTaps='handled'
+      CellRendererComponent={ListCell}
+      ItemSeparatorComponent={Gap}
+      ListHeaderComponentStyle={styles.header}
+      ListFooterComponentStyle={styles.footer}
       contentContainerStyle={[styles.content, contentContainerStyle]}
       {...list}
     />

@@ -18,7 +18,7 @@ import { ShopBar } from './ShopBar.jsx'
 import { ShopRow } from './ShopRow.jsx'
 import { useShopRows } from './useShopRows.js'
 
-const styles = StyleSheet.create({ list: { gap: 6, padding: space.sm } })
+const styles = StyleSheet.create({ list: { padding: space.sm } })
 
 export default function Shopping ({ route }) {
   const plan = useGroceryPlan(route.params?.planId)
