@@ -3,7 +3,7 @@ import { centavos, day, flag, oneOf, recordId, shape, text, wholeNumber } from '
 
 export const EXPENSE_CATEGORIES = ['household', 'recurring', 'other']
 export const LINE_CATEGORIES = ['income', 'savings', ...EXPENSE_CATEGORIES]
-const LINE_REPEATS = ['once', ...PERIOD_KINDS]
+export const LINE_REPEATS = ['once', ...PERIOD_KINDS]
 
 const label = () => text(80)
 const amount = () => centavos(1)
