@@ -1,4 +1,6 @@
 // The words for a debt's stored values, shared by the screens and the exported history.
+import { formatDay } from '../calendar.js'
+
 export const TYPE_LABELS = {
   online_app: 'Loan app',
   bank_card: 'Credit card',
@@ -37,4 +39,10 @@ export const entryLabel = ({ kind, record }) => (kind === 'interest' && !record 
 export function timingLabel ({ kind, onTime }) {
   if (kind !== 'payment' || onTime === undefined) return ''
   return onTime ? 'On time' : 'Late'
+}
+
+/** Points out an entry that counts from an earlier day than the one on its record. */
+export function datedAheadLabel ({ kind, day, record }) {
+  const dated = kind === 'payment' ? record.paidOn : record?.day
+  return kind !== 'interest' && dated > day && `Dated ${formatDay(dated)}, which is still to come. Tap to correct it.`
 }

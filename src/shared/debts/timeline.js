@@ -1,4 +1,5 @@
 // The order in which a debt's stored entries reach its balance.
+import { dayOf } from '../calendar.js'
 import { compareText } from '../text.js'
 
 /** A record from another client may have no `recordedAt`. */
@@ -8,19 +9,29 @@ export const byRecording = (left, right) => compareText(recordedAtOf(left), reco
 
 const byPosting = (left, right) => compareText(left.postedOn, right.postedOn) || byRecording(left.record, right.record)
 
+/** No form takes a later day than today, so such an entry did happen, under a wrong clock. It counts from when it was stored. */
+function dayCounted (day, { updatedAt }, today) {
+  if (!(day > today)) return day
+  return updatedAt && dayOf(updatedAt) < today ? dayOf(updatedAt) : today
+}
+
 /**
  * Payments, adjustments and statements as `{ kind, day, postedOn, record }`, in posting order.
  * A statement sets the balance and so absorbs whatever is posted before it. An entry that it could not have known of,
  * recorded later but dated earlier, is therefore posted just after it. The opening balance acts the same way.
  */
-export function postingOrder ({ trackedSince }, { payments, adjustments, statements }) {
+export function postingOrder ({ trackedSince }, { payments, adjustments, statements }, today) {
   const sinceOpening = day => (day < trackedSince ? trackedSince : day)
   const matched = statements
-    .map(record => ({ kind: 'statement', day: record.day, postedOn: sinceOpening(record.day), record }))
+    .map(record => {
+      const day = dayCounted(record.day, record, today)
+      return { kind: 'statement', day, postedOn: sinceOpening(day), record }
+    })
     .sort(byPosting)
   const latestFirst = [...matched].reverse()
 
-  function post (kind, day, record) {
+  function post (kind, dated, record) {
+    const day = dayCounted(dated, record, today)
     if (record.alreadyCounted) return { kind, day, postedOn: day, record }
     const unaware = latestFirst.find(statement => statement.postedOn >= day && byRecording(statement.record, record) < 0)
     return { kind, day, postedOn: unaware?.postedOn ?? sinceOpening(day), record }
