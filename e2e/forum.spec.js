@@ -44,6 +44,19 @@ test('a taken name is refused, and the composer warns of a real name and offers 
   await expect(post(page, 'Ayoko nang mabuhay.')).toBeVisible()
 })
 
+test('a profile link blocks a reply, and what only may be an address earns a warning', async ({ openPhone, server }) => {
+  const member = await joinForum(server)
+  const thread = await member.ask()
+  const page = await openPhone({ name: member.name })
+  await openThread(page, thread)
+  await typeReply(page, 'PM m.me/juanexample o bunso at example.com')
+  await expect(text(page, 'Remove contact details.')).toBeVisible()
+  await button(page, 'Remove it').click()
+  await expect(text(page, 'If this leads to you')).toBeVisible()
+  await button(page, 'Post reply').click()
+  await expect(post(page, 'PM [removed] o bunso at example.com')).toBeVisible()
+})
+
 test('a reader who joins in order to reply is brought back to the thread', async ({ openPhone, server }) => {
   const thread = await (await joinForum(server)).ask()
   const page = await openPhone()

@@ -30,7 +30,28 @@ const BLOCKED = {
     'juan at gmail dot com', 'juan at gmail.com', 'juan at example dot com', 'juan＠example．com', 'juan@gmail', 'juan@example . com',
     'juan_88 at yahoo', 'email ko juan at example.com', 'niño@example.museum', 'j u a n @ g m a i l . c o m', 'juan@example,com',
     'email ko juan88 sa gmail'
+  ],
+  'addresses with a plain "at" and any domain': [
+    'juan at example.com', 'pm lang, MariaSantos at unknown-domain.com.ph', 'jdelacruz at example.net po', 'mary-jane at example.org', 'bunso88 at example.store',
+    'contact me at bunso at example.com', 'kontakin nyo ako sa bunso at example.com', 'bunso at examplemail.com', 'bunso at live.com', 'bunso at yahoo.co.uk'
+  ],
+  'links to a profile or chat': [
+    'add mo ako fb.com/juan.example', 'https://www.facebook.com/profile.php?id=100000000000123', 'm.facebook.com/juan.example/', 'FB.ME/JuanExample',
+    'https://web.facebook.com/share/1AbCdEf/', 'm.me/juanexample', '(t.me/juan_example)', 'https://t.me/+AbCdEf', 'wa.me/message/ABCDEF', 'wa.me/97150000012',
+    'chat.whatsapp.com/AbCdEf', 'viber://chat?number=%2B639170000123', 'https://invite.viber.com/?g2=AbCd', 'vb.me/juanexample', 'messenger.com/t/juanexample',
+    'instagram.com/juan.example', 'tiktok.com/@juanexample', 'vt.tiktok.com/ZSabc/', 'x.com/juanexample', 'youtube.com/@juanexample', 'signal.me/#eu/abc',
+    'fb dot com slash juanexample', 't . me / juanexample', 'fb(.)com/juanexample', 'ｔ．ｍｅ／juanexample', 'pm:m.me/helpful.juan'
   ]
+}
+
+const DOUBTFUL = {
+  'bunso at example.com': 'bunso at example.com',
+  'I spoke to Mark at example.com': 'Mark at example.com',
+  'telegram @juan_example po': '@juan_example',
+  'IG ko juan.example salamat': 'juan.example',
+  'fb ko: Juan Example': 'Juan Example',
+  'my Facebook name is Juan Example': 'Juan Example',
+  'sali kayo facebook.com/groups/123abc.': 'facebook.com/groups/123abc'
 }
 
 const ALLOWED = {
@@ -48,21 +69,40 @@ const ALLOWED = {
   'ordinary talk': [
     '5-6 ang inutangan ko, 15/30 ang sweldo', 'tumawag sa 1553 o 911', 'bayad at interes, dot com daw sila', 'file at privacy.gov.ph',
     'facebook at gmail ko', 'bili @ palengke. Mura doon', 'salamat @MatatagNarra42', 'loooooooooool', '1 2 3 4 5 6 7 8 9 10 11 12', '',
-    'punta sa sec.gov.ph at bsp.gov.ph', 'nag-email ako at gmail ang gamit nila', 'Salamat @Maya. Me too', 'nag-login sa gmail.com'
+    'punta sa sec.gov.ph at bsp.gov.ph', 'nag-email ako at gmail ang gamit nila', 'Salamat @Maya. Me too', 'nag-login sa gmail.com',
+    'utang at interes', 'si Juan at Maria', 'bigas @52.50/kilo', '@AteLola tama ka', 'bayad ni Juan at ako. Me too', 'until 8 p.m. Me/my wife will pay',
+    'pinost nila sa fb ko ang utang', 'my facebook is hacked', 'Messenger: puro banta', 'tinawagan ako sa viber at telegram'
+  ],
+  'sites that are nobody’s profile': [
+    'I complained at sec.gov.ph', 'look at cashalo.com', 'I borrowed at cashalo.com', 'nag-apply at cashalo.com', 'contact support at cashalo.com',
+    'reklamo kay Juan at sec.gov.ph', 'https://imessage.sec.gov.ph/report', 'nasa facebook.com sila', 'facebook.com/help/1234', 'facebook.com/tiktok.com',
+    'email Cashalo at cashalo.com', 'email SEC at sec.gov.ph', 'netflix.com/account', 'cashmart.me/loans', 'youtube.com/watch?v=abc'
   ]
 }
 
 for (const [kind, texts] of Object.entries(BLOCKED)) {
-  test(`finds ${kind}`, () => assert.deepEqual(texts.filter(text => findContactDetails(text).length !== 1), []))
+  test(`finds ${kind}`, () => assert.deepEqual(texts.filter(text => findContactDetails(text).sure.length !== 1), []))
 }
 
 for (const [kind, texts] of Object.entries(ALLOWED)) {
-  test(`lets ${kind} pass`, () => assert.deepEqual(texts.filter(text => findContactDetails(text).length > 0), []))
+  test(`lets ${kind} pass`, () => assert.deepEqual(texts.filter(text => Object.values(findContactDetails(text)).flat().length > 0), []))
 }
+
+test('what could be an address or ordinary words is pointed at, and not blocked', () => {
+  for (const [text, doubtful] of Object.entries(DOUBTFUL)) {
+    const { sure, possible } = findContactDetails(text)
+    assert.deepEqual([sure, possible.map(({ start, end }) => text.slice(start, end))], [[], [doubtful]], text)
+  }
+})
+
+test('a link is removed whole, and the sentence keeps its punctuation', () => {
+  const text = 'PM (https://www.facebook.com/juan.example?mibextid=AbC), o wa.me/639170000123.'
+  assert.equal(removeSpans(text, findContactDetails(text).sure), 'PM ([removed]), o [removed].')
+})
 
 test('points into the text as it was typed', () => {
   const text = 'ﬁrst 🌸 (02) 8000 0123, ０９１７\u200b000 0123 o Juan@Example.com.'
-  const spans = findContactDetails(text)
+  const spans = findContactDetails(text).sure
   assert.deepEqual(spans.map(({ start, end }) => text.slice(start, end)), ['(02) 8000 0123', '０９１７\u200b000 0123', 'Juan@Example.com'])
   assert.equal(removeSpans(text, spans), 'ﬁrst 🌸 [removed], [removed] o [removed].')
 })
@@ -72,15 +112,15 @@ test('finds any mobile number with any one separator, and removing it leaves a c
   const separator = fc.constantFrom('', ' ', '-', '.', ' - ', '*', '_', '~', '\u200b', '🙂')
   fc.assert(fc.property(number, separator, (digits, between) => {
     const text = `text mo ako ${[digits.slice(0, -7), digits.slice(-7, -4), digits.slice(-4)].join(between)} salamat`
-    assert.equal(removeSpans(text, findContactDetails(text)), 'text mo ako [removed] salamat')
+    assert.equal(removeSpans(text, findContactDetails(text).sure), 'text mo ako [removed] salamat')
   }), { seed: 5, numRuns: 500 })
 })
 
 test('gives ordered spans inside any text', () => {
-  const piece = fc.oneof(fc.string({ unit: 'binary' }), fc.constantFrom('0917', '0000123', '@', 'a.com', ' at ', '+'))
+  const piece = fc.oneof(fc.string({ unit: 'binary' }), fc.constantFrom('0917', '0000123', '@', 'a.com', ' at ', '+', 't.me/'))
   fc.assert(fc.property(fc.array(piece), pieces => {
     const text = pieces.join('')
-    const offsets = [0, ...findContactDetails(text).flatMap(({ start, end }) => [start, end]), text.length]
+    const offsets = [0, ...findContactDetails(text).sure.flatMap(({ start, end }) => [start, end]), text.length]
     assert.deepEqual(offsets, [...offsets].sort((left, right) => left - right))
   }), { seed: 5 })
 })

@@ -31,38 +31,31 @@ function Finding ({ tone, advice, text, spans, onRemove }) {
   )
 }
 
+/** The gravest thing that `text` gives away, or undefined. Only `danger` blocks the post. */
+function findExposure (text, realNames) {
+  const { sure, possible } = findContactDetails(text)
+  return [
+    { tone: 'danger', advice: 'Collectors and scammers could use this.', spans: sure },
+    { tone: 'warning', advice: 'This looks like your real name.', spans: findRealName(text, realNames) },
+    { tone: 'warning', advice: 'If this leads to you or someone you know, remove it.', spans: possible }
+  ].find(({ spans }) => spans.length > 0)
+}
+
 /** A field for words that strangers will read. While it is typed in, it looks for contact details and the member's real name. */
 export function GuardedField ({ value, onChange, error, longest, ...field }) {
   const realNames = useRealNames()
   const typed = useDeferredValue(value)
   const checked = typed.length > longest ? '' : typed
-  const contacts = useMemo(() => findContactDetails(checked), [checked])
-  const names = useMemo(() => findRealName(checked, realNames), [checked, realNames])
+  const exposure = useMemo(() => findExposure(checked, realNames), [checked, realNames])
 
   const count = value.length > longest * SHOW_COUNT_FROM && `${value.length} of ${longest} characters`
-  const liveError = value.length > longest ? `Too long: ${count}.` : contacts.length > 0 && CONTACT_MESSAGE
+  const liveError = value.length > longest ? `Too long: ${count}.` : exposure?.tone === 'danger' && CONTACT_MESSAGE
+  const removeExposure = () => onChange(removeSpans(value, findExposure(value, realNames)?.spans ?? []))
 
   return (
     <Column>
       <TextField value={value} onChange={onChange} hint={count} error={liveError || error} {...field} />
-      {contacts.length > 0 && (
-        <Finding
-          tone='danger'
-          advice='Collectors and scammers could use this.'
-          text={checked}
-          spans={contacts}
-          onRemove={() => onChange(removeSpans(value, findContactDetails(value)))}
-        />
-      )}
-      {contacts.length === 0 && names.length > 0 && (
-        <Finding
-          tone='warning'
-          advice='This looks like your real name.'
-          text={checked}
-          spans={names}
-          onRemove={() => onChange(removeSpans(value, findRealName(value, realNames)))}
-        />
-      )}
+      {exposure && <Finding {...exposure} text={checked} onRemove={removeExposure} />}
     </Column>
   )
 }
