@@ -1,24 +1,10 @@
-import { home, inDialog, openSettings, row, storedText } from './support/account.js'
-import { button, expect, field, figure, signIn, test, text } from './support/test.js'
-
-const PIN = '290417'
-
-async function tapPin (page, pin) {
-  for (const digit of pin) await button(page, digit).click()
-}
+import { home, inDialog, row, storedText } from './support/account.js'
+import { PIN, setPin, tapPin } from './support/lock.js'
+import { button, expect, field, signIn, test, text } from './support/test.js'
 
 async function openWithLock (openPhone) {
   const page = await openPhone({ now: Date.now(), profile: { fullName: 'Private Name' } })
-  await openSettings(page)
-  await row(page, 'App lock').click()
-  await button(page, 'Set a PIN').click()
-  await tapPin(page, PIN)
-  await page.keyboard.type(PIN)
-  await expect(text(page, 'Your recovery code')).toBeVisible()
-  const recoveryCode = await figure(page).last().textContent()
-  await button(page, 'I wrote it down').click()
-  await expect(row(page, 'Lock now')).toBeVisible()
-  return { page, recoveryCode }
+  return { page, recoveryCode: await setPin(page) }
 }
 
 const setVisibility = (page, state) => page.evaluate(value => {

@@ -1,5 +1,7 @@
 import { budgetLine } from '../test/support/budgetSources.js'
 import { debtRecord } from '../test/support/records.js'
+import { home } from './support/account.js'
+import { PIN, setPin, tapPin } from './support/lock.js'
 import { button, expect, field, keptOffline, test, text } from './support/test.js'
 
 const MORNING = '2027-01-06T07:50:00+08:00'
@@ -30,14 +32,32 @@ async function openAllowed (openPhone, options) {
   return page
 }
 
-/** No driver can tap the system's tray, so the service worker is handed the event that a tap raises. */
+/**
+ * No driver can tap the system's tray, so the service worker is handed the event that a tap raises. Only a real tap
+ * may open a window, so this gives back the address that the worker asked to open, if any.
+ */
 function tapReminder (page) {
   return page.context().serviceWorkers()[0].evaluate(async () => {
     const [notification] = await self.registration.getNotifications()
     const tap = new globalThis.NotificationEvent('notificationclick', { notification })
-    tap.waitUntil = work => work.catch(() => {})
-    self.dispatchEvent(tap)
+    self.clients.openWindow = address => address
+    return new Promise(resolve => {
+      tap.waitUntil = work => work.then(resolve, () => resolve())
+      self.dispatchEvent(tap)
+    })
   })
+}
+
+async function openWithReminderShown (openPhone, record) {
+  const page = await openAllowed(openPhone, { records: [record] })
+  await jumpTo(page, '2027-01-06T08:01:00')
+  await expect.poll(() => shownTitles(page)).toHaveLength(1)
+  return page
+}
+
+async function tapWithAppClosed (page) {
+  await page.goto('about:blank')
+  await page.goto(await tapReminder(page))
 }
 
 test('check 12: a due tomorrow is announced at the set time, again on the day, and a tap opens it', async ({ openPhone }) => {
@@ -73,9 +93,7 @@ test('opening three times after the set time shows nothing until tomorrow', asyn
 })
 
 test('a bill’s reminder opens the bill, and marking it paid stops the next', async ({ openPhone }) => {
-  const page = await openAllowed(openPhone, { records: [BILL_TOMORROW] })
-  await jumpTo(page, '2027-01-06T08:01:00')
-  await expect.poll(() => shownTitles(page)).toHaveLength(1)
+  const page = await openWithReminderShown(openPhone, BILL_TOMORROW)
   await tapReminder(page)
   await expect(text(page, '₱1,850.00, due Jan 7, 2027.')).toBeVisible()
   await button(page, 'Mark as paid').click()
@@ -87,10 +105,29 @@ test('a bill’s reminder opens the bill, and marking it paid stops the next', a
   expect(await shownTitles(page)).toEqual([])
 })
 
+test('tapped with the app closed, a debt’s reminder opens its payment, once', async ({ openPhone }) => {
+  const page = await openWithReminderShown(openPhone, DUE_TOMORROW)
+  await tapWithAppClosed(page)
+  await expect(field(page, 'Amount')).toHaveValue('1,000.00')
+  await button(page, 'Back').click()
+  await expect(home(page)).toBeVisible()
+  await page.reload()
+  await expect(home(page)).toBeVisible()
+})
+
+for (const [when, tap] of Object.entries({ closed: tapWithAppClosed, open: page => page.reload().then(() => tapReminder(page)) })) {
+  test(`tapped with a locked app ${when}, a bill’s reminder waits for the PIN`, async ({ openPhone }) => {
+    const page = await openWithReminderShown(openPhone, BILL_TOMORROW)
+    await setPin(page)
+    await tap(page)
+    await expect(text(page, 'Enter your PIN')).toBeVisible()
+    await tapPin(page, PIN)
+    await expect(text(page, '₱1,850.00, due Jan 7, 2027.')).toBeVisible()
+  })
+}
+
 test('signing out takes shown and pending reminders away', async ({ openPhone }) => {
-  const page = await openAllowed(openPhone, { records: [DUE_TOMORROW] })
-  await jumpTo(page, '2027-01-06T08:01:00')
-  await expect.poll(() => shownTitles(page)).toHaveLength(1)
+  const page = await openWithReminderShown(openPhone, DUE_TOMORROW)
   await button(page, 'Settings').first().click()
   await page.getByRole('button', { name: /^Sign out/ }).click()
   await button(page, 'Sign out').click()

@@ -64,6 +64,9 @@ export const clearReminders = () => inTurn(async () => {
   await Notifications.dismissAllNotificationsAsync()
 })
 
+/** A phone keeps the last tap by itself. */
+export function holdReminderTaps () {}
+
 /** Calls `onTap(due)` for each tapped reminder, the one that launched the app included. Returns its undoing. */
 export function listenForTaps (onTap) {
   const handle = response => {

@@ -15,15 +15,24 @@ export const openNotificationSettings = null
 
 let pending = []
 let timer
-const tapListeners = new Set()
+let tapListener = null
+let heldTap = null
 
-const announceTap = due => tapListeners.forEach(listener => listener(due))
+function announceTap (due) {
+  heldTap = tapListener ? null : due
+  tapListener?.(due)
+}
 
-// public/reminder-taps.js passes on the taps that the service worker receives.
-if (isSupported) {
+/** Takes the taps that public/reminder-taps.js passes on. One that comes while the app is loading or locked waits for it. */
+export function holdReminderTaps () {
+  if (!isSupported) return
   navigator.serviceWorker.addEventListener('message', ({ data }) => {
     if (data?.tappedDue) announceTap(data.tappedDue)
   })
+  const { due: kind, id, date } = Object.fromEntries(new URLSearchParams(location.hash.slice(1)))
+  if (!kind) return
+  history.replaceState(null, '', '/')
+  announceTap({ kind, id, date })
 }
 
 export async function readPermission () {
@@ -68,6 +77,7 @@ export async function replaceReminders (reminders) {
 
 export async function clearReminders () {
   pending = []
+  heldTap = null
   waitForNext()
   if (await readPermission() !== 'granted') return
   const registration = await navigator.serviceWorker.getRegistration()
@@ -75,6 +85,7 @@ export async function clearReminders () {
 }
 
 export function listenForTaps (onTap) {
-  tapListeners.add(onTap)
-  return () => tapListeners.delete(onTap)
+  tapListener = onTap
+  if (heldTap) announceTap(heldTap)
+  return () => { tapListener = null }
 }
