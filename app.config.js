@@ -7,10 +7,12 @@ const googleSignIn = iosClientId
   ? [['@react-native-google-signin/google-signin', { iosUrlScheme: iosClientId.split('.').reverse().join('.') }]]
   : []
 
-// Expo's template and the libraries behind expo-notifications ask for these: storage, overlays, push and launcher badges.
+// Expo's template, expo-screen-capture and the libraries behind expo-notifications ask for these: storage, photos, overlays,
+// push and launcher badges. DETECT_SCREEN_CAPTURE must stay: without it expo-screen-capture throws at start-up from Android 14.
 const UNUSED_PERMISSIONS = [
   'android.permission.READ_EXTERNAL_STORAGE',
   'android.permission.WRITE_EXTERNAL_STORAGE',
+  'android.permission.READ_MEDIA_IMAGES',
   'android.permission.SYSTEM_ALERT_WINDOW',
   'android.permission.READ_APP_BADGE',
   'com.google.android.c2dm.permission.RECEIVE',

@@ -1,8 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { GoogleSignin } from '@react-native-google-signin/google-signin'
-import { fireEvent, screen } from '@testing-library/react-native'
+import { fireEvent, render, screen } from '@testing-library/react-native'
 import { authenticateAsync } from 'expo-local-authentication'
+import { screenGuards } from 'expo-screen-capture'
 import { secrets } from 'expo-secure-store'
+import { Platform } from 'react-native'
+import App from '../../App.jsx'
 import { open, press, renderApp, settle } from './support/app.jsx'
 
 jest.mock('@react-native-google-signin/google-signin', () => ({
@@ -27,6 +30,14 @@ async function openPublicApp () {
 
 async function tapPin () {
   for (const digit of '290417') await press(digit)
+}
+
+async function setPin () {
+  await open('AppLock')
+  await press('Set a PIN')
+  await tapPin()
+  await tapPin()
+  await press('I wrote it down')
 }
 
 test('Google\'s ID token signs in, the access token stays in secure storage, and Skip is stored', async () => {
@@ -59,11 +70,7 @@ test('closing Google\'s chooser says nothing, and a failure shows the banner', a
 
 test('a fingerprint unlocks only once it is allowed, and never by the phone\'s passcode', async () => {
   await renderApp()
-  await open('AppLock')
-  await press('Set a PIN')
-  await tapPin()
-  await tapPin()
-  await press('I wrote it down')
+  await setPin()
   await press('Lock now')
   expect(authenticateAsync).not.toHaveBeenCalled()
   await tapPin()
@@ -76,4 +83,24 @@ test('a fingerprint unlocks only once it is allowed, and never by the phone\'s p
   await press('Use fingerprint')
   expect(screen.queryByText('Enter your PIN')).toBeNull()
   expect(authenticateAsync).toHaveBeenCalledWith(expect.objectContaining({ disableDeviceFallback: true }))
+})
+
+test('the app switcher gets no picture for as long as there is a PIN, also after a restart', async () => {
+  const guards = Platform.select({ android: ['secure'], ios: ['secure', 'blur'] })
+  await renderApp()
+  expect([...screenGuards]).toEqual([])
+  await setPin()
+  expect([...screenGuards]).toEqual(guards)
+
+  screen.unmount()
+  screenGuards.clear()
+  render(<App />)
+  await settle()
+  await tapPin()
+  expect([...screenGuards]).toEqual(guards)
+
+  await open('AppLock')
+  await press('Turn off the lock')
+  await tapPin()
+  expect([...screenGuards]).toEqual([])
 })

@@ -2,6 +2,7 @@ import { createContext, useContext, useEffect, useState } from 'react'
 import { fetchServerTime } from '../helpers/sync/syncOnce.js'
 import { watchAppState } from '../platform/appState.js'
 import { canUseFingerprint } from '../platform/fingerprint'
+import { hideFromAppSwitcher } from '../platform/screenPrivacy'
 import { useObservable } from './useObservable.js'
 import { useAccount } from './useSession.js'
 
@@ -37,6 +38,12 @@ export function useLockingWhenAway () {
       leftAt = null
     })
   }, [lock])
+}
+
+/** The phone takes its picture as the app leaves, before any screen could be redrawn, so this holds for as long as there is a PIN. */
+export function useHidingFromAppSwitcher () {
+  const hasPin = Boolean(useLock().settings)
+  useEffect(() => (hasPin ? hideFromAppSwitcher() : undefined), [hasPin])
 }
 
 /** The seconds until another guess is allowed, counting down. */

@@ -18,6 +18,17 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn() }
 }))
 
+jest.mock('expo-screen-capture', () => {
+  const screenGuards = new Set()
+  return {
+    screenGuards,
+    preventScreenCaptureAsync: async () => screenGuards.add('secure'),
+    allowScreenCaptureAsync: async () => screenGuards.delete('secure'),
+    enableAppSwitcherProtectionAsync: async () => screenGuards.add('blur'),
+    disableAppSwitcherProtectionAsync: async () => screenGuards.delete('blur')
+  }
+})
+
 jest.mock('expo-secure-store', () => {
   const secrets = new Map()
   return {

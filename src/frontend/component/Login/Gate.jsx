@@ -1,6 +1,6 @@
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { CoveredByLockContext, useLock, useLockingWhenAway } from '../../hooks/useLock.js'
+import { CoveredByLockContext, useHidingFromAppSwitcher, useLock, useLockingWhenAway } from '../../hooks/useLock.js'
 import { useIsNewAccount } from '../../hooks/useOnboarding.js'
 import { useSession } from '../../hooks/useSession.js'
 import { useHadChangesWaiting, useHasPulledOnce } from '../../hooks/useSync.js'
@@ -22,6 +22,7 @@ function BehindLock ({ children }) {
   const [wasOpen, setWasOpen] = useState(!locked)
   if (!locked && !wasOpen) setWasOpen(true)
   useLockingWhenAway()
+  useHidingFromAppSwitcher()
 
   return (
     <>

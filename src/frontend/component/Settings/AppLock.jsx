@@ -1,7 +1,8 @@
 import { mdiFormTextboxPassword, mdiLockOpenVariantOutline, mdiLockOutline } from '@mdi/js'
 import { useState } from 'react'
 import { useCanUseFingerprint, useLock } from '../../hooks/useLock.js'
-import { Button, Card, Hero, ListRow, Notice, Screen, SwitchField, showUndoBar } from '../Common/index.js'
+import { SCREEN_PRIVACY_NOTE } from '../../platform/screenPrivacy'
+import { Button, Card, Hero, ListRow, Notice, Screen, SwitchField, Txt, showUndoBar } from '../Common/index.js'
 import { PinCheck } from '../Login/Lock/PinCheck.jsx'
 import { PinSetup } from './PinSetup.jsx'
 
@@ -23,6 +24,7 @@ function LockChoices ({ onAsk }) {
         <ListRow icon={mdiFormTextboxPassword} title='Change PIN' onPress={() => onAsk('change')} />
         <ListRow icon={mdiLockOpenVariantOutline} title='Turn off the lock' onPress={() => onAsk('remove')} />
       </Card>
+      <Txt variant='small' tone='muted'>{SCREEN_PRIVACY_NOTE}</Txt>
     </>
   )
 }
