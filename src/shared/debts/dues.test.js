@@ -120,3 +120,18 @@ test('a row of daily dues does not pass for one sum that is due today, or all ov
   assert.deepEqual(wordsOn('2027-01-07'), ['From today', '8 daily dues, to Jan 14'])
   assert.deepEqual(wordsOn('2027-01-09'), ['2 days overdue', '8 daily dues, to Jan 14 · ₱200.00 is overdue'])
 })
+
+test('instalments agreed during an extension replace the extended one-off due', () => {
+  const once = { minPayment: 0, schedule: { every: 'once', dueOn: '2027-01-20' } }
+  const book = openDebt(once).on('2027-01-19').charge('extension', pesos(300), { dueOn: '2027-01-20', movedTo: '2027-02-03' })
+  book.on('2027-01-25').edit({ minPayment: pesos(1000), schedule: undefined, earlierTerms: [{ ...once, monthlyRatePct: '0', dueDay: 20, replacedOn: '2027-01-25' }] })
+  assert.deepEqual([book.debt.nextDue.day, book.debt.nextDue.left], ['2027-02-20', pesos(1000)])
+  assert.deepEqual(book.on('2027-02-10').debt.pastDues, [])
+})
+
+test('a due extended to the day that another was moved from takes its own payment', () => {
+  const book = openDebt()
+    .charge('extension', 0, { dueOn: '2027-02-20', movedTo: '2027-03-01' })
+    .charge('extension', 0, { dueOn: '2027-01-20', movedTo: '2027-02-20' })
+  assert.deepEqual([book.on('2027-02-18').pay().debt.nextDue.day, book.on('2027-02-21').debt.overdueAmount], ['2027-03-01', 0])
+})

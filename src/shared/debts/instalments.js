@@ -1,56 +1,52 @@
 // Loans with a fixed number of payments: how many are paid, and what the loan truly costs.
-import { daysBetween } from '../calendar.js'
+import { cached } from '../cached.js'
+import { addDays, daysBetween } from '../calendar.js'
 import { sumBy } from '../money.js'
-import { interestAt } from './rate.js'
-import { frequencyOf, instalmentOf, instalmentsPerMonth, isDueInFull, isSmallRemainder } from './terms.js'
+import { openingPosition, positionOf } from '../roadmap/position.js'
+import { MINIMUMS_ONLY, buildRoadmap, paymentsOf } from '../roadmap/roadmap.js'
+import { firstPayableDay, frequencyOf, instalmentOf, instalmentsPerMonth, isDueInFull } from './terms.js'
 
-const LONGEST_MONTHS = 360
 const DAYS_A_MONTH = 30
 
-/** The payments that clear a balance on these terms, each with its time in months, or null if they never do. */
-function paymentsToClear (balance, terms) {
-  const instalment = instalmentOf(terms)
-  const [count, months] = instalmentsPerMonth(terms)
-  const interestOn = interestAt(terms.monthlyRatePct)
-  const payments = []
-  let monthsCharged = 0
-  let owed = balance
-  while (owed > 0) {
-    const atMonth = (payments.length + 1) * months / count
-    if (atMonth > LONGEST_MONTHS || owed > Number.MAX_SAFE_INTEGER) return null
-    for (; monthsCharged + 1 <= atMonth; monthsCharged++) owed += Number(interestOn(BigInt(owed)))
-    const amount = isSmallRemainder(owed - instalment, instalment) ? owed : instalment
-    payments.push({ amount, atMonth })
-    owed -= amount
-  }
-  return payments
+/** The payments that clear a position on minimums alone, or null if they never do. */
+function paymentsToClear (position) {
+  const [course] = buildRoadmap([position], MINIMUMS_ONLY).courses
+  return course.freeOn ? paymentsOf(course) : null
+}
+
+/** The payments on `balance` if these terms had held from the start. With no date borrowed, that is the day it was added. */
+function paymentsFromStart (record, terms, balance) {
+  const start = record.borrowedOn ?? record.trackedSince
+  return paymentsToClear(openingPosition(terms, balance, start, firstPayableDay(record) || addDays(start, 1)))
 }
 
 const hasInstalments = terms => !isDueInFull(terms) && instalmentOf(terms) > 0
 
 /** `{ paid, total }` for an instalment loan, else null. A penalty never takes back a paid instalment. */
-export function instalmentCount (debt) {
+export const instalmentCount = cached(debt => {
   if (!hasInstalments(debt) || !(debt.interestIncluded || debt.type === 'bank_loan')) return null
-  const countFor = balance => paymentsToClear(balance, debt)?.length ?? Infinity
+  const countFor = balance => paymentsFromStart(debt, debt, balance)?.length ?? Infinity
   const total = countFor(debt.originalAmount)
   if (total < 2 || total === Infinity) return null
   if (debt.balance === 0) return { paid: total, total }
 
-  const beforeAdded = Math.max(0, total - countFor(debt.openingBalance))
-  const paid = Math.max(beforeAdded + debt.coveredDueCount, total - countFor(debt.balance))
+  const beforeAdded = debt.openingBalance < debt.originalAmount ? total - countFor(debt.openingBalance) : 0
+  const overdue = debt.unpaidDues.filter(({ state }) => state === 'overdue').length
+  const toCome = (paymentsToClear(positionOf(debt))?.length ?? Infinity) + Math.max(0, overdue - 1)
+  const paid = Math.max(beforeAdded + debt.coveredDueCount, total - toCome)
   return { paid: Math.min(paid, total - 1), total }
-}
+})
 
+/** `{ amount, atMonth }` for each payment on the first terms, timed in months from the start. */
 function agreedPayments (record) {
   const terms = record.earlierTerms?.[0] ?? record
-  if (hasInstalments(terms)) return paymentsToClear(record.originalAmount, terms)
-  if (frequencyOf(terms) !== 'once' || !record.borrowedOn) return null
-
-  const atMonth = daysBetween(record.borrowedOn, terms.schedule.dueOn) / DAYS_A_MONTH
-  const interestOn = interestAt(terms.monthlyRatePct)
-  let owed = BigInt(record.originalAmount)
-  for (let month = 0; month < Math.min(LONGEST_MONTHS, Math.max(1, Math.round(atMonth))); month++) owed += interestOn(owed)
-  return atMonth > 0 && owed <= Number.MAX_SAFE_INTEGER ? [{ amount: Number(owed), atMonth }] : null
+  const payments = () => paymentsFromStart(record, terms, record.originalAmount)
+  if (hasInstalments(terms)) {
+    const [count, months] = instalmentsPerMonth(terms)
+    return payments()?.map(({ amount }, index) => ({ amount, atMonth: (index + 1) * months / count }))
+  }
+  if (frequencyOf(terms) !== 'once' || !(record.borrowedOn < terms.schedule.dueOn)) return null
+  return payments().map(({ amount, day }) => ({ amount, atMonth: daysBetween(record.borrowedOn, day) / DAYS_A_MONTH }))
 }
 
 /** The monthly rate that discounts the payments to the amount received, by bisection. It is shown, never charged. */

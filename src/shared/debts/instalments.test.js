@@ -38,3 +38,14 @@ test('instalments count those paid before the debt was added, and a penalty take
   assert.deepEqual(instalmentCount(book.charge('penalty', pesos(500)).debt), { paid: 3, total: 6 })
   assert.equal(instalmentCount(openDebt({ type: 'bank_card' }).debt), null)
 })
+
+test('the true cost and the count of instalments are what the ledger comes to, on every schedule', () => {
+  const schedules = [{ every: 'day', amount: pesos(100) }, { every: 'week', weekday: 6, amount: pesos(250) }, { every: 'halfMonth', secondDay: 5, amount: pesos(600) }]
+  for (const schedule of [undefined, ...schedules, { every: 'once', dueOn: '2027-02-20' }]) {
+    const book = openDebt({ type: 'bank_loan', monthlyRatePct: '3', amountReceived: pesos(9500), borrowedOn: '2027-01-06', schedule })
+    const counts = []
+    while (book.debt.balance > 0) counts.push(instalmentCount(book.on(book.debt.nextDue.day).pay().debt))
+    assert.equal(trueCost(book.debt.record).repaid, book.debt.totals.paid)
+    if (counts.length > 1) assert.deepEqual(counts, counts.map((_, index) => ({ paid: index + 1, total: counts.length })))
+  }
+})

@@ -12,17 +12,22 @@ const highestRateFirst = (left, right) =>
 const ORDER_BY_STRATEGY = { snowball: smallestBalanceFirst, avalanche: highestRateFirst }
 export const STRATEGIES = Object.keys(ORDER_BY_STRATEGY)
 
-/** Adds a month's interest to a debt and pays what is due on it. Returns the part of its minimum that is left over. */
-function payWhatIsDue ({ debt, schedule, interestOn }) {
-  const before = schedule[schedule.length - 1]
-  const known = before ? undefined : debt.firstMonth
-  const balance = before ? before.balance : debt.balance
-  const interest = known ? known.interest : Number(interestOn(BigInt(balance)))
-  const owed = balance + interest
-  const due = known ? known.due : debt.minPayment
-  const payment = debt.dueOnce ? owed : Math.min(due, owed)
-  schedule.push({ interest, payment, extra: 0, balance: owed - payment })
-  return debt.dueOnce ? 0 : Math.min(due - payment, debt.minPayment)
+/** The plain month: interest, then the minimum. `unused` is the part of the minimum that is left over. */
+function monthlyPayer ({ monthlyRatePct, minPayment, dueOnce }) {
+  const interestOn = interestAt(monthlyRatePct)
+  return balance => {
+    const interest = Number(interestOn(BigInt(balance)))
+    const owed = balance + interest
+    const payment = dueOnce ? owed : Math.min(minPayment, owed)
+    return { interest, payment, extra: 0, balance: owed - payment, unused: minPayment - payment }
+  }
+}
+
+/** Starts a debt's next month, and returns what its dues leave for other debts. */
+function payWhatIsDue ({ debt, schedule, payMonth }) {
+  const row = payMonth((schedule[schedule.length - 1] ?? debt).balance, schedule.length)
+  schedule.push(row)
+  return debt.dueOnce ? 0 : row.unused
 }
 
 function pay (row, amount) {
@@ -30,9 +35,9 @@ function pay (row, amount) {
   row.balance -= amount
 }
 
-/** One month for the debts still open, which are in the strategy's order. Those in `paidIds` have had their payment. */
-function runMonth (open, beyondMinimums, paidIds = []) {
-  const isPaid = ({ debt }) => paidIds.includes(debt.id)
+/** One month for the debts still open, which are in the strategy's order. Some may have had their payment. */
+function runMonth (open, beyondMinimums, month) {
+  const isPaid = ({ monthsAhead }) => month <= monthsAhead
   let spare = Math.max(0, beyondMinimums + sumBy(open, course => (isPaid(course) ? 0 : payWhatIsDue(course))))
   for (const course of open) {
     // A debt that is still open after its payment took whatever came down the order.
@@ -42,10 +47,13 @@ function runMonth (open, beyondMinimums, paidIds = []) {
     }
     const { debt, schedule } = course
     const row = schedule[schedule.length - 1]
-    row.extra = Math.min(spare, row.balance)
+    row.extra = debt.dueOnce ? 0 : Math.min(spare, row.balance)
     pay(row, row.extra)
     spare -= row.extra
-    if (isSmallRemainder(row.balance, debt.minPayment)) pay(row, row.balance)
+    if (isSmallRemainder(row.balance, debt.instalment ?? debt.minPayment)) {
+      row.remainder = row.balance
+      pay(row, row.remainder)
+    }
   }
 }
 
@@ -77,28 +85,31 @@ function summarise (course) {
 /**
  * Pays debts down month by month. A debt is `{ id, balance, monthlyRatePct, minPayment }`, and may have
  * - `dueOnce`: it is paid whole in its first month, outside the monthly sum;
- * - `firstMonth: { interest, due }`: what is really still to fall and to pay in a month that is under way.
+ * - `payMonth(balance, index)` and `instalment`, from dueCalendar.js: its real dues in place of one minimum a month.
  * `lumpSum: { amount, month }` is one further payment, in a month counted from 1.
- * `underWay: { paidIds, spent }` says that month 1 has begun: those debts have had their payment and start in month 2,
- * and `spent` went to debts that it cleared.
+ * `underWay: { startedWith, monthsAhead, spent }` carries a plan on. By id, it has the balances that fixed the order and
+ * how many months' payments a debt has already had. `spent` is what debts since cleared took of each month's sum.
  *
  * Figures are null for what is not cleared within 360 months. Each debt's `schedule` has a
  * `{ interest, payment, extra, balance }` a month, where `extra` is the part sent down the order.
+ * The last also has the small `remainder` that it settles.
  */
-export function projectPayoff ({ debts, strategy, extraMonthly = 0, lumpSum, underWay }) {
+export function projectPayoff ({ debts, strategy, extraMonthly = 0, lumpSum, underWay = {} }) {
   const inOrder = ORDER_BY_STRATEGY[strategy]
   if (!inOrder) throw new Error(`The strategy must be ${STRATEGIES.join(' or ')}, not "${strategy}".`)
 
-  const courses = debts.map(debt => ({ debt, schedule: [], interestOn: interestAt(debt.monthlyRatePct) }))
-  let open = courses.filter(isOpen).sort((left, right) => inOrder(left.debt, right.debt))
+  const { startedWith, monthsAhead, spent } = underWay
+  const courses = debts.map(debt =>
+    ({ debt, schedule: [], payMonth: debt.payMonth ?? monthlyPayer(debt), monthsAhead: monthsAhead?.[debt.id] ?? 0 }))
+  const atStart = ({ debt }) => ({ ...debt, balance: startedWith?.[debt.id] ?? debt.balance })
+  let open = courses.filter(isOpen).sort((left, right) => inOrder(atStart(left), atStart(right)))
   const monthlySum = extraMonthly + recurringMinimums(open)
 
   let months = 0
   while (open.length > 0 && months < LONGEST_PROJECTION) {
     months += 1
     const oneOff = lumpSum?.month === months ? lumpSum.amount : 0
-    const { paidIds, spent = 0 } = (months === 1 && underWay) || {}
-    runMonth(open, monthlySum - recurringMinimums(open) + oneOff - spent, paidIds)
+    runMonth(open, monthlySum - recurringMinimums(open) + oneOff - (spent?.[months - 1] ?? 0), months)
     open = open.filter(isOpen)
   }
 

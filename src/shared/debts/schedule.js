@@ -7,6 +7,9 @@ const END_OF_TIME = '2999-12-31'
 const latestOf = days => days.reduce((latest, day) => (day > latest ? day : latest), '')
 const byDay = (left, right) => compareText(left.day, right.day)
 
+/** New terms that start by a one-off due's day, even an extended one, take its place. */
+const stillStands = ({ day, replacedOn }) => !replacedOn || day < replacedOn
+
 /** One slot for each one-off date. A date that had passed when it was entered is due at once, not overdue. */
 function oneOffSlots (history, trackedSince) {
   const runs = []
@@ -16,7 +19,7 @@ function oneOffSlots (history, trackedSince) {
     if (history[index - 1]?.schedule?.dueOn === dueOn) runs.at(-1).replacedOn = terms.replacedOn
     else runs.push({ day: latestOf([dueOn, trackedSince, terms.since]), instalment: Infinity, once: true, replacedOn: terms.replacedOn })
   })
-  return runs.filter(({ day, replacedOn }) => !replacedOn || day < replacedOn)
+  return runs.filter(stillStands)
 }
 
 function recurringSlotsIn (month, history) {
@@ -68,7 +71,7 @@ export function scheduleOf (record, extensions) {
 
   const monthsWithMoves = extensions.map(({ dueOn }) => monthOf(dueOn))
   const slotsAfterMoves = month =>
-    [...new Set([month, ...monthsWithMoves])].flatMap(unmovedSlotsIn).map(extended).filter(({ day }) => day.startsWith(month))
+    [...new Set([month, ...monthsWithMoves])].flatMap(unmovedSlotsIn).map(extended).filter(slot => slot.day.startsWith(month) && stillStands(slot))
   const slotsByMonth = new Map()
 
   /** A month's slots, those from before the debt was added included. */
@@ -87,6 +90,8 @@ export function scheduleOf (record, extensions) {
 
   /** The slot that a payment means by `day`, even after an extension or a new due day has moved it. */
   function slotNamed (day) {
+    const onThatDay = slotsIn(monthOf(day)).find(slot => slot.day === day)
+    if (onThatDay) return onThatDay
     const named = extended({ day, instalment: 0 }).day
     const inMonth = slotsIn(monthOf(named))
     const nearest = inMonth.find(slot => slot.day >= named) ?? inMonth.at(-1) ?? slotsFrom(named).next().value

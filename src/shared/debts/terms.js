@@ -1,12 +1,17 @@
 // Terms are a debt's rate and schedule. Each set is kept with the days on which it applied.
-import { addDays, dayInMonth, daysInMonth, formatDay, formatOrdinal, formatWeekday, weekdayOf } from '../calendar.js'
+import { addDays, addMonths, dayInMonth, daysInMonth, formatDay, formatOrdinal, formatWeekday, monthOf, weekdayOf } from '../calendar.js'
 import { formatMoney, scaleMoney } from '../money.js'
 
+const knownDays = new Map()
+
+/** Kept, since thirty years of a daily debt are ten thousand days and every such debt has the same ones. */
 function everyNthDay (month, first, step) {
-  const last = daysInMonth(month)
-  const days = []
-  for (let number = first; number <= last; number += step) days.push(dayInMonth(month, number))
-  return days
+  const key = `${month}/${first}/${step}`
+  if (!knownDays.has(key)) {
+    const length = Math.floor((daysInMonth(month) - first) / step) + 1
+    knownDays.set(key, Array.from({ length }, (_, index) => dayInMonth(month, first + index * step)))
+  }
+  return knownDays.get(key)
 }
 
 /** `perMonth` is a fraction: how many instalments make a month. */
@@ -18,7 +23,7 @@ const FREQUENCIES = {
   },
   halfMonth: {
     perMonth: [2, 1],
-    daysIn: (month, { dueDay, schedule }) => [dayInMonth(month, dueDay), dayInMonth(month, schedule.secondDay)],
+    daysIn: (month, { dueDay, schedule }) => [dayInMonth(month, dueDay), dayInMonth(month, schedule.secondDay)].sort(),
     describe: ({ dueDay, schedule }) => `every ${formatOrdinal(dueDay)} and ${formatOrdinal(schedule.secondDay)}`
   },
   week: {
@@ -43,6 +48,12 @@ export const isDueInFull = terms => frequencyOf(terms) === 'once' || terms.sched
 export const scheduledDaysIn = (month, terms) => FREQUENCIES[frequencyOf(terms)].daysIn(month, terms)
 export const instalmentsPerMonth = terms => FREQUENCIES[frequencyOf(terms)].perMonth
 export const monthlyEquivalent = (amount, every) => scaleMoney(amount, ...FREQUENCIES[every].perMonth)
+
+/** The first time after `day` that a day of the month comes round. */
+export function monthlyDayAfter (day, number) {
+  const thisMonth = dayInMonth(monthOf(day), number)
+  return thisMonth > day ? thisMonth : dayInMonth(addMonths(monthOf(day), 1), number)
+}
 
 /** What one due asks for, before it is capped at what is owed. */
 export const instalmentOf = terms => (isDueInFull(terms) ? Infinity : terms.schedule?.amount ?? terms.minPayment)

@@ -14,12 +14,16 @@ export function monthByMonth ({ courses, freeOn }, today) {
   const first = monthOf(today)
   const count = freeOn ? monthsBetween(first, freeOn) + 1 : MONTHS_SHOWN_WITHOUT_END
   const rows = Array.from({ length: count }, (_, index) => ({ month: addMonths(first, index), paid: 0, interest: 0 }))
-  for (const { payments } of courses) {
-    for (const { day, amount, interest } of payments) {
-      const row = rows[monthsBetween(first, day)]
-      if (!row) break
-      row.paid += amount
-      row.interest += interest
+  function add (name, day, amount) {
+    const row = rows[monthsBetween(first, day)]
+    if (row) row[name] += amount
+  }
+  for (const { catchUp, schedule } of courses) {
+    add('paid', today, catchUp)
+    for (const { dues: { days: [day] }, payment, interest, earlierInterest = [] } of schedule.slice(0, count)) {
+      add('paid', day, payment)
+      add('interest', day, interest - sumBy(earlierInterest, ({ amount }) => amount))
+      for (const charge of earlierInterest) add('interest', charge.day, charge.amount)
     }
   }
   let balance = sumBy(courses, ({ position }) => position.balance)

@@ -5,7 +5,7 @@ import { countedDebts, openDebts } from '../debts/debt.js'
 import { recordedAtOf } from '../debts/timeline.js'
 import { sumBy } from '../money.js'
 import { positionOf } from './position.js'
-import { buildRoadmap } from './roadmap.js'
+import { buildRoadmap, paymentsOf } from './roadmap.js'
 
 const MONTHS_AHEAD = 4
 
@@ -22,21 +22,22 @@ export function newPlanChanges (debts, { strategy, extraMonthly }, { id, now }) 
 
 const startOf = plan => plan.positions[0].day
 
-const frozenRoadmapOf = cached(plan => buildRoadmap(plan.positions, plan))
+export const frozenRoadmapOf = cached(plan => buildRoadmap(plan.positions, plan))
 
 /** A payment that the frozen balances did not yet hold, even one dated earlier and recorded late. */
-const cameAfter = (plan, { day, record }) =>
+export const cameAfter = (plan, { day, record }) =>
   !record.alreadyCounted && (day > startOf(plan) || recordedAtOf(record) >= plan.createdAt)
 
 const paidBy = (payments, lastDay) => sumBy(payments, ({ day, amount }) => (day <= lastDay ? amount : 0))
 
 /** Running totals at the start, at each month's end since, today, and at the next month ends of the plan. */
-export function planLine ({ startedOn, scheduled, paid, planned, actual }, today) {
+export function planLine ({ startedOn, courses, paid, planned, actual }, today) {
   const monthEnd = offset => dayInMonth(addMonths(monthOf(today), offset), 31)
+  const scheduled = courses.flatMap(course => paymentsOf(course, monthEnd(MONTHS_AHEAD)))
   const monthsSince = Math.max(0, monthsBetween(startedOn, today))
   const pastDays = Array.from({ length: monthsSince }, (_, index) => monthEnd(index - monthsSince))
   const daysAhead = Array.from({ length: MONTHS_AHEAD }, (_, index) => monthEnd(index))
-    .filter(day => scheduled.some(payment => monthOf(payment.day) >= monthOf(day)))
+    .filter(day => courses.some(({ freeOn }) => freeOn === null || monthOf(freeOn) >= monthOf(day)))
   return [
     { kind: 'opening', day: startedOn, planned: 0, actual: 0 },
     ...pastDays.map(day => ({ kind: 'past', day, planned: paidBy(scheduled, day), actual: paidBy(paid, day) })),
@@ -61,9 +62,8 @@ export function compareWithPlan (plan, allDebts, today) {
   if (courses.length === 0) return null
 
   const debts = courses.map(({ debtId }) => debtsById.get(debtId))
-  const scheduled = courses.flatMap(course => course.payments)
   const paid = debts.flatMap(({ payments }) => payments.filter(payment => cameAfter(plan, payment)))
-  const planned = paidBy(scheduled, addDays(today, -1))
+  const planned = sumBy(courses.flatMap(course => paymentsOf(course, addDays(today, -1))), ({ amount }) => amount)
   const actual = paidBy(paid, today)
 
   return {
@@ -71,7 +71,7 @@ export function compareWithPlan (plan, allDebts, today) {
     startedOn: startOf(plan),
     planned,
     actual,
-    scheduled,
+    courses,
     paid,
     leftOut: openDebts(allDebts).filter(debt => !debts.includes(debt)),
     dropped: plan.positions.length - courses.length

@@ -1,9 +1,11 @@
 import { STRATEGIES } from '../debts/projection.js'
 import { debtSchema } from '../debts/records.js'
-import { centavos, day, instant, oneOf, recordId, shape, wholeNumber } from '../records/fields.js'
+import { centavos, day, instant, listOf, oneOf, recordId, shape, wholeNumber } from '../records/fields.js'
 
 // Unpaid interest can carry a balance past the most that anyone may type.
 const derivedAmount = () => wholeNumber(0, Number.MAX_SAFE_INTEGER).required()
+
+const dueSchema = shape({ day: day().required(), left: derivedAmount() })
 
 const positionSchema = shape({
   planId: recordId().required(),
@@ -13,7 +15,11 @@ const positionSchema = shape({
   balance: derivedAmount(),
   overdue: derivedAmount(),
   ...debtSchema.pick(['monthlyRatePct', 'minPayment', 'dueDay', 'schedule']).fields,
-  firstDue: shape({ day: day().required(), left: derivedAmount(), interest: derivedAmount() }).required()
+  firstDue: dueSchema.required(),
+  unusualDues: listOf(dueSchema),
+  interestFrom: day(),
+  // Interest on these days still falls on amounts that were paid early.
+  paidEarly: listOf(shape({ day: day().required(), amount: derivedAmount() }))
 })
 
 // The whole schedule follows from the positions and the two choices, so freezing them freezes it.

@@ -10,12 +10,12 @@ import { balanceLine, monthByMonth } from './balanceLine.js'
 import { newPlanChanges } from './plan.js'
 import { positionOf } from './position.js'
 import { roadmapCollections } from './records.js'
-import { MINIMUMS_ONLY, buildRoadmap, firstMonthOf, monthAfterThirteenthPay, savingOver, shortfallAgainst } from './roadmap.js'
+import { MINIMUMS_ONLY, buildRoadmap, firstMonthOf, monthAfterThirteenthPay, paymentsOf, savingOver, shortfallAgainst } from './roadmap.js'
 import { describeEnd, describePayments, describeWait } from './wording.js'
 
 const roadmapOf = (books, choice) => buildRoadmap(books.map(({ debt }) => positionOf(debt)), { ...MINIMUMS_ONLY, ...choice })
 const courseOf = (book, choice) => roadmapOf([book], choice).courses[0]
-const endOf = ({ freeOn, payments }) => [freeOn, payments.at(-1).amount]
+const endOf = course => [course.freeOn, paymentsOf(course).at(-1).amount]
 const every = (every, amount, more) => ({ schedule: { every, amount, ...more }, minPayment: monthlyEquivalent(amount, every) })
 const card = fields => openDebt({ monthlyRatePct: '3', ...fields })
 const CARD_END = ['2027-12-20', 106_558]
@@ -33,12 +33,12 @@ test('keeping to the minimum never moves the end, on the due day, early or in pa
   assert.deepEqual(endOf(courseOf(book.pay())), CARD_END)
   assert.deepEqual(endOf(courseOf(book.on('2027-02-03').pay({ amount: pesos(400) }))), CARD_END)
   assert.deepEqual(endOf(courseOf(book.pay())), CARD_END)
-  assert.equal(courseOf(book).payments[0].day, '2027-03-20')
+  assert.equal(paymentsOf(courseOf(book))[0].day, '2027-03-20')
 })
 
 test('what is overdue is paid now, on top of the next due', () => {
   const course = courseOf(card().on('2027-01-25'))
-  assert.deepEqual(course.payments.slice(0, 2).map(({ day, amount }) => [day, amount]), [['2027-01-25', pesos(1000)], ['2027-02-20', pesos(1000)]])
+  assert.deepEqual(paymentsOf(course).slice(0, 2).map(({ day, amount }) => [day, amount]), [['2027-01-25', pesos(1000)], ['2027-02-20', pesos(1000)]])
   assert.equal(firstMonthOf(course).total, pesos(2000))
   assert.deepEqual(endOf(course), CARD_END)
 })
@@ -52,7 +52,7 @@ test('a 5-6 of ₱100 a day ends on its 120th day, and sooner with extra', () =>
 test('a weekly debt ends on its weekday and a twice-monthly one on a payday', () => {
   assert.deepEqual(endOf(courseOf(openDebt(every('week', pesos(500), { weekday: 6 })))), [addDays('2027-01-09', 19 * 7), pesos(500)])
   const payday = openDebt({ originalAmount: pesos(4000), dueDay: 15, ...every('halfMonth', pesos(1000), { secondDay: 30 }) })
-  assert.deepEqual(courseOf(payday).payments.map(({ day }) => day), ['2027-01-15', '2027-01-30', '2027-02-15', '2027-02-28'])
+  assert.deepEqual(paymentsOf(courseOf(payday)).map(({ day }) => day), ['2027-01-15', '2027-01-30', '2027-02-15', '2027-02-28'])
 })
 
 test('a one-off debt is paid on its own day, outside the monthly sum, or now once it is late', () => {
@@ -79,7 +79,7 @@ test('paying more, each month or from 13th-month pay, saves months and interest'
   const base = courseOf(book)
   assert.equal(savingOver(base, courseOf(book, { extraMonthly: pesos(500) })).months, 13)
   const bonus = courseOf(book, { lumpSum: { amount: pesos(5000), month: monthAfterThirteenthPay(base.position) } })
-  assert.equal(bonus.payments.find(({ extra }) => extra > 0).day, '2028-01-20')
+  assert.equal(paymentsOf(bonus).find(({ extra }) => extra > 0).day, '2028-01-20')
   assert.ok(savingOver(base, bonus).interest > 0)
 })
 
@@ -114,7 +114,9 @@ test('any mix of debts is paid exactly, on days from today on, and can be saved'
     const today = addDays('2027-01-06', days)
     const books = shapes.map(({ terms, paid, ...fields }, index) => openDebt({ id: `debt-${index}`, ...terms, ...fields }).on(today).pay({ amount: paid }))
     const roadmap = roadmapOf(books, { extraMonthly })
-    for (const { payments, position, freeOn, totalInterest } of roadmap.courses) {
+    for (const course of roadmap.courses) {
+      const { position, freeOn, totalInterest } = course
+      const payments = paymentsOf(course)
       assert.ok(payments.every(({ day, amount }, index) => amount >= 0 && day >= (payments[index - 1]?.day ?? today)))
       if (freeOn) assert.equal(sumBy(payments, payment => payment.amount), position.balance + totalInterest)
     }
@@ -129,4 +131,32 @@ test('a small remainder goes with the last weekly instalment, as the payment for
   const schedule = { every: 'week', weekday: 5, amount: pesos(300) }
   const book = openDebt({ originalAmount: pesos(2120), minPayment: monthlyEquivalent(schedule.amount, 'week'), schedule })
   assert.equal(describePayments(roadmapOf([book]).courses[0]), '7 payments, the last ₱320.00')
+})
+
+test('a small remainder goes with a late last payment too', () => {
+  assert.equal(describePayments(courseOf(card({ originalAmount: pesos(1030) }).on('2027-01-22'))), 'One payment of ₱1,060.90')
+})
+
+test('a debt that is all overdue still frees its minimum', () => {
+  const roadmap = roadmapOf([openDebt({ id: 'late', originalAmount: pesos(400), dueDay: 10 }).on('2027-01-11'), openDebt().on('2027-01-11')])
+  assert.deepEqual(roadmap.courses.map(course => firstMonthOf(course).total), [pesos(400), pesos(2000)])
+})
+
+test('a debt with no minimum is asked for its extra on its due day, until it is paid', () => {
+  const family = openDebt({ minPayment: 0 }).on('2027-01-20')
+  const nextDay = () => paymentsOf(courseOf(family, { extraMonthly: pesos(500) }))[0].day
+  assert.equal(nextDay(), '2027-01-20')
+  family.pay({ amount: pesos(500) })
+  assert.equal(nextDay(), '2027-02-20')
+})
+
+test('a daily debt that its real instalments clear is not called endless', () => {
+  const { freeOn, neverAtThisAmount } = courseOf(openDebt({ originalAmount: pesos(14_500), monthlyRatePct: '20', dueDay: 31, ...every('day', pesos(100)) }))
+  assert.deepEqual([freeOn !== null, neverAtThisAmount], [true, false])
+})
+
+test('late in a month, the coming month still counts a whole month of daily dues', () => {
+  const daily = openDebt({ trackedSince: '2027-01-30', ...every('day', pesos(100)) })
+  const once = openDebt({ id: 'once', trackedSince: '2027-01-30', minPayment: 0, schedule: { every: 'once', dueOn: '2027-02-10' } })
+  assert.deepEqual(shortfallAgainst(roadmapOf([daily, once]), pesos(5000), '2027-01-30'), { everyMonth: false, needed: pesos(13_000) })
 })

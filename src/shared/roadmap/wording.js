@@ -1,6 +1,7 @@
 import { dayOfMonth, daysBetween, formatMonth, monthOf, monthsBetween } from '../calendar.js'
 import { formatMoney } from '../money.js'
 import { countOf } from '../text.js'
+import { paymentsOf } from './roadmap.js'
 
 export const NEVER = 'never pays off at this amount'
 export const STRATEGY_NAMES = { snowball: 'Smallest balance first', avalanche: 'Highest rate first' }
@@ -33,8 +34,8 @@ export function describeSaving ({ months, interest }) {
 }
 
 /** "12 payments, the last ₱1,065.58", for a course that comes to an end. */
-export function describePayments ({ payments }) {
-  const amounts = payments.map(payment => payment.amount).filter(amount => amount > 0)
+export function describePayments (course) {
+  const amounts = paymentsOf(course).map(payment => payment.amount)
   const last = formatMoney(amounts.at(-1))
   return amounts.length === 1 ? `One payment of ${last}` : `${amounts.length} payments, the last ${last}`
 }

@@ -8,7 +8,7 @@ import { ExtraAmountField, useExtraAmount } from './ExtraAmountField.jsx'
 
 const WAYS = {
   monthly: { label: 'Each month', when: 'each month', choice: amount => ({ extraMonthly: amount }) },
-  once: { label: 'Once', when: 'with your next payment', choice: amount => ({ lumpSum: { amount, month: 1 } }) },
+  once: { label: 'Once', when: 'just once', choice: amount => ({ lumpSum: { amount, month: 1 } }) },
   thirteenth: {
     label: '13th month',
     when: 'from your 13th-month pay',

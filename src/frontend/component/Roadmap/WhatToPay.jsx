@@ -24,7 +24,7 @@ function LenderRow ({ debt, total, overdue, extra, dues }) {
       onPress={() => goTo('PaymentForm', { debtId: debt.id, amount })}
     >
       {overdue > 0 && <Txt variant='small' tone='danger'>{formatMoney(overdue)} is overdue</Txt>}
-      {extra > 0 && <Txt variant='small' tone='in'>Includes {formatMoney(extra)} extra</Txt>}
+      {extra > 0 && <Txt variant='small' tone='in'>Includes {formatMoney(extra)} extra{dues.length > 1 && ', with the last payment'}</Txt>}
     </ListRow>
   )
 }
@@ -42,7 +42,7 @@ export const WhatToPay = memo(function WhatToPay ({ open, roadmap }) {
   return (
     <Section title='What to pay each lender'>
       <Txt variant='small' tone='muted'>
-        A month of payments, from each debt’s next due: {formatMoney(sumBy(rows, row => row.total))} in all. Tap one to record it.
+        From each debt’s next due to the end of that month: {formatMoney(sumBy(rows, row => row.total))} in all. Tap one to record it.
       </Txt>
       <Card flush>
         <Paged items={rows} what='lenders'>{row => <LenderRow key={row.debt.id} {...row} />}</Paged>
