@@ -6,14 +6,14 @@ import { join, relative } from 'node:path'
 import { fileURLToPath } from 'node:url'
 import { promisify } from 'node:util'
 import { brotliCompress, constants, gzip } from 'node:zlib'
+import { PROJECT_DIR, WEB_DIR } from '../src/backend/config.js'
 
-const ROOT = fileURLToPath(new URL('..', import.meta.url))
-const BUILT = join(ROOT, 'dist/web')
-const UNFINISHED = join(ROOT, 'dist/unfinished')
-const STAMP = join(ROOT, 'dist/web.stamp')
+// Servers that start together each build in a folder of their own.
+const UNFINISHED = `${WEB_DIR}.unfinished-${process.pid}`
+const STAMP = `${WEB_DIR}.stamp`
 const SOURCES = [
-  'App.jsx', 'index.js', 'app.config.js', 'babel.config.cjs', 'metro.config.cjs', 'package.json',
-  'assets', 'plugins', 'public', 'src/frontend', 'src/shared'
+  'App.jsx', 'index.js', 'app.config.js', 'babel.config.cjs', 'metro.config.cjs', 'package.json', 'package-lock.json',
+  'assets', 'plugins', 'public', 'scripts/buildWeb.js', 'src/frontend', 'src/shared'
 ]
 
 function filesUnder (path) {
@@ -22,16 +22,20 @@ function filesUnder (path) {
 
 function fingerprintSources () {
   const hash = createHash('sha256')
-  for (const file of SOURCES.flatMap(source => filesUnder(join(ROOT, source)))) {
-    if (!file.endsWith('.test.js')) hash.update(relative(ROOT, file)).update(readFileSync(file))
+  // npm leaves the lock file out of a package.
+  const present = SOURCES.map(source => join(PROJECT_DIR, source)).filter(existsSync)
+  for (const file of present.flatMap(filesUnder)) {
+    if (!file.endsWith('.test.js')) hash.update(relative(PROJECT_DIR, file)).update(readFileSync(file))
   }
   return hash.digest('hex')
 }
 
+const isBuiltFrom = fingerprint => existsSync(WEB_DIR) && existsSync(STAMP) && readFileSync(STAMP, 'utf8') === fingerprint
+
 function exportApp () {
   const expo = createRequire(import.meta.url).resolve('expo/bin/cli')
   execFileSync(process.execPath, [expo, 'export', '--platform', 'web', '--output-dir', UNFINISHED], {
-    cwd: ROOT,
+    cwd: PROJECT_DIR,
     stdio: ['ignore', 'ignore', 'inherit'],
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' }
   })
@@ -65,18 +69,23 @@ async function compress (file) {
   writeFileSync(`${file}.br`, await promisify(brotliCompress)(content, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }))
 }
 
-/** Builds the browser app into dist/web, unless it was built from these very sources. */
+/** Builds the browser app into WEB_DIR, unless it was built from these very sources. */
 export async function buildWebIfStale () {
   const fingerprint = fingerprintSources()
-  if (existsSync(BUILT) && existsSync(STAMP) && readFileSync(STAMP, 'utf8') === fingerprint) return
+  if (isBuiltFrom(fingerprint)) return
 
   console.log('Building the app. The first build takes a minute or two.')
-  exportApp()
-  await addServiceWorker()
-  await Promise.all(filesUnder(UNFINISHED).filter(file => /\.(js|ttf)$/.test(file)).map(compress))
-  rmSync(BUILT, { recursive: true, force: true })
-  renameSync(UNFINISHED, BUILT)
-  writeFileSync(STAMP, fingerprint)
+  try {
+    exportApp()
+    await addServiceWorker()
+    await Promise.all(filesUnder(UNFINISHED).filter(file => /\.(js|ttf)$/.test(file)).map(compress))
+    if (isBuiltFrom(fingerprint)) return
+    rmSync(WEB_DIR, { recursive: true, force: true })
+    renameSync(UNFINISHED, WEB_DIR)
+    writeFileSync(STAMP, fingerprint)
+  } finally {
+    rmSync(UNFINISHED, { recursive: true, force: true })
+  }
 }
 
 if (process.argv[1] === fileURLToPath(import.meta.url)) await buildWebIfStale()

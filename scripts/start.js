@@ -1,21 +1,33 @@
 #!/usr/bin/env node
-// Takes a fresh clone to a running app. The later imports need what the earlier steps install.
+// Takes a fresh clone or a new install to a running app. The later imports need what the earlier steps install.
 import { installIfNeeded, isCheckout } from './install.js'
 
-async function prepareCheckout () {
-  installIfNeeded({ withDevTools: false })
+const USAGE = `Usage:
+  ahon                 Start in local mode, and print the link to open.
+  ahon --public        Start in public mode. See docs/deploying.md for its settings.
+  ahon admin COMMAND   Back up, restore, appoint a moderator or import lenders.`
+
+async function serve () {
   const { readProcessConfig } = await import('../src/backend/config.js')
   const { runProgram } = await import('../src/backend/errors.js')
   // A bad setting is reported now, not after the build.
   await runProgram(readProcessConfig)
   const { buildWebIfStale } = await import('./buildWeb.js')
   await buildWebIfStale()
+  await import('../src/index.js')
 }
 
-if (process.argv[2] === 'admin') {
+const words = process.argv.slice(2)
+if (words[0] !== 'admin' && words.some(word => word !== '--public')) {
+  console.error(USAGE)
+  process.exit(1)
+}
+
+if (isCheckout) installIfNeeded({ withDevTools: false })
+
+if (words[0] === 'admin') {
   process.argv.splice(2, 1)
   await import('../src/backend/commands/index.js')
 } else {
-  if (isCheckout) await prepareCheckout()
-  await import('../src/index.js')
+  await serve()
 }

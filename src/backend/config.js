@@ -6,6 +6,13 @@ import { SetupError } from './errors.js'
 
 export const PROJECT_DIR = fileURLToPath(new URL('../..', import.meta.url))
 
+// An installed package writes only to the user's own folders: its own may be read-only, and an upgrade removes it.
+const FOLDERS = PROJECT_DIR.split(sep).includes('node_modules')
+  ? envPaths('ahon', { suffix: '' })
+  : { data: join(PROJECT_DIR, '.data'), cache: join(PROJECT_DIR, 'dist') }
+
+export const WEB_DIR = join(FOLDERS.cache, 'web')
+
 const LOOPBACK_HOSTS = ['127.0.0.1', '::1', 'localhost']
 const PUBLIC_MODE_NEEDS = ['GOOGLE_CLIENT_IDS', 'DATABASE_URL', 'TOKEN_SECRET']
 const SHORTEST_SECRET = 32
@@ -13,12 +20,6 @@ const PRIVATE_NETWORKS = 'loopback, linklocal, uniquelocal'
 
 const listOf = text => text.split(',').map(item => item.trim()).filter(Boolean)
 const isWholeNumber = text => /^\d+$/.test(text)
-
-/** An installed package keeps its data in the user's own folder, where an upgrade cannot remove it. */
-function defaultDataDir () {
-  const isInstalled = PROJECT_DIR.split(sep).includes('node_modules')
-  return isInstalled ? envPaths('ahon', { suffix: '' }).data : join(PROJECT_DIR, '.data')
-}
 
 function readPort (text) {
   if (!isWholeNumber(text) || Number(text) > 65535) throw new SetupError(`PORT must be a number from 0 to 65535, not "${text}".`)
@@ -47,7 +48,7 @@ function publicSettings (env) {
   }
 }
 
-const databaseSettings = env => ({ dataDir: resolve(env.DATA_DIR || defaultDataDir()), databaseUrl: env.DATABASE_URL || undefined })
+const databaseSettings = env => ({ dataDir: resolve(env.DATA_DIR || FOLDERS.data), databaseUrl: env.DATABASE_URL || undefined })
 
 /** The environment, over what a .env file says. */
 function processEnv () {
@@ -60,7 +61,7 @@ export function readConfig (env, mode) {
   return {
     mode,
     port: readPort(env.PORT || '3000'),
-    webDir: join(PROJECT_DIR, 'dist', 'web'),
+    webDir: WEB_DIR,
     tokenSecret: env.TOKEN_SECRET || undefined,
     ...databaseSettings(env),
     ...(mode === 'public' ? publicSettings(env) : localSettings(env))

@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process'
 import { once } from 'node:events'
-import { join } from 'node:path'
+import { resolve } from 'node:path'
 import { PROJECT_DIR, readConfig } from '../../src/backend/config.js'
 import { startServer } from '../../src/backend/server.js'
 import { scratchFolder } from './scratch.js'
@@ -41,7 +41,7 @@ export async function startTestServer (options = {}) {
 
 /** Runs one of the project's programs with the settings in `env` alone: none from this shell or a .env file. */
 export function runNode (program, args, env) {
-  const child = spawn(process.execPath, [join(PROJECT_DIR, program), ...args], {
+  const child = spawn(process.execPath, [resolve(PROJECT_DIR, program), ...args], {
     cwd: scratchFolder(),
     env: { PATH: process.env.PATH, ...env }
   })
@@ -57,9 +57,9 @@ export function runNode (program, args, env) {
 }
 
 /** The real server as a child process. Rejects with what it printed if it does not start. */
-export async function spawnServer ({ env = {}, args = [] } = {}) {
+export async function spawnServer ({ program = 'src/index.js', env = {}, args = [] } = {}) {
   const dataDir = env.DATA_DIR ?? scratchFolder()
-  const { child, ended, output } = runNode('src/index.js', args, { PORT: '0', DATA_DIR: dataDir, ...env })
+  const { child, ended, output } = runNode(program, args, { PORT: '0', DATA_DIR: dataDir, ...env })
   const [, port, code] = await new Promise((resolve, reject) => {
     child.stdout.on('data', () => READY.test(output()) && resolve(READY.exec(output())))
     ended.then(() => reject(new Error(output())))
