@@ -1,7 +1,7 @@
 // Installs the working tree as a user would, with its dependencies fresh from the registry, and starts it.
 import assert from 'node:assert/strict'
 import { execFile } from 'node:child_process'
-import { existsSync, readdirSync } from 'node:fs'
+import { existsSync, readdirSync, realpathSync } from 'node:fs'
 import { join } from 'node:path'
 import { test } from 'node:test'
 import { pathToFileURL } from 'node:url'
@@ -57,11 +57,14 @@ async function installAndUse (t, { source, options, command }) {
   assert.deepEqual(withScripts, ['core-js'], 'a plain install would run only the script that prints core-js\'s thanks')
 
   const launch = { program: join(prefix, command), env: { HOME: home, DATA_DIR: '' } }
+  const packageFolder = join(realpathSync(launch.program), '../..')
+  const asInstalled = readdirSync(packageFolder)
   const first = await spawnServer(launch)
   t.after(first.kill)
   await assertShowsDebt(first, [debtRecord('debt', { lenderName: 'Aling Nena' })])
   await first.stop()
 
+  assert.deepEqual(readdirSync(packageFolder), asInstalled, 'its own folder may be read-only')
   const [, dataDir] = /its data in (.*)/.exec(first.output())
   assert.ok(dataDir.startsWith(home))
   assert.ok(readdirSync(dataDir).includes('database'))
