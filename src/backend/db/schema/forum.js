@@ -1,13 +1,8 @@
 import { sql } from 'drizzle-orm'
-import { boolean, index, integer, pgTable, primaryKey, text, timestamp, unique, uuid } from 'drizzle-orm/pg-core'
+import { boolean, index, integer, pgTable, primaryKey, text, timestamp, unique } from 'drizzle-orm/pg-core'
+import { instant } from './columns.js'
 import { lenders } from './lenders.js'
-import { users } from './users.js'
-
-export const instant = name => timestamp(name, { withTimezone: true })
-/** A row that is erased with this user. */
-export const ownedBy = name => uuid(name).references(() => users.id, { onDelete: 'cascade' })
-/** A row that outlives this user, without them. */
-export const signedBy = name => uuid(name).references(() => users.id, { onDelete: 'set null' })
+import { ownedBy, signedBy } from './users.js'
 
 export const forumProfiles = pgTable('forum_profiles', {
   userId: ownedBy('user_id').primaryKey(),

@@ -1,4 +1,5 @@
-import { pgTable, text, timestamp } from 'drizzle-orm/pg-core'
+import { pgTable, text } from 'drizzle-orm/pg-core'
+import { instant } from './columns.js'
 
 export const lenders = pgTable('lenders', {
   id: text('id').primaryKey(),
@@ -14,7 +15,7 @@ export const lenders = pgTable('lenders', {
   checkedOn: text('checked_on'),
   // Who wrote it last: "starting", "import" or "moderator". Neither of the first two changes another's entry.
   source: text('source').notNull(),
-  updatedAt: timestamp('updated_at', { withTimezone: true }).notNull().defaultNow(),
+  updatedAt: instant('updated_at').notNull().defaultNow(),
   // A removed entry keeps its row, so that a restart or an import does not bring it back.
-  removedAt: timestamp('removed_at', { withTimezone: true })
+  removedAt: instant('removed_at')
 })

@@ -1,5 +1,7 @@
 import { boolean, index, integer, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core'
-import { forumPosts, instant, ownedBy, signedBy } from './forum.js'
+import { instant } from './columns.js'
+import { forumPosts } from './forum.js'
+import { ownedBy, signedBy } from './users.js'
 
 /** It holds words of both the reporter and the author, so it is erased with either. The post stays in the queue. */
 export const forumReports = pgTable('forum_reports', {

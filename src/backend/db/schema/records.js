@@ -1,9 +1,9 @@
-import { bigint, boolean, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core'
-import { users } from './users.js'
+import { bigint, boolean, index, pgTable, primaryKey, text } from 'drizzle-orm/pg-core'
+import { ownedBy } from './users.js'
 
 /** Every personal record of every kind. */
 export const records = pgTable('records', {
-  userId: uuid('user_id').notNull().references(() => users.id, { onDelete: 'cascade' }),
+  userId: ownedBy('user_id').notNull(),
   collection: text('collection').notNull(),
   id: text('id').notNull(),
   // The user's sync counter at this row's latest write.

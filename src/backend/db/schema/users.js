@@ -1,12 +1,13 @@
-import { bigint, boolean, integer, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core'
+import { bigint, boolean, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core'
+import { instant } from './columns.js'
 
 export const users = pgTable('users', {
   id: uuid('id').primaryKey().defaultRandom(),
   googleSubject: text('google_subject').notNull().unique(),
   displayName: text('display_name').notNull(),
   isModerator: boolean('is_moderator').notNull().default(false),
-  deletionRequestedAt: timestamp('deletion_requested_at', { withTimezone: true }),
-  createdAt: timestamp('created_at', { withTimezone: true }).notNull().defaultNow(),
+  deletionRequestedAt: instant('deletion_requested_at'),
+  createdAt: instant('created_at').notNull().defaultNow(),
   // Tokens carry this number, so raising it ends every sign-in.
   signInVersion: integer('sign_in_version').notNull().default(0),
   // The two halves of a sync cursor. The counter is raised under this row's lock, so it follows commit order.
@@ -14,3 +15,9 @@ export const users = pgTable('users', {
   syncCounter: bigint('sync_counter', { mode: 'number' }).notNull().default(0),
   recordCount: integer('record_count').notNull().default(0)
 })
+
+/** A column of a row that is erased with this user. */
+export const ownedBy = name => uuid(name).references(() => users.id, { onDelete: 'cascade' })
+
+/** A column of a row that outlives this user, without them. */
+export const signedBy = name => uuid(name).references(() => users.id, { onDelete: 'set null' })
