@@ -2,6 +2,7 @@ import assert from 'node:assert/strict'
 import { readFileSync, statSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { test } from 'node:test'
+import { gunzipSync, gzipSync } from 'node:zlib'
 import { debtRecord, paymentRecord, pullAll, push } from './records.js'
 import { scratchFolder } from './scratch.js'
 import { callerAt, runNode, spawnServer } from './server.js'
@@ -31,25 +32,38 @@ export function testBackups (newDatabase) {
     const ana = await withServer(env, async server => {
       const member = await server.signIn('ana')
       await server.signIn('leaver')
+      await (await server.signIn('stayer')).call('POST', '/account/deletion')
       await push(member, debt)
       await push(member, ...payments)
       return member
     })
     assert.equal((await admin(env, 'backup', file)).exitCode, 0)
     assert.equal(statSync(file).mode & 0o077, 0, 'only its owner can read it')
+    const unpacked = gunzipSync(readFileSync(file)).toString()
 
-    const { before, newcomer } = await withServer(env, async (server, as) => {
+    const { before, newcomer, visitor } = await withServer(env, async (server, as) => {
       await push(as(ana), late)
       await (await server.signIn('leaver')).call('POST', '/account/deletion')
-      return { before: await pullAll(as(ana)), newcomer: await server.signIn('newcomer') }
+      await (await server.signIn('stayer')).call('DELETE', '/account/deletion')
+      const visitor = await server.signIn('visitor')
+      await visitor.call('POST', '/account/deletion')
+      return { before: await pullAll(as(ana)), newcomer: await server.signIn('newcomer'), visitor }
     })
 
-    await t.test('neither command overwrites unasked, and a cut-off file changes nothing', async () => {
+    await t.test('neither command overwrites unasked, and a damaged file changes nothing', async () => {
       assert.match((await admin(env, 'backup', file)).output, /already exists/)
       assert.match((await admin(env, 'restore', file)).output, /Add --replace/)
       assert.match((await admin(env, 'restore', `${file}.missing`, '--replace')).output, /Cannot read/)
-      writeFileSync(`${file}.cut`, readFileSync(file).subarray(0, -200))
-      assert.match((await admin(env, 'restore', `${file}.cut`, '--replace')).output, /damaged/)
+      assert.match((await admin(env, 'restore', file, '--replace', '--dry-run')).output, /Cannot use --dry-run/)
+      for (const [content, message] of [
+        [readFileSync(file).subarray(0, -200), /damaged/],
+        [gzipSync(unpacked.replace('"table":"records"', '"table":"other"')), /damaged/],
+        [gzipSync(unpacked.replace(/^{"table":"users".*$/m, '')), /damaged/],
+        [unpacked, /not a gzip file/]
+      ]) {
+        writeFileSync(`${file}.bad`, content)
+        assert.match((await admin(env, 'restore', `${file}.bad`, '--replace')).output, message)
+      }
       await withServer(env, async (server, as) => assert.deepEqual(idsOf(await pullAll(as(ana))), idsOf(before)))
     })
 
@@ -65,11 +79,15 @@ export function testBackups (newDatabase) {
       assert.equal(outcome, 'saved', 'an account made after the backup reopens')
       assert.equal((await server.signIn('newcomer')).user.id, newcomer.user.id)
       assert.ok((await server.signIn('leaver')).user.deletionRequestedAt, 'a request to be erased survives')
+      assert.equal((await server.signIn('stayer')).user.deletionRequestedAt, null, 'so does its cancelling')
+      assert.equal((await as(visitor).call('GET', '/account')).status, 401, 'an ended sign-in does not reopen a new account')
+      assert.ok((await server.signIn('visitor')).user.deletionRequestedAt)
     })
 
-    await t.test('it also loads into an empty database', async () => {
+    await t.test('it also loads into an empty database, even with its last line break lost', async () => {
       const empty = await newDatabase()
-      assert.equal((await admin(empty, 'restore', file)).exitCode, 0)
+      writeFileSync(`${file}.repacked`, gzipSync(unpacked.trim()))
+      assert.equal((await admin(empty, 'restore', `${file}.repacked`)).exitCode, 0)
       await withServer(empty, async (server, as) => assert.equal((await pullAll(as(ana))).records.length, 501))
     })
   })

@@ -4,6 +4,8 @@ import { sql } from 'drizzle-orm'
 
 const ROWS_A_BATCH = 500
 
+export class UnknownBatch extends Error {}
+
 const rowsOf = async (db, query) => (await db.execute(query)).rows
 const quotedList = names => sql.join(names.map(sql.identifier), sql`, `)
 
@@ -65,6 +67,7 @@ export async function replaceAllTables (tx, batches) {
   await tx.execute(sql`truncate ${quotedList([...columnsByTable.keys()])}`)
   await withoutForeignKeys(tx, async () => {
     for await (const { table, rows } of batches) {
+      if (!columnsByTable.has(table) || typeof rows !== 'string') throw new UnknownBatch()
       const columns = quotedList(columnsByTable.get(table))
       await tx.execute(sql`
         insert into ${sql.identifier(table)} (${columns}) overriding system value

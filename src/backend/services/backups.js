@@ -3,14 +3,19 @@ import { createReadStream, createWriteStream, existsSync } from 'node:fs'
 import { rename } from 'node:fs/promises'
 import { pipeline } from 'node:stream/promises'
 import { createGunzip, createGzip } from 'node:zlib'
-import { eq, isNotNull } from 'drizzle-orm'
 import { installation } from '../db/schema/installation.js'
-import { users } from '../db/schema/users.js'
-import { countMigrations, readAllTables, replaceAllTables } from '../db/wholeDatabase.js'
+import { UnknownBatch, countMigrations, readAllTables, replaceAllTables } from '../db/wholeDatabase.js'
 import { SetupError } from '../errors.js'
+import { keepingDeletionRequests } from './erasure.js'
 import { startNewEpoch } from './syncPull.js'
 
 const FORMAT = 'ahon-backup'
+const NOT_GZIP = 'incorrect header check'
+
+const damaged = file => new SetupError(`${file} is damaged, or is not a backup. Nothing was changed.`)
+
+// PostgreSQL's classes of error for a bad value and for a broken constraint.
+const isBadData = error => error instanceof UnknownBatch || /^2[23]/.test(error.cause?.code)
 
 const modeOf = async db => (await db.select().from(installation))[0]?.mode
 
@@ -36,20 +41,27 @@ export async function writeBackup (db, file) {
   await rename(unfinished, file)
 }
 
+// Split here because readline loses an error that comes while its reader is busy.
+async function * linesIn (text) {
+  let unfinished = ''
+  for await (const chunk of text) {
+    const lines = chunk.split('\n')
+    lines[0] = unfinished + lines[0]
+    unfinished = lines.pop()
+    yield * lines
+  }
+  yield unfinished
+}
+
 async function * readBackup (file) {
+  const text = createGunzip().setEncoding('utf8')
+  createReadStream(file).on('error', error => text.destroy(error)).pipe(text)
   try {
-    const text = createGunzip().setEncoding('utf8')
-    createReadStream(file).on('error', error => text.destroy(error)).pipe(text)
-    // Split here because readline loses an error that comes while its reader is busy.
-    let unfinished = ''
-    for await (const chunk of text) {
-      const lines = chunk.split('\n')
-      lines[0] = unfinished + lines[0]
-      unfinished = lines.pop()
-      for (const line of lines) yield JSON.parse(line)
-    }
+    for await (const line of linesIn(text)) if (line.trim()) yield JSON.parse(line)
   } catch (error) {
-    throw new SetupError(error.path ? `Cannot read ${file} (${error.code}).` : `${file} is damaged, or is not a backup. Nothing was changed.`)
+    if (error.path) throw new SetupError(`Cannot read ${file} (${error.code}).`)
+    if (error.message === NOT_GZIP) throw new SetupError(`${file} is not a gzip file, as a backup is. If it was unpacked, run gzip on it.`)
+    throw damaged(file)
   }
 }
 
@@ -68,13 +80,10 @@ export async function restoreBackup (db, file) {
   await checkHeader(db, (await lines.next()).value)
 
   await db.transaction(async tx => {
-    const leaving = await tx.select().from(users).where(isNotNull(users.deletionRequestedAt))
-    await replaceAllTables(tx, lines)
-    // Going back in time does not take back a request to be erased.
-    for (const { id, deletionRequestedAt, signInVersion } of leaving) {
-      await tx.update(users).set({ deletionRequestedAt, signInVersion }).where(eq(users.id, id))
-    }
+    await keepingDeletionRequests(tx, () => replaceAllTables(tx, lines))
     await startNewEpoch(tx)
     await tx.update(installation).set({ restoredAt: new Date() })
+  }).catch(error => {
+    throw isBadData(error) ? damaged(file) : error
   })
 }
