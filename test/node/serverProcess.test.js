@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict'
-import { mkdirSync, writeFileSync } from 'node:fs'
+import { mkdirSync, readFileSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { test } from 'node:test'
 import { assertSurvivesKills } from '../support/crashes.js'
 import { scratchFolder } from '../support/scratch.js'
-import { callerAt, spawnServer, startTestServer } from '../support/server.js'
+import { callerAt, runNode, spawnServer, startTestServer } from '../support/server.js'
 
 const DATA_DIR = scratchFolder()
 
@@ -46,3 +46,18 @@ test('a bad setting or a port in use gets a plain message', async t => {
 
 test('public mode refuses a database of local mode', () =>
   assert.rejects(startTestServer({ dataDir: DATA_DIR, mode: 'public' }), /belongs to local mode/))
+
+test('a damaged database gets a plain message, and is left as it is', async () => {
+  const folder = scratchFolder()
+  mkdirSync(join(folder, 'database'))
+  writeFileSync(join(folder, 'database', 'PG_VERSION'), 'garbled')
+  await assert.rejects(spawnServer({ env: { DATA_DIR: folder } }), { message: /^Cannot open the database in .*backup\.\n$/ })
+  assert.equal(readFileSync(join(folder, 'database', 'PG_VERSION'), 'utf8'), 'garbled')
+})
+
+test('a mistyped command, or an option that npm kept for itself, does nothing', async () => {
+  const admin = async (args, env) => (await runNode('src/backend/commands/index.js', args, { DATA_DIR, ...env }).ended).output
+  assert.match((await runNode('scripts/start.js', ['backup', 'file.gz'], { DATA_DIR }).ended).output, /^Usage:/)
+  assert.match(await admin(['import-lenders', 'list.csv', '--dryrun']), /^Cannot use --dryrun/)
+  assert.match(await admin(['import-lenders', 'list.csv'], { npm_config_dry_run: 'true' }), /^npm kept --dry-run/)
+})

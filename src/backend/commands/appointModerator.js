@@ -8,7 +8,6 @@ export const appointModerator = {
   summary: 'Make the member with this forum name a moderator, or with --remove an ordinary member again.',
   async run ({ db, args: [name], flags }) {
     if (!name) throw new SetupError('Give the member\'s forum name, as in: appoint-moderator AteLola')
-    if ([...flags].some(flag => flag !== '--remove')) throw new SetupError('The only option is --remove.')
     const isModerator = !flags.has('--remove')
     // The exact name: a name that only looks like it belongs to someone else.
     const member = await rowOf(db, sql`

@@ -21,8 +21,7 @@ async function readText (file) {
 /** What the options say of every row that does not say otherwise. */
 function readDefaults (flags) {
   const cells = [...flags].filter(flag => flag !== '--dry-run').map(flag => {
-    const [, option, value] = /^([^=]+)=(.+)$/.exec(flag) ?? []
-    if (!FIELD_BY_OPTION[option]) throw new SetupError(`Cannot use ${flag}. Write options as in --status=registered.`)
+    const [, option, value] = /^([^=]+)=(.*)$/s.exec(flag)
     return [FIELD_BY_OPTION[option], value]
   })
   return readCells(Object.fromEntries(cells))
@@ -51,6 +50,7 @@ export const importLendersCommand = {
     if (!file || extra.length > 0) throw new SetupError('Name one file, as in: import-lenders lenders.csv --status=registered')
     const dryRun = flags.has('--dry-run')
     const { entries, footnotes, unusedHeadings } = await readList(file, flags)
+    if (entries.length === 0) throw new SetupError(`${file} has no lenders under its header.`)
     // Before a server's first start too, so that an imported row never takes the place of a dated warning.
     await addStartingLenders(db)
     const steps = await importLenders(db, entries, { source: 'import', dryRun })

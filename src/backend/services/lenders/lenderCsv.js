@@ -39,7 +39,10 @@ function readRow (row, { headings, fields }, { defaults, readDay }) {
   // "A Corp. doing business under the name of B" is also found as plain "A Corp."
   const [company] = entry.name.split(TRADE_NAMES_START)
   if (company !== entry.name) entry.aliases = [company, ...entry.aliases ?? []]
+  return entry
+}
 
+function checked (entry) {
   const [problem] = Object.entries(findProblems(lenderEntrySchema, entry) ?? {})
   if (problem) throw new CsvProblem(`${problem[0].replace(/\[.*/, '')}: ${problem[1]}`)
   return entry
@@ -74,7 +77,7 @@ export function readLenderCsv (text, defaults = {}) {
     try {
       const entry = readRow(row, table, { defaults, readDay })
       const key = companyKey(entry.name)
-      entries.set(key, joinRows(entries.get(key) ?? {}, entry))
+      entries.set(key, checked(joinRows(entries.get(key) ?? {}, entry)))
     } catch (error) {
       throw error instanceof CsvProblem ? new CsvProblem(`Row ${index + 1}: ${error.message}`) : error
     }

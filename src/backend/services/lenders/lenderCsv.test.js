@@ -45,6 +45,7 @@ test('what cannot be read safely is refused with its row', () => {
     ['Name,Reg. no.\nAlpha,2.02109E+12', /Row 2: A spreadsheet rounded/],
     ['Name,Apps\n"Alpha,x\nBeta,y', /Row 2: a quotation mark/],
     ['Name,Status\nAlpha,registered\nalpha,revoked', /Row 3: .*listed earlier/],
+    [['Name,App', ...Array.from({ length: 31 }, (_, index) => `Alpha,App ${index}`)].join('\n'), /Row 32: aliases: Use at most 30/],
     ['Name,Link\nAlpha,javascript:alert(1)', /Row 2: links/]
   ]) assert.throws(() => readLenderCsv(text), message)
 })
