@@ -141,9 +141,10 @@ test('threads are found by scrolling, search, category, saving and a similar tit
 
   const page = await openPhone({ name: reader.name })
   await openTab(page, 'Forum')
+  await text(page, 'Tanong').first().hover()
+  // Steps of less than a screen, since a row that is scrolled past is no longer drawn.
   await expect(async () => {
-    await text(page, 'Tanong').last().hover()
-    await page.mouse.wheel(0, 500)
+    await page.mouse.wheel(0, 300)
     await expect(text(page, oldest.title)).toBeVisible({ timeout: 200 })
   }).toPass({ intervals: [50] })
 
