@@ -2,7 +2,7 @@
 import { addDays } from '../calendar.js'
 import { monthlyInterest } from '../debts/rate.js'
 import { formatMoney, sumBy } from '../money.js'
-import { buildRoadmap, savingOver } from './roadmap.js'
+import { buildRoadmap, savingOver, shortfallAgainst } from './roadmap.js'
 import { STRATEGY_NAMES, describeEnd, describeSaving } from './wording.js'
 
 const MOST_TIPS = 4
@@ -73,7 +73,9 @@ function switchStrategy ({ roadmap, alternative }) {
   }
 }
 
-function payALittleMore ({ roadmap, capacity }) {
+function payALittleMore ({ debts, roadmap, capacity, today }) {
+  const isStretched = capacity !== undefined && shortfallAgainst(roadmap, capacity, today)
+  if (isStretched || debts.some(debt => debt.overdueAmount > 0)) return undefined
   // Half of what is spare, so that the rest stays for surprises.
   const more = capacity === undefined ? SMALL_EXTRA : roundedDown((capacity - roadmap.monthlySum) / 2)
   if (more <= 0) return undefined

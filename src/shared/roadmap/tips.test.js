@@ -35,3 +35,9 @@ test('more is suggested only out of what the budget has spare', () => {
   assert.match(withCapacity(1200, pesos(500))[0], /budget leaves ₱200\.00 a month/)
   assert.match(withCapacity(700).join('\n'), /^Ask for smaller payments: Your minimums are ₱300\.00 a month more[^\n]*$/)
 })
+
+test('nothing is called spare while a due is overdue, or the coming month is beyond the budget', () => {
+  const once = openDebt({ id: 'once', minPayment: 0, schedule: { every: 'once', dueOn: '2027-01-21' } })
+  assert.doesNotMatch(tipsOf([openDebt(), once], { capacity: pesos(3000) }).join('\n'), /spare/)
+  assert.doesNotMatch(tipsOf([openDebt().on('2027-01-25')], { capacity: pesos(9000) }).join('\n'), /spare/)
+})
