@@ -6,6 +6,7 @@ import { periodOf } from '../periods.js'
 import { deriveDebt } from './debt.js'
 import { describeRow, describeWhenRowIsDue, dueRowsUntil, nextDueRows } from './dueRows.js'
 import { duesBetween, minimumsIn, uncoveredDues } from './dues.js'
+import { describeTerms } from './terms.js'
 
 const daysOf = dues => dues.map(({ day }) => day)
 const lastPayment = ({ debt }) => [debt.payments.at(-1).dueOn, debt.payments.at(-1).onTime]
@@ -134,4 +135,10 @@ test('a due extended to the day that another was moved from takes its own paymen
     .charge('extension', 0, { dueOn: '2027-02-20', movedTo: '2027-03-01' })
     .charge('extension', 0, { dueOn: '2027-01-20', movedTo: '2027-02-20' })
   assert.deepEqual([book.on('2027-02-18').pay().debt.nextDue.day, book.on('2027-02-21').debt.overdueAmount], ['2027-03-01', 0])
+})
+
+test("an extended one-off loan's terms name its new date", () => {
+  const book = openDebt({ minPayment: 0, schedule: { every: 'once', dueOn: '2027-01-21' } })
+  assert.equal(describeTerms(book.debt), 'In full on Jan 21, 2027')
+  assert.equal(describeTerms(book.charge('extension', pesos(500), { dueOn: '2027-01-21', movedTo: '2027-02-05' }).debt), 'In full on Feb 5, 2027')
 })

@@ -118,5 +118,8 @@ export function scheduleOf (record, extensions) {
     }
   }
 
-  return { slotsFrom, slotNamed, eventsBetween, eventsAfter: day => eventsBetween(addDays(day, 1), end) }
+  /** Where extensions have moved the latest one-off due, if they have. */
+  const extendedTo = oneOffs.slice(-1).map(extended).find(slot => !oneOffs.includes(slot))?.day
+
+  return { extendedTo, slotsFrom, slotNamed, eventsBetween, eventsAfter: day => eventsBetween(addDays(day, 1), end) }
 }

@@ -39,7 +39,7 @@ const FREQUENCIES = {
   once: {
     perMonth: [0, 1],
     daysIn: (month, { schedule }) => (schedule.dueOn.startsWith(month) ? [schedule.dueOn] : []),
-    describe: ({ schedule }) => `on ${formatDay(schedule.dueOn)}`
+    describe: ({ schedule, ledger }) => `on ${formatDay(ledger?.schedule.extendedTo ?? schedule.dueOn)}`
   }
 }
 
