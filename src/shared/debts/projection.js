@@ -88,7 +88,7 @@ function summarise (course) {
  * - `payMonth(balance, index)` and `instalment`, from dueCalendar.js: its real dues in place of one minimum a month.
  * `lumpSum: { amount, month }` is one further payment, in a month counted from 1.
  * `underWay: { startedWith, monthsAhead, spent }` carries a plan on. By id, it has the balances that fixed the order and
- * how many months' payments a debt has already had. `spent` is what debts since cleared took of each month's sum.
+ * how many months' payments a debt has already had. `spent` is what is already gone of each month's sum.
  *
  * Figures are null for what is not cleared within 360 months. Each debt's `schedule` has a
  * `{ interest, payment, extra, balance }` a month, where `extra` is the part sent down the order.

@@ -2,6 +2,7 @@
 import { cached } from '../cached.js'
 import { addDays, addMonths, dayInMonth, monthOf, monthsBetween } from '../calendar.js'
 import { countedDebts, openDebts } from '../debts/debt.js'
+import { isDueInFull } from '../debts/terms.js'
 import { recordedAtOf } from '../debts/timeline.js'
 import { sumBy } from '../money.js'
 import { positionOf } from './position.js'
@@ -28,16 +29,39 @@ export const frozenRoadmapOf = cached(plan => buildRoadmap(plan.positions, plan)
 export const cameAfter = (plan, { day, record }) =>
   !record.alreadyCounted && (day > startOf(plan) || recordedAtOf(record) >= plan.createdAt)
 
+const monthEndAfter = (day, months) => dayInMonth(addMonths(monthOf(day), months), 31)
+
 const paidBy = (payments, lastDay) => sumBy(payments, ({ day, amount }) => (day <= lastDay ? amount : 0))
 
+/** `payments` as far as they come to `limit` in all. */
+function upTo (limit, payments) {
+  let left = limit
+  return payments.map(({ day, amount }) => {
+    const counted = Math.min(amount, left)
+    left -= counted
+    return { day, amount: counted }
+  })
+}
+
+/**
+ * One debt's `scheduled` and `paid` payments. A debt due in full is outside the monthly sum, so paying for a tab's
+ * later purchases does not make up for other debts, and what a lender waived is not missed.
+ */
+function bothSidesOf (course, debt, plan, lastDay) {
+  const scheduled = paymentsOf(course, lastDay)
+  const paid = debt.payments.filter(payment => cameAfter(plan, payment))
+  if (!isDueInFull(course.position)) return { scheduled, paid }
+  const limit = Math.min(course.position.balance + course.totalInterest, debt.balance + sumBy(paid, ({ amount }) => amount))
+  return { scheduled: upTo(limit, scheduled), paid: upTo(limit, paid) }
+}
+
 /** Running totals at the start, at each month's end since, today, and at the next month ends of the plan. */
-export function planLine ({ startedOn, courses, paid, planned, actual }, today) {
-  const monthEnd = offset => dayInMonth(addMonths(monthOf(today), offset), 31)
-  const scheduled = courses.flatMap(course => paymentsOf(course, monthEnd(MONTHS_AHEAD)))
+export function planLine ({ startedOn, endsOn, scheduled, paid, planned, actual }, today) {
+  const monthEnd = offset => monthEndAfter(today, offset)
   const monthsSince = Math.max(0, monthsBetween(startedOn, today))
   const pastDays = Array.from({ length: monthsSince }, (_, index) => monthEnd(index - monthsSince))
   const daysAhead = Array.from({ length: MONTHS_AHEAD }, (_, index) => monthEnd(index))
-    .filter(day => courses.some(({ freeOn }) => freeOn === null || monthOf(freeOn) >= monthOf(day)))
+    .filter(day => monthOf(day) <= endsOn)
   return [
     { kind: 'opening', day: startedOn, planned: 0, actual: 0 },
     ...pastDays.map(day => ({ kind: 'past', day, planned: paidBy(scheduled, day), actual: paidBy(paid, day) })),
@@ -62,8 +86,11 @@ export function compareWithPlan (plan, allDebts, today) {
   if (courses.length === 0) return null
 
   const debts = courses.map(({ debtId }) => debtsById.get(debtId))
-  const paid = debts.flatMap(({ payments }) => payments.filter(payment => cameAfter(plan, payment)))
-  const planned = sumBy(courses.flatMap(course => paymentsOf(course, addDays(today, -1))), ({ amount }) => amount)
+  const lastCharted = monthEndAfter(today, MONTHS_AHEAD - 1)
+  const sides = courses.map((course, index) => bothSidesOf(course, debts[index], plan, lastCharted))
+  const scheduled = sides.flatMap(side => side.scheduled)
+  const paid = sides.flatMap(side => side.paid)
+  const planned = paidBy(scheduled, addDays(today, -1))
   const actual = paidBy(paid, today)
 
   return {
@@ -71,7 +98,8 @@ export function compareWithPlan (plan, allDebts, today) {
     startedOn: startOf(plan),
     planned,
     actual,
-    courses,
+    endsOn: courses.map(({ freeOn }) => freeOn ?? lastCharted).sort().at(-1),
+    scheduled,
     paid,
     leftOut: openDebts(allDebts).filter(debt => !debts.includes(debt)),
     dropped: plan.positions.length - courses.length

@@ -63,3 +63,19 @@ test('the chart holds running totals by month, and only the plan runs on ahead',
     ['2027-02-28', pesos(2000), null], ['2027-03-31', pesos(3000), null]
   ])
 })
+
+test("paying for a tab's later purchases does not hide a missed payment", () => {
+  const card = openDebt({ id: 'card' })
+  const tab = openDebt({ id: 'tab', originalAmount: pesos(850), minPayment: 0, dueDay: 15, schedule: { every: 'halfMonth', secondDay: 30, inFull: true } })
+  const plan = savePlan([card, tab])
+  tab.on('2027-01-15').pay().on('2027-01-16').charge('purchase', pesos(1200)).on('2027-01-30').pay()
+  assert.deepEqual(summary(compare(plan, card.on('2027-01-31'), tab)), ['offTrack', pesos(1850), pesos(850)])
+})
+
+test('a one-off loan settled at a discount leaves the plan on track', () => {
+  const card = openDebt({ id: 'card' })
+  const app = openDebt({ id: 'app', minPayment: 0, schedule: { every: 'once', dueOn: '2027-01-15' } })
+  const plan = savePlan([card, app])
+  app.on('2027-01-15').charge('discount', pesos(3000)).pay()
+  assert.deepEqual(summary(compare(plan, card.on('2027-01-21').pay(), app)), ['onTrack', pesos(8000), pesos(8000)])
+})

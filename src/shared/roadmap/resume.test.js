@@ -28,3 +28,10 @@ test('smallest balance first keeps its order when another debt falls below the f
   books[1].on('2027-01-20').pay()
   assert.deepEqual(liveRoadmap(plan, books).courses.map(course => paymentsOf(course)[0].extra), [pesos(500), 0])
 })
+
+test("a month's extra paid with its first instalment is not asked for again", () => {
+  const book = openDebt({ dueDay: 15, minPayment: pesos(2000), schedule: { every: 'halfMonth', secondDay: 30, amount: pesos(1000) } })
+  const plan = savePlan([book], { extraMonthly: pesos(500) })
+  book.on('2027-01-15').pay({ amount: pesos(1300) })
+  assert.deepEqual(paymentsOf(liveRoadmap(plan, [book]).courses[0], '2027-02-28').map(({ amount }) => amount), [pesos(1200), pesos(1000), pesos(1500)])
+})

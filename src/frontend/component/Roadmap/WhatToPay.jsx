@@ -8,8 +8,8 @@ import { Card, ListRow, Section, Txt, goTo } from '../Common/index.js'
 import { Paged } from '../Payoff/Paged.jsx'
 
 function describeDues (dues, today) {
-  const [first, last] = [dues[0], dues.at(-1)].map(({ day }) => formatNearDay(day, today))
-  return dues.length === 1 ? `By ${first}` : `${countOf(dues.length, 'payment')}, ${first} to ${last}`
+  const last = formatNearDay(dues.at(-1).day, today)
+  return dues.length === 1 ? `By ${last}` : `${countOf(dues.length, 'payment')}, to ${last}`
 }
 
 function LenderRow ({ debt, total, overdue, extra, dues }) {
@@ -24,7 +24,7 @@ function LenderRow ({ debt, total, overdue, extra, dues }) {
       onPress={() => goTo('PaymentForm', { debtId: debt.id, amount })}
     >
       {overdue > 0 && <Txt variant='small' tone='danger'>{formatMoney(overdue)} is overdue</Txt>}
-      {extra > 0 && <Txt variant='small' tone='in'>Includes {formatMoney(extra)} extra{dues.length > 1 && ', with the last payment'}</Txt>}
+      {extra > 0 && <Txt variant='small' tone='in'>Includes {formatMoney(extra)} extra{dues.length > 1 && ' in the last'}</Txt>}
     </ListRow>
   )
 }
