@@ -16,6 +16,8 @@ test('the lock survives reloading and signing in again, and slows guessing', asy
   const { page } = await openWithLock(openPhone)
   await page.goto('/settings')
   await button(page, 'Sign out').click()
+  await expect(text(page, 'You need internet to sign in again.')).toBeVisible()
+  await inDialog(page, 'Sign out').click()
   await signIn(page, page.accountName)
   await expect(text(page, 'Enter your PIN')).toBeVisible()
   expect(await page.content()).not.toContain('Private Name')
@@ -40,6 +42,7 @@ test('after a minute away the app is hidden, dialogs too, and typed text is kept
 
   await setVisibility(page, 'hidden')
   await page.clock.fastForward(61_000)
+  await expect(text(page, 'Enter your PIN')).toBeVisible()
   await setVisibility(page, 'visible')
   await expect(field(page, 'Full name')).toHaveCount(0)
   await expect(page.getByRole('dialog')).toHaveCount(0)
@@ -47,6 +50,20 @@ test('after a minute away the app is hidden, dialogs too, and typed text is kept
   await tapPin(page, PIN)
   await button(page, 'Keep editing').click()
   await expect(field(page, 'Full name')).toHaveValue('Half typed')
+})
+
+test('a short absence does not lock, and a long one does even if no timer ran', async ({ openPhone }) => {
+  const { page } = await openWithLock(openPhone)
+  await setVisibility(page, 'hidden')
+  await page.clock.fastForward(30_000)
+  await setVisibility(page, 'visible')
+  await page.clock.fastForward(60_000)
+  await expect(row(page, 'Lock now')).toBeVisible()
+
+  await setVisibility(page, 'hidden')
+  await page.clock.setSystemTime(Date.now() + 3_600_000)
+  await setVisibility(page, 'visible')
+  await expect(text(page, 'Enter your PIN')).toBeVisible()
 })
 
 test('"Lock now" locks the other tabs too', async ({ openPhone }) => {

@@ -29,14 +29,24 @@ export function useLockingWhenAway () {
   const { lock } = useAccount()
   useEffect(() => {
     let leftAt = null
-    return watchAppState(state => {
-      if (state === 'background') leftAt ??= Date.now()
+    let timer
+    const stopWatching = watchAppState(state => {
+      if (state === 'background' && leftAt === null) {
+        leftAt = Date.now()
+        // Where timers run out of sight, the lock is up before anyone comes back, and no frame of the debts shows.
+        timer = setTimeout(lock.engage, AWAY_BEFORE_LOCKING_MS)
+      }
       if (state !== 'active' || leftAt === null) return
+      clearTimeout(timer)
       // A clock that was turned back counts as a long absence.
       const awayMs = Date.now() - leftAt
       if (awayMs < 0 || awayMs >= AWAY_BEFORE_LOCKING_MS) lock.engage()
       leftAt = null
     })
+    return () => {
+      clearTimeout(timer)
+      stopWatching()
+    }
   }, [lock])
 }
 

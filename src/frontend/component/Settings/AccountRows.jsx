@@ -6,7 +6,7 @@ import { useSync } from '../../hooks/useSync.js'
 import { ConfirmDialog, ListRow, Notice } from '../Common/index.js'
 import { describeWaiting } from './SyncLine.jsx'
 
-function SignOutDialog ({ onClose }) {
+export function SignOutDialog ({ onClose }) {
   const { signOut } = useSession()
   const { waiting, storageRefused } = useSync()
   const fate = storageRefused

@@ -12,7 +12,8 @@ function RecoveryCodeStep ({ pin, onDone }) {
   return (
     <Screen title='App lock' footer={<Button busy={saving.busy} onPress={saving.run}>I wrote it down</Button>}>
       <Hero label='Your recovery code' figure={code} caption='It is shown only this once.' />
-      <Txt>Write it down and keep it away from this phone. It removes the PIN if you forget it.</Txt>
+      <Txt variant='strong'>Your new PIN starts only when you tap “I wrote it down”.</Txt>
+      <Txt>Write the code down and keep it away from this phone. It removes the PIN if you forget it.</Txt>
       <Txt tone='muted'>Without it you wait {RESET_WAIT_HOURS / 24} days. Your records are safe either way.</Txt>
       {saving.error && <Notice tone='danger'>This phone could not store the PIN. Free some space and try again.</Notice>}
     </Screen>

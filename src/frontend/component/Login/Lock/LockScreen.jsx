@@ -2,16 +2,16 @@ import { mdiFingerprint } from '@mdi/js'
 import { useEffect, useEffectEvent, useState } from 'react'
 import { Keyboard } from 'react-native'
 import { useLock } from '../../../hooks/useLock.js'
-import { useSession } from '../../../hooks/useSession.js'
 import { askForFingerprint } from '../../../platform/fingerprint'
 import { Button, PlainScreen, Row } from '../../Common/index.js'
+import { SignOutDialog } from '../../Settings/AccountRows.jsx'
 import ForgotPinScreen from './ForgotPinScreen.jsx'
 import { PinCheck } from './PinCheck.jsx'
 
 export default function LockScreen () {
   const { settings, unlock } = useLock()
-  const { signOut } = useSession()
   const [forgot, setForgot] = useState(false)
+  const [isSigningOut, setIsSigningOut] = useState(false)
 
   async function tryFingerprint () {
     if (settings.fingerprint && await askForFingerprint()) await unlock()
@@ -29,7 +29,8 @@ export default function LockScreen () {
   const footer = (
     <Row spread wrap>
       <Button kind='quiet' onPress={() => setForgot(true)}>Forgot PIN?</Button>
-      <Button kind='quiet' onPress={signOut}>Sign out</Button>
+      <Button kind='quiet' onPress={() => setIsSigningOut(true)}>Sign out</Button>
+      {isSigningOut && <SignOutDialog onClose={() => setIsSigningOut(false)} />}
     </Row>
   )
   const corner = settings.fingerprint && { icon: mdiFingerprint, label: 'Use fingerprint', onPress: tryFingerprint }
