@@ -1,4 +1,4 @@
-import { joinForum, openThread, post, typeReply, uniqueWord } from './support/forum.js'
+import { chooseOption, joinForum, openThread, post, typeReply, uniqueWord } from './support/forum.js'
 import { button, expect, field, keptOffline, openTab, test, text } from './support/test.js'
 
 /** The next POST to `path` reaches the server, but its answer never reaches the phone. */
@@ -10,6 +10,17 @@ async function loseNextAnswer (page, path) {
     await route.fetch()
     await route.abort()
   })
+}
+
+/** Holds back each `method` request until the returned function is called. */
+async function holdRequests (page, method) {
+  let release
+  const released = new Promise(resolve => { release = resolve })
+  await page.route(url => url.pathname.startsWith('/threads'), async route => {
+    if (route.request().method() === method) await released
+    await route.continue()
+  })
+  return release
 }
 
 test('offline, the forum says "Needs internet." and a draft survives a restart', async ({ openPhone, server }) => {
@@ -115,4 +126,34 @@ test('replies that came while the socket was down appear when it reconnects', as
   isDown = false
   await expect(post(page, 'Habang putol')).toBeVisible()
   expect(links).toHaveLength(2)
+})
+
+test('a thread that arrives after its composer was left is announced and listed', async ({ openPhone, server }) => {
+  const page = await openPhone({ name: (await joinForum(server)).name, serviceWorkers: 'block' })
+  const title = `Mabagal ${uniqueWord()}`
+  await openTab(page, 'Forum')
+  await button(page, 'Start a thread').click()
+  await field(page, 'Title').fill(title)
+  const release = await holdRequests(page, 'POST')
+  await button(page, 'Post').click()
+  await button(page, 'Back').click()
+  await expect(button(page, 'Continue your draft')).toBeVisible()
+  release()
+  await expect(text(page, 'Posted.')).toBeVisible()
+  await expect(text(page, title)).toBeVisible()
+})
+
+test('a slow delete does not close the screen that was opened meanwhile', async ({ openPhone, server }) => {
+  const member = await joinForum(server)
+  const page = await openPhone({ name: member.name, serviceWorkers: 'block' })
+  await openThread(page, await member.ask({ body: 'Buburahin ko ito' }))
+  const release = await holdRequests(page, 'DELETE')
+  await chooseOption(page, 'Buburahin ko ito', 'Delete')
+  await button(page.getByRole('dialog'), 'Delete').click()
+  await page.goBack()
+  await button(page, 'Start a thread').click()
+  await field(page, 'Title').fill('Bagong tanong')
+  release()
+  await expect(text(page, 'Thread deleted.')).toBeVisible()
+  await expect(field(page, 'Title')).toHaveValue('Bagong tanong')
 })

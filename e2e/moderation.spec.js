@@ -124,6 +124,9 @@ test('from a thread, a moderator suspends a member with their posts and locks it
   await button(moderating, 'Suspend member').click()
   await expect(post(asking, reply.body)).toHaveCount(0)
   await expect(text(writing, 'You are suspended from posting.')).toBeVisible()
+  await writing.goto('/forum/write')
+  await expect(text(writing, 'You are suspended from posting.')).toBeVisible()
+  await expect(button(writing, 'Post')).toHaveCount(0)
 
   await chooseOption(moderating, thread.body, 'Lock')
   await expect(text(asking, 'This thread takes no new replies.')).toBeVisible()

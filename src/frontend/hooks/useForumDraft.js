@@ -1,6 +1,7 @@
-import { useMutation } from '@tanstack/react-query'
+import { useMutation, useQueryClient } from '@tanstack/react-query'
 import { useCallback, useEffect, useRef, useState } from 'react'
 import { findProblems } from '../../shared/records/fields.js'
+import { KEYS, refresh } from '../helpers/forumCache.js'
 import { newId } from '../platform/ids'
 import { useAccountValue } from './useAccountValue.js'
 import { useStore } from './useRecords.js'
@@ -35,13 +36,21 @@ export function useDraftChange (name, blank) {
 /**
  * A post being written. Every keystroke is kept on the phone together with the id that the post will have,
  * so neither a restart nor a retry loses or doubles it. `send(fields, isRetry)` gets `toFields(draft)` once that fits `schema`.
+ * If the composer is closed before the answer comes, `onLateAnswer(error)` is called in place of `onSent`.
  */
-export function useForumDraft ({ name, blank, schema, toFields, send, onSent }) {
+export function useForumDraft ({ name, blank, schema, toFields, send, onSent, onLateAnswer }) {
+  const client = useQueryClient()
   const [stored, setStored] = useAccountValue(keyOf(name))
   const [problems, setProblems] = useState(NO_PROBLEMS)
   const isSending = useRef(false)
+  const isOpen = useRef(false)
   const draft = stored ?? blank
   const keep = useDraftChange(name, blank)
+
+  useEffect(() => {
+    isOpen.current = true
+    return () => { isOpen.current = false }
+  }, [])
 
   const request = useMutation({
     mutationFn: ({ fields, isRetry }) => send(fields, isRetry),
@@ -53,7 +62,12 @@ export function useForumDraft ({ name, blank, schema, toFields, send, onSent }) 
       // After a failed retry, the words that arrived may be older than these.
       setStored(current => current && { ...current, isUnconfirmed, isAsSent: current.isAsSent && !isRetry })
     },
-    onSettled: () => { isSending.current = false }
+    onSettled: (_, error) => {
+      isSending.current = false
+      if (isOpen.current) return
+      refresh(client, KEYS.lists)
+      onLateAnswer(error)
+    }
   })
 
   function change (fields) {

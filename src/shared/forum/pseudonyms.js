@@ -22,7 +22,7 @@ export function findPseudonymProblem (typed) {
 }
 
 const TRAITS = ['Masipag', 'Matatag', 'Masaya', 'Mabait', 'Matipid', 'Tahimik', 'Magiting', 'Malaya', 'Payapa', 'Masigla', 'Matiyaga', 'Maliksi']
-const THINGS = ['Maya', 'Narra', 'Palay', 'Alon', 'Ulap', 'Kawayan', 'Bituin', 'Mangga', 'Parol', 'Bangka', 'Pawikan', 'Agila', 'Buko', 'Ilog']
+const THINGS = ['Maya', 'Narra', 'Palay', 'Alon', 'Ulap', 'Kawayan', 'Bituin', 'Mangga', 'Parol', 'Bangka', 'Pawikan', 'Agila', 'Buko', 'Batis']
 
 /** A name that says nothing about its owner, such as MatatagNarra42. `random` works like Math.random. */
 export function offerPseudonym (random) {

@@ -4,6 +4,7 @@ import { useForumDraft } from '../../../hooks/useForumDraft.js'
 import { useReplyActions } from '../../../hooks/useReplies.js'
 import { icons } from '../../../theme/icons.js'
 import { Button, Column, IconButton, Row, Sheet, SwitchField, showUndoBar } from '../../Common/index.js'
+import { sayLateAnswer } from '../feedback.js'
 import { Quote } from '../Thread/Quote.jsx'
 import { GuardedField } from './GuardedField.jsx'
 import { SendBar } from './SendBar.jsx'
@@ -13,7 +14,7 @@ export const replyDraftName = threadId => `reply.${threadId}`
 
 /** Closing it loses nothing: the draft is there when it opens again. */
 function ReplyComposer ({ title, sendLabel, replies, onClose, ...options }) {
-  const composer = useForumDraft(options)
+  const composer = useForumDraft({ onLateAnswer: sayLateAnswer, ...options })
   const { draft, problems, change, isSending } = composer
   // The draft holds only the quoted reply's id, so words that get hidden are not kept on this phone.
   const quoted = replies?.find(({ id }) => id === draft.quoteId)

@@ -7,8 +7,10 @@ import { useThread, useThreadActions } from '../../../hooks/useThreads.js'
 import { icons } from '../../../theme/icons.js'
 import { FieldFrame, IconButton, QueryState, Row, Screen, Segments, goBack, showUndoBar } from '../../Common/index.js'
 import { Byline } from '../Byline.jsx'
+import { sayLateAnswer } from '../feedback.js'
 import { categoryOf } from '../forumChoices.js'
 import { MembersOnly } from '../Member/MembersOnly.jsx'
+import { SuspensionNotice } from '../Member/Notices.jsx'
 import { GuardedField } from './GuardedField.jsx'
 import { LenderField } from './LenderField.jsx'
 import { SendBar } from './SendBar.jsx'
@@ -17,13 +19,14 @@ import { SimilarThreads } from './SimilarThreads.jsx'
 const toFields = ({ category, title, body, lenderEntryId }) => ({ category, title: tidyText(title), body: body.trim(), lenderEntryId })
 
 function ThreadComposer ({ title, sendLabel, isNew, ...options }) {
-  const composer = useForumDraft({ schema: threadSchema, toFields, ...options })
+  const composer = useForumDraft({ schema: threadSchema, toFields, onLateAnswer: sayLateAnswer, ...options })
   const { draft, problems, change, isSending } = composer
-  const { member } = useForumProfile()
+  const { member, suspension } = useForumProfile()
   const discard = <IconButton icon={icons.delete} label='Discard draft' onPress={() => showUndoBar('Draft discarded.', composer.discard())} />
+  const footer = suspension ? <SuspensionNotice suspension={suspension} /> : <SendBar composer={composer} label={sendLabel} />
 
   return (
-    <Screen title={title} actions={composer.isStored && !isSending && discard} footer={<SendBar composer={composer} label={sendLabel} />}>
+    <Screen title={title} actions={composer.isStored && !isSending && discard} footer={footer}>
       <Row><Byline author={member} detail={composer.isStored ? 'Draft kept on this phone' : 'Members see only this name'} /></Row>
       <FieldFrame label='Category' hint={categoryOf(draft.category)?.hint} error={problems.category}>
         <Segments label='Category' options={CATEGORIES} value={draft.category} onChange={category => change({ category })} />

@@ -3,8 +3,9 @@ import { useBlockActions } from '../../../hooks/useBlocks.js'
 import { isReply, targetOf, usePostActions } from '../../../hooks/usePosts.js'
 import { useReplyActions } from '../../../hooks/useReplies.js'
 import { useThreadActions } from '../../../hooks/useThreads.js'
-import { goBack, showUndoBar } from '../../Common/index.js'
+import { showUndoBar } from '../../Common/index.js'
 import { sayDone } from '../feedback.js'
+import { useLeaving } from '../useLeaving.js'
 import { ReasonSheet } from './ReasonSheet.jsx'
 import { RequestDialog } from './RequestDialog.jsx'
 
@@ -16,11 +17,12 @@ export function ReportSheet ({ post, onClose }) {
 
 export function BlockDialog ({ post, thread, onClose }) {
   const { block, unblock } = useBlockActions()
+  const leave = useLeaving()
   const { pseudonym } = post.author
 
   async function request () {
     const made = await block(targetOf(post))
-    if (pseudonym === thread.author.pseudonym) goBack()
+    if (pseudonym === thread.author.pseudonym) leave()
     sayDone(`${pseudonym} is blocked.`, () => unblock(made))
   }
 
@@ -39,9 +41,10 @@ export function BlockDialog ({ post, thread, onClose }) {
 export function DeleteDialog ({ post, onClose }) {
   const { deleteReply } = useReplyActions()
   const { deleteThread } = useThreadActions()
+  const leave = useLeaving()
   const [kind, message, remove] = isReply(post)
     ? ['Reply', 'This cannot be undone.', () => deleteReply(post)]
-    : ['Thread', 'Its replies go with it. This cannot be undone.', () => deleteThread(post).then(goBack)]
+    : ['Thread', 'Its replies go with it. This cannot be undone.', () => deleteThread(post).then(leave)]
   const request = () => remove().then(() => showUndoBar(`${kind} deleted.`))
   return <RequestDialog danger title={`Delete your ${kind.toLowerCase()}?`} message={message} confirmLabel='Delete' request={request} onClose={onClose} />
 }

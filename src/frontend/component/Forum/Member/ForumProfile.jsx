@@ -1,7 +1,8 @@
 import { mdiAccountCancelOutline } from '@mdi/js'
 import { useForumProfile } from '../../../hooks/useForumProfile.js'
 import { icons } from '../../../theme/icons.js'
-import { Card, LeaveGuard, ListRow, Notice, SaveBar, Screen, goBack, goBackSaying, goTo } from '../../Common/index.js'
+import { Card, LeaveGuard, ListRow, Notice, SaveBar, Screen, goTo, showUndoBar } from '../../Common/index.js'
+import { useLeaving } from '../useLeaving.js'
 import { HouseRules } from './HouseRules.jsx'
 import { MembersOnly } from './MembersOnly.jsx'
 import { ProfileFields, useProfileForm } from './ProfileFields.jsx'
@@ -10,7 +11,11 @@ const TITLE = 'My forum profile'
 
 function ProfileEditor () {
   const { member } = useForumProfile()
-  const form = useProfileForm(member, () => goBackSaying('Forum profile saved.'))
+  const leave = useLeaving()
+  const form = useProfileForm(member, () => {
+    showUndoBar('Forum profile saved.')
+    leave()
+  })
   return (
     <Screen title={TITLE} footer={form.edited && <SaveBar form={form} />}>
       <Card flush>
@@ -26,5 +31,6 @@ function ProfileEditor () {
 
 /** Someone who has not joined yet comes here from a thread, and returns to it. */
 export default function ForumProfile () {
-  return <MembersOnly title={TITLE} onJoined={goBack}><ProfileEditor /></MembersOnly>
+  const leave = useLeaving()
+  return <MembersOnly title={TITLE} onJoined={leave}><ProfileEditor /></MembersOnly>
 }
