@@ -11,31 +11,25 @@ import { positionOf } from './position.js'
 /** Which of the plan's months, counted from 0, holds a debt's due on `day`. */
 const planMonthOf = ({ position }, day) => monthsBetween(position.firstDue.day, day)
 
-/** A debt's `{ dueOn, amount }` since the plan was saved. Catching up is no part of the monthly sum. */
-const paymentsSince = ({ course, debt }, plan) => debt.payments
-  .filter(payment => cameAfter(plan, payment))
-  .map(({ day, dueOn = day, amount }) => ({ dueOn, amount }))
-  .filter(({ dueOn }) => dueOn >= course.position.day)
-
-/** What a debt with dues still to pay in the plan's `month` has already had beyond them. */
-function extraPaidEarly ({ course, debt }, plan, month) {
-  const calendarMonth = addMonths(monthOf(course.position.firstDue.day), month)
-  const paid = sumBy(paymentsSince({ course, debt }, plan), ({ dueOn, amount }) => (dueOn.startsWith(calendarMonth) ? amount : 0))
-  if (paid === 0) return 0
-  const dues = duesBetween(debt, dayInMonth(calendarMonth, 1), dayInMonth(calendarMonth, 31))
-  return Math.max(0, paid - sumBy(dues, due => (due.day < course.position.firstDue.day ? 0 : due.paid)))
+/** `{ month, paid }` for each of the plan's months from `present` on. Catching up is no part of the monthly sum. */
+function paidByMonth ({ course, debt }, plan, present) {
+  const dueOf = payment => payment.dueOn ?? payment.day
+  const since = debt.payments.filter(payment => dueOf(payment) >= course.position.day && cameAfter(plan, payment))
+  return [...groupBy(since, payment => planMonthOf(course, dueOf(payment)))]
+    .filter(([month]) => month >= present)
+    .map(([month, payments]) => ({ month, paid: sumBy(payments, ({ amount }) => amount) }))
 }
 
-/** What a cleared debt took of the monthly sum in each month from `present` on, as `{ month, amount }`. */
-function spentOn ({ course, debt }, plan, present) {
-  const { position, schedule } = course
-  const byMonth = groupBy(paymentsSince({ course, debt }, plan), ({ dueOn }) => planMonthOf(course, dueOn))
-  return [...byMonth].filter(([month]) => month >= present).map(([month, payments]) => {
-    const paid = sumBy(payments, ({ amount }) => amount)
-    // A small remainder was settled on top of the sum, and real instalments come to more or less than the minimum.
-    const onTop = Math.min(paid, schedule[month]?.remainder ?? 0) + askedIn(position, month) - position.minPayment
-    return { month, amount: paid - onTop }
-  })
+/** What a debt still owed has taken of a month's sum beyond its own dues. */
+function takenAsExtra ({ course: { position: { firstDue } }, debt }, { month, paid }) {
+  const calendarMonth = addMonths(monthOf(firstDue.day), month)
+  const dues = duesBetween(debt, month === 0 ? firstDue.day : dayInMonth(calendarMonth, 1), dayInMonth(calendarMonth, 31))
+  return Math.max(0, paid - sumBy(dues, due => due.paid))
+}
+
+/** A small remainder was settled on top of the sum, and real instalments come to more or less than the minimum. */
+function takenToClear ({ course: { position, schedule } }, { month, paid }) {
+  return paid - Math.min(paid, schedule[month]?.remainder ?? 0) - (askedIn(position, month) - position.minPayment)
 }
 
 /** The plan's present month is the earliest in which a debt still has a due. Other debts may be ahead of it. */
@@ -44,9 +38,13 @@ function progressOf (plan, owing, cleared) {
     .filter(({ debt }) => !debt.dueInFull)
     .map(({ course, debt }) => ({ course, debt, month: Math.max(0, planMonthOf(course, positionOf(debt).firstDue.day)) }))
   const present = Math.min(...reached.map(({ month }) => month))
-  const spent = { 0: sumBy(reached, planned => (planned.month === present ? extraPaidEarly(planned, plan, present) : 0)) }
-  for (const { month, amount } of cleared.flatMap(planned => spentOn(planned, plan, present))) {
-    spent[month - present] = (spent[month - present] ?? 0) + amount
+  const spent = {}
+  for (const planned of [...reached, ...cleared]) {
+    const takenBy = planned.debt.balance === 0 ? takenToClear : takenAsExtra
+    for (const payments of paidByMonth(planned, plan, present)) {
+      const monthsOn = payments.month - present
+      spent[monthsOn] = (spent[monthsOn] ?? 0) + takenBy(planned, payments)
+    }
   }
   return {
     startedWith: Object.fromEntries(owing.map(({ course }) => [course.debtId, course.position.balance - course.catchUp])),

@@ -16,18 +16,22 @@ function catchUpOf (position) {
 
 const projectedDebt = position => debtOnCalendar(position, position.balance - catchUpOf(position))
 
-/** The projection judges by the monthly equivalent, and real instalments can do a little better. */
-function neverEnds (debt, { months, neverAtThisAmount, schedule }) {
+/**
+ * The projection judges by month 1 and the monthly equivalent. Real instalments can do a little better, and when
+ * part of month 1's sum is already `spent`, it is month 2 that shows a debt's usual extra.
+ */
+function neverEnds (debt, { months, neverAtThisAmount, schedule }, spent) {
   if (!neverAtThisAmount || months === null) return neverAtThisAmount
-  return projectPayoff({ ...MINIMUMS_ONLY, debts: [debt], extraMonthly: schedule[0].extra }).months === null
+  const { extra } = schedule[spent?.[0] > 0 ? 1 : 0]
+  return projectPayoff({ ...MINIMUMS_ONLY, debts: [debt], extraMonthly: extra }).months === null
 }
 
-function courseOf (position, debt, projected) {
+function courseOf (position, debt, projected, spent) {
   const { months, totalInterest, schedule } = projected
   const lastDay = schedule.length > 0 ? lastPaidIn(schedule.at(-1)) : position.day
   const freeOn = months === null ? null : lastDay
   const catchUp = position.balance - debt.balance
-  return { debtId: position.debtId, position, catchUp, schedule, freeOn, totalInterest, neverAtThisAmount: neverEnds(debt, projected) }
+  return { debtId: position.debtId, position, catchUp, schedule, freeOn, totalInterest, neverAtThisAmount: neverEnds(debt, projected, spent) }
 }
 
 /**
@@ -38,7 +42,7 @@ export function buildRoadmap (positions, { strategy, extraMonthly, lumpSum, unde
   const debts = positions.map(projectedDebt)
   const freedByCatchingUp = sumBy(debts, ({ balance, dueOnce, minPayment }) => (balance === 0 && !dueOnce ? minPayment : 0))
   const projection = projectPayoff({ debts, strategy, extraMonthly: extraMonthly + freedByCatchingUp, lumpSum, underWay })
-  const courses = positions.map((position, index) => courseOf(position, debts[index], projection.debts[index]))
+  const courses = positions.map((position, index) => courseOf(position, debts[index], projection.debts[index], underWay?.spent))
   const { months, monthlySum, totalInterest } = projection
   const freeOn = months === null ? null : courses.map(course => course.freeOn).sort().at(-1) ?? null
   const neverAtThisAmount = courses.some(course => course.freeOn === null && course.neverAtThisAmount)
