@@ -13,4 +13,9 @@ const project = platform => ({
   fakeTimers: { enableGlobally: true }
 })
 
-export default { projects: [project('android'), project('ios')], testTimeout: 120_000 }
+export default {
+  projects: [project('android'), project('ios')],
+  testTimeout: 120_000,
+  // Each file leaves a whole app as garbage. Freeing a gigabyte of it outlasts the half second that Jest gives a worker to exit.
+  workerIdleMemoryLimit: '500MB'
+}
