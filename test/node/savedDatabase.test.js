@@ -9,14 +9,19 @@ import { paymentRecord, pullAll, push } from '../support/records.js'
 import { scratchFolder } from '../support/scratch.js'
 import { startTestServer } from '../support/server.js'
 
-test('a database of the first release opens, and takes new writes', async t => {
+async function startOnSamples (t, ...samples) {
   const dataDir = scratchFolder()
   const saved = await PGlite.create(join(dataDir, 'database'), { extensions: { trigrams } })
-  await saved.exec(readFileSync(new URL('../samples/database.sql', import.meta.url), 'utf8'))
+  for (const sample of samples) await saved.exec(readFileSync(new URL(`../samples/${sample}`, import.meta.url), 'utf8'))
   await saved.close()
 
   const server = await startTestServer({ dataDir })
   t.after(server.stop)
+  return server
+}
+
+test('a database of the first release opens, and takes new writes', async t => {
+  const server = await startOnSamples(t, 'database.sql')
   const ana = asMember(await server.signIn('ana'))
 
   const { records, cursor } = await pullAll(ana)
@@ -31,4 +36,21 @@ test('a database of the first release opens, and takes new writes', async t => {
   assert.equal((await ana.reply(thread)).number, 2)
   assert.equal((await (await signInModerator(server)).get('/reports')).items.length, 1)
   assert.equal((await ana.get('/unlocks')).items[0].feature, 'pdf')
+})
+
+test('the first release\'s lender entries, blocks and marks stay, and its moderators\' actions can be undone', async t => {
+  const server = await startOnSamples(t, 'database.sql', 'moderation.sql')
+  const [carla, dan] = [asMember(await server.signIn('carla')), asMember(await server.signIn('dan'))]
+  const moderator = await signInModerator(server)
+
+  const before = await carla.get('/threads/pinned')
+  assert.deepEqual([before.lenderName, before.helpedCount, before.pinned, before.replyCount], ['Halimbawa Lending Corp.', 1, true, 0])
+  assert.equal((await carla.get('/forum/blocks')).items[0].pseudonym, 'Makulit')
+  assert.deepEqual((await dan.get('/forum/profile')).suspension, { reason: 'Advertising.' })
+
+  const undoable = (await moderator.get('/moderation/actions')).items.filter(action => action.canUndo)
+  for (const { id } of undoable) await moderator.ok('POST', `/moderation/actions/${id}/undo`)
+  const after = await dan.get('/threads/pinned')
+  assert.deepEqual([after.pinned, after.replyCount], [false, 1])
+  assert.equal((await dan.reply(after)).number, 2)
 })
