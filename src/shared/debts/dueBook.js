@@ -58,7 +58,7 @@ export function openDueBook (record, schedule) {
     }
   }
 
-  function slotFor ({ dueOn, paidOn }) {
+  function slotFor (dueOn, paidOn) {
     if (dueOn) return schedule.slotNamed(dueOn)
     if (paidOn >= record.trackedSince) return unpaid[0] ?? nextUncoveredSlot()
     const isMonthly = frequencyOf(record.earlierTerms?.[0] ?? record) === 'month'
@@ -66,9 +66,8 @@ export function openDueBook (record, schedule) {
   }
 
   /** Returns the due that the payment names and, unless it was only extra, whether it was on time. */
-  function pay (payment, balance) {
-    const { amount, paidOn } = payment
-    const slot = slotFor(payment)
+  function pay ({ amount, dueOn }, paidOn, balance) {
+    const slot = slotFor(dueOn, paidOn)
     const due = slot && fallen.get(slot.day)
     const isAhead = slot && !due && slot.day >= record.trackedSince
     const early = isAhead && paidAhead(slot.day)

@@ -15,7 +15,7 @@ export function runLedger (record, sources, today) {
   const schedule = scheduleOf(record, extensions)
   const book = openDueBook(record, schedule)
   const overrides = new Map(sources.interestOverrides.map(override => [monthOf(override.day), override]))
-  const postings = postingOrder(record, sources)
+  const postings = postingOrder(record, sources, today)
   const entries = []
   let balance = 0
 
@@ -28,13 +28,13 @@ export function runLedger (record, sources, today) {
   function post ({ kind, day, postedOn, record }) {
     const entry = { key: record.id, kind, day, postedOn, amount: record.amount ?? record.balance, record }
     book.reach(postedOn)
-    if (kind === 'payment') Object.assign(entry, book.pay(record, balance))
+    if (kind === 'payment') Object.assign(entry, book.pay(record, day, balance))
     enter(entry, changeBy(entry, balance))
   }
 
   /** A payment that the opening balance already holds covers its due and moves nothing. */
   function postBeforeOpening ({ kind, day, record }) {
-    const covered = book.pay(record, openingBalance + record.amount)
+    const covered = book.pay(record, day, openingBalance + record.amount)
     entries.push({ key: record.id, kind, day, postedOn: day, amount: record.amount, record, change: 0, ...covered })
   }
 

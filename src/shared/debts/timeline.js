@@ -11,7 +11,7 @@ const byPosting = (left, right) => compareText(left.postedOn, right.postedOn) ||
 
 /** No form takes a later day than today, so such an entry did happen, under a wrong clock. It counts from when it was stored. */
 function dayCounted (day, { updatedAt }, today) {
-  if (!(day > today)) return day
+  if (day <= today) return day
   return updatedAt && dayOf(updatedAt) < today ? dayOf(updatedAt) : today
 }
 

@@ -1,6 +1,6 @@
 import { memo } from 'react'
 import { formatNearDay } from '../../../../shared/calendar.js'
-import { METHOD_LABELS, entryLabel, timingLabel } from '../../../../shared/debts/labels.js'
+import { METHOD_LABELS, datedAheadLabel, entryLabel, timingLabel } from '../../../../shared/debts/labels.js'
 import { formatMoney } from '../../../../shared/money.js'
 import { themedStyles } from '../../../styles/themedStyles.js'
 import { icons } from '../../../theme/icons.js'
@@ -19,8 +19,10 @@ function amountOf ({ kind, amount, change }) {
   return describeChange(kind === 'payment' ? -amount : change)
 }
 
-function detailsOf ({ kind, change, record = {} }, today) {
+function detailsOf (entry, today) {
+  const { kind, change, record = {} } = entry
   return [
+    datedAheadLabel(entry),
     METHOD_LABELS[record.method],
     record.reference && `Ref ${record.reference}`,
     record.alreadyCounted && 'Already in a later balance',
