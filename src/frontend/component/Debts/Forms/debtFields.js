@@ -13,7 +13,7 @@ const TERMS_FROM_OPTIONS = optionsFrom({ today: 'From today', start: 'From the s
 
 const INSTALMENT_HINTS = { month: 'Each month.', halfMonth: 'On each of the two days.', week: 'Each week.', day: 'Each day.' }
 const RATE_HINTS = {
-  rate: 'Added on each due day, as an estimate that you can correct.',
+  rate: 'Added once a month, as an estimate that you can correct.',
   included: 'Stays at 0, as the amounts above already hold the interest.',
   unknown: 'No interest is added. Match your statement to keep the balance true.'
 }
