@@ -101,13 +101,15 @@ export function openDueBook (record, schedule) {
     oneOff = undefined
   }
 
-  /** Keeps what is left of the dues within the balance. A one-off due is always the whole of it. */
+  /** Keeps what is left of the dues within the balance. A one-off due is always the whole of it, so it `rises` with a charge. */
   function fit (balance, day) {
     const owed = Math.max(0, balance)
     while (arrears > owed) reduce(unpaid.at(-1), arrears - owed, day)
     if (oneOff && arrears < owed) {
       if (oneOff.due.left === 0) unpaid = [...unpaid, oneOff.due]
       oneOff.due.left += owed - arrears
+      oneOff.due.rises ??= []
+      oneOff.due.rises.push({ day, amount: owed - arrears })
       arrears = owed
     }
     // What cleared the debt earns no interest if a later charge reopens it.

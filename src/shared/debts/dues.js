@@ -51,9 +51,16 @@ export function duesBetween (debt, from, to) {
   return debt.archivedOn ? dues.filter(({ day, paid }) => day < debt.archivedOn || paid > 0) : dues
 }
 
+/** A one-off due grows with later charges. Only those dated in its period count there, so a past period never changes. */
+function withRisesIn (period, due, { ledger }) {
+  const rises = ledger.book.fallen.get(due.day)?.rises
+  if (!rises) return due
+  return { ...due, amount: due.amount + sumBy(rises, ({ day, amount }) => (day <= period.end ? amount : 0)) }
+}
+
 /** The dues that a period's room counts. In the period in which a debt was added, its earlier dues count too. */
 export function minimumsIn (debt, period) {
-  const dues = duesBetween(debt, period.start, period.end)
+  const dues = duesBetween(debt, period.start, period.end).map(due => withRisesIn(period, due, debt))
   if (!periodHolds(period, debt.trackedSince)) return dues
 
   const earlier = []

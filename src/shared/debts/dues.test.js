@@ -142,3 +142,12 @@ test("an extended one-off loan's terms name its new date", () => {
   assert.equal(describeTerms(book.debt), 'In full on Jan 21, 2027')
   assert.equal(describeTerms(book.charge('extension', pesos(500), { dueOn: '2027-01-21', movedTo: '2027-02-05' }).debt), 'In full on Feb 5, 2027')
 })
+
+test("a penalty on a one-off due counts in the due's period only when it is dated there", () => {
+  const book = openDebt({ originalAmount: pesos(5600), minPayment: 0, schedule: { every: 'once', dueOn: '2027-02-05' } })
+  const minimums = () => minimumsIn(book.debt, { start: '2027-01-30', end: '2027-02-14' }).map(due => due.amount)
+  book.on('2027-02-08').charge('penalty', pesos(200))
+  assert.deepEqual(minimums(), [pesos(5800)])
+  book.on('2027-02-15').charge('penalty', pesos(300)).pay()
+  assert.deepEqual(minimums(), [pesos(5800)])
+})
