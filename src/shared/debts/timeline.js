@@ -1,5 +1,5 @@
 // The order in which a debt's stored entries reach its balance.
-import { dayOf } from '../calendar.js'
+import { addDays, dayOf } from '../calendar.js'
 import { compareText } from '../text.js'
 
 /** A record from another client may have no `recordedAt`. */
@@ -9,9 +9,12 @@ export const byRecording = (left, right) => compareText(recordedAtOf(left), reco
 
 const byPosting = (left, right) => compareText(left.postedOn, right.postedOn) || byRecording(left.record, right.record)
 
-/** No form takes a later day than today, so such an entry did happen, under a wrong clock. It counts from when it was stored. */
+/**
+ * No form takes a later day than today, so an entry dated ahead did happen. Tomorrow is today in another time zone;
+ * anything later came from a wrong clock, and counts from when it was stored.
+ */
 function dayCounted (day, { updatedAt }, today) {
-  if (day <= today) return day
+  if (day <= today || day === addDays(today, 1)) return day
   return updatedAt && dayOf(updatedAt) < today ? dayOf(updatedAt) : today
 }
 
@@ -21,11 +24,14 @@ function dayCounted (day, { updatedAt }, today) {
  * recorded later but dated earlier, is therefore posted just after it. The opening balance acts the same way.
  */
 export function postingOrder ({ trackedSince }, { payments, adjustments, statements }, today) {
-  const sinceOpening = day => (day < trackedSince ? trackedSince : day)
+  function postingDay (day) {
+    const byToday = day > today ? today : day
+    return byToday < trackedSince ? trackedSince : byToday
+  }
   const matched = statements
     .map(record => {
       const day = dayCounted(record.day, record, today)
-      return { kind: 'statement', day, postedOn: sinceOpening(day), record }
+      return { kind: 'statement', day, postedOn: postingDay(day), record }
     })
     .sort(byPosting)
   const latestFirst = [...matched].reverse()
@@ -33,8 +39,9 @@ export function postingOrder ({ trackedSince }, { payments, adjustments, stateme
   function post (kind, dated, record) {
     const day = dayCounted(dated, record, today)
     if (record.alreadyCounted) return { kind, day, postedOn: day, record }
-    const unaware = latestFirst.find(statement => statement.postedOn >= day && byRecording(statement.record, record) < 0)
-    return { kind, day, postedOn: unaware?.postedOn ?? sinceOpening(day), record }
+    const postedOn = postingDay(day)
+    const unaware = latestFirst.find(statement => statement.postedOn >= postedOn && byRecording(statement.record, record) < 0)
+    return { kind, day, postedOn: unaware?.postedOn ?? postedOn, record }
   }
 
   return [

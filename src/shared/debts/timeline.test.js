@@ -28,3 +28,12 @@ test('on a phone whose own clock is behind, no entry is lost and none is later t
   const { debt } = openDebt().match(pesos(9000), { day: '2027-01-10' }).charge('fee', pesos(50), { day: '2027-01-12' }).pay(FROM_A_FAST_CLOCK)
   assert.deepEqual([debt.balance, balanceOn(debt, debt.today)], [pesos(8050), pesos(8050)])
 })
+
+test('a payment from a time zone where it is already tomorrow keeps its date and counts at once', () => {
+  const book = openDebt()
+  const plan = savePlan([book])
+  const { debt } = book.on('2027-01-18').pay({ paidOn: '2027-01-19' })
+  const [payment] = debt.payments
+  assert.deepEqual([payment.day, datedAheadLabel(payment), balanceOn(debt, debt.today)], ['2027-01-19', false, pesos(9000)])
+  assert.equal(compareWithPlan(plan, [debt], debt.today).actual, pesos(1000))
+})

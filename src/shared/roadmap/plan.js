@@ -91,7 +91,7 @@ export function compareWithPlan (plan, allDebts, today) {
   const scheduled = sides.flatMap(side => side.scheduled)
   const paid = sides.flatMap(side => side.paid)
   const planned = paidBy(scheduled, addDays(today, -1))
-  const actual = paidBy(paid, today)
+  const actual = sumBy(paid, ({ amount }) => amount)
 
   return {
     status: statusOf(debts, planned, actual),
