@@ -7,7 +7,7 @@ export const navigationRef = createNavigationContainerRef()
 
 /** Opens any screen by name from anywhere. Going to a tab closes the screens above the tabs. */
 export function goTo (name, params) {
-  if (TAB_NAMES.includes(name)) navigationRef.navigate('Tabs', { screen: name, params }, { pop: true })
+  if (TAB_NAMES.includes(name)) navigationRef.navigate('TabsWithMenu', { screen: 'Tabs', params: { screen: name, params } }, { pop: true })
   else navigationRef.navigate(name, params)
 }
 

@@ -38,16 +38,16 @@ function Tabs () {
   )
 }
 
-function Pages () {
+// The drawer lies inside the stack, so that opening or closing a page does not redraw it.
+function TabsWithMenu () {
   return (
-    <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={guardScreen}>
-      <Stack.Screen name='Tabs' component={Tabs} />
-      {STACK_SCREENS.map(({ name, getComponent }) => <Stack.Screen key={name} name={name} getComponent={getComponent} />)}
-    </Stack.Navigator>
+    <Drawer.Navigator screenOptions={DRAWER_OPTIONS} drawerContent={menu => <DrawerMenu {...menu} />}>
+      <Drawer.Screen name='Tabs' component={Tabs} />
+    </Drawer.Navigator>
   )
 }
 
-/** The signed-in app: a drawer around a stack whose first page is the five tabs. */
+/** The signed-in app: a stack whose first page is the five tabs and their menu. */
 export function Main () {
   const { dark, colors } = useTheme()
   const theme = useMemo(() => ({ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: colors.background, card: colors.background } }), [dark, colors])
@@ -57,9 +57,10 @@ export function Main () {
 
   return (
     <NavigationContainer ref={navigationRef} linking={LINKING} theme={theme} documentTitle={PLAIN_TITLE}>
-      <Drawer.Navigator screenOptions={DRAWER_OPTIONS} drawerContent={menu => <DrawerMenu {...menu} />}>
-        <Drawer.Screen name='Pages' component={Pages} />
-      </Drawer.Navigator>
+      <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={guardScreen}>
+        <Stack.Screen name='TabsWithMenu' component={TabsWithMenu} />
+        {STACK_SCREENS.map(({ name, getComponent }) => <Stack.Screen key={name} name={name} getComponent={getComponent} />)}
+      </Stack.Navigator>
       <ReminderScheduler />
     </NavigationContainer>
   )

@@ -27,11 +27,7 @@ const pathsOf = screens => Object.fromEntries(screens.map(({ name, path }) => [n
 export const LINKING = {
   prefixes: ['ahon://'],
   config: {
-    screens: {
-      Pages: {
-        initialRouteName: 'Tabs',
-        screens: { Tabs: { screens: pathsOf(TAB_SCREENS) }, ...pathsOf(STACK_SCREENS) }
-      }
-    }
+    initialRouteName: 'TabsWithMenu',
+    screens: { TabsWithMenu: { screens: { Tabs: { screens: pathsOf(TAB_SCREENS) } } }, ...pathsOf(STACK_SCREENS) }
   }
 }
