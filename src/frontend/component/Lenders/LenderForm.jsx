@@ -3,7 +3,7 @@ import { useState } from 'react'
 import { BLANK_ENTRY, lenderEntrySchema } from '../../../shared/lenders/entry.js'
 import { useLender, useLenderActions } from '../../hooks/useLenders.js'
 import { currentDay } from '../../hooks/useToday.js'
-import { Button, QueryState, RecordForm, Screen, goBack, showUndoBar, useForm } from '../Common/index.js'
+import { Button, QueryState, RecordForm, Screen, showUndoBar, useForm, useLeaving } from '../Common/index.js'
 import { RequestDialog } from '../Forum/Dialogs/RequestDialog.jsx'
 import { LENDER_FIELDS } from './lenderFields.js'
 
@@ -12,6 +12,7 @@ const toEntry = values => Object.fromEntries(LENDER_FIELDS.map(({ name }) => [na
 
 function LenderEditor ({ lender }) {
   const navigation = useNavigation()
+  const leave = useLeaving()
   const { saveLender, removeLender } = useLenderActions()
   const [isRemoving, setIsRemoving] = useState(false)
   const form = useForm({
@@ -21,15 +22,15 @@ function LenderEditor ({ lender }) {
     toData: toEntry,
     async onSave (entry) {
       const { id } = await saveLender(lender?.id, entry)
-      if (lender) goBack()
-      else navigation.replace('Lender', { lenderId: id })
+      if (lender) leave()
+      else if (navigation.isFocused()) navigation.replace('Lender', { lenderId: id })
     }
   })
 
   async function remove () {
     await removeLender(lender.id)
     form.release()
-    navigation.pop(2)
+    if (navigation.isFocused()) navigation.pop(2)
     showUndoBar('Entry removed.')
   }
 
