@@ -2,6 +2,7 @@ import { ActivityIndicator } from 'react-native'
 import { themedStyles } from '../../styles/themedStyles.js'
 import { useTheme } from '../../theme/useTheme.js'
 import { Icon } from './Icon.jsx'
+import { memoControl } from './memoControl.jsx'
 import { Touch } from './Touch.jsx'
 import { Txt } from './Txt.jsx'
 
@@ -26,7 +27,7 @@ const useStyles = themedStyles(({ colors, radius, space }) => ({
 }))
 
 /** `kind` is primary (one a screen), secondary, quiet or danger. `label` replaces the words for a screen reader. */
-export function Button ({ children, kind = 'primary', icon, busy, disabled, grow, style, ...touch }) {
+export const Button = memoControl(function Button ({ children, kind = 'primary', icon, busy, disabled, grow, style, ...touch }) {
   const styles = useStyles()
   const { colors } = useTheme()
   const tone = TONE_BY_KIND[kind]
@@ -36,13 +37,13 @@ export function Button ({ children, kind = 'primary', icon, busy, disabled, grow
       <Txt variant='strong' tone={tone} centered>{children}</Txt>
     </Touch>
   )
-}
+})
 
-export function IconButton ({ icon, label, tone = 'primary', filled, style, ...touch }) {
+export const IconButton = memoControl(function IconButton ({ icon, label, tone = 'primary', filled, style, ...touch }) {
   const styles = useStyles()
   return (
     <Touch label={label} style={[styles.round, filled && styles.primary, style]} {...touch}>
       <Icon icon={icon} tone={filled ? 'onPrimary' : tone} />
     </Touch>
   )
-}
+})

@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { View } from 'react-native'
 import { themedStyles } from '../../styles/themedStyles.js'
 import { Column, Row } from './Layout.jsx'
@@ -31,7 +32,7 @@ export function Section ({ title, action, children }) {
 }
 
 /** A name on the left and its value on the right. */
-export function Fact ({ label, value, tone, strong }) {
+export const Fact = memo(function Fact ({ label, value, tone, strong }) {
   const styles = useStyles()
   return (
     <Row wrap top>
@@ -39,4 +40,4 @@ export function Fact ({ label, value, tone, strong }) {
       <Txt variant='strong' tone={tone} style={styles.value}>{value}</Txt>
     </Row>
   )
-}
+})

@@ -2,6 +2,7 @@ import { ScrollView, View } from 'react-native'
 import { themedStyles } from '../../styles/themedStyles.js'
 import { icons } from '../../theme/icons.js'
 import { Icon } from './Icon.jsx'
+import { memoControl } from './memoControl.jsx'
 import { Touch } from './Touch.jsx'
 import { Txt } from './Txt.jsx'
 
@@ -29,7 +30,7 @@ const useStyles = themedStyles(({ colors, radius, space }) => ({
 }))
 
 /** A small pill that acts when tapped; with `chosen` it is one that can be on or off. */
-export function Chip ({ children, icon, chosen, role, ...touch }) {
+export const Chip = memoControl(function Chip ({ children, icon, chosen, role, ...touch }) {
   const styles = useStyles()
   const tone = chosen ? 'onPrimary' : 'primary'
   const shownIcon = icon ?? (chosen && icons.check)
@@ -41,7 +42,7 @@ export function Chip ({ children, icon, chosen, role, ...touch }) {
       </View>
     </Touch>
   )
-}
+})
 
 /** One of `options`, each `{ value, label, icon? }`, as chips that wrap or, with `scroll`, stay on one line. */
 export function Choices ({ label, options, value, onChange, scroll }) {

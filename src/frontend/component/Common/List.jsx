@@ -11,7 +11,8 @@ const styles = StyleSheet.create({
 const idOf = item => item.id
 
 // Part of the row above it: a list whose edge falls between two rows cannot tell where to stop drawing.
-const Gap = () => <View style={styles.gap} />
+const GAP = <View style={styles.gap} />
+const Gap = () => GAP
 
 /** A FlatList with the page's padding that draws only what is near the screen. Use in a Screen with `scroll={false}`. */
 export function List ({ contentContainerStyle, ...list }) {

@@ -5,6 +5,7 @@ import { icons } from '../../theme/icons.js'
 import { Card } from './Card.jsx'
 import { Icon } from './Icon.jsx'
 import { Row } from './Layout.jsx'
+import { memoControl } from './memoControl.jsx'
 import { Touch } from './Touch.jsx'
 import { Txt } from './Txt.jsx'
 
@@ -20,7 +21,7 @@ const useStyles = themedStyles(({ colors, radius, space }) => ({
  * A row of a flush Card. `value` stands on the right, `endIcon` after it, and `trailing` is a control
  * of its own outside the row's tap. `children` go under the subtitle.
  */
-export function ListRow ({ icon, title, subtitle, value, valueTone, endIcon, trailing, children, ...touch }) {
+export const ListRow = memoControl(function ListRow ({ icon, title, subtitle, value, valueTone, endIcon, trailing, children, ...touch }) {
   const styles = useStyles()
   const Box = touch.onPress ? Touch : View
   return (
@@ -40,7 +41,7 @@ export function ListRow ({ icon, title, subtitle, value, valueTone, endIcon, tra
       {trailing && <View style={styles.trailing}>{trailing}</View>}
     </Row>
   )
-}
+})
 
 /** A ListRow in a card of its own that unfolds in place into `children`. `summary` stays in view under the row. */
 export function UnfoldingRow ({ summary, children, ...row }) {

@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { Text } from 'react-native'
 import { themedStyles } from '../../styles/themedStyles.js'
 import { largestScale } from '../../theme/sizes.js'
@@ -13,7 +14,7 @@ const useStyles = themedStyles(({ colors, type }) => ({
 }))
 
 /** `variant` is a key of the theme's type, `tone` one of its text colours. `grow` takes the rest of a Row. */
-export function Txt ({ variant = 'body', tone = 'text', centered, grow, style, ...text }) {
+export const Txt = memo(function Txt ({ variant = 'body', tone = 'text', centered, grow, style, ...text }) {
   const styles = useStyles()
   return (
     <Text
@@ -22,4 +23,4 @@ export function Txt ({ variant = 'body', tone = 'text', centered, grow, style, .
       {...text}
     />
   )
-}
+})
