@@ -11,6 +11,8 @@
       html, body, #root { height: 100%; margin: 0; }
       body { overflow: hidden; background: #242F5C; }
       ::selection { color: #FFFFFF; background: #1565C0; }
+      [data-tappable] { cursor: pointer; touch-action: manipulation; }
+      [data-tappable]:active { opacity: 0.6; }
       #root { display: flex; }
       #root:empty { background: url(/icon.svg) center / 160px no-repeat; }
     </style>

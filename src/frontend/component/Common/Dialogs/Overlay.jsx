@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useIsCoveredByLock } from '../../../hooks/useLock.js'
 import { themedStyles } from '../../../styles/themedStyles.js'
 import { ThemeContext, usePageTheme } from '../../../theme/useTheme.js'
+import { useTapGuard } from '../useTapGuard.js'
 
 const useStyles = themedStyles(({ colors }) => ({
   backdrop: { flex: 1, alignItems: 'center', backgroundColor: colors.backdrop }
@@ -27,6 +28,7 @@ function useIsOnOpenScreen () {
 export function Overlay ({ label, onClose, justifyContent, overAnyScreen, children }) {
   const styles = useStyles()
   const { top } = useSafeAreaInsets()
+  const closeOnTap = useTapGuard(onClose)
   const isLocked = useIsCoveredByLock()
   const isInPlace = useIsOnOpenScreen() || overAnyScreen === true
   return (
@@ -34,7 +36,7 @@ export function Overlay ({ label, onClose, justifyContent, overAnyScreen, childr
       {/* It may have been opened from a navy header or card. */}
       <ThemeContext value={usePageTheme()}>
         <KeyboardAvoidingView behavior='padding' style={[styles.backdrop, { justifyContent, paddingTop: top }]}>
-          <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+          <Pressable accessible={false} tabIndex={-1} onPress={closeOnTap} style={StyleSheet.absoluteFill} />
           {children}
         </KeyboardAvoidingView>
       </ThemeContext>

@@ -1,0 +1,5 @@
+import { Pressable, StyleSheet } from 'react-native'
+
+const styles = StyleSheet.create({ pressed: { opacity: 0.6 } })
+
+export const Tappable = ({ style, ...pressable }) => <Pressable style={({ pressed }) => [style, pressed && styles.pressed]} {...pressable} />
