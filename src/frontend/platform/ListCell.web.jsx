@@ -1,5 +1,8 @@
 import { useEffect, useRef } from 'react'
 
+// As in a View, so that a row which is a button fills the width.
+const CELL = { display: 'flex', flexDirection: 'column' }
+
 /**
  * react-native-web reports a row's layout when it is resized, but not when another row moves it.
  * The list then loses its place and draws every row, so this cell reports both.
@@ -14,5 +17,5 @@ export function ListCell ({ index, onLayout, onFocusCapture, children }) {
     observer.observe(cell.parentElement)
     return () => observer.disconnect()
   }, [index, onLayout])
-  return <div ref={ref} onFocusCapture={onFocusCapture}>{children}</div>
+  return <div ref={ref} style={CELL} onFocusCapture={onFocusCapture}>{children}</div>
 }
