@@ -12,7 +12,7 @@ import { wordsColumn } from '../Parts/wordsColumn.js'
 // Ticking, pricing and moving change no width or height here, so nothing shifts under the thumb.
 const useStyles = themedStyles(({ colors, radius, sizes, space }) => ({
   row: { borderRadius: radius.card, backgroundColor: colors.card },
-  settled: { backgroundColor: colors.panel },
+  settled: { backgroundColor: colors.mutedSurface },
   tick: { ...wordsColumn, gap: space.sm, minHeight: 60, paddingLeft: space.md, paddingVertical: space.sm },
   words: { flex: 1 },
   struck: { textDecorationLine: 'line-through' },
