@@ -49,11 +49,14 @@ export function addMonths (month, count) {
 
 export const monthsBetween = (from, to) => (yearOf(to) - yearOf(from)) * 12 + monthIndexOf(to) - monthIndexOf(from)
 
-export const formatDay = day => moment.utc(utcMidnight(day)).format('MMM D, YYYY')
-export const formatLongDay = day => moment.utc(utcMidnight(day)).format('MMMM D, YYYY')
-export const formatShortDay = day => moment.utc(utcMidnight(day)).format('MMM D')
-export const formatMonth = month => moment.utc(utcMidnight(`${month}-01`)).format('MMM YYYY')
-export const formatShortMonth = month => moment.monthsShort(monthIndexOf(month))
+const MONTHS = moment.months()
+const SHORT_MONTHS = moment.monthsShort()
+
+export const formatShortMonth = month => SHORT_MONTHS[monthIndexOf(month)]
+export const formatMonth = month => `${formatShortMonth(month)} ${yearOf(month)}`
+export const formatShortDay = day => `${formatShortMonth(day)} ${dayOfMonth(day)}`
+export const formatDay = day => `${formatShortDay(day)}, ${yearOf(day)}`
+export const formatLongDay = day => `${MONTHS[monthIndexOf(day)]} ${dayOfMonth(day)}, ${yearOf(day)}`
 export const formatWeekday = weekday => moment.weekdays(weekday % 7)
 export const formatOrdinal = number => moment.localeData().ordinal(number)
 export const formatClockTime = clockTime => moment(clockTime, 'HH:mm').format('h:mm A')

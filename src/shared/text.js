@@ -1,8 +1,12 @@
 /** Text as one line in one encoding, with single spaces. */
 export const tidyText = text => text.normalize('NFC').replace(/\s+/g, ' ').trim()
 
+// Sorting folds each name many times, and most names have nothing to fold but their case.
+const PLAIN_WORDS = /^[!-~]+(?: [!-~]+)*$/
+
 /** Text without case or accents, for searching and sorting. */
-export const foldText = text => tidyText(text).normalize('NFD').replace(/[\u0300-\u036f]/g, '').toLowerCase()
+export const foldText = text =>
+  (PLAIN_WORDS.test(text) ? text : tidyText(text).normalize('NFD').replace(/[\u0300-\u036f]/g, '')).toLowerCase()
 
 /** What two spellings of one name share, whatever their case, accents or spaces. */
 export const nameKey = name => foldText(name).replace(/ /g, '')

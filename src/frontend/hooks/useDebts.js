@@ -6,7 +6,7 @@ import { useToday } from './useToday.js'
 
 const NONE = []
 const debtByRecord = new WeakMap()
-const debtsByStore = new WeakMap()
+const lastReadingByStore = new WeakMap()
 
 /** The store keeps a debt's arrays until one of its own entries changes, so one payment recomputes one debt. */
 function readDebt (store, record, today) {
@@ -19,11 +19,17 @@ function readDebt (store, record, today) {
   return debt
 }
 
+const haveSameItems = (left, right) => left.length === right.length && left.every((item, index) => item === right[index])
+
+/** Runs at every render of every screen that shows debts, so it looks at no debt unless a source has changed. */
 function readDebts (store, today) {
-  const debts = store.list('debts').map(record => readDebt(store, record, today))
-  const cached = debtsByStore.get(store)
-  if (cached?.length === debts.length && debts.every((debt, index) => debt === cached[index])) return cached
-  debtsByStore.set(store, debts)
+  const sources = [today, store.list('debts'), ...LEDGER_COLLECTIONS.map(name => store.groups(name, 'debtId'))]
+  const last = lastReadingByStore.get(store)
+  if (last && haveSameItems(last.sources, sources)) return last.debts
+
+  const fresh = store.list('debts').map(record => readDebt(store, record, today))
+  const debts = last && haveSameItems(last.debts, fresh) ? last.debts : fresh
+  lastReadingByStore.set(store, { sources, debts })
   return debts
 }
 
