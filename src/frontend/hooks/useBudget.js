@@ -1,18 +1,35 @@
 import { useMemo } from 'react'
 import { budgetFor } from '../../shared/budget/budget.js'
 import { monthlyBudgetFrom } from '../../shared/budget/monthlyBudget.js'
+import { cached } from '../../shared/cached.js'
+import { groceryLineFor } from '../../shared/grocery/budgetLine.js'
 import { periodOf } from '../../shared/periods.js'
-import { useBudgetBook } from './useBudgetLines.js'
-import { useDebts } from './useDebts.js'
-import { useGroceryLine } from './useGroceryLine.js'
+import { sharedReading } from '../helpers/store/sharedReading.js'
+import { readBudgetBook } from './useBudgetLines.js'
+import { readDebts } from './useDebts.js'
+import { readPlanSummaries } from './useGroceryLine.js'
 import { useProfile } from './useProfile.js'
+import { useStoreReading } from './useRecords.js'
 import { useToday } from './useToday.js'
 
+const readSources = sharedReading(
+  (store, today) => ({ book: readBudgetBook(store), debts: readDebts(store, today), summaries: readPlanSummaries(store) }),
+  ({ book, debts, summaries }) => ({ book, debts, groceryLineOf: period => groceryLineFor(period, summaries) })
+)
+
 function useSources () {
-  const book = useBudgetBook()
-  const debts = useDebts()
-  const groceryLineOf = useGroceryLine()
-  return useMemo(() => ({ book, debts, groceryLineOf }), [book, debts, groceryLineOf])
+  const today = useToday()
+  return useStoreReading(store => readSources(store, today))
+}
+
+const knownBudgetsOf = cached(() => new Map())
+
+/** Home, the planner and each part of the Budget tab ask for the same periods. */
+function budgetOf ({ kind, start, end }, sources) {
+  const known = knownBudgetsOf(sources)
+  const key = `${kind}/${start}`
+  if (!known.has(key)) known.set(key, budgetFor({ kind, start, end }, sources))
+  return known.get(key)
 }
 
 /** The pay period that holds today. */
@@ -23,15 +40,12 @@ export function useCurrentPeriod () {
 }
 
 /** The budget of any period: its totals, `room` among them, and what they are made of. */
-export function useBudget ({ kind, start, end }) {
-  const sources = useSources()
-  return useMemo(() => budgetFor({ kind, start, end }, sources), [kind, start, end, sources])
-}
+export const useBudget = period => budgetOf(period, useSources())
 
 /** The budget of each of `periods`, an array that keeps its identity. */
 export function useBudgets (periods) {
   const sources = useSources()
-  return useMemo(() => periods.map(period => budgetFor(period, sources)), [periods, sources])
+  return useMemo(() => periods.map(period => budgetOf(period, sources)), [periods, sources])
 }
 
 /** A month's totals, `capacity` among them, counted from the latest payday. */

@@ -1,15 +1,20 @@
 import { useMemo } from 'react'
 import { addLine, changeOnce, changeOnward, endOnward } from '../../shared/budget/lineChanges.js'
 import { occurrenceOn } from '../../shared/budget/occurrences.js'
-import { useRecordGroups, useRecords, useStore } from './useRecords.js'
+import { sharedReading } from '../helpers/store/sharedReading.js'
+import { useStore, useStoreReading } from './useRecords.js'
 
 /** Every budget line with its changes, as shared/budget reads them. */
-export function useBudgetBook () {
-  const lines = useRecords('budgetLines')
-  const revisions = useRecordGroups('budgetRevisions', 'lineId')
-  const exceptions = useRecordGroups('budgetExceptions', 'lineId')
-  return useMemo(() => ({ lines, revisions, exceptions }), [lines, revisions, exceptions])
-}
+export const readBudgetBook = sharedReading(
+  store => ({
+    lines: store.list('budgetLines'),
+    revisions: store.groups('budgetRevisions', 'lineId'),
+    exceptions: store.groups('budgetExceptions', 'lineId')
+  }),
+  book => book
+)
+
+export const useBudgetBook = () => useStoreReading(readBudgetBook)
 
 function actionsOn (store) {
   function historyOf (lineId) {

@@ -1,12 +1,12 @@
 import { useMemo } from 'react'
 import { LEDGER_COLLECTIONS, deriveDebt } from '../../shared/debts/debt.js'
 import { compareText } from '../../shared/text.js'
+import { sharedReading } from '../helpers/store/sharedReading.js'
 import { useRecordsBy, useStoreReading } from './useRecords.js'
 import { useToday } from './useToday.js'
 
 const NONE = []
 const debtByRecord = new WeakMap()
-const lastReadingByStore = new WeakMap()
 
 /** The store keeps a debt's arrays until one of its own entries changes, so one payment recomputes one debt. */
 function readDebt (store, record, today) {
@@ -19,19 +19,15 @@ function readDebt (store, record, today) {
   return debt
 }
 
-const haveSameItems = (left, right) => left.length === right.length && left.every((item, index) => item === right[index])
-
-/** Runs at every render of every screen that shows debts, so it looks at no debt unless a source has changed. */
-function readDebts (store, today) {
-  const sources = [today, store.list('debts'), ...LEDGER_COLLECTIONS.map(name => store.groups(name, 'debtId'))]
-  const last = lastReadingByStore.get(store)
-  if (last && haveSameItems(last.sources, sources)) return last.debts
-
-  const fresh = store.list('debts').map(record => readDebt(store, record, today))
-  const debts = last && haveSameItems(last.debts, fresh) ? last.debts : fresh
-  lastReadingByStore.set(store, { sources, debts })
-  return debts
-}
+export const readDebts = sharedReading(
+  (store, today) => ({
+    store,
+    today,
+    records: store.list('debts'),
+    ...Object.fromEntries(LEDGER_COLLECTIONS.map(name => [name, store.groups(name, 'debtId')]))
+  }),
+  ({ store, today, records }) => records.map(record => readDebt(store, record, today))
+)
 
 /** Every derived debt, archived ones too. The array and each debt keep their identity until they change. */
 export function useDebts () {

@@ -7,9 +7,8 @@ import { useProfile } from './useProfile.js'
 /** The budget period that a plan counts in, and its grocery line. */
 export function usePlanGroceryLine ({ shoppingDate }) {
   const { periodKind } = useProfile()
-  const groceryLineOf = useGroceryLine()
   const period = useMemo(() => periodOf(periodKind, shoppingDate), [periodKind, shoppingDate])
-  return useMemo(() => ({ period, line: groceryLineOf(period) }), [period, groceryLineOf])
+  return { period, line: useGroceryLine(period) }
 }
 
 /** The same with the period's `room`, which has the line taken off already and is undefined without an income. */

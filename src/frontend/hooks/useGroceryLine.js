@@ -1,16 +1,21 @@
-import { useCallback, useMemo } from 'react'
+import { useMemo } from 'react'
 import { groceryLineFor, summarizePlans } from '../../shared/grocery/budgetLine.js'
-import { useRecordGroups, useRecords } from './useRecords.js'
+import { sharedReading } from '../helpers/store/sharedReading.js'
+import { useStoreReading } from './useRecords.js'
 
-export function useGroceryPlanSummaries () {
-  const plans = useRecords('groceryPlans')
-  const itemsByPlan = useRecordGroups('groceryItems', 'planId')
-  const purchasesByPlan = useRecordGroups('adjustments', 'groceryPlanId')
-  return useMemo(() => summarizePlans({ plans, itemsByPlan, purchasesByPlan }), [plans, itemsByPlan, purchasesByPlan])
-}
+export const readPlanSummaries = sharedReading(
+  store => ({
+    plans: store.list('groceryPlans'),
+    itemsByPlan: store.groups('groceryItems', 'planId'),
+    purchasesByPlan: store.groups('adjustments', 'groceryPlanId')
+  }),
+  summarizePlans
+)
 
-/** A function that gives the budget's grocery line for any `{ start, end }`. It changes only when groceries do. */
-export function useGroceryLine () {
+export const useGroceryPlanSummaries = () => useStoreReading(readPlanSummaries)
+
+/** The budget's grocery line for a `period` that keeps its identity. */
+export function useGroceryLine (period) {
   const summaries = useGroceryPlanSummaries()
-  return useCallback(period => groceryLineFor(period, summaries), [summaries])
+  return useMemo(() => groceryLineFor(period, summaries), [period, summaries])
 }
