@@ -1,79 +1,42 @@
-import { memo, useMemo } from 'react'
-import { formatMoney } from '../../../shared/money.js'
-import { nextPeriod } from '../../../shared/periods.js'
-import { useAfterPaint } from '../../hooks/useAfterPaint.js'
 import { useBudget } from '../../hooks/useBudget.js'
 import { icons } from '../../theme/icons.js'
-import { sizes } from '../../theme/sizes.js'
-import { Button, Column, IconButton, List, Row, Screen, Txt, goTo } from '../Common/index.js'
+import { Button, Column, IconButton, Screen, goTo } from '../Common/index.js'
 import { MODULES } from '../Main/modules.js'
-import { budgetRows } from './budgetRows.js'
+import { BudgetList } from './BudgetList.jsx'
 import { BudgetSummary } from './BudgetSummary.jsx'
 import { BillDialog } from './Dialogs/BillDialog.jsx'
-import { LineRow } from './LineRow.jsx'
-import { GroceryRow, MinimumRow } from './LinkedRows.jsx'
 import { PeriodPicker, useShownPeriod } from './PeriodPicker.jsx'
 
-const NO_ROWS = []
-
-function Heading ({ title, note, total, newLine }) {
-  return (
-    <Row gap='none' style={{ minHeight: sizes.touch }}>
-      <Row grow spread wrap>
-        <Column gap='none' style={{ flexShrink: 1 }}>
-          <Txt variant='heading' tone='primary' role='heading' aria-level={2}>{title}</Txt>
-          {note && <Txt variant='small' tone='muted'>{note}</Txt>}
-        </Column>
-        <Txt variant='heading' tone='primary'>{formatMoney(total)}</Txt>
-      </Row>
-      {newLine
-        ? <IconButton icon={icons.add} label={`Add to ${title}`} onPress={() => goTo('BudgetLineForm', newLine)} />
-        : <Column style={{ width: sizes.touch }} />}
-    </Row>
-  )
+function AddButton ({ shown: { period, day } }) {
+  const { hasIncome, nextPay } = useBudget(period)
+  const category = hasIncome || nextPay ? 'household' : 'income'
+  return <Button icon={icons.add} onPress={() => goTo('BudgetLineForm', { category, day })}>Add a line</Button>
 }
 
-const ROW_BY_TYPE = {
-  heading: memo(Heading),
-  line: memo(LineRow),
-  groceries: memo(GroceryRow),
-  minimum: memo(MinimumRow)
+function TappedBill ({ period, billId, day, onClose }) {
+  const bill = useBudget(period).occurrences.find(({ lineId, date }) => lineId === billId && date === day)
+  return bill && <BillDialog bill={bill} onClose={onClose} />
 }
 
-function renderRow ({ item: { type, ...row } }) {
-  const BudgetRow = ROW_BY_TYPE[type]
-  return <BudgetRow {...row} />
-}
-
+/** Each part reads the budget for itself, so that a saved line redraws the figure and not the page around it. */
 export default function Budget ({ navigation, route: { params } }) {
   const shown = useShownPeriod(params)
   const { period, day } = shown
-  const budget = useBudget(period)
-  const nextBudget = useBudget(nextPeriod(period))
-  // The figure is drawn first and the rows a moment later.
-  const rows = useAfterPaint(useMemo(() => budgetRows(budget, nextBudget, day), [budget, nextBudget, day]), NO_ROWS)
-  const tappedBill = params?.billId && budget.occurrences.find(({ lineId, date }) => lineId === params.billId && date === params.day)
-
-  const add = category => goTo('BudgetLineForm', { category, day })
-
+  const header = (
+    <Column gap='md'>
+      <PeriodPicker shown={shown} />
+      <BudgetSummary shown={shown} />
+    </Column>
+  )
   return (
     <Screen
       title='Budget'
       scroll={false}
       actions={<IconButton icon={MODULES.CashFlow.icon} label='Cash flow' onPress={() => goTo('CashFlow', { day, kind: period.kind })} />}
-      footer={<Button icon={icons.add} onPress={() => add(budget.hasIncome || budget.nextPay ? 'household' : 'income')}>Add a line</Button>}
+      footer={<AddButton shown={shown} />}
     >
-      <List
-        data={rows}
-        renderItem={renderRow}
-        ListHeaderComponent={
-          <Column gap='md'>
-            <PeriodPicker shown={shown} />
-            <BudgetSummary budget={budget} onAddIncome={() => add('income')} onShowMonth={() => shown.showKind('month')} />
-          </Column>
-        }
-      />
-      {tappedBill && <BillDialog bill={tappedBill} onClose={() => navigation.setParams({ billId: undefined })} />}
+      <BudgetList shown={shown} header={header} />
+      {params?.billId && <TappedBill {...params} period={period} onClose={() => navigation.setParams({ billId: undefined })} />}
     </Screen>
   )
 }

@@ -1,6 +1,7 @@
-import { memo, useMemo, useState } from 'react'
+import { memo, useMemo } from 'react'
 import { isDay } from '../../../shared/calendar.js'
 import { periodHolds, periodOf } from '../../../shared/periods.js'
+import { useLinkedChoice } from '../../hooks/useLinkedChoice.js'
 import { useProfile } from '../../hooks/useProfile.js'
 import { useToday } from '../../hooks/useToday.js'
 import { Column, PeriodStepper, Segments } from '../Common/index.js'
@@ -14,8 +15,7 @@ const KIND_LABELS = { week: 'By week', cutoff: 'By cutoff', month: 'By month' }
 export function useShownPeriod (params) {
   const { periodKind } = useProfile()
   const today = useToday()
-  const [choice, setChoice] = useState({ params, ...params })
-  if (choice.params !== params) setChoice({ params, ...params })
+  const [choice, choose] = useLinkedChoice(params)
 
   const kind = choice.kind === 'month' ? 'month' : periodKind
   const chosenDay = isDay(choice.day) ? choice.day : today
@@ -27,9 +27,9 @@ export function useShownPeriod (params) {
     // Where a new line starts, and what the other kind of period is found by.
     day,
     periodKind,
-    showPeriod: next => setChoice({ params, kind: choice.kind, day: periodHolds(next, today) ? undefined : next.start }),
-    showKind: next => setChoice({ params, kind: next, day: day === today ? undefined : day })
-  }), [period, day, periodKind, params, choice.kind, today])
+    showPeriod: next => choose({ kind: choice.kind, day: periodHolds(next, today) ? undefined : next.start }),
+    showKind: next => choose({ kind: next, day: day === today ? undefined : day })
+  }), [period, day, periodKind, choose, choice.kind, today])
 }
 
 export const PeriodPicker = memo(function PeriodPicker ({ shown: { period, periodKind, showPeriod, showKind } }) {

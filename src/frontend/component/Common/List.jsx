@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { FlatList, StyleSheet, View } from 'react-native'
 import { ListCell } from '../../platform/ListCell'
 import { space } from '../../theme/sizes.js'
@@ -15,7 +16,7 @@ const GAP = <View style={styles.gap} />
 const Gap = () => GAP
 
 /** A FlatList with the page's padding that draws only what is near the screen. Use in a Screen with `scroll={false}`. */
-export function List ({ contentContainerStyle, ...list }) {
+export const List = memo(function List ({ contentContainerStyle, ...list }) {
   return (
     <FlatList
       // Leaves a row alone while its item and renderItem stay the same.
@@ -33,4 +34,4 @@ export function List ({ contentContainerStyle, ...list }) {
       {...list}
     />
   )
-}
+})

@@ -33,7 +33,7 @@ function NoneListed ({ debts, narrowed, onShowAll, onShowArchive }) {
   )
 }
 
-export default function Debts () {
+function DebtList () {
   const debts = useDebts()
   const exportHistory = useExport()
   // The order is remembered. A filter is not, so that no debt stays out of sight.
@@ -63,17 +63,21 @@ export default function Debts () {
   )
   const empty = <NoneListed debts={debts} narrowed={filterWords || search} onShowAll={showAll} onShowArchive={() => setFilters({ ...USUAL_VIEW, show: 'archived' })} />
   const exportAll = listed.length > 0 ? <Button kind='quiet' icon={mdiTrayArrowDown} onPress={() => exportHistory(debts)}>Export all history as CSV</Button> : null
+
+  return (
+    <>
+      <List data={listed} renderItem={renderCard} initialNumToRender={1} maxToRenderPerBatch={2} ListHeaderComponent={header} ListEmptyComponent={empty} ListFooterComponent={exportAll} />
+      {choosing && <FilterSheet groups={VIEW_GROUPS} values={{ ...filters, order }} onChange={changeView} onClose={() => setChoosing(false)} />}
+    </>
+  )
+}
+
+export default function Debts () {
   const footer = (
     <Row wrap>
-      <RecordPaymentButton debts={debts} />
+      <RecordPaymentButton />
       <Button grow icon={icons.add} onPress={() => goTo('DebtForm')}>Add debt</Button>
     </Row>
   )
-
-  return (
-    <Screen title='Debts' scroll={false} footer={footer}>
-      <List data={listed} renderItem={renderCard} initialNumToRender={2} maxToRenderPerBatch={2} ListHeaderComponent={header} ListEmptyComponent={empty} ListFooterComponent={exportAll} />
-      {choosing && <FilterSheet groups={VIEW_GROUPS} values={{ ...filters, order }} onChange={changeView} onClose={() => setChoosing(false)} />}
-    </Screen>
-  )
+  return <Screen title='Debts' scroll={false} footer={footer}><DebtList /></Screen>
 }

@@ -3,13 +3,14 @@ import { openDebts } from '../../../../shared/debts/debt.js'
 import { nextDueRow } from '../../../../shared/debts/dueRows.js'
 import { formatMoney } from '../../../../shared/money.js'
 import { compareNames } from '../../../../shared/text.js'
+import { useDebts } from '../../../hooks/useDebts.js'
 import { Button, Card, ListRow, Sheet } from '../../Common/index.js'
 import { openPayment } from '../Dues/DueRow.jsx'
 
 /** Asks which debt, unless only one is open. */
-export function RecordPaymentButton ({ debts }) {
+export function RecordPaymentButton () {
   const [choosing, setChoosing] = useState(false)
-  const active = openDebts(debts)
+  const active = openDebts(useDebts())
   if (active.length === 0) return null
 
   function pay (debt) {

@@ -8,6 +8,7 @@ import { isDaily } from '../../../../shared/grocery/units.js'
 import { useAfterPaint } from '../../../hooks/useAfterPaint.js'
 import { useGroceryActions } from '../../../hooks/useGroceryActions.js'
 import { useGroceryPlan } from '../../../hooks/useGroceryPlan.js'
+import { useLinkedChoice } from '../../../hooks/useLinkedChoice.js'
 import { icons } from '../../../theme/icons.js'
 import { Button, Column, IconButton, List, Row, Screen, goTo } from '../../Common/index.js'
 import { ListMenu } from '../Dialogs/ListMenu.jsx'
@@ -22,8 +23,9 @@ const NO_ROWS = []
 
 const costAfterTrip = item => (isLeftBehind(item) ? 0 : costOf(item))
 
-export default function Planner ({ navigation, route }) {
-  const plan = useGroceryPlan(route.params?.planId)
+export default function Planner ({ route }) {
+  const [choice, choose] = useLinkedChoice(route.params)
+  const plan = useGroceryPlan(choice.planId)
   const { id: planId, period, items, finished } = plan
   const actions = useGroceryActions(period)
   const [menuOpen, setMenuOpen] = useState(false)
@@ -31,7 +33,7 @@ export default function Planner ({ navigation, route }) {
   // Another period's figure is drawn first, and its rows a moment later.
   const rowsAreDue = useAfterPaint(planId) === planId
 
-  const show = useCallback(shown => navigation.setParams({ planId: planIdOf(shown) }), [navigation])
+  const show = useCallback(shown => choose({ planId: planIdOf(shown) }), [choose])
 
   const renderItem = useCallback(({ item: row }) => row.heading
     ? <CategoryHeading category={row.heading} total={row.total} />
