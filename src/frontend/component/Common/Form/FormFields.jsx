@@ -1,6 +1,10 @@
 import { Fragment, memo } from 'react'
+import { useAfterPaint } from '../../../hooks/useAfterPaint.js'
 import { Button } from '../Button.jsx'
 import { Notice } from '../Notice.jsx'
+
+// A long form's other fields are below the fold, and follow a frame later.
+const FIRST_FIELDS = 5
 
 const resolve = (prop, values) => (typeof prop === 'function' ? prop(values) : prop)
 
@@ -14,7 +18,9 @@ const FormField = memo(function FormField ({ field, inputs, setEntry, ...live })
 /** Draws the fields of a `useForm`, or `only` those named. `after` maps a field's name to what follows it. */
 export function FormFields ({ form, only, after }) {
   const { shownFields, entries, values, errors, inputs, setEntry } = form
-  return shownFields.filter(({ name }) => !only || only.includes(name)).map(field => (
+  const wanted = shownFields.filter(({ name }) => !only || only.includes(name))
+  const drawsAll = useAfterPaint(true, wanted.length <= FIRST_FIELDS)
+  return (drawsAll ? wanted : wanted.slice(0, FIRST_FIELDS)).map(field => (
     <Fragment key={field.name}>
       <FormField
         field={field}
