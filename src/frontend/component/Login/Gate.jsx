@@ -1,5 +1,6 @@
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { useAfterPaint } from '../../hooks/useAfterPaint.js'
 import { CoveredByLockContext, useHidingFromAppSwitcher, useLock, useLockingWhenAway } from '../../hooks/useLock.js'
 import { useIsNewAccount } from '../../hooks/useOnboarding.js'
 import { useSession } from '../../hooks/useSession.js'
@@ -7,6 +8,7 @@ import { useHadChangesWaiting, useHasPulledOnce } from '../../hooks/useSync.js'
 import { ErrorState, Loading, PlainScreen } from '../Common/index.js'
 import DeletionOfferScreen from './DeletionOfferScreen.jsx'
 import FirstSyncScreen from './FirstSyncScreen.jsx'
+import { AfterUnlock, HasBeenUnlockedContext } from './Lock/AfterUnlock.jsx'
 import LockScreen from './Lock/LockScreen.jsx'
 import { ResetCancelledDialog } from './Lock/ResetCancelledDialog.jsx'
 import OnboardingScreen from './OnboardingScreen.jsx'
@@ -16,11 +18,15 @@ const CANNOT_OPEN = new Error('This phone would not open its storage. Free some 
 
 const styles = StyleSheet.create({ shown: { flex: 1 }, hidden: { display: 'none' } })
 
-/** Nothing is drawn before the first unlock. After it the app stays mounted under the lock, so typed text is kept. */
+/**
+ * While the first PIN is typed, the app starts up out of sight with every screen blank.
+ * After that it stays mounted under the lock, so typed text is kept.
+ */
 function BehindLock ({ children }) {
   const { locked } = useLock()
   const [wasOpen, setWasOpen] = useState(!locked)
   if (!locked && !wasOpen) setWasOpen(true)
+  const isStarted = useAfterPaint(true, false) || wasOpen
   useLockingWhenAway()
   useHidingFromAppSwitcher()
 
@@ -28,7 +34,9 @@ function BehindLock ({ children }) {
     <>
       {locked && <LockScreen />}
       <CoveredByLockContext value={locked}>
-        <View style={locked ? styles.hidden : styles.shown}>{wasOpen && children}</View>
+        <HasBeenUnlockedContext value={wasOpen}>
+          <View style={locked ? styles.hidden : styles.shown}>{isStarted && children}</View>
+        </HasBeenUnlockedContext>
         <ResetCancelledDialog />
       </CoveredByLockContext>
     </>
@@ -57,7 +65,7 @@ export function Gate ({ children }) {
   }
   return (
     <BehindLock>
-      {user.deletionRequestedAt ? <DeletionOfferScreen /> : <AfterFirstSync>{children}</AfterFirstSync>}
+      {user.deletionRequestedAt ? <AfterUnlock><DeletionOfferScreen /></AfterUnlock> : <AfterFirstSync>{children}</AfterFirstSync>}
     </BehindLock>
   )
 }

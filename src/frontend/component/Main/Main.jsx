@@ -8,6 +8,7 @@ import { useTheme } from '../../theme/useTheme.js'
 import { ErrorBoundary } from '../Common/ErrorBoundary.jsx'
 import { goTo, navigationRef } from '../Common/navigate.js'
 import { hideUndoBar } from '../Common/UndoBar.jsx'
+import { AfterUnlock } from '../Login/Lock/AfterUnlock.jsx'
 import { ReminderScheduler } from '../Reminders/ReminderScheduler.jsx'
 import { BottomBar } from './BottomBar.jsx'
 import { DrawerMenu } from './DrawerMenu.jsx'
@@ -26,9 +27,10 @@ const PLAIN_TITLE = { enabled: false }
 
 const guardScreen = ({ route, children }) => (
   <ScreenCover>
-    <ErrorBoundary onLeave={route.name === 'Home' ? undefined : () => goTo('Home')}>{children}</ErrorBoundary>
+    <ErrorBoundary onLeave={route.name === 'Home' ? undefined : () => goTo('Home')}><AfterUnlock>{children}</AfterUnlock></ErrorBoundary>
   </ScreenCover>
 )
+const coverTabs = ({ children }) => <ScreenCover>{children}</ScreenCover>
 
 function Tabs () {
   return (
@@ -58,7 +60,7 @@ export function Main () {
   return (
     <NavigationContainer ref={navigationRef} linking={LINKING} theme={theme} documentTitle={PLAIN_TITLE}>
       <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={guardScreen}>
-        <Stack.Screen name='TabsWithMenu' component={TabsWithMenu} />
+        <Stack.Screen name='TabsWithMenu' component={TabsWithMenu} layout={coverTabs} />
         {STACK_SCREENS.map(({ name, getComponent }) => <Stack.Screen key={name} name={name} getComponent={getComponent} />)}
       </Stack.Navigator>
       <ReminderScheduler />
