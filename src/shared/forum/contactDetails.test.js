@@ -29,7 +29,8 @@ const BLOCKED = {
     'juan@example.com', 'JUAN.cruz+utang@example.com.ph', 'juan @ example.com', 'juan (at) example (dot) com', 'juan[at]example[.]org',
     'juan at gmail dot com', 'juan at gmail.com', 'juan at example dot com', 'juan＠example．com', 'juan@gmail', 'juan@example . com',
     'juan_88 at yahoo', 'email ko juan at example.com', 'niño@example.museum', 'j u a n @ g m a i l . c o m', 'juan@example,com',
-    'email ko juan88 sa gmail'
+    'email ko juan88 sa gmail', 'juan.cruz sa gmail', 'email ko bunso.ganda sa gmail', 'bunso.ganda at gmail', 'bunso.ganda at example.com',
+    'bunso @example.com.ph', 'bunso @example.net', 'bunso @example.co.uk'
   ],
   'addresses with a plain "at" and any domain': [
     'juan at example.com', 'pm lang, MariaSantos at unknown-domain.com.ph', 'jdelacruz at example.net po', 'mary-jane at example.org', 'bunso88 at example.store',
@@ -47,6 +48,9 @@ const BLOCKED = {
 const DOUBTFUL = {
   'bunso at example.com': 'bunso at example.com',
   'I spoke to Mark at example.com': 'Mark at example.com',
+  'Nagtext sila.Pati sa yahoo ko': 'sila.Pati sa yahoo',
+  'sobrang hirap.trabaho at bahay.online selling na lang': 'hirap.trabaho at bahay.online',
+  'Tama ka @Alon.Online lahat sila': 'ka @Alon.Online',
   'telegram @juan_example po': '@juan_example',
   'IG ko juan.example salamat': 'juan.example',
   'fb ko: Juan Example': 'Juan Example',
@@ -71,7 +75,9 @@ const ALLOWED = {
     'facebook at gmail ko', 'bili @ palengke. Mura doon', 'salamat @MatatagNarra42', 'loooooooooool', '1 2 3 4 5 6 7 8 9 10 11 12', '',
     'punta sa sec.gov.ph at bsp.gov.ph', 'nag-email ako at gmail ang gamit nila', 'Salamat @Maya. Me too', 'nag-login sa gmail.com',
     'utang at interes', 'si Juan at Maria', 'bigas @52.50/kilo', '@AteLola tama ka', 'bayad ni Juan at ako. Me too', 'until 8 p.m. Me/my wife will pay',
-    'pinost nila sa fb ko ang utang', 'my facebook is hacked', 'Messenger: puro banta', 'tinawagan ako sa viber at telegram'
+    'pinost nila sa fb ko ang utang', 'my facebook is hacked', 'Messenger: puro banta', 'tinawagan ako sa viber at telegram',
+    'Salamat @Maya. PH law ba ito?', 'My email address at Gmail was leaked', 'They contact me daily at outlook', 'noong Jan5 sa Gmail ko',
+    'Ana at Mark.co-maker ko sila', 'I can’t.Me/my husband lost our jobs'
   ],
   'sites that are nobody’s profile': [
     'I complained at sec.gov.ph', 'look at cashalo.com', 'I borrowed at cashalo.com', 'nag-apply at cashalo.com', 'contact support at cashalo.com',

@@ -27,6 +27,8 @@ const TITLES = 'admin moderator moderador moderater modrator oficial offical opi
 const BESIDE_AN_OFFICE = 'ph philippines hq team forum app agent office officer member help legal lawyer'
 
 const HONEST_WORDS = new RegExp(anyOf('badminton sadmind sadminsan padmini populis'), 'g')
+// Two words may meet in those letters: ReadMind, GladMinda.
+const BEFORE_A_MIN_WORD = /([A-Z][a-z]{2,})(?=Min(?!istra|s$)[a-z])/g
 const STAFF_ANYWHERE = new RegExp(`${stretched(TITLES)}|^${anyOf('atty')}`)
 // Few words begin like these, so whatever else follows is a name: modkuya.
 const STAFF_PREFIX = new RegExp(`^(?:mod(?!e|${anyOf('is if ul us')}|[ao]$)|staff(?!ord))`)
@@ -41,7 +43,7 @@ function joinsStaffWordToName (letters) {
 
 export function posesAsStaff (pseudonym) {
   const name = withoutNumber(pseudonym)
-  return STAFF_ANYWHERE.test(asRead(pseudonym).replace(HONEST_WORDS, ' ')) ||
+  return STAFF_ANYWHERE.test(asRead(pseudonym.replace(BEFORE_A_MIN_WORD, '$1 ')).replace(HONEST_WORDS, ' ')) ||
     STAFF_PHRASE.test(asRead(name)) ||
     wordsOf(pseudonym).some(word => STAFF_WORD.test(word) || STAFF_PREFIX.test(word)) ||
     joinsStaffWordToName(foldText(name).replace(/_/g, ''))
@@ -51,8 +53,8 @@ const MAIL_ONLY = 'gmail hotmail rocketmail protonmail icloud'
 // "Yahoo" and "outlook" are words too, so they need an "at" or a "com".
 const PROVIDERS = anyOf(`${MAIL_ONLY} ymail yahoo outlook`)
 const ENDS_IN_PROVIDER = new RegExp(`${anyOf(MAIL_ONLY)}$`)
-const SPELT_ADDRESS = new RegExp(`.at${PROVIDERS}$|(?:${PROVIDERS}|.dot)com(?:ph)?$`)
-const UNDERSCORED_SITE = /(?<!^mass)_com(?:_|\d*$)|^(?:t|m|wa)_me_./
+const SPELT_ADDRESS = new RegExp(`.(?<!gre|^ne|^th)at${PROVIDERS}$|(?:${PROVIDERS}|.dot)com(?:ph)?$`)
+const UNDERSCORED_SITE = /(?<!^(?:mass|rom|sit))_com(?:_|\d*$)|^[tm]_me_./
 const NAME_ON_AN_APP = /^(?:fb|facebook|ig|instagram|tiktok|tg|telegram|viber)_(.+)/
 
 export function spellsContactDetails (pseudonym) {

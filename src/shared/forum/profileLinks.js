@@ -11,10 +11,10 @@ const SITE = `(?:https?://)?(?:[a-z]{1,12}\\.)?(?:${`${CHATS} ${NETWORKS}`.split
 const SLASH = '(?:/| {1,3}(?:/|slash) {0,3})'
 const APP_LINK = '(?:viber|tg|whatsapp|fb|fb-messenger)://'
 const PATH = '[^\\s<>"()]*[\\w/=]'
-const LINK = new RegExp(`(?<![a-z0-9-])(?:${SITE}${SLASH}|${APP_LINK}|(?:https?://)?(?:www\\.)?youtube\\.com/(?=@))(?=[\\w@+#?])(${PATH})`, 'g')
+const LINK = new RegExp(`(?<![a-z0-9-]|[a-z]['’])(?:${SITE}${SLASH}|${APP_LINK}|(?:https?://)?(?:www\\.)?youtube\\.com/(?=@))(?=[\\w@+#?])(${PATH})`, 'g')
 
 // A slash also means "or": facebook.com/tiktok.com.
-const NOBODYS_PAGE = /^(?:(?:help|hacked|safety|support|policies|privacy|legal|terms|settings|faq)(?:[/?#]|$)|[a-z]{1,20}\.com$)/
+const NOBODYS_PAGE = /^(?:(?:help|hacked|safety|support|policies|privacy|legal|terms|settings|search|faq)(?:[/?#]|$)|[a-z]{1,20}\.com$)/
 const GROUP_OR_VIDEO = /^(?:groups|watch|reel|reels|p|events|hashtag)[/?]/
 
 const APP = '(?:fb|facebook|messenger|ig|insta|instagram|tiktok|telegram|tg|viber|whatsapp|twitter|discord)'
