@@ -24,5 +24,4 @@ export function useStoreReading (read) {
 
 export const useRecords = collection => useStoreReading(store => store.list(collection))
 export const useRecord = (collection, id) => useStoreReading(store => store.get(collection, id))
-export const useRecordGroups = (collection, field) => useStoreReading(store => store.groups(collection, field))
 export const useRecordsBy = (collection, field, value) => useStoreReading(store => store.groups(collection, field).get(value) ?? NONE)

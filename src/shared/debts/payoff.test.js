@@ -4,15 +4,14 @@ import fc from 'fast-check'
 import { openDebt, pesos } from '../../../test/support/debtBook.js'
 import { addDays } from '../calendar.js'
 import { sumBy } from '../money.js'
+import { positionOf } from '../roadmap/position.js'
+import { MINIMUMS_ONLY, buildRoadmap } from '../roadmap/roadmap.js'
 import { duesBetween, uncoveredDues } from './dues.js'
-import { projectPayoff } from './projection.js'
-
-const CHECK_2 = { id: 'debt', balance: pesos(10_000), monthlyRatePct: '3', minPayment: pesos(1000) }
 
 test("check 2: paying each due with the form's defaults follows the projection to the centavo", () => {
   const book = openDebt({ monthlyRatePct: '3' })
   for (let month = 1; month <= 12; month++) {
-    const projected = projectPayoff({ debts: [{ ...CHECK_2, balance: book.debt.balance }], strategy: 'snowball', extraMonthly: 0 })
+    const projected = buildRoadmap([positionOf(book.debt)], MINIMUMS_ONLY)
     assert.deepEqual([projected.months, projected.totalInterest + book.debt.totals.charges], [13 - month, pesos(2065.58)])
     book.on(book.debt.nextDue.day).pay()
   }

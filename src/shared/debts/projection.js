@@ -75,7 +75,6 @@ function summarise (course) {
   return {
     id: debt.id,
     months: cleared ? schedule.length : null,
-    lastPayment: cleared ? schedule[schedule.length - 1]?.payment ?? 0 : null,
     totalInterest: cleared ? sumBy(schedule, row => row.interest) : null,
     neverAtThisAmount: neverShrinks(course),
     schedule

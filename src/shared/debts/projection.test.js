@@ -1,18 +1,20 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import fc from 'fast-check'
+import { plainDebt } from '../../../test/support/plainDebt.js'
 import { WORKED_PAYOFFS } from '../../../test/support/workedPayoffs.js'
 import { sumBy } from '../money.js'
 import { STRATEGIES, projectPayoff } from './projection.js'
 import { monthlyInterest } from './rate.js'
 
-const debtOf = ([id, balance, monthlyRatePct, minPayment]) => ({ id, balance, monthlyRatePct, minPayment })
+const debtOf = ([id, balance, monthlyRatePct, minPayment]) => plainDebt({ id, balance, monthlyRatePct, minPayment })
+const lastPaymentOf = ({ months, schedule }) => months && schedule.at(-1).payment
 const alone = (debt, options) => projectPayoff({ debts: [debt], strategy: 'snowball', ...options }).debts[0]
 
 for (const { name, plan: [strategy, extraMonthly], debts, expected, inAll } of WORKED_PAYOFFS) {
   test(name, () => {
     const result = projectPayoff({ debts: debts.map(debtOf), strategy, extraMonthly })
-    assert.deepEqual(result.debts.map(debt => [debt.months, debt.lastPayment, debt.totalInterest, debt.neverAtThisAmount]), expected)
+    assert.deepEqual(result.debts.map(debt => [debt.months, lastPaymentOf(debt), debt.totalInterest, debt.neverAtThisAmount]), expected)
     assert.deepEqual([result.months, result.totalInterest], inAll)
   })
 }
@@ -30,11 +32,11 @@ test("agrees with numpy-financial's 2,000 at 30%", () => {
 
 test('a debt due once is paid whole, outside the monthly sum, and frees nothing', () => {
   const card = debtOf(['card', 1_000_000, '3', 100_000])
-  const app = { ...debtOf(['app', 500_000, '0', 500_000]), dueOnce: true }
+  const app = plainDebt({ id: 'app', balance: 500_000, monthlyRatePct: '0', minPayment: 500_000, schedule: { every: 'once', dueOn: '2027-01-20' } })
   const result = projectPayoff({ debts: [card, app], strategy: 'snowball', extraMonthly: 20_000 })
   assert.equal(result.monthlySum, 120_000)
   assert.deepEqual(result.debts[0], alone(card, { extraMonthly: 20_000 }))
-  assert.deepEqual([result.debts[1].months, result.debts[1].lastPayment], [1, 500_000])
+  assert.deepEqual([result.debts[1].months, lastPaymentOf(result.debts[1])], [1, 500_000])
 })
 
 test('a lump sum is paid in its month alone', () => {
