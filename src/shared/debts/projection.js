@@ -1,6 +1,6 @@
 import { sumBy } from '../money.js'
 import { compareText } from '../text.js'
-import { interestAt, monthlyInterest } from './rate.js'
+import { monthlyInterest } from './rate.js'
 import { isSmallRemainder } from './terms.js'
 
 const LONGEST_PROJECTION = 360
@@ -12,20 +12,9 @@ const highestRateFirst = (left, right) =>
 const ORDER_BY_STRATEGY = { snowball: smallestBalanceFirst, avalanche: highestRateFirst }
 export const STRATEGIES = Object.keys(ORDER_BY_STRATEGY)
 
-/** The plain month: interest, then the minimum. `unused` is the part of the minimum that is left over. */
-function monthlyPayer ({ monthlyRatePct, minPayment, dueOnce }) {
-  const interestOn = interestAt(monthlyRatePct)
-  return balance => {
-    const interest = Number(interestOn(BigInt(balance)))
-    const owed = balance + interest
-    const payment = dueOnce ? owed : Math.min(minPayment, owed)
-    return { interest, payment, extra: 0, balance: owed - payment, unused: minPayment - payment }
-  }
-}
-
 /** Starts a debt's next month, and returns what its dues leave for other debts. */
-function payWhatIsDue ({ debt, schedule, payMonth }) {
-  const row = payMonth((schedule[schedule.length - 1] ?? debt).balance, schedule.length)
+function payWhatIsDue ({ debt, schedule }) {
+  const row = debt.payMonth((schedule[schedule.length - 1] ?? debt).balance, schedule.length)
   schedule.push(row)
   return debt.dueOnce ? 0 : row.unused
 }
@@ -50,7 +39,7 @@ function runMonth (open, beyondMinimums, month) {
     row.extra = debt.dueOnce ? 0 : Math.min(spare, row.balance)
     pay(row, row.extra)
     spare -= row.extra
-    if (isSmallRemainder(row.balance, debt.instalment ?? debt.minPayment)) {
+    if (isSmallRemainder(row.balance, debt.instalment)) {
       row.remainder = row.balance
       pay(row, row.remainder)
     }
@@ -82,9 +71,7 @@ function summarise (course) {
 }
 
 /**
- * Pays debts down month by month. A debt is `{ id, balance, monthlyRatePct, minPayment }`, and may have
- * - `dueOnce`: it is paid whole in its first month, outside the monthly sum;
- * - `payMonth(balance, index)` and `instalment`, from dueCalendar.js: its real dues in place of one minimum a month.
+ * Pays debts down month by month. Each is as debtOnCalendar makes it, and one that is `dueOnce` is paid outside the monthly sum.
  * `lumpSum: { amount, month }` is one further payment, in a month counted from 1.
  * `underWay: { startedWith, monthsAhead, spent }` carries a plan on. By id, it has the balances that fixed the order and
  * how many months' payments a debt has already had. `spent` is what is already gone of each month's sum.
@@ -98,8 +85,7 @@ export function projectPayoff ({ debts, strategy, extraMonthly = 0, lumpSum, und
   if (!inOrder) throw new Error(`The strategy must be ${STRATEGIES.join(' or ')}, not "${strategy}".`)
 
   const { startedWith, monthsAhead, spent } = underWay
-  const courses = debts.map(debt =>
-    ({ debt, schedule: [], payMonth: debt.payMonth ?? monthlyPayer(debt), monthsAhead: monthsAhead?.[debt.id] ?? 0 }))
+  const courses = debts.map(debt => ({ debt, schedule: [], monthsAhead: monthsAhead?.[debt.id] ?? 0 }))
   const atStart = ({ debt }) => ({ ...debt, balance: startedWith?.[debt.id] ?? debt.balance })
   let open = courses.filter(isOpen).sort((left, right) => inOrder(atStart(left), atStart(right)))
   const monthlySum = extraMonthly + recurringMinimums(open)
