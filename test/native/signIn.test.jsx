@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { GoogleSignin } from '@react-native-google-signin/google-signin'
-import { fireEvent, render, screen } from '@testing-library/react-native'
+import { act, fireEvent, render, screen } from '@testing-library/react-native'
 import { authenticateAsync } from 'expo-local-authentication'
 import { screenGuards } from 'expo-screen-capture'
 import { secrets } from 'expo-secure-store'
-import { Platform } from 'react-native'
+import { BackHandler, DeviceEventEmitter, Platform } from 'react-native'
 import App from '../../App.jsx'
 import { open, press, renderApp, settle } from './support/app.jsx'
 
@@ -104,3 +104,22 @@ test('the app switcher gets no picture for as long as there is a PIN, also after
   await tapPin()
   expect([...screenGuards]).toEqual([])
 })
+
+if (Platform.OS === 'android') {
+  test('Back on the lock screen leaves the app, and closes nothing under the lock', async () => {
+    const exitApp = jest.spyOn(BackHandler, 'exitApp')
+    const pressBack = () => act(async () => { DeviceEventEmitter.emit('hardwareBackPress') })
+    await renderApp()
+    await setPin()
+    await press('Lock now')
+    await pressBack()
+    expect(exitApp).toHaveBeenCalledTimes(1)
+
+    await tapPin()
+    expect(screen.getByRole('button', { name: 'Lock now' })).toBeOnTheScreen()
+    await pressBack()
+    await settle()
+    expect(screen.queryByRole('button', { name: 'Lock now' })).toBeNull()
+    expect(exitApp).toHaveBeenCalledTimes(1)
+  })
+}

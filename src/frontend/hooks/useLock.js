@@ -1,6 +1,6 @@
 import { createContext, useContext, useEffect, useState } from 'react'
 import { fetchServerTime } from '../helpers/sync/syncOnce.js'
-import { watchAppState } from '../platform/appState.js'
+import { leaveAppOnBack, watchAppState } from '../platform/appState.js'
 import { canUseFingerprint } from '../platform/fingerprint'
 import { hideFromAppSwitcher } from '../platform/screenPrivacy'
 import { useObservable } from './useObservable.js'
@@ -54,6 +54,15 @@ export function useLockingWhenAway () {
 export function useHidingFromAppSwitcher () {
   const hasPin = Boolean(useLock().settings)
   useEffect(() => (hasPin ? hideFromAppSwitcher() : undefined), [hasPin])
+}
+
+/**
+ * Android's Back would close the screens under the lock, and what is typed in them. The latest listener is asked first,
+ * so this belongs in the parent of the navigators.
+ */
+export function useLeavingOnBackWhileLocked () {
+  const isLocked = useIsCoveredByLock()
+  useEffect(() => (isLocked ? leaveAppOnBack() : undefined), [isLocked])
 }
 
 /** The seconds until another guess is allowed, counting down. */

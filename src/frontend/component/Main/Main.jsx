@@ -3,6 +3,7 @@ import { createDrawerNavigator } from '@react-navigation/drawer'
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { useEffect, useMemo } from 'react'
+import { useLeavingOnBackWhileLocked } from '../../hooks/useLock.js'
 import { COVERED_BY_STACK, ScreenCover } from '../../platform/ScreenCover'
 import { useTheme } from '../../theme/useTheme.js'
 import { ErrorBoundary } from '../Common/ErrorBoundary.jsx'
@@ -56,6 +57,7 @@ export function Main () {
 
   // An undo belongs to the account that made the change.
   useEffect(() => hideUndoBar, [])
+  useLeavingOnBackWhileLocked()
 
   return (
     <NavigationContainer ref={navigationRef} linking={LINKING} theme={theme} documentTitle={PLAIN_TITLE}>
