@@ -11,6 +11,7 @@ import { goTo, navigationRef } from '../Common/navigate.js'
 import { hideUndoBar } from '../Common/UndoBar.jsx'
 import { AfterUnlock } from '../Login/Lock/AfterUnlock.jsx'
 import { ReminderScheduler } from '../Reminders/ReminderScheduler.jsx'
+import { backClosesMenu } from './backClosesMenu.js'
 import { BottomBar } from './BottomBar.jsx'
 import { DrawerMenu } from './DrawerMenu.jsx'
 import { LINKING, STACK_SCREENS, TAB_SCREENS } from './screenList.js'
@@ -33,9 +34,16 @@ const guardScreen = ({ route, children }) => (
 )
 const coverTabs = ({ children }) => <ScreenCover>{children}</ScreenCover>
 
-function Tabs () {
+function Tabs ({ navigation }) {
   return (
-    <Tab.Navigator initialRouteName='Home' backBehavior='history' screenOptions={OWN_HEADER} screenLayout={guardScreen} tabBar={bar => <BottomBar {...bar} />}>
+    <Tab.Navigator
+      initialRouteName='Home'
+      backBehavior='history'
+      UNSTABLE_router={backClosesMenu(navigation)}
+      screenOptions={OWN_HEADER}
+      screenLayout={guardScreen}
+      tabBar={bar => <BottomBar {...bar} />}
+    >
       {TAB_SCREENS.map(({ name, getComponent }) => <Tab.Screen key={name} name={name} getComponent={getComponent} />)}
     </Tab.Navigator>
   )
