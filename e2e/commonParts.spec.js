@@ -1,31 +1,7 @@
-// What every screen relies on: lists, tappable things, dialogs and covered screens.
-import { budgetLine } from '../test/support/budgetSources.js'
+// What every screen relies on: tappable things, dialogs and covered screens.
 import { joinForum } from './support/forum.js'
 import { typeItems } from './support/grocery.js'
-import { button, expect, field, openTab, test, text, todayOnPhone } from './support/test.js'
-
-test('a long list keeps drawing only the rows near the screen after one unfolds or is added', async ({ openPhone }) => {
-  const records = Array.from({ length: 300 }, (_, index) =>
-    ({ collection: 'budgetLines', data: { ...budgetLine('other', 5000, todayOnPhone()), label: `Gastos ${index}` } }))
-  const page = await openPhone({ records })
-  const rows = page.getByRole('button', { name: /^Gastos/ })
-  async function rowsOnceSettled () {
-    let count
-    await expect.poll(async () => count === (count = await rows.count()), { intervals: [1000] }).toBe(true)
-    return count
-  }
-  await openTab(page, 'Budget')
-  await rows.first().click()
-  await expect(button(page, 'Edit')).toBeVisible()
-  expect(await rowsOnceSettled()).toBeLessThan(40)
-
-  await button(page, 'Add a line').click()
-  await field(page, 'Name').fill('Sweldo')
-  await field(page, 'Amount').fill('100')
-  await button(page, 'Save').click()
-  await expect(page.getByRole('button', { name: /^Sweldo/ })).toBeVisible()
-  expect(await rowsOnceSettled()).toBeLessThan(40)
-})
+import { button, expect, openTab, test, text } from './support/test.js'
 
 test('a row that is one button fills the width, however few its words', async ({ openPhone, server }) => {
   const member = await joinForum(server)

@@ -11,8 +11,11 @@ export function ListCell ({ index, onLayout, onFocusCapture, children }) {
   const ref = useRef(null)
   useEffect(() => {
     const cell = ref.current
-    const observer = new ResizeObserver(() =>
-      onLayout?.({ nativeEvent: { layout: { x: 0, y: cell.offsetTop, width: cell.offsetWidth, height: cell.offsetHeight } } }))
+    const observer = new ResizeObserver(() => {
+      // A row that has just left the page, or lies under the lock, measures nothing. The list would remember that as its place.
+      if (cell.offsetHeight === 0) return
+      onLayout?.({ nativeEvent: { layout: { x: 0, y: cell.offsetTop, width: cell.offsetWidth, height: cell.offsetHeight } } })
+    })
     observer.observe(cell)
     observer.observe(cell.parentElement)
     return () => observer.disconnect()
