@@ -32,12 +32,14 @@ async function openAllowed (openPhone, options) {
   return page
 }
 
+const workerOf = page => page.context().serviceWorkers()[0]
+
 /**
  * No driver can tap the system's tray, so the service worker is handed the event that a tap raises. Only a real tap
  * may open a window, so this gives back the address that the worker asked to open, if any.
  */
 function tapReminder (page) {
-  return page.context().serviceWorkers()[0].evaluate(async () => {
+  return workerOf(page).evaluate(async () => {
     const [notification] = await self.registration.getNotifications()
     const tap = new globalThis.NotificationEvent('notificationclick', { notification })
     self.clients.openWindow = address => address
@@ -57,6 +59,8 @@ async function openWithReminderShown (openPhone, record) {
 
 async function tapWithAppClosed (page) {
   await page.goto('about:blank')
+  // The worker hears a moment later that the page has gone.
+  await expect.poll(() => workerOf(page).evaluate(async () => (await self.clients.matchAll({ includeUncontrolled: true })).length)).toBe(0)
   await page.goto(await tapReminder(page))
 }
 
