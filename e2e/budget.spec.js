@@ -147,6 +147,19 @@ test('the grocery line of a later period opens that period’s list', async ({ o
   await expect(await budgetGroceries(page)).toContainText('₱300.00')
 })
 
+test('Home leads to the present period, whichever was last stepped to, and also after payday', async ({ openPhone }) => {
+  const page = await openBudget(openPhone, 'semimonthly')
+  for (const link of [button(page, 'Budget'), row(page, 'Room this cutoff')]) {
+    await button(page, 'Later cutoff').click()
+    await openTab(page, 'Home')
+    await link.click()
+    await expect(text(page, /^This cutoff$/)).toBeVisible()
+  }
+  await page.clock.setSystemTime('2027-01-16T10:00:00+08:00')
+  await page.reload()
+  await expect(text(page, 'Jan 15 – Jan 29')).toBeVisible()
+})
+
 test('cash flow breaks a period down and leaves periods with no data blank', async ({ openPhone }) => {
   const page = await openBudget(openPhone)
   await button(page, 'Cash flow').click()

@@ -23,7 +23,7 @@ function rowFor ({ period, room, hasIncome, hasData, nextPay }) {
     value: formatMoney(Math.abs(room)),
     valueTone: isShort ? 'danger' : 'in',
     ...(isShort && { icon: icons.alert }),
-    onPress: () => goTo('Budget', { day: period.start })
+    onPress: () => goTo('Budget')
   }
 }
 

@@ -5,9 +5,12 @@ export const TAB_NAMES = ['Debts', 'Grocery', 'Home', 'Budget', 'Forum']
 
 export const navigationRef = createNavigationContainerRef()
 
-/** Opens any screen by name from anywhere. Going to a tab closes the screens above the tabs. */
+/**
+ * Opens any screen by name from anywhere. Going to a tab closes the screens above the tabs, and its params are always
+ * new, so that it leaves the period that it was last stepped to.
+ */
 export function goTo (name, params) {
-  if (TAB_NAMES.includes(name)) navigationRef.navigate('TabsWithMenu', { screen: 'Tabs', params: { screen: name, params } }, { pop: true })
+  if (TAB_NAMES.includes(name)) navigationRef.navigate('TabsWithMenu', { screen: 'Tabs', params: { screen: name, params: { ...params } } }, { pop: true })
   else navigationRef.navigate(name, params)
 }
 
