@@ -20,6 +20,8 @@ test('the lock survives reloading and signing in again, and slows guessing', asy
   await inDialog(page, 'Sign out').click()
   await signIn(page, page.accountName)
   await expect(text(page, 'Enter your PIN')).toBeVisible()
+  // The app starts up behind the lock.
+  await page.locator('[role=tablist]').waitFor({ state: 'attached' })
   expect(await page.content()).not.toContain('Private Name')
 
   for (let miss = 0; miss < 5; miss++) await tapPin(page, '111111')

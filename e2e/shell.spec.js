@@ -35,6 +35,18 @@ test('Back, reload and links work in a browser', async ({ openPhone }) => {
   await expect(text(page, 'Total debt')).toBeVisible()
 })
 
+test("the browser's Back closes the menu and stays on the tab", async ({ openPhone }) => {
+  const page = await openPhone()
+  await openTab(page, 'Budget')
+  await button(page, 'Menu').click()
+  await button(page, 'Close menu').waitFor()
+  await page.goBack()
+  await expect(button(page, 'Close menu')).toHaveCount(0)
+  await expect(heading(page, 'Budget')).toBeVisible()
+  await page.goBack()
+  await expect(text(page, 'Total debt')).toBeVisible()
+})
+
 test("the browser's Back asks before typed text is lost", async ({ openPhone }) => {
   const page = await openPhone()
   await button(page, 'Add your first debt').click()
