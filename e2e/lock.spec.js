@@ -68,6 +68,16 @@ test('a short absence does not lock, and a long one does even if no timer ran', 
   await expect(text(page, 'Enter your PIN')).toBeVisible()
 })
 
+test('no digit of a typed PIN lands in the field that it uncovers', async ({ openPhone }) => {
+  const { page } = await openWithLock(openPhone)
+  await page.goto('/grocery/add')
+  await text(page, 'Enter your PIN').waitFor()
+  await page.locator('[role=tablist]').waitFor({ state: 'attached' })
+  await page.keyboard.type(PIN)
+  await expect(field(page, 'Item to add')).toBeFocused()
+  await expect(field(page, 'Item to add')).toHaveValue('')
+})
+
 test('"Lock now" locks the other tabs too', async ({ openPhone }) => {
   const { page } = await openWithLock(openPhone)
   const otherTab = await page.context().newPage()
