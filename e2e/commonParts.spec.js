@@ -30,6 +30,14 @@ test('a keyboard ticks with Space or Enter, and never reaches a covered screen',
   }
 })
 
+test('a keyboard that opens the menu goes on inside it', async ({ openPhone }) => {
+  const page = await openPhone()
+  await button(page, 'Menu').press('Enter')
+  await expect(button(page, 'Close menu')).toBeFocused()
+  for (const key of ['Tab', 'Tab', 'Enter']) await page.keyboard.press(key)
+  await expect(page).toHaveURL('/roadmap')
+})
+
 test('a double tap leaves the dialog that it opened open, and a later tap outside closes it', async ({ openPhone }) => {
   const page = await openPhone()
   await button(page, 'How this works').dblclick({ delay: 60 })

@@ -4,6 +4,7 @@ import { useState } from 'react'
 import { ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useSession } from '../../hooks/useSession.js'
+import { takeKeyboard } from '../../platform/takeKeyboard'
 import { themedStyles } from '../../styles/themedStyles.js'
 import { icons } from '../../theme/icons.js'
 import { Header } from '../Common/Header.jsx'
@@ -51,7 +52,7 @@ export function DrawerMenu ({ navigation }) {
 
   return (
     <View style={[styles.menu, { paddingBottom: bottom }]}>
-      <Header title='Ahon' right={<IconButton icon={icons.close} label='Close menu' onPress={() => navigation.closeDrawer()} />} />
+      <Header title='Ahon' right={<IconButton ref={takeKeyboard} icon={icons.close} label='Close menu' onPress={() => navigation.closeDrawer()} />} />
       <ScrollView contentContainerStyle={styles.content}>
         {SUBMENUS.map(submenu => <Submenu key={submenu.label} {...submenu} onOpen={open} />)}
         <Card flush>
