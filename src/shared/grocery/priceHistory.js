@@ -32,7 +32,7 @@ function trendOf (key, all) {
 /** One item's `{ key, latest, purchases, change?, cheapest? }`, oldest purchase first; undefined if it was never priced. */
 export function priceTrend (key, planSummaries) {
   const purchases = oldestFirst(planSummaries).flatMap(({ items, shoppingDate }) =>
-    items.filter(item => keyOf(item) === key && isComparable(item)).map(item => purchaseOf(item, shoppingDate)))
+    paidItemsOf(items).get(key)?.map(item => purchaseOf(item, shoppingDate)) ?? [])
   return purchases.length > 0 ? trendOf(key, purchases) : undefined
 }
 

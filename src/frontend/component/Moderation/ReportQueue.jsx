@@ -42,7 +42,7 @@ export function ReportQueue ({ switcher }) {
       <PagedList
         list={queue}
         keyExtractor={cardIdOf}
-        initialNumToRender={2}
+        initialNumToRender={1}
         header={<>{switcher}{queue.items.length > 0 && hero}</>}
         renderItem={({ item }) => <ReportCard card={item} isResting={isResting} onResolve={judge} onSuspend={setSuspect} />}
         empty={<EmptyState icon={mdiCheckAll} title='Nothing to review.' message='New reports show here as they come.' />}

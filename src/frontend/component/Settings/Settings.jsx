@@ -34,8 +34,8 @@ export default function Settings () {
         onChange={payFrequency => updateProfile({ payFrequency })}
       />
       <ChoiceField label='Theme' options={THEME_OPTIONS} value={theme} onChange={setTheme} />
-      <Section title='Reminders'><ReminderSettings /></Section>
       <AfterPaint>
+        <Section title='Reminders'><ReminderSettings /></Section>
         <Section title='Your data'>
           <Card flush>
             <SyncRows />

@@ -49,7 +49,7 @@ export default function PriceHistory ({ route }) {
 
   return (
     <Screen title={latest.name} scroll={false}>
-      <List tabIndex={0} data={[...purchases].reverse()} renderItem={renderPurchase} ListHeaderComponent={header} />
+      <List tabIndex={0} data={[...purchases].reverse()} renderItem={renderPurchase} initialNumToRender={1} ListHeaderComponent={header} />
     </Screen>
   )
 }

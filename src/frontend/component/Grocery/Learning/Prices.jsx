@@ -3,6 +3,7 @@ import { memo, useMemo, useState } from 'react'
 import { priceTrends } from '../../../../shared/grocery/priceHistory.js'
 import { describeUnitPrice } from '../../../../shared/grocery/wording.js'
 import { nameKey } from '../../../../shared/text.js'
+import { useAfterPaint } from '../../../hooks/useAfterPaint.js'
 import { useGroceryPlanSummaries } from '../../../hooks/useGroceryLine.js'
 import { icons } from '../../../theme/icons.js'
 import { Card, EmptyState, List, ListRow, Screen, SearchField, goTo } from '../../Common/index.js'
@@ -27,8 +28,9 @@ const renderTrend = ({ item }) => <TrendRow trend={item} />
 const keyOfTrend = trend => trend.key
 
 export default function Prices () {
-  const summaries = useGroceryPlanSummaries()
-  const trends = useMemo(() => priceTrends(summaries), [summaries])
+  // Going through years of lists can wait until the page shows.
+  const summaries = useAfterPaint(useGroceryPlanSummaries())
+  const trends = useMemo(() => priceTrends(summaries ?? []), [summaries])
   const [query, setQuery] = useState('')
   const found = useMemo(() => {
     const sought = nameKey(query)
@@ -45,8 +47,8 @@ export default function Prices () {
         data={found}
         keyExtractor={keyOfTrend}
         renderItem={renderTrend}
-        ListHeaderComponent={trends.length > 0 && <SearchField label='Search items' value={query} onChange={setQuery} />}
-        ListEmptyComponent={empty}
+        ListHeaderComponent={(!summaries || trends.length > 0) && <SearchField label='Search items' value={query} onChange={setQuery} />}
+        ListEmptyComponent={summaries && empty}
       />
     </Screen>
   )

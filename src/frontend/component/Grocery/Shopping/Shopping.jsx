@@ -82,7 +82,6 @@ export default function Shopping ({ route }) {
       <List
         data={view.rows}
         renderItem={renderItem}
-        initialNumToRender={9}
         contentContainerStyle={styles.list}
         ListHeaderComponent={view.hiddenCount > 0 && <Button kind='quiet' onPress={view.clearFilter}>{countOf(view.hiddenCount, 'item')} hidden · Show all</Button>}
         ListEmptyComponent={<EmptyState icon={mdiBasketOutline} title='Nothing to buy here' message='Tap + to add an item.' />}
