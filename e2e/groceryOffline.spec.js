@@ -74,8 +74,10 @@ test('two offline phones tick different items, and both keep theirs', async ({ o
     await expect(page.getByText('1 change waiting')).toBeVisible()
   }
   for (const page of [first, second]) {
+    // The line about a waiting change goes as soon as the signal is back, before the change has.
+    const sent = page.waitForResponse(response => response.request().postData()?.includes('"bought":true'))
     await page.context().setOffline(false)
-    await expect(page.getByText('1 change waiting')).toHaveCount(0)
+    await sent
   }
   await first.reload()
   for (const page of [first, second]) await expect(shopTotals(page)).toContainText('Spent₱500.00Still to buy₱20.00')
