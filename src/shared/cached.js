@@ -1,8 +1,11 @@
+/** What `known`, a Map or WeakMap, holds under `key`. The first time, that is `compute(key)`. */
+export function remembered (known, key, compute) {
+  if (!known.has(key)) known.set(key, compute(key))
+  return known.get(key)
+}
+
 /** Works `compute(subject)` out once for each subject. Records and their lists are never changed in place, so that is safe. */
 export function cached (compute) {
   const results = new WeakMap()
-  return subject => {
-    if (!results.has(subject)) results.set(subject, compute(subject))
-    return results.get(subject)
-  }
+  return subject => remembered(results, subject, compute)
 }

@@ -1,7 +1,7 @@
 import { useMemo } from 'react'
 import { budgetFor } from '../../shared/budget/budget.js'
 import { monthlyBudgetFrom } from '../../shared/budget/monthlyBudget.js'
-import { cached } from '../../shared/cached.js'
+import { cached, remembered } from '../../shared/cached.js'
 import { groceryLineFor } from '../../shared/grocery/budgetLine.js'
 import { periodOf } from '../../shared/periods.js'
 import { sharedReading } from '../helpers/store/sharedReading.js'
@@ -26,10 +26,7 @@ const knownBudgetsOf = cached(() => new Map())
 
 /** Home, the planner and each part of the Budget tab ask for the same periods. */
 function budgetOf ({ kind, start, end }, sources) {
-  const known = knownBudgetsOf(sources)
-  const key = `${kind}/${start}`
-  if (!known.has(key)) known.set(key, budgetFor({ kind, start, end }, sources))
-  return known.get(key)
+  return remembered(knownBudgetsOf(sources), `${kind}/${start}`, () => budgetFor({ kind, start, end }, sources))
 }
 
 /** The pay period that holds today. */

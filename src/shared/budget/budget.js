@@ -1,4 +1,4 @@
-import { cached } from '../cached.js'
+import { cached, remembered } from '../cached.js'
 import { addDays } from '../calendar.js'
 import { minimumsIn } from '../debts/dues.js'
 import { sumBy } from '../money.js'
@@ -35,13 +35,10 @@ const knownMinimumsOf = cached(() => new Map())
 
 /** Kept with the derived debt, so that a change to a line or a grocery list walks no debt's dues again. */
 function minimumOf (debt, period) {
-  const known = knownMinimumsOf(debt)
-  const range = `${period.start}/${period.end}`
-  if (!known.has(range)) {
+  return remembered(knownMinimumsOf(debt), `${period.start}/${period.end}`, () => {
     const dues = minimumsIn(debt, period)
-    known.set(range, { debt, dues, amount: sumBy(dues, amountOf), left: sumBy(dues, due => due.left) })
-  }
-  return known.get(range)
+    return { debt, dues, amount: sumBy(dues, amountOf), left: sumBy(dues, due => due.left) }
+  })
 }
 
 /** Each debt with a minimum in the period, paid or not, as `{ debt, dues, amount, left }`, soonest first. */

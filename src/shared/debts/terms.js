@@ -1,4 +1,5 @@
 // Terms are a debt's rate and schedule. Each set is kept with the days on which it applied.
+import { remembered } from '../cached.js'
 import { addDays, addMonths, dayInMonth, daysInMonth, formatDay, formatOrdinal, formatWeekday, monthOf, weekdayOf } from '../calendar.js'
 import { formatMoney, scaleMoney } from '../money.js'
 
@@ -6,12 +7,10 @@ const knownDays = new Map()
 
 /** Kept, since thirty years of a daily debt are ten thousand days and every such debt has the same ones. */
 function everyNthDay (month, first, step) {
-  const key = `${month}/${first}/${step}`
-  if (!knownDays.has(key)) {
+  return remembered(knownDays, `${month}/${first}/${step}`, () => {
     const length = Math.floor((daysInMonth(month) - first) / step) + 1
-    knownDays.set(key, Array.from({ length }, (_, index) => dayInMonth(month, first + index * step)))
-  }
-  return knownDays.get(key)
+    return Array.from({ length }, (_, index) => dayInMonth(month, first + index * step))
+  })
 }
 
 /** `perMonth` is a fraction: how many instalments make a month. */
