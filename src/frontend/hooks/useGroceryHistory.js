@@ -5,7 +5,7 @@ import { keyOf } from '../../shared/grocery/names.js'
 import { priceTrend } from '../../shared/grocery/priceHistory.js'
 import { schoolDaysIn } from '../../shared/grocery/quantity.js'
 import { useAfterPaint } from './useAfterPaint.js'
-import { useGroceryPlanSummaries } from './useGroceryLine.js'
+import { useGroceryPlanSummaries } from './useGroceryPlanSummaries.js'
 import { useStore } from './useRecords.js'
 
 const MOST_STORES = 6

@@ -7,7 +7,7 @@ import { isDaily } from '../../../../shared/grocery/units.js'
 import { formatMoney } from '../../../../shared/money.js'
 import { formatPeriod } from '../../../../shared/periods.js'
 import { countOf } from '../../../../shared/text.js'
-import { usePlanBudget, usePlanGroceryLine } from '../../../hooks/useGroceryBudget.js'
+import { usePlanBudget } from '../../../hooks/useGroceryBudget.js'
 import { icons } from '../../../theme/icons.js'
 import { space } from '../../../theme/sizes.js'
 import { Card, Column, Fact, Hero, Icon, ListRow, ProgressBar, Row, Touch, Txt } from '../../Common/index.js'
@@ -75,7 +75,7 @@ export function PlanSummary ({ plan }) {
 
 /** Lists of another kind that share this one's grocery line, which would otherwise count out of sight. */
 export function OtherLists ({ plan, onShow }) {
-  const others = usePlanGroceryLine(plan).line.plans.filter(({ period }) => period.kind !== plan.period.kind)
+  const others = usePlanBudget(plan).line.plans.filter(({ period }) => period.kind !== plan.period.kind)
   return others.length > 0 && (
     <Card flush>
       {others.slice(0, MOST_OTHER_LISTS).map(({ id, period, total }) => (

@@ -4,7 +4,7 @@ import { keyOf } from '../../../../shared/grocery/names.js'
 import { formatPeriod } from '../../../../shared/periods.js'
 import { countOf } from '../../../../shared/text.js'
 import { useGroceryActions } from '../../../hooks/useGroceryActions.js'
-import { useGroceryPlanSummaries } from '../../../hooks/useGroceryLine.js'
+import { useGroceryPlanSummaries } from '../../../hooks/useGroceryPlanSummaries.js'
 import { useGroceryStaples } from '../../../hooks/useGroceryPlan.js'
 import { goTo, showUndoBar } from '../../Common/index.js'
 

@@ -5,7 +5,7 @@ import { changeSinceLastTime, plansBefore } from '../../../../shared/grocery/pri
 import { countOf } from '../../../../shared/text.js'
 import { useGroceryActions } from '../../../hooks/useGroceryActions.js'
 import { usePlanBudget } from '../../../hooks/useGroceryBudget.js'
-import { useGroceryPlanSummaries } from '../../../hooks/useGroceryLine.js'
+import { useGroceryPlanSummaries } from '../../../hooks/useGroceryPlanSummaries.js'
 import { useGroceryPlan } from '../../../hooks/useGroceryPlan.js'
 import { icons } from '../../../theme/icons.js'
 import { space } from '../../../theme/sizes.js'

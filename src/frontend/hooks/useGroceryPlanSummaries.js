@@ -1,5 +1,4 @@
-import { useMemo } from 'react'
-import { groceryLineFor, summarizePlans } from '../../shared/grocery/budgetLine.js'
+import { summarizePlans } from '../../shared/grocery/budgetLine.js'
 import { sharedReading } from '../helpers/store/sharedReading.js'
 import { useStoreReading } from './useRecords.js'
 
@@ -13,9 +12,3 @@ export const readPlanSummaries = sharedReading(
 )
 
 export const useGroceryPlanSummaries = () => useStoreReading(readPlanSummaries)
-
-/** The budget's grocery line for a `period` that keeps its identity. */
-export function useGroceryLine (period) {
-  const summaries = useGroceryPlanSummaries()
-  return useMemo(() => groceryLineFor(period, summaries), [period, summaries])
-}
