@@ -7,7 +7,6 @@ import { recordedAtOf } from '../debts/timeline.js'
 import { sumBy } from '../money.js'
 import { positionOf } from './position.js'
 import { buildRoadmap, paymentsOf } from './roadmap.js'
-import { withInterestDays } from './summedInterest.js'
 
 const MONTHS_AHEAD = 4
 
@@ -24,7 +23,7 @@ export function newPlanChanges (debts, { strategy, extraMonthly }, { id, now }) 
 
 const startOf = plan => plan.positions[0].day
 
-export const frozenRoadmapOf = cached(plan => buildRoadmap(plan.positions.map(withInterestDays), plan))
+export const frozenRoadmapOf = cached(plan => buildRoadmap(plan.positions, plan))
 
 /** A payment that the frozen balances did not yet hold, even one dated earlier and recorded late. */
 export const cameAfter = (plan, { day, record }) =>

@@ -15,7 +15,7 @@ const positionSchema = shape({
   balance: derivedAmount(),
   overdue: derivedAmount(),
   ...debtSchema.pick(['monthlyRatePct', 'minPayment', 'dueDay', 'schedule']).fields,
-  firstDue: dueSchema.shape({ interest: derivedAmount().optional() }).required(),
+  firstDue: dueSchema.required(),
   unusualDues: listOf(dueSchema),
   interestFrom: day(),
   // Interest on these days still falls on amounts that were paid early.
