@@ -23,14 +23,14 @@ function LenderEditor ({ lender }) {
     async onSave (entry) {
       const { id } = await saveLender(lender?.id, entry)
       if (lender) leave()
-      else if (navigation.isFocused()) navigation.replace('Lender', { lenderId: id })
+      else leave(() => navigation.replace('Lender', { lenderId: id }))
     }
   })
 
   async function remove () {
     await removeLender(lender.id)
     form.release()
-    if (navigation.isFocused()) navigation.pop(2)
+    leave(() => navigation.pop(2))
     showUndoBar('Entry removed.')
   }
 

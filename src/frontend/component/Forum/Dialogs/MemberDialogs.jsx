@@ -43,7 +43,7 @@ export function DeleteDialog ({ post, onClose }) {
   const leave = useLeaving()
   const [kind, message, remove] = isReply(post)
     ? ['Reply', 'This cannot be undone.', () => deleteReply(post)]
-    : ['Thread', 'Its replies go with it. This cannot be undone.', () => deleteThread(post).then(leave)]
+    : ['Thread', 'Its replies go with it. This cannot be undone.', () => deleteThread(post).then(() => leave())]
   const request = () => remove().then(() => showUndoBar(`${kind} deleted.`))
   return <RequestDialog danger title={`Delete your ${kind.toLowerCase()}?`} message={message} confirmLabel='Delete' request={request} onClose={onClose} />
 }

@@ -31,5 +31,5 @@ function ProfileEditor () {
 /** Someone who has not joined yet comes here from a thread, and returns to it. */
 export default function ForumProfile () {
   const leave = useLeaving()
-  return <MembersOnly title={TITLE} onJoined={leave}><ProfileEditor /></MembersOnly>
+  return <MembersOnly title={TITLE} onJoined={() => leave()}><ProfileEditor /></MembersOnly>
 }
