@@ -1,10 +1,8 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import { createDrawerNavigator } from '@react-navigation/drawer'
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native'
-import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { useEffect, useMemo } from 'react'
 import { useLeavingOnBackWhileLocked } from '../../hooks/useLock.js'
-import { COVERED_BY_STACK, ScreenCover } from '../../platform/ScreenCover'
+import { createStack, createTabs } from '../../platform/navigators'
 import { useTheme } from '../../theme/useTheme.js'
 import { ErrorBoundary } from '../Common/ErrorBoundary.jsx'
 import { goTo, navigationRef } from '../Common/navigate.js'
@@ -17,22 +15,19 @@ import { DrawerMenu } from './DrawerMenu.jsx'
 import { LINKING, STACK_SCREENS, TAB_SCREENS } from './screenList.js'
 
 const Drawer = createDrawerNavigator()
-const Stack = createNativeStackNavigator()
-const Tab = createBottomTabNavigator()
+const Stack = createStack()
+const Tab = createTabs()
 
 const OWN_HEADER = { headerShown: false }
-const STACK_OPTIONS = { ...OWN_HEADER, ...COVERED_BY_STACK }
 // A swipe from the edge means Back, so the drawer opens only from its button.
 const DRAWER_OPTIONS = { ...OWN_HEADER, drawerType: 'front', swipeEdgeWidth: 0, drawerStyle: { width: 300, overflow: 'hidden' } }
 // The browser's history is shared with the family, so no title names a screen or a lender.
 const PLAIN_TITLE = { enabled: false }
 
 const guardScreen = ({ route, children }) => (
-  <ScreenCover>
-    <ErrorBoundary onLeave={route.name === 'Home' ? undefined : () => goTo('Home')}><AfterUnlock>{children}</AfterUnlock></ErrorBoundary>
-  </ScreenCover>
+  <ErrorBoundary onLeave={route.name === 'Home' ? undefined : () => goTo('Home')}><AfterUnlock>{children}</AfterUnlock></ErrorBoundary>
 )
-const coverTabs = ({ children }) => <ScreenCover>{children}</ScreenCover>
+const unguarded = ({ children }) => children
 
 function Tabs ({ navigation }) {
   return (
@@ -69,8 +64,8 @@ export function Main () {
 
   return (
     <NavigationContainer ref={navigationRef} linking={LINKING} theme={theme} documentTitle={PLAIN_TITLE}>
-      <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={guardScreen}>
-        <Stack.Screen name='TabsWithMenu' component={TabsWithMenu} layout={coverTabs} />
+      <Stack.Navigator screenOptions={OWN_HEADER} screenLayout={guardScreen}>
+        <Stack.Screen name='TabsWithMenu' component={TabsWithMenu} layout={unguarded} />
         {STACK_SCREENS.map(({ name, getComponent }) => <Stack.Screen key={name} name={name} getComponent={getComponent} />)}
       </Stack.Navigator>
       <ReminderScheduler />
