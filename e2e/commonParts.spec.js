@@ -30,11 +30,13 @@ test('a keyboard ticks with Space or Enter, and never reaches a covered screen',
   }
 })
 
-test('a keyboard that opens the menu goes on inside it', async ({ openPhone }) => {
+test('a keyboard that opens the menu goes round inside it', async ({ openPhone }) => {
   const page = await openPhone()
   await button(page, 'Menu').press('Enter')
   await expect(button(page, 'Close menu')).toBeFocused()
-  for (const key of ['Tab', 'Tab', 'Enter']) await page.keyboard.press(key)
+  await page.keyboard.press('Shift+Tab')
+  await expect(button(page, 'Settings')).toBeFocused()
+  for (const key of ['Tab', 'Tab', 'Tab', 'Enter']) await page.keyboard.press(key)
   await expect(page).toHaveURL('/roadmap')
 })
 

@@ -1,8 +1,7 @@
 // react-native-web's Pressable redraws for each hover, focus and press, which holds up the tap's result, and it ignores
 // the space bar on a checkbox. Here the browser does that work, and index.html dims whatever is being pressed.
-import { View } from 'react-native'
+import { View } from './primitives'
 
-const MARK = { tappable: true }
 const PRESSING_KEYS = ['Enter', ' ']
 
 /** A real button does this by itself. */
@@ -12,7 +11,27 @@ function clickOnKey (event) {
   event.currentTarget.click()
 }
 
-export function Tappable ({ disabled, onPress, ...view }) {
-  if (disabled) return <View aria-disabled {...view} />
-  return <View dataSet={MARK} tabIndex={0} onClick={onPress} onKeyDown={view.role === 'button' ? undefined : clickOnKey} {...view} />
+/** Before its click, a finger's tap acts out a mouse and moves the focus. Cancelling the pointer's landing skips all that. */
+function skipMouseEvents (event) {
+  if (event.pointerType === 'touch') event.preventDefault()
+}
+
+/** Moving the focus is what puts the keyboard away. */
+function skipMouseEventsUnlessTyping (event) {
+  if (!document.activeElement.matches('input, textarea')) skipMouseEvents(event)
+}
+
+export function Tappable ({ disabled, keepsKeyboard, onPress, ...view }) {
+  const isButton = view.role === 'button'
+  if (disabled) return <View aria-disabled disabled={isButton} {...view} />
+  return (
+    <View
+      data-tappable
+      tabIndex={0}
+      onPointerDown={keepsKeyboard ? skipMouseEvents : skipMouseEventsUnlessTyping}
+      onClick={onPress}
+      onKeyDown={isButton ? undefined : clickOnKey}
+      {...view}
+    />
+  )
 }

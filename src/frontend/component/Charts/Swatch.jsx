@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
+import { View } from '../../platform/primitives'
 
 const styles = StyleSheet.create({
   box: { width: 16, flexDirection: 'row', justifyContent: 'center', gap: 3 },

@@ -1,5 +1,5 @@
 import { memo } from 'react'
-import { View } from 'react-native'
+import { View } from '../../platform/primitives'
 import { themedStyles } from '../../styles/themedStyles.js'
 import { Column, Row } from './Layout.jsx'
 import { Touch } from './Touch.jsx'

@@ -1,4 +1,5 @@
-import { ScrollView, View } from 'react-native'
+import { ScrollView } from 'react-native'
+import { View } from '../../platform/primitives'
 import { themedStyles } from '../../styles/themedStyles.js'
 import { icons } from '../../theme/icons.js'
 import { Icon } from './Icon.jsx'

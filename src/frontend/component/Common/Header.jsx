@@ -1,5 +1,5 @@
-import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { View } from '../../platform/primitives'
 import { themedStyles } from '../../styles/themedStyles.js'
 import { navyTheme } from '../../theme/themes.js'
 import { ThemeContext } from '../../theme/useTheme.js'

@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
+import { View } from '../../platform/primitives'
 import { space } from '../../theme/sizes.js'
 
 const gaps = StyleSheet.create(Object.fromEntries(Object.entries(space).map(([step, gap]) => [step, { gap }])))

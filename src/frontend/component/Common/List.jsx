@@ -1,6 +1,7 @@
 import { memo } from 'react'
-import { FlatList, StyleSheet, View } from 'react-native'
+import { FlatList, StyleSheet } from 'react-native'
 import { ListCell } from '../../platform/ListCell'
+import { View } from '../../platform/primitives'
 import { space } from '../../theme/sizes.js'
 
 const styles = StyleSheet.create({

@@ -1,4 +1,4 @@
-import { View } from 'react-native'
+import { View } from '../../platform/primitives'
 import { themedStyles } from '../../styles/themedStyles.js'
 import { icons } from '../../theme/icons.js'
 import { Icon } from './Icon.jsx'

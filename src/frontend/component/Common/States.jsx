@@ -1,6 +1,6 @@
-import { View } from 'react-native'
 import { ActivityIndicator } from 'react-native-paper'
 import { useHasLasted } from '../../hooks/useHasLasted.js'
+import { View } from '../../platform/primitives'
 import { themedStyles } from '../../styles/themedStyles.js'
 import { icons } from '../../theme/icons.js'
 import { Button } from './Button.jsx'

@@ -8,7 +8,10 @@ const styles = StyleSheet.create({
   disabled: { opacity: 0.45 }
 })
 
-/** Anything tappable: big enough for a thumb, and it shows the press. Never nest one in another. */
+/**
+ * Anything tappable: big enough for a thumb, and it shows the press. Never nest one in another.
+ * In a browser a tap puts the keyboard away, unless the control `keepsKeyboard`.
+ */
 export function Touch ({ role = 'button', label, disabled, style, onPress, ...rest }) {
   return (
     <Tappable

@@ -1,5 +1,5 @@
 import { memo } from 'react'
-import { Text } from 'react-native'
+import { Text } from '../../platform/primitives'
 import { themedStyles } from '../../styles/themedStyles.js'
 import { largestScale } from '../../theme/sizes.js'
 

@@ -1,6 +1,7 @@
-import { AccessibilityInfo, View } from 'react-native'
+import { AccessibilityInfo } from 'react-native'
 import { createObservable } from '../../helpers/observable.js'
 import { useObservable } from '../../hooks/useObservable.js'
+import { View } from '../../platform/primitives'
 import { themedStyles } from '../../styles/themedStyles.js'
 import { Touch } from './Touch.jsx'
 import { Txt } from './Txt.jsx'

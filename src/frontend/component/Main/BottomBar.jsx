@@ -1,6 +1,6 @@
 import { memo } from 'react'
-import { Text, View } from 'react-native'
 import { useForumBadge } from '../../hooks/useForumBadge.js'
+import { Text, View } from '../../platform/primitives'
 import { themedStyles } from '../../styles/themedStyles.js'
 import { Icon, Touch } from '../Common/index.js'
 import { MODULES } from './modules.js'

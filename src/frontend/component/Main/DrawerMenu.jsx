@@ -1,10 +1,11 @@
 import { mdiBullseyeArrow, mdiShieldAccountOutline } from '@mdi/js'
 import { useDrawerStatus } from '@react-navigation/drawer'
 import { useState } from 'react'
-import { ScrollView, View } from 'react-native'
+import { ScrollView } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useSession } from '../../hooks/useSession.js'
-import { takeKeyboard } from '../../platform/takeKeyboard'
+import { holdKeyboard } from '../../platform/holdKeyboard'
+import { View } from '../../platform/primitives'
 import { themedStyles } from '../../styles/themedStyles.js'
 import { icons } from '../../theme/icons.js'
 import { Header } from '../Common/Header.jsx'
@@ -51,8 +52,8 @@ export function DrawerMenu ({ navigation }) {
   }
 
   return (
-    <View style={[styles.menu, { paddingBottom: bottom }]}>
-      <Header title='Ahon' right={<IconButton ref={takeKeyboard} icon={icons.close} label='Close menu' onPress={() => navigation.closeDrawer()} />} />
+    <View ref={holdKeyboard} style={[styles.menu, { paddingBottom: bottom }]}>
+      <Header title='Ahon' right={<IconButton icon={icons.close} label='Close menu' onPress={() => navigation.closeDrawer()} />} />
       <ScrollView contentContainerStyle={styles.content}>
         {SUBMENUS.map(submenu => <Submenu key={submenu.label} {...submenu} onOpen={open} />)}
         <Card flush>

@@ -1,8 +1,9 @@
 import { StatusBar } from 'expo-status-bar'
 import { useMemo } from 'react'
-import { View, useColorScheme } from 'react-native'
+import { useColorScheme } from 'react-native'
 import { MD3DarkTheme, MD3LightTheme, ThemeProvider as PaperThemeProvider } from 'react-native-paper'
 import { useThemeChoice } from '../../hooks/useThemeChoice.js'
+import { View } from '../../platform/primitives'
 import { darkTheme, lightTheme } from '../../theme/themes.js'
 import { PageThemeContext, ThemeContext } from '../../theme/useTheme.js'
 

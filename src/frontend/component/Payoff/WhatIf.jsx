@@ -1,8 +1,8 @@
 import { useDeferredValue, useMemo, useState } from 'react'
-import { View } from 'react-native'
 import { formatMoney } from '../../../shared/money.js'
 import { MINIMUMS_ONLY, buildRoadmap, monthAfterThirteenthPay, savingOver } from '../../../shared/roadmap/roadmap.js'
 import { describeEnd, describeSaving, describeWait } from '../../../shared/roadmap/wording.js'
+import { View } from '../../platform/primitives'
 import { Card, Notice, Section, Segments, Txt } from '../Common/index.js'
 import { ExtraAmountField, useExtraAmount } from './ExtraAmountField.jsx'
 

@@ -1,5 +1,6 @@
-import { ScrollView, View } from 'react-native'
+import { ScrollView } from 'react-native'
 import { Dialog } from 'react-native-paper'
+import { View } from '../../../platform/primitives'
 import { themedStyles } from '../../../styles/themedStyles.js'
 import { icons } from '../../../theme/icons.js'
 import { Button } from '../Button.jsx'

@@ -1,5 +1,5 @@
-import { View } from 'react-native'
 import { DateInput } from '../../../platform/DateInput'
+import { View } from '../../../platform/primitives'
 import { icons } from '../../../theme/icons.js'
 import { useTheme } from '../../../theme/useTheme.js'
 import { IconButton } from '../Button.jsx'

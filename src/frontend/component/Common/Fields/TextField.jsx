@@ -1,5 +1,6 @@
 import { useImperativeHandle, useRef, useState } from 'react'
-import { TextInput, View } from 'react-native'
+import { TextInput } from 'react-native'
+import { View } from '../../../platform/primitives'
 import { icons } from '../../../theme/icons.js'
 import { useTheme } from '../../../theme/useTheme.js'
 import { IconButton } from '../Button.jsx'
@@ -49,7 +50,7 @@ export function TextField ({ ref, label, hideLabel, hint, error, value = '', onC
           style={[styles.box, styles.text, (icon || prefix) && styles.afterPrefix, filled && styles.filledText, multiline && styles.longText, inputStyle]}
           {...input}
         />
-        {filled && <IconButton icon={icons.close} label={`Clear ${label}`} tone='onBar' tabIndex={-1} disabled={input.readOnly} onPress={clear} />}
+        {filled && <IconButton keepsKeyboard icon={icons.close} label={`Clear ${label}`} tone='onBar' tabIndex={-1} disabled={input.readOnly} onPress={clear} />}
       </View>
     </FieldFrame>
   )

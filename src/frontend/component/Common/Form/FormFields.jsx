@@ -50,7 +50,7 @@ export function SaveBar ({ form, label = 'Save', disabled }) {
   return (
     <>
       <FormProblems form={form} />
-      <Button busy={form.saving} disabled={disabled} onPress={form.submit}>{label}</Button>
+      <Button keepsKeyboard busy={form.saving} disabled={disabled} onPress={form.submit}>{label}</Button>
     </>
   )
 }

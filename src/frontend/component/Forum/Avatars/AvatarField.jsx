@@ -1,5 +1,5 @@
-import { View } from 'react-native'
 import { AVATAR_KEYS } from '../../../../shared/forum/constants.js'
+import { View } from '../../../platform/primitives'
 import { themedStyles } from '../../../styles/themedStyles.js'
 import { icons } from '../../../theme/icons.js'
 import { FieldFrame, Icon, Touch } from '../../Common/index.js'

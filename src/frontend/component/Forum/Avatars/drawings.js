@@ -1,6 +1,6 @@
 import { CREAM, INK, area, dots, face, line, oval, ring, star } from './shapes.js'
 
-const drawing = (label, ground, ...paths) => ({ label, ground, paths: paths.flat() })
+const drawing = (label, ground, ...paths) => ({ label, paths: [oval(ground, 32, 32, 32), ...paths.flat()] })
 
 export const DRAWINGS = {
   kalabaw: drawing('Kalabaw', '#86BE72',

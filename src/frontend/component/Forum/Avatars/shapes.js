@@ -6,7 +6,7 @@ export const CREAM = '#FFFAF0'
 const ellipse = (x, y, width, height) => `M${x - width} ${y}a${width} ${height} 0 1 0 ${2 * width} 0a${width} ${height} 0 1 0 ${-2 * width} 0`
 
 export const area = (fill, d) => ({ fill, d })
-export const line = (stroke, strokeWidth, d) => ({ fill: 'none', stroke, strokeWidth, d })
+export const line = (stroke, strokeWidth, d) => ({ fill: 'none', stroke, strokeWidth, strokeLinecap: 'round', strokeLinejoin: 'round', d })
 export const oval = (fill, x, y, width, height = width) => area(fill, ellipse(x, y, width, height))
 export const dots = (fill, radius, ...centres) => area(fill, centres.map(([x, y]) => ellipse(x, y, radius, radius)).join(''))
 

@@ -1,8 +1,8 @@
 import { useDeferredValue, useMemo } from 'react'
-import { Text } from 'react-native'
 import { CONTACT_MESSAGE, findContactDetails, removeSpans } from '../../../../shared/forum/contactDetails.js'
 import { findRealName } from '../../../../shared/forum/realName.js'
 import { useRealNames } from '../../../hooks/useForumProfile.js'
+import { Text } from '../../../platform/primitives'
 import { themedStyles } from '../../../styles/themedStyles.js'
 import { Button, Column, Row, TextField, Txt } from '../../Common/index.js'
 

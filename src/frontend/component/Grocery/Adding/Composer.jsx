@@ -89,7 +89,7 @@ export function Composer ({ plan, onAdd, onPasteList }) {
       {readings.length > 0 && <Preview readings={readings} onChooseBasis={chooseBasis} />}
       <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps='always' style={styles.strip} contentContainerStyle={styles.chips}>
         {suggestions.map(({ key, name, alias, isListed }) => (
-          <Chip key={key} icon={isListed ? icons.check : undefined} label={`Add ${isListed ? 'more ' : ''}${name}`} onPress={() => addSuggested(name)}>
+          <Chip key={key} keepsKeyboard icon={isListed ? icons.check : undefined} label={`Add ${isListed ? 'more ' : ''}${name}`} onPress={() => addSuggested(name)}>
             {alias && typedName ? `${name} (${alias.toLowerCase()})` : name}
           </Chip>
         ))}
@@ -112,7 +112,7 @@ export function Composer ({ plan, onAdd, onPasteList }) {
             blurOnSubmit={false}
           />
         </Column>
-        <IconButton filled icon={icons.add} label='Add to list' onPress={addTyped} />
+        <IconButton filled keepsKeyboard icon={icons.add} label='Add to list' onPress={addTyped} />
       </Row>
       <LeaveGuard form={guard} />
     </Column>

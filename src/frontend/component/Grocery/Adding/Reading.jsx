@@ -1,9 +1,10 @@
 import { mdiSwapHorizontal } from '@mdi/js'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { CATEGORY_LABELS } from '../../../../shared/grocery/categories.js'
 import { costOf, isPriced } from '../../../../shared/grocery/pricing.js'
 import { describeLine, describeUnitPrice } from '../../../../shared/grocery/wording.js'
 import { formatMoney } from '../../../../shared/money.js'
+import { View } from '../../../platform/primitives'
 import { Button, Row, Txt } from '../../Common/index.js'
 import { wordsColumn } from '../Parts/wordsColumn.js'
 

@@ -1,7 +1,7 @@
 import { useState } from 'react'
-import { View } from 'react-native'
 import { itemTotals } from '../../../../shared/grocery/totals.js'
 import { formatMoney } from '../../../../shared/money.js'
+import { View } from '../../../platform/primitives'
 import { textSize } from '../../../platform/textSize'
 import { themedStyles } from '../../../styles/themedStyles.js'
 import { navyTheme } from '../../../theme/themes.js'

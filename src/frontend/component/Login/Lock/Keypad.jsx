@@ -1,9 +1,9 @@
 import { mdiBackspaceOutline } from '@mdi/js'
 import { useEffect, useEffectEvent, useRef, useState } from 'react'
-import { View } from 'react-native'
 import { PIN_LENGTH } from '../../../helpers/lock/lock.js'
 import { useIsCoveredByLock } from '../../../hooks/useLock.js'
 import { watchDigitKeys } from '../../../platform/digitKeys'
+import { View } from '../../../platform/primitives'
 import { themedStyles } from '../../../styles/themedStyles.js'
 import { Column, IconButton, Row, Touch, Txt } from '../../Common/index.js'
 

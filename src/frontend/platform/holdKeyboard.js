@@ -1,2 +1,2 @@
 /** The app moves the keyboard's focus only in a browser. */
-export const takeKeyboard = undefined
+export const holdKeyboard = undefined
