@@ -1,7 +1,7 @@
 // What every screen relies on: tappable things, dialogs and covered screens.
 import { joinForum } from './support/forum.js'
 import { typeItems } from './support/grocery.js'
-import { button, expect, openTab, test, text } from './support/test.js'
+import { button, expect, field, openTab, test, text } from './support/test.js'
 
 test('a row that is one button fills the width, however few its words', async ({ openPhone, server }) => {
   const member = await joinForum(server)
@@ -38,6 +38,28 @@ test('a keyboard that opens the menu goes round inside it', async ({ openPhone }
   await expect(button(page, 'Settings')).toBeFocused()
   for (const key of ['Tab', 'Tab', 'Tab', 'Enter']) await page.keyboard.press(key)
   await expect(page).toHaveURL('/roadmap')
+})
+
+test('a finger puts the keyboard away, except to add an item, and no field keeps it once its screen is gone', async ({ openPhone }) => {
+  const page = await openPhone()
+  await openTab(page, 'Grocery')
+  await button(page, 'Add items').tap()
+  const composer = field(page, 'Item to add')
+  await composer.fill('Bigas 50')
+  await composer.evaluate(input => input.addEventListener('blur', () => { input.dataset.blurred = 'yes' }))
+  await button(page, 'Add to list').tap()
+  await expect(composer).toHaveValue('')
+  await expect(composer).not.toHaveAttribute('data-blurred')
+  await page.getByRole('checkbox', { name: 'Bought Bigas' }).tap()
+  await expect(composer).not.toBeFocused()
+
+  await page.goto('/budget')
+  await button(page, 'Add a line').tap()
+  await field(page, 'Name').fill('Sweldo')
+  await field(page, 'Amount').fill('9000')
+  await button(page, 'Save').tap()
+  await expect(text(page, 'Sweldo added')).toBeVisible()
+  await expect(page.locator('input:focus')).toHaveCount(0)
 })
 
 test('a double tap leaves the dialog that it opened open, and a later tap outside closes it', async ({ openPhone }) => {

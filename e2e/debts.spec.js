@@ -38,6 +38,20 @@ test('check 4: the final payment makes the debt paid and its bar read 100%', asy
   await expect(figure(page)).toHaveText('₱10,000.00')
 })
 
+test('the payment form says what will be left, and saving leaves just that', async ({ openPhone }) => {
+  const page = await openDebts(openPhone, [storedDebt('Tita', { originalAmount: 500_000 })])
+  await button(page, 'Pay Tita').click()
+  await expect(text(page, '₱4,000.00 left once this is saved.')).toBeVisible()
+  for (const [Amount, outcome] of [['5000.01', 'This payment is ₱0.01 too much.'], ['5,000', 'Nothing left'], ['1234.56', '₱3,765.44 left']]) {
+    await fillForm(page, { Amount })
+    await expect(text(page, outcome)).toBeVisible()
+  }
+  await fillForm(page, { Date: '2027-01-26' })
+  await expect(text(page, 'once this is saved')).toBeHidden()
+  await saveForm(page, { Date: '2027-01-25' })
+  await expect(figure(page)).toHaveText('₱3,765.44')
+})
+
 test('a payment is made in two taps, then edited, deleted and brought back', async ({ openPhone }) => {
   const page = await openDebts(openPhone, [storedDebt('Tita', { originalAmount: 500_000 })])
   await expect(text(page, '5 days overdue')).toBeVisible()

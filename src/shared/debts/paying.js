@@ -62,10 +62,10 @@ export function paymentChanges (debt, { id, amount, eachOnItsDay, ...fields }, d
   return changes
 }
 
-/** By how much these changes would overpay the debt, and whether they clear it. An edit that lessens an overpayment passes. */
+/** The balance after these changes, by how much they would overpay the debt, and whether they clear it. An edit that lessens an overpayment passes. */
 export function outcomeOf (debt, changes) {
   const { overpaid, balance } = debtAfter(debt, changes)
-  return { excess: overpaid > debt.overpaid ? overpaid : 0, clears: debt.balance > 0 && balance === 0 }
+  return { balance, excess: overpaid > debt.overpaid ? overpaid : 0, clears: debt.balance > 0 && balance === 0 }
 }
 
 export const describeExcess = excess => `This exceeds balance by ${formatMoney(excess)}.`

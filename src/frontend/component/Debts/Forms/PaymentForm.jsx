@@ -1,20 +1,21 @@
 import { StackActions, useNavigation } from '@react-navigation/native'
-import { useMemo, useRef, useState } from 'react'
+import { useMemo, useState } from 'react'
 import { entryChange } from '../../../../shared/debts/changes.js'
-import { refuseFuture } from '../../../../shared/debts/dateChecks.js'
 import { debtAfter } from '../../../../shared/debts/debt.js'
 import { ENTRY_LABELS } from '../../../../shared/debts/labels.js'
-import { describeExcess, duesFrom, offeredAmount, outcomeOf, paymentChanges } from '../../../../shared/debts/paying.js'
+import { describeExcess, duesFrom, offeredAmount } from '../../../../shared/debts/paying.js'
 import { paymentSchema } from '../../../../shared/debts/records.js'
 import { formatMoney } from '../../../../shared/money.js'
 import { useDebtActions } from '../../../hooks/useDebtActions.js'
 import { useFound } from '../../../hooks/useFound.js'
 import { newId } from '../../../platform/ids'
-import { Chip, Hero, RecordForm, Row, goBack, showUndoBar, useForm } from '../../Common/index.js'
+import { Chip, RecordForm, Row, goBack, showUndoBar, useForm } from '../../Common/index.js'
 import { Missing, withDebt } from '../withDebt.jsx'
 import { DeleteEntryButton } from './DeleteEntryButton.jsx'
 import { MissingCharge } from './MissingCharge.jsx'
 import { paymentFields } from './paymentFields.js'
+import { PaymentHero } from './PaymentHero.jsx'
+import { paymentRules } from './paymentRules.js'
 
 const MOST_DUES_AHEAD = 31
 
@@ -39,34 +40,25 @@ function PaymentEditor ({ debt, entry, link }) {
   const [{ id, initial }] = useState(() => ({ id: entry?.key ?? newId(), initial: entry ? savedPaymentValues(entry) : newPaymentValues(debt, link) }))
   const unpaid = useMemo(() => (entry ? debtAfter(debt, [{ collection: 'payments', id, deleted: true }]) : debt), [debt, entry, id])
   const fields = useMemo(() => paymentFields(unpaid, initial, entry?.record), [unpaid, initial, entry])
+  const { toData, dateProblem, changesFor, foresee } = useMemo(() => paymentRules({ debt, unpaid, id, initial, now }), [debt, unpaid, id, initial, now])
   const [excess, setExcess] = useState(0)
-  // What the check worked out, so that the save need not run the ledger again.
-  const checked = useRef(null)
-
-  function changesFor ({ count, amountTyped, alreadyCounted, ...payment }) {
-    const dues = count > 1 ? duesFrom(unpaid, payment.dueOn, count) : []
-    return paymentChanges(debt, { ...payment, id, alreadyCounted: alreadyCounted || undefined }, dues, now())
-  }
 
   function check (_, values) {
-    const paidOn = values.paidOn !== initial.paidOn && refuseFuture(values.paidOn, debt.today)
+    const paidOn = dateProblem(values)
     if (paidOn) return { paidOn }
-    const changes = changesFor(values)
-    const outcome = outcomeOf(debt, changes)
-    checked.current = { changes, ...outcome }
+    const outcome = foresee(values)
     setExcess(outcome.excess)
     return { amount: outcome.excess > 0 && describeExcess(outcome.excess) }
   }
 
   function onSave (_, values) {
-    const { changes, clears } = checked.current
-    showUndoBar(entry ? 'Payment changed.' : `${formatMoney(values.amount)} payment saved.`, save(changes))
+    showUndoBar(entry ? 'Payment changed.' : `${formatMoney(values.amount)} payment saved.`, save(changesFor(values)))
     // The detail celebrates a cleared debt. A tab that is settled every payday is no occasion.
-    if (clears && !debt.schedule?.inFull) navigation.dispatch(StackActions.popTo('DebtDetail', { debtId: debt.id }))
+    if (foresee(values).clears && !debt.schedule?.inFull) navigation.dispatch(StackActions.popTo('DebtDetail', { debtId: debt.id }))
     else goBack()
   }
 
-  const form = useForm({ fields, initial, schema: paymentSchema, toData: values => ({ ...values, debtId: debt.id }), check, onSave })
+  const form = useForm({ fields, initial, schema: paymentSchema, toData, check, onSave })
 
   function addMissingCharge (kind) {
     const charge = entryChange(debt, 'adjustments', { id: newId(), kind, amount: excess, day: form.values.paidOn }, now())
@@ -84,7 +76,7 @@ function PaymentEditor ({ debt, entry, link }) {
       title={entry ? 'Edit payment' : 'Record payment'}
       form={form}
       actions={entry && <DeleteEntryButton form={form} collection='payments' id={id} label='Delete payment' message='Payment deleted.' />}
-      intro={<Hero label={`You owe ${debt.lenderName}`} figure={formatMoney(debt.balance)} />}
+      intro={<PaymentHero debt={debt} values={form.values} foresee={foresee} />}
       after={{ amount: <>{wholeBalance}{exceeds && <MissingCharge excess={excess} onAdd={addMissingCharge} />}</> }}
     />
   )
