@@ -11,14 +11,9 @@ function clickOnKey (event) {
   event.currentTarget.click()
 }
 
-/** Before its click, a finger's tap acts out a mouse and moves the focus. Cancelling the pointer's landing skips all that. */
-function skipMouseEvents (event) {
+/** Before its click, a finger's tap acts out a mouse, which moves the focus. Cancelling the pointer's landing skips all that. */
+function leaveFocus (event) {
   if (event.pointerType === 'touch') event.preventDefault()
-}
-
-/** Moving the focus is what puts the keyboard away. */
-function skipMouseEventsUnlessTyping (event) {
-  if (!document.activeElement.matches('input, textarea')) skipMouseEvents(event)
 }
 
 export function Tappable ({ disabled, keepsKeyboard, onPress, ...view }) {
@@ -28,7 +23,7 @@ export function Tappable ({ disabled, keepsKeyboard, onPress, ...view }) {
     <View
       data-tappable
       tabIndex={0}
-      onPointerDown={keepsKeyboard ? skipMouseEvents : skipMouseEventsUnlessTyping}
+      onPointerDown={keepsKeyboard ? leaveFocus : undefined}
       onClick={onPress}
       onKeyDown={isButton ? undefined : clickOnKey}
       {...view}

@@ -29,8 +29,11 @@ export function nextDueRow (debt) {
   return rowOf(debt, isPaidDaily(debt) && debt.unpaidDues.length > 0 ? debt.unpaidDues : [debt.nextDue])
 }
 
-export const nextDueRows = (debts, count) =>
-  rowsOf(debts, debt => (isPaidDaily(debt) ? nextDueRow(debt)?.dues ?? [] : uncoveredDues(debt, count))).slice(0, count)
+export function nextDueRows (debts, count) {
+  // Only the debts that are due soonest can have a row among the first.
+  const soonest = rowsOf(debts, debt => (debt.nextDue ? [debt.nextDue] : [])).slice(0, count).map(row => row.debt)
+  return rowsOf(soonest, debt => (isPaidDaily(debt) ? nextDueRow(debt).dues : uncoveredDues(debt, count))).slice(0, count)
+}
 
 /** What a row's amount is made of, when it is not simply one whole due. */
 export function describeRow ({ debt: { today }, dues, left }) {

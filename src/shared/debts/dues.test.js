@@ -73,6 +73,14 @@ test('weekly and twice-monthly debts ask for their real instalments', () => {
   assert.equal(minimums(twice, 'cutoff', '2027-02-16'), pesos(500))
 })
 
+test('the next dues are the earliest of all debts, also when one debt has several of them', () => {
+  const monthly = [28, 25, 20, 9].map(dueDay => openDebt({ dueDay }).debt)
+  const weekly = openDebt({ schedule: { every: 'week', amount: pesos(250), weekday: 5 } }).debt
+  const nextDays = debts => nextDueRows(debts, 3).map(({ dues }) => dues[0].day)
+  assert.deepEqual(nextDays(monthly), ['2027-01-09', '2027-01-20', '2027-01-25'])
+  assert.deepEqual(nextDays([...monthly, weekly]), ['2027-01-08', '2027-01-09', '2027-01-15'])
+})
+
 test('daily dues share one row, and a week of them is recorded at once', () => {
   const book = openDebt(DAILY).on('2027-01-13')
   assert.deepEqual(nextDueRows([book.debt], 3).map(({ left }) => left), [pesos(700)])
