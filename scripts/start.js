@@ -1,5 +1,7 @@
 #!/usr/bin/env node
 // Takes a fresh clone or a new install to a running app. The later imports need what the earlier steps install.
+import { spawnSync } from 'node:child_process'
+import { fileURLToPath } from 'node:url'
 import { installIfNeeded, isCheckout } from './install.js'
 
 const USAGE = `Usage:
@@ -12,8 +14,9 @@ async function serve () {
   const { runProgram } = await import('../src/backend/errors.js')
   // A bad setting is reported now, not after the build.
   await runProgram(readProcessConfig)
-  const { buildWebIfStale } = await import('./buildWeb.js')
-  await buildWebIfStale()
+  // In a process of its own, or the server would hold the build tools' 125 MB for as long as it runs.
+  const build = spawnSync(process.execPath, [fileURLToPath(new URL('buildWeb.js', import.meta.url))], { stdio: 'inherit' })
+  if (build.status !== 0) process.exit(1)
   await import('../src/index.js')
 }
 
