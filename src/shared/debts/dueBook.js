@@ -66,7 +66,7 @@ export function openDueBook (record, schedule) {
   }
 
   /** Returns the due that the payment names and, unless it was only extra, whether it was on time. */
-  function pay ({ amount, dueOn }, paidOn, balance) {
+  function pay ({ amount, dueOn, alreadyCounted }, paidOn, balance) {
     const slot = slotFor(dueOn, paidOn)
     const due = slot && fallen.get(slot.day)
     const isAhead = slot && !due && slot.day >= record.trackedSince
@@ -81,7 +81,9 @@ export function openDueBook (record, schedule) {
     while (surplus > toOverdue && unpaid[0]?.day <= paidOn) toOverdue += cover(unpaid[0], surplus - toOverdue, paidOn)
 
     const kept = amount - toOverdue
-    if (isAhead) ahead.set(slot.day, { paid: early.paid + kept, interestBase: early.interestBase + kept, lastPaidOn: paidOn })
+    // Noting a payment that a balance already holds must not raise the interest on that balance.
+    const stillCharged = alreadyCounted ? 0 : kept
+    if (isAhead) ahead.set(slot.day, { paid: early.paid + kept, interestBase: early.interestBase + stillCharged, lastPaidOn: paidOn })
     return isExtra ? {} : { dueOn: slot.day, onTime: paidOn <= slot.day }
   }
 

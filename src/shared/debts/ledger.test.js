@@ -86,6 +86,15 @@ test('progress is rounded down and held to 0–100', () => {
   assert.deepEqual([progressOf(1, 1_000_000), progressOf(0, 0), progressOf(200, 100), progressOf(71, 100)], [99, 100, 0, 29])
 })
 
+test('noting a payment that a balance already holds adds no interest', () => {
+  for (const [paidOn, kind] of [['2027-01-02', 'opening'], ['2027-01-10', 'statement']]) {
+    const book = openDebt({ monthlyRatePct: '3' }).on('2027-01-15')
+    if (kind === 'statement') book.match(pesos(10_000))
+    book.on('2027-01-25').pay({ paidOn, amount: pesos(3000), dues: [], alreadyCounted: true })
+    assert.deepEqual([book.debt.balance, book.debt.nextDue.day], [pesos(10_300), '2027-02-20'])
+  }
+})
+
 test('the totals lead from the original amount to the balance', () => {
   const book = openDebt({ openingBalance: pesos(8000), monthlyRatePct: '3' })
   book.pay({ amount: pesos(500), paidOn: '2026-12-20', alreadyCounted: true, dues: [] })
