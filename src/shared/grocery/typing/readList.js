@@ -19,9 +19,11 @@ const LONGEST_WRITTEN_LINE = 300
 const LONGEST_RUN_OF_ITEMS = 3000
 
 const CATEGORY_BY_LABEL = new Map(CATEGORIES.map(category => [nameKey(CATEGORY_LABELS[category]), category]))
+const FOOD_AISLES = ['pagkain', 'ulam', 'gulay', 'prutas', 'karne', 'isda', 'delata', 'inumin', 'rekado', 'vegetables', 'fruits', 'meat', 'drinks']
 const HEADINGS = new Map([
   ...CATEGORY_BY_LABEL,
-  ['pagkain', 'food'], ['ulam', 'food'], ['gamitsabahay', 'household'], ['toiletries', 'personal_care'], ['baby', 'baby_kids']
+  ...FOOD_AISLES.map(aisle => [aisle, 'food']),
+  ['gamitsabahay', 'household'], ['toiletries', 'personal_care'], ['baby', 'baby_kids']
 ])
 
 const COLUMN_TITLES = /^(?:items?|name)(?:[ ,;|]+(?:qty|quantity|unit|price|presyo|amount|total)){1,5}$/i

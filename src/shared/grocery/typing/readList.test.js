@@ -55,6 +55,10 @@ test('a category heading files what follows, and every other line is an item', (
     ['itlog baon', 'Sa palengke food', 'sibuyas food', 'wag kalimutan ang sukli food', '??? food'])
 })
 
+test('an aisle is a heading with a colon, and an item without one', () => {
+  assert.deepEqual(namesIn('Gulay:\nsitaw\nDe lata:\nsardinas\nisda'), ['sitaw', 'sardinas', 'isda'])
+})
+
 test('a line that only starts like a title keeps its items, and baon stays baon under any heading', () => {
   assert.deepEqual(namesIn('Grocery list\nGrocery list: bigas, itlog'), ['Grocery list: bigas', 'itlog'])
   assert.equal(itemsIn('Food:\nbaon 50 x 10')[0].category, 'baon')
