@@ -10,6 +10,8 @@ test('check 9: a thread with a phone number is blocked with "Remove contact deta
 
   await button(page, 'Start a thread').click()
   await field(page, 'Title').fill('Tinatawagan ang pamilya ko')
+  await field(page, 'Details').fill('Salamat po.\n\nIngat\n\n0917 000 0123')
+  await expect(page.getByTestId('match')).toBeInViewport()
   await field(page, 'Details').fill('Text ninyo ako sa 0917 000 0123, salamat')
   await expect(page.getByTestId('match')).toHaveText('0917 000 0123')
   await button(page, 'Post').click()

@@ -16,12 +16,14 @@ const useStyles = themedStyles(({ colors, radius, space }) => ({
   match: { fontWeight: '700', textDecorationLine: 'underline' }
 }))
 
+const onOneLine = words => words.replace(/\s+/g, ' ')
+
 /** Points at the first of `spans` among its neighbouring words, and offers to take them all out. */
 function Finding ({ tone, advice, text, spans, onRemove }) {
   const styles = useStyles()
   const [{ start, end }] = spans
-  const before = `${start > CONTEXT ? '…' : ''}${text.slice(Math.max(0, start - CONTEXT), start)}`
-  const after = `${text.slice(end, end + CONTEXT)}${end + CONTEXT < text.length ? '…' : ''}`
+  const before = `${start > CONTEXT ? '…' : ''}${onOneLine(text.slice(Math.max(0, start - CONTEXT), start))}`
+  const after = `${onOneLine(text.slice(end, end + CONTEXT))}${end + CONTEXT < text.length ? '…' : ''}`
   return (
     <Column gap='xs' aria-live='polite' style={[styles.box, styles[tone]]}>
       <Txt variant='label' tone={tone}>{advice}</Txt>
