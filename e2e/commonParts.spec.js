@@ -62,6 +62,18 @@ test('a finger puts the keyboard away, except to add an item, and no field keeps
   await expect(page.locator('input:focus')).toHaveCount(0)
 })
 
+test('a refused save brings back the field that was being typed in, ready to be typed over', async ({ openPhone }) => {
+  const page = await openPhone({ viewport: { width: 360, height: 400 } })
+  await page.goto('/budget-line?category=household')
+  await field(page, 'Name').fill('Kuryente')
+  await field(page, 'Amount').fill('5.555')
+  await page.getByRole('switch').last().scrollIntoViewIfNeeded()
+  await expect(field(page, 'Amount')).not.toBeInViewport()
+  await button(page, 'Save').tap()
+  await expect(field(page, 'Amount')).toBeInViewport()
+  await expect.poll(() => field(page, 'Amount').evaluate(input => input.selectionEnd - input.selectionStart)).toBe('5.555'.length)
+})
+
 test('a double tap leaves the dialog that it opened open, and a later tap outside closes it', async ({ openPhone }) => {
   const page = await openPhone()
   await button(page, 'How this works').dblclick({ delay: 60 })

@@ -32,6 +32,12 @@ function readEntries (fields, entries) {
 
 const hasAny = problems => Object.values(problems).some(Boolean)
 
+/** Only a field that gains the focus is scrolled to and has its text selected, and this one may still have it. */
+function pointAt (input) {
+  input?.blur()
+  input?.focus()
+}
+
 /** A problem stands until its field changes or is hidden, also when another field did that. */
 function standingProblems (refusal, entries, shownFields) {
   const isAmong = (fields, name) => fields.some(field => field.name === name)
@@ -86,7 +92,7 @@ export function useForm ({ fields: fieldList, initial = {}, schema, toData = val
     const invalid = { ...(schema && findProblems(schema, data)), ...unreadable }
     const problems = hasAny(invalid) ? invalid : { ...check?.(data, values) }
     setRefusal({ problems, entries, shownFields })
-    if (hasAny(problems)) return inputs.current[shownFields.find(({ name }) => problems[name])?.name]?.focus()
+    if (hasAny(problems)) return pointAt(inputs.current[shownFields.find(({ name }) => problems[name])?.name])
 
     settled.current = true
     try {
