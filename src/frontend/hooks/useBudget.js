@@ -17,7 +17,7 @@ const readSources = sharedReading(
   ({ book, debts, summaries }) => ({ book, debts, groceryLineOf: period => groceryLineFor(period, summaries) })
 )
 
-function useSources () {
+export function useBudgetSources () {
   const today = useToday()
   return useStoreReading(store => readSources(store, today))
 }
@@ -25,7 +25,7 @@ function useSources () {
 const knownBudgetsOf = cached(() => new Map())
 
 /** Home, the planner and each part of the Budget tab ask for the same periods. */
-function budgetOf ({ kind, start, end }, sources) {
+export function budgetOf ({ kind, start, end }, sources) {
   return remembered(knownBudgetsOf(sources), `${kind}/${start}`, () => budgetFor({ kind, start, end }, sources))
 }
 
@@ -37,17 +37,17 @@ export function useCurrentPeriod () {
 }
 
 /** The budget of any period: its totals, `room` among them, and what they are made of. */
-export const useBudget = period => budgetOf(period, useSources())
+export const useBudget = period => budgetOf(period, useBudgetSources())
 
 /** The budget of each of `periods`, an array that keeps its identity. */
 export function useBudgets (periods) {
-  const sources = useSources()
+  const sources = useBudgetSources()
   return useMemo(() => periods.map(period => budgetOf(period, sources)), [periods, sources])
 }
 
 /** A month's totals, `capacity` among them, counted from the latest payday. */
 export function useMonthlyBudget () {
-  const sources = useSources()
+  const sources = useBudgetSources()
   const period = useCurrentPeriod()
   return useMemo(() => monthlyBudgetFrom(period, sources), [period, sources])
 }

@@ -2,7 +2,7 @@ import { memo, useMemo } from 'react'
 import { formatMoney } from '../../../shared/money.js'
 import { nextPeriod } from '../../../shared/periods.js'
 import { useAfterPaint } from '../../hooks/useAfterPaint.js'
-import { useBudget } from '../../hooks/useBudget.js'
+import { budgetOf, useBudgetSources } from '../../hooks/useBudget.js'
 import { icons } from '../../theme/icons.js'
 import { sizes } from '../../theme/sizes.js'
 import { Column, IconButton, List, Row, Txt, goTo } from '../Common/index.js'
@@ -41,10 +41,12 @@ function renderRow ({ item: { type, ...row } }) {
   return <BudgetRow {...row} />
 }
 
-/** The rows follow a frame after the `header`, which holds the figure. */
+const rowsFor = ({ sources, period, day }) => budgetRows(budgetOf(period, sources), budgetOf(nextPeriod(period), sources), day)
+
+/** The rows are worked out and drawn a frame after the `header`, which holds the figure. */
 export function BudgetList ({ shown: { period, day }, header }) {
-  const budget = useBudget(period)
-  const nextBudget = useBudget(nextPeriod(period))
-  const rows = useAfterPaint(useMemo(() => budgetRows(budget, nextBudget, day), [budget, nextBudget, day]), NO_ROWS)
+  const sources = useBudgetSources()
+  const painted = useAfterPaint(useMemo(() => ({ sources, period, day }), [sources, period, day]))
+  const rows = useMemo(() => (painted ? rowsFor(painted) : NO_ROWS), [painted])
   return <List data={rows} renderItem={renderRow} ListHeaderComponent={header} />
 }
