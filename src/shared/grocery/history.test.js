@@ -43,6 +43,17 @@ test('the price remembered is the last one paid, not a later estimate', () => {
   assert.deepEqual([quantity, price, priceFor, store], [2000, 10_400, 'line', 'Palengke'])
 })
 
+test('what is remembered follows a change to the newest list or to an old one', () => {
+  const lists = { 'month:2026-11-01': [paid('Asin', 1000)], 'month:2026-12-01': [item('Suka')], 'month:2027-01-01': [paid('Asin', 1200)] }
+  const saltWith = changed => {
+    const { price, times } = rememberItems(summariesOf({ ...lists, ...changed })).get('asin')
+    return [price, times]
+  }
+  assert.deepEqual(saltWith({}), [1200, 2])
+  assert.deepEqual(saltWith({ 'month:2027-01-01': [item('Toyo')] }), [1000, 1])
+  assert.deepEqual(saltWith({ 'month:2027-01-01': [item('Toyo')], 'month:2026-11-01': [paid('Asin', 900)] }), [900, 1])
+})
+
 test("suggestions put the borrower's usual items first and know both languages", () => {
   const suggest = (typed, listed = []) => suggestItems(typed, rememberItems(HISTORY), new Set(listed)).map(({ name }) => name)
   assert.deepEqual(suggest('b').slice(0, 3), ['Bigas', 'Baboy', 'Bihon'])

@@ -1,4 +1,5 @@
 // What the planner remembers of each name, derived from past lists and never stored.
+import { cached } from '../cached.js'
 import { compareText } from '../text.js'
 import { keyOf } from './names.js'
 import { isPriced, knownPriceOf } from './pricing.js'
@@ -16,22 +17,38 @@ export function lineOf (item) {
   return { name, category, quantity, unit, price, priceFor, store }
 }
 
-/** Map of name key → the line as it was last bought, with the `times` it was listed; the most listed first. */
-export function rememberItems (planSummaries) {
-  const seen = new Map()
-  for (const { items } of oldestFirst(planSummaries)) {
+/** `earlier`, a Map of name key → `{ best, latest, times }`, carried on through these plans. */
+function tally (plans, earlier) {
+  const seen = new Map(earlier)
+  for (const { items } of plans) {
     for (const item of items) {
       const key = keyOf(item)
-      if (!seen.has(key)) seen.set(key, { best: item, latest: item, times: 0 })
-      const entry = seen.get(key)
-      if (weightOf(item) >= weightOf(entry.best)) entry.best = item
-      entry.latest = item
-      entry.times += 1
+      const { best = item, times = 0 } = seen.get(key) ?? {}
+      seen.set(key, { best: weightOf(item) >= weightOf(best) ? item : best, latest: item, times: times + 1 })
     }
   }
-  return new Map([...seen]
-    .sort(([, left], [, right]) => right.times - left.times)
-    .map(([key, { best, latest, times }]) => [key, Object.assign(lineOf(best), { name: latest.name, category: latest.category, times })]))
+  return seen
+}
+
+const talliesByLastPlan = new WeakMap()
+
+/** The newest list changes with each item added, and the years of lists before it seldom do. */
+function tallyOfPast (plans) {
+  if (plans.length === 0) return undefined
+  const known = talliesByLastPlan.get(plans.at(-1))
+  if (known?.plans.length === plans.length && known.plans.every((plan, index) => plan === plans[index])) return known.seen
+  const seen = tally(plans)
+  talliesByLastPlan.set(plans.at(-1), { plans, seen })
+  return seen
+}
+
+const rememberedLineOf = cached(({ best, latest: { name, category }, times }) => ({ ...lineOf(best), name, category, times }))
+
+/** Map of name key → the line as it was last bought, with the `times` it was listed; the most listed first. */
+export function rememberItems (planSummaries) {
+  const plans = oldestFirst(planSummaries)
+  const seen = tally(plans.slice(-1), tallyOfPast(plans.slice(0, -1)))
+  return new Map([...seen].sort((left, right) => right[1].times - left[1].times).map(([key, entry]) => [key, rememberedLineOf(entry)]))
 }
 
 /** The list to copy into a period: the latest earlier one of its kind, else the latest of any kind. */
