@@ -40,6 +40,17 @@ test('a keyboard that opens the menu goes round inside it', async ({ openPhone }
   await expect(page).toHaveURL('/roadmap')
 })
 
+test('a menu that is closed before it takes the focus raises no error', async ({ openPhone }) => {
+  const page = await openPhone()
+  await button(page, 'Menu').evaluate(async menu => {
+    menu.click()
+    await Promise.resolve()
+    document.querySelector('[aria-label="Close menu"]').click()
+    await new Promise(resolve => setTimeout(resolve, 200))
+  })
+  await expect(button(page, 'Close menu')).toHaveCount(0)
+})
+
 test('a finger puts the keyboard away, except to add an item, and no field keeps it once its screen is gone', async ({ openPhone }) => {
   const page = await openPhone()
   await openTab(page, 'Grocery')
