@@ -14,7 +14,7 @@ const FIRST_STORES = ['Palengke', 'Sari-sari store', 'Supermarket']
 /** What the line reader needs for a period: `{ memory, schoolDays }`. */
 export function useLineContext (period) {
   const latest = useGroceryPlanSummaries()
-  // Going through years of lists again can wait until the item just added shows.
+  // Ranking every remembered name again can wait until the item just added shows.
   const summaries = useAfterPaint(latest, latest)
   return useMemo(() => ({ memory: rememberItems(summaries), schoolDays: schoolDaysIn(period) }), [summaries, period])
 }
