@@ -1,6 +1,6 @@
 const UNTRANSPILED = [
   '(jest-)?react-native[^/]*', '@react-native[^/]*', 'expo[^/]*', '@expo[^/]*', '@react-navigation', 'standard-navigation',
-  'gifted-charts-core', '@noble', '@bugsnag'
+  'gifted-charts-core', '@noble', '@bugsnag', '@lingui', '@messageformat'
 ]
 
 const project = platform => ({
@@ -9,6 +9,7 @@ const project = platform => ({
   testMatch: ['<rootDir>/test/native/*.test.jsx'],
   setupFiles: ['react-native-gesture-handler/jestSetup.js', '<rootDir>/node_modules/@react-native-google-signin/google-signin/jest/build/jest/setup.js'],
   setupFilesAfterEnv: ['<rootDir>/test/native/support/deviceStandIns.js'],
+  transform: { '\\.mjs$': 'babel-jest', '\\.po$': '<rootDir>/test/native/support/catalogueTransform.cjs' },
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED.join('|')})/)`],
   fakeTimers: { enableGlobally: true }
 })

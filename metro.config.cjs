@@ -5,6 +5,10 @@ const config = getDefaultConfig(__dirname)
 // A module then runs when it is first used, not at start-up.
 config.transformer.getTransformOptions = async () => ({ transform: { experimentalImportSupport: true, inlineRequires: true } })
 
+// A catalogue is compiled as it is imported.
+config.transformer.babelTransformerPath = require.resolve('@lingui/metro-transformer/expo')
+config.resolver.sourceExts.push('po')
+
 // jsPDF reaches for these only to draw HTML and SVG, and letters are plain text.
 const UNUSED_BY_LETTERS = ['html2canvas', 'dompurify', 'canvg']
 

@@ -13,8 +13,8 @@ import { PROJECT_DIR, WEB_DIR } from '../src/backend/config.js'
 const UNFINISHED = `${WEB_DIR}.unfinished-${process.pid}`
 const STAMP = `${WEB_DIR}.stamp`
 const SOURCES = [
-  'App.jsx', 'index.js', 'app.config.js', 'babel.config.cjs', 'metro.config.cjs', 'package.json', 'package-lock.json',
-  'assets', 'plugins', 'public', 'scripts/buildWeb.js', 'src/frontend', 'src/shared'
+  'App.jsx', 'index.js', 'app.config.js', 'babel.config.cjs', 'lingui.config.cjs', 'metro.config.cjs', 'package.json', 'package-lock.json',
+  'assets', 'plugins', 'public', 'scripts/buildWeb.js', 'src/frontend', 'src/locales', 'src/shared'
 ]
 
 function filesUnder (path) {

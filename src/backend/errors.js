@@ -1,12 +1,18 @@
-/** A request that the server turns down. The message is shown to the user as it is. */
+import { say } from '../shared/words.js'
+
+/**
+ * A request that the server turns down with a Message. Its answer has the English, and the `code` and `values`
+ * from which the app says it in the user's language. `field` names the input at fault.
+ */
 export class Refusal extends Error {
-  constructor (status, message) {
-    super(message)
+  constructor (status, message, field) {
+    super(field ? `${field}: ${say(message)}` : say(message))
     this.status = status
+    this.answer = { message: this.message, code: message.id, values: message.values }
   }
 }
 
-export const signInEnded = () => new Refusal(401, 'Sign in again to continue.')
+export const signInEnded = () => new Refusal(401, /* i18n */ { id: 'server.signInEnded', message: 'Sign in again to continue.' })
 
 /** Something that the operator has to put right. Only the message is printed. */
 export class SetupError extends Error {}

@@ -1,6 +1,7 @@
 // A day is a 'YYYY-MM-DD' string in the phone's own zone and a month is 'YYYY-MM', so both sort
 // and compare as text. Ledgers step through thousands of them, so moment only reads and writes words.
 import moment from 'moment'
+import { say } from './words.js'
 
 const DAY_MS = 86_400_000
 const DAY_SHAPE = /^(?:19|2\d)\d\d-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])$/
@@ -49,18 +50,50 @@ export function addMonths (month, count) {
 
 export const monthsBetween = (from, to) => (yearOf(to) - yearOf(from)) * 12 + monthIndexOf(to) - monthIndexOf(from)
 
-const MONTHS = moment.months()
-const SHORT_MONTHS = moment.monthsShort()
+const SHORT_MONTHS = /* i18n */ { id: 'calendar.months', message: 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec' }
+const WEEKDAYS = /* i18n */ { id: 'calendar.weekdays', message: 'Monday Tuesday Wednesday Thursday Friday Saturday Sunday' }
 
-export const formatShortMonth = month => SHORT_MONTHS[monthIndexOf(month)]
-export const formatMonth = month => `${formatShortMonth(month)} ${yearOf(month)}`
-export const formatShortDay = day => `${formatShortMonth(day)} ${dayOfMonth(day)}`
-export const formatDay = day => `${formatShortDay(day)}, ${yearOf(day)}`
-export const formatLongDay = day => `${MONTHS[monthIndexOf(day)]} ${dayOfMonth(day)}, ${yearOf(day)}`
-export const formatWeekday = weekday => moment.weekdays(weekday % 7)
-export const formatOrdinal = number => moment.localeData().ordinal(number)
+export const formatShortMonth = month => say(SHORT_MONTHS).split(' ')[monthIndexOf(month)]
+export const formatWeekday = weekday => say(WEEKDAYS).split(' ')[weekday - 1]
+
+export const formatMonth = month => say(/* i18n */ {
+  id: 'calendar.month', message: '{month} {year}', values: { month: formatShortMonth(month), year: yearOf(month) }
+})
+
+export const formatShortDay = day => say(/* i18n */ {
+  id: 'calendar.shortDay', message: '{month} {day}', values: { month: formatShortMonth(day), day: dayOfMonth(day) }
+})
+
+export const formatDay = day => say(/* i18n */ {
+  id: 'calendar.day',
+  message: '{month} {day}, {year}',
+  values: { month: formatShortMonth(day), day: dayOfMonth(day), year: yearOf(day) }
+})
+
+export const formatOrdinal = number => say(/* i18n */ {
+  id: 'calendar.ordinal',
+  message: '{number, selectordinal, one {#st} two {#nd} few {#rd} other {#th}}',
+  values: { number }
+})
+
+/** "January 15, 2027" in every language, for letters, which are in English. */
+export const formatLongDay = day => moment(day).format('MMMM D, YYYY')
 export const formatClockTime = clockTime => moment(clockTime, 'HH:mm').format('h:mm A')
-export const formatTimeAgo = (time, now) => moment.min(moment(time), moment(now)).from(now)
+
+const TIMES_AGO = {
+  years: /* i18n */ { id: 'calendar.yearsAgo', message: '{count, plural, =1 {a year ago} other {# years ago}}' },
+  months: /* i18n */ { id: 'calendar.monthsAgo', message: '{count, plural, =1 {a month ago} other {# months ago}}' },
+  days: /* i18n */ { id: 'calendar.daysAgo', message: '{count, plural, =1 {a day ago} other {# days ago}}' },
+  hours: /* i18n */ { id: 'calendar.hoursAgo', message: '{count, plural, =1 {an hour ago} other {# hours ago}}' },
+  minutes: /* i18n */ { id: 'calendar.minutesAgo', message: '{count, plural, =1 {a minute ago} other {# minutes ago}}' }
+}
+
+export function formatTimeAgo (time, now) {
+  const passed = moment.duration(moment(now).diff(time))
+  const unit = Object.keys(TIMES_AGO).find(unit => passed.as(unit) >= 1)
+  if (!unit) return say(/* i18n */ { id: 'calendar.justNow', message: 'just now' })
+  return say({ ...TIMES_AGO[unit], values: { count: Math.floor(passed.as(unit)) } })
+}
 
 /** "Jan 15" within today's year, else "Jan 15, 2028". */
 export const formatNearDay = (day, today) => (yearOf(day) === yearOf(today) ? formatShortDay(day) : formatDay(day))
@@ -79,6 +112,14 @@ function dayAs (formats, text) {
   return isDay(day) ? day : undefined
 }
 
+const couldBeEither = (text, one, other) => (/* i18n */ {
+  id: 'calendar.couldBeEither',
+  message: '"{text}" could be {oneInWords} or {otherInWords}. Write it as {one} or {other}.',
+  values: { text, one, other, oneInWords: formatDay(one), otherInWords: formatDay(other) }
+})
+const notADate = text =>
+  (/* i18n */ { id: 'calendar.notADate', message: '"{text}" is not a date. Write it like 2027-01-15.', values: { text } })
+
 /**
  * A function that reads a date as people and spreadsheets spell it: `{ value }`, or `{ problem }` when it is
  * no date or could be two. In a `column` that holds 8/14/2026, the date 8/4/2026 can only be in August.
@@ -90,7 +131,7 @@ export function dayReaderFor (column) {
   const spellings = [SPELLED_DAYS, ...(fitting.length > 0 ? fitting : orders)]
   return text => {
     const [value, other] = new Set(spellings.map(formats => dayAs(formats, text)).filter(Boolean))
-    if (other) return { problem: `"${text}" could be ${formatDay(value)} or ${formatDay(other)}. Write it as ${value} or ${other}.` }
-    return value ? { value } : { problem: `"${text}" is not a date. Write it like 2027-01-15.` }
+    if (other) return { problem: couldBeEither(text, value, other) }
+    return value ? { value } : { problem: notADate(text) }
   }
 }

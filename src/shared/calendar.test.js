@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import fc from 'fast-check'
+import { say } from './words.js'
 import { manilaDayOf } from '../../test/support/manila.js'
 import { addDays, addMonths, dayInMonth, dayOf, dayReaderFor, daysBetween, formatDay, isDay, monthsBetween, weekdayOf } from './calendar.js'
 
@@ -37,6 +38,6 @@ test('a date is read in its usual spellings and refused when it could be two', (
   for (const text of ['2027-01-15', '2027/1/15', 'Jan 15, 2027', '15 january 2027', '15-Jan-2027', '1/15/2027', '15.01.2027']) {
     assert.deepEqual(readDay(text), { value: '2027-01-15' }, text)
   }
-  assert.match(readDay('01/02/2027').problem, /could be Jan 2, 2027 or Feb 1, 2027/)
-  assert.match(readDay('2027-02-30').problem, /not a date/)
+  assert.match(say(readDay('01/02/2027').problem), /could be Jan 2, 2027 or Feb 1, 2027/)
+  assert.match(say(readDay('2027-02-30').problem), /not a date/)
 })

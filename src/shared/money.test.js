@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import fc from 'fast-check'
+import { say } from './words.js'
 import { MAX_CENTAVOS, formatMoney, parseMoney, readMoney, scaleMoney } from './money.js'
 
 test('amounts are read by their digits, however they are typed', () => {
@@ -21,7 +22,7 @@ test('an amount that is wrong or could mean two things is refused with its cause
   ]
   for (const [text, cause] of refused) {
     assert.equal(parseMoney(text), null, text)
-    assert.match(readMoney(text).problem, cause, text)
+    assert.match(say(readMoney(text).problem), cause, text)
   }
 })
 

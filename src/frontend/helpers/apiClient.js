@@ -1,4 +1,7 @@
-export const NEEDS_INTERNET = 'Needs internet.'
+import { say } from '../../shared/words.js'
+
+export const NEEDS_INTERNET = /* i18n */ { id: 'api.needsInternet', message: 'Needs internet.' }
+const UNEXPLAINED = /* i18n */ { id: 'api.unexplained', message: 'Something went wrong on our side. Try again.' }
 
 const TIMEOUT_MS = 15_000
 const GATEWAY_STATUSES = [502, 503, 504]
@@ -6,11 +9,18 @@ const GATEWAY_STATUSES = [502, 503, 504]
 export class ApiError extends Error {
   /** With no status, the server was not reached. */
   constructor (status = 0, message = NEEDS_INTERNET) {
-    super(message)
+    super(say(message))
+    this.code = message.id
     this.name = 'ApiError'
     this.status = status
     this.unreachable = status === 0
   }
+}
+
+/** A code that this version has no words for is said in the server's English. */
+function refusalIn (answer) {
+  if (!answer?.message) return UNEXPLAINED
+  return answer.code ? { id: answer.code, values: answer.values, fallback: answer.message } : answer.message
 }
 
 function withQuery (path, query = {}) {
@@ -47,7 +57,7 @@ export function createApiClient ({ serverUrl, getToken, onTokenRejected }) {
     if (status < 300) return answer
     if (GATEWAY_STATUSES.includes(status)) throw new ApiError()
     if (status === 401 && token) onTokenRejected?.(token)
-    throw new ApiError(status, answer?.message ?? 'Something went wrong on our side. Try again.')
+    throw new ApiError(status, refusalIn(answer))
   }
 
   return {

@@ -1,17 +1,14 @@
 import { createObservable } from '../helpers/observable.js'
-import { loadThemeChoice, saveThemeChoice } from '../platform/themeChoice'
+import { loadPhoneChoice, savePhoneChoice } from '../platform/phoneChoices'
 import { useObservable } from './useObservable.js'
 
 const state = createObservable({ choice: 'system' })
 
-// Without storage the choice simply lasts until the app closes.
-const ignore = () => {}
-
-loadThemeChoice().then(choice => choice && state.update({ choice }), ignore)
+loadPhoneChoice('themeChoice').then(choice => choice && state.update({ choice }))
 
 function setChoice (choice) {
   state.update({ choice })
-  saveThemeChoice(choice).catch(ignore)
+  savePhoneChoice('themeChoice', choice)
 }
 
 /** `[choice, setChoice]`, where a choice is 'system', 'light' or 'dark'. */

@@ -2,7 +2,7 @@ import { textSize } from '../platform/textSize'
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 }
 export const radius = { small: 10, card: 16, sheet: 24, pill: 27 }
-export const sizes = { touch: 48, icon: 24, column: 480 }
+export const sizes = { touch: 48, icon: 24, column: 480, roomForAdd: 76 }
 
 /** Type that is already large grows less with the reader's setting, so that a figure never breaks in two. */
 export const largestScale = { figure: 1.15, title: 1.4 }

@@ -1,4 +1,5 @@
 // The columns of a list of lenders: the headings that name each, and how its cells are read.
+import { say } from '../../../shared/words.js'
 import { dayReaderFor } from '../../../shared/calendar.js'
 import { REGISTRATION_LABELS, SIGNAL_LABELS } from '../../../shared/lenders/entry.js'
 import { lenderKey } from '../../../shared/lenders/names.js'
@@ -22,7 +23,7 @@ function numberIn (cell) {
 
 function dayIn (cell, readDay) {
   const { value, problem } = readDay(cell)
-  if (problem) throw new CsvProblem(problem)
+  if (problem) throw new CsvProblem(say(problem))
   return value
 }
 

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { ActivityIndicator } from 'react-native'
 import { themedStyles } from '../../styles/themedStyles.js'
 import { useTheme } from '../../theme/useTheme.js'
@@ -33,7 +34,7 @@ export const Button = memoControl(function Button ({ children, kind = 'primary',
   const tone = TONE_BY_KIND[kind]
   return (
     <Touch disabled={disabled || busy} style={[styles.button, styles[kind], grow && styles.grow, style]} {...touch}>
-      {busy ? <ActivityIndicator aria-label='Working' color={colors[tone]} /> : icon && <Icon icon={icon} size={20} tone={tone} />}
+      {busy ? <ActivityIndicator aria-label={t`Working`} color={colors[tone]} /> : icon && <Icon icon={icon} size={20} tone={tone} />}
       <Txt variant='strong' tone={tone} centered>{children}</Txt>
     </Touch>
   )

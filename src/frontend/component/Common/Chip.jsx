@@ -1,4 +1,5 @@
 import { ScrollView } from 'react-native'
+import { say } from '../../../shared/words.js'
 import { View } from '../../platform/primitives'
 import { themedStyles } from '../../styles/themedStyles.js'
 import { icons } from '../../theme/icons.js'
@@ -49,9 +50,9 @@ export const Chip = memoControl(function Chip ({ children, icon, chosen, role, .
 export function Choices ({ label, options, value, onChange, scroll }) {
   const styles = useStyles()
   const chips = (
-    <View role='radiogroup' aria-label={label} style={[styles.line, !scroll && styles.wrapped]}>
+    <View role='radiogroup' aria-label={say(label)} style={[styles.line, !scroll && styles.wrapped]}>
       {options.map(option => (
-        <Chip key={option.label} role='radio' icon={option.icon} chosen={option.value === value} onPress={() => onChange(option.value)}>
+        <Chip key={say(option.label)} role='radio' icon={option.icon} chosen={option.value === value} onPress={() => onChange(option.value)}>
           {option.label}
         </Chip>
       ))}
@@ -65,11 +66,11 @@ export function Choices ({ label, options, value, onChange, scroll }) {
 export function Segments ({ label, options, value, onChange }) {
   const styles = useStyles()
   return (
-    <View role='radiogroup' aria-label={label} style={styles.segments}>
+    <View role='radiogroup' aria-label={say(label)} style={styles.segments}>
       {options.map(option => {
         const chosen = option.value === value
         return (
-          <Touch key={option.label} role='radio' aria-checked={chosen} onPress={() => onChange(option.value)} style={[styles.segment, chosen && styles.chosen]}>
+          <Touch key={say(option.label)} role='radio' aria-checked={chosen} onPress={() => onChange(option.value)} style={[styles.segment, chosen && styles.chosen]}>
             <Txt variant='label' tone={chosen ? 'onPrimary' : 'primary'} centered>{option.label}</Txt>
           </Touch>
         )

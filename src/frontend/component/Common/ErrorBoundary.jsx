@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { Component } from 'react'
 import { reportCrash } from '../../platform/crashReports'
 import { icons } from '../../theme/icons.js'
@@ -22,9 +23,9 @@ export class ErrorBoundary extends Component {
     if (!this.state.failed) return children
     return (
       <PlainScreen>
-        <EmptyState icon={icons.alert} title='This screen ran into a problem.' message='Your records are safe on this phone.'>
-          <Button onPress={() => this.setState({ failed: false })}>Try again</Button>
-          {onLeave && <Button kind='quiet' onPress={onLeave}>Go to Home</Button>}
+        <EmptyState icon={icons.alert} title={t`This screen ran into a problem.`} message={t`Your records are safe on this phone.`}>
+          <Button onPress={() => this.setState({ failed: false })}>{t`Try again`}</Button>
+          {onLeave && <Button kind='quiet' onPress={onLeave}>{t`Go to Home`}</Button>}
         </EmptyState>
       </PlainScreen>
     )

@@ -2,11 +2,11 @@ import { memo } from 'react'
 import { FlatList, StyleSheet } from 'react-native'
 import { ListCell } from '../../platform/ListCell'
 import { View } from '../../platform/primitives'
-import { space } from '../../theme/sizes.js'
+import { sizes, space } from '../../theme/sizes.js'
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, padding: space.lg, paddingBottom: 72 },
-  gap: { height: space.sm },
+  content: { flexGrow: 1, paddingHorizontal: space.md, paddingTop: space.sm, paddingBottom: sizes.roomForAdd },
+  gap: { height: 6 },
   header: { paddingBottom: space.sm },
   footer: { paddingTop: space.sm }
 })

@@ -4,18 +4,19 @@ import { View } from '../../platform/primitives'
 import { themedStyles } from '../../styles/themedStyles.js'
 import { Header } from './Header.jsx'
 
-const useStyles = themedStyles(({ colors, space }) => ({
+const useStyles = themedStyles(({ colors, sizes, space }) => ({
   page: { flex: 1, backgroundColor: colors.background },
   body: { flex: 1 },
-  content: { flexGrow: 1, gap: space.lg, padding: space.lg, paddingBottom: space.xl },
-  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.sm, borderTopWidth: 1, borderTopColor: colors.line }
+  content: { flexGrow: 1, gap: space.md, padding: space.md, paddingBottom: space.xl },
+  roomAtEnd: { paddingBottom: sizes.roomForAdd },
+  footer: { gap: space.sm, paddingHorizontal: space.md, paddingVertical: space.sm, borderTopWidth: 1, borderTopColor: colors.line }
 }))
 
 /**
  * A page outside the navigator, such as sign-in: a navy header, a body that scrolls unless `scroll` is false,
  * and a `footer` that stays above the keyboard and the home bar.
  */
-export function PlainScreen ({ title = 'Ahon', left, actions, scroll = true, scrollRef, footer, status, overlay, aboveTabs, children }) {
+export function PlainScreen ({ title = 'Ahon', left, actions, scroll = true, scrollRef, footer, status, overlay, aboveTabs, roomAtEnd, children }) {
   const styles = useStyles()
   const { bottom } = useSafeAreaInsets()
   return (
@@ -24,7 +25,7 @@ export function PlainScreen ({ title = 'Ahon', left, actions, scroll = true, scr
       <Header title={title} left={left} right={actions} />
       <View style={styles.body}>
         {scroll
-          ? <ScrollView ref={scrollRef} tabIndex={0} keyboardShouldPersistTaps='handled' contentContainerStyle={styles.content}>{children}</ScrollView>
+          ? <ScrollView ref={scrollRef} tabIndex={0} keyboardShouldPersistTaps='handled' contentContainerStyle={[styles.content, roomAtEnd && styles.roomAtEnd]}>{children}</ScrollView>
           : children}
         {overlay}
       </View>

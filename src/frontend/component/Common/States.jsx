@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { ActivityIndicator } from 'react-native-paper'
 import { useHasLasted } from '../../hooks/useHasLasted.js'
 import { View } from '../../platform/primitives'
@@ -28,23 +29,23 @@ export function EmptyState ({ icon, title, message, children }) {
 }
 
 /** A spinner that says so once the wait grows long. */
-export function Loading ({ label = 'Loading' }) {
+export function Loading ({ label = t`Loading` }) {
   const styles = useStyles()
   const slow = useHasLasted(true, SLOW_AFTER_MS)
   return (
     <View style={styles.state}>
       <ActivityIndicator size='large' accessibilityLabel={label} />
-      {slow && <Txt tone='muted' centered>This is taking longer than usual.</Txt>}
+      {slow && <Txt tone='muted' centered>{t`This is taking longer than usual.`}</Txt>}
     </View>
   )
 }
 
 /** A failed call: the server's own message, or "Needs internet." when it could not be reached. */
 export function ErrorState ({ error, onRetry }) {
-  const hint = error.unreachable ? 'Your debts, budget and groceries still work without it.' : undefined
+  const hint = error.unreachable ? t`Your debts, budget and groceries still work without it.` : undefined
   return (
     <EmptyState icon={error.unreachable ? icons.offline : icons.alert} title={error.message} message={hint}>
-      {onRetry && <Button kind='secondary' onPress={() => onRetry()}>Retry</Button>}
+      {onRetry && <Button kind='secondary' onPress={() => onRetry()}>{t`Retry`}</Button>}
     </EmptyState>
   )
 }

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native'
+import { say } from '../../../shared/words.js'
 import { Tappable } from '../../platform/Tappable'
 import { sizes } from '../../theme/sizes.js'
 import { useTapGuard } from './useTapGuard.js'
@@ -16,7 +17,7 @@ export function Touch ({ role = 'button', label, disabled, style, onPress, ...re
   return (
     <Tappable
       role={role}
-      aria-label={label}
+      aria-label={say(label)}
       disabled={disabled}
       onPress={useTapGuard(onPress)}
       style={[styles.target, style, disabled && styles.disabled]}

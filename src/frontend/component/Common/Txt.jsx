@@ -1,4 +1,5 @@
 import { memo } from 'react'
+import { say } from '../../../shared/words.js'
 import { Text } from '../../platform/primitives'
 import { themedStyles } from '../../styles/themedStyles.js'
 import { largestScale } from '../../theme/sizes.js'
@@ -13,14 +14,16 @@ const useStyles = themedStyles(({ colors, type }) => ({
   grow: { flex: 1 }
 }))
 
-/** `variant` is a key of the theme's type, `tone` one of its text colours. `grow` takes the rest of a Row. */
-export const Txt = memo(function Txt ({ variant = 'body', tone = 'text', centered, grow, style, ...text }) {
+/** `variant` is a key of the theme's type, `tone` one of its text colours. `grow` takes the rest of a Row. Its child may be a Message. */
+export const Txt = memo(function Txt ({ variant = 'body', tone = 'text', centered, grow, style, children, ...text }) {
   const styles = useStyles()
   return (
     <Text
       maxFontSizeMultiplier={largestScale[variant]}
       style={[styles.base, styles[variant], styles[tone], centered && styles.centered, grow && styles.grow, style]}
       {...text}
-    />
+    >
+      {say(children)}
+    </Text>
   )
 })

@@ -1,4 +1,6 @@
+import { t } from '@lingui/core/macro'
 import { AccessibilityInfo } from 'react-native'
+import { say } from '../../../shared/words.js'
 import { createObservable } from '../../helpers/observable.js'
 import { useObservable } from '../../hooks/useObservable.js'
 import { View } from '../../platform/primitives'
@@ -21,7 +23,7 @@ export function showUndoBar (message, undo) {
   clearTimeout(timer)
   timer = setTimeout(hideUndoBar, undo ? SHOWN_MS.withUndo : SHOWN_MS.plain)
   shown.update({ notice: { message, undo } })
-  AccessibilityInfo.announceForAccessibility(message)
+  AccessibilityInfo.announceForAccessibility(say(message))
 }
 
 const useStyles = themedStyles(({ colors, radius, sizes, space }) => ({
@@ -38,12 +40,13 @@ const useStyles = themedStyles(({ colors, radius, sizes, space }) => ({
     borderColor: colors.line,
     backgroundColor: colors.primary
   },
+  raised: { bottom: sizes.roomForAdd },
   message: { paddingHorizontal: space.lg, paddingVertical: space.sm },
   undo: { paddingHorizontal: space.lg },
   link: { textDecorationLine: 'underline' }
 }))
 
-export function UndoBar () {
+export function UndoBar ({ raised }) {
   const styles = useStyles()
   const { notice } = useObservable(shown)
   if (!notice) return null
@@ -56,10 +59,10 @@ export function UndoBar () {
   }
 
   return (
-    <View role='status' style={styles.bar}>
+    <View role='status' style={[styles.bar, raised && styles.raised]}>
       <Txt variant='small' tone='onPrimary' grow style={styles.message}>{notice.message}</Txt>
       {notice.undo && (
-        <Touch onPress={undo} style={styles.undo}><Txt variant='strong' tone='onPrimary' style={styles.link}>Undo</Txt></Touch>
+        <Touch onPress={undo} style={styles.undo}><Txt variant='strong' tone='onPrimary' style={styles.link}>{t`Undo`}</Txt></Touch>
       )}
     </View>
   )

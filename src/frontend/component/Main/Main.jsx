@@ -6,9 +6,12 @@ import { createStack, createTabs } from '../../platform/navigators'
 import { useTheme } from '../../theme/useTheme.js'
 import { ErrorBoundary } from '../Common/ErrorBoundary.jsx'
 import { goTo, navigationRef } from '../Common/navigate.js'
+import { ScreenExtras } from '../Common/Screen.jsx'
 import { hideUndoBar } from '../Common/UndoBar.jsx'
+import { TutorialButton } from '../Help/TutorialButton.jsx'
 import { AfterUnlock } from '../Login/Lock/AfterUnlock.jsx'
 import { ReminderScheduler } from '../Reminders/ReminderScheduler.jsx'
+import { SyncLine } from '../Settings/SyncLine.jsx'
 import { backClosesMenu } from './backClosesMenu.js'
 import { BottomBar } from './BottomBar.jsx'
 import { DrawerMenu } from './DrawerMenu.jsx'
@@ -23,6 +26,8 @@ const OWN_HEADER = { headerShown: false }
 const DRAWER_OPTIONS = { ...OWN_HEADER, drawerType: 'front', swipeEdgeWidth: 0, drawerStyle: { width: 300, overflow: 'hidden' } }
 // The browser's history is shared with the family, so no title names a screen or a lender.
 const PLAIN_TITLE = { enabled: false }
+
+const SCREEN_EXTRAS = { status: <SyncLine />, TabAction: TutorialButton }
 
 const guardScreen = ({ route, children }) => (
   <ErrorBoundary onLeave={route.name === 'Home' ? undefined : () => goTo('Home')}><AfterUnlock>{children}</AfterUnlock></ErrorBoundary>
@@ -64,10 +69,12 @@ export function Main () {
 
   return (
     <NavigationContainer ref={navigationRef} linking={LINKING} theme={theme} documentTitle={PLAIN_TITLE}>
-      <Stack.Navigator screenOptions={OWN_HEADER} screenLayout={guardScreen}>
-        <Stack.Screen name='TabsWithMenu' component={TabsWithMenu} layout={unguarded} />
-        {STACK_SCREENS.map(({ name, getComponent }) => <Stack.Screen key={name} name={name} getComponent={getComponent} />)}
-      </Stack.Navigator>
+      <ScreenExtras value={SCREEN_EXTRAS}>
+        <Stack.Navigator screenOptions={OWN_HEADER} screenLayout={guardScreen}>
+          <Stack.Screen name='TabsWithMenu' component={TabsWithMenu} layout={unguarded} />
+          {STACK_SCREENS.map(({ name, getComponent }) => <Stack.Screen key={name} name={name} getComponent={getComponent} />)}
+        </Stack.Navigator>
+      </ScreenExtras>
       <ReminderScheduler />
     </NavigationContainer>
   )

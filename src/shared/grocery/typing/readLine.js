@@ -1,4 +1,5 @@
 // Turns one typed line into an item, filling what it leaves out from what is known of that name.
+import { say } from '../../words.js'
 import { readMoney, scaleMoney } from '../../money.js'
 import { tidyText } from '../../text.js'
 import { findAlike, findKnown } from '../catalog.js'
@@ -14,7 +15,7 @@ class Unclear extends Error {}
 
 function valueOf (read, { digits }) {
   const { value, problem } = read(digits)
-  if (problem) throw new Unclear(problem)
+  if (problem) throw new Unclear(say(problem))
   return value
 }
 

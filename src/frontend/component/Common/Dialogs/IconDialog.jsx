@@ -1,5 +1,7 @@
+import { t } from '@lingui/core/macro'
 import { ScrollView } from 'react-native'
 import { Dialog } from 'react-native-paper'
+import { say } from '../../../../shared/words.js'
 import { View } from '../../../platform/primitives'
 import { themedStyles } from '../../../styles/themedStyles.js'
 import { icons } from '../../../theme/icons.js'
@@ -23,7 +25,7 @@ function DialogBox ({ icon, tone, title, message, actions, children }) {
     <View style={styles.box}>
       <ScrollView tabIndex={0} keyboardShouldPersistTaps='handled' contentContainerStyle={styles.content}>
         <View style={styles.disc}><Icon icon={icon} size={32} tone={tone} /></View>
-        <Dialog.Title style={styles.title}>{title}</Dialog.Title>
+        <Dialog.Title style={styles.title}>{say(title)}</Dialog.Title>
         {message ? <Txt centered>{message}</Txt> : null}
         {children}
       </ScrollView>
@@ -38,7 +40,7 @@ export function IconDialog ({ onClose, overAnyScreen, ...box }) {
 }
 
 /** Asks before an action. `danger` is for one that destroys something. While `busy` it stays open, as closing would stop nothing. */
-export function ConfirmDialog ({ icon, danger, confirmLabel, cancelLabel = 'Cancel', busy, onConfirm, onClose, ...dialog }) {
+export function ConfirmDialog ({ icon, danger, confirmLabel, cancelLabel = t`Cancel`, busy, onConfirm, onClose, ...dialog }) {
   return (
     <IconDialog
       icon={icon ?? (danger ? icons.delete : icons.info)}

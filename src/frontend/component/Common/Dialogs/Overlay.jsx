@@ -1,11 +1,13 @@
 import { NavigationContext } from '@react-navigation/native'
-import { useCallback, useContext, useSyncExternalStore } from 'react'
+import { useCallback, useContext, useState, useSyncExternalStore } from 'react'
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { say } from '../../../../shared/words.js'
 import { useIsCoveredByLock } from '../../../hooks/useLock.js'
 import { themedStyles } from '../../../styles/themedStyles.js'
 import { ThemeContext, usePageTheme } from '../../../theme/useTheme.js'
 import { useTapGuard } from '../useTapGuard.js'
+import { TimesShown } from './timesShown.js'
 
 const useStyles = themedStyles(({ colors }) => ({
   backdrop: { flex: 1, alignItems: 'center', backgroundColor: colors.backdrop }
@@ -31,13 +33,22 @@ export function Overlay ({ label, onClose, justifyContent, overAnyScreen, childr
   const closeOnTap = useTapGuard(onClose)
   const isLocked = useIsCoveredByLock()
   const isInPlace = useIsOnOpenScreen() || overAnyScreen === true
+  const [timesShown, setTimesShown] = useState(0)
   return (
-    <Modal visible={isInPlace && !isLocked} transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      visible={isInPlace && !isLocked}
+      aria-label={say(label)}
+      onShow={() => setTimesShown(times => times + 1)}
+      onRequestClose={onClose}
+    >
       {/* It may have been opened from a navy header or card. */}
       <ThemeContext value={usePageTheme()}>
         <KeyboardAvoidingView behavior='padding' style={[styles.backdrop, { justifyContent, paddingTop: top }]}>
           <Pressable accessible={false} tabIndex={-1} onPress={closeOnTap} style={StyleSheet.absoluteFill} />
-          {children}
+          <TimesShown value={timesShown}>{children}</TimesShown>
         </KeyboardAvoidingView>
       </ThemeContext>
     </Modal>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { ScrollView } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { View } from '../../../platform/primitives'
@@ -32,7 +33,7 @@ function SheetBox ({ title, onClose, footer, children }) {
     <View style={[styles.sheet, { paddingBottom: bottom }]}>
       <Row style={styles.head}>
         <Txt variant='title' tone='primary' role='heading' aria-level={2} grow>{title}</Txt>
-        <IconButton icon={icons.close} label='Close' onPress={onClose} />
+        <IconButton icon={icons.close} label={t`Close`} onPress={onClose} />
       </Row>
       <ScrollView tabIndex={0} keyboardShouldPersistTaps='handled' contentContainerStyle={styles.content}>{children}</ScrollView>
       {footer ? <View style={styles.footer}>{footer}</View> : null}
@@ -46,9 +47,9 @@ export function Sheet (props) {
 }
 
 /** `groups` are `{ name, label, options }`, and `values` holds the choice for each name. A choice applies at once. */
-export function FilterSheet ({ title = 'Sort and filter', groups, values, onChange, onClose }) {
+export function FilterSheet ({ title = t`Sort and filter`, groups, values, onChange, onClose }) {
   return (
-    <Sheet title={title} onClose={onClose} footer={<Button onPress={onClose}>Done</Button>}>
+    <Sheet title={title} onClose={onClose} footer={<Button onPress={onClose}>{t`Done`}</Button>}>
       {groups.map(({ name, label, options }) => (
         <FieldFrame key={name} label={label}>
           <Choices label={label} options={options} value={values[name]} onChange={value => onChange({ ...values, [name]: value })} />

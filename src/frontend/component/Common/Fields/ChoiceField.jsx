@@ -1,4 +1,6 @@
+import { t } from '@lingui/core/macro'
 import { useState } from 'react'
+import { say } from '../../../../shared/words.js'
 import { icons } from '../../../theme/icons.js'
 import { Card } from '../Card.jsx'
 import { Choices } from '../Chip.jsx'
@@ -24,7 +26,7 @@ export function SelectField ({ label, hint, error, options, value, onChange }) {
   const styles = usePillStyles()
   const [open, setOpen] = useState(false)
   const chosen = options.find(option => option.value === value)
-  const shown = chosen?.label ?? 'Choose'
+  const shown = say(chosen?.label) ?? t`Choose`
   const tone = chosen ? 'onBar' : 'muted'
 
   function choose (option) {
@@ -34,13 +36,13 @@ export function SelectField ({ label, hint, error, options, value, onChange }) {
 
   return (
     <FieldFrame label={label} hint={hint} error={error}>
-      <Touch label={`${label}: ${shown}`} onPress={() => setOpen(true)} style={[styles.pill, styles.select, chosen && styles.filled, error && styles.invalid]}>
+      <Touch label={`${say(label)}: ${shown}`} onPress={() => setOpen(true)} style={[styles.pill, styles.select, chosen && styles.filled, error && styles.invalid]}>
         <Txt tone={tone} grow>{shown}</Txt>
         <Icon icon={icons.unfold} tone={tone} />
       </Touch>
       {open && (
         <Sheet title={label} onClose={() => setOpen(false)}>
-          <Card flush role='radiogroup' aria-label={label}>
+          <Card flush role='radiogroup' aria-label={say(label)}>
             {options.map(option => (
               <ListRow
                 key={String(option.value)}

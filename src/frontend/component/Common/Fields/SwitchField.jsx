@@ -1,5 +1,6 @@
 import { Pressable, StyleSheet } from 'react-native'
 import { Switch } from 'react-native-paper'
+import { say } from '../../../../shared/words.js'
 import { sizes, space } from '../../../theme/sizes.js'
 import { useTheme } from '../../../theme/useTheme.js'
 import { Row } from '../Layout.jsx'
@@ -21,7 +22,8 @@ export function SwitchField ({ label, hint, error, value = false, onChange, disa
           <Txt variant='strong' tone={disabled ? 'muted' : 'primary'}>{label}</Txt>
           {hint ? <Txt variant='small' tone='muted'>{hint}</Txt> : null}
         </Pressable>
-        <Switch aria-label={label} value={value} onValueChange={onChange} disabled={disabled} color={colors.inFill} />
+        {/* A phone's Switch does not read aria-label. */}
+        <Switch accessibilityLabel={say(label)} value={value} onValueChange={onChange} disabled={disabled} color={colors.inFill} />
       </Row>
     </FieldFrame>
   )

@@ -1,9 +1,12 @@
-import { useImperativeHandle, useRef, useState } from 'react'
+import { t } from '@lingui/core/macro'
+import { useContext, useEffect, useImperativeHandle, useRef, useState } from 'react'
 import { TextInput } from 'react-native'
+import { say } from '../../../../shared/words.js'
 import { View } from '../../../platform/primitives'
 import { icons } from '../../../theme/icons.js'
 import { useTheme } from '../../../theme/useTheme.js'
 import { IconButton } from '../Button.jsx'
+import { TimesShown } from '../Dialogs/timesShown.js'
 import { Icon } from '../Icon.jsx'
 import { Txt } from '../Txt.jsx'
 import { FieldFrame } from './FieldFrame.jsx'
@@ -13,13 +16,23 @@ import { usePillStyles } from './pillStyles.js'
  * A pill that turns navy once filled, with a clear button. A `multiline` one stays pale, for easy reading.
  * `hideLabel` keeps the label for screen readers only. Other props go to the TextInput.
  */
-export function TextField ({ ref, label, hideLabel, hint, error, value = '', onChange, icon, prefix, multiline, inputStyle, onFocus, onBlur, ...input }) {
+export function TextField ({
+  ref, label, hideLabel, hint, error, placeholder, value = '', onChange, icon, prefix, multiline, inputStyle,
+  autoFocus, onFocus, onBlur, ...input
+}) {
   const styles = usePillStyles()
   const { colors } = useTheme()
   const [focused, setFocused] = useState(false)
   const inputRef = useRef(null)
   useImperativeHandle(ref, () => inputRef.current)
 
+  // Android raises no keyboard for a field that takes the focus before its sheet's window is there.
+  const timesShown = useContext(TimesShown)
+  useEffect(() => {
+    if (autoFocus && timesShown > 0) inputRef.current.focus()
+  }, [autoFocus, timesShown])
+
+  const name = say(label)
   const filled = value !== '' && !multiline
   const tone = filled ? 'onBar' : 'muted'
 
@@ -35,7 +48,9 @@ export function TextField ({ ref, label, hideLabel, hint, error, value = '', onC
         {prefix && <Txt tone={tone} aria-hidden>{prefix}</Txt>}
         <TextInput
           ref={inputRef}
-          aria-label={label}
+          aria-label={name}
+          autoFocus={autoFocus && timesShown === null}
+          placeholder={say(placeholder)}
           aria-invalid={Boolean(error)}
           value={value}
           onChangeText={onChange}
@@ -50,7 +65,7 @@ export function TextField ({ ref, label, hideLabel, hint, error, value = '', onC
           style={[styles.box, styles.text, (icon || prefix) && styles.afterPrefix, filled && styles.filledText, multiline && styles.longText, inputStyle]}
           {...input}
         />
-        {filled && <IconButton keepsKeyboard icon={icons.close} label={`Clear ${label}`} tone='onBar' tabIndex={-1} disabled={input.readOnly} onPress={clear} />}
+        {filled && <IconButton keepsKeyboard icon={icons.close} label={t`Clear ${name}`} tone='onBar' tabIndex={-1} disabled={input.readOnly} onPress={clear} />}
       </View>
     </FieldFrame>
   )

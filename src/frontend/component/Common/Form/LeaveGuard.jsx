@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { useNavigation, usePreventRemove } from '@react-navigation/native'
 import { useEffect, useState } from 'react'
 import { askBeforeClosing } from '../../../platform/closeGuard'
@@ -18,10 +19,10 @@ export function LeaveGuard ({ form: { edited, settled } }) {
       // Going to a tab also removes the screens under the open one.
       overAnyScreen
       icon={icons.edit}
-      title='Leave without saving?'
-      message='What you typed here will be lost.'
-      cancelLabel='Keep editing'
-      confirmLabel='Leave'
+      title={t`Leave without saving?`}
+      message={t`What you typed here will be lost.`}
+      cancelLabel={t`Keep editing`}
+      confirmLabel={t`Leave`}
       onConfirm={() => navigation.dispatch(heldAction)}
       onClose={() => setHeldAction(null)}
     />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { formatAmount, readMoney } from '../../../../shared/money.js'
 import { tidyText } from '../../../../shared/text.js'
 import { ChoiceField, SelectField } from '../Fields/ChoiceField.jsx'
@@ -6,7 +7,7 @@ import { SwitchField } from '../Fields/SwitchField.jsx'
 import { MoneyField, TextField } from '../Fields/TextField.jsx'
 
 const readWholeNumber = text =>
-  /^\d{1,9}$/.test(text.trim()) ? { value: Number(text) } : { problem: 'Enter a whole number.' }
+  /^\d{1,9}$/.test(text.trim()) ? { value: Number(text) } : { problem: t`Enter a whole number.` }
 
 /**
  * How each kind of field is drawn. A typed kind also has `read` (text → `{ value }` or `{ problem }`)

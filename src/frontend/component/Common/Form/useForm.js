@@ -1,5 +1,6 @@
 import { useCallback, useMemo, useRef, useState } from 'react'
 import { findProblems } from '../../../../shared/records/fields.js'
+import { changedFields } from './changedFields.js'
 import { withKind } from './fieldKinds.js'
 
 const NO_REFUSAL = { problems: {} }
@@ -49,9 +50,11 @@ function standingProblems (refusal, entries, shownFields) {
  * A form's state. What was typed stays as typed; `values` is its reading, with empty and hidden fields undefined.
  * - `fields`: a constant or memoised list of `{ name, kind, label, when?(values), follow?(value, values), ...props }`.
  *   `follow` returns other values to set when the field changes. `label`, `hint` and `options` may be functions of the values.
+ *   A field with `more: true` is folded away under the others.
  * - `initial`: the values to start from, read once.
  * - `toData(values)`: the record to check against `schema`; `check(data, values)` adds `{ field: message }` problems.
- * - `onSave(data, values)`: runs once when all is valid. If it throws or rejects, its message is shown and the text stays.
+ * - `onSave(data, values, changed)`: runs once when all is valid. If it throws or rejects, its message is shown and the
+ *   text stays. An edit commits only `changed`, so that what another phone did to the other fields meanwhile stays.
  */
 export function useForm ({ fields: fieldList, initial = {}, schema, toData = values => values, check, onSave }) {
   const fields = useMemo(() => fieldList.map(withKind), [fieldList])
@@ -61,6 +64,7 @@ export function useForm ({ fields: fieldList, initial = {}, schema, toData = val
   const [saving, setSaving] = useState(false)
   // True once nothing typed is left to lose. A ref, since a save navigates away before the next render.
   const settled = useRef(false)
+  const savedEntries = useRef(entries)
   const inputs = useRef({})
   const { values, unreadable, shownFields } = useMemo(() => readEntries(fields, entries), [fields, entries])
   const errors = standingProblems(refusal, entries, shownFields)
@@ -96,11 +100,13 @@ export function useForm ({ fields: fieldList, initial = {}, schema, toData = val
 
     settled.current = true
     try {
-      const pending = onSave(data, values)
+      const before = toData(readEntries(fields, savedEntries.current).values)
+      const pending = onSave(data, values, changedFields(before, data))
       if (pending?.then) {
         setSaving(true)
         await pending
       }
+      savedEntries.current = entries
       // What was typed while the save was under way is still unsaved.
       setEdited(!settled.current)
     } catch (error) {
