@@ -17,7 +17,7 @@ test('the migrations hold every change to the schema', async () => {
 })
 
 test('every column that can hold a user\'s id lets go of it when they are erased', () => {
-  const notUserIds = ['users.id', 'users.sync_epoch', 'unlocks.id']
+  const notUserIds = ['users.id', 'users.sync_epoch', 'unlocks.id', 'erased_accounts.id']
   const kept = Object.values(schema.tables).flatMap(({ name, columns, foreignKeys }) => {
     const released = Object.values(foreignKeys)
       .filter(key => key.tableTo === 'users' && ['cascade', 'set null'].includes(key.onDelete))

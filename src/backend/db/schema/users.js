@@ -8,6 +8,8 @@ export const users = pgTable('users', {
   isModerator: boolean('is_moderator').notNull().default(false),
   deletionRequestedAt: instant('deletion_requested_at'),
   createdAt: instant('created_at').notNull().defaultNow(),
+  // A suspension from the forum that has no forum profile to hold it, as when it outlasted an erased account.
+  suspendedUntil: instant('suspended_until'),
   // Tokens carry this number, so raising it ends every sign-in.
   signInVersion: integer('sign_in_version').notNull().default(0),
   // The two halves of a sync cursor. The counter is raised under this row's lock, so it follows commit order.
