@@ -13,6 +13,13 @@ export const forumProfiles = pgTable('forum_profiles', {
   createdAt: instant('created_at').notNull().defaultNow()
 })
 
+/** A name that its member gave up. Nobody else can take it for a while, and so pass for them. */
+export const forumFormerNames = pgTable('forum_former_names', {
+  pseudonymKey: text('pseudonym_key').primaryKey(),
+  userId: ownedBy('user_id').notNull(),
+  givenUpAt: instant('given_up_at').notNull().defaultNow()
+}, table => [index().on(table.userId)])
+
 /** What orders and counts a thread; its words are in its opening post. Locking this row locks all its posts. */
 export const forumThreads = pgTable('forum_threads', {
   seq: integer('seq').primaryKey(),
@@ -55,6 +62,8 @@ export const forumPosts = pgTable('forum_posts', {
   clearedRevision: integer('cleared_revision'),
   // Set while the post waits in the moderators' queue.
   reportedAt: timestamp('reported_at', { withTimezone: true, precision: 3 }),
+  // "offer" or "link", when the text itself sent the post to the queue.
+  flaggedFor: text('flagged_for'),
   decisionId: integer('decision_id'),
   hiddenReason: text('hidden_reason'),
   quoteId: text('quote_id'),
@@ -78,7 +87,7 @@ export const forumFollows = pgTable('forum_follows', {
   posted: boolean('posted').notNull().default(false),
   saved: boolean('saved').notNull().default(false),
   lastRead: integer('last_read').notNull()
-}, table => [primaryKey({ columns: [table.userId, table.threadSeq] })])
+}, table => [primaryKey({ columns: [table.userId, table.threadSeq] }), index().on(table.threadSeq)])
 
 export const forumHelped = pgTable('forum_helped', {
   postId: text('post_id').notNull().references(() => forumPosts.id),

@@ -13,6 +13,9 @@ export const forumReports = pgTable('forum_reports', {
   title: text('title'),
   body: text('body').notNull(),
   status: text('status').notNull().default('open'),
+  // "post" or "reporter", when one of them keeps this report from counting towards hiding.
+  uncountedFor: text('uncounted_for'),
+  helpedHideAt: instant('helped_hide_at'),
   decisionId: integer('decision_id'),
   createdAt: instant('created_at').notNull().defaultNow()
 }, table => [
