@@ -25,15 +25,15 @@ export function useBudgetSources () {
 const knownBudgetsOf = cached(() => new Map())
 
 /** Home, the planner and each part of the Budget tab ask for the same periods. */
-export function budgetOf ({ kind, start, end }, sources) {
-  return remembered(knownBudgetsOf(sources), `${kind}/${start}`, () => budgetFor({ kind, start, end }, sources))
+export function budgetOf (period, sources) {
+  return remembered(knownBudgetsOf(sources), `${period.start}/${period.end}`, () => budgetFor(period, sources))
 }
 
 /** The pay period that holds today. */
 export function useCurrentPeriod () {
-  const { periodKind } = useProfile()
+  const { payCycles } = useProfile()
   const today = useToday()
-  return useMemo(() => periodOf(periodKind, today), [periodKind, today])
+  return useMemo(() => periodOf(payCycles, today), [payCycles, today])
 }
 
 /** The budget of any period: its totals, `room` among them, and what they are made of. */

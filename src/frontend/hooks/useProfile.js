@@ -1,12 +1,18 @@
 import { useCallback, useMemo } from 'react'
-import { PERIOD_KIND_BY_PAY_FREQUENCY } from '../../shared/periods.js'
-import { DEFAULT_PROFILE, PROFILE_ID } from '../../shared/profile/records.js'
+import { cycleOn, kindOfCycle } from '../../shared/periods.js'
+import { DEFAULT_PROFILE, PROFILE_ID, payCyclesOf } from '../../shared/profile/records.js'
 import { useRecord, useStore } from './useRecords.js'
+import { useToday } from './useToday.js'
 
+export const readPayCycles = store => payCyclesOf(store.get('profile', PROFILE_ID))
+
+/** The profile, its `payCycles`, and the `periodKind` that they give today. */
 export function useProfile () {
   const store = useStore()
+  const today = useToday()
   const saved = useRecord('profile', PROFILE_ID)
   const profile = useMemo(() => ({ ...DEFAULT_PROFILE, ...saved }), [saved])
   const updateProfile = useCallback(data => store.commit([{ collection: 'profile', id: PROFILE_ID, data }]), [store])
-  return { profile, updateProfile, periodKind: PERIOD_KIND_BY_PAY_FREQUENCY[profile.payFrequency] }
+  const payCycles = payCyclesOf(profile)
+  return { profile, updateProfile, payCycles, periodKind: kindOfCycle(cycleOn(payCycles, today)) }
 }

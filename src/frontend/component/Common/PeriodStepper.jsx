@@ -11,7 +11,7 @@ export function PeriodStepper ({ period, onChange }) {
   const today = useToday()
   const isCurrent = periodHolds(period, today)
   const Middle = isCurrent ? Column : Touch
-  const comeBack = !isCurrent && { onPress: () => onChange(periodOf(period.kind, today)) }
+  const comeBack = !isCurrent && { onPress: () => onChange(periodOf(period.cycles, today)) }
   return (
     <Row gap='none'>
       <IconButton icon={icons.previous} label={`Earlier ${period.kind}`} onPress={() => onChange(previousPeriod(period))} />
