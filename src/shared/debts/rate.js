@@ -10,6 +10,7 @@ const TYPED_RATE = /^(\d*)(?:([.,])(\d*))? ?(?:%|percent)? ?(?:(?:a |per |\/ ?)m
 export const RATE_RANGE_MESSAGE = `Enter a monthly rate from 0 to ${HIGHEST_PCT}. Divide a yearly rate by 12.`
 
 export const isRate = value => STORED_RATE.test(value) && Number(value) <= HIGHEST_PCT
+export const isPercent = value => value === '100' || STORED_RATE.test(value)
 
 /** Reads a rate as people type it: `{ value }` as it is stored, or `{ problem }` naming the cause. */
 export function readRate (text) {
