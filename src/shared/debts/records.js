@@ -85,6 +85,8 @@ export const debtSchema = shape({
   behindSince: day(),
   amountReceived: centavos(1),
   mustKeepUp: flag(),
+  // Its name in the spreadsheet that it came from, so that a second import knows it after a rename.
+  importedAs: text(80),
   reminderOn: flag().required(),
   archivedOn: day()
 })
@@ -158,7 +160,11 @@ export const logEntrySchema = shape({
   day: day().required(),
   time: clockTime().required(),
   who: text(80),
-  note: text(2000).required()
+  note: text(2000).when('kind', { is: 'promise', otherwise: needed => needed.required() }),
+  // A promise to pay `amount` by a day.
+  amount: centavos(1),
+  promisedFor: day(),
+  onTopOf: centavos()
 })
 
 const parent = { collection: 'debts', field: 'debtId' }
