@@ -24,6 +24,7 @@ async function startProposal (answers) {
   await renderApp({ records: [debt], answers })
   await open('DocumentForm')
   await press('Start the letter')
+  await press('Write the letter')
 }
 
 test('check 11: after the video the letter is printed, kept on the phone and offered for sharing', async () => {

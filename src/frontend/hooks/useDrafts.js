@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { useMemo } from 'react'
 import { dayOf } from '../../shared/calendar.js'
 import { fillTemplate } from '../../shared/letters/templates.js'
@@ -15,15 +16,19 @@ export function useDrafts () {
 
 export const useDraft = id => useRecord('drafts', id)
 
+export const copyWords = text => copyText(text).catch(() => {
+  throw new Error(t`Copying was not allowed. Select the text and copy it yourself.`)
+})
+
 export function useDraftActions () {
   const store = useStore()
   const { user } = useSession()
-  const saveDraft = (id, data) => store.commit([{ collection: 'drafts', id, data }])
   return {
-    saveDraft,
-    startDraft: (id, templateKey, context) => saveDraft(id, fillTemplate(templateKey, context)),
+    startDraft: (id, templateKey, context) => store.commit([{ collection: 'drafts', id, data: fillTemplate(templateKey, context) }]),
+    /** `typedOver` is the text that the editor showed, so that one which came from another phone meanwhile is kept. */
+    changeDraft: (id, data, typedOver) => store.commit([{ collection: 'drafts', id, data, typedOver }]),
     deleteDraft: id => store.commit([{ collection: 'drafts', id, deleted: true }]),
-    copyDraft: ({ body }) => copyText(body).catch(() => { throw new Error('Copying was not allowed. Select the text and copy it yourself.') }),
+    copyDraft: ({ body }) => copyWords(body),
     // The file's name shows in the family's downloads, so it names no lender.
     saveDraftAsPdf: ({ id, body }) => savePdf({ userId: user.id, name: `letter-${dayOf(Date.now())}-${id.slice(0, 4)}.pdf`, body })
   }

@@ -1,16 +1,15 @@
 // The pieces that letters are made of. What the app does not know becomes a blank in square brackets.
 import { formatClockTime, formatLongDay } from '../calendar.js'
 import { LOG_LABELS, METHOD_LABELS } from '../debts/labels.js'
-import { describeTerms, instalmentOf } from '../debts/terms.js'
 import { formatMoney } from '../money.js'
-import { countOf, tidyText } from '../text.js'
+import { tidyText } from '../text.js'
+import { BLANKS } from './blanks.js'
 
 // A letter has a length limit, and a long history belongs in an attachment.
 const ROOM_FOR_A_LIST = 6000
 const MOST_PAYMENTS_LISTED = 24
 
-export const blank = prompt => `[${prompt}]`
-export const countBlanks = body => body.match(/\[[^[\]\n]+\]/g)?.length ?? 0
+const english = label => label.message ?? label
 
 /** Lists the newest of `lines` that fit, oldest first, and says how many were left out. */
 function listNewest (lines, most, noun) {
@@ -22,48 +21,55 @@ function listNewest (lines, most, noun) {
     listed.unshift(`• ${line}`)
   }
   const leftOut = lines.length - listed.length
-  return [...(leftOut > 0 ? [`• ${countOf(leftOut, ...noun)}, which I can provide on request`] : []), ...listed].join('\n')
+  if (leftOut > 0) listed.unshift(`• ${leftOut} earlier ${noun}${leftOut === 1 ? '' : 's'}, which I can provide on request`)
+  return listed.join('\n')
 }
 
 function describePayment ({ day, amount, record: { method, reference } }) {
-  const details = [method !== 'other' && METHOD_LABELS[method], reference && `reference ${reference}`].filter(Boolean)
+  const details = [method && method !== 'other' && english(METHOD_LABELS[method]), reference && `reference ${reference}`].filter(Boolean)
   return `${formatLongDay(day)}: ${formatMoney(amount)}${details.length > 0 ? ` (${details.join(', ')})` : ''}`
 }
 
 const describeContact = ({ day, time, kind, who, note }) =>
-  `${formatLongDay(day)}, ${formatClockTime(time)}. ${LOG_LABELS[kind]}${who ? `, ${who}` : ''}: ${tidyText(note)}`
+  `${formatLongDay(day)}, ${formatClockTime(time)}. ${english(LOG_LABELS[kind])}${who ? `, ${who}` : ''}: ${tidyText(note)}`
 
-function describeInstalment (debt) {
-  return instalmentOf(debt) === 0 ? 'no fixed instalment' : describeTerms(debt).replace('In full', 'payment in full')
+function describeDues ({ overdueAmount, nextDue }) {
+  if (overdueAmount > 0) return `Of this, ${formatMoney(overdueAmount)} is overdue.`
+  if (nextDue) return `The next payment due is ${formatMoney(nextDue.left)} on ${formatLongDay(nextDue.day)}.`
+  return 'No payment date is set.'
 }
 
 // Neither the SEC nor the BSP handles a corner store, a relative or a government lender, so those are left to the borrower.
 const SUPERVISOR_BY_TYPE = {
   online_app: 'Securities and Exchange Commission',
   bank_card: 'Bangko Sentral ng Pilipinas\nConsumer Assistance',
-  bank_loan: blank('Bangko Sentral ng Pilipinas for a bank, or the head office of a government lender')
+  bank_loan: BLANKS.bankOffice
 }
-const ANY_OFFICE = blank('the office: SEC for a lending company, BSP for a bank, your barangay for a person or a store')
 
-/** `debt` is a derived debt, if one was chosen, and `log` its calls and texts, newest first. */
-export function letterFacts ({ debt, log = [], profile, today }) {
+/**
+ * `debt` is a derived debt, if one was chosen, and `log` its calls and texts, newest first.
+ * `answers` are what the borrower typed for the blanks of the same names.
+ */
+export function letterFacts ({ debt, log = [], profile, today, answers = {} }) {
   // The borrower's private notes and promises are not for a lender or an office to read.
   const contacts = log.filter(({ kind }) => kind !== 'note' && kind !== 'promise').reverse()
+  // A deduction that the app only assumes is nothing to put one's name to.
+  const payments = debt?.payments.filter(({ record }) => record) ?? []
   return {
     date: formatLongDay(today),
-    name: profile.fullName || blank('your full name'),
-    address: profile.address || blank('your address'),
-    contact: profile.contact || blank('your phone or e-mail'),
-    lender: debt?.lenderName ?? blank('name of the lender'),
-    account: blank('account or loan number'),
-    balance: debt ? formatMoney(debt.balance) : blank('balance'),
-    instalment: debt ? describeInstalment(debt) : blank('your present instalment'),
-    supervisor: SUPERVISOR_BY_TYPE[debt?.type] ?? ANY_OFFICE,
-    payments: debt?.payments.length > 0
-      ? listNewest(debt.payments.map(describePayment), MOST_PAYMENTS_LISTED, ['earlier payment'])
-      : undefined,
+    name: answers.name || profile.fullName || BLANKS.name,
+    address: answers.address || profile.address || BLANKS.address,
+    contact: answers.contact || profile.contact || BLANKS.contact,
+    lender: debt?.lenderName ?? BLANKS.lender,
+    lenderAddress: answers.lenderAddress || BLANKS.lenderAddress,
+    account: answers.account || BLANKS.account,
+    balance: debt ? formatMoney(debt.balance) : BLANKS.balance,
+    dues: debt ? describeDues(debt) : `The present terms call for ${BLANKS.instalment}.`,
+    answers,
+    supervisor: SUPERVISOR_BY_TYPE[debt?.type] ?? BLANKS.anyOffice,
+    payments: payments.length > 0 && listNewest(payments.map(describePayment), MOST_PAYMENTS_LISTED, 'payment'),
     contacts: contacts.length > 0
-      ? listNewest(contacts.map(describeContact), contacts.length, ['earlier contact'])
-      : `• ${blank('date, time, who contacted you, and what they said or did')}`
+      ? listNewest(contacts.map(describeContact), contacts.length, 'contact')
+      : `• ${BLANKS.contacts}`
   }
 }

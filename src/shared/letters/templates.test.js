@@ -3,10 +3,10 @@ import { test } from 'node:test'
 import { addDays } from '../calendar.js'
 import { deriveDebt } from '../debts/debt.js'
 import { findProblems } from '../records/fields.js'
-import { countBlanks } from './facts.js'
+import { countBlanks } from './blanks.js'
 import { letterHtml } from './letterHtml.js'
 import { TEMPLATE_KEYS, draftSchema } from './records.js'
-import { fillTemplate } from './templates.js'
+import { fillTemplate, templatesFor } from './templates.js'
 
 const today = '2027-03-01'
 const profile = { fullName: 'Ana Peña', address: '1 Example Street, Pasig', contact: 'ana@example.com' }
@@ -32,12 +32,31 @@ test('a payment proposal holds the balance and the payments', () => {
   assert.match(write('payment_proposal').body, /balance is ₱8,750\.00 as of March 1, 2027[\s\S]*January 20, 2027: ₱1,250\.00 \(GCash, reference R-77\)/)
 })
 
-test('a payment proposal states the terms as the lender knows them', () => {
-  const termsOf = changes => /present terms call for (.*)\.$/m.exec(write('payment_proposal', { debt: { ...debt, ...changes } }).body)[1]
-  assert.equal(termsOf({}), '₱1,000.00 every 20th')
-  assert.equal(termsOf({ minPayment: 216667, schedule: { every: 'week', weekday: 5, amount: 50000 } }), '₱500.00 every Friday')
-  assert.equal(termsOf({ schedule: { every: 'once', dueOn: '2027-03-05' } }), 'payment in full on Mar 5, 2027')
-  assert.equal(termsOf({ minPayment: 0 }), 'no fixed instalment')
+test('a payment proposal says what is overdue, or else what falls due next', () => {
+  const fresh = deriveDebt({ ...record, trackedSince: today }, {}, today)
+  assert.match(write('payment_proposal', { debt: fresh }).body, /The next payment due is ₱1,000\.00 on March 20, 2027\./)
+  const late = deriveDebt(fresh.record, {}, '2027-04-21')
+  assert.match(write('payment_proposal', { debt: late }).body, /Of this, ₱2,000\.00 is overdue\./)
+})
+
+test("a payment proposal with every answer has no blank, and holds the payday plan's figures", () => {
+  const offer = { now: 76_800, next: 120_000, nextOn: '2027-03-10', amount: 90_000, startOn: '2027-04-10' }
+  const answers = { ...offer, reason: 'Because my hours were cut.', account: 'A-1', lenderAddress: 'help@example.com' }
+  const { body } = write('payment_proposal', { answers })
+  assert.equal(countBlanks(body), 0)
+  assert.ok(body.includes("because my hours were cut. After my household's basic needs, I can pay ₱768.00 now and " +
+    '₱1,200.00 on March 10, 2027, and then ₱900.00 every month, starting on April 10, 2027.'))
+})
+
+test('a quoted "[Lender]" in a complaint is not a blank', () => {
+  const quoting = write('complaint', { log: [{ ...call, note: 'The text said "[Lender] Pay now or else".' }] })
+  assert.equal(countBlanks(quoting.body), countBlanks(write('complaint').body))
+})
+
+test('a proposal is offered only for a debt with something owed', () => {
+  const paid = deriveDebt(record, { payments: [{ ...payment, amount: 1000000 }] }, today)
+  assert.deepEqual(templatesFor(debt), TEMPLATE_KEYS)
+  assert.deepEqual(templatesFor(paid), TEMPLATE_KEYS.filter(key => key !== 'payment_proposal'))
 })
 
 test('an address or a note of several lines stays inside its sentence', () => {

@@ -1,17 +1,30 @@
-import { blank } from './facts.js'
+import { formatLongDay } from '../calendar.js'
+import { formatMoney } from '../money.js'
+import { BLANKS } from './blanks.js'
 import { businessLetter, numbered } from './layout.js'
 
 const toLender = (facts, subject) => ({
-  to: `${facts.lender}\n${blank("lender's address or e-mail")}`,
+  to: `${facts.lender}\n${facts.lenderAddress}`,
   subject: `${subject}, account ${facts.account}`
 })
+
+/** `now` and `next` on `nextOn` come from the payday plan. `amount` is paid each month from `startOn`. */
+function describeOffer ({ reason, now, next, nextOn, amount, startOn }) {
+  const because = reason?.replace(/^because |[.\s]+$/gi, '') || BLANKS.reason
+  const monthly = amount ? formatMoney(amount) : BLANKS.amount
+  const start = startOn ? formatLongDay(startOn) : BLANKS.startOn
+  const first = [now > 0 && `${formatMoney(now)} now`, next > 0 && `${formatMoney(next)} on ${formatLongDay(nextOn)}`]
+  const soon = first.filter(Boolean).join(' and ')
+  return `I cannot pay as first agreed because ${because}. After my household's basic needs, I can pay ` +
+    `${soon && `${soon}, and then `}${monthly} every month, starting on ${start}.`
+}
 
 export const writePaymentProposal = facts => businessLetter(
   facts,
   toLender(facts, 'Payment proposal'),
-  `I am writing to propose a payment plan for my account with ${facts.lender}. By my own estimate, subject to your statement, the balance is ${facts.balance} as of ${facts.date}. The present terms call for ${facts.instalment}.`,
+  `I am writing to propose a payment plan for my account with ${facts.lender}. By my own estimate, subject to your statement, the balance is ${facts.balance} as of ${facts.date}. ${facts.dues}`,
   facts.payments && `My records show these payments:\n${facts.payments}`,
-  `I cannot pay as first agreed because ${blank('your reason, in a sentence')}. After my household's basic needs, I can pay ${blank('amount you can afford')} every ${blank('payday or month')}, starting on ${blank('first payment date')}.`,
+  describeOffer(facts.answers),
   `I ask that you:\n${numbered(
     'accept this plan and confirm it in writing;',
     'waive the penalties, and add no new ones while I keep to the plan;',
@@ -25,7 +38,7 @@ export const writePaymentProposal = facts => businessLetter(
 export const writeDispute = facts => businessLetter(
   facts,
   toLender(facts, 'Dispute and request for proof'),
-  `I dispute the amount of ${blank('amount they demand')} that ${facts.lender} claims from me, because ${blank('what is wrong with the claim')}.`,
+  `I dispute the amount of ${BLANKS.demanded} that ${facts.lender} claims from me, because ${BLANKS.objection}.`,
   `Please send me, within 15 days:\n${numbered(
     'a copy of the agreement and the disclosure statement on which the claim rests;',
     'an itemised statement of the amount said to be released, and of every interest charge, fee, penalty and credit;',
@@ -51,8 +64,8 @@ export const writeRequest = facts => businessLetter(
 
 export const writeOtherLetter = facts => businessLetter(
   facts,
-  toLender(facts, blank('what the letter is about')),
+  toLender(facts, BLANKS.subject),
   `I am writing about my account with ${facts.lender}.`,
-  blank('say what happened, with dates and amounts'),
-  `I ask that you ${blank('what you want them to do')}. Please reply in writing within 15 days.`
+  BLANKS.story,
+  `I ask that you ${BLANKS.wish}. Please reply in writing within 15 days.`
 )

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { memo, useMemo, useState } from 'react'
 import { StyleSheet, Text, View } from 'react-native'
 import { formatMoney, sumBy } from '../../../shared/money.js'
@@ -26,7 +27,8 @@ const useStyles = themedStyles(({ colors, radius, space }) => ({
 function drawable (slices, palette) {
   const shown = slices.filter(({ value }) => value > 0)
   const rest = shown.length > palette.length ? shown.splice(palette.length - 1) : []
-  if (rest.length > 0) shown.push({ label: `${rest.length} others`, value: sumBy(rest, slice => slice.value) })
+  const count = rest.length
+  if (count > 0) shown.push({ label: t`${count} others`, value: sumBy(rest, slice => slice.value) })
   return shown.map((slice, index) => ({ ...slice, color: slice.color ?? palette[index] }))
 }
 
@@ -45,7 +47,7 @@ function describeShare (value, total) {
 }
 
 /** `slices` are `{ label, value, color? }` in centavos. It belongs on a Card, and its key is its text equivalent. */
-export const DonutChart = memo(function DonutChart ({ title, slices: given, totalLabel = 'Total' }) {
+export const DonutChart = memo(function DonutChart ({ title, slices: given, totalLabel = t`Total` }) {
   const styles = useStyles()
   const { colors } = useTheme()
   const [touched, setTouched] = useState()

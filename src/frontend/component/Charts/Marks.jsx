@@ -1,8 +1,9 @@
+import { t } from '@lingui/core/macro'
 import { Suspense, lazy } from 'react'
 import { AfterPaint, Txt } from '../Common/index.js'
 
 function NotDownloaded () {
-  return <Txt variant='small' tone='muted' centered>Reload with internet to draw this chart.</Txt>
+  return <Txt variant='small' tone='muted' centered>{t`Reload with internet to draw this chart.`}</Txt>
 }
 
 // One download for all three, because what two lazy modules share would move into the first download.

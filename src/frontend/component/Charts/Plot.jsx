@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { useMemo, useState } from 'react'
 import { View } from 'react-native'
 import { formatMoney } from '../../../shared/money.js'
@@ -22,7 +23,7 @@ const useStyles = themedStyles(({ colors, radius, space }) => ({
   value: { marginLeft: 'auto' }
 }))
 
-const describeValue = value => (value == null ? 'no data' : formatMoney(value))
+const describeValue = value => (value == null ? t`no data` : formatMoney(value))
 
 function describeChart (title, captions, series) {
   const indexes = new Set([...spacedIndexes(captions.length, MOST_SPOKEN_POINTS), captions.length - 1])

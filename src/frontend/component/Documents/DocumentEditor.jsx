@@ -1,69 +1,82 @@
-import { useState } from 'react'
-import { countBlanks } from '../../../shared/letters/facts.js'
+import { plural, t } from '@lingui/core/macro'
+import { useRef, useState } from 'react'
+import { countBlanks } from '../../../shared/letters/blanks.js'
 import { draftSchema } from '../../../shared/letters/records.js'
-import { countOf } from '../../../shared/text.js'
-import { useDraft, useDraftActions } from '../../hooks/useDrafts.js'
-import { useFound } from '../../hooks/useFound.js'
+import { findProblems } from '../../../shared/records/fields.js'
+import { useDraft, useDraftActions, useDrafts } from '../../hooks/useDrafts.js'
 import { icons } from '../../theme/icons.js'
-import { Button, ConfirmDialog, DeadEnd, FormFields, FormProblems, IconButton, LeaveGuard, Screen, goBackSaying, showUndoBar, useForm } from '../Common/index.js'
+import { Button, DeadEnd, IconButton, LeaveGuard, Notice, Screen, TextField, goBack, goBackSaying } from '../Common/index.js'
 import { ExportButtons } from './ExportButtons.jsx'
-
-function describeBlanks ({ body = '' }) {
-  const blanks = countBlanks(body)
-  return blanks > 0 ? `Letter: fill in ${countOf(blanks, 'blank')} in [square brackets]` : 'Letter'
-}
 
 // A phone's text box grows with its text. `fieldSizing` asks the same of a browser, so that only the page scrolls.
 const WHOLE_LETTER = { minHeight: 400, fieldSizing: 'content' }
 
-const FIELDS = [
-  { name: 'title', kind: 'text', label: 'Title, for your list only' },
-  { name: 'body', kind: 'longText', label: describeBlanks, 'aria-label': 'Letter', inputStyle: WHOLE_LETTER }
-]
+function describeBlanks (body) {
+  const blanks = countBlanks(body)
+  if (blanks === 0) return t`Letter`
+  return plural(blanks, { 1: 'Letter: fill in # blank in [square brackets]', other: 'Letter: fill in # blanks in [square brackets]' })
+}
 
-function Editor ({ draft: { id, templateKey, debtId, title, body } }) {
-  const { saveDraft, deleteDraft } = useDraftActions()
-  const [askingToDelete, setAskingToDelete] = useState(false)
-  const form = useForm({
-    fields: FIELDS,
-    initial: { templateKey, debtId, title, body },
-    schema: draftSchema,
-    onSave (data) {
-      saveDraft(id, data)
-      showUndoBar('Draft saved.')
-    }
-  })
+/**
+ * A text field's props for one field of the stored draft. Each keystroke is stored, so there is nothing to lose and
+ * another phone's change shows at once. Only text that cannot be stored is held here, with the reason.
+ */
+function useStoredText (draft, name) {
+  const { changeDraft } = useDraftActions()
+  const [refused, setRefused] = useState(null)
 
-  function remove () {
-    form.release()
-    goBackSaying('Draft deleted.', deleteDraft(id).undo)
+  function onChange (value) {
+    const error = findProblems(draftSchema.pick([name]), { [name]: value })?.[name]
+    if (error) return setRefused({ value, error, typedOver: refused?.typedOver ?? draft.body })
+    changeDraft(draft.id, { [name]: value }, name === 'body' ? refused?.typedOver ?? draft.body : undefined)
+    setRefused(null)
   }
 
-  // Undo brings back only what was saved.
-  const onDelete = form.edited ? () => setAskingToDelete(true) : remove
+  return { value: refused?.value ?? draft[name], error: refused?.error, onChange }
+}
+
+function OtherText ({ draftId, navigation }) {
+  const other = useDrafts().find(({ copyOf }) => copyOf === draftId)
+  if (!other) return null
+  const open = () => navigation.push('DocumentEditor', { draftId: other.id })
+  return (
+    <Notice actions={<Button kind='quiet' onPress={open}>{t`Read the other text`}</Button>}>
+      {t`This letter was changed on two phones. Both texts were kept.`}
+    </Notice>
+  )
+}
+
+function Editor ({ draft, navigation }) {
+  const { deleteDraft } = useDraftActions()
+  const title = useStoredText(draft, 'title')
+  const body = useStoredText(draft, 'body')
+  const settled = useRef(false)
+
+  function remove () {
+    settled.current = true
+    goBackSaying(t`Draft deleted.`, deleteDraft(draft.id).undo)
+  }
 
   const footer = (
     <>
-      <FormProblems form={form} />
-      <ExportButtons draft={{ id, templateKey, body: form.values.body ?? '' }}>
-        <Button grow onPress={form.submit}>Save</Button>
+      {body.error && <Notice tone='danger' title={t`Not saved`}>{body.error}</Notice>}
+      <ExportButtons draft={{ ...draft, body: body.value }}>
+        <Button grow onPress={goBack}>{t`Done`}</Button>
       </ExportButtons>
     </>
   )
   return (
-    <Screen title='Edit letter' actions={<IconButton icon={icons.delete} label='Delete draft' onPress={onDelete} />} footer={footer}>
-      <FormFields form={form} />
-      <LeaveGuard form={form} />
-      {askingToDelete && (
-        <ConfirmDialog danger title='Delete this draft?' message='What you typed since saving will be lost.' confirmLabel='Delete' onConfirm={remove} onClose={() => setAskingToDelete(false)} />
-      )}
+    <Screen title={t`Edit letter`} actions={<IconButton icon={icons.delete} label={t`Delete draft`} onPress={remove} />} footer={footer}>
+      <OtherText draftId={draft.id} navigation={navigation} />
+      <TextField label={t`Title, for your list only`} hint={t`The letter is saved as you type.`} {...title} />
+      <TextField multiline label={describeBlanks(body.value)} aria-label={t`Letter`} inputStyle={WHOLE_LETTER} {...body} />
+      <LeaveGuard form={{ edited: Boolean(body.error), settled }} />
     </Screen>
   )
 }
 
-export default function DocumentEditor ({ route }) {
-  const stored = useDraft(route.params.draftId)
-  const draft = useFound(() => stored)
-  if (draft) return <Editor draft={draft} />
-  return <DeadEnd screenTitle='Edit letter' title='This draft is not here.' message='It may have been deleted.' />
+export default function DocumentEditor ({ route, navigation }) {
+  const draft = useDraft(route.params.draftId)
+  if (draft) return <Editor draft={draft} navigation={navigation} />
+  return <DeadEnd screenTitle={t`Edit letter`} title={t`This draft is not here.`} message={t`It may have been deleted.`} />
 }

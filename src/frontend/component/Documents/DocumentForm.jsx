@@ -1,60 +1,104 @@
-import { useState } from 'react'
-import { TEMPLATES } from '../../../shared/letters/templates.js'
+import { t } from '@lingui/core/macro'
+import { useMemo, useState } from 'react'
+import { addMonths, dayInMonth, dayOfMonth, isDay, monthOf } from '../../../shared/calendar.js'
+import { mostToOffer } from '../../../shared/letters/affordable.js'
+import { TEMPLATES, templatesFor } from '../../../shared/letters/templates.js'
 import { formatMoney } from '../../../shared/money.js'
+import { nextPayday } from '../../../shared/periods.js'
+import { say } from '../../../shared/words.js'
+import { useCurrentPeriod, useMonthlyBudget } from '../../hooks/useBudget.js'
 import { useDebtLog, useDebts } from '../../hooks/useDebts.js'
 import { useDraftActions } from '../../hooks/useDrafts.js'
 import { useProfile } from '../../hooks/useProfile.js'
 import { useToday } from '../../hooks/useToday.js'
 import { useUnlock } from '../../hooks/useUnlock.js'
 import { newId } from '../../platform/ids'
-import { Badge, Button, FieldFrame, Notice, RadioList, Screen, SelectField, goTo } from '../Common/index.js'
+import {
+  Badge, Button, FieldFrame, Notice, RadioList, RecordForm, Screen, SelectField, Txt, goTo, useForm
+} from '../Common/index.js'
 import { SponsorOffer } from '../Sponsor/SponsorOffer.jsx'
+import { findProposalProblems, proposalFields } from './proposalFields.js'
+
+const PROPOSAL = 'payment_proposal'
 
 const debtOptions = debts => [
   ...debts.map(({ id, lenderName, balance }) => ({ value: id, label: lenderName, detail: formatMoney(balance) })),
-  { value: null, label: 'None of these' }
+  { value: null, label: t`None of these` }
 ]
 
-const TEMPLATE_OPTIONS = Object.entries(TEMPLATES).map(([value, { name, purpose, premium }]) =>
-  ({ value, title: name, subtitle: purpose, children: premium && <Badge tone='in'>Unlocks with a short video</Badge> }))
+function templateOption (value) {
+  const { name, purpose, premium } = TEMPLATES[value]
+  return { value, title: say(name), subtitle: say(purpose), children: premium && <Badge tone='in'>{t`Unlocks with a short video`}</Badge> }
+}
 
-export default function DocumentForm ({ navigation, route }) {
+/** The payday plan's amounts. They arrive as text when the page is opened by its address. */
+const firstPaymentsIn = ({ now, next, nextOn }) =>
+  (isDay(nextOn) ? { now: Math.round(now), next: Math.round(next), nextOn } : undefined)
+
+const monthAfter = day => dayInMonth(addMonths(monthOf(day), 1), dayOfMonth(day))
+
+function ProposalAnswers ({ debts, context, firstPayments, onAnswered }) {
+  const { debt, profile, today } = context
+  const { capacity, hasIncome, hasExpenses } = useMonthlyBudget()
+  const payday = nextPayday(useCurrentPeriod())
+  const most = hasIncome ? mostToOffer(debt, debts, capacity) : undefined
+  const suggested = debt && hasExpenses && Math.min(most, debt.minPayment || most)
+  const form = useForm({
+    fields: useMemo(() => proposalFields(profile, most), [profile, most]),
+    initial: { amount: suggested || undefined, startOn: firstPayments?.next > 0 ? monthAfter(firstPayments.nextOn) : payday },
+    check: answers => findProposalProblems(answers, most, today),
+    onSave: answers => onAnswered({ ...firstPayments, ...answers })
+  })
+  const intro = <Txt tone='muted'>{t`Answer what you can. What you leave empty stays as a blank in the letter.`}</Txt>
+  return <RecordForm title={t`Payment proposal`} form={form} intro={intro} saveLabel={t`Write the letter`} />
+}
+
+export default function DocumentForm ({ navigation, route: { params = {} } }) {
   const debts = useDebts()
+  const firstPayments = firstPaymentsIn(params)
   const [draftId] = useState(newId)
-  const [debtId, setDebtId] = useState(route.params?.debtId ?? (debts.length === 1 ? debts[0].id : undefined))
-  const [templateKey, setTemplateKey] = useState('payment_proposal')
+  const [debtId, setDebtId] = useState(params.debtId ?? (debts.length === 1 ? debts[0].id : undefined))
+  const [picked, setPicked] = useState(PROPOSAL)
+  const [isAnswering, setAnswering] = useState(firstPayments !== undefined)
   const [problem, setProblem] = useState(null)
   const { profile } = useProfile()
   const context = { debt: debts.find(({ id }) => id === debtId), log: useDebtLog(debtId), profile, today: useToday() }
+  const offered = templatesFor(context.debt)
+  const templateKey = offered.includes(picked) ? picked : 'request'
   const { startDraft } = useDraftActions()
   const { offer, busy, withUnlock } = useUnlock()
 
-  function openDraft () {
-    startDraft(draftId, templateKey, context)
+  function openDraft (answers) {
+    startDraft(draftId, templateKey, { ...context, answers })
     navigation.replace('DocumentEditor', { draftId })
   }
 
   function start () {
     setProblem(null)
-    if (TEMPLATES[templateKey].premium) withUnlock(templateKey, openDraft).catch(error => setProblem(error.message))
+    if (templateKey === PROPOSAL) setAnswering(true)
+    else if (TEMPLATES[templateKey].premium) withUnlock(templateKey, openDraft).catch(error => setProblem(error.message))
     else openDraft()
+  }
+
+  if (isAnswering && templateKey === PROPOSAL) {
+    return <ProposalAnswers debts={debts} context={context} firstPayments={firstPayments} onAnswered={openDraft} />
   }
 
   const footer = (
     <>
       {problem && <Notice tone='danger'>{problem}</Notice>}
-      <Button busy={busy} onPress={start}>Start the letter</Button>
+      <Button busy={busy} onPress={start}>{t`Start the letter`}</Button>
     </>
   )
   return (
-    <Screen title='Write a letter' footer={footer}>
-      {debts.length > 0 && <SelectField label='About which debt' options={debtOptions(debts)} value={debtId} onChange={setDebtId} />}
-      <FieldFrame label='Kind of letter'>
-        <RadioList label='Kind of letter' options={TEMPLATE_OPTIONS} value={templateKey} onChange={setTemplateKey} />
+    <Screen title={t`Write a letter`} footer={footer}>
+      {debts.length > 0 && <SelectField label={t`About which debt`} options={debtOptions(debts)} value={debtId} onChange={setDebtId} />}
+      <FieldFrame label={t`Kind of letter`} hint={t`Letters are written in English.`}>
+        <RadioList label={t`Kind of letter`} options={offered.map(templateOption)} value={templateKey} onChange={setPicked} />
       </FieldFrame>
       {!profile.fullName && (
-        <Notice actions={<Button kind='quiet' onPress={() => goTo('Profile')}>Open profile</Button>}>
-          Add your name and address to your profile, and every letter will have them.
+        <Notice actions={<Button kind='quiet' onPress={() => goTo('Profile')}>{t`Open profile`}</Button>}>
+          {t`Add your name and address to your profile, and every letter will have them.`}
         </Notice>
       )}
       {offer && <SponsorOffer offer={offer} />}

@@ -1,14 +1,15 @@
+import { msg, plural, t } from '@lingui/core/macro'
 import { mdiContentCopy, mdiFilePdfBox } from '@mdi/js'
 import { useState } from 'react'
-import { countBlanks } from '../../../shared/letters/facts.js'
+import { countBlanks } from '../../../shared/letters/blanks.js'
 import { TEMPLATES } from '../../../shared/letters/templates.js'
-import { countOf } from '../../../shared/text.js'
+import { say } from '../../../shared/words.js'
 import { useDraftActions } from '../../hooks/useDrafts.js'
 import { useUnlock } from '../../hooks/useUnlock.js'
 import { Button, ConfirmDialog, Notice, Row, showUndoBar } from '../Common/index.js'
 import { SponsorOffer } from '../Sponsor/SponsorOffer.jsx'
 
-const DISCLAIMER = 'This is a draft for your own review. It is not legal advice and promises no result. Check every name, date and amount before you use it.'
+const DISCLAIMER = msg`This is a draft for your own review. It is not legal advice and promises no result. Check every name, date and amount before you use it.`
 
 /** Copy and Save PDF for the text as it stands, each behind the disclaimer. `children` join them in the row. */
 export function ExportButtons ({ draft, children }) {
@@ -18,8 +19,8 @@ export function ExportButtons ({ draft, children }) {
   const [problem, setProblem] = useState(null)
   const blanks = asking ? countBlanks(draft.body) : 0
 
-  const copy = () => copyDraft(draft).then(() => showUndoBar('Letter copied.'))
-  const savePdf = () => saveDraftAsPdf(draft).then(() => showUndoBar('PDF saved.'))
+  const copy = () => copyDraft(draft).then(() => showUndoBar(t`Letter copied.`))
+  const savePdf = () => saveDraftAsPdf(draft).then(() => showUndoBar(t`PDF saved.`))
   const EXPORTS = { copy, pdf: TEMPLATES[draft.templateKey].freePdf ? savePdf : () => withUnlock('pdf', savePdf) }
 
   function accept () {
@@ -32,13 +33,17 @@ export function ExportButtons ({ draft, children }) {
     <>
       {problem && <Notice tone='danger'>{problem}</Notice>}
       <Row wrap gap='xs'>
-        <Button kind='quiet' icon={mdiContentCopy} onPress={() => setAsking('copy')}>Copy</Button>
-        <Button kind='quiet' icon={mdiFilePdfBox} busy={busy} onPress={() => setAsking('pdf')}>Save PDF</Button>
+        <Button kind='quiet' icon={mdiContentCopy} onPress={() => setAsking('copy')}>{t`Copy`}</Button>
+        <Button kind='quiet' icon={mdiFilePdfBox} busy={busy} onPress={() => setAsking('pdf')}>{t`Save PDF`}</Button>
         {children}
       </Row>
       {asking && (
-        <ConfirmDialog title='Review it first' message={DISCLAIMER} confirmLabel='I understand' onConfirm={accept} onClose={() => setAsking(null)}>
-          {blanks > 0 && <Notice tone='warning'>It still has {countOf(blanks, 'blank')} in [square brackets].</Notice>}
+        <ConfirmDialog title={t`Review it first`} message={say(DISCLAIMER)} confirmLabel={t`I understand`} onConfirm={accept} onClose={() => setAsking(null)}>
+          {blanks > 0 && (
+            <Notice tone='warning'>
+              {plural(blanks, { 1: 'It still has # blank in [square brackets].', other: 'It still has # blanks in [square brackets].' })}
+            </Notice>
+          )}
         </ConfirmDialog>
       )}
       {offer && <SponsorOffer offer={offer} />}

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro'
+import { say } from '../../../shared/words.js'
 import { useNotificationPermission } from '../../hooks/useNotificationPermission.js'
 import { useProfile } from '../../hooks/useProfile.js'
 import { Column, DateField, Notice, Txt } from '../Common/index.js'
@@ -10,13 +12,13 @@ export function ReminderSettings () {
     <Column gap='md'>
       <DateField
         mode='time'
-        label='Reminder time'
-        hint='The day before and on the day, for each debt or bill with its reminder on. A reminder names no lender or amount.'
+        label={t`Reminder time`}
+        hint={t`The day before and on the day, for each debt or bill with its reminder on. A reminder names no lender or amount.`}
         value={profile.reminderTime}
         onChange={reminderTime => reminderTime && updateProfile({ reminderTime })}
       />
-      {permission === 'granted' ? <Notice tone='good'>Notifications are allowed.</Notice> : <PermissionHint />}
-      {deliveryNote && <Txt variant='small' tone='muted'>{deliveryNote}</Txt>}
+      {permission === 'granted' ? <Notice tone='good'>{t`Notifications are allowed.`}</Notice> : <PermissionHint />}
+      {deliveryNote && <Txt variant='small' tone='muted'>{say(deliveryNote)}</Txt>}
     </Column>
   )
 }
