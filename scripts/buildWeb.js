@@ -57,7 +57,7 @@ async function addServiceWorker () {
     importScripts: ['/reminder-taps.js', '/former-version.js'],
     runtimeCaching: [{ urlPattern: /\/(_expo|assets)\/.*\.(js|ttf)$/, handler: 'CacheFirst', options: { cacheName: 'former-version' } }],
     navigateFallback: '/index.html',
-    navigateFallbackDenylist: [/^\/health$/],
+    navigateFallbackDenylist: [/^\/(health|privacy|delete-account)\/?(\?|$)/],
     inlineWorkboxRuntime: true,
     clientsClaim: true,
     skipWaiting: true,

@@ -9,6 +9,7 @@ import { requireSignIn } from './middlewares/requireSignIn.js'
 import { forbidCaching, securityHeaders } from './middlewares/securityHeaders.js'
 import { serveWebApp } from './middlewares/webApp.js'
 import { OPEN_ROUTES, SIGNED_IN_ROUTES } from './routes/index.js'
+import { pageRoutes } from './routes/pages.routes.js'
 
 // Expo's development server shows the app from another port of the same machine.
 const THIS_MACHINE = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/
@@ -33,6 +34,7 @@ export function createApp (services) {
   app.use(mode === 'public' ? logFailedRequests() : cors({ origin: THIS_MACHINE }))
   app.use(securityHeaders(mode), forbidCaching)
   for (const addRoutes of OPEN_ROUTES) addRoutes(app)
+  pageRoutes(app)
   app.use(serveWebApp(webDir))
 
   app.use(requireSignIn)

@@ -62,6 +62,7 @@ export function readConfig (env, mode) {
     mode,
     port: readPort(env.PORT || '3000'),
     webDir: WEB_DIR,
+    operatorContact: env.OPERATOR_CONTACT?.trim() || undefined,
     tokenSecret: env.TOKEN_SECRET || undefined,
     ...databaseSettings(env),
     ...(mode === 'public' ? publicSettings(env) : localSettings(env))

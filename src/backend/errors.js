@@ -1,4 +1,5 @@
 import { say } from '../shared/words.js'
+import { logLine } from './logLine.js'
 
 /**
  * A request that the server turns down with a Message. Its answer has the English, and the `code` and `values`
@@ -24,7 +25,7 @@ export class SetupError extends Error {}
 export function logFault (during, error) {
   const code = error.code ?? error.cause?.code ?? ''
   const frames = error.stack.replace(error.message, '').match(/^ +at .*$/gm) ?? []
-  console.error([`${during} failed: ${error.constructor.name} ${code}`, ...frames].join('\n'))
+  console.error(logLine([`${during} failed: ${error.constructor.name} ${code}`, ...frames].join('\n')))
 }
 
 /** Runs a program's entry point, and ends the process with a plain message if it cannot do its job. */

@@ -27,7 +27,7 @@ export async function startServer (settings) {
     const signIns = createSignIns(db, config.tokenSecret)
     const identify = await createIdentifier(config)
     await addStartingLenders(db)
-    stopSteps.push(await startErasureSweep(db))
+    stopSteps.push(await startErasureSweep(db, config.tokenSecret))
 
     const server = createHttpServer(createApp({ config, db, signIns, identify }))
     stopSteps.push(() => drain(server))

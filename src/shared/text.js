@@ -21,3 +21,5 @@ export const countOf = (count, one, many = `${one}s`) => `${count} ${count === 1
 
 /** A file name made from a borrower's text, with nothing that a file system reads as a path. */
 export const safeFileName = name => foldText(name).replace(/[^a-z0-9.]+/g, '-').replace(/^[-.]+|-(?=\.)/g, '')
+
+export const escapeHtml = text => text.replace(/[&<>"']/g, character => `&#${character.charCodeAt(0)};`)

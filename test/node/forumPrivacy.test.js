@@ -130,14 +130,15 @@ test('erasure leaves nothing of a member but anonymous posts', async () => {
 
   await leaver.ok('POST', '/account/deletion')
   await run(server.db, sql`update users set deletion_requested_at = now() - interval '30 days' where id = ${leaver.user.id}`)
-  await eraseDueAccounts(server.db)
+  await eraseDueAccounts(server.db, 'a secret')
 
   let dump = ''
   await server.db.transaction(async tx => {
     for await (const { rows } of readAllTables(tx)) dump += rows
   })
   assert.match(dump, /Naiwang sagot/)
-  assert.doesNotMatch(dump, new RegExp(`${leaver.user.id}|${leaver.user.displayName}|${leaver.pseudonym}\\b|pribado`))
+  assert.equal(dump.split(leaver.user.id).length, 2, 'only the list of erased ids holds theirs')
+  assert.doesNotMatch(dump, new RegExp(`${leaver.user.displayName}|${leaver.pseudonym}\\b|pribado`))
   const { author, isMine, isAsker } = await other.get(`/replies/${reply.id}`)
   assert.deepEqual([author, isMine, isAsker], [{ pseudonym: 'deleted user', avatarKey: null }, false, false])
   assert.equal((await other.get('/threads', { q: 'naiwang' })).items.length, 2)

@@ -22,7 +22,7 @@ test('no route reaches another account\'s records, for a member or a moderator',
   const { member, inputs, idByResource } = await makeExamples(server, owner)
   const asOwner = { userId: owner.user.id, since: `${before.epoch}:0` }
   const answers = []
-  const isLeaving = route => route.path === '/account/deletion'
+  const isLeaving = route => /^\/(account\/deletion|auth\/sign-out)/.test(route.path)
   const routes = [...signedInRoutes.filter(route => !isLeaving(route)), ...signedInRoutes.filter(isLeaving)]
 
   for (const stranger of [await signInModerator(server), member]) {

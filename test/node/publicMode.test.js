@@ -29,6 +29,7 @@ after(() => Promise.all([server.stop(), keyServer.close()]))
 
 const now = Math.floor(Date.now() / 1000)
 const CLAIMS = { iss: 'https://accounts.google.com', aud: 'web-id', sub: '1234', name: 'Ana Reyes', iat: now, exp: now + 3600 }
+const NOT_CONFIRMED = { code: 'server.googleDidNotConfirm', message: 'Google did not confirm this sign-in. Try again.' }
 const idTokenWith = (claims, key = googleKeys.privateKey) => jwt.sign({ ...CLAIMS, ...claims }, key, { algorithm: 'RS256', keyid: 'key-1' })
 const signInWith = idToken => server.call('POST', '/auth/google', { idToken })
 
@@ -56,7 +57,7 @@ test('a wrong signature, issuer, audience or expiry is refused, and so is the st
     'local:moderator:null'
   ]
   for (const idToken of refused) {
-    assert.deepEqual(await signInWith(idToken), { status: 401, body: { message: 'Google did not confirm this sign-in. Try again.' } })
+    assert.deepEqual(await signInWith(idToken), { status: 401, body: NOT_CONFIRMED })
   }
   assert.equal(log.mock.callCount(), 0)
 })

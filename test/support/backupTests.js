@@ -3,9 +3,16 @@ import { readFileSync, statSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { test } from 'node:test'
 import { gunzipSync, gzipSync } from 'node:zlib'
+import { PROJECT_DIR } from '../../src/backend/config.js'
+import { run, sql } from '../../src/backend/db/statements.js'
+import { restoreBackup, writeBackup } from '../../src/backend/services/backups.js'
+import { eraseDueAccounts } from '../../src/backend/services/erasure.js'
+import { asMember, newMembers, replyTarget, signInModerator, threadTarget } from './forum.js'
 import { debtRecord, paymentRecord, pullAll, push } from './records.js'
 import { scratchFolder } from './scratch.js'
-import { callerAt, runNode, spawnServer } from './server.js'
+import { callerAt, runNode, spawnServer, startTestServer } from './server.js'
+
+const FIRST_RELEASE_BACKUP = join(PROJECT_DIR, 'test/samples/backup-1.0.gz')
 
 const admin = (env, ...args) => runNode('src/backend/commands/index.js', args, env).ended
 const idsOf = ({ records }) => records.map(record => record.id).sort()
@@ -59,6 +66,8 @@ export function testBackups (newDatabase) {
         [readFileSync(file).subarray(0, -200), /damaged/],
         [gzipSync(unpacked.replace('"table":"records"', '"table":"other"')), /damaged/],
         [gzipSync(unpacked.replace(/^{"table":"users".*$/m, '')), /damaged/],
+        [gzipSync(unpacked.replace(/"migrations":\d+/, '"migrations":9999')), /newer version/],
+        [gzipSync(gunzipSync(readFileSync(FIRST_RELEASE_BACKUP)).toString().replace('"table":"users"', '"table":"other"')), /damaged/],
         [unpacked, /not a gzip file/]
       ]) {
         writeFileSync(`${file}.bad`, content)
@@ -90,5 +99,71 @@ export function testBackups (newDatabase) {
       assert.equal((await admin(empty, 'restore', `${file}.repacked`)).exitCode, 0)
       await withServer(empty, async (server, as) => assert.equal((await pullAll(as(ana))).records.length, 501))
     })
+  })
+
+  test('a backup made by the first release restores, into an empty database and over one in use', async () => {
+    const env = await newDatabase()
+    assert.match((await admin(env, 'restore', FIRST_RELEASE_BACKUP)).output, /^Restored/)
+    await withServer(env, async server => (await server.signIn('ana')).call('DELETE', '/threads/515aa3a9-dc21-4d55-9cbe-7d265c4f06b9'))
+    assert.match((await admin(env, 'restore', FIRST_RELEASE_BACKUP, '--replace')).output, /^Restored/)
+
+    await withServer(env, async server => {
+      const [ana, carla, dan] = (await Promise.all(['ana', 'carla', 'dan'].map(server.signIn))).map(asMember)
+      const { records } = await pullAll(ana)
+      assert.deepEqual(records.map(({ id, deleted }) => [id, deleted]), [['store', false], ['first', false], ['mistake', true]])
+      assert.equal(records[1].data.note, '₱500 kay Niño')
+      assert.equal((await push(ana, paymentRecord('second', 'store')))[0].outcome, 'saved')
+      assert.equal((await dan.get('/forum/profile')).suspension.reason, 'Advertising.')
+      assert.deepEqual((await carla.get('/threads', { q: 'bayad' })).items, [], 'the thread deleted since stays deleted')
+      assert.equal((await carla.reply(await carla.get('/threads/pinned'))).number, 2)
+      await carla.ask()
+    })
+  })
+
+  test('a restore brings back nothing that was taken down or ended since the backup', async t => {
+    const env = await newDatabase()
+    const tokenSecret = 'a secret that only this test knows'
+    const server = await startTestServer({ tokenSecret, databaseUrl: env.DATABASE_URL, ...(env.DATA_DIR && { dataDir: env.DATA_DIR }) })
+    t.after(server.stop)
+    const file = join(scratchFolder(), 'ahon.backup.gz')
+    const moderator = await signInModerator(server)
+    const [asker, scammer, dismissed, leaver] = await newMembers(server, 4)
+    const setRole = isModerator => run(server.db, sql`update users set is_moderator = ${isModerator} where id = ${dismissed.user.id}`)
+    const thread = await asker.ask()
+    const [regretted, scam, kept] = [await asker.reply(thread, 'Si Ana Reyes ako'), await scammer.reply(thread), await leaver.reply(thread)]
+    await asker.report(replyTarget(scam))
+    await setRole(true)
+    const lentPhone = await server.signIn(asker.user.displayName)
+    await writeBackup(server.db, file)
+
+    await asker.ok('DELETE', `/replies/${regretted.id}`)
+    await moderator.act('suspend', replyTarget(scam), { reason: 'Scam', hidePosts: true })
+    await setRole(false)
+    await lentPhone.call('POST', '/auth/sign-out')
+    await moderator.act('suspend', replyTarget(kept), { reason: 'Rude' })
+    await run(server.db, sql`update users set deletion_requested_at = now() - interval '30 days' where id = ${leaver.user.id}`)
+    await eraseDueAccounts(server.db, tokenSecret)
+    const [newScammer, newVisitor] = await newMembers(server, 2)
+    await moderator.act('suspend', threadTarget(await newScammer.ask()), { reason: 'Scam' })
+    await newVisitor.ok('POST', '/auth/sign-out')
+    await restoreBackup(server.db, file)
+
+    assert.equal((await asker.get(`/threads/${thread.id}`)).replyCount, 1)
+    assert.equal(await asker.statusOf('GET', `/replies/${regretted.id}`), 404)
+    assert.equal(await asker.statusOf('GET', `/replies/${scam.id}`), 404)
+    assert.deepEqual((await moderator.get('/reports')).items, [])
+    assert.equal((await scammer.get('/forum/profile')).suspension.reason, 'Scam')
+    assert.ok((await newScammer.get('/forum/profile')).suspension)
+    assert.equal((await dismissed.get('/account')).isModerator, false)
+    for (const ended of [lentPhone, newVisitor, leaver]) assert.equal((await ended.call('GET', '/account')).status, 401)
+
+    const returned = asMember(await server.signIn(leaver.user.displayName))
+    assert.deepEqual(await returned.get(`/account/former/${leaver.user.id}`), { erased: true })
+    assert.ok((await returned.get('/forum/profile')).suspension)
+    assert.equal((await asker.get(`/replies/${kept.id}`)).author.pseudonym, 'deleted user')
+
+    await moderator.act('restore', replyTarget(scam))
+    await writeBackup(server.db, `${file}.later`)
+    assert.doesNotMatch(gunzipSync(readFileSync(`${file}.later`)).toString(), /ana reyes/i)
   })
 }

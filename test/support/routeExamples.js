@@ -86,6 +86,7 @@ const SET_UPS = {
   '/replies/:id/helped': ({ target }) => ({ id: target.targetId }),
   '/lenders/:id': ({ member }) => member.ok('POST', '/lenders', exampleLender()),
   '/forum/blocks/:id': ({ member, target }) => member.ok('POST', '/forum/blocks', target),
+  '/account/former/:id': () => ({ id: randomUUID() }),
   '/unlocks/:id/use': ({ member }) => member.ok('POST', '/unlocks', { feature: 'pdf' }),
   '/moderation/actions/:id/undo': async ({ member, target }) => ({ id: (await member.act('hide', target)).actionId }),
   async '/forum/notices/:id' ({ member, idByResource }, server) {

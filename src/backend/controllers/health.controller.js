@@ -1,6 +1,6 @@
-import { sql } from 'drizzle-orm'
+import { checkWriting } from '../services/health.js'
 
 export async function showHealth (req, res) {
-  await req.app.locals.db.execute(sql`select 1`)
+  await checkWriting(req.app.locals.db)
   res.json({ status: 'ok' })
 }

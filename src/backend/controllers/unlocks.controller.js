@@ -19,6 +19,6 @@ export async function listUnlocks (req, res) {
 
 export async function markUnlockUsed (req, res) {
   const unlock = await spendUnlock(req.app.locals.db, req.user.id, checked(addressSchema, req.params).id)
-  if (!unlock) throw new Refusal(404, 'You have no such unlock.')
+  if (!unlock) throw new Refusal(404, /* i18n */ { id: 'server.noSuchUnlock', message: 'You have no such unlock.' })
   res.json(unlock)
 }

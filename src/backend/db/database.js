@@ -1,7 +1,4 @@
-import { join } from 'node:path'
-import { PROJECT_DIR } from '../config.js'
-
-const MIGRATIONS = { migrationsFolder: join(PROJECT_DIR, 'drizzle') }
+import { MIGRATIONS } from './migrations.js'
 
 /**
  * Opens and migrates PostgreSQL if the config has its address, else the embedded database.

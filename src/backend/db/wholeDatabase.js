@@ -2,7 +2,9 @@
 // A batch is `{ table, rows }`, its rows the JSON text that PostgreSQL wrote.
 import { sql } from 'drizzle-orm'
 
-const ROWS_A_BATCH = 500
+// A row can be as large as a request, so both are bounded: memory then stays level whatever the tables hold.
+const ROWS_A_FETCH = 25
+const CHARACTERS_A_BATCH = 250_000
 
 export class UnknownBatch extends Error {}
 
@@ -19,21 +21,27 @@ async function writableColumns (tx) {
   return new Map(tables.map(({ table_name: table, columns }) => [table, columns]))
 }
 
-export async function countMigrations (db) {
-  const [{ count }] = await rowsOf(db, sql`select count(*)::int from drizzle.__drizzle_migrations`)
-  return count
+async function * readTable (tx, table, columns) {
+  await tx.execute(sql`
+    declare copied no scroll cursor for
+    select to_jsonb(picked)::text as json from (select ${quotedList(columns)} from ${sql.identifier(table)}) as picked`)
+  const fetchSome = () => rowsOf(tx, sql.raw(`fetch ${ROWS_A_FETCH} from copied`))
+  for (let rows = await fetchSome(); rows.length > 0; rows = await fetchSome()) {
+    yield * rows.map(row => row.json)
+  }
+  await tx.execute(sql`close copied`)
 }
 
 export async function * readAllTables (tx) {
   for (const [table, columns] of await writableColumns(tx)) {
-    await tx.execute(sql`
-      declare copied no scroll cursor for
-      select to_jsonb(picked)::text as json from (select ${quotedList(columns)} from ${sql.identifier(table)}) as picked`)
-    const fetchBatch = () => rowsOf(tx, sql.raw(`fetch ${ROWS_A_BATCH} from copied`))
-    for (let rows = await fetchBatch(); rows.length > 0; rows = await fetchBatch()) {
-      yield { table, rows: `[${rows.map(row => row.json).join(',')}]` }
+    let rows = ''
+    for await (const row of readTable(tx, table, columns)) {
+      rows += rows ? `,${row}` : row
+      if (rows.length < CHARACTERS_A_BATCH) continue
+      yield { table, rows: `[${rows}]` }
+      rows = ''
     }
-    await tx.execute(sql`close copied`)
+    if (rows) yield { table, rows: `[${rows}]` }
   }
 }
 

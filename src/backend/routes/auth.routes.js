@@ -1,4 +1,4 @@
-import { issueSocketToken, renewSignIn, showSignInMethod, signIn } from '../controllers/auth.controller.js'
+import { issueSocketToken, renewSignIn, showSignInMethod, signIn, signOut, signOutEverywhere } from '../controllers/auth.controller.js'
 import { jsonBody } from '../middlewares/jsonBody.js'
 import { limitFailedSignIns } from '../middlewares/rateLimits.js'
 
@@ -10,4 +10,6 @@ export function signInRoutes (app) {
 export function tokenRoutes (app) {
   app.post('/auth/renewal', renewSignIn)
   app.post('/auth/socket-token', issueSocketToken)
+  app.post('/auth/sign-out', signOut)
+  app.post('/auth/sign-out-everywhere', signOutEverywhere)
 }

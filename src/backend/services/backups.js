@@ -3,13 +3,15 @@ import { createReadStream, createWriteStream, existsSync } from 'node:fs'
 import { rename } from 'node:fs/promises'
 import { pipeline } from 'node:stream/promises'
 import { createGunzip, createGzip } from 'node:zlib'
+import { countMigrations, withTablesOfVersion } from '../db/migrations.js'
 import { installation } from '../db/schema/installation.js'
-import { UnknownBatch, countMigrations, readAllTables, replaceAllTables } from '../db/wholeDatabase.js'
+import { UnknownBatch, readAllTables, replaceAllTables } from '../db/wholeDatabase.js'
 import { SetupError } from '../errors.js'
-import { keepingDeletionRequests } from './erasure.js'
+import { keepingWhatWasTakenDown } from './outlastingRestores.js'
 import { startNewEpoch } from './syncPull.js'
 
 const FORMAT = 'ahon-backup'
+const MIGRATIONS_OF_FIRST_RELEASE = 2
 const NOT_GZIP = 'incorrect header check'
 
 const damaged = file => new SetupError(`${file} is damaged, or is not a backup. Nothing was changed.`)
@@ -30,7 +32,7 @@ export async function writeBackup (db, file) {
   const mode = await modeOf(db)
   if (!mode) throw new SetupError('No server has used this database, so there is nothing to back up. Check DATABASE_URL and DATA_DIR.')
 
-  const header = { format: FORMAT, mode, migrations: await countMigrations(db) }
+  const header = { format: FORMAT, mode, migrations: countMigrations() }
   const unfinished = `${file}.unfinished`
   await db.transaction(
     tx => pipeline(backupLines(tx, header), createGzip(), createWriteStream(unfinished, { mode: 0o600, flush: true })),
@@ -66,21 +68,24 @@ async function * readBackup (file) {
 }
 
 async function checkHeader (db, header) {
-  if (header?.format !== FORMAT) throw new SetupError('That file is not a backup of Ahon.')
-  if (header.migrations !== await countMigrations(db)) {
-    throw new SetupError('That backup was made by a version with other tables. Restore it with that version, then upgrade.')
+  const isOurs = header?.format === FORMAT && Number.isInteger(header.migrations) && header.migrations >= MIGRATIONS_OF_FIRST_RELEASE
+  if (!isOurs) throw new SetupError('That file is not a backup of Ahon.')
+  if (header.migrations > countMigrations()) {
+    throw new SetupError('That backup was made by a newer version of Ahon. Upgrade first, then restore it.')
   }
   const mode = await modeOf(db) ?? header.mode
   if (mode !== header.mode) throw new SetupError(`That backup is of ${header.mode} mode, and this database belongs to ${mode} mode.`)
 }
 
-/** Replaces everything with the backup, or changes nothing. */
+/** Replaces everything with a backup of this or any earlier version, or changes nothing. */
 export async function restoreBackup (db, file) {
   const lines = readBackup(file)
-  await checkHeader(db, (await lines.next()).value)
+  const { value: header } = await lines.next()
+  await checkHeader(db, header)
 
   await db.transaction(async tx => {
-    await keepingDeletionRequests(tx, () => replaceAllTables(tx, lines))
+    const load = () => withTablesOfVersion(tx, header.migrations, () => replaceAllTables(tx, lines))
+    await keepingWhatWasTakenDown(tx, load)
     await startNewEpoch(tx)
     await tx.update(installation).set({ restoredAt: new Date() })
   }).catch(error => {

@@ -1,5 +1,8 @@
-import { and, eq, gt, lt, lte, sql } from 'drizzle-orm'
+import { eq, lte, sql } from 'drizzle-orm'
+import { erasedAccounts } from '../db/schema/accountEndings.js'
+import { forumProfiles } from '../db/schema/forum.js'
 import { users } from '../db/schema/users.js'
+import { A_YEAR_FROM_NOW, keepSuspension } from './lastingSuspensions.js'
 
 // Erasure is promised within 30 days. The last day is slack for a server that was down.
 export const DAYS_TO_CANCEL = 29
@@ -22,20 +25,18 @@ export async function cancelDeletion (db, userId) {
 }
 
 /** Foreign keys do the rest: what is personal goes with the user's row, and posts lose their author. */
-export async function eraseDueAccounts (db) {
-  await db.delete(users).where(lte(users.deletionRequestedAt, sql`now() - make_interval(days => ${DAYS_TO_CANCEL})`))
+async function erase (tx, tokenSecret, { id, googleSubject, suspendedUntil }) {
+  const [profile] = await tx.select().from(forumProfiles).where(eq(forumProfiles.userId, id))
+  const suspensionEnd = profile?.suspensionReason ? A_YEAR_FROM_NOW : suspendedUntil
+  if (suspensionEnd) await keepSuspension(tx, tokenSecret, googleSubject, suspensionEnd)
+  await tx.insert(erasedAccounts).values({ id }).onConflictDoNothing()
+  await tx.delete(users).where(eq(users.id, id))
 }
 
-/**
- * Runs `goBackInTime`, which takes back neither a request to be erased nor its cancelling, and revives no ended sign-in.
- * Each request raises the sign-in version and a cancelling follows its request, which tells the later of two states.
- */
-export async function keepingDeletionRequests (tx, goBackInTime) {
-  const everAsked = await tx.select().from(users).where(gt(users.signInVersion, 0))
-  await goBackInTime()
-  for (const { id, googleSubject, displayName, createdAt, deletionRequestedAt, signInVersion } of everAsked) {
-    const isEarlier = (deletionRequestedAt ? lt : lte)(users.signInVersion, signInVersion)
-    await tx.insert(users).values({ id, googleSubject, displayName, createdAt }).onConflictDoNothing()
-    await tx.update(users).set({ deletionRequestedAt, signInVersion }).where(and(eq(users.id, id), isEarlier))
-  }
-}
+export const eraseDueAccounts = (db, tokenSecret) => db.transaction(async tx => {
+  const isDue = lte(users.deletionRequestedAt, sql`now() - make_interval(days => ${DAYS_TO_CANCEL})`)
+  const due = await tx.select().from(users).where(isDue).orderBy(users.id).for('update')
+  for (const user of due) await erase(tx, tokenSecret, user)
+})
+
+export const wasErased = async (db, userId) => await db.$count(erasedAccounts, eq(erasedAccounts.id, userId)) > 0

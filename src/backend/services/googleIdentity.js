@@ -5,6 +5,9 @@ import { UNNAMED } from './users.js'
 const ISSUERS = ['accounts.google.com', 'https://accounts.google.com']
 const KEYS_TIMEOUT_MS = 10_000
 
+const GOOGLE_UNREACHABLE = /* i18n */ { id: 'server.googleUnreachable', message: 'Google could not be reached. Try again in a moment.' }
+const NOT_CONFIRMED = /* i18n */ { id: 'server.googleDidNotConfirm', message: 'Google did not confirm this sign-in. Try again.' }
+
 /** Checks an ID token's signature, issuer, audience and expiry. Only tests give `googleKeysUrl`. */
 export function googleIdentity ({ googleClientIds, googleKeysUrl }) {
   const google = new OAuth2Client({
@@ -18,7 +21,7 @@ export function googleIdentity ({ googleClientIds, googleKeysUrl }) {
       return (await google.getFederatedSignonCertsAsync()).certs
     } catch (error) {
       logFault('Fetching Google\'s keys', error)
-      throw new Refusal(503, 'Google could not be reached. Try again in a moment.')
+      throw new Refusal(503, GOOGLE_UNREACHABLE)
     }
   }
 
@@ -29,7 +32,7 @@ export function googleIdentity ({ googleClientIds, googleKeysUrl }) {
       const { sub, name } = ticket.getPayload()
       return { googleSubject: sub, displayName: name ?? UNNAMED }
     } catch {
-      throw new Refusal(401, 'Google did not confirm this sign-in. Try again.')
+      throw new Refusal(401, NOT_CONFIRMED)
     }
   }
 }

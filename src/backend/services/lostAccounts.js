@@ -1,6 +1,6 @@
 import { installation } from '../db/schema/installation.js'
 import { users } from '../db/schema/users.js'
-import { DAYS_TO_CANCEL } from './erasure.js'
+import { DAYS_TO_CANCEL, wasErased } from './erasure.js'
 import { UNNAMED, findUser } from './users.js'
 
 const DAY_MS = 86_400_000
@@ -16,7 +16,7 @@ export async function reopenLostAccount (db, { sub: id, iat: issuedAtSeconds, ve
   const createdAt = new Date(account.createdAt)
   const predatesRestore = restoredAt !== null && issuedAtSeconds * 1000 <= restoredAt
   const couldHaveBeenErased = Date.now() - createdAt >= DAYS_TO_CANCEL * DAY_MS
-  if (!predatesRestore || couldHaveBeenErased) return undefined
+  if (!predatesRestore || couldHaveBeenErased || await wasErased(db, id)) return undefined
 
   await db.insert(users)
     .values({ id, googleSubject: account.googleSubject, displayName: UNNAMED, createdAt, signInVersion: version })

@@ -1,6 +1,5 @@
+import { escapeHtml } from '../text.js'
 import { printedLines } from './layout.js'
-
-const escapeHtml = text => text.replace(/[&<>"']/g, character => `&#${character.charCodeAt(0)};`)
 
 const lineHtml = ({ marker, words }) => marker
   ? `<p class="item"><span>${marker}</span>${escapeHtml(words)}</p>`

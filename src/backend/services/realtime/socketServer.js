@@ -7,6 +7,7 @@ import { CHANNEL, EVERYONE } from './events.js'
 import { admit, recheck } from './socketAccess.js'
 
 const HEARTBEAT_MS = 30_000
+const MOST_SOCKETS_AN_ACCOUNT = 20
 const LARGEST_MESSAGE_BYTES = 1024
 const MOST_MESSAGES_A_BEAT = 300
 const CLOSE_TIMEOUT_MS = 2000
@@ -19,6 +20,11 @@ function readMessage (data) {
   } catch {
     return {}
   }
+}
+
+function refuse (connection, status) {
+  const answer = `HTTP/1.1 ${status} ${STATUS_CODES[status]}\r\nConnection: close\r\nContent-Length: 0\r\n\r\n`
+  connection.end(answer, () => connection.destroy())
 }
 
 /** Serves /ws on the HTTP server, and resolves to a function that closes every socket. */
@@ -48,8 +54,9 @@ export async function startRealtime (server, { db, signIns, heartbeatMs = HEARTB
       logFault('Opening a socket', error)
       return { status: 503 }
     })
-    if (user) sockets.handleUpgrade(request, connection, head, socket => serve(socket, user))
-    else connection.end(`HTTP/1.1 ${status} ${STATUS_CODES[status]}\r\nConnection: close\r\nContent-Length: 0\r\n\r\n`, () => connection.destroy())
+    if (!user) return refuse(connection, status)
+    if (audience.select({ userId: user.id }).length >= MOST_SOCKETS_AN_ACCOUNT) return refuse(connection, 429)
+    sockets.handleUpgrade(request, connection, head, socket => serve(socket, user))
   }
 
   function beat () {
