@@ -7,11 +7,15 @@ import { describeAuthor } from './describe.js'
 /** Manila keeps no daylight saving time, so its day always starts eight hours before UTC's. */
 export const MANILA_MIDNIGHT = sql`(date_trunc('day', now() + interval '8 hours', 'UTC') - interval '8 hours')`
 
+const EARLIER_SUSPENSION = { reason: 'An earlier account of yours was suspended.' }
+
+const lastingSuspensionOf = user => (user.suspendedUntil > new Date() ? EARLIER_SUSPENSION : null)
+
 export async function findMembership (db, user) {
   const row = await rowOf(db, sql`select pseudonym, avatar_key, suspension_reason from forum_profiles where user_id = ${user.id}`)
   return {
     profile: row ? describeAuthor(row.pseudonym, row.avatar_key) : null,
-    suspension: row?.suspension_reason ? { reason: row.suspension_reason } : null
+    suspension: row?.suspension_reason ? { reason: row.suspension_reason } : lastingSuspensionOf(user)
   }
 }
 
