@@ -1,5 +1,11 @@
+import packageJson from './package.json'
+
 const NAVY = '#242F5C'
 const APP_ID = process.env.APP_ID ?? 'ph.ahon.app'
+
+// The stores take each upload only with a higher number than the last.
+const BUILD_NUMBER = process.env.BUILD_NUMBER || '1'
+if (!/^[1-9]\d{0,8}$/.test(BUILD_NUMBER)) throw new Error(`BUILD_NUMBER must be a whole number from 1 to 999999999, not "${BUILD_NUMBER}".`)
 
 // The scheme that Google's iOS sign-in returns through is its client id with the parts reversed.
 const iosClientId = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID
@@ -37,13 +43,14 @@ export default {
   name: 'Ahon',
   slug: 'ahon',
   scheme: 'ahon',
-  version: '1.0.0',
+  version: packageJson.version,
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APP_ID },
+  ios: { bundleIdentifier: APP_ID, buildNumber: BUILD_NUMBER },
   android: {
     package: APP_ID,
+    versionCode: Number(BUILD_NUMBER),
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: NAVY },
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
@@ -51,6 +58,8 @@ export default {
   },
   web: { output: 'single' },
   plugins: [
+    // An app built with the iOS 27 SDK stops at launch unless it uses scenes.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: NAVY }],
     ['expo-local-authentication', { faceIDPermission: 'Ahon uses Face ID to unlock your records.' }],
     './plugins/withRoomForRecords.cjs',

@@ -1,3 +1,4 @@
+import importX, { createNodeResolver } from 'eslint-plugin-import-x'
 import reactHooks from 'eslint-plugin-react-hooks'
 import globals from 'globals'
 import neostandard from 'neostandard'
@@ -31,6 +32,20 @@ function oneWayImports (side, otherSide, layers) {
 const SHARED_IS_PURE = ban('/(frontend|backend)/|^node:|^(react|expo|@react)', 'shared/ is pure: no React, Node or storage.')
 const SHARED_HAS_NO_CLOCK = 'shared/ has no clock: take today or now as an argument.'
 
+// Node and Chromium have all of these, so no test would notice one.
+const notOnHermes = name => `Hermes, which runs the phone app, lacks ${name}.`
+const MISSING_ON_HERMES = [
+  ...['toSorted', 'isSubsetOf', 'isSupersetOf', 'isDisjointFrom', 'symmetricDifference'].map(property => ({ property })),
+  ...['Object.groupBy', 'Map.groupBy', 'Array.fromAsync', 'Iterator.from', 'Intl.ListFormat', 'Intl.RelativeTimeFormat', 'Intl.Segmenter']
+    .map(name => ({ object: name.split('.')[0], property: name.split('.')[1] }))
+].map(missing => ({ ...missing, message: notOnHermes('it') }))
+
+const ITERATOR_HELPER = {
+  selector: 'MemberExpression[property.name=/^(map|filter|take|drop|flatMap|reduce|toArray|forEach|some|every|find)$/] > CallExpression.object' +
+    ':matches([callee.property.name=/^(keys|values|entries)$/][arguments.length=0], [callee.property.name=matchAll])',
+  message: `${notOnHermes('iterator helpers')} Spread it into an array first.`
+}
+
 export default [
   ...neostandard({ ignores: ['dist/', 'android/', 'ios/', '.expo/', '.data/', 'test-results/'] }),
   {
@@ -45,6 +60,21 @@ export default [
     }
   },
   { files: ['**/*.web.{js,jsx}', 'e2e/**', 'bench/**'], languageOptions: { globals: { ...globals.browser, __DEV__: 'readonly' } } },
+  {
+    files: ['App.jsx', 'src/**/*.{js,jsx}'],
+    plugins: { circles: importX },
+    settings: {
+      'import-x/extensions': ['.js', '.jsx'],
+      'import-x/ignore': ['node_modules'],
+      'import-x/resolver-next': [createNodeResolver({ extensions: ['.js', '.jsx'] })]
+    },
+    rules: { 'circles/no-cycle': ['error', { ignoreExternal: true }] }
+  },
+  {
+    files: ['App.jsx', 'src/{frontend,shared,locales}/**/*.{js,jsx}'],
+    ignores: [...TESTS, '**/*.web.{js,jsx}'],
+    rules: { 'no-restricted-properties': ['error', ...MISSING_ON_HERMES], 'no-restricted-syntax': ['error', ITERATOR_HELPER] }
+  },
   { files: ['public/*.js'], languageOptions: { globals: globals.serviceworker } },
   { files: ['test/native/**'], languageOptions: { globals: globals.jest } },
   ...oneWayImports('frontend', 'backend', FRONTEND_LAYERS),
@@ -56,6 +86,7 @@ export default [
     ignores: TESTS,
     rules: {
       'no-restricted-syntax': ['error',
+        ITERATOR_HELPER,
         { selector: "NewExpression[callee.name='Date'][arguments.length=0]", message: SHARED_HAS_NO_CLOCK },
         { selector: "MemberExpression[object.name='Date'][property.name='now']", message: SHARED_HAS_NO_CLOCK }
       ]
