@@ -40,6 +40,23 @@ export async function openAccount ({ userId, getToken, onTokenRejected }) {
 export const hasLock = async userId => Boolean(await lockStorage(userId).read())
 export const eraseLock = userId => lockStorage(userId).write(null)
 
+export async function moveLock (fromUserId, toUserId) {
+  const settings = await lockStorage(fromUserId).read()
+  if (!settings) return
+  await lockStorage(toUserId).write(settings)
+  await eraseLock(fromUserId)
+}
+
+/** Calls `use` with the records that this phone holds for an account that is not signed in. */
+export async function withStoreOnPhone (userId, use) {
+  const store = await openRecordStore({ storage: openAccountStorage(accountKeyOf(userId)), newId })
+  try {
+    return await use(store)
+  } finally {
+    await store.close()
+  }
+}
+
 export async function eraseRecordsFromPhone (userId) {
   const storage = openAccountStorage(accountKeyOf(userId))
   await storage.erase()

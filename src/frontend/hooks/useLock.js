@@ -13,6 +13,11 @@ export const CoveredByLockContext = createContext(false)
 /** True inside the app while the lock hides it, so that a dialog, which is drawn above everything, can hide too. */
 export const useIsCoveredByLock = () => useContext(CoveredByLockContext)
 
+export const AwayContext = createContext(false)
+
+/** True while an app that has a PIN is out of sight, and until it is known whether it comes back locked. */
+export const useIsAway = () => useContext(AwayContext)
+
 /** `{ settings, locked, resetWasCancelled }` and the lock's actions. */
 export function useLock () {
   const account = useAccount()
@@ -25,15 +30,20 @@ export function useLock () {
   }
 }
 
+/**
+ * Returns the value for AwayContext. A phone runs no timer in the background, and draws the app before it says that the
+ * app is back. So the page is blanked on leaving, and shown again only once the absence has been measured.
+ */
 export function useLockingWhenAway () {
   const { lock } = useAccount()
+  const [isAway, setIsAway] = useState(false)
   useEffect(() => {
     let leftAt = null
     let timer
     const stopWatching = watchAppState(state => {
       if (state === 'background' && leftAt === null) {
         leftAt = Date.now()
-        // Where timers run out of sight, the lock is up before anyone comes back, and no frame of the debts shows.
+        setIsAway(Boolean(lock.state.get().settings))
         timer = setTimeout(lock.engage, AWAY_BEFORE_LOCKING_MS)
       }
       if (state !== 'active' || leftAt === null) return
@@ -42,12 +52,14 @@ export function useLockingWhenAway () {
       const awayMs = Date.now() - leftAt
       if (awayMs < 0 || awayMs >= AWAY_BEFORE_LOCKING_MS) lock.engage()
       leftAt = null
+      setIsAway(false)
     })
     return () => {
       clearTimeout(timer)
       stopWatching()
     }
   }, [lock])
+  return isAway
 }
 
 /** The phone takes its picture as the app leaves, before any screen could be redrawn, so this holds for as long as there is a PIN. */

@@ -15,7 +15,7 @@ export function GoogleButton ({ clientId, onToken, onError, children }) {
   const [loaded, setLoaded] = useState(false)
   const [attempt, setAttempt] = useState(0)
   const handleCredential = useEffectEvent(({ credential }) => onToken(credential))
-  const handleFailure = useEffectEvent(onError)
+  const handleFailure = useEffectEvent(() => onError('connection'))
 
   useEffect(() => {
     loadGoogle().then(() => setLoaded(true), handleFailure)

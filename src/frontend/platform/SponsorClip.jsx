@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { VideoView, useVideoPlayer } from 'expo-video'
 import { useImperativeHandle } from 'react'
 import clip from '../../../assets/sponsor.mp4'
@@ -26,5 +27,5 @@ export function SponsorClip ({ ref, style }) {
     }
   }, [player])
 
-  return <VideoView player={player} nativeControls={false} surfaceType='textureView' accessibilityLabel='Sponsor video' style={style} />
+  return <VideoView player={player} nativeControls={false} surfaceType='textureView' accessibilityLabel={t`Sponsor video`} style={style} />
 }

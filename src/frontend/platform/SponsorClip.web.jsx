@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { useImperativeHandle, useRef } from 'react'
 import clip from '../../../assets/sponsor.mp4'
 
@@ -16,5 +17,5 @@ export function SponsorClip ({ ref, style }) {
     }
   }, [])
 
-  return <video ref={video} muted playsInline preload='auto' aria-label='Sponsor video' style={style} />
+  return <video ref={video} muted playsInline preload='auto' aria-label={t`Sponsor video`} style={style} />
 }

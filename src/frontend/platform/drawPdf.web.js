@@ -1,4 +1,5 @@
 // The fonts built into PDF have no peso sign, so the letter carries its own.
+import { t } from '@lingui/core/macro'
 import roboto from '@expo-google-fonts/roboto/400Regular/Roboto_400Regular.ttf'
 import { jsPDF as JsPdf } from 'jspdf'
 import { printedLines } from '../../shared/letters/layout.js'
@@ -20,7 +21,8 @@ async function openPdf () {
 function refuseUnprintable (pdf, text) {
   const { metadata } = pdf.getFont()
   const missing = [...new Set(text)].filter(character => character !== '\n' && !metadata.characterToGlyph(character.codePointAt(0)))
-  if (missing.length > 0) throw new Error(`A PDF cannot show ${missing.slice(0, 8).join(' ')}. Take that out, or use Copy.`)
+  const characters = missing.slice(0, 8).join(' ')
+  if (characters) throw new Error(t`A PDF cannot show ${characters}. Take that out, or use Copy.`)
 }
 
 function wrapLine (pdf, { marker, words }) {

@@ -1,10 +1,11 @@
+import { msg, t } from '@lingui/core/macro'
 import * as Notifications from 'expo-notifications'
 import { Linking, Platform } from 'react-native'
 
 const CHANNEL_ID = 'due-dates'
 
-export const DELIVERY_NOTE = Platform.select({ android: 'Android may hold a reminder back a little to save battery.' })
-export const DENIED_HINT = 'Notifications are off for Ahon. Turn them on in your phone’s settings to get reminders.'
+export const DELIVERY_NOTE = Platform.select({ android: msg`Android may hold a reminder back a little to save battery.` })
+export const DENIED_HINT = msg`Notifications are off for Ahon. Turn them on in your phone’s settings to get reminders.`
 export const openNotificationSettings = () => Linking.openSettings()
 
 // Without a handler, a reminder that falls while the app is open is dropped.
@@ -15,7 +16,7 @@ Notifications.setNotificationHandler({
 // Android shows its permission prompt only once a channel exists. iOS has no channels.
 async function ensureChannel () {
   if (Platform.OS !== 'android') return
-  await Notifications.setNotificationChannelAsync(CHANNEL_ID, { name: 'Due dates', importance: Notifications.AndroidImportance.HIGH })
+  await Notifications.setNotificationChannelAsync(CHANNEL_ID, { name: t`Due dates`, importance: Notifications.AndroidImportance.HIGH })
 }
 
 /** 'granted', 'denied' or 'undetermined'. Android reports "denied" before it has ever asked, hence `canAskAgain`. */

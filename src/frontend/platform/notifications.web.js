@@ -1,4 +1,5 @@
 // A browser cannot schedule a notification, so the open page keeps the list and shows each when its time comes.
+import { msg } from '@lingui/core/macro'
 import { dayOf } from '../../shared/calendar.js'
 
 // Timers stand still while a computer sleeps, so the clock is read again at least this often.
@@ -7,10 +8,10 @@ const LONGEST_WAIT_MS = 60_000
 // iPhone browsers have no Notification outside an installed app, and no page has a service worker over plain http.
 const isSupported = 'Notification' in window && 'serviceWorker' in navigator
 
-export const DELIVERY_NOTE = 'In a browser, reminders appear only while Ahon is open.'
+export const DELIVERY_NOTE = msg`In a browser, reminders appear only while Ahon is open.`
 export const DENIED_HINT = isSupported
-  ? 'Notifications are off for this site. Turn them on in your browser’s site settings to get reminders.'
-  : 'This browser cannot show notifications. Use the phone app or another browser to get reminders.'
+  ? msg`Notifications are off for this site. Turn them on in your browser’s site settings to get reminders.`
+  : msg`This browser cannot show notifications. Use the phone app or another browser to get reminders.`
 export const openNotificationSettings = null
 
 let pending = []

@@ -1,10 +1,11 @@
+import { msg } from '@lingui/core/macro'
 import * as ScreenCapture from 'expo-screen-capture'
 import { Platform } from 'react-native'
 import { reportCrash } from './crashReports'
 
 const STRONGEST_BLUR = 1
 
-export const SCREEN_PRIVACY_NOTE = 'While the lock is on, Ahon is also hidden in your recent apps and cannot be put in a screenshot.'
+export const SCREEN_PRIVACY_NOTE = msg`While the lock is on, Ahon is also hidden in your recent apps and cannot be put in a screenshot.`
 
 /**
  * Keeps the app out of the app switcher's picture, and with that out of screenshots. Returns its undoing.

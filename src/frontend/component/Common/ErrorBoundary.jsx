@@ -6,7 +6,7 @@ import { Button } from './Button.jsx'
 import { PlainScreen } from './PlainScreen.jsx'
 import { EmptyState } from './States.jsx'
 
-/** Keeps a fault in one screen from taking the app down. `onLeave` adds a way out. */
+/** Keeps a fault in one screen from taking the app down. `onLeave` adds a way to Home, and `footer` any other way out. */
 export class ErrorBoundary extends Component {
   state = { failed: false }
 
@@ -19,10 +19,10 @@ export class ErrorBoundary extends Component {
   }
 
   render () {
-    const { children, onLeave } = this.props
+    const { children, onLeave, footer } = this.props
     if (!this.state.failed) return children
     return (
-      <PlainScreen>
+      <PlainScreen footer={footer}>
         <EmptyState icon={icons.alert} title={t`This screen ran into a problem.`} message={t`Your records are safe on this phone.`}>
           <Button onPress={() => this.setState({ failed: false })}>{t`Try again`}</Button>
           {onLeave && <Button kind='quiet' onPress={onLeave}>{t`Go to Home`}</Button>}

@@ -1,4 +1,6 @@
+import { t } from '@lingui/core/macro'
 import { memo } from 'react'
+import { say } from '../../../shared/words.js'
 import { useForumBadge } from '../../hooks/useForumBadge.js'
 import { Text, View } from '../../platform/primitives'
 import { themedStyles } from '../../styles/themedStyles.js'
@@ -23,9 +25,10 @@ const useStyles = themedStyles(({ colors, radius }) => ({
 
 const Tab = memo(function Tab ({ name, active, unread, navigation }) {
   const styles = useStyles()
-  const { label, icon } = MODULES[name]
+  const { icon } = MODULES[name]
+  const label = say(MODULES[name].label)
   return (
-    <Touch role='tab' aria-selected={active} label={unread ? `${label}, ${unread} unread` : label} onPress={() => navigation.navigate(name, undefined, { merge: true })} style={styles.tab}>
+    <Touch role='tab' aria-selected={active} label={unread ? t`${label}, ${unread} unread` : label} onPress={() => navigation.navigate(name, undefined, { merge: true })} style={styles.tab}>
       <View style={[styles.seat, active && styles.disc]}><Icon icon={icon} size={active ? 26 : 24} tone='onBar' /></View>
       <Text maxFontSizeMultiplier={1.2} style={[styles.label, active && styles.activeLabel]}>{label}</Text>
       {unread > 0 && <View style={styles.badge}><Text allowFontScaling={false} style={styles.count}>{unread > 99 ? '99+' : unread}</Text></View>}

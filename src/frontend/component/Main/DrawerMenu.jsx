@@ -1,3 +1,4 @@
+import { msg, t } from '@lingui/core/macro'
 import { mdiBullseyeArrow, mdiShieldAccountOutline } from '@mdi/js'
 import { useDrawerStatus } from '@react-navigation/drawer'
 import { useState } from 'react'
@@ -13,8 +14,8 @@ import { Card, IconButton, ListRow, goTo } from '../Common/index.js'
 import { MODULES } from './modules.js'
 
 const SUBMENUS = [
-  { label: 'Plan ahead', icon: mdiBullseyeArrow, names: ['Roadmap', 'PayoffProgress', 'CashFlow', 'Habits'] },
-  { label: 'Protect yourself', icon: mdiShieldAccountOutline, names: ['LoanChecker', 'Documents', 'Help'] }
+  { label: msg`Plan ahead`, icon: mdiBullseyeArrow, names: ['Roadmap', 'PayoffProgress', 'CashFlow', 'Habits'] },
+  { label: msg`Protect yourself`, icon: mdiShieldAccountOutline, names: ['LoanChecker', 'Documents', 'Help'] }
 ]
 
 const useStyles = themedStyles(({ colors, space }) => ({
@@ -53,9 +54,9 @@ export function DrawerMenu ({ navigation }) {
 
   return (
     <View ref={holdKeyboard} style={[styles.menu, { paddingBottom: bottom }]}>
-      <Header title='Ahon' right={<IconButton icon={icons.close} label='Close menu' onPress={() => navigation.closeDrawer()} />} />
+      <Header title='Ahon' right={<IconButton icon={icons.close} label={t`Close menu`} onPress={() => navigation.closeDrawer()} />} />
       <ScrollView contentContainerStyle={styles.content}>
-        {SUBMENUS.map(submenu => <Submenu key={submenu.label} {...submenu} onOpen={open} />)}
+        {SUBMENUS.map(submenu => <Submenu key={submenu.label.id} {...submenu} onOpen={open} />)}
         <Card flush>
           {user.isModerator && <MenuItem name='Moderation' onOpen={open} />}
           <MenuItem name='Settings' onOpen={open} />

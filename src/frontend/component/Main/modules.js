@@ -1,3 +1,4 @@
+import { msg } from '@lingui/core/macro'
 import {
   mdiAccountCashOutline, mdiCartOutline, mdiChartBar, mdiChartTimelineVariant, mdiCogOutline, mdiFileDocumentEditOutline,
   mdiForumOutline, mdiGauge, mdiGavel, mdiHomeOutline, mdiLifebuoy, mdiMapMarkerPath, mdiShieldSearch, mdiWalletOutline
@@ -5,18 +6,18 @@ import {
 
 /** How each part of the app is named and pictured on the bottom bar, in the drawer and on Home's tiles. */
 export const MODULES = {
-  Home: { label: 'Home', icon: mdiHomeOutline },
-  Debts: { label: 'Debts', icon: mdiAccountCashOutline },
-  Grocery: { label: 'Grocery', icon: mdiCartOutline },
-  Budget: { label: 'Budget', icon: mdiWalletOutline },
-  Forum: { label: 'Forum', icon: mdiForumOutline },
-  Roadmap: { label: 'Roadmap', icon: mdiMapMarkerPath },
-  PayoffProgress: { label: 'Payoff progress', icon: mdiChartTimelineVariant },
-  CashFlow: { label: 'Cash flow', icon: mdiChartBar },
-  Habits: { label: 'Habit estimate', icon: mdiGauge },
-  LoanChecker: { label: 'Loan checker', icon: mdiShieldSearch },
-  Documents: { label: 'Documents', icon: mdiFileDocumentEditOutline },
-  Help: { label: 'Help', icon: mdiLifebuoy },
-  Settings: { label: 'Settings', icon: mdiCogOutline },
-  Moderation: { label: 'Moderation', icon: mdiGavel }
+  Home: { label: msg`Home`, icon: mdiHomeOutline },
+  Debts: { label: msg`Debts`, icon: mdiAccountCashOutline },
+  Grocery: { label: msg`Grocery`, icon: mdiCartOutline },
+  Budget: { label: msg`Budget`, icon: mdiWalletOutline },
+  Forum: { label: msg`Forum`, icon: mdiForumOutline },
+  Roadmap: { label: msg`Roadmap`, icon: mdiMapMarkerPath },
+  PayoffProgress: { label: msg`Payoff progress`, icon: mdiChartTimelineVariant },
+  CashFlow: { label: msg`Cash flow`, icon: mdiChartBar },
+  Habits: { label: msg`Habit estimate`, icon: mdiGauge },
+  LoanChecker: { label: msg`Loan checker`, icon: mdiShieldSearch },
+  Documents: { label: msg`Documents`, icon: mdiFileDocumentEditOutline },
+  Help: { label: msg`Help`, icon: mdiLifebuoy },
+  Settings: { label: msg`Settings`, icon: mdiCogOutline },
+  Moderation: { label: msg`Moderation`, icon: mdiGavel }
 }

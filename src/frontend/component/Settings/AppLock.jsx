@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { mdiFormTextboxPassword, mdiLockOpenVariantOutline, mdiLockOutline } from '@mdi/js'
 import { useState } from 'react'
 import { useCanUseFingerprint, useLock } from '../../hooks/useLock.js'
@@ -13,16 +14,16 @@ function LockChoices ({ onAsk }) {
     <>
       {canUseFingerprint && (
         <SwitchField
-          label='Unlock with fingerprint or face'
-          hint='Anyone whose finger or face opens this phone can then open Ahon.'
+          label={t`Unlock with fingerprint or face`}
+          hint={t`Anyone whose finger or face opens this phone can then open Ahon.`}
           value={settings.fingerprint}
           onChange={on => (on ? onAsk('fingerprint') : allowFingerprint(false))}
         />
       )}
       <Card flush>
-        <ListRow icon={mdiLockOutline} title='Lock now' onPress={lockEveryTab} />
-        <ListRow icon={mdiFormTextboxPassword} title='Change PIN' onPress={() => onAsk('change')} />
-        <ListRow icon={mdiLockOpenVariantOutline} title='Turn off the lock' onPress={() => onAsk('remove')} />
+        <ListRow icon={mdiLockOutline} title={t`Lock now`} onPress={lockEveryTab} />
+        <ListRow icon={mdiFormTextboxPassword} title={t`Change PIN`} onPress={() => onAsk('change')} />
+        <ListRow icon={mdiLockOpenVariantOutline} title={t`Turn off the lock`} onPress={() => onAsk('remove')} />
       </Card>
       <Txt variant='small' tone='muted'>{SCREEN_PRIVACY_NOTE}</Txt>
     </>
@@ -45,22 +46,22 @@ export default function AppLock () {
 
   function finishSetup () {
     setChoosingPin(false)
-    showUndoBar('Your PIN is set.')
+    showUndoBar(t`Your PIN is set.`)
   }
 
   if (choosingPin) return <PinSetup onDone={finishSetup} />
-  if (asked && settings) return <Screen title='App lock'><PinCheck prompt='Enter your present PIN' onRight={carryOut} /></Screen>
+  if (asked && settings) return <Screen title={t`App lock`}><PinCheck prompt={t`Enter your present PIN`} onRight={carryOut} /></Screen>
 
   return (
-    <Screen title='App lock' footer={!settings && <Button onPress={() => setChoosingPin(true)}>Set a PIN</Button>}>
+    <Screen title={t`App lock`} footer={!settings && <Button onPress={() => setChoosingPin(true)}>{t`Set a PIN`}</Button>}>
       <Hero
-        label='The lock on this phone is'
-        figure={settings ? 'On' : 'Off'}
-        caption='With a PIN, Ahon asks for it on opening, after a minute away and after every sign-in.'
+        label={t`The lock on this phone is`}
+        figure={settings ? t`On` : t`Off`}
+        caption={t`With a PIN, Ahon asks for it on opening, after a minute away and after every sign-in.`}
       />
       {settings && <LockChoices onAsk={setAsked} />}
-      <Notice title='If others can use your Google account'>
-        They cannot get past the PIN by signing in again here. They could on another phone or browser, or after reinstalling Ahon, so use a Google account that is only yours.
+      <Notice title={t`If others can use your Google account`}>
+        {t`They cannot get past the PIN by signing in again here. They could on another phone or browser, or after reinstalling Ahon, so use a Google account that is only yours.`}
       </Notice>
     </Screen>
   )

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { mdiShieldSearch } from '@mdi/js'
 import { themedStyles } from '../../styles/themedStyles.js'
 import { icons } from '../../theme/icons.js'
@@ -10,7 +11,7 @@ export function HouseBanner () {
   const styles = useStyles()
   return (
     <Card flush style={styles.banner} testID='banner'>
-      <ListRow icon={mdiShieldSearch} title='Check before you borrow' subtitle='A message from Ahon' endIcon={icons.next} onPress={() => goTo('LoanChecker')} />
+      <ListRow icon={mdiShieldSearch} title={t`Check before you borrow`} subtitle={t`A message from Ahon`} endIcon={icons.next} onPress={() => goTo('LoanChecker')} />
     </Card>
   )
 }

@@ -1,3 +1,4 @@
+import { msg, t } from '@lingui/core/macro'
 import { mdiPlayCircleOutline } from '@mdi/js'
 import { useEffect, useRef, useState } from 'react'
 import { SponsorClip } from '../../platform/SponsorClip'
@@ -5,11 +6,13 @@ import { radius } from '../../theme/sizes.js'
 import { Button, IconDialog } from '../Common/index.js'
 
 const CLIP_STYLE = { width: '100%', aspectRatio: 16 / 9, borderRadius: radius.small }
-const WHILE_WATCHING = { title: 'From our sponsor', message: 'Your unlock comes when the video ends.' }
+const WHILE_WATCHING = { title: msg`From our sponsor`, message: msg`Your unlock comes when the video ends.` }
 
 const questionFor = feature => ({
-  title: 'Watch a short video?',
-  message: `One sponsor video unlocks ${feature === 'pdf' ? 'one PDF' : 'this template once'}. Copying and complaints are always free.`
+  title: t`Watch a short video?`,
+  message: feature === 'pdf'
+    ? t`One sponsor video unlocks one PDF. Copying and complaints are always free.`
+    : t`One sponsor video unlocks this template once. Copying and complaints are always free.`
 })
 
 function SponsorVideo ({ offer }) {
@@ -23,8 +26,8 @@ export function SponsorOffer ({ offer }) {
   const [watching, setWatching] = useState(false)
   const actions = (
     <>
-      <Button grow kind='secondary' onPress={offer.decline}>{watching ? 'Stop watching' : 'Not now'}</Button>
-      {!watching && <Button grow onPress={() => setWatching(true)}>Watch</Button>}
+      <Button grow kind='secondary' onPress={offer.decline}>{watching ? t`Stop watching` : t`Not now`}</Button>
+      {!watching && <Button grow onPress={() => setWatching(true)}>{t`Watch`}</Button>}
     </>
   )
   return (

@@ -6,6 +6,7 @@ import { say } from '../../../../shared/words.js'
 import { useIsCoveredByLock } from '../../../hooks/useLock.js'
 import { themedStyles } from '../../../styles/themedStyles.js'
 import { ThemeContext, usePageTheme } from '../../../theme/useTheme.js'
+import { AwayCover } from '../AwayCover.jsx'
 import { useTapGuard } from '../useTapGuard.js'
 import { TimesShown } from './timesShown.js'
 
@@ -50,6 +51,7 @@ export function Overlay ({ label, onClose, justifyContent, overAnyScreen, childr
           <Pressable accessible={false} tabIndex={-1} onPress={closeOnTap} style={StyleSheet.absoluteFill} />
           <TimesShown value={timesShown}>{children}</TimesShown>
         </KeyboardAvoidingView>
+        <AwayCover />
       </ThemeContext>
     </Modal>
   )

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { mdiBackspaceOutline } from '@mdi/js'
 import { useEffect, useEffectEvent, useRef, useState } from 'react'
 import { PIN_LENGTH } from '../../../helpers/lock/lock.js'
@@ -48,7 +49,7 @@ export function Keypad ({ prompt, problem, disabled, corner, onPin }) {
   return (
     <Column gap='md' centered style={styles.pad}>
       <Txt variant='heading' tone='primary' centered>{prompt}</Txt>
-      <Row gap='md' accessible role='img' aria-label={`${count} of ${PIN_LENGTH} digits typed`}>
+      <Row gap='md' accessible role='img' aria-label={t`${count} of ${PIN_LENGTH} digits typed`}>
         {Array.from({ length: PIN_LENGTH }, (_, place) => <View key={place} style={[styles.dot, place < count && styles.filled]} />)}
       </Row>
       <Txt variant='small' tone='danger' centered aria-live='polite' style={styles.message}>{count === 0 && problem}</Txt>
@@ -56,7 +57,7 @@ export function Keypad ({ prompt, problem, disabled, corner, onPin }) {
       <Row gap='xl'>
         {corner ? <IconButton {...corner} style={styles.slot} /> : <View style={styles.slot} />}
         {digitKey('0')}
-        <IconButton icon={mdiBackspaceOutline} label='Delete last digit' onPress={() => press('Backspace')} style={styles.slot} />
+        <IconButton icon={mdiBackspaceOutline} label={t`Delete last digit`} onPress={() => press('Backspace')} style={styles.slot} />
       </Row>
     </Column>
   )

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { mdiShieldAlertOutline } from '@mdi/js'
 import { useLock } from '../../../hooks/useLock.js'
 import { Button, IconDialog } from '../../Common/index.js'
@@ -7,10 +8,10 @@ export function ResetCancelledDialog () {
   return resetWasCancelled && (
     <IconDialog
       icon={mdiShieldAlertOutline}
-      title='Someone asked to remove your PIN'
-      message='Unlocking cancelled that request. Your PIN is still on.'
+      title={t`Someone asked to remove your PIN`}
+      message={t`Unlocking cancelled that request. Your PIN is still on.`}
       onClose={dismissResetNotice}
-      actions={<Button grow onPress={dismissResetNotice}>OK</Button>}
+      actions={<Button grow onPress={dismissResetNotice}>{t`OK`}</Button>}
     />
   )
 }

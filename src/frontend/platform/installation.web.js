@@ -1,0 +1,2 @@
+/** A browser clears a site's secrets together with its records. */
+export async function onFreshInstall () {}
