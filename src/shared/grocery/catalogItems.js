@@ -87,6 +87,27 @@ export const CATALOG_ITEMS = {
   }
 }
 
+/** Other words for an item, by its first name: varieties, short forms and other spellings. */
+export const ALSO_CALLED = {
+  Bigas: ['Sinandomeng', 'Dinorado', 'Denorado', 'Jasmine', 'Milagrosa', 'Angelica', 'Maharlika', 'Well-milled', 'Regular milled', 'NFA'],
+  Saging: ['Lakatan', 'Latundan', 'Señorita'],
+  Galunggong: ['GG'],
+  Isda: ['Tambakol', 'Salay-salay', 'Sapsap', 'Hasa-hasa', 'Matambaka', 'Maya-maya', 'Tanigue', 'Bisugo'],
+  Manok: ['Drumstick', 'Hita ng manok'],
+  Baboy: ['Porkchop', 'Lomo', 'Adobo cut', 'Menudo cut'],
+  Kalamansi: ['Lemonsito'],
+  Monggo: ['Munggo', 'Mongo'],
+  Tubig: ['Water'],
+  Mantika: ['Oil'],
+  Tinapay: ['Tasty', 'Gardenia'],
+  'Instant noodles': ['Noodles'],
+  'Broth cubes': ['Cubes', 'Knorr'],
+  'Sabong panlaba': ['Panlaba', 'Sabon sa damit'],
+  'Sabong panghugas': ['Panghugas', 'Dishwashing', 'Joy'],
+  Biskwit: ['Chips', 'Chichirya', 'Skyflakes'],
+  Softdrinks: ['Sprite', 'Pepsi']
+}
+
 /** "3 kamatis" is three tomatoes, but these are never counted, so "5 bigas" is five kilos. */
 export const ALWAYS_WEIGHED = [
   'Bigas', 'Malagkit', 'Baboy', 'Liempo', 'Kasim', 'Pigue', 'Buto-buto', 'Giniling', 'Baka', 'Galunggong', 'Hipon', 'Tahong',

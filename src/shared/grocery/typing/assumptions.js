@@ -1,13 +1,27 @@
 // What a line most likely means where it does not say. `usual` is what `findAlike` knows of its name.
-import { priceLike, unitPriceOf } from '../pricing.js'
+import { findAlike } from '../catalog.js'
+import { PRICE_BASES, priceLike, unitPriceOf } from '../pricing.js'
 import { readQuantity } from '../quantity.js'
 import { ONE, isMeasure, priceUnitOf, quantityPerPrice } from '../units.js'
 import { roughUnitPrice } from './priceScale.js'
 
 const CONTAINERS = ['bote', 'lata', 'pack', 'sachet', 'kahon', 'tangke']
 const BULK_UNITS = ['dosena', 'tray', 'sako']
-const SACK = { quantity: 10 * ONE, price: 500_00 }
 const CLEAR_ODDS = 1.5
+const BELIEVABLE_GAP = 1.75
+const DEAREST_EVERYDAY_KILO = 400_00
+const SMALLEST_COIN = 5
+const OTHER_MEASURES = new RegExp(`(?:^|[^a-z])(?:${[
+  'tbsps?', 'tsps?', 'tablespoons?', 'teaspoons?', 'cups?', 'ounces?', 'oz', 'lbs?', 'pounds?', 'cloves?', 'heads?', 'slices?',
+  'sticks?', 'kutsara', 'kutsarita', 'tasa', 'baso', 'takal', 'gatang', 'salop', 'guhit', 'dakot', 'butil', 'ulo', 'hiwa',
+  'piling', 'buo', 'tingi', 'repack'
+].join('|')})(?:ng)?\\b`, 'i')
+
+/** What is known of a name. One that holds a measure of its own, as "tbsp cooking oil" does, has no usual unit. */
+export function usualFor (name, memory) {
+  const usual = findAlike(name, memory) ?? { category: 'food' }
+  return usual.isGuess && OTHER_MEASURES.test(name) ? { category: usual.category, isGuess: true } : usual
+}
 
 /** "itlog 12" and "sardinas 3" are counts; "kamatis 20" and "sardinas 25" are prices. */
 export function isCount ({ digits }, usual) {
@@ -32,36 +46,44 @@ export function usualAmount ({ last, unit, isGuess }, schoolDays) {
 /** The amount of a name typed with only a price, and what that price is then for. */
 export function amountForPrice ({ per, basis }, usual, schoolDays) {
   const unit = per ?? usual.unit
-  if (basis === 'line') return { quantity: ONE, unit: undefined, basis }
   if (unit === 'day') return { quantity: schoolDays, unit, basis }
+  if (basis === 'line') return { quantity: ONE, unit: undefined, basis }
   // "kamatis ₱20" is twenty pesos' worth, not a kilo.
   const isSoldLoose = isMeasure(unit) || (usual.category === 'food' && ['piraso', 'tali'].includes(unit))
   if (basis === undefined && isSoldLoose) return { quantity: ONE, unit: undefined, basis: 'line' }
   return { quantity: ONE, unit: unit && priceUnitOf(unit), basis: 'unit' }
 }
 
-/** How much nearer to a `likely` unit price the line reading is than the unit reading, as a ratio. */
-function oddsOfLine (line, price, likely) {
-  const gap = priceFor => {
-    const ratio = unitPriceOf({ ...line, price, priceFor }) / likely
-    return Math.max(ratio, 1 / ratio)
-  }
-  return gap('unit') / gap('line')
+/** How many times dearer or cheaper than a `likely` unit price a reading is. */
+function gapOf (reading, likely) {
+  const ratio = unitPriceOf(reading) / likely
+  return Math.max(ratio, 1 / ratio)
 }
 
 /**
- * Whether a bare price after an amount is for one unit or the line. The reading nearer to the last price wins, else
- * one clearly nearer to the item's rough price. Failing both it is for one unit, except for "250 g", a "1.5 L" bottle or a sack.
+ * Whether a bare price after an amount is for one unit or the line, as `{ priceFor, doubtful }`. The reading nearer to
+ * the last price wins, else the one nearer to the item's rough price. With neither to go by, it is doubtful.
  */
 export function assumedBasis (line, price, usual) {
-  if (price > 0 && line.quantity !== quantityPerPrice(line.unit)) {
-    const before = usual.last && priceLike(usual.last, line)
-    const lastUnitPrice = before && unitPriceOf({ ...line, ...before })
-    if (lastUnitPrice > 0) return oddsOfLine(line, price, lastUnitPrice) > 1 ? 'line' : 'unit'
-    const roughPrice = roughUnitPrice(usual, line.unit)
-    if (roughPrice) return oddsOfLine(line, price, roughPrice) > CLEAR_ODDS ? 'line' : 'unit'
+  if (price === 0 || line.quantity === quantityPerPrice(line.unit)) return { priceFor: 'unit' }
+  const before = usual.last && priceLike(usual.last, line)
+  const lastUnitPrice = before && unitPriceOf({ ...line, ...before })
+  const likely = lastUnitPrice || roughUnitPrice(usual, line.unit ?? (isMeasure(usual.unit) ? undefined : usual.unit))
+  const isPortion = line.quantity < quantityPerPrice(line.unit)
+  if (likely) {
+    const gaps = PRICE_BASES.map(priceFor => gapOf({ ...line, price, priceFor }, likely))
+    const [asUnit, asLine] = gaps
+    // People give the price of a portion as they paid it, and that of several by the unit.
+    const oddsNeeded = lastUnitPrice || isPortion ? 1 : CLEAR_ODDS
+    const doubtful = gaps.every(gap => gap < BELIEVABLE_GAP) || gaps.every(gap => gap >= BELIEVABLE_GAP)
+    return { priceFor: asUnit / asLine > oddsNeeded ? 'line' : 'unit', doubtful }
   }
-  if (!isMeasure(line.unit)) return 'unit'
-  const isSack = line.quantity >= SACK.quantity && price >= SACK.price
-  return quantityPerPrice(line.unit) > ONE || CONTAINERS.includes(usual.unit) || isSack ? 'line' : 'unit'
+  // "diaper 30pcs 280" is one pack.
+  if (line.unit === 'piraso' && usual.unit === 'pack') return { priceFor: 'line', doubtful: true }
+  if (!isMeasure(line.unit)) {
+    // ₱36.75 cannot be the total of two.
+    return { priceFor: 'unit', doubtful: (price * ONE / line.quantity) % SMALLEST_COIN === 0 }
+  }
+  const isDear = price > DEAREST_EVERYDAY_KILO
+  return { priceFor: isPortion || CONTAINERS.includes(usual.unit) || isDear ? 'line' : 'unit', doubtful: true }
 }

@@ -5,10 +5,10 @@ import { tokenize } from './tokens.js'
 const LINE_BREAK = /\r\n|[\n\r\u2028\u2029]/
 const INVISIBLE = /[\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]|\p{Cc}|\p{Cs}/gu
 const CHAT_STAMP = /^(?:\[[^\]]{0,40}\d:\d\d[^\]]{0,40}\]|\d+\/\d+\/\d+, \d+:\d\d(?: ?[ap]m)? -) [^:]{1,40}: /i
-const BULLET = /(?:[-–—*•·▪◦‣●○■□>+☐☑☒✓✔✅]\ufe0f?|\[[ x✓]?\]|\d\ufe0f?\u20e3|\(?\d{1,3}(?:\.?\)|\.(?!\d))|[a-z][.)] |\p{Extended_Pictographic}\ufe0f?)\s*/iu
+const BULLET = /(?:[-–—*•·▪◦‣●○■□▢▫◻◽⬜>+☐☑☒✓✔✅]\ufe0f?|\[[ x✓]?\]|\d\ufe0f?\u20e3|\(?\d{1,3}(?:\.?\)|\.(?!\d))|[a-z][.)] |\p{Extended_Pictographic}\ufe0f?)\s*/iu
 const BULLETS = new RegExp(`^(?:${BULLET.source}){1,4}`, 'iu')
 const BOLD_OR_ITALIC = /(^| )([*_]{1,2})([^*_\s\d][^*_]{0,120})\2(?=[ :]|$)/g
-const RULED_LINE = /^[-–—_=*~]{3,100}$/
+const RULED_LINE = /^[-–—_=*~`]{3,100}$/
 const COMMA_COLUMNS = /^[^,]{0,120}[^\d\s,](?:,(?:[\d./₱]+|[a-z]{1,8})){2,3}$/i
 const LEADING_NUMBER = /^(\d{1,3})(?:\.|\)| ?[-–:] ?| )(?!\d\/\d)/
 const SHORTEST_NUMBERED_LIST = 4

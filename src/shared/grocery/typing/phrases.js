@@ -1,9 +1,13 @@
 // Finds the amount and the price in a line's tokens. What is left over is the item's name.
 import { isMeasure } from '../units.js'
+import { sizesIn } from './packs.js'
 import { tokenize, touch } from './tokens.js'
 
 const TAKEN = '_'
 const COURTESIES = /^(?:(?:pa|paki)?bili(?:ng)?|buy) (?:(?:ka|mo|po|rin|din|ako|ng|mga) )*|(?: (?:po|lang|pls|please|rin|din))+$/gi
+const FOR_THE_SUM_OF = /\bsa (?=halagang )/gi
+const WITHOUT_APOSTROPHE = /\b(isa|dalawa|tatlo|lima|kilo)t(?= kalahati)/gi
+const NUMBER_BRANDS = ['555', '680', '888', '999']
 const DOT_LEADERS = /(?:\.{2,}|…) ?(?=[₱\d])/g
 const LOOSE_LINKERS = /^(?:ng|na|of) | (?:ng|na|of|mga)$/gi
 const EDGE_MARKS = /^[\s,;:|~–—.-]+|[\s,;:|~–—.=-]+$/g
@@ -11,6 +15,13 @@ const EDGE_MARKS = /^[\s,;:|~–—.-]+|[\s,;:|~–—.=-]+$/g
 const isSmallCount = ({ digits }) => /^[1-9]$/.test(digits)
 const isPortion = ({ digits }) => /[/¼-¾]/.test(digits)
 const hasCentavos = ({ digits }) => /\.\d\d$/.test(digits)
+
+/** Turns a brand's number, and the size of a pack, into plain words. */
+function withNameParts (tokens, isPack) {
+  const sizes = isPack ? sizesIn(tokens).flatMap(at => [at, at + 1]) : []
+  const isBrand = (token, index) => token.kind === 'N' && NUMBER_BRANDS.includes(token.digits) && tokens[index + 1]?.kind === 'W'
+  return tokens.map((token, index) => (sizes.includes(index) || isBrand(token, index) ? { ...token, kind: 'W', digits: undefined } : token))
+}
 
 /** Lets phrases be taken out of the tokens by shape. `take` gives their numbers, and their unit if they have one. */
 function phraseFinder (tokens) {
@@ -31,7 +42,7 @@ function phraseFinder (tokens) {
 
 /** A price that says what it is for: "3 for 100", "52/kg", "@320", "8 each", "= 104", "20 worth". */
 function takeStatedPrice ({ take }) {
-  const deal = take(/NU?F[NM]/) ?? take(/NU?R[NM](?![RU])/) ?? take(/N[NM]$/, ({ number }) => number.spoken)
+  const deal = take(/NU?F[NM]/, ({ number }) => !isPortion(number)) ?? take(/NU?R[NM](?![RU])/) ?? take(/N[NM]$/, ({ number }) => number.spoken)
   if (deal) return { number: deal.second, basis: 'line', covers: deal }
   const each = take(/[AXT]?[NM]R+U/, ({ number }) => !isPortion(number)) ?? take(/[AXT]?[NM]R?E/) ?? take(/A[NM](?!L?U)/)
   const total = take(/[TF][NM](?!L?U)T?/) ?? take(/[NM]L?T$/) ?? take(/M/, ({ number }) => number.worth)
@@ -74,12 +85,13 @@ function nameWithout (line, taken) {
 }
 
 /**
- * `{ name, amount?, price?, lone?, extraPrice }`. An amount is `{ number, unit? }` and a price `{ number, basis?, per?, covers? }`.
- * `lone` is a last number that could be either: "itlog 12", "kamatis 20".
+ * `{ name, amount?, price?, lone?, extraPrice, spareNumber }`.
+ * An amount is `{ number, unit? }` and a price `{ number, basis?, per?, covers? }`.
+ * `lone` is a last number that could be either: "itlog 12", "kamatis 20". With `isPack`, a size stays in the name.
  */
-export function findPhrases (typed) {
-  const line = typed.replace(COURTESIES, '').replace(DOT_LEADERS, ' ')
-  const finder = phraseFinder(tokenize(line))
+export function findPhrases (typed, { isPack } = {}) {
+  const line = typed.replace(COURTESIES, '').replace(FOR_THE_SUM_OF, '').replace(WITHOUT_APOSTROPHE, '$1 at').replace(DOT_LEADERS, ' ')
+  const finder = phraseFinder(withNameParts(tokenize(line), isPack))
   const { take, has } = finder
   let price = takeStatedPrice(finder)
   let amount = takeStatedAmount(finder, price !== undefined || has(/M/))
@@ -87,11 +99,36 @@ export function findPhrases (typed) {
 
   const bare = price ? undefined : take(/X?M/) ?? take(/XN/)
   if (bare) price = { number: bare.number, basis: bare.parts[0].kind === 'X' ? 'unit' : undefined }
-  // A large first number is a brand, as in "555 sardines".
+  // A large first number could be a count, a price or a brand, so it is left for the borrower to check.
   amount ??= take(/^N/, ({ number }) => !/^\d{3,}$/.test(number.digits)) ?? take(/N(?=[N_]+$)/) ?? take(/N(?=W)/, ({ number }) => number.spoken)
   const last = amount && price ? undefined : take(/N(?=_*$)/)
   if (last && price) amount = last
   else if (last && amount) price = last
 
-  return { name: nameWithout(line, finder.taken()), amount, price, lone: amount ? undefined : last, extraPrice: has(/M/) }
+  const name = nameWithout(line, finder.taken())
+  return { name, amount, price, lone: amount ? undefined : last, extraPrice: has(/M/), spareNumber: has(/N/) }
+}
+
+/** A cell that holds one number, perhaps with a unit: "5", "5 kg", "₱52/kg". Undefined for anything else. */
+function numberIn (cell) {
+  const tokens = tokenize(cell)
+  if (cell.startsWith('-') || !/^[AX]?[NM](?:R?[UE])?$/.test(tokens.map(token => token.kind).join(''))) return undefined
+  return { number: tokens.find(token => token.digits), unit: tokens.find(token => token.kind === 'U')?.unit }
+}
+
+/** The same phrases from a table's cells by column, or undefined if a cell does not hold what its column should. */
+export function findCellPhrases ({ name, size, quantity, unit: unitWord, price, unitPrice, total }) {
+  const priceCell = unitPrice ?? price ?? total
+  const [amount, priced] = [quantity, priceCell].map(cell => cell && numberIn(cell))
+  if (!name || (quantity && !amount) || (priceCell && !priced) || !(amount || priced)) return undefined
+
+  const unit = unitWord && tokenize(unitWord.normalize('NFKC'))[0]?.unit
+  const isForOne = unitPrice || priced?.unit || (price && total)
+  const basis = isForOne ? 'unit' : price ? undefined : 'line'
+  return {
+    // A measure that is not known stays in the name.
+    name: [name, size, !unit && unitWord].filter(Boolean).join(' '),
+    amount: amount && { number: amount.number, unit: amount.unit ?? (unit || undefined) },
+    price: priced && { number: priced.number, basis, per: priced.unit ?? (amount ? undefined : unit || undefined) }
+  }
 }

@@ -13,16 +13,17 @@ const BY_ITEM = [
   { unit: 'piraso', pesos: 3, items: ['Pandesal', 'Kalamansi'] },
   { unit: 'piraso', pesos: 9, items: ['Itlog', 'Tokwa', 'Tuyo', 'Yelo', 'Kamatis', 'Sibuyas', 'Talong', 'Saging', 'Saba'] },
   { unit: 'lata', pesos: 28, items: ['Sardinas'] },
+  { unit: 'lata', pesos: 42, items: ['Karne norte', 'Tuna', 'Meat loaf', 'Ebaporada', 'Kondensada'] },
   { unit: 'pack', pesos: 15, items: ['Instant noodles', 'Pancit canton', 'Lucky Me'] }
 ]
 const OTHER_FOOD_BY_THE_KILO = 120
 // These cost about the same whatever they hold.
 const BY_UNIT = { sachet: 9, tali: 18, day: 100 }
 
-function roughPesos ({ listedAs, category }, unit) {
+function roughPesos ({ listedAs, category, unit: usualUnit }, unit) {
   const named = BY_ITEM.find(scale => scale.unit === unit && scale.items.includes(listedAs))
   if (named) return named.pesos
-  return unit === 'kg' && listedAs && category === 'food' ? OTHER_FOOD_BY_THE_KILO : BY_UNIT[unit]
+  return unit === 'kg' && usualUnit === 'kg' && category === 'food' ? OTHER_FOOD_BY_THE_KILO : BY_UNIT[unit]
 }
 
 /** About what a kilo or one `unit` costs, in centavos, where that is known. `usual` is what `findAlike` gives. */

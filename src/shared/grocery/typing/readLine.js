@@ -1,21 +1,42 @@
 // Turns one typed line into an item, filling what it leaves out from what is known of that name.
-import { say } from '../../words.js'
 import { readMoney, scaleMoney } from '../../money.js'
 import { tidyText } from '../../text.js'
 import { findAlike, findKnown } from '../catalog.js'
-import { oversizeProblem, priceLike } from '../pricing.js'
+import { costOf, oversizeProblem, priceLike } from '../pricing.js'
 import { readQuantity } from '../quantity.js'
 import { ONE, isDaily, priceUnitOf, quantityPerPrice } from '../units.js'
-import { amountForPrice, assumedBasis, assumedUnit, isCount, usualAmount } from './assumptions.js'
-import { findPhrases } from './phrases.js'
+import { amountForPrice, assumedBasis, assumedUnit, isCount, usualAmount, usualFor } from './assumptions.js'
+import { simplifyBaon } from './baon.js'
+import { judgeSize } from './packs.js'
+import { findCellPhrases, findPhrases } from './phrases.js'
+import { tokenize } from './tokens.js'
+
+/**
+ * @typedef {object} Reading
+ * @property {object} item The line as it most likely means.
+ * @property {object} [other] Its second reading, to be offered.
+ * @property {boolean} [doubtful] Both are likely, so the line is marked.
+ * @property {object} [problem] A Message: what could not be read. Nothing typed is dropped; it stays in the name.
+ */
 
 const HAS_A_WORD = /[^\s\d.,;:@=/×*₱()-]/
 
-class Unclear extends Error {}
+const NO_NAME = /* i18n */ { id: 'groceryLine.noName', message: 'It names no item.' }
+const TWO_PRICES = /* i18n */ { id: 'groceryLine.twoPrices', message: 'It has more than one price.' }
+const SPARE_NUMBER = /* i18n */ { id: 'groceryLine.spareNumber', message: 'A number was left in the name. Check the quantity and price.' }
+const unitsDiffer = unit =>
+  (/* i18n */ { id: 'groceryLine.unitsDiffer', message: 'The price is by the {unit}, but the quantity is not.', values: { unit } })
+
+class Unclear extends Error {
+  constructor (problem) {
+    super()
+    this.problem = problem
+  }
+}
 
 function valueOf (read, { digits }) {
   const { value, problem } = read(digits)
-  if (problem) throw new Unclear(say(problem))
+  if (problem) throw new Unclear(problem)
   return value
 }
 
@@ -38,42 +59,74 @@ function amountOf ({ amount, price }, usual, schoolDays) {
 function priceOf ({ number, per, covers }, line, basis, usual) {
   const price = valueOf(readMoney, number)
   const fits = covers?.unit ? covers.unit === line.unit : per === undefined || per === priceUnitOf(line.unit)
-  if (!fits) throw new Unclear(`The price is by the ${per ?? covers.unit}, but the quantity is not.`)
+  if (!fits) throw new Unclear(unitsDiffer(per ?? covers.unit))
   if (covers) return { price: scaleMoney(price, line.quantity, valueOf(readQuantity, covers.number)), priceFor: 'line' }
-  return { price, priceFor: basis ?? assumedBasis(line, price, usual) }
+  return basis ? { price, priceFor: basis } : { price, ...assumedBasis(line, price, usual) }
 }
 
-function understand (text, { memory, schoolDays }) {
-  const phrases = findKnown(text, memory) ? { name: text } : findPhrases(text)
-  if (!HAS_A_WORD.test(phrases.name)) throw new Unclear('It names no item.')
-  if (phrases.extraPrice) throw new Unclear('It has more than one price.')
+function readingOf (phrases, { memory, schoolDays }) {
+  if (!HAS_A_WORD.test(phrases.name)) throw new Unclear(NO_NAME)
+  if (phrases.extraPrice) throw new Unclear(TWO_PRICES)
 
-  const usual = findAlike(phrases.name, memory) ?? { category: 'food' }
+  const usual = usualFor(phrases.name, memory)
   const numbers = assignNumbers(phrases, usual)
   const { basis, ...line } = amountOf(numbers, usual, schoolDays)
   const priced = numbers.price ? priceOf(numbers.price, line, basis, usual) : usual.last && priceLike(usual.last, line)
+  const { doubtful, ...price } = priced ?? {}
   const category = isDaily(line) ? 'baon' : usual.category
-  const item = { name: phrases.name, category, ...line, ...priced, store: usual.last?.store }
-  if (oversizeProblem(item)) throw new Unclear(oversizeProblem(item))
+  const item = { name: phrases.name, category, ...line, ...price, store: usual.last?.store }
 
-  const couldBeEither = numbers.price && numbers.price.basis === undefined && line.quantity !== quantityPerPrice(line.unit)
-  return { item, other: couldBeEither ? { ...item, priceFor: item.priceFor === 'line' ? 'unit' : 'line' } : undefined }
+  const couldBeEither = numbers.price && basis === undefined && line.quantity !== quantityPerPrice(line.unit)
+  const other = couldBeEither ? { ...item, priceFor: item.priceFor === 'line' ? 'unit' : 'line' } : undefined
+  return { item, other, doubtful: couldBeEither && doubtful, problem: phrases.spareNumber ? SPARE_NUMBER : undefined }
+}
+
+function readBaon (typed, context) {
+  const { text, children, daysPaidFor, isByTheDay } = simplifyBaon(typed)
+  const phrases = findPhrases(text)
+  if (isByTheDay && phrases.lone) Object.assign(phrases, { price: phrases.lone, lone: undefined })
+  if (isByTheDay && phrases.price) phrases.price.basis = 'unit'
+  const reading = readingOf(phrases, context)
+  const forAll = item => (item?.price === undefined ? item : { ...item, price: scaleMoney(item.price, children, daysPaidFor) })
+  const isDaySum = reading.item.priceFor === 'unit' && phrases.amount
+  return { ...reading, item: forAll(reading.item), other: forAll(reading.other), doubtful: reading.doubtful && !isDaySum }
+}
+
+function understand (text, context) {
+  if (findKnown(text, context.memory)) return readingOf({ name: text }, context)
+  const usual = usualFor(text, context.memory)
+  if (isDaily(usual)) return readBaon(text, context)
+
+  const { isPack, isSure } = judgeSize(tokenize(text), usual)
+  const reading = readingOf(findPhrases(text, { isPack }), context)
+  if (isSure || reading.other) return reading
+  const { item: weighed } = readingOf(findPhrases(text), context)
+  return costOf(weighed) === costOf(reading.item) ? reading : { ...reading, other: weighed, doubtful: true }
 }
 
 export const plainReading = (name, problem, memory) =>
   ({ item: { name, category: findAlike(name, memory)?.category ?? 'food', quantity: ONE }, problem })
 
-/**
- * Reads a line as `{ item, other?, problem? }`. `other` is the second reading of a price that could be
- * for one unit or for the line. A line that is not understood is a plain item, with the reason in `problem`.
- * `context` is `{ memory, schoolDays }`.
- */
-export function readLine (typed, context) {
-  const text = tidyText(typed)
+/** What cannot be understood is a plain item named `text`, with the reason. */
+function orPlain (text, memory, read) {
   try {
-    return understand(text, context)
+    const reading = read()
+    if (oversizeProblem(reading.item)) throw new Unclear(oversizeProblem(reading.item))
+    return reading.other && oversizeProblem(reading.other) ? { item: reading.item } : reading
   } catch (error) {
     if (!(error instanceof Unclear)) throw error
-    return plainReading(text, error.message, context.memory)
+    return plainReading(text, error.problem, memory)
   }
+}
+
+/** The Reading of a typed line. `context` is `{ memory, schoolDays }`. */
+export function readLine (typed, context) {
+  const text = tidyText(typed)
+  return orPlain(text, context.memory, () => understand(text, context))
+}
+
+/** The Reading of a row of `findTable`, or undefined if its cells do not hold what their headings say. */
+export function readRow ({ line, cells }, context) {
+  const phrases = findCellPhrases(cells)
+  return phrases && orPlain(line, context.memory, () => readingOf(phrases, context))
 }

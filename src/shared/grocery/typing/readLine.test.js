@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
+import { say } from '../../words.js'
 import { nameKey } from '../../text.js'
 import { costOf } from '../pricing.js'
 import { describeLine } from '../wording.js'
+import { packOf } from './packs.js'
 import { readLine } from './readLine.js'
 
 const read = (text, ...remembered) =>
@@ -40,17 +42,26 @@ const SPELLINGS = {
   'baboy: 250 g for ₱80.00': ['250g baboy 80'],
   'bigas: 25 kg for ₱1,250.00': ['bigas 25kg 1,250'],
   'baon: 10 days at ₱50.00 a day': ['baon 50 x 10 days', 'baon 50 x 10', 'baon 10 x 50', 'baon ₱50 x 10', 'baon 50 kada araw 10 araw'],
-  'baon ni Ana: 11 days at ₱50.00 a day': ['baon ni Ana 50', 'baon ni Ana 50/day'],
+  'baon ni Ana: 11 days at ₱50.00 a day': ['baon ni Ana 50', 'baon ni Ana 50/day', 'baon ni Ana 250 per week', 'baon ni Ana 50 araw-araw'],
   'kangkong: 2 tali at ₱15.00 a tali': ['dalawang tali kangkong tig-15', '2 kangkong 15'],
   'sardinas: 3 lata': ['sardinas 3', '3 cans sardinas', 'bili ka ng tatlong lata ng sardinas'],
   'eggs: 1 dosena': ['a dozen eggs'],
   'kamatis: 3': ['3 kamatis'],
-  'Coke: 1 1/2 L for ₱75.00': ['Coke 1.5L 75'],
+  'Coke 1.5L: 1 bote at ₱75.00 a bote': ['Coke 1.5L 75'],
   'toyo 350ml: 2 bote at ₱25.00 a bote': ['2 bote toyo 350ml 25', 'toyo 350ml x2 25'],
   '555 sardines: 1 lata at ₱25.00 a lata': ['555 sardines 25'],
   'kape 3 in 1: 10 sachet at ₱8.00 a sachet': ['10 sachet kape 3 in 1 @8'],
   'diaper size 4: 2 pack at ₱399.00 a pack': ['diaper size 4 2 packs 399'],
   'C2 apple: 2 bote': ['C2 apple 2 bote'],
+  'manok: 2 1/2 kg': ["dalawa't kalahating kilo manok", '2 kilo at kalahati manok', 'dalawat kalahating kilo manok', 'two and a half kilos manok'],
+  'kamatis: ₱25.00 worth': ['bente singko pesos na kamatis', 'kamatis sa halagang 25'],
+  'baboy: ₱200.00 worth': ['dalawang daang piso na baboy'],
+  'itlog: 12 piraso at ₱8.00 each': ['labindalawang itlog tig-otso', 'labing-dalawang itlog 8 isa'],
+  'tilapia: 1/2 kg for ₱75.00': ['tilapia 75 1/2 kilo', 'P75 ½ kg tilapia'],
+  'baon: 10 days at ₱100.00 a day': ['baon 2 anak 50 x 10 days', 'baon 2 x 50 x 10', 'baon 50 x 2 x 10 days', 'baon 100 x 2 weeks'],
+  'baon ni Ana at Jun: 10 days at ₱100.00 a day': ['baon ni Ana at Jun 50 each x 10'],
+  'baon ni Jun: 11 days for ₱500.00': ['baon ni Jun = 500', 'baon ni Jun 500 per cutoff'],
+  'gatang bigas: 3 at ₱20.00 each': ['3 gatang bigas 20'],
   'gasul: 1 tangke at ₱1,000.00 a tangke': ['gasul ₱1k', 'gasul 1,000']
 }
 
@@ -78,7 +89,7 @@ test('a line that is not understood is kept whole, with the reason and no price'
   for (const [line, reason] of Object.entries(reasons)) {
     const { item, problem } = read(line)
     assert.deepEqual([item.name, item.quantity, item.price], [line, 1000, undefined])
-    assert.match(problem, reason)
+    assert.match(say(problem), reason)
   }
 })
 
@@ -87,6 +98,23 @@ test('a bare price offers its other reading, and one that says what it is for do
   assert.deepEqual([costOf(item), costOf(other)], [16_000, 8000])
   assert.equal(read('1/2 kilo baboy @320').other, undefined)
   assert.equal(read('1 kg baboy 320').other, undefined)
+})
+
+test('a line with two likely readings is marked, and so is a number that nothing explains', () => {
+  for (const line of ['danggit 250g @800', '3 toyo 30', 'diaper 30pcs 280']) assert.equal(read(line).doubtful, true, line)
+  assert.deepEqual([read('danggit 250g @800').item, read('danggit 250g @800').other].map(costOf), [80_000, 20_000])
+  for (const line of ['2 kg bigas 52', '5 kilo dinorado 290', '2 toyo 18.75']) assert.ok(!read(line).doubtful, line)
+  assert.match(say(read('100 pandesal').problem), /number was left in the name/)
+})
+
+test('the telling word of a name files it', () => {
+  const names = ['Sabon panlaba', 'Saba sardines', 'sabon kalamansi', 'manok pang baon']
+  assert.deepEqual(names.map(name => read(name).item.category), ['household', 'pantry', 'personal_care', 'food'])
+})
+
+test('a pack gives its size by the kilo or litre', () => {
+  assert.deepEqual(['555 sardines 155g', 'Coke (1.5L)', 'bigas'].map(packOf),
+    [{ product: '555 sardines', amount: 155, unit: 'kg' }, { product: 'Coke', amount: 1500, unit: 'L' }, undefined])
 })
 
 test('the catalog sets category and unit in either language, and never a price', () => {

@@ -1,27 +1,35 @@
 // Reads a list pasted from a chat or a note. No line is lost: each is an item, or is named as a heading.
 import { findProblems } from '../../records/fields.js'
 import { nameKey } from '../../text.js'
+import { say } from '../../words.js'
 import { findAlike, findKnown } from '../catalog.js'
 import { CATEGORIES, CATEGORY_LABELS } from '../categories.js'
 import { LONGEST_NAME, groceryLineSchema } from '../records.js'
 import { isTitleOrTotal, readWrittenItem } from '../sharedList.js'
 import { isDaily } from '../units.js'
 import { pastedLines, withoutLayout } from './pastedLines.js'
-import { plainReading, readLine } from './readLine.js'
+import { findTable } from './pastedTable.js'
+import { plainReading, readLine, readRow } from './readLine.js'
 
 const MOST_ITEMS = 500
 const LONGEST_PASTE = 50_000
 
-const SEPARATOR = /(;\s*|,(?!\d)\s*|\s(?:at|and|saka|tsaka|&)\s(?![\d₱]+(?:\.\d+)?$))/i
+const TOO_LONG = /* i18n */ { id: 'groceryLine.tooLong', message: 'It is too long for one item.' }
+const TOO_MUCH_TEXT = /* i18n */ { id: 'groceryLine.tooMuchText', message: 'That is too much text for one list. Paste it in parts.' }
+const TOO_MANY = /* i18n */ {
+  id: 'groceryLine.tooMany', message: 'A paste can hold up to {most} items. Paste it in parts.', values: { most: MOST_ITEMS }
+}
+const CELLS_UNCLEAR = /* i18n */ { id: 'groceryLine.cellsUnclear', message: 'Its cells do not fit their headings. Check the quantity and price.' }
+
+// Not inside brackets, before a lone price ("at 52"), or in "2 at kalahati".
+const SEPARATOR = /((?:;\s*|,(?!\d)\s*|\s(?:at|and|saka|tsaka|&)\s(?![\d₱]+(?:\.\d+)?$)(?!(?<=(?:\d|isa|dalawa|tatlo|apat|lima|one|two|kilo|kg) \w+ )(?:kalahati|(?:a )?half|1\/2|½)))(?![^()]{0,80}\)))/i
 // Whole words where it can. Half a name's length, since an emoji takes two places.
 const NAME_SIZED_PARTS = new RegExp(`\\S.{0,${LONGEST_NAME / 2 - 1}}(?= |$)|\\S{1,${LONGEST_NAME / 2}}`, 'gu')
 const LONGEST_WRITTEN_LINE = 300
 const LONGEST_RUN_OF_ITEMS = 3000
 
-const CATEGORY_BY_LABEL = new Map(CATEGORIES.map(category => [nameKey(CATEGORY_LABELS[category]), category]))
 const FOOD_AISLES = ['pagkain', 'ulam', 'gulay', 'prutas', 'karne', 'isda', 'delata', 'inumin', 'rekado', 'vegetables', 'fruits', 'meat', 'drinks']
 const HEADINGS = new Map([
-  ...CATEGORY_BY_LABEL,
   ...FOOD_AISLES.map(aisle => [aisle, 'food']),
   ['gamitsabahay', 'household'], ['toiletries', 'personal_care'], ['baby', 'baby_kids']
 ])
@@ -30,10 +38,14 @@ const COLUMN_TITLES = /^(?:items?|name)(?:[ ,;|]+(?:qty|quantity|unit|price|pres
 // These add up or cap the other lines, and as items would count the list twice.
 const SUM = /^(?:sub[ -]?total|grand total|kabuuan|lahat|budget)[ :=-]*(?:₱|php|p)? ?[\d,.]+$/i
 
+/** By its name in the language in use, or by its code, which is its name in English. */
+const categoryCalled = words => CATEGORIES.find(category =>
+  [say(CATEGORY_LABELS[category]), category.replace('_', ' '), category.replace('_', ' and ')].map(nameKey).includes(nameKey(words)))
+
 /** The category that a heading names. Without a colon, "baon" is an item, and so is any word typed alone. */
 function categoryNamedBy (line, isPaste, memory) {
-  if (line.endsWith(':')) return HEADINGS.get(nameKey(line.slice(0, -1)))
-  return isPaste && !findKnown(line, memory) ? CATEGORY_BY_LABEL.get(nameKey(line)) : undefined
+  if (line.endsWith(':')) return categoryCalled(line.slice(0, -1)) ?? HEADINGS.get(nameKey(line.slice(0, -1)))
+  return isPaste && !findKnown(line, memory) ? categoryCalled(line) : undefined
 }
 
 /** "bigas, itlog at mantika" is three items; "gatas, yung maliit" and "bigas, 2 kg" are one. */
@@ -54,11 +66,12 @@ function splitItems (line, context) {
 
 function readPiece (piece, context) {
   if (piece.length <= LONGEST_NAME) return [readLine(piece, context)]
-  return piece.match(NAME_SIZED_PARTS).map(part => plainReading(part.trim(), 'It is too long for one item.', context.memory))
+  return piece.match(NAME_SIZED_PARTS).map(part => plainReading(part.trim(), TOO_LONG, context.memory))
 }
 
 /** A heading files what follows it, but an amount by the day is baon wherever it stands. */
 const filed = (item, category) => (item && category && !isDaily(item) ? { ...item, category } : item)
+const filedReading = (reading, category) => ({ ...reading, item: filed(reading.item, category), other: filed(reading.other, category) })
 
 function readItems (line, category, context) {
   const written = line.length <= LONGEST_WRITTEN_LINE ? readWrittenItem(line) : undefined
@@ -66,27 +79,48 @@ function readItems (line, category, context) {
   if (item && !findProblems(groceryLineSchema, item)) return [{ item }]
   return splitItems(withoutLayout(line), context)
     .flatMap(piece => readPiece(piece, context))
-    .map(({ item, other, problem }) => ({ item: filed(item, category), other: filed(other, category), problem }))
+    .map(reading => filedReading(reading, category))
 }
 
-/** `{ readings, headings }`, a reading being what `readLine` gives; or `{ problem }` for a paste past the limits. */
+/** A row whose cells are not what their headings say is read as a typed line, and marked. */
+function readTableRow (row, category, context) {
+  const reading = !row.hasSpareCells && row.line.length <= LONGEST_NAME && readRow(row, context)
+  if (reading) return [filedReading(reading, categoryCalled(row.cells.category ?? '') ?? category)]
+  const isNameAlone = row.line === row.cells.name
+  return readItems(row.line, category, context).map(loose =>
+    (isNameAlone ? loose : { ...loose, problem: loose.problem ?? CELLS_UNCLEAR }))
+}
+
+/** Each filled line as `{ line }`, or as a row of `findTable`. What stands above a table's header is its title. */
+function rowsOf (text) {
+  const table = findTable(text)
+  if (!table) return pastedLines(text).map(line => ({ line }))
+  return [...pastedLines(table.above).map(line => ({ line, isHeading: true })), ...table.rows]
+}
+
+/** "Palengke:" heads what follows, and "bigas:" is an item with a stray colon. */
+const isOtherHeading = (line, memory) => isTitleOrTotal(line) || COLUMN_TITLES.test(line) || SUM.test(line) ||
+  (line.endsWith(':') && !/\d/.test(line) && !findKnown(line.slice(0, -1), memory))
+
+/** `{ readings, headings }`, each reading a Reading; or `{ problem }` for a paste past the limits. */
 export function readList (text, context) {
-  if (text.length > LONGEST_PASTE) return { problem: 'That is too much text for one list. Paste it in parts.' }
+  if (text.length > LONGEST_PASTE) return { problem: TOO_MUCH_TEXT }
 
   const readings = []
   const headings = []
   let category
-  const lines = pastedLines(text)
-  const isPaste = lines.length > 1
-  for (const line of lines) {
+  const rows = rowsOf(text)
+  const isPaste = rows.length > 1
+  for (const row of rows) {
+    const { line } = row
     const heading = categoryNamedBy(line, isPaste, context.memory)
     if (heading || line.endsWith(':')) category = heading
-    if (heading || (isPaste && (isTitleOrTotal(line) || COLUMN_TITLES.test(line) || SUM.test(line)))) {
+    if (heading || row.isHeading || (isPaste && isOtherHeading(line, context.memory))) {
       headings.push(line)
       continue
     }
-    readings.push(...readItems(line, category, context))
-    if (readings.length > MOST_ITEMS) return { problem: `A paste can hold up to ${MOST_ITEMS} items. Paste it in parts.` }
+    readings.push(...(row.cells ? readTableRow(row, category, context) : readItems(line, category, context)))
+    if (readings.length > MOST_ITEMS) return { problem: TOO_MANY }
   }
   return { readings, headings }
 }

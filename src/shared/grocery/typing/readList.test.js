@@ -1,6 +1,9 @@
 import assert from 'node:assert/strict'
+import { readFileSync } from 'node:fs'
 import { test } from 'node:test'
 import fc from 'fast-check'
+import { say } from '../../words.js'
+import { sumBy } from '../../money.js'
 import { periodOf } from '../../periods.js'
 import { findProblems } from '../../records/fields.js'
 import { CATEGORIES } from '../categories.js'
@@ -39,6 +42,27 @@ test('numbering with no mark or no space is no quantity, and amounts that happen
   assert.deepEqual(quantitiesIn('1 1/2 baboy\n2 toyo\n3 itlog\n4 tokwa'), [1.5, 2, 3, 4])
 })
 
+test('every worked line has its one right reading', () => {
+  const cases = JSON.parse(readFileSync(new URL('../../../../test/cases/grocery-lines.json', import.meta.url)))
+  for (const { text, items, total, name, quantity, notUnit } of cases) {
+    const read = itemsIn(text)
+    assert.deepEqual([read.length, sumBy(read, costOf)], [items, total], text)
+    if (name) assert.equal(read.at(-1).name, name)
+    if (quantity) assert.equal(read.at(-1).quantity, quantity * 1000, text)
+    if (notUnit) assert.notEqual(read.at(-1).unit, notUnit, text)
+  }
+})
+
+test('a table is read by its headings, whatever its order, separator, title or sums', () => {
+  const clean = itemsIn('Item,Qty,Unit,Price\nBigas,5,kg,52.50\n"Sabon, puti",2,pcs,25.75')
+  assert.deepEqual(clean.map(item => [item.name, costOf(item)]), [['Bigas', 26_250], ['Sabon, puti', 5150]])
+  const tables = [
+    'Grocery ng Enero;;;\r\n\r\nPRESYO (₱);Dami;Unit;Bilihin\r\n52,50;5;kg;Bigas\r\n;;;\r\n25,75;2;pcs;Sabon, puti\r\n314;;;Kabuuan',
+    'No.\tItem\tQty\tUnit price\tTotal\n1\tBigas\t5 kg\t₱52.50\t262.50\n2\tSabon, puti\t2 pcs\t₱25.75\t51.50\nTotal\t\t\t\t314'
+  ]
+  for (const table of tables) assert.deepEqual(itemsIn(table), clean, table)
+})
+
 test('a word typed alone is an item, even one that could be a heading or a sum', () => {
   assert.deepEqual(['Food', 'total 300', 'budget 500'].flatMap(namesIn), ['Food', 'total 300', 'budget'])
 })
@@ -50,9 +74,9 @@ test('a comma or "and" splits items, but not an item from its amount or its rema
 
 test('a category heading files what follows, and every other line is an item', () => {
   const { readings, headings } = readList('Baon:\nitlog\nSa palengke:\nsibuyas\nwag kalimutan ang sukli\n???\nTotal: 500', CONTEXT)
-  assert.deepEqual(headings, ['Baon:', 'Total: 500'])
+  assert.deepEqual(headings, ['Baon:', 'Sa palengke:', 'Total: 500'])
   assert.deepEqual(readings.map(({ item }) => `${item.name} ${item.category}`),
-    ['itlog baon', 'Sa palengke food', 'sibuyas food', 'wag kalimutan ang sukli food', '??? food'])
+    ['itlog baon', 'sibuyas food', 'wag kalimutan ang sukli food', '??? food'])
 })
 
 test('an aisle is a heading with a colon, and an item without one', () => {
@@ -70,8 +94,8 @@ test('a line too long for one name loses no word', () => {
 })
 
 test('a paste past the limits is refused with the reason', () => {
-  assert.match(readList('bigas\n'.repeat(501), CONTEXT).problem, /up to 500 items/)
-  assert.match(readList('x'.repeat(50_001), CONTEXT).problem, /too much text/)
+  assert.match(say(readList('bigas\n'.repeat(501), CONTEXT).problem), /up to 500 items/)
+  assert.match(say(readList('x'.repeat(50_001), CONTEXT).problem), /too much text/)
 })
 
 test('any line gives at least one item that can be saved', () => {

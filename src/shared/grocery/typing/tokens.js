@@ -1,59 +1,40 @@
 // Cuts a typed line into tokens, each with a one-letter kind, so that phrases can be found by their shape.
 //   N number   M money   U unit   X times   A at   R per   E each   F for   T total   L linker   W any other word
 import { UNITS, UNIT_NAMES } from '../units.js'
+import { NUMBER_MEANINGS, meaningsOf, spokenTogether } from './numberWords.js'
 
-const NUMBER_WORDS = {
-  '1/2': 'kalahati kalahating half',
-  '1/4': 'quarter',
-  1: 'isa isang one',
-  2: 'dalawa dalawang two',
-  3: 'tatlo tatlong three',
-  4: 'apat four',
-  5: 'lima limang five',
-  6: 'anim six',
-  7: 'pito pitong seven',
-  8: 'walo walong eight',
-  9: 'siyam nine',
-  10: 'sampu sampung ten',
-  12: 'dose twelve'
-}
-// Prices are said in Spanish numbers.
-const PESO_WORDS = { 5: 'singko', 10: 'dyes diyes', 15: 'kinse', 20: 'bente beinte', 30: 'trenta', 40: 'kwarenta', 50: 'singkwenta' }
 const KIND_WORDS = {
   P: '₱ p php',
   S: 'pesos peso piso pisong worth',
   X: 'x × *',
   A: '@ at tig tag',
   R: '/ per kada bawat a ang',
-  E: 'each ea',
-  F: 'for',
+  E: 'each ea apiece',
+  F: 'for halagang halaga',
   T: '= total lahat',
   L: 'ng na of'
 }
 
-const meaningsOf = (table, meaningOf) =>
-  Object.entries(table).flatMap(([key, words]) => words.split(' ').map(word => [word, meaningOf(key)]))
-
 const MEANINGS = new Map([
   ...meaningsOf(KIND_WORDS, kind => ({ kind })),
-  ...meaningsOf(NUMBER_WORDS, digits => ({ kind: 'N', digits, spoken: true })),
-  ...meaningsOf(PESO_WORDS, digits => ({ kind: 'M', digits })),
+  ...NUMBER_MEANINGS,
   ...UNIT_NAMES.flatMap(unit => [unit.toLowerCase(), ...UNITS[unit].spellings].map(word => [word, { kind: 'U', unit }]))
 ])
 
-const PART_OF_A_NAME = /\d[ -]?in[ -]?1\b|7[ -]?up\b|(?:#|size |stage |no\. ?)\d+|[\d.]+ ?(?:%|\+|oz\b|ply\b|mg\b)|\d+-\d+(?![\d/])/
-const ONE_AND_A_HALF = /isa['’]?t kalahati(?:ng)?/
-const FRACTION = /(?:\d+(?: and | at |[ -]))?(?:1 ?\/ ?[2348]|2\/3|3\/4)(?!\d)|(?:\d+ ?)?[¼-¾⅓⅔⅛]/
+const PART_OF_A_NAME = /\d[ -]?in[ -]?1\b|7[ -]?up\b|(?:#|size |stage |no\. ?)\d+|[\d.]+ ?(?:%|\+|oz\b|ply\b|mg\b|watts?\b)|\d+-(?:ounce|oz|inch|pack)\w*(?: (?:can|bottle|pack)\b)?|\d+ ?pcs\.? ?(?:\/|per) ?(?:pack|box|bag|tray)\b|\d+-\d+(?![\d/])/
+const AND_A_HALF = /(?:['’]t|\bat|\band an?|\band) (?:kalahati(?:ng)?|half)\b/
+// In "tulingan 45 1/2 kilo" and "P5 1/2 kilo" the first number is a price.
+const FRACTION = /(?:^\d+[ -]?(?=[¼-¾⅓⅔⅛])|^\d+[ -]|\d+(?: and | at |-)|\d+(?=[¼-¾⅓⅔⅛])|(?<![₱@\d.,]|\bp|php ?)\d )?(?:(?:1 ?\/ ?[2348]|2\/3|3\/4)(?!\d)|[¼-¾⅓⅔⅛])/
 const NUMBER = /(?:\d+(?:[.,]\d+)*|\B\.\d+)/
-const SIGN_OR_WORD = /[₱@=/×*]|[^\s\d₱@=/×*¼-¾,;:|()[\]~–—.-]+/
-const TOKEN = new RegExp([PART_OF_A_NAME, ONE_AND_A_HALF, FRACTION, NUMBER, SIGN_OR_WORD].map(({ source }) => `(${source})`).join('|'), 'gi')
+const SIGN_OR_WORD = /[₱@=/×*]|labing?-[a-z]+|(?:(?!['’]t )[^\s\d₱@=/×*¼-¾,;:|()[\]~–—.-])+/
+const TOKEN = new RegExp([PART_OF_A_NAME, AND_A_HALF, FRACTION, NUMBER, SIGN_OR_WORD].map(({ source }) => `(${source})`).join('|'), 'gi')
 
 function tokenOf (match) {
-  const [text, , oneAndAHalf, fraction, number] = match
+  const [text, , andAHalf, fraction, number] = match
   const place = { text: text.toLowerCase(), from: match.index, to: match.index + text.length }
-  if (oneAndAHalf) return { ...place, kind: 'N', digits: '1.5' }
+  if (andAHalf) return { ...place, kind: 'W', addsHalf: true }
   if (fraction || number) return { ...place, kind: 'N', digits: text }
-  return { ...place, kind: 'W', ...MEANINGS.get(place.text) }
+  return { ...place, kind: 'W', ...MEANINGS.get(place.text.replace('-', '')) }
 }
 
 export const touch = (left, right) => left !== undefined && right !== undefined && left.to === right.from
@@ -67,11 +48,22 @@ function isInsideName (token, before, after) {
 const joined = (first, last, fields) => ({ ...first, ...fields, to: last.to })
 
 /** The one token that two neighbours make, if they do: "₱" and "20", "20" and "pesos", "₱1" and "k". */
-function asMoney (left, right) {
+function asOne (left, right) {
+  const spoken = spokenTogether(left, right)
+  if (spoken) return joined(left, right, spoken)
   if (left.kind === 'P' && right.kind === 'N') return joined(left, right, { kind: 'M', digits: right.digits })
   if (left.kind === 'M' && right.text === 'k' && touch(left, right)) return joined(left, right, { digits: `${left.digits}k` })
   const endsInSign = right.kind === 'S' || (right.kind === 'P' && (right.text === 'php' || touch(left, right)) && !right.leadsNumber)
   if ('NM'.includes(left.kind) && endsInSign) return joined(left, right, { kind: 'M', worth: right.text === 'worth' })
+}
+
+/** "dalawa't kalahating kilo" and "2 kilo at kalahati" are both 2.5. Returns whether there was a number to add to. */
+function addHalf (tokens, half) {
+  const number = tokens.at(tokens.at(-1)?.kind === 'U' ? -2 : -1)
+  if (number?.kind !== 'N' || !/^\d+$/.test(number.digits)) return false
+  number.digits += '.5'
+  tokens.at(-1).to = half.to
+  return true
 }
 
 export function tokenize (line) {
@@ -84,8 +76,9 @@ export function tokenize (line) {
     if (token.text === 'a' && !previous && all[index + 1]?.kind === 'U') Object.assign(token, { kind: 'N', digits: '1' })
     // "8 isa" is ₱8 each.
     if (token.text === 'isa' && previous && 'NMR'.includes(previous.kind)) token.kind = 'E'
-    const money = previous && asMoney(previous, token)
-    if (money) tokens[tokens.length - 1] = money
+    if (token.addsHalf && addHalf(tokens, token)) return
+    const both = previous && asOne(previous, token)
+    if (both) tokens[tokens.length - 1] = both
     else tokens.push(token)
   })
   return tokens
