@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict'
+import { readFileSync } from 'node:fs'
 import { test } from 'node:test'
 import fc from 'fast-check'
 import { findContactDetails, removeSpans } from './contactDetails.js'
@@ -9,6 +10,7 @@ const BLOCKED = {
     'text me 09170000123', '0917-000-0123 po', '+63 917 000 0123', '639170000123', 'tawag sa 9170000123', '917 000 0123',
     '0895 000 0123', '0817 000 0123', '+63 (0) 917 000 0123', '0063 917 000 0123', 'wa.me/639170000123', '0917 500 1000',
     'call09170000123lang', 'ko09170000123', 'ref 09170000123', '₱500 09170000123', 'viber 9170000123 o 500',
+    'GCash account no. 9170000123', 'Maya acct # 917 000 0123', 'account no. 639170000123', 'cp ko 920 500 1000', '+63 920 500 1000',
     'Need a loan? 917 000 0123', 'pa-order 9170000123', 'text 920 900 5000'
   ],
   'any separator': [
@@ -23,6 +25,7 @@ const BLOCKED = {
   ],
   'landlines and numbers abroad': [
     '(02) 8000 0123', '(032) 000-0123', '02-8000-0123', '+63 2 8000 0123', 'tawag sa 8000-0123', 'tawag po kayo 8000-0123', '1-800-10-000-0123',
+    'landline nila 8123 4567', 'numero ng opisina 723-4567', 'ito sila 8123-4567',
     '+971 50 000 0123', '+1 (415) 555-0123', '415-555-0123', '+85260000123', '00966 50 000 0123', '+65 6000 0123'
   ],
   'e-mail addresses': [
@@ -63,12 +66,15 @@ const ALLOWED = {
     'utang ko ₱15,000.00', 'naging 9,171,234.00 na', '91,712,345.00', 'hulog ko 1500 2000 2500', 'mga 5000-10000 lang', '8000-9000 kada buwan',
     '950 950 1000', '900, 1000, 500', '500 o 950 1000 200', '5000 + 1500 + 2000', '+1500 2000 2500', '2 kilo @ 52.50', '950.50 12345', 'P917 P123 P4567',
     'tawag sa 8000-9000', '6390 1500 2000', '9500 9500 50', 'hulog 925 925 1850', '9999 1250 75',
-    '985, 1241, 763', '923+1245+678', '9251\n3176\n81', '952 tapos 1234 tapos 567', 'tubo +15% 2026-2027'
+    '985, 1241, 763', '923+1245+678', '9251\n3176\n81', '952 tapos 1234 tapos 567', 'tubo +15% 2026-2027',
+    '925 × 12 = 11100', '9850 - 1275 = 8575', '(975 + 125) x 3 = 3300', '9125/25 = 365 + 12', 'dagdag +1250, +3175, +425'
   ],
-  dates: ['due sa 2027-01-15', '09/15/2026 ang due', '09/15/2026 500', '09-15-26 15000', '2025-2026 pa ito', '09/15 - 10/15 500', '03/20/2026 09:30', '9/15/2026 750', 'tumawag sa 2025-2026'],
+  dates: ['due sa 2027-01-15', '09/15/2026 ang due', '09/15/2026 500', '09-15-26 15000', '2025-2026 pa ito', '09/15 - 10/15 500', '03/20/2026 09:30', '9/15/2026 750', 'tumawag sa 2025-2026',
+    '9-10 9-25 10-10', '03-25, 04-10, 04-25'],
   references: [
     'SEC no. CS201825672', 'reg. 2021090025243-01', 'ref no. 1009 876 543210', 'ref no. 9012345678', '9012 345 678901', 'TIN 123-456-789-000', 'RA 11765 at MC 18',
-    'Loan no. 9012345678', 'ticket #9012345678', 'ang ref ko po ay 9012345678', 'confirmation code 9012345678', 'policy no. 0212345678'
+    'Loan no. 9012345678', 'ticket #9012345678', 'ang ref ko po ay 9012345678', 'confirmation code 9012345678', 'policy no. 0212345678',
+    'acct # 9012345678', 'account number ko sa loan ay 0321234567', 'account number 8123 4567'
   ],
   'ordinary talk': [
     '5-6 ang inutangan ko, 15/30 ang sweldo', 'tumawag sa 1553 o 911', 'bayad at interes, dot com daw sila', 'file at privacy.gov.ph',
@@ -79,6 +85,7 @@ const ALLOWED = {
     'Salamat @Maya. PH law ba ito?', 'My email address at Gmail was leaked', 'They contact me daily at outlook', 'noong Jan5 sa Gmail ko',
     'Ana at Mark.co-maker ko sila', 'I can’t.Me/my husband lost our jobs'
   ],
+  'phones and masked numbers': ['Oppo A15 at Gmail lang gamit ko', 'galing sa 0917-***-0123', '+63917xxx0123'],
   'sites that are nobody’s profile': [
     'I complained at sec.gov.ph', 'look at cashalo.com', 'I borrowed at cashalo.com', 'nag-apply at cashalo.com', 'contact support at cashalo.com',
     'reklamo kay Juan at sec.gov.ph', 'https://imessage.sec.gov.ph/report', 'nasa facebook.com sila', 'facebook.com/help/1234', 'facebook.com/tiktok.com',
@@ -93,6 +100,14 @@ for (const [kind, texts] of Object.entries(BLOCKED)) {
 for (const [kind, texts] of Object.entries(ALLOWED)) {
   test(`lets ${kind} pass`, () => assert.deepEqual(texts.filter(text => Object.values(findContactDetails(text)).flat().length > 0), []))
 }
+
+test('the worked texts are blocked or let pass', () => {
+  for (const file of ['contact-details.json', 'forum-text.json']) {
+    const { blocked, allowed } = JSON.parse(readFileSync(new URL(`../../../test/cases/${file}`, import.meta.url)))
+    const isBlocked = text => findContactDetails(text).sure.length > 0
+    assert.deepEqual([blocked.filter(text => !isBlocked(text)), allowed.filter(isBlocked)], [[], []])
+  }
+})
 
 test('what could be an address or ordinary words is pointed at, and not blocked', () => {
   for (const [text, doubtful] of Object.entries(DOUBTFUL)) {

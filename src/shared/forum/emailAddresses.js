@@ -28,6 +28,7 @@ const PROVIDER_ALONE = atStart(`${PROVIDER}\\b`)
 const MAILBOX = /[a-z0-9][\w.+-]{0,63}$/
 const NOT_A_WORD = /[a-z][\d_]|[a-z]\.[a-z]/
 const AMOUNT_DATE_OR_LOAN = /^(?:p|php|jan|feb|mar|apr|aug|sept?|oct|nov|dec|loan|ola|soa)\d+(?:\.\d+|k)?$/
+const PHONE_MODEL = /^(?:iphone|ipad|ios|android|samsung|galaxy|oppo|vivo|realme|redmi|note|poco|infinix|tecno|huawei|nova|reno|windows|[a-z])\d{1,3}[a-z]{0,6}$/
 const SITE_OR_PRONOUN = /\.(?:com|ph|org|net)$|^(?:ako|ko|kami|sila|siya|me|us|him|her|them)$/
 const MENTIONS_MAIL = /\b(?:e-?mail|(?:contact|reach|message|kontakin)(?: mo| nyo| niyo)? (?:me|ako))(?: (?:ko|mo|me|is|ay|sa|at|po|add|address)){0,3}\W{1,3}$/
 // "Si Juan at ..." and "I spoke to Mark at ..." speak of a person, not of a mailbox.
@@ -52,7 +53,8 @@ function shapesAfterOddWord ({ word, mailbox, before }) {
 /** The bare word "at" is also English, and Filipino for "and", so the words around it must prove an address. */
 function shapesAfterWord ({ word, mailbox, before, tail }) {
   const couldBeMailbox = !SITE_OR_PRONOUN.test(mailbox)
-  if (couldBeMailbox && NOT_A_WORD.test(mailbox) && !AMOUNT_DATE_OR_LOAN.test(mailbox)) return shapesAfterOddWord({ word, mailbox, before })
+  const isOrdinary = AMOUNT_DATE_OR_LOAN.test(mailbox) || PHONE_MODEL.test(mailbox)
+  if (couldBeMailbox && NOT_A_WORD.test(mailbox) && !isOrdinary) return shapesAfterOddWord({ word, mailbox, before })
   if (word === 'sa') return { sure: [] }
 
   const spelt = [SPELT_DOMAIN, PROVIDER_DOMAIN]

@@ -1,6 +1,7 @@
 import { findDigitRuns } from './digitRuns.js'
 
 const FEWEST_DIGITS = 7
+const FEWEST_DIGITS_ABROAD = 10
 const MOST_DIGITS = 15
 
 const MOBILE = '(?:9\\d\\d|81[37]|89[5-8])\\d{7}'
@@ -16,20 +17,31 @@ const DIALLED_IN_FULL = exactly(`(?:0|(?:00)?63)${LANDLINE}|00${COUNTRY}\\d{8,10
 const either = words => `(?:${words.replace(/ /g, '|')})`
 const after = (label, fillers) => new RegExp(`\\b(?:${label})\\W{0,3}(?:${either(fillers)}\\W{1,3}){0,4}$`)
 
-const REFERENCES = either('ref refno reference rrn reg transaction txn trace tracking confirmation invoice receipt resibo tin sss')
+const REFERENCES = either('ref refno reference rrn reg transaction txn trace tracking confirmation invoice receipt resibo tin sss philhealth')
 // "Loan no." names a reference, but "Need a loan?" comes before a phone number.
-const NUMBERED = `${either('loan order case ticket contract policy trans')} ?(?:no|num|number|id|#)`
-const CALL_WORDS = either('tel telepono telephone phone landline hotline call tawag tumawag tawagan text txt viber contact kontak')
+const NUMBERED_THINGS = either('loan order case ticket contract policy trans account acct acc card customer client member mid soa billing')
+const NUMBERED = `${NUMBERED_THINGS}\\.? ?(?:no|num|number|id|#)`
+const CALL_WORDS = either('tel telepono telephone phone cellphone cell cp mobile landline hotline number numero call tawag tumawag tumatawag ' +
+  'tawagan text txt viber contact kontak gcash maya paymaya')
+const WHOSE = 'ko ako mo nyo niyo nya niya nila namin ng ni sa po ay is of my the their'
 
 const AFTER_PLUS = /(?<!\d ?)\+[ (]?$/
-const AFTER_REFERENCE_LABEL = after(`${REFERENCES}|${NUMBERED}`, 'no num number id code ko po ay is')
-const AFTER_CALL_WORD = after(CALL_WORDS, 'no number me us at sa ko ako mo nyo niyo ka kayo kami namin po dito lang')
+const AFTER_REFERENCE_LABEL = after(`${REFERENCES}|${NUMBERED}`, `${WHOSE} no num number id code bayad payment loan utang hulog bank card`)
+// A wallet's account number is a mobile number.
+const AFTER_WALLET = /\b(?:g-?cash|(?:pay)?maya)\b(?:\W{1,3}[a-z]{1,9}){0,4}\W{0,3}$/
+const AFTER_CALL_WORD = after(CALL_WORDS, `${WHOSE} no me us at ka kayo kami dito lang collector kolektor agent office opisina bahay lender`)
 const THREE_THREE_FOUR = /^\d{3}\D+\d{3}\D+\d{4}$/
 const NORTH_AMERICAN = /^(?:1[-. ]\(?)?[2-9]\d\d(?:\) ?|[-.])\d{3}[-. ]\d{4}$/
 const TOLL_FREE = /^1[-. ]?800(?:-\d+){2,3}$/
 const LOCAL_LANDLINE = /^(?!20\d\d\D20\d\d)[2-8] ?\d{2,3}[- ]?\d{4}$/
 const LISTED_AMOUNTS = /^[1-9]\d{0,5}[059](?:[ ,]+[1-9]\d{0,5}[05])+$/
 const SUM_OR_LIST = /^[1-9]\d{1,6}(?:(?:, | ?[+=] ?| *\n\s*| tapos | then )[1-9]\d{1,6})+$/
+// Manila's eight digits with no area code. As a range of amounts, its second half would be the larger.
+const MANILA_LANDLINE = /^([3578]\d{3})-(\d{4})$/
+const TERM = '[1-9]\\d{0,6}'
+const ARITHMETIC = new RegExp(`^(?=[^]*[+=])${TERM}(?:[\\s,()]{0,4}[-+=x×*/÷][\\s(]{0,4}${TERM}|,? ${TERM}(?=.{0,2}[+=]))+$`)
+const MONTH_AND_DAY = '(?:0?[1-9]|1[0-2])[-.](?:0?[1-9]|[12]\\d|3[01])'
+const LISTED_DATES = new RegExp(`^${MONTH_AND_DAY}(?:[\\s,;&/–-]{1,4}${MONTH_AND_DAY})+(?:[\\s,;:]{1,3}${TERM})?$`)
 const ROUND_AMOUNTS = /^[1-9]\d{0,5}0(?:\D+(?:[1-9]\d{0,5}0|\d))+$/
 
 /** A mobile number without its leading zero is ten digits, as a few amounts in a row can be. */
@@ -43,24 +55,30 @@ function isBareMobile ({ digits, written, before, isWholeRun }) {
 function isOtherPhone ({ digits, written, before, isWholeRun }) {
   if (ROUND_AMOUNTS.test(written)) return false
   if (DIALLED_IN_FULL.test(digits)) return true
-  return isWholeRun && (NORTH_AMERICAN.test(written) || TOLL_FREE.test(written) || (LOCAL_LANDLINE.test(written) && AFTER_CALL_WORD.test(before)))
+  if (!isWholeRun) return false
+  const [, firstHalf, secondHalf] = MANILA_LANDLINE.exec(written) ?? []
+  const isLandline = LOCAL_LANDLINE.test(written) && (AFTER_CALL_WORD.test(before) || secondHalf < firstHalf)
+  return isLandline || NORTH_AMERICAN.test(written) || TOLL_FREE.test(written)
 }
 
 /** A full mobile number is always one. Shapes that other figures share are judged by how they are written and what precedes them. */
 function isPhoneNumber (candidate) {
-  const { digits, written, before } = candidate
-  const isInternational = digits.length >= 8 && digits[0] !== '0' && AFTER_PLUS.test(before)
-  if (FULL_MOBILE.test(digits) || isInternational) return !ROUND_AMOUNTS.test(written)
-  return (isBareMobile(candidate) || isOtherPhone(candidate)) && !AFTER_REFERENCE_LABEL.test(before)
+  const { digits, written, before, isSumOrDates } = candidate
+  if (FULL_MOBILE.test(digits)) return !ROUND_AMOUNTS.test(written) || THREE_THREE_FOUR.test(written.replace(/^63\D*/, ''))
+  if (isSumOrDates) return false
+  const isInternational = digits.length >= FEWEST_DIGITS_ABROAD && digits[0] !== '0' && AFTER_PLUS.test(before)
+  if (isInternational) return !ROUND_AMOUNTS.test(written) && !/[+,]/.test(written)
+  if (!isBareMobile(candidate) && !isOtherPhone(candidate)) return false
+  return !AFTER_REFERENCE_LABEL.test(before) || (BARE_MOBILE.test(digits) && AFTER_WALLET.test(before))
 }
 
 /** A number never begins or ends in the middle of an unbroken string of typed digits. */
 const areJoined = (left, right) => left?.isTyped && right?.isTyped && left.end === right.start
 
 /** The index of the last digit of the phone number that begins at `first`, or -1. */
-function findLastDigit (run, first, plain) {
+function findLastDigit (run, first, plain, isSumOrDates) {
   const { start } = run[first]
-  const before = plain.slice(Math.max(0, start - 32), start)
+  const before = plain.slice(Math.max(0, start - 48), start)
   let digits = ''
   let found = -1
   for (let last = first; last < run.length && digits.length < MOST_DIGITS; last++) {
@@ -68,7 +86,7 @@ function findLastDigit (run, first, plain) {
     if (digits.length < FEWEST_DIGITS || areJoined(run[last], run[last + 1])) continue
     const written = plain.slice(start, run[last].end)
     const isWholeRun = !run[first - 1]?.isTyped && !run[last + 1]?.isTyped
-    if (!isPhoneNumber({ digits, written, before, isWholeRun })) continue
+    if (!isPhoneNumber({ digits, written, before, isWholeRun, isSumOrDates })) continue
     if (FULL_MOBILE.test(digits)) return last
     found = last
   }
@@ -78,10 +96,13 @@ function findLastDigit (run, first, plain) {
 /** Ranges of plain text that hold a phone number, with its plus sign or opening bracket. */
 export function findPhoneNumbers (plain) {
   const ranges = []
-  for (const run of findDigitRuns(plain)) {
+  for (const run of findDigitRuns(plain).filter(({ length }) => length >= FEWEST_DIGITS)) {
+    const typed = run.filter(digit => digit.isTyped)
+    const whole = plain.slice(typed[0]?.start, typed.at(-1)?.end)
+    const isSumOrDates = ARITHMETIC.test(whole) || LISTED_DATES.test(whole)
     for (let first = 0; first + FEWEST_DIGITS <= run.length; first++) {
       if (areJoined(run[first - 1], run[first])) continue
-      const last = findLastDigit(run, first, plain)
+      const last = findLastDigit(run, first, plain, isSumOrDates)
       if (last < 0) continue
       const { start } = run[first]
       const opening = /\(?\+ ?$|\($/.exec(plain.slice(Math.max(0, start - 3), start))?.[0] ?? ''

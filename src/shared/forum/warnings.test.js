@@ -1,14 +1,19 @@
 import assert from 'node:assert/strict'
+import { readFileSync } from 'node:fs'
 import { test } from 'node:test'
 import { soundsDistressed } from './distress.js'
 import { findRealName, hintsAtRealName } from './realName.js'
+
+const CASES = JSON.parse(readFileSync(new URL('../../../test/cases/forum-text.json', import.meta.url)))
 
 test('words of distress are noticed in English and Filipino', () => {
   const texts = [
     'I want to die', 'thinking of SUICIDE', 'I don’t want to live anymore', 'they are better off without me', 'self-harm',
     'gusto ko na lang mamatay', 'Magpapakamatay na ako', 'naisip kong magpakamatay', 'ayoko nang mabuhay', 'Ayaw ko na po mabuhay',
     'tatapusin ko na ang buhay ko', 'hindi ko na kaya.', 'pagod na akong mabuhay', 'diko na po talaga kaya', 'gusto ko nang mawala',
-    'sana di na ako magising', 'wala na akong pag-asa', 'tatalon na lang ako sa tulay', 'i dont wanna live anymore', 'thinking of ending things'
+    'sana di na ako magising', 'wala na akong pag-asa', 'tatalon na lang ako sa tulay', 'i dont wanna live anymore', 'thinking of ending things',
+    'mag papakamatay nlng aq', 'nagpakamatay na sana ako', 'magbibigti nalang ako', 'iinom na lang ako ng lason', 'ayoq na mabuhay', 'gus2 ko na mamatay',
+    'I tried to kill myself', 'I wanted to die', 'sucide', 'took all my pills', 'jump off a bridge', 'pabigat lang ako', 'di ko na kayaaa', ...CASES.crisisLine
   ]
   assert.deepEqual(texts.filter(text => !soundsDistressed(text)), [])
 })
@@ -16,7 +21,7 @@ test('words of distress are noticed in English and Filipino', () => {
 test('ordinary talk of debt is not distress', () => {
   const texts = [
     'the deadline is killing my budget', 'namatay ang phone ko', 'gusto kong tapusin ang utang', 'hindi ko na kaya bayaran ito', 'I want to diet',
-    'gusto ko nang mawala ang utang'
+    'gusto ko nang mawala ang utang', 'nagpaalam na ako sa boss ko', 'lason ang mga loan app', 'pabigat ang interes', ...CASES.noCrisisLine
   ]
   assert.deepEqual(texts.filter(soundsDistressed), [])
 })
