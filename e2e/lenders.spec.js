@@ -70,7 +70,7 @@ test('a moderator adds, edits and removes an entry', async ({ openPhone }) => {
   await choice(page, 'Low warning').click()
   await field(page, 'Red flags').fill('')
   await button(page, 'Save').click()
-  await expect(figure(page)).toHaveText('Low warning')
+  await expect(figure(page)).toHaveText('No warning on record')
   await expect(text(page, 'None recorded')).toBeVisible()
 
   await button(page, 'Edit entry').click()

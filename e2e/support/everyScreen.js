@@ -61,6 +61,7 @@ export async function furnishEveryScreen (server) {
       DocumentForm: '/documents/new',
       DocumentEditor: '/documents/draft',
       Help: '/help',
+      Guide: '/help/cannot-pay',
       Disclaimers: '/disclaimers',
       Settings: '/settings',
       Profile: '/settings/profile',

@@ -107,7 +107,7 @@ const WEEKDAY_OR_TIME = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\W+|[ T]\d\d?:\d\
 const SHORT_YEAR = /^(\d\d?\/\d\d?\/|\d\d?-[a-z]{3}-)(\d\d)$/i
 
 function dayAs (formats, text) {
-  const date = text.trim().replace(WEEKDAY_OR_TIME, '').replace(SHORT_YEAR, (_, start, year) => `${start}20${year}`).replace(/\bsept\b/i, 'Sep')
+  const date = text.trim().replace(WEEKDAY_OR_TIME, '').replace(SHORT_YEAR, (_, start, year) => `${start}20${year}`).replace(/\b(sep)t\b/i, '$1')
   const day = moment(date.replace(/[\s,./-]+/g, ' '), formats, true).format('YYYY-MM-DD')
   return isDay(day) ? day : undefined
 }

@@ -2,22 +2,36 @@ import { day, listOf, oneOf, shape, text } from '../records/fields.js'
 import { lenderKey } from './names.js'
 
 export const REGISTRATION_LABELS = {
-  registered: 'Registered',
-  revoked: 'Revoked',
-  not_found: 'Not found on record',
-  unknown: 'Not checked'
+  registered: /* i18n */ { id: 'lender.registered', message: 'Registered' },
+  revoked: /* i18n */ { id: 'lender.revoked', message: 'Revoked' },
+  not_found: /* i18n */ { id: 'lender.not_found', message: 'Not found on record' },
+  unknown: /* i18n */ { id: 'lender.unknown', message: 'Not checked' }
 }
 
-export const SIGNAL_LABELS = { low: 'Low warning', caution: 'Caution', high: 'High warning' }
+export const SIGNAL_LABELS = {
+  low: /* i18n */ { id: 'lender.low', message: 'Low warning' },
+  caution: /* i18n */ { id: 'lender.caution', message: 'Caution' },
+  high: /* i18n */ { id: 'lender.high', message: 'High warning' }
+}
+
+export const STANDING_LABELS = { none: /* i18n */ { id: 'lender.none', message: 'No warning on record' }, ...SIGNAL_LABELS }
+
+/** An entry's signal, or 'none' when it holds nothing that an office did against the lender. */
+export function standingOf ({ signal, redFlags, registrationStatus }) {
+  const hasKnownAct = redFlags.length > 0 || ['revoked', 'not_found'].includes(registrationStatus)
+  return hasKnownAct || signal === 'high' ? signal : 'none'
+}
 
 export const LONGEST_LENDER_NAME = 250
 
 const WEB_ADDRESS = /^https:\/\/[\w-]+(\.[\w-]+)+(\/\S*)?$/
+const NEEDS_LETTERS = /* i18n */ { id: 'lender.needsLetters', message: 'Use letters or digits in a name.' }
+const NOT_A_LINK = /* i18n */ { id: 'lender.notALink', message: 'Write each link in full, starting with https://.' }
 
 const lenderName = () => text(LONGEST_LENDER_NAME).required()
-  .test('letters', 'Use letters or digits in a name.', value => !value || lenderKey(value) !== '')
-const link = () => text(500).required().matches(WEB_ADDRESS, 'Write each link in full, starting with https://.')
-const upTo = (most, item) => listOf(item).max(most, `Use at most ${most}.`)
+  .test('letters', NEEDS_LETTERS, value => !value || lenderKey(value) !== '')
+const link = () => text(500).required().matches(WEB_ADDRESS, { message: NOT_A_LINK })
+const upTo = (most, item) => listOf(item).max(most, /* i18n */ { id: 'lender.tooMany', message: 'Use at most {most}.', values: { most } })
 
 export const lenderEntrySchema = shape({
   name: lenderName(),

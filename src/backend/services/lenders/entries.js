@@ -1,9 +1,17 @@
 import { randomUUID } from 'node:crypto'
+import { addDays, dayOf } from '../../../shared/calendar.js'
 import { BLANK_ENTRY } from '../../../shared/lenders/entry.js'
 import { companyKey, searchKeysOf } from '../../../shared/lenders/names.js'
 import { inTransaction, isDuplicate, rowOf, run, sql } from '../../db/statements.js'
 import { Refusal } from '../../errors.js'
 import { logAction } from '../moderation/log.js'
+
+const GONE = /* i18n */ { id: 'lender.gone', message: 'This lender entry no longer exists.' }
+const NAME_TAKEN = /* i18n */ { id: 'lender.nameTaken', message: 'Another entry has this name, or had it before it was removed.' }
+const ALREADY_LISTED = /* i18n */ { id: 'lender.alreadyListed', message: 'There is already an entry with this name. Edit that one.' }
+const CHECKED_AHEAD = /* i18n */ { id: 'lender.checkedAhead', message: 'The day it was checked cannot be in the future.' }
+const nameHeldBy = other =>
+  (/* i18n */ { id: 'lender.nameHeld', message: 'The entry for {other} already has one of these names.', values: { other } })
 
 export const fieldsOf = row => ({
   name: row.name,
@@ -24,7 +32,7 @@ export const lenderExists = async (db, id) => Boolean(await findRow(db, id))
 
 export async function readLender (db, id) {
   const row = await findRow(db, id)
-  if (!row) throw new Refusal(404, 'This lender entry no longer exists.')
+  if (!row) throw new Refusal(404, GONE)
   return describeLender(row)
 }
 
@@ -41,9 +49,21 @@ export const writeLender = (tx, id, entry, source) => rowOf(tx, sql`
 
 const logChange = (tx, moderator, action, { id, name }) => logAction(tx, moderator, { action, subject: `lender:${id}`, reason: name })
 
+/** One name must not lead to two entries, or one lender's warning could pass for another's. */
+async function refuseNewNamesOfOthers (tx, id, entry) {
+  const own = (await findRow(tx, id))?.search_keys ?? []
+  const added = searchKeysOf(entry).filter(key => !own.includes(key))
+  const other = await rowOf(tx, sql`select name from lenders where id <> ${id} and removed_at is null and search_keys && ${added}::text[]`)
+  if (other) throw new Refusal(409, nameHeldBy(other.name))
+}
+
 async function saveAsModerator (tx, moderator, action, id, entry) {
+  // Tomorrow here may already be today where the moderator is.
+  if (entry.checkedOn > addDays(dayOf(Date.now()), 1)) throw new Refusal(400, CHECKED_AHEAD)
+  await run(tx, sql`lock table lenders in share row exclusive mode`)
+  await refuseNewNamesOfOthers(tx, id, entry)
   const row = await writeLender(tx, id, entry, 'moderator').catch(error => {
-    throw isDuplicate(error) ? new Refusal(409, 'Another entry has this name, or had it before it was removed.') : error
+    throw isDuplicate(error) ? new Refusal(409, NAME_TAKEN) : error
   })
   await logChange(tx, moderator, action, row)
   return describeLender(row)
@@ -52,7 +72,7 @@ async function saveAsModerator (tx, moderator, action, id, entry) {
 /** Adding a name that was removed brings its entry back with the new facts, and its threads with it. */
 export const addLender = (db, moderator, fields) => inTransaction(db, async tx => {
   const earlier = await rowOf(tx, sql`select id, removed_at from lenders where company_key = ${companyKey(fields.name)}`)
-  if (earlier && !earlier.removed_at) throw new Refusal(409, 'There is already an entry with this name. Edit that one.')
+  if (earlier && !earlier.removed_at) throw new Refusal(409, ALREADY_LISTED)
   return saveAsModerator(tx, moderator, 'add_lender', earlier?.id ?? randomUUID(), { ...BLANK_ENTRY, ...fields })
 })
 

@@ -28,7 +28,7 @@ function dayIn (cell, readDay) {
 }
 
 const choiceIn = labels => cell => {
-  const choice = Object.keys(labels).find(key => [key, labels[key]].map(lenderKey).includes(lenderKey(cell)))
+  const choice = Object.keys(labels).find(key => [key, say(labels[key])].map(lenderKey).includes(lenderKey(cell)))
   if (!choice) throw new CsvProblem(`"${cell}" is not one of ${Object.keys(labels).join(', ')}.`)
   return choice
 }

@@ -1,5 +1,5 @@
-import { companyKey, lenderKey } from '../../../shared/lenders/names.js'
-import { literal, rowsOf, sql } from '../../db/statements.js'
+import { keysToSearch, lenderKey } from '../../../shared/lenders/names.js'
+import { literal, rowOf, rowsOf, sql } from '../../db/statements.js'
 import { EMPTY_PAGE, PAGE_AND_ONE, isPosition, pageOf, readCursor } from '../paging.js'
 import { describeLender } from './entries.js'
 
@@ -17,8 +17,17 @@ const findSimilar = (db, key) => rowsOf(db, sql`
   where removed_at is null and not ${holds(key)} and likeness >= ${LEAST_LIKENESS}
   order by likeness desc, company_key limit ${MOST_SIMILAR}`)
 
+/** The first of the keys that some entry holds, else the last. */
+async function chooseKey (db, keys) {
+  if (keys.length === 1) return keys[0]
+  const held = await rowOf(db, sql`
+    select tried.key from unnest(${keys}::text[]) with ordinality tried (key, turn)
+    where exists (select from lenders where removed_at is null and ${holds(sql`tried.key`)}) order by turn limit 1`)
+  return held?.key ?? keys.at(-1)
+}
+
 export async function searchLenders (db, { q = '', cursor }) {
-  const key = companyKey(q)
+  const key = await chooseKey(db, keysToSearch(q))
   const [afterRank = 0, afterKey = ''] = readCursor(cursor, isPosition, isKey)
   if (!key && q.trim()) return { ...EMPTY_PAGE, similar: [] }
 

@@ -1,6 +1,7 @@
+import { t } from '@lingui/core/macro'
 import { Card, Screen } from '../Common/index.js'
 import { DisclaimerText } from './DisclaimerText.jsx'
 
 export default function Disclaimers () {
-  return <Screen title='Disclaimers'><Card><DisclaimerText /></Card></Screen>
+  return <Screen title={t`Disclaimers`}><Card><DisclaimerText /></Card></Screen>
 }

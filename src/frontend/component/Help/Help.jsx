@@ -1,22 +1,29 @@
-import { FACTS_CHECKED, PROTECTIONS } from '../../../shared/philippines.js'
-import { AfterPaint, Button, Notice, Row, Screen, Section, Txt, UnfoldingRow, goTo } from '../Common/index.js'
-import { ContactLink, OfficeList } from './OfficeList.jsx'
+import { t } from '@lingui/core/macro'
+import { formatMonth } from '../../../shared/calendar.js'
+import { GUIDES } from '../../../shared/guides/index.js'
+import { FACTS_CHECKED, OFFICES } from '../../../shared/philippines.js'
+import { AfterPaint, Button, Screen, Section, Txt, goTo } from '../Common/index.js'
+import { GuideLinks } from './GuideLinks.jsx'
+import { OfficeList } from './OfficeList.jsx'
+
+// The emergency number and the crisis line.
+const URGENT_OFFICES = OFFICES.slice(0, 2)
+const OTHER_OFFICES = OFFICES.slice(2)
 
 export default function Help () {
+  const month = formatMonth(FACTS_CHECKED)
   return (
-    <Screen title='Help'>
-      <Notice>For legal, financial or urgent matters, turn to a professional or one of these offices. This is general information as of {FACTS_CHECKED}.</Notice>
-      <Section title='Who to turn to'><OfficeList /></Section>
+    <Screen title={t`Help`}>
+      <OfficeList offices={URGENT_OFFICES} />
+      <GuideLinks guides={GUIDES} />
       <AfterPaint>
-        <Section title='Your rights as a borrower'>
-          {PROTECTIONS.map(({ title, text, source }) => (
-            <UnfoldingRow key={title} title={title}>
-              <Txt>{text}</Txt>
-              {source && <Row><ContactLink {...source} /></Row>}
-            </UnfoldingRow>
-          ))}
+        <Section title={t`Who to turn to`}>
+          <Txt variant='small' tone='muted'>
+            {t`For legal, financial or urgent matters, turn to a professional or one of these offices. This is general information as of ${month}.`}
+          </Txt>
+          <OfficeList offices={OTHER_OFFICES} />
         </Section>
-        <Button kind='secondary' onPress={() => goTo('Disclaimers')}>What Ahon is and is not</Button>
+        <Button kind='secondary' onPress={() => goTo('Disclaimers')}>{t`What Ahon is and is not`}</Button>
       </AfterPaint>
     </Screen>
   )

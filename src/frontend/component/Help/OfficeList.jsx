@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { mdiEmailOutline, mdiOpenInNew, mdiPhoneOutline } from '@mdi/js'
 import { Linking } from 'react-native'
 import { OFFICES } from '../../../shared/philippines.js'
@@ -7,7 +8,7 @@ const ICON_BY_SCHEME = { tel: mdiPhoneOutline, mailto: mdiEmailOutline, https: m
 
 /** A phone number, e-mail address or web page, opened in the app that handles it. */
 export function ContactLink ({ label, href }) {
-  const open = () => Linking.openURL(href).catch(() => showUndoBar('No app on this phone can open that.'))
+  const open = () => Linking.openURL(href).catch(() => showUndoBar(t`No app on this phone can open that.`))
   return <Chip icon={ICON_BY_SCHEME[href.split(':')[0]]} onPress={open}>{label}</Chip>
 }
 

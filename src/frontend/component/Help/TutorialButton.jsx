@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { memo, useState } from 'react'
 import { icons } from '../../theme/icons.js'
 import { Button, IconButton } from '../Common/Button.jsx'
@@ -7,16 +8,18 @@ import { TUTORIALS } from './tutorials.js'
 
 function Tutorial ({ steps, onClose }) {
   const [index, setIndex] = useState(0)
-  const isLast = index === steps.length - 1
+  const step = index + 1
+  const count = steps.length
+  const isLast = step === count
   const actions = (
     <>
-      <Button grow kind='secondary' onPress={index === 0 ? onClose : () => setIndex(index - 1)}>{index === 0 ? 'Close' : 'Previous'}</Button>
-      <Button grow onPress={isLast ? onClose : () => setIndex(index + 1)}>{isLast ? 'Got it' : 'Next'}</Button>
+      <Button grow kind='secondary' onPress={index === 0 ? onClose : () => setIndex(index - 1)}>{index === 0 ? t`Close` : t`Previous`}</Button>
+      <Button grow onPress={isLast ? onClose : () => setIndex(index + 1)}>{isLast ? t`Got it` : t`Next`}</Button>
     </>
   )
   return (
     <IconDialog {...steps[index]} actions={actions} onClose={onClose}>
-      <Txt variant='caption' tone='muted' centered>Step {index + 1} of {steps.length}</Txt>
+      <Txt variant='caption' tone='muted' centered>{t`Step ${step} of ${count}`}</Txt>
     </IconDialog>
   )
 }
@@ -25,7 +28,7 @@ export const TutorialButton = memo(function TutorialButton ({ tab }) {
   const [open, setOpen] = useState(false)
   return (
     <>
-      <IconButton icon={icons.info} label='How this works' onPress={() => setOpen(true)} />
+      <IconButton icon={icons.info} label={t`How this works`} onPress={() => setOpen(true)} />
       {open && <Tutorial steps={TUTORIALS[tab]} onClose={() => setOpen(false)} />}
     </>
   )

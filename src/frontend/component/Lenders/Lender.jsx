@@ -1,4 +1,5 @@
-import { SIGNAL_LABELS } from '../../../shared/lenders/entry.js'
+import { t } from '@lingui/core/macro'
+import { STANDING_LABELS, standingOf } from '../../../shared/lenders/entry.js'
 import { useLender } from '../../hooks/useLenders.js'
 import { useSession } from '../../hooks/useSession.js'
 import { useThreads } from '../../hooks/useThreads.js'
@@ -12,18 +13,18 @@ import { OfficialLists } from './OfficialLists.jsx'
 function LenderPage ({ lender, onPull }) {
   const { user } = useSession()
   const threads = useThreads({ lenderEntryId: lender.id })
-  const edit = user?.isModerator && <IconButton icon={icons.edit} label='Edit entry' onPress={() => goTo('LenderForm', { lenderId: lender.id })} />
-  const ask = <Button onPress={() => goTo('ThreadForm', { category: 'lender_talk', lenderEntryId: lender.id })}>Ask about this lender</Button>
+  const edit = user?.isModerator && <IconButton icon={icons.edit} label={t`Edit entry`} onPress={() => goTo('LenderForm', { lenderId: lender.id })} />
+  const ask = <Button onPress={() => goTo('ThreadForm', { category: 'lender_talk', lenderEntryId: lender.id })}>{t`Ask about this lender`}</Button>
   const header = (
     <>
-      <Hero label={lender.name} figure={SIGNAL_LABELS[lender.signal]} caption={otherNamesOf(lender)} alert={lender.signal === 'high'} />
+      <Hero label={lender.name} figure={STANDING_LABELS[standingOf(lender)]} caption={otherNamesOf(lender)} alert={lender.signal === 'high'} />
       <Card><LenderFacts lender={lender} /></Card>
-      <Section title='Forum threads' />
+      <Section title={t`Forum threads`} />
     </>
   )
-  const noThreads = <Txt tone='muted'>Nobody has written about this lender yet. Ask, or share what happened to you.</Txt>
+  const noThreads = <Txt tone='muted'>{t`Nobody has written about this lender yet. Ask, or share what happened to you.`}</Txt>
   return (
-    <Screen title='Lender' scroll={false} actions={edit} footer={ask}>
+    <Screen title={t`Lender`} scroll={false} actions={edit} footer={ask}>
       <PagedList list={threads} header={header} footer={<OfficialLists />} renderItem={renderThread} empty={noThreads} onPull={onPull} />
     </Screen>
   )
@@ -32,5 +33,5 @@ function LenderPage ({ lender, onPull }) {
 export default function Lender ({ route: { params: { lenderId } } }) {
   const query = useLender(lenderId)
   if (query.data && query.error?.status !== 404) return <LenderPage lender={query.data} onPull={query.refetch} />
-  return <Screen title='Lender'><QueryState query={query} /></Screen>
+  return <Screen title={t`Lender`}><QueryState query={query} /></Screen>
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import { BLANK_ENTRY, lenderEntrySchema } from '../../../shared/lenders/entry.js'
@@ -31,18 +32,18 @@ function LenderEditor ({ lender }) {
     await removeLender(lender.id)
     form.release()
     leave(() => navigation.pop(2))
-    showUndoBar('Entry removed.')
+    showUndoBar(t`Entry removed.`)
   }
 
   return (
-    <RecordForm title={lender ? 'Edit entry' : 'New entry'} form={form}>
-      {lender && <Button kind='danger' onPress={() => setIsRemoving(true)}>Remove entry</Button>}
+    <RecordForm title={lender ? t`Edit entry` : t`New entry`} form={form}>
+      {lender && <Button kind='danger' onPress={() => setIsRemoving(true)}>{t`Remove entry`}</Button>}
       {isRemoving && (
         <RequestDialog
           danger
-          title='Remove this entry?'
-          message='It leaves the loan checker for everyone. Its forum threads stay.'
-          confirmLabel='Remove'
+          title={t`Remove this entry?`}
+          message={t`It leaves the loan checker for everyone. Its forum threads stay.`}
+          confirmLabel={t`Remove`}
           request={remove}
           onClose={() => setIsRemoving(false)}
         />
@@ -54,6 +55,6 @@ function LenderEditor ({ lender }) {
 /** For moderators. Without a `lenderId` it adds an entry. */
 export default function LenderForm ({ route: { params: { lenderId } = {} } }) {
   const query = useLender(lenderId)
-  if (lenderId && !query.data) return <Screen title='Edit entry'><QueryState query={query} /></Screen>
+  if (lenderId && !query.data) return <Screen title={t`Edit entry`}><QueryState query={query} /></Screen>
   return <LenderEditor lender={query.data} />
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { memo } from 'react'
 import { useThreads } from '../../hooks/useThreads.js'
 import { icons } from '../../theme/icons.js'
@@ -16,12 +17,12 @@ function WholeEntry ({ lender }) {
         <Column gap='xs'>
           <Txt variant='heading' tone='primary' role='heading' aria-level={2}>{lender.name}</Txt>
           {otherNames && <Txt variant='small' tone='muted'>{otherNames}</Txt>}
-          <SignalBadge signal={lender.signal} />
+          <SignalBadge lender={lender} />
         </Column>
         <LenderFacts lender={lender} />
       </Card>
-      <ThreadLinks label='Forum threads' threads={threads.items} />
-      <Button kind='secondary' onPress={() => openLender(lender)}>Read or ask about this lender</Button>
+      <ThreadLinks label={t`Forum threads`} threads={threads.items} />
+      <Button kind='secondary' onPress={() => openLender(lender)}>{t`Read or ask about this lender`}</Button>
     </Column>
   )
 }
@@ -32,7 +33,7 @@ export const LenderRow = memo(function LenderRow ({ lender }) {
   return (
     <Card flush>
       <ListRow title={lender.name} subtitle={otherNamesOf(lender)} endIcon={icons.next} onPress={() => openLender(lender)}>
-        <SignalBadge signal={lender.signal} />
+        <SignalBadge lender={lender} />
       </ListRow>
     </Card>
   )

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { mdiShieldSearch } from '@mdi/js'
 import { useState } from 'react'
 import { LONGEST_LENDER_NAME } from '../../../shared/lenders/entry.js'
@@ -14,8 +15,8 @@ import { OfficialLists } from './OfficialLists.jsx'
 const renderLender = ({ item }) => <LenderRow lender={item} />
 
 const NoEntry = () => (
-  <EmptyState icon={mdiShieldSearch} title='No entry; be careful and ask the community.'>
-    <Button onPress={() => goTo('ThreadForm', { category: 'lender_talk' })}>Ask the community</Button>
+  <EmptyState icon={mdiShieldSearch} title={t`No entry; be careful and ask the community.`}>
+    <Button onPress={() => goTo('ThreadForm', { category: 'lender_talk' })}>{t`Ask the community`}</Button>
   </EmptyState>
 )
 
@@ -23,7 +24,7 @@ function SimilarNames ({ names }) {
   return names.length > 0 && (
     <Card flush>
       {names.map(lender => (
-        <ListRow key={lender.id} title={lender.name} subtitle='Similar name. It may be another lender.' endIcon={icons.next} onPress={() => openLender(lender)} />
+        <ListRow key={lender.id} title={lender.name} subtitle={t`Similar name. It may be another lender.`} endIcon={icons.next} onPress={() => openLender(lender)} />
       ))}
     </Card>
   )
@@ -36,10 +37,10 @@ function Results ({ typed, onType }) {
   const hasExactName = lenders[0]?.exact
   const header = (
     <>
-      <SearchField label='Lender or loan app' value={typed} onChange={onType} maxLength={LONGEST_LENDER_NAME} />
+      <SearchField label={t`Lender or loan app`} value={typed} onChange={onType} maxLength={LONGEST_LENDER_NAME} />
       {!isSearching && <OfficialLists />}
       {isSearching && lenders.length > 0 && !hasExactName && (
-        <Notice>These names contain what you typed. Make sure that one is your lender before you rely on it.</Notice>
+        <Notice>{t`These names contain what you typed. Make sure that one is your lender before you rely on it.`}</Notice>
       )}
     </>
   )
@@ -47,13 +48,13 @@ function Results ({ typed, onType }) {
   return <PagedList list={{ ...search, items: lenders }} header={header} footer={footer} renderItem={renderLender} empty={<NoEntry />} />
 }
 
-export default function LoanChecker () {
+export default function LoanChecker ({ route }) {
   const isOnline = useOnline()
   const { user } = useSession()
-  const [typed, setTyped] = useState('')
-  const add = user?.isModerator && <IconButton icon={icons.add} label='Add an entry' onPress={() => goTo('LenderForm')} />
+  const [typed, setTyped] = useState(route.params?.q ?? '')
+  const add = user?.isModerator && <IconButton icon={icons.add} label={t`Add an entry`} onPress={() => goTo('LenderForm')} />
   return (
-    <Screen title='Loan checker' scroll={!isOnline} actions={add}>
+    <Screen title={t`Loan checker`} scroll={!isOnline} actions={add}>
       {isOnline ? <Results typed={typed} onType={setTyped} /> : <ErrorState error={{ message: NEEDS_INTERNET, unreachable: true }} />}
     </Screen>
   )

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { OFFICIAL_LISTS } from '../../../shared/lenders/officialLists.js'
 import { Card, Row, Txt } from '../Common/index.js'
 import { ContactLink } from '../Help/OfficeList.jsx'
@@ -5,12 +6,12 @@ import { ContactLink } from '../Help/OfficeList.jsx'
 export function OfficialLists () {
   return (
     <Card>
-      <Txt variant='strong'>Check the official lists too</Txt>
+      <Txt variant='strong'>{t`Check the official lists too`}</Txt>
       <Txt variant='small' tone='muted'>
-        Entries here are dated facts, not a verdict. Registered does not mean safe, and missing here does not mean unregistered.
+        {t`Entries here are dated facts, not a verdict. Registered does not mean safe, and missing here does not mean unregistered.`}
       </Txt>
       <Row wrap gap='xs'>
-        {OFFICIAL_LISTS.map(({ title, office, url }) => <ContactLink key={url} href={url} label={`${office}: ${title}`} />)}
+        {OFFICIAL_LISTS.map(({ title, url }) => <ContactLink key={url} href={url} label={title} />)}
       </Row>
     </Card>
   )

@@ -1,3 +1,4 @@
+import { msg } from '@lingui/core/macro'
 import { REGISTRATION_LABELS, SIGNAL_LABELS, lenderEntrySchema } from '../../../shared/lenders/entry.js'
 import { findProblems, shape } from '../../../shared/records/fields.js'
 import { tidyText } from '../../../shared/text.js'
@@ -19,12 +20,12 @@ const linesField = (name, label, hint, props) => ({
 })
 
 export const LENDER_FIELDS = [
-  { name: 'name', kind: 'text', label: 'Name' },
-  linesField('aliases', 'Other names', 'Its apps and trade names, one a line.'),
-  { name: 'signal', kind: 'choice', label: 'Warning signal', options: optionsFrom(SIGNAL_LABELS) },
-  { name: 'registrationStatus', kind: 'choice', label: 'Registration', options: optionsFrom(REGISTRATION_LABELS) },
-  { name: 'registrationNote', kind: 'longText', label: 'About its registration', hint: 'What an office said, and when.' },
-  linesField('redFlags', 'Red flags', 'One a line, each with its date. Write only what a source shows.'),
-  linesField('links', 'Sources', 'One link a line.', { autoCapitalize: 'none', autoCorrect: false }),
-  { name: 'checkedOn', kind: 'date', label: 'Checked on', optional: true }
+  { name: 'name', kind: 'text', label: msg`Name` },
+  linesField('aliases', msg`Other names`, msg`Its apps and trade names, one a line.`),
+  { name: 'signal', kind: 'choice', label: msg`Warning signal`, hint: msg`Low and Caution show only when there is a red flag.`, options: optionsFrom(SIGNAL_LABELS) },
+  { name: 'registrationStatus', kind: 'choice', label: msg`Registration`, options: optionsFrom(REGISTRATION_LABELS) },
+  { name: 'registrationNote', kind: 'longText', label: msg`About its registration`, hint: msg`What an office said, and when.` },
+  linesField('redFlags', msg`Red flags`, msg`One a line, each with its date. Write only what a source shows.`),
+  linesField('links', msg`Sources`, msg`One link a line.`, { autoCapitalize: 'none', autoCorrect: false }),
+  { name: 'checkedOn', kind: 'date', label: msg`Checked on`, optional: true }
 ]
