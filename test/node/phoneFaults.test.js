@@ -38,7 +38,7 @@ test('with storage full, a change shows, is reported and synced, and is stored o
   phone.disk.writesLeft = 0
   phone.store.commit([debtRecord('debt'), paymentRecord('payment', 'debt')])
   await phone.sync()
-  assert.deepEqual(phone.store.status.get(), { waiting: 0, parked: 0, storageRefused: true })
+  assert.deepEqual(phone.store.status.get(), { waiting: 0, parked: 0, setAside: 0, storageRefused: true })
   assert.equal((await pullAll(phones.member)).records.length, 2)
 
   phone.disk.writesLeft = Infinity

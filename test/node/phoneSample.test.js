@@ -20,7 +20,7 @@ test('a phone\'s store from version 1.0 opens whole, gives the same balance, and
   for (const { collection, id, updatedAt, deleted, data } of savedRecords) {
     assert.deepEqual(store.get(collection, id), deleted ? undefined : { ...data, id, updatedAt })
   }
-  assert.deepEqual(store.status.get(), { waiting: 1, parked: 1, storageRefused: false })
+  assert.deepEqual(store.status.get(), { waiting: 1, parked: 1, setAside: 0, storageRefused: false })
   assert.equal(store.getValue('debtOrder'), 'balance')
 
   // A statement of ₱9,500, then ₱200 of interest, a ₱300 penalty and a ₱1,000 payment.

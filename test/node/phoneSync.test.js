@@ -134,7 +134,7 @@ test('a refused record is parked, blocks nothing, and gives way to the server\'s
 
   const [parked] = phone.store.outbox.parked()
   assert.match(parked.parked, /dueDay/)
-  assert.deepEqual(phone.store.status.get(), { waiting: 0, parked: 1, storageRefused: false })
+  assert.deepEqual(phone.store.status.get(), { waiting: 0, parked: 1, setAside: 0, storageRefused: false })
 
   phone.store.outbox.discard(parked)
   await phone.sync()

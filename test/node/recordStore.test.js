@@ -85,7 +85,7 @@ test('a deleted debt takes its children, and takes no later edit or payment', as
   assert.throws(() => store.commit([paymentRecord('late', 'debt')]), /was deleted/)
 })
 
-test('undo brings a debt back under a new id, with its children and its letter', async () => {
+test('undo after the deletion has left brings a debt back under a new id, with its children and its letter', async () => {
   const store = await openStore()
   store.commit([
     debtRecord('debt'),
@@ -94,6 +94,7 @@ test('undo brings a debt back under a new id, with its children and its letter',
     { collection: 'drafts', id: 'letter', data: { templateKey: 'dispute', title: 'Letter', body: '', debtId: 'debt' } }
   ])
   const { undo } = store.commit(deletion('debts', 'debt'))
+  store.outbox.offer(store.outbox.unsent())
   undo()
   undo()
 

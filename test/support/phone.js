@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { ApiError, createApiClient } from '../../src/frontend/helpers/apiClient.js'
 import { openRecordStore } from '../../src/frontend/helpers/store/recordStore.js'
+import { createPageSizes } from '../../src/frontend/helpers/sync/pageSize.js'
 import { syncOnce } from '../../src/frontend/helpers/sync/syncOnce.js'
 
 /** A stand-in for a phone's storage. While `disk.writesLeft` is 0 it refuses, as a full or closed phone does. */
@@ -31,6 +32,7 @@ export function createDisk (rows = []) {
 /** The app's real store, sync and API client on a stand-in disk, as a signed-in `member` of a test server. */
 export async function openTestPhone (server, member, { disk = createDisk(), clockErrorMs = 0 } = {}) {
   const api = createApiClient({ serverUrl: server.url, getToken: () => member.token })
+  const pageSizes = createPageSizes()
   let storage
 
   const phone = {
@@ -46,14 +48,18 @@ export async function openTestPhone (server, member, { disk = createDisk(), cloc
 
     save: ({ collection, id, data }) => phone.store.commit([{ collection, id, data }]),
 
-    /** `afterAnswer(method, answer)` runs once the server has answered and before the phone hears it. */
-    sync ({ afterAnswer, pageSize } = {}) {
+    /**
+     * A sync after Undo has gone, unless `whileUndoable`.
+     * `afterAnswer(method, answer)` runs once the server has answered and before the phone hears it.
+     */
+    sync ({ afterAnswer, pageSize, whileUndoable = false } = {}) {
+      if (!whileUndoable) phone.store.outbox.endUndo()
       const delayed = method => async (...request) => {
         const answer = await api[method](...request)
         await afterAnswer?.(method, answer)
         return answer
       }
-      return syncOnce({ store: phone.store, api: { get: delayed('get'), post: delayed('post') }, pageSize })
+      return syncOnce({ store: phone.store, api: { get: delayed('get'), post: delayed('post') }, pageSizes, mostRecords: pageSize })
     },
 
     /** A sync whose push reaches the server, but whose answer never comes back. */

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { MAX_RECORDS_A_PUSH } from '../../src/shared/records/validate.js'
+import { MAX_RECORDS_A_PAGE } from '../../src/shared/records/limits.js'
 import { debtData } from './debtData.js'
 
 export const stampAt = offsetMs => new Date(Date.now() + offsetMs).toISOString()
@@ -25,8 +25,8 @@ export async function push (member, ...records) {
 
 /** Pushes any number of records a page at a time, and fails if one is rejected. */
 export async function pushAll (member, records) {
-  for (let start = 0; start < records.length; start += MAX_RECORDS_A_PUSH) {
-    const results = await push(member, ...records.slice(start, start + MAX_RECORDS_A_PUSH))
+  for (let start = 0; start < records.length; start += MAX_RECORDS_A_PAGE) {
+    const results = await push(member, ...records.slice(start, start + MAX_RECORDS_A_PAGE))
     const refused = results.find(result => result.outcome === 'rejected')
     if (refused) throw new Error(`A record was not saved: ${refused.message}`)
   }

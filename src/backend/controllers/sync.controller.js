@@ -1,22 +1,32 @@
 import { shape, text } from '../../shared/records/fields.js'
-import { MAX_RECORDS_A_PUSH } from '../../shared/records/validate.js'
+import { MAX_RECORDS_A_PAGE } from '../../shared/records/limits.js'
 import { Refusal } from '../errors.js'
 import { pullRecords } from '../services/syncPull.js'
 import { pushRecords } from '../services/syncPush.js'
+import { PERSONAL } from '../services/syncScopes.js'
 import { checked } from './input.js'
 
-const pullSchema = shape({ since: text(200) })
+const pullSchema = shape({ since: text(200), seen: text(200), bytes: text(9).matches(/^[1-9]\d*$/, 'Give a whole number of bytes.') })
+const pushSchema = shape({ seen: text(200) })
 
 const withServerTime = answer => ({ ...answer, serverTime: new Date().toISOString() })
 
+export function readPull (req) {
+  const { since, seen, bytes } = checked(pullSchema, req.query)
+  return { since, seen, bytes: bytes && Number(bytes) }
+}
+
+export function readPush (req) {
+  const records = req.body?.records
+  if (!Array.isArray(records)) throw new Refusal(400, 'Send a JSON object whose "records" is a list.')
+  if (records.length > MAX_RECORDS_A_PAGE) throw new Refusal(413, `Send at most ${MAX_RECORDS_A_PAGE} records at a time.`)
+  return { records, seen: checked(pushSchema, { seen: req.body.seen }).seen }
+}
+
 export async function pull (req, res) {
-  const { since } = checked(pullSchema, req.query)
-  res.json(withServerTime(await pullRecords(req.app.locals.db, req.user, since)))
+  res.json(withServerTime(await pullRecords(req.app.locals.db, PERSONAL, req.user, readPull(req))))
 }
 
 export async function push (req, res) {
-  const records = req.body?.records
-  if (!Array.isArray(records)) throw new Refusal(400, 'Send a JSON object whose "records" is a list.')
-  if (records.length > MAX_RECORDS_A_PUSH) throw new Refusal(413, `Send at most ${MAX_RECORDS_A_PUSH} records at a time.`)
-  res.json(withServerTime(await pushRecords(req.app.locals.db, req.user.id, records)))
+  res.json(withServerTime(await pushRecords(req.app.locals.db, PERSONAL, req.user.id, readPush(req))))
 }

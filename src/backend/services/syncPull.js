@@ -1,30 +1,37 @@
-import { eq, sql } from 'drizzle-orm'
-import { findRowsAfter } from '../db/recordRows.js'
-import { users } from '../db/schema/users.js'
+import { MAX_RECORDS_A_PAGE } from '../../shared/records/limits.js'
+import { recordRowsOf } from '../db/recordRows.js'
+import { afterCheckingHistory, readCursor, startNewEpochIn, writeCursor } from './syncHistory.js'
+import { PERSONAL } from './syncScopes.js'
 
-const CURSOR = /^(.+):(\d{1,15})$/
+const MAX_BYTES_A_PAGE = 1_000_000
 
-/** Voids the sync cursors of the users that match `condition`, or of all. Their phones then push everything again. */
-export const startNewEpoch = (db, condition) => db.update(users).set({ syncEpoch: sql`gen_random_uuid()` }).where(condition)
+/** Makes every phone push everything again, as after a restore. */
+export const startNewEpoch = db => startNewEpochIn(db, PERSONAL)
 
-/** The records written since the cursor `since`. A missing, foreign or unreadable cursor means from the start. */
-export async function pullRecords (db, user, since = '') {
-  const [, epoch, digits] = CURSOR.exec(since) ?? []
-  const from = epoch === user.syncEpoch ? Number(digits) : 0
+/** Small records fill a page first, so that a payment never waits behind letters. */
+async function readPage (stored, from, upTo, mostBytes) {
+  const reached = { small: from.small, large: from.large }
+  const rows = []
+  let room = mostBytes
 
-  // The phone has seen writes that are no longer here: someone put back an older copy of the database.
-  if (from > user.syncCounter) {
-    const [renewed] = await startNewEpoch(db, eq(users.id, user.id)).returning()
-    return pullRecords(db, renewed)
+  // The owner's row is already at hand, so learning that nothing is new takes no query.
+  for (const size of ['small', 'large'].filter(size => from[size] < upTo)) {
+    const found = await stored.findPage({ large: size === 'large', after: from[size], upTo, mostBytes: room })
+    const fitting = found.rows.filter(row => rows.length === 0 || row.bytes <= room).slice(0, MAX_RECORDS_A_PAGE - rows.length)
+    rows.push(...fitting)
+    room -= fitting.reduce((total, row) => total + row.bytes, 0)
+
+    const isFull = found.more || fitting.length < found.rows.length
+    reached[size] = isFull ? fitting.at(-1)?.position ?? from[size] : upTo
+    if (isFull) return { rows, reached, more: true }
   }
+  return { rows, reached, more: false }
+}
 
-  // The user's row is already at hand, so learning that nothing is new takes no query.
-  const rows = from === user.syncCounter ? [] : await findRowsAfter(db, user.id, from)
-  const reached = rows.at(-1)?.position ?? user.syncCounter
-  return {
-    records: rows.map(row => row.record),
-    cursor: `${user.syncEpoch}:${reached}`,
-    more: reached < user.syncCounter,
-    epoch: user.syncEpoch
-  }
+/** The records of `ownerRow` written since the cursor `since`. `seen` is the latest cursor that the phone was given. */
+export async function pullRecords (db, scope, ownerRow, { since, seen, bytes = MAX_BYTES_A_PAGE }) {
+  const owner = await afterCheckingHistory(db, scope, ownerRow, [since, seen])
+  const stored = recordRowsOf(db, scope.records, owner.id)
+  const { rows, reached, more } = await readPage(stored, readCursor(owner, since), owner.syncCounter, Math.min(bytes, MAX_BYTES_A_PAGE))
+  return { records: rows.map(row => row.record), cursor: writeCursor(owner, reached), more, epoch: owner.syncEpoch }
 }

@@ -1,10 +1,13 @@
 import { say } from '../../shared/words.js'
+import { isExpectedAnswer } from './answerShapes.js'
+import { exchange } from './exchange.js'
 
 export const NEEDS_INTERNET = /* i18n */ { id: 'api.needsInternet', message: 'Needs internet.' }
 const UNEXPLAINED = /* i18n */ { id: 'api.unexplained', message: 'Something went wrong on our side. Try again.' }
 
 const TIMEOUT_MS = 15_000
-const GATEWAY_STATUSES = [502, 503, 504]
+// Too large, and a fault in the server: whoever says so, the connection is not to blame.
+const TELLING_STATUSES = [413, 500]
 
 export class ApiError extends Error {
   /** With no status, the server was not reached. */
@@ -18,10 +21,7 @@ export class ApiError extends Error {
 }
 
 /** A code that this version has no words for is said in the server's English. */
-function refusalIn (answer) {
-  if (!answer?.message) return UNEXPLAINED
-  return answer.code ? { id: answer.code, values: answer.values, fallback: answer.message } : answer.message
-}
+export const refusalIn = ({ code, values, message }) => (code ? { id: code, values, fallback: message } : message)
 
 function withQuery (path, query = {}) {
   const pairs = Object.entries(query)
@@ -30,42 +30,47 @@ function withQuery (path, query = {}) {
   return pairs.length > 0 ? `${path}?${pairs.join('&')}` : path
 }
 
-/** The status and JSON body of an answer. Anything else, such as a Wi-Fi sign-in page, means the server was not reached. */
-async function exchange (url, request, timeoutMs) {
-  const controller = new AbortController()
-  const timer = setTimeout(() => controller.abort(), timeoutMs)
+function parseOrNothing (text) {
   try {
-    const response = await fetch(url, { ...request, signal: controller.signal })
-    const text = await response.text()
-    return { status: response.status, answer: text ? JSON.parse(text) : null }
+    return JSON.parse(text)
   } catch {
-    throw new ApiError()
-  } finally {
-    clearTimeout(timer)
+    return undefined
   }
 }
 
-/** Calls to the app's server. `onTokenRejected(token)` hears of each 401 to a call that carried one. */
+/** A refusal without the server's own message comes from something on the way, such as a Wi-Fi sign-in page. */
+function errorFor (status, answer) {
+  if (typeof answer?.message === 'string' && status >= 400) return new ApiError(status, refusalIn(answer))
+  return TELLING_STATUSES.includes(status) ? new ApiError(status, UNEXPLAINED) : new ApiError()
+}
+
+/**
+ * Calls to the app's server, whose answers are checked here before anyone trusts them.
+ * `onTokenRejected(token, error)` hears of each 401 to a call that carried one.
+ */
 export function createApiClient ({ serverUrl, getToken, onTokenRejected }) {
-  async function call (method, path, body, { timeoutMs = TIMEOUT_MS } = {}) {
+  async function call (method, path, { query, body, timeoutMs = TIMEOUT_MS }) {
     const token = getToken?.()
     const headers = { Accept: 'application/json' }
     if (token) headers.Authorization = `Bearer ${token}`
     if (body) headers['Content-Type'] = 'application/json'
 
-    const { status, answer } = await exchange(serverUrl + path, { method, headers, body: body && JSON.stringify(body) }, timeoutMs)
-    if (status < 300) return answer
-    if (GATEWAY_STATUSES.includes(status)) throw new ApiError()
-    if (status === 401 && token) onTokenRejected?.(token)
-    throw new ApiError(status, refusalIn(answer))
+    const request = { method, headers, body: body && JSON.stringify(body) }
+    const { status, text } = await exchange(serverUrl + withQuery(path, query), request, timeoutMs).catch(() => { throw new ApiError() })
+    const answer = parseOrNothing(text)
+    if (status < 300 && isExpectedAnswer({ method, path, body }, { status, answer })) return answer ?? null
+
+    const error = errorFor(status, answer)
+    if (error.status === 401 && token) onTokenRejected?.(token, error)
+    throw error
   }
 
   return {
-    get: (path, query, options) => call('GET', withQuery(path, query), undefined, options),
-    post: (path, body, options) => call('POST', path, body, options),
-    put: (path, body) => call('PUT', path, body),
-    patch: (path, body) => call('PATCH', path, body),
-    delete: (path, body) => call('DELETE', path, body),
+    get: (path, query, options) => call('GET', path, { query, ...options }),
+    post: (path, body, options) => call('POST', path, { body, ...options }),
+    put: (path, body) => call('PUT', path, { body }),
+    patch: (path, body) => call('PATCH', path, { body }),
+    delete: (path, body) => call('DELETE', path, { body }),
     socketUrl: `${serverUrl.replace(/^http/, 'ws')}/ws`
   }
 }

@@ -1,10 +1,10 @@
 import { useMemo, useState } from 'react'
-import { SYNC_VALUES } from '../helpers/store/recordStore.js'
+import { SYNC_VALUES } from '../helpers/store/values.js'
 import { useObservable } from './useObservable.js'
 import { useStoreReading } from './useRecords.js'
 import { useAccount } from './useSession.js'
 
-/** `{ waiting, parked, storageRefused, failing, syncNow }`. `syncNow()` resolves to whether it went through. */
+/** `{ waiting, parked, setAside, storageRefused, failing, problem, syncNow }`. `syncNow()` resolves to whether it went through. */
 export function useSync () {
   const { store, sync } = useAccount()
   return { ...useObservable(store.status), ...useObservable(sync.status), syncNow: sync.syncNow }
@@ -26,8 +26,8 @@ export function useParkedRecords () {
   const counts = useObservable(status)
   const entries = useMemo(() => (counts.parked > 0 ? outbox.parked() : []), [outbox, counts])
 
-  function sendAgain (chosen) {
-    outbox.resend(chosen)
+  function sendAgain () {
+    outbox.resend(entry => entry.parked)
     sync.syncNow()
   }
 

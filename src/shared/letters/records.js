@@ -10,4 +10,4 @@ export const draftSchema = shape({
   body: text(20_000).defined()
 })
 
-export const letterCollections = { drafts: { schema: draftSchema } }
+export const letterCollections = { drafts: { schema: draftSchema, keepsBoth: 'body' } }

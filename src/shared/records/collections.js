@@ -10,6 +10,8 @@ import { roadmapCollections } from '../roadmap/records.js'
  * - `schema`: the yup schema of a record's data.
  * - `deleteIsFinal`: no later edit brings a deleted record back.
  * - `parent`: `{ collection, field }` of the record whose deletion takes this one with it.
+ * - `together`: lists of fields that only make sense together, and so move as one in a merge.
+ * - `keepsBoth`: a long text field. When two phones change it, the losing text becomes a copy of the record.
  */
 export const COLLECTIONS = {
   ...profileCollections,

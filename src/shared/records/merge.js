@@ -1,8 +1,6 @@
 // The one merge that phones and the server run, so that they all end with the same record.
 import { COLLECTIONS } from './collections.js'
-
-/** A stamp further ahead of the server's clock than this is reset to the server's time. */
-export const MAX_CLOCK_LEAD_MS = 5 * 60_000
+import { buildRecord, isSameCopy, later, readVersions, versionOf, versionOfField } from './versions.js'
 
 export const recordKey = ({ collection, id }) => `${collection}/${id}`
 
@@ -10,10 +8,63 @@ export const isLive = record => Boolean(record) && !record.deleted
 
 export const isFinalTombstone = record => Boolean(record?.deleted && COLLECTIONS[record.collection]?.deleteIsFinal)
 
-/** Whether `incoming` takes the place of `current`, which may be missing. Stamps are as `toISOString` writes them. */
-export function supersedes (incoming, current) {
-  if (!current) return true
-  if (incoming.deleted !== current.deleted && COLLECTIONS[incoming.collection]?.deleteIsFinal) return incoming.deleted
-  if (incoming.updatedAt !== current.updatedAt) return incoming.updatedAt > current.updatedAt
-  return incoming.writeId > current.writeId
+/** Map(field → all the fields that move with it). Groups that share a field are one group. */
+function joinGroups (groups) {
+  const groupByField = new Map()
+  for (const group of groups) {
+    const joined = [...new Set(group.flatMap(name => groupByField.get(name) ?? name))]
+    for (const name of joined) groupByField.set(name, joined)
+  }
+  return groupByField
+}
+
+// Fields tied by a `when` rule move as one too, or two valid records could merge into an invalid one.
+const tiedFields = schema => Object.entries(schema.fields).map(([name, { deps }]) => [name, ...deps])
+
+const GROUPS = new Map(Object.entries(COLLECTIONS).map(([name, { schema, together = [] }]) =>
+  [name, joinGroups([...together, ...tiedFields(schema)])]))
+
+/** The fields that move as one with `name`, itself among them. */
+const fieldsMovingWith = (collection, name) => GROUPS.get(collection)?.get(name) ?? [name]
+
+function winnerAsAWhole (current, incoming) {
+  if (isFinalTombstone(current) !== isFinalTombstone(incoming)) return isFinalTombstone(current) ? current : incoming
+  return versionOf(incoming) > versionOf(current) ? incoming : current
+}
+
+function mergeFields (current, incoming) {
+  const { collection } = current
+  const [ours, theirs] = [current, incoming].map(record => ({ ...readVersions(record), data: record.data }))
+
+  function sourceOf (name) {
+    const group = fieldsMovingWith(collection, name)
+    const lastWriteIn = side => group.map(member => versionOfField(side, member)).reduce(later)
+    return lastWriteIn(theirs) > lastWriteIn(ours) ? theirs : ours
+  }
+
+  const fields = new Map()
+  const values = []
+  for (const name of new Set([...ours.fields.keys(), ...theirs.fields.keys()])) {
+    const source = sourceOf(name)
+    fields.set(name, versionOfField(source, name))
+    if (Object.hasOwn(source.data, name)) values.push([name, source.data[name]])
+  }
+  const text = COLLECTIONS[collection]?.keepsBoth
+  const textEdits = text ? sourceOf(text).textEdits : ours.textEdits ?? theirs.textEdits
+  return buildRecord(current, Object.fromEntries(values), { fields, unset: later(ours.unset, theirs.unset), textEdits })
+}
+
+/**
+ * The record that holds the latest write to each field. It is `current` itself when `incoming` adds nothing,
+ * and otherwise `incoming` itself when `current`, which may be missing, adds nothing.
+ */
+export function mergeRecords (current, incoming) {
+  if (!current) return incoming
+  const hasFieldsToMerge = isLive(current) && isLive(incoming) && Boolean(current.versions || incoming.versions)
+  if (!hasFieldsToMerge) return winnerAsAWhole(current, incoming)
+
+  const merged = mergeFields(current, incoming)
+  // Two new records with no fields at all have no write but their own.
+  if (!merged.writeId) return winnerAsAWhole(current, incoming)
+  return [current, incoming].find(record => isSameCopy(record, merged)) ?? merged
 }

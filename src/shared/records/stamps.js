@@ -1,6 +1,9 @@
 // Automatic writes are stamped from the first instant of 1970, so any real one is later, even on a clock that was reset.
 const FIRST_REAL_STAMP_MS = 60_000
 
+/** The stamp of automatic values that the borrower has seen and left: after every automatic write, before every real one. */
+export const ACCEPTED_STAMP = new Date(FIRST_REAL_STAMP_MS - 1).toISOString()
+
 export const isAutomatic = ({ updatedAt }) => Date.parse(updatedAt) < FIRST_REAL_STAMP_MS
 
 /** The `updatedAt` of a phone's write over `previous`, which may be missing. */

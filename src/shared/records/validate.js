@@ -1,17 +1,21 @@
 // The one check of a record, run by the phone on what it writes and by the server on what it is sent.
+import { MOST_TEXT_EDITORS } from './bothTexts.js'
 import { COLLECTIONS } from './collections.js'
 import { findProblems } from './fields.js'
+import { MAX_BYTES_A_RECORD, byteLength } from './limits.js'
 import { quickCheckOf } from './quickCheck.js'
+import { buildRecord, isNew, latestVersion, readVersions, versionOf, writeOf } from './versions.js'
 
-export const MAX_RECORDS_A_PUSH = 500
+/** Raised when a field changes meaning, or figures would be wrong without a new one. Such data has it as `minFormat`. */
+export const RECORD_FORMAT = 1
 
-// At three bytes a character, the largest record still fits in one request and in one row of a phone's storage.
-const MAX_DATA_CHARACTERS = 200_000
 const MAX_DATA_DEPTH = 8
 const ISO_INSTANT = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(?:\.\d+)?(?:Z|[+-]\d\d:\d\d)$/
 const LAST_INSTANT_MS = Date.UTC(9999, 0)
 // No control character or half of a pair, which a database would refuse or alter in a key.
 const IDENTIFIER = /^[^\p{Cc}\p{Cs}]{1,200}$/u
+
+const TOO_LARGE = /* i18n */ { id: 'records.tooLarge', message: 'The record is too large. The most is 128 kB.' }
 
 const QUICK_CHECKS = new Map(Object.entries(COLLECTIONS).map(([name, { schema }]) => [name, quickCheckOf(schema)]))
 
@@ -26,6 +30,22 @@ function readStamp (text) {
   return time >= 0 && time < LAST_INSTANT_MS ? new Date(time).toISOString() : null
 }
 
+function isVersion (version) {
+  if (typeof version !== 'string') return false
+  const { updatedAt, writeId } = writeOf(version)
+  return isIdentifier(writeId) && version === versionOf({ updatedAt: readStamp(updatedAt), writeId })
+}
+
+/** Whether `versions` is as versions.js describes it. */
+export function areVersions (versions) {
+  if (!isObject(versions)) return false
+  const { set, unset, fields = {}, textEdits = {} } = versions
+  if (!isObject(fields) || !isObject(textEdits)) return false
+  const counts = Object.values(textEdits)
+  return [set, unset, ...Object.values(fields)].every(version => version === undefined || isVersion(version)) &&
+    counts.length <= MOST_TEXT_EDITORS && counts.every(Number.isSafeInteger)
+}
+
 /** Other programs write null for a field that they leave out. */
 function withoutNullFields (collection, data) {
   if (!isObject(data) || !Object.values(data).includes(null)) return data
@@ -36,23 +56,44 @@ function withoutNullFields (collection, data) {
 function findDataProblem (collection, data) {
   if (!isObject(data)) return 'The record has no data.'
   if (nestsDeeperThan(MAX_DATA_DEPTH, data)) return 'The record is nested too deeply.'
-  if (JSON.stringify(data).length > MAX_DATA_CHARACTERS) return 'The record is too large.'
+  if (byteLength(JSON.stringify(data)) > MAX_BYTES_A_RECORD) return TOO_LARGE
   if (QUICK_CHECKS.get(collection)(data)) return null
   const problems = findProblems(COLLECTIONS[collection].schema, data)
   return problems && Object.entries(problems).map(([field, message]) => (field ? `${field}: ${message}` : message)).join(' ')
 }
 
-/** Reads anything as `{ record }`, with only its six fields and its stamp in one spelling, or says why not as `{ problem }`. */
+function checkVersions (whole, versions) {
+  if (!areVersions(versions)) return { problem: 'versions must give each field an updatedAt and a writeId.' }
+  if (isNew({ versions })) return { record: { ...whole, versions } }
+
+  const fieldVersions = readVersions({ ...whole, versions })
+  const latest = latestVersion(fieldVersions)
+  if (latest > versionOf(whole)) return { problem: 'No field can be later than updatedAt.' }
+  // A program that knows nothing of versions has pulled the record, changed it and stamped it anew.
+  if (latest < versionOf(whole)) return { record: whole }
+
+  const record = buildRecord(whole, whole.data, fieldVersions)
+  return byteLength(JSON.stringify([record.data, record.versions])) > MAX_BYTES_A_RECORD ? { problem: TOO_LARGE } : { record }
+}
+
+/** Reads anything as `{ record }`, with only a record's own fields and in one spelling, or says why not as `{ problem }`. */
 export function checkRecord (candidate) {
   if (!isObject(candidate)) return { problem: 'This is not a record.' }
-  const { collection, id, writeId, deleted = false } = candidate
+  const { collection, id, writeId, deleted = false, versions } = candidate
   const updatedAt = readStamp(candidate.updatedAt)
   if (typeof collection !== 'string' || !Object.hasOwn(COLLECTIONS, collection)) return { problem: 'This kind of record is not known.' }
   if (!isIdentifier(id)) return { problem: 'The record needs an id of 1 to 200 characters.' }
   if (!isIdentifier(writeId)) return { problem: 'The record needs a writeId of 1 to 200 characters.' }
   if (!updatedAt) return { problem: 'updatedAt must be a date and time in ISO form.' }
   if (typeof deleted !== 'boolean') return { problem: 'deleted must be true or false.' }
+
   const data = deleted ? {} : withoutNullFields(collection, candidate.data)
   const problem = deleted ? null : findDataProblem(collection, data)
-  return problem ? { problem } : { record: { collection, id, updatedAt, writeId, deleted, data } }
+  if (problem) return { problem }
+  const whole = { collection, id, updatedAt, writeId, deleted, data }
+  return deleted || versions == null ? { record: whole } : checkVersions(whole, versions)
 }
+
+/** Whether this version can show and count a record, which a newer one may have written. */
+export const isUnderstood = ({ collection, deleted, data }) =>
+  deleted || (!(data.minFormat > RECORD_FORMAT) && Boolean(QUICK_CHECKS.get(collection)?.(data)))

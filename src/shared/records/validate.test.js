@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import fc from 'fast-check'
+import { say } from '../words.js'
 import { checkRecord } from './validate.js'
 
 const DATA = { debtId: 'debt', amount: 100, paidOn: '2027-01-06' }
@@ -26,7 +27,7 @@ test('each refusal names its cause', () => {
     [{ data: { ...DATA, extra: 'x'.repeat(200_000) } }, /too large/],
     [{ data: { ...DATA, extra: JSON.parse('['.repeat(9) + ']'.repeat(9)) } }, /too deeply/]
   ]
-  for (const [fields, cause] of cases) assert.match(checkRecord({ ...PAYMENT, ...fields }).problem, cause)
+  for (const [fields, cause] of cases) assert.match(say(checkRecord({ ...PAYMENT, ...fields }).problem), cause)
 })
 
 test('any JSON in any field gets a record or a problem, and never throws', () => fc.assert(fc.property(

@@ -1,5 +1,6 @@
-import { bigint, boolean, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core'
+import { boolean, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core'
 import { instant } from './columns.js'
+import { syncColumns } from './syncColumns.js'
 
 export const users = pgTable('users', {
   id: uuid('id').primaryKey().defaultRandom(),
@@ -12,10 +13,7 @@ export const users = pgTable('users', {
   suspendedUntil: instant('suspended_until'),
   // Tokens carry this number, so raising it ends every sign-in.
   signInVersion: integer('sign_in_version').notNull().default(0),
-  // The two halves of a sync cursor. The counter is raised under this row's lock, so it follows commit order.
-  syncEpoch: uuid('sync_epoch').notNull().defaultRandom(),
-  syncCounter: bigint('sync_counter', { mode: 'number' }).notNull().default(0),
-  recordCount: integer('record_count').notNull().default(0)
+  ...syncColumns()
 })
 
 /** A column of a row that is erased with this user. */

@@ -1,30 +1,52 @@
-// What the server's answers do to the phone's entries. Each function returns the entries to keep.
-import { isFinalTombstone, supersedes } from '../../../shared/records/merge.js'
+// What records from elsewhere do to the phone's entries. Each function returns the entries to keep.
+import { copyOfLosingText } from '../../../shared/records/bothTexts.js'
+import { isFinalTombstone, mergeRecords } from '../../../shared/records/merge.js'
+import { isSameCopy } from '../../../shared/records/versions.js'
+import { say } from '../../../shared/words.js'
+import { refusalIn } from '../apiClient.js'
 import { childrenOf, isOrphan } from './family.js'
-import { isMarked, withoutMarks } from './rows.js'
+import { asUnsent, isMarked, setAsideIfForeign, withoutMarks } from './rows.js'
 
-function replaces (record, held) {
-  if (!held) return true
-  const isSameWrite = held.writeId === record.writeId
-  if (isMarked(held)) return isSameWrite || supersedes(record, held)
-  return !isSameWrite || held.updatedAt !== record.updatedAt
+/** Merges `record` with an entry that has changes of its own. A text that loses is kept as a copy. */
+function mergeWithChanges (memory, held, record) {
+  const copy = copyOfLosingText(record, held)
+  const copies = copy && !memory.find(copy) ? [asUnsent(copy)] : []
+  const merged = mergeRecords(record, held)
+  if (merged === held) return copies
+  if (merged === record) return [...copies, record]
+  return [...copies, { ...held, versions: undefined, ...merged }]
 }
 
-export const entriesFromPull = (memory, records) => records.filter(record => replaces(record, memory.find(record)))
+export const entriesFromPull = (memory, records) => records.flatMap(record => {
+  const held = memory.find(record)
+  if (held && isMarked(held)) return mergeWithChanges(memory, held, record)
+  return isSameCopy(held, record) ? [] : record
+}).map(setAsideIfForeign)
 
 /** `results` are in the order of `pushed`. An entry edited since the push keeps its mark. */
-export function entriesFromPush (memory, pushed, results) {
-  return pushed.flatMap((sent, index) => {
-    const { outcome, record, message } = results[index]
-    const held = memory.find(sent)
-    if (held?.writeId !== sent.writeId) return record && supersedes(record, held) ? [record] : []
-    if (outcome === 'rejected') return [{ ...withoutMarks(held), parked: message }]
-    return [record ?? withoutMarks(held)]
+export const entriesFromPush = (memory, pushed, results) => pushed.flatMap((sent, index) => {
+  const result = results[index]
+  const held = memory.find(sent)
+  if (!held) return []
+  if (!isSameCopy(held, sent)) return result.record ? entriesFromPull(memory, [result.record]) : []
+  if (result.outcome === 'rejected') return { ...sent, setAside: held.setAside, parked: say(refusalIn(result)) }
+  return result.record || held.setAside ? setAsideIfForeign(result.record ?? sent) : sent
+})
+
+/** Records of another account of the same person, all still to be sent. */
+export const entriesTakenOver = (memory, entries) => entries.map(withoutMarks).flatMap(record => {
+  const held = memory.find(record)
+  return held ? mergeWithChanges(memory, held, record) : record
+}).map(entry => setAsideIfForeign(asUnsent(entry)))
+
+/**
+ * Records left without their parent by `arrived`: a payment made here while another phone deleted its debt, or the
+ * reverse. A deletion that is not sent yet may be undone, so its late children are left for the server to delete.
+ */
+export function orphansAfter (memory, arrived) {
+  const findSent = target => (memory.find(target)?.unsent ? undefined : memory.find(target))
+  return arrived.flatMap(entry => {
+    if (isFinalTombstone(entry)) return entry.unsent ? [] : childrenOf(memory, entry)
+    return !entry.setAside && isOrphan(findSent, entry) ? [{ collection: entry.collection, id: entry.id }] : []
   })
 }
-
-/** Records left without their parent by `arrived`: a payment made here while another phone deleted its debt, or the reverse. */
-export const orphansAfter = (memory, arrived) => arrived.flatMap(entry => {
-  if (isFinalTombstone(entry)) return childrenOf(memory, entry)
-  return isOrphan(memory.find, entry) ? [{ collection: entry.collection, id: entry.id }] : []
-})

@@ -1,9 +1,10 @@
 import { recordKey } from '../../../shared/records/merge.js'
+import { isSameCopy } from '../../../shared/records/versions.js'
 import { createEntityTable } from './entityTable.js'
 
 // Object.assign, because a spread followed by more keys is slower in V8, and opening makes one for every record.
-const toEntity = ({ id, updatedAt, deleted, data }) => (deleted ? undefined : Object.assign({}, data, { id, updatedAt }))
-const isSameWrite = (before, after) => before?.writeId === after.writeId && before.updatedAt === after.updatedAt
+const toEntity = ({ id, updatedAt, deleted, setAside, data }) =>
+  (deleted || setAside ? undefined : Object.assign({}, data, { id, updatedAt }))
 
 function keepIf (map, key, entry, belongs) {
   if (belongs) map.set(key, entry)
@@ -15,6 +16,7 @@ export function createMemory () {
   const entries = new Map()
   const unsent = new Map()
   const parked = new Map()
+  const setAside = new Map()
   const tables = new Map()
 
   function table (collection) {
@@ -26,13 +28,14 @@ export function createMemory () {
     const changedByCollection = new Map()
     for (const entry of changedEntries) {
       const key = recordKey(entry)
-      if (!isSameWrite(entries.get(key), entry)) {
+      if (!isSameCopy(entries.get(key), entry)) {
         if (!changedByCollection.has(entry.collection)) changedByCollection.set(entry.collection, new Map())
         changedByCollection.get(entry.collection).set(entry.id, toEntity(entry))
       }
       entries.set(key, entry)
       keepIf(unsent, key, entry, entry.unsent)
       keepIf(parked, key, entry, entry.parked)
+      keepIf(setAside, key, entry, entry.setAside)
     }
     changedByCollection.forEach((changed, collection) => table(collection).update(changed))
   }
@@ -40,9 +43,9 @@ export function createMemory () {
   function forget (key) {
     const entry = entries.get(key)
     if (!entry) return
-    for (const map of [entries, unsent, parked]) map.delete(key)
+    for (const map of [entries, unsent, parked, setAside]) map.delete(key)
     table(entry.collection).update(new Map([[entry.id, undefined]]))
   }
 
-  return { entries, unsent, parked, table, put, forget, find: target => entries.get(recordKey(target)) }
+  return { entries, unsent, parked, setAside, table, put, forget, find: target => entries.get(recordKey(target)) }
 }

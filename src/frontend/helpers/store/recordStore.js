@@ -1,21 +1,17 @@
+import { isLive } from '../../../shared/records/merge.js'
+import { say } from '../../../shared/words.js'
 import { createEmitter, createObservable } from '../observable.js'
 import { planChanges } from './changes.js'
-import { entriesFromPull, entriesFromPush, orphansAfter } from './incoming.js'
+import { entriesTakenOver, orphansAfter } from './incoming.js'
 import { createMemory } from './memory.js'
-import { isNewerFromAnotherTab, isValueRow, readRow, rowKey, withoutMarks } from './rows.js'
-import { planUndo } from './undo.js'
+import { copyIdOf, reconcile } from './otherTabs.js'
+import { UNDO_MS, createOutbox } from './outbox.js'
+import { isValueRow, readRow, rowKey } from './rows.js'
+import { planUndo, takeBackDeletions } from './undo.js'
+import { SYNC_VALUES, isCursor, isSeenValue, isSyncValue } from './values.js'
 import { createWriteQueue } from './writeQueue.js'
 
-/** The values that sync keeps. Each tab has its own in memory, since they describe what that tab has pulled. */
-export const SYNC_VALUES = {
-  cursor: 'sync.cursor',
-  epoch: 'sync.epoch',
-  pulledOnce: 'sync.pulledOnce',
-  clockOffset: 'sync.clockOffset',
-  damagedRows: 'sync.damagedRows'
-}
-
-const isSyncValue = name => Object.values(SYNC_VALUES).includes(name)
+const NO_ROOM = /* i18n */ { id: 'records.noRoom', message: 'This phone could not store the records. Free some space, then try again.' }
 
 /**
  * One account's records on this phone. Reads and commits are synchronous in memory; storage follows.
@@ -26,19 +22,20 @@ export async function openRecordStore ({ storage, newId, clock = Date.now }) {
   const values = new Map()
   const changed = createEmitter()
   const committed = createEmitter()
-  const status = createObservable({ waiting: 0, parked: 0, storageRefused: false })
+  const status = createObservable({ waiting: 0, parked: 0, setAside: 0, storageRefused: false })
   const queue = createWriteQueue(storage, ({ refused }) => status.update({ storageRefused: refused }))
+  const outbox = createOutbox({ memory, clock, keep, keepFromServer })
   const now = () => clock() + (values.get(SYNC_VALUES.clockOffset) ?? 0)
-  const context = { memory, now, newId }
+  const context = { memory, now, newId, editorId, wasOffered: outbox.wasOffered }
 
   function announce () {
-    status.update({ waiting: memory.unsent.size, parked: memory.parked.size })
+    status.update({ waiting: memory.unsent.size, parked: memory.parked.size, setAside: memory.setAside.size })
     changed.emit()
   }
 
   function keep (entries) {
     if (entries.length === 0) return
-    entries.forEach(entry => queue.put(entry, memory.find(entry)?.writeId))
+    entries.forEach(entry => queue.put(entry, copyIdOf(memory.find(entry))))
     memory.put(entries)
     announce()
   }
@@ -50,39 +47,60 @@ export async function openRecordStore ({ storage, newId, clock = Date.now }) {
     changed.emit()
   }
 
+  function editorId () {
+    if (!values.has(SYNC_VALUES.editorId)) setValue(SYNC_VALUES.editorId, newId())
+    return values.get(SYNC_VALUES.editorId)
+  }
+
+  function keepOwn (entries) {
+    keep(entries)
+    if (entries.length > 0) committed.emit()
+  }
+
+  function undo (steps) {
+    const { restored, rest } = takeBackDeletions(context, steps)
+    keepOwn(restored)
+    keepOwn(planChanges(context, planUndo(context, rest)))
+  }
+
+  /** Saves one action's changes, all or none. One that deletes is held back whole while it can be undone. */
   function commit (changes) {
     const entries = planChanges(context, changes)
     const steps = entries.map(after => ({ before: memory.find(after), after }))
-    keep(entries)
-    if (entries.length > 0) committed.emit()
-    return { undo: () => { commit(planUndo(context, steps.splice(0))) } }
+    const deletes = steps.some(({ before, after }) => after.deleted && isLive(before))
+    const heldUntil = clock() + UNDO_MS
+    keepOwn(deletes ? entries.map(entry => ({ ...entry, heldUntil })) : entries)
+    return { undo: () => undo(steps.splice(0)) }
   }
 
   function keepFromServer (entries) {
     keep(entries)
-    commit(orphansAfter(memory, entries).map(orphan => ({ ...orphan, deleted: true })))
+    keepOwn(planChanges(context, orphansAfter(memory, entries).map(orphan => ({ ...orphan, deleted: true }))))
   }
 
   function adoptFromAnotherTab (writes) {
     const entries = []
-    for (const { key, text, replacedWriteId } of writes) {
+    for (const { key, text, replacedCopyId } of writes) {
       const row = readRow(text)
       const held = memory.entries.get(key)
       if (!row) {
-        if (held?.writeId === replacedWriteId) forgetAndPullAgain(key)
-      } else if (isValueRow(row)) {
-        if (!isSyncValue(row.name)) values.set(row.name, row.value)
-      } else if (!isNewerFromAnotherTab(held, row, replacedWriteId)) {
-        entries.push(row)
+        if (held && copyIdOf(held) === replacedCopyId) forgetAndPullAgain(key)
+      } else if (!isValueRow(row)) {
+        entries.push(reconcile(held, row, replacedCopyId))
+      } else if (!isSyncValue(row.name) || isSeenValue(row.name)) {
+        // The other values of sync describe what one tab has pulled, so each tab keeps its own.
+        values.set(row.name, row.value)
       }
     }
     memory.put(entries)
     announce()
   }
 
+  const pullAgain = () => [...values.keys()].filter(isCursor).forEach(name => setValue(name, undefined))
+
   function forgetAndPullAgain (key) {
     memory.forget(key)
-    setValue(SYNC_VALUES.cursor, undefined)
+    pullAgain()
   }
 
   function discard (entry) {
@@ -91,15 +109,28 @@ export async function openRecordStore ({ storage, newId, clock = Date.now }) {
     announce()
   }
 
+  /** Takes in all that `former` holds, to be sent as this account's own. It resolves only once that is stored. */
+  async function absorb (former) {
+    const held = former.contents()
+    keepOwn(entriesTakenOver(memory, held.entries))
+    for (const [name, value] of held.values) if (!isSyncValue(name) && !values.has(name)) setValue(name, value)
+    await queue.flush()
+    if (status.get().storageRefused) throw new Error(say(NO_ROOM))
+  }
+
   async function load () {
-    const rows = (await storage.load()).map(readRow)
-    const sound = rows.filter(Boolean)
-    sound.filter(isValueRow).forEach(({ name, value }) => values.set(name, value))
-    memory.put(sound.filter(row => !isValueRow(row)))
+    const entries = []
+    let damagedRows = 0
+    for (const text of await storage.load()) {
+      const row = readRow(text)
+      if (!row) damagedRows += 1
+      else if (isValueRow(row)) values.set(row.name, row.value)
+      else entries.push(row)
+    }
+    memory.put(entries)
 
     // A damaged row is left where it is, and one pull from the start brings back the server's copy of it.
-    const damagedRows = rows.length - sound.length
-    if (damagedRows > (values.get(SYNC_VALUES.damagedRows) ?? 0)) setValue(SYNC_VALUES.cursor, undefined)
+    if (damagedRows > (values.get(SYNC_VALUES.damagedRows) ?? 0)) pullAgain()
     setValue(SYNC_VALUES.damagedRows, damagedRows || undefined)
     announce()
   }
@@ -114,24 +145,18 @@ export async function openRecordStore ({ storage, newId, clock = Date.now }) {
     groups: (collection, field) => memory.table(collection).groups(field),
     wasDeleted: (collection, id) => Boolean(memory.find({ collection, id })?.deleted),
     isEmpty: () => memory.entries.size === 0,
+    setAside: () => [...memory.setAside.values()],
+    contents: () => ({ entries: [...memory.entries.values()], values: [...values] }),
     now,
     commit,
+    absorb,
     getValue: name => values.get(name),
+    valueNames: () => [...values.keys()],
     setValue,
     subscribe: changed.subscribe,
     status,
     flush: queue.flush,
     close: () => queue.close().then(storage.close),
-
-    /** What sync and the screen of parked records need. */
-    outbox: {
-      onCommit: committed.subscribe,
-      unsent: () => [...memory.unsent.values()].map(withoutMarks),
-      parked: () => [...memory.parked.values()],
-      acceptPull: records => keepFromServer(entriesFromPull(memory, records)),
-      acceptPush: (pushed, results) => keepFromServer(entriesFromPush(memory, pushed, results)),
-      resend: (entries = [...memory.entries.values()]) => keep(entries.map(entry => ({ ...withoutMarks(entry), unsent: true }))),
-      discard
-    }
+    outbox: { ...outbox, onCommit: committed.subscribe, discard }
   }
 }

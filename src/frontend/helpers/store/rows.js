@@ -1,24 +1,59 @@
-// What the phone keeps for an account, as one JSON text a key. A row is either
-// - an entry: a record, marked `unsent: true` until the server has it or `parked: message` if the server refused it, or
-// - a value: `{ name, value }`, which is never synced.
+// What the phone keeps for an account, as one JSON text a key: entries, and values that are never synced.
 import { COLLECTIONS } from '../../../shared/records/collections.js'
-import { recordKey, supersedes } from '../../../shared/records/merge.js'
+import { recordKey } from '../../../shared/records/merge.js'
+import { isUnderstood } from '../../../shared/records/validate.js'
 
-// Running every schema on opening would take seconds, so stored data is held only to the types of its required fields.
-const REQUIRED_TYPES = new Map(Object.entries(COLLECTIONS).map(([collection, { schema }]) => [
-  collection,
-  Object.entries(schema.describe().fields)
-    .filter(([, { optional }]) => optional === false)
-    .map(([field, { type }]) => ({ field, type: type === 'array' ? 'object' : type }))
-    .filter(({ type }) => type !== 'mixed')
-]))
+/**
+ * @typedef {import('../../../shared/records/versions.js').SyncedRecord & Marks} Entry
+ *
+ * @typedef {object} Marks
+ * @property {true} [unsent] The server does not have all of it yet.
+ * @property {number} [heldUntil] It can still be undone, so it is not sent before this time on the phone's clock.
+ * @property {string} [parked] Why the server refused it.
+ * @property {true} [setAside] This version cannot understand it, so no screen or figure sees it.
+ *
+ * @typedef {{ name: string, value: any }} ValueRow
+ */
 
-const typeOf = value => typeof value
 const isText = value => typeof value === 'string'
 
-function isEntry ({ collection, id, updatedAt, writeId, deleted, data }) {
-  if (!isText(collection) || !isText(id) || !isText(updatedAt) || !isText(writeId) || typeof deleted !== 'boolean' || !data) return false
-  return deleted || (REQUIRED_TYPES.get(collection) ?? []).every(({ field, type }) => typeOf(data[field]) === type)
+/** Running every schema on opening would take seconds, so stored data is held only to its required types and choices. */
+function glanceAt ({ fields }) {
+  const described = Object.entries(fields).map(([name, field]) => ({ name, ...field }))
+  const required = described
+    .filter(({ optional, type }) => optional === false && type !== 'mixed')
+    .map(({ name, type }) => ({ name, type: type === 'array' ? 'object' : type }))
+  const choices = described.filter(({ oneOf }) => oneOf?.length > 0)
+  const nested = described.filter(field => field.fields).map(field => ({ name: field.name, glance: glanceAt(field) }))
+  const typeOf = value => typeof value
+
+  return {
+    hasRequiredFields: data => required.every(({ name, type }) => typeOf(data[name]) === type),
+    hasKnownChoices: data =>
+      choices.every(({ name, oneOf }) => data[name] === undefined || oneOf.includes(data[name])) &&
+      nested.every(({ name, glance }) => !data[name] || glance.hasKnownChoices(data[name]))
+  }
+}
+
+const GLANCES = new Map(Object.entries(COLLECTIONS).map(([collection, { schema }]) => [collection, glanceAt(schema.describe())]))
+
+const isEntry = ({ collection, id, updatedAt, writeId, deleted, data }) =>
+  isText(collection) && isText(id) && isText(updatedAt) && isText(writeId) && typeof deleted === 'boolean' && Boolean(data)
+
+/** The entry, marked `setAside` exactly if this version cannot understand it. */
+export function setAsideIfForeign (entry) {
+  if (!isUnderstood(entry)) return { ...entry, setAside: true }
+  if (!entry.setAside) return entry
+  const { setAside, ...understood } = entry
+  return understood
+}
+
+function readEntry (entry) {
+  if (entry.deleted) return entry
+  const glance = GLANCES.get(entry.collection)
+  if (entry.setAside || !glance || entry.data.minFormat) return setAsideIfForeign(entry)
+  if (!glance.hasRequiredFields(entry.data)) return null
+  return glance.hasKnownChoices(entry.data) ? entry : setAsideIfForeign(entry)
 }
 
 export const isValueRow = row => isText(row.name)
@@ -28,15 +63,13 @@ export const rowKey = row => (isValueRow(row) ? `value:${row.name}` : recordKey(
 export function readRow (text) {
   try {
     const row = JSON.parse(text)
-    return isValueRow(row) || isEntry(row) ? row : null
+    if (isValueRow(row)) return row
+    return isEntry(row) ? readEntry(row) : null
   } catch {
     return null
   }
 }
 
-export const withoutMarks = ({ unsent, parked, ...record }) => record
+export const withoutMarks = ({ unsent, heldUntil, parked, setAside, ...record }) => record
 export const isMarked = entry => Boolean(entry.unsent || entry.parked)
-
-/** Whether `held` is a newer write by another tab, which the tab that wrote `entry` over `replacedWriteId` had not seen. */
-export const isNewerFromAnotherTab = (held, entry, replacedWriteId) =>
-  Boolean(held) && held.writeId !== replacedWriteId && held.writeId !== entry.writeId && supersedes(held, entry)
+export const asUnsent = ({ parked, ...entry }) => ({ ...entry, unsent: true })

@@ -1,10 +1,25 @@
 import { COLLECTIONS } from '../../../shared/records/collections.js'
+import { changedFields } from '../../../shared/records/edit.js'
 import { isFinalTombstone, isLive } from '../../../shared/records/merge.js'
 import { isAutomatic } from '../../../shared/records/stamps.js'
 import { childCollectionsOf, isOrphan, recordsPointingAt } from './family.js'
+import { asUnsent } from './rows.js'
 
 const parentIdOf = ({ collection, data }) => data[COLLECTIONS[collection].parent?.field]
-const blanked = data => Object.fromEntries(Object.keys(data).map(field => [field, undefined]))
+const isDeletion = ({ before, after }) => isLive(before) && after.deleted
+
+/**
+ * `{ restored, rest }`. If none of a commit's deletions has left this phone, the entries that they replaced are put
+ * back as they were, and nobody ever hears of them. `rest` are the steps that only a new commit can reverse.
+ */
+export function takeBackDeletions ({ memory, wasOffered }, steps) {
+  const deletions = steps.filter(isDeletion)
+  const standing = deletions.filter(({ after }) => memory.find(after)?.writeId === after.writeId)
+  const hasLeft = deletions.some(({ after }) => wasOffered(after)) || standing.some(({ after }) => !memory.find(after).unsent)
+  if (hasLeft) return { restored: [], rest: steps }
+  // Sending them again fetches what other phones changed in them meanwhile.
+  return { restored: standing.map(({ before }) => asUnsent(before)), rest: steps.filter(step => !isDeletion(step)) }
+}
 
 /**
  * Old id → new id, for each finally-deleted record and all its children: under an old id, a child could still be
@@ -13,7 +28,7 @@ const blanked = data => Object.fromEntries(Object.keys(data).map(field => [field
 function chooseNewIds (steps, newId) {
   const newIds = new Map()
   for (const { before, after } of steps) {
-    if (!isLive(before) || !after.deleted) continue
+    if (!isDeletion({ before, after })) continue
     const parentId = parentIdOf(before)
     if (newIds.has(parentId) && before.id.includes(parentId)) newIds.set(before.id, before.id.replace(parentId, newIds.get(parentId)))
     else if (newIds.has(parentId) || isFinalTombstone(after)) newIds.set(before.id, newId())
@@ -46,6 +61,9 @@ export function planUndo ({ memory, newId }, steps) {
     if (newIds.has(id)) return [{ collection, id: newIds.get(id), data }, ...repointBystanders(memory, before, newIds.get(id))]
 
     const present = memory.find(after)
-    return isFinalTombstone(present) ? [] : [{ collection, id, data: { ...blanked(present?.data ?? {}), ...data }, automatic }]
+    if (isFinalTombstone(present)) return []
+    // What another phone has changed since stays changed.
+    const fields = changedFields(isLive(present) ? after.data : {}, data)
+    return [{ collection, id, data: Object.fromEntries(fields.map(field => [field, data[field]])), automatic }]
   })
 }

@@ -1,13 +1,21 @@
 import { isAutomatic } from '../../../shared/records/stamps.js'
-import { isNewerFromAnotherTab, isValueRow, readRow, rowKey } from './rows.js'
+import { copyIdOf, reconcile } from './otherTabs.js'
+import { isValueRow, readRow, rowKey } from './rows.js'
+import { isSeenValue } from './values.js'
 
 /** A record that the borrower has just made here is the only one that no other tab can have a newer copy of. */
-const mayBeOutdated = (entry, replacedWriteId) => replacedWriteId !== undefined || !entry.unsent || isAutomatic(entry)
+const mayBeOutdated = (entry, replacedCopyId) => replacedCopyId !== undefined || !entry.unsent || isAutomatic(entry)
 
-function toWrite ({ key, row, replacedWriteId }) {
-  const write = { key, text: row && JSON.stringify(row), replacedWriteId }
-  if (row && !isValueRow(row) && mayBeOutdated(row, replacedWriteId)) {
-    write.yieldsTo = storedText => isNewerFromAnotherTab(readRow(storedText), row, replacedWriteId)
+// The cursor is a value, and must never be ahead of the stored records.
+const goesLast = ({ row }) => Boolean(row) && isValueRow(row) && !isSeenValue(row.name)
+
+function toWrite ({ key, row, replacedCopyId }) {
+  const write = { key, text: row && JSON.stringify(row), replacedCopyId }
+  if (row && !isValueRow(row) && mayBeOutdated(row, replacedCopyId)) {
+    write.textOver = storedText => {
+      const kept = reconcile(readRow(storedText), row, replacedCopyId)
+      return kept === row ? write.text : JSON.stringify(kept)
+    }
   }
   return write
 }
@@ -22,10 +30,8 @@ export function createWriteQueue (storage, onOutcome) {
   async function writePending () {
     isScheduled = false
     const batch = [...pending.values()]
-    const isValue = ({ row }) => Boolean(row) && isValueRow(row)
     try {
-      // Values go last, since the cursor is one: it must never be ahead of the stored records.
-      for (const part of [batch.filter(item => !isValue(item)), batch.filter(isValue)]) {
+      for (const part of [batch.filter(item => !goesLast(item)), batch.filter(goesLast)]) {
         if (part.length > 0) await storage.write(part.map(toWrite))
         part.forEach(settle)
       }
@@ -38,7 +44,7 @@ export function createWriteQueue (storage, onOutcome) {
   function settle (written) {
     const latest = pending.get(written.key)
     if (latest === written) pending.delete(written.key)
-    else if (latest) latest.replacedWriteId = written.row?.writeId
+    else if (latest) latest.replacedCopyId = written.row && !isValueRow(written.row) ? copyIdOf(written.row) : undefined
   }
 
   /** Resolves once everything queued so far has been offered to storage. */
@@ -50,9 +56,9 @@ export function createWriteQueue (storage, onOutcome) {
     return lastBatch
   }
 
-  function enqueue (key, row, replacedWriteId) {
+  function enqueue (key, row, replacedCopyId) {
     const earlier = pending.get(key)
-    pending.set(key, { key, row, replacedWriteId: earlier ? earlier.replacedWriteId : replacedWriteId })
+    pending.set(key, { key, row, replacedCopyId: earlier ? earlier.replacedCopyId : replacedCopyId })
     flush()
   }
 
@@ -66,7 +72,7 @@ export function createWriteQueue (storage, onOutcome) {
   return {
     flush,
     close,
-    put: (row, replacedWriteId) => enqueue(rowKey(row), row, replacedWriteId),
-    remove: entry => enqueue(rowKey(entry), null, entry.writeId)
+    put: (row, replacedCopyId) => enqueue(rowKey(row), row, replacedCopyId),
+    remove: entry => enqueue(rowKey(entry), null, copyIdOf(entry))
   }
 }

@@ -1,21 +1,21 @@
 import { createObservable } from '../observable.js'
-import { syncOnce } from './syncOnce.js'
+import { createPageSizes } from './pageSize.js'
+import { PERSONAL, syncOnce } from './syncOnce.js'
 
 const AFTER_CHANGE_MS = 300
 const WHILE_IDLE_MS = 60_000
 const FIRST_RETRY_MS = 2_000
 const LONGEST_RETRY_MS = 5 * 60_000
-// A weak signal may never carry a full page in time, so a retry sends small ones.
-const RETRY_PAGE_SIZE = 50
 
 const retryDelay = failures => Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LONGEST_RETRY_MS) * (0.75 + Math.random() / 4)
 
 /**
  * Runs one sync at a time: at once, after each change, every minute and, after a failure, with backoff.
- * `exclusively(task)` keeps other tabs from syncing meanwhile.
+ * `exclusively(task)` keeps other tabs from syncing meanwhile. `scopes()` lists what each sync goes through.
  */
-export function startSyncLoop ({ store, api, exclusively }) {
-  const status = createObservable({ failing: false })
+export function startSyncLoop ({ store, api, exclusively, scopes = () => [PERSONAL] }) {
+  const status = createObservable({ failing: false, problem: null })
+  const pageSizes = createPageSizes()
   let failures = 0
   let isStopped = false
   let timer
@@ -27,19 +27,23 @@ export function startSyncLoop ({ store, api, exclusively }) {
     if (!isStopped) timer = setTimeout(syncNow, delay)
   }
 
+  async function syncEachScope () {
+    for (const scope of scopes()) await syncOnce({ store, api, scope, pageSizes })
+  }
+
   async function attempt () {
     queued = null
     if (isStopped) return false
     clearTimeout(timer)
     store.flush()
     try {
-      await exclusively(() => syncOnce({ store, api, pageSize: failures > 0 ? RETRY_PAGE_SIZE : undefined }))
+      await exclusively(syncEachScope)
       failures = 0
-      status.update({ failing: false })
-      schedule(store.status.get().waiting > 0 ? AFTER_CHANGE_MS : WHILE_IDLE_MS)
-    } catch {
+      status.update({ failing: false, problem: null })
+      schedule(Math.min(store.outbox.msUntilDue() + AFTER_CHANGE_MS, WHILE_IDLE_MS))
+    } catch (problem) {
       failures += 1
-      status.update({ failing: true })
+      status.update({ failing: true, problem })
       schedule(retryDelay(failures))
     }
     return failures === 0

@@ -1,0 +1,14 @@
+import { records, syncMarks } from '../db/schema/records.js'
+import { users } from '../db/schema/users.js'
+import { signInEnded } from '../errors.js'
+
+/**
+ * @typedef {object} SyncScope The tables behind one kind of owner's records. Push and pull know nothing else of it.
+ * @property {object} owners A table with an `id` and `syncColumns()`.
+ * @property {object} records Made by `recordsTable`.
+ * @property {object} marks Made by `marksTable`.
+ * @property {() => Error} ownerGone The refusal for a push whose owner no longer exists.
+ */
+
+/** @type {SyncScope} */
+export const PERSONAL = { owners: users, records, marks: syncMarks, ownerGone: signInEnded }
