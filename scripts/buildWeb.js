@@ -8,6 +8,7 @@ import { fileURLToPath } from 'node:url'
 import { promisify } from 'node:util'
 import { brotliCompress, constants, gzip } from 'node:zlib'
 import { PROJECT_DIR, WEB_DIR } from '../src/backend/config.js'
+import { LANGUAGES, workerFileFor } from '../src/locales/languages.js'
 
 // Servers that start together each build in a folder of their own.
 const UNFINISHED = `${WEB_DIR}.unfinished-${process.pid}`
@@ -43,17 +44,17 @@ function exportApp () {
   })
 }
 
-async function addServiceWorker () {
+async function addServiceWorker (language) {
   const { generateSW } = await import('workbox-build')
   await generateSW({
     globDirectory: UNFINISHED,
     globPatterns: ['**/*.{html,js,svg,ttf}', 'manifest.json'],
-    // The PDF font is exported under assets/node_modules, which would be skipped.
-    globIgnores: [],
+    // Also replaces Workbox's default, which would skip the PDF font under assets/node_modules.
+    globIgnores: ['service-worker*', ...Object.keys(LANGUAGES).filter(other => other !== language).map(other => `_expo/**/${other}-*.js`)],
     maximumFileSizeToCacheInBytes: 10_000_000,
     // These names hold a hash of their content, so the browser's own copy is good.
     dontCacheBustURLsMatching: /^(_expo|assets)\//,
-    swDest: join(UNFINISHED, 'service-worker.js'),
+    swDest: join(UNFINISHED, workerFileFor(language)),
     importScripts: ['/reminder-taps.js', '/former-version.js'],
     runtimeCaching: [{ urlPattern: /\/(_expo|assets)\/.*\.(js|ttf)$/, handler: 'CacheFirst', options: { cacheName: 'former-version' } }],
     navigateFallback: '/index.html',
@@ -79,7 +80,7 @@ export async function buildWebIfStale () {
   console.log('Building the app. The first build takes a minute or two.')
   try {
     exportApp()
-    await addServiceWorker()
+    for (const language of Object.keys(LANGUAGES)) await addServiceWorker(language)
     await Promise.all(filesUnder(UNFINISHED).filter(file => /\.(js|ttf)$/.test(file)).map(compress))
     if (isBuiltFrom(fingerprint)) return
     rmSync(WEB_DIR, { recursive: true, force: true })

@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro'
 import { formatMonth } from '../../../shared/calendar.js'
 import { GUIDES } from '../../../shared/guides/index.js'
 import { FACTS_CHECKED, OFFICES } from '../../../shared/philippines.js'
+import { useOperatorContact } from '../../hooks/useOperatorContact.js'
 import { AfterPaint, Button, Screen, Section, Txt, goTo } from '../Common/index.js'
 import { GuideLinks } from './GuideLinks.jsx'
 import { OfficeList } from './OfficeList.jsx'
@@ -9,6 +10,11 @@ import { OfficeList } from './OfficeList.jsx'
 // The emergency number and the crisis line.
 const URGENT_OFFICES = OFFICES.slice(0, 2)
 const OTHER_OFFICES = OFFICES.slice(2)
+
+function OperatorContact () {
+  const contact = useOperatorContact()
+  return contact ? <Txt variant='small' tone='muted' selectable>{t`For questions about Ahon or your data: ${contact}`}</Txt> : null
+}
 
 export default function Help () {
   const month = formatMonth(FACTS_CHECKED)
@@ -24,6 +30,7 @@ export default function Help () {
           <OfficeList offices={OTHER_OFFICES} />
         </Section>
         <Button kind='secondary' onPress={() => goTo('Disclaimers')}>{t`What Ahon is and is not`}</Button>
+        <OperatorContact />
       </AfterPaint>
     </Screen>
   )
