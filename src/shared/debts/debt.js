@@ -1,19 +1,56 @@
 // A derived debt: the stored record plus everything that follows from its entries. None of it is ever synced.
+import { addDays } from '../calendar.js'
 import { sumBy } from '../money.js'
 import { describeDue, upcomingDues } from './dues.js'
 import { runLedger } from './ledger.js'
-import { isDueInFull } from './terms.js'
+import { hasPaymentSet, isDueInFull, termsOf, termsOn } from './terms.js'
 
-const NO_ENTRIES = { payments: [], adjustments: [], statements: [], interestOverrides: [] }
-const CHARGE_KINDS = ['interest', 'penalty', 'fee', 'extension']
+const NO_ENTRIES = { payments: [], adjustments: [], statements: [], interestOverrides: [], dueChanges: [] }
 
-/** The collections whose records move a debt's balance. */
+/** The collections whose records move a debt's balance or its dues. */
 export const LEDGER_COLLECTIONS = Object.keys(NO_ENTRIES)
 
+const TOTAL_BY_KIND = {
+  interest: 'charges',
+  lateFee: 'charges',
+  lateCharge: 'charges',
+  penalty: 'charges',
+  fee: 'charges',
+  extension: 'charges',
+  purchase: 'purchases',
+  discount: 'discounts',
+  payment: 'paid'
+}
+
+/**
+ * @typedef {object} Debt Has the stored record's fields, with today's terms in place of the latest, and these.
+ * @property {object} record As stored.
+ * @property {object} sources Its records in each of {@link LEDGER_COLLECTIONS}.
+ * @property {string} today
+ * @property {import('./step.js').State} state Where it stands now, from which any forecast starts.
+ * @property {number} balance
+ * @property {number} overpaid
+ * @property {'active'|'paid'|'archived'} status
+ * @property {number} progress From 0 to 100.
+ * @property {string} [paidOffOn]
+ * @property {boolean} wasMoved Another loan cleared it.
+ * @property {boolean} dueInFull
+ * @property {boolean} hasPaymentSet
+ * @property {object} totals What leads from the original amount to the balance.
+ * @property {import('./ledger.js').Entry[]} entries Oldest first. `payments` has those that are payments.
+ * @property {import('./dues.js').Due[]} pastDues Those that have fallen, today's included. `unpaidDues` have something left.
+ * @property {import('./dues.js').Due} [nextDue] The oldest with something left.
+ * @property {number} coveredDueCount Those paid early included.
+ * @property {number} lateCharges Those still unpaid.
+ * @property {number} overdueAmount Unpaid dues from before today, and late charges.
+ * @property {string} [overdueSince] The oldest of those dues.
+ * @property {{ postedOn: string, amount: number }[]} payableByDay Read it with {@link overdueOn}.
+ */
+
 /** Rounded down, so that 100 means nothing is owed. */
-export function progressOf (balance, originalAmount) {
-  if (balance === 0) return 100
-  return balance >= originalAmount ? 0 : Math.floor((originalAmount - balance) * 100 / originalAmount)
+export function progressOf (owed, borrowed) {
+  if (owed === 0) return 100
+  return owed >= borrowed ? 0 : Math.floor((borrowed - owed) * 100 / borrowed)
 }
 
 function statusOf (record, balance) {
@@ -21,29 +58,40 @@ function statusOf (record, balance) {
   return balance === 0 ? 'paid' : 'active'
 }
 
-/** What leads from the original amount to the balance. `beforeAdded` and `corrections` are signed changes to it. */
+/** `beforeAdded` and `corrections` are signed changes. What another loan paid is `moved`, and no part of `paid`. */
 function totalsOf ({ originalAmount, openingBalance }, entries) {
-  const sumOf = (...kinds) => sumBy(entries, ({ kind, amount }) => (kinds.includes(kind) ? amount : 0))
-  const paidIntoOpening = sumBy(entries, ({ kind, amount, change }) => (kind === 'payment' && change === 0 ? amount : 0))
-  return {
-    beforeAdded: openingBalance + paidIntoOpening - originalAmount,
-    paid: sumOf('payment'),
-    charges: sumOf(...CHARGE_KINDS),
-    purchases: sumOf('purchase'),
-    discounts: sumOf('discount'),
-    corrections: sumBy(entries, ({ kind, change }) => (kind === 'statement' ? change : 0))
+  const beforeAdded = openingBalance - originalAmount
+  const totals = { beforeAdded, paid: 0, moved: 0, charges: 0, purchases: 0, discounts: 0, corrections: 0 }
+  for (const { kind, amount, change, balance, paidBy } of entries) {
+    if (kind === 'opening') continue
+    const isInOpening = balance === undefined
+    if (kind === 'statement') totals.corrections += change
+    else if (kind === 'payment' || !isInOpening) totals[paidBy ? 'moved' : TOTAL_BY_KIND[kind]] += amount
+    if (kind === 'payment' && isInOpening) totals.beforeAdded += amount
   }
+  return totals
 }
 
-function paidOffDay (entries) {
+const borrowedOrBought = ({ originalAmount }, { purchases }) => originalAmount + purchases
+
+function entryThatCleared (entries) {
   let index = entries.length - 1
   while (entries[index - 1]?.balance <= 0) index--
-  return entries[index].day
+  return entries[index]
 }
 
-/** The oldest uncovered due, and how many dues are covered, those paid early included. */
+function fallenDues ({ dues, state }, debt) {
+  const leftByDay = new Map(state.unpaid.map(({ day, left }) => [day, left]))
+  const fallen = []
+  for (const due of dues.values()) {
+    const left = leftByDay.get(due.day) ?? 0
+    if (due.amount > 0 || left > 0) fallen.push(describeDue(due, left, debt))
+  }
+  return fallen
+}
+
 function outlookOf (debt) {
-  let coveredDueCount = debt.pastDues.length - debt.unpaidDues.length
+  let coveredDueCount = sumBy(debt.pastDues, ({ left, wasExtended }) => (left === 0 && !wasExtended ? 1 : 0))
   for (const due of upcomingDues(debt)) {
     if (due.left > 0) return { coveredDueCount, nextDue: debt.unpaidDues[0] ?? due }
     coveredDueCount++
@@ -51,59 +99,80 @@ function outlookOf (debt) {
   return { coveredDueCount, nextDue: debt.unpaidDues[0] }
 }
 
+/** @returns {Debt} */
 export function deriveDebt (record, entryRecords, today) {
   const sources = { ...NO_ENTRIES, ...entryRecords }
   const ledger = runLedger(record, sources, today)
-  const { entries } = ledger
-  const balance = Math.max(0, ledger.balance)
-  const pastDues = [...ledger.book.fallen.values()]
-    .filter(({ amount, left }) => amount > 0 || left > 0)
-    .map(due => describeDue(due, { id: record.id, today }))
+  const { state, entries } = ledger
+  const terms = termsOn(record, today)
+  const balance = Math.max(0, state.balance)
+  const totals = totalsOf(record, entries)
+  const cleared = balance === 0 ? entryThatCleared(entries) : undefined
+  const pastDues = fallenDues(ledger, { id: record.id, today })
   const unpaidDues = pastDues.filter(({ left }) => left > 0)
+  const overdueDues = unpaidDues.filter(({ day }) => day < today)
 
   const debt = {
     ...record,
+    ...termsOf(terms),
     record,
     sources,
-    ledger,
     today,
+    state,
     balance,
-    overpaid: Math.max(0, -ledger.balance),
+    overpaid: Math.max(0, -state.balance),
     status: statusOf(record, balance),
-    progress: progressOf(balance, record.originalAmount),
-    paidOffOn: balance === 0 ? paidOffDay(entries) : undefined,
-    dueInFull: isDueInFull(record),
-    totals: totalsOf(record, entries),
+    progress: progressOf(balance + totals.moved, borrowedOrBought(record, totals)),
+    paidOffOn: cleared?.day,
+    wasMoved: cleared?.paidBy !== undefined,
+    dueInFull: isDueInFull(terms),
+    hasPaymentSet: hasPaymentSet(terms),
+    totals,
     entries,
     payments: entries.filter(({ kind }) => kind === 'payment'),
     pastDues,
     unpaidDues,
-    overdueAmount: sumBy(unpaidDues, ({ state, left }) => (state === 'overdue' ? left : 0))
+    lateCharges: state.lateCharges,
+    overdueAmount: state.lateCharges + sumBy(overdueDues, due => due.left),
+    overdueSince: overdueDues[0]?.day,
+    payableByDay: ledger.payable
   }
   return Object.assign(debt, outlookOf(debt))
 }
 
-/** The debt as it would be once the store had these changes to its entries. */
+/** The debt as it would be once the store had these changes to it and its entries. */
 export function debtAfter (debt, changes) {
   const sources = { ...debt.sources }
+  let { record } = debt
   for (const { collection, id, data, deleted } of changes) {
-    const others = sources[collection].filter(record => record.id !== id)
-    sources[collection] = deleted ? others : [...others, { id, ...data }]
+    if (collection === 'debts') {
+      record = { ...record, ...data }
+      continue
+    }
+    const existing = sources[collection].find(entry => entry.id === id)
+    const others = sources[collection].filter(entry => entry !== existing)
+    sources[collection] = deleted ? others : [...others, { ...existing, id, ...data }]
   }
-  return deriveDebt(debt.record, sources, debt.today)
+  return deriveDebt(record, sources, debt.today)
+}
+
+/** The last of a list in posting order that was posted by the end of `day`. */
+function lastPostedBy (list, day) {
+  let low = 0
+  let high = list.length
+  while (low < high) {
+    const middle = (low + high) >> 1
+    if (list[middle].postedOn <= day) low = middle + 1
+    else high = middle
+  }
+  return list[low - 1]
 }
 
 /** What was owed at the end of a day: nothing before the debt was added. */
-export function balanceOn ({ entries }, day) {
-  let low = 0
-  let high = entries.length
-  while (low < high) {
-    const middle = (low + high) >> 1
-    if (entries[middle].postedOn <= day) low = middle + 1
-    else high = middle
-  }
-  return Math.max(0, entries[low - 1]?.balance ?? 0)
-}
+export const balanceOn = ({ entries }, day) => Math.max(0, lastPostedBy(entries, day)?.balance ?? 0)
+
+/** What was overdue when a day began, late charges included. */
+export const overdueOn = ({ payableByDay }, day) => lastPostedBy(payableByDay, addDays(day, -1)).amount
 
 export const openDebts = debts => debts.filter(({ status }) => status === 'active')
 
@@ -111,3 +180,9 @@ export const openDebts = debts => debts.filter(({ status }) => status === 'activ
 export const countedDebts = debts => debts.filter(({ status, balance }) => status !== 'archived' || balance === 0)
 
 export const totalOwed = debts => sumBy(openDebts(debts), debt => debt.balance)
+
+/** Money that one loan paid to another was borrowed only once. */
+export function overallProgress (debts) {
+  const borrowed = sumBy(countedDebts(debts), debt => borrowedOrBought(debt, debt.totals) - debt.totals.moved)
+  return progressOf(totalOwed(debts), borrowed)
+}

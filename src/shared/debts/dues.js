@@ -1,84 +1,123 @@
-// Dues as the rest of the app reads them: `{ debtId, day, amount, paid, left, state, daysOverdue, onTime, interest }`.
-import { daysBetween } from '../calendar.js'
+// Dues as the rest of the app reads them.
+import { addDays, daysBetween } from '../calendar.js'
 import { sumBy } from '../money.js'
 import { periodHolds } from '../periods.js'
-import { dueFrom } from './dueBook.js'
+import { advance, comingDues, pay, payableNow } from './forecast.js'
 
-function stateOf ({ day, left, paid }, today) {
+/**
+ * @typedef {object} Due
+ * @property {string} debtId
+ * @property {string} day
+ * @property {string} scheduledOn The day that the terms give it.
+ * @property {number} amount
+ * @property {number} paid
+ * @property {number} left
+ * @property {'covered'|'overdue'|'partlyPaid'|'upcoming'} state
+ * @property {number} daysOverdue
+ * @property {boolean} [onTime] Left out while it is still to come, and when something other than payments covered it.
+ * @property {boolean} fromPay It is deducted from pay, so it needs no cash and no reminder.
+ * @property {boolean} isEstimate Its amount is our percentage of the balance, not the lender's own figure.
+ * @property {boolean} wasExtended The rest of it went to a later day.
+ * @property {number} interest For a coming due, what falls since the due before.
+ */
+
+function stateOf (day, paid, left, today) {
   if (left === 0) return 'covered'
   if (day < today) return 'overdue'
   return paid > 0 ? 'partlyPaid' : 'upcoming'
 }
 
-export function describeDue (due, { id, today }, interest = 0) {
-  const { day, amount, left, coveredOn } = due
-  const state = stateOf(due, today)
-  const daysOverdue = state === 'overdue' ? daysBetween(day, today) : 0
-  const onTime = left === 0 && coveredOn <= day
-  return { debtId: id, day, amount, paid: Math.min(due.paid, amount), left, state, daysOverdue, onTime, interest }
+function timingOf ({ day, amount, paid, lastPaidOn, wasExtended }, state) {
+  if (state === 'overdue' || lastPaidOn > day) return false
+  return state === 'covered' && paid >= amount && !wasExtended ? true : undefined
 }
 
-/** The dues after today, if each is paid as it falls. `interest` is what falls since the due before. */
-export function * upcomingDues (debt) {
-  const { schedule, book } = debt.ledger
-  const paidAheadUntil = [...book.ahead.keys()].sort().at(-1) ?? ''
-  let owed = debt.balance - sumBy(debt.unpaidDues, due => due.left)
-  let interest = 0
-  for (const event of schedule.eventsAfter(debt.today)) {
-    if (owed <= 0 && event.day > paidAheadUntil) return
-    if (event.ratePct) {
-      const charge = book.interestOn(owed, event)
-      interest += charge
-      owed += charge
-      continue
-    }
-    const due = dueFrom(event, owed, book.paidAhead(event.day))
-    if (due.amount > 0) yield describeDue(due, debt, interest)
-    owed -= due.left
-    interest = 0
+/** @returns {Due} */
+export function describeDue (due, left, { id, today }) {
+  const { day, amount, paid, slot, interest = 0, wasExtended = false } = due
+  const state = stateOf(day, paid, left, today)
+  return {
+    debtId: id,
+    day,
+    scheduledOn: slot.scheduledOn,
+    amount,
+    paid: Math.min(paid, amount),
+    left,
+    state,
+    daysOverdue: state === 'overdue' ? daysBetween(day, today) : 0,
+    onTime: timingOf(due, state),
+    fromPay: slot.fromPay,
+    isEstimate: slot.stated === undefined && slot.terms.schedule?.percent !== undefined,
+    wasExtended,
+    interest
   }
+}
+
+/** The dues after today, if what is overdue is paid today and each due on its day. */
+export function * upcomingDues (debt, until) {
+  for (const due of comingDues(debt.state, until)) yield describeDue(due, due.left, debt)
+}
+
+/** Every due from today on that has something left. */
+export const remainingDues = debt =>
+  [...debt.unpaidDues.filter(({ day }) => day === debt.today), ...upcomingDues(debt)].filter(({ left }) => left > 0)
+
+/** The first `count` dues with something left, oldest first. */
+export function uncoveredDues (debt, count) {
+  const dues = debt.unpaidDues.slice(0, count)
+  if (dues.length === count) return dues
+  for (const due of upcomingDues(debt)) {
+    if (due.left > 0 && dues.push(due) === count) break
+  }
+  return dues
 }
 
 /** A debt's dues from one day to another, both included. Archiving drops the unpaid dues from that day on. */
 export function duesBetween (debt, from, to) {
   const dues = debt.pastDues.filter(({ day }) => day >= from && day <= to)
   if (to > debt.today) {
-    for (const due of upcomingDues(debt)) {
-      if (due.day > to) break
-      if (due.day >= from) dues.push(due)
-    }
+    for (const due of upcomingDues(debt, to)) if (due.day >= from) dues.push(due)
   }
   return debt.archivedOn ? dues.filter(({ day, paid }) => day < debt.archivedOn || paid > 0) : dues
 }
 
-/** A one-off due grows with later charges. Only those dated in its period count there, so a past period never changes. */
-function withRisesIn (period, due, { ledger }) {
-  const rises = ledger.book.fallen.get(due.day)?.rises
-  if (!rises) return due
-  return { ...due, amount: due.amount + sumBy(rises, ({ day, amount }) => (day <= period.end ? amount : 0)) }
-}
-
-/** The dues that a period's room counts. In the period in which a debt was added, its earlier dues count too. */
+/** The dues that a period's room counts. In the period in which a debt was added, its earlier dues count too, as paid. */
 export function minimumsIn (debt, period) {
-  const dues = duesBetween(debt, period.start, period.end).map(due => withRisesIn(period, due, debt))
+  const dues = duesBetween(debt, period.start, period.end)
   if (!periodHolds(period, debt.trackedSince)) return dues
 
+  const { slots } = debt.state.schedule
   const earlier = []
-  for (const { day, instalment } of debt.ledger.schedule.slotsFrom(period.start)) {
-    if (day >= debt.trackedSince) break
+  for (const slot of slots.from(period.start)) {
+    if (slot.day >= slots.firstDay) break
     // What a tab paid in full came to before it was added is not known.
-    const amount = Number.isFinite(instalment) ? Math.min(instalment, Math.max(debt.originalAmount, debt.openingBalance)) : 0
-    if (amount > 0) earlier.push(describeDue({ day, amount, paid: amount, left: 0 }, debt))
+    const instalment = Number.isFinite(slot.instalment) ? slot.instalment : 0
+    const amount = Math.min(instalment, Math.max(debt.originalAmount, debt.openingBalance))
+    if (amount > 0) earlier.push({ ...describeDue({ day: slot.day, amount, paid: amount, slot }, 0, debt), onTime: undefined })
   }
   return [...earlier, ...dues]
 }
 
-/** The first `count` dues with something left, oldest first. */
-export function uncoveredDues (debt, count) {
-  const dues = debt.unpaidDues.slice(0, count)
-  for (const due of upcomingDues(debt)) {
-    if (dues.length >= count) break
-    if (due.left > 0) dues.push(due)
-  }
-  return dues
+/** What is overdue and what falls due up to a day, without what comes out of pay. */
+export function needUntil (debt, lastDay) {
+  const coming = [...comingDues(debt.state, lastDay)]
+  return payableNow(debt.state) + sumBy(coming, ({ left, fromPay }) => (fromPay ? 0 : left))
 }
+
+/** How much more is charged by `payday` if nothing is paid until then. It is unknown when the late charges are. */
+export function costOfWaiting ({ state }, payday) {
+  if (!state.terms.late) return undefined
+  const payUp = due => pay(due, payableNow(due), { extra: true })
+  let keptUp = payUp(state)
+  for (const { day } of comingDues(state, addDays(payday, -1))) keptUp = payUp(advance(keptUp, day))
+
+  const chargedBy = start => {
+    const { interestCharged, lateCharged } = advance(start, payday)
+    return interestCharged + lateCharged
+  }
+  return chargedBy(state) - chargedBy(keptUp)
+}
+
+/** What the borrower handed over in a period: not what came out of pay, nor what another loan paid. */
+export const cashPaidIn = (debt, period) =>
+  sumBy(debt.payments, ({ day, amount, fromPay, paidBy }) => (periodHolds(period, day) && !fromPay && !paidBy ? amount : 0))

@@ -1,61 +1,68 @@
 // Loans with a fixed number of payments: how many are paid, and what the loan truly costs.
 import { cached } from '../cached.js'
-import { addDays, daysBetween } from '../calendar.js'
+import { addDays } from '../calendar.js'
 import { sumBy } from '../money.js'
-import { openingPosition, positionOf } from '../roadmap/position.js'
-import { MINIMUMS_ONLY, buildRoadmap, paymentsOf } from '../roadmap/roadmap.js'
-import { firstPayableDay, frequencyOf, instalmentOf, instalmentsPerMonth, isDueInFull } from './terms.js'
+import { deriveDebt } from './debt.js'
+import { remainingDues } from './dues.js'
+import { comingDues } from './forecast.js'
+import {
+  DAYS_A_MONTH, frequencyOf, instalmentOf, isDueInFull, listedDuesOf, repeats, shareOfMonth, termsHistory, termsOf,
+  thirtiethsBetween
+} from './terms.js'
 
-const DAYS_A_MONTH = 30
-
-/** The payments that clear a position on minimums alone, or null if they never do. */
-function paymentsToClear (position) {
-  const [course] = buildRoadmap([position], MINIMUMS_ONLY).courses
-  return course.freeOn ? paymentsOf(course) : null
+/** The dues on `balance` had `terms` held from the start, or null if they never clear it. */
+function duesFromStart (record, terms, balance) {
+  const [firstListed] = listedDuesOf(terms)
+  // With no date borrowed, the loan starts when it was added, or before the first date of its list.
+  const eveOfList = firstListed && addDays(firstListed.day, -1)
+  const start = record.borrowedOn ?? (eveOfList < record.trackedSince ? eveOfList : record.trackedSince)
+  const loan = {
+    ...record,
+    ...termsOf(terms),
+    earlierTerms: undefined,
+    behindSince: undefined,
+    firstDueOn: record.firstDueOn ?? addDays(start, 1),
+    trackedSince: start,
+    openingBalance: balance
+  }
+  const dues = remainingDues(deriveDebt(loan, {}, start))
+  return sumBy(dues, due => due.left - due.interest) >= balance ? dues : null
 }
 
-/** The payments on `balance` if these terms had held from the start. With no date borrowed, that is the day it was added. */
-function paymentsFromStart (record, terms, balance) {
-  const start = record.borrowedOn ?? record.trackedSince
-  return paymentsToClear(openingPosition(terms, balance, start, firstPayableDay(record) || addDays(start, 1)))
-}
+const hasInstalments = terms => frequencyOf(terms) === 'list' || (!isDueInFull(terms) && instalmentOf(terms) > 0)
 
-const hasInstalments = terms => !isDueInFull(terms) && instalmentOf(terms) > 0
+/** How many of a loan's dues there are in all, and how many had been paid when it was added. */
+function agreedCounts (debt) {
+  const listed = listedDuesOf(debt)
+  const { firstDay } = debt.state.schedule.slots
+  if (listed.length > 0) return { total: listed.length, beforeAdded: listed.filter(({ day }) => day < firstDay).length }
+
+  const countFor = balance => duesFromStart(debt.record, debt, balance)?.length ?? Infinity
+  const total = countFor(debt.originalAmount)
+  return { total, beforeAdded: debt.openingBalance < debt.originalAmount ? total - countFor(debt.openingBalance) : 0 }
+}
 
 /** `{ paid, total }` for an instalment loan, else null. A penalty never takes back a paid instalment. */
 export const instalmentCount = cached(debt => {
-  if (!hasInstalments(debt) || !(debt.interestIncluded || debt.type === 'bank_loan')) return null
-  const countFor = balance => paymentsFromStart(debt, debt, balance)?.length ?? Infinity
-  const total = countFor(debt.originalAmount)
+  const isLoan = debt.interestIncluded || debt.type === 'bank_loan' || frequencyOf(debt) === 'list'
+  if (!isLoan || debt.statementDay || !hasInstalments(debt)) return null
+  const { total, beforeAdded } = agreedCounts(debt)
   if (total < 2 || total === Infinity) return null
-  if (debt.balance === 0) return { paid: total, total }
+  if (debt.balance === 0) return debt.wasMoved ? null : { paid: total, total }
 
-  const beforeAdded = debt.openingBalance < debt.originalAmount ? total - countFor(debt.openingBalance) : 0
-  const overdue = debt.unpaidDues.filter(({ state }) => state === 'overdue').length
-  const toCome = (paymentsToClear(positionOf(debt))?.length ?? Infinity) + Math.max(0, overdue - 1)
+  const toCome = debt.unpaidDues.length + [...comingDues(debt.state)].filter(({ left }) => left > 0).length
   const paid = Math.max(beforeAdded + debt.coveredDueCount, total - toCome)
   return { paid: Math.min(paid, total - 1), total }
 })
 
-/** `{ amount, atMonth }` for each payment on the first terms, timed in months from the start. */
-function agreedPayments (record) {
-  const terms = record.earlierTerms?.[0] ?? record
-  const payments = () => paymentsFromStart(record, terms, record.originalAmount)
-  if (hasInstalments(terms)) {
-    const [count, months] = instalmentsPerMonth(terms)
-    return payments()?.map(({ amount }, index) => ({ amount, atMonth: (index + 1) * months / count }))
-  }
-  if (frequencyOf(terms) !== 'once' || !(record.borrowedOn < terms.schedule.dueOn)) return null
-  return payments().map(({ amount, day }) => ({ amount, atMonth: daysBetween(record.borrowedOn, day) / DAYS_A_MONTH }))
-}
-
-/** The monthly rate that discounts the payments to the amount received, by bisection. It is shown, never charged. */
-function effectiveRate (received, payments) {
+/** The monthly rate that discounts `{ amount, atMonth }` payments to `received`, by bisection. It is shown, never charged. */
+function discountRate (received, payments) {
   const worthAt = rate => sumBy(payments, ({ amount, atMonth }) => amount / (1 + rate) ** atMonth)
   let low = 0
   let high = 1
-  while (worthAt(high) > received) high *= 2
-  for (let step = 0; step < 40; step++) {
+  // Payments on the very day of the loan are worth the same at any rate.
+  while (worthAt(high) > received && high < 2 ** 40) high *= 2
+  for (let step = 0; step < 60; step++) {
     const middle = (low + high) / 2
     if (worthAt(middle) > received) low = middle
     else high = middle
@@ -63,14 +70,34 @@ function effectiveRate (received, payments) {
   return high
 }
 
-/** What the loan costs on its first terms: `{ cost, repaid, monthlyPct }`, or null when that cannot be known. */
+/** The true monthly cost, in percent, of receiving an amount on a day and repaying it by `{ day, amount }` payments. */
+export function effectiveMonthlyPct (received, receivedOn, payments) {
+  const timed = payments.map(({ day, amount }) => ({ amount, atMonth: thirtiethsBetween(receivedOn, day) / DAYS_A_MONTH }))
+  return discountRate(received, timed) * 100
+}
+
+/** With no date borrowed, the first payment is taken to come a whole period after the loan. */
+function evenlySpacedPct (received, dues, terms) {
+  const [months, count] = shareOfMonth(terms)
+  return discountRate(received, dues.map(({ amount }, index) => ({ amount, atMonth: (index + 1) * months / count }))) * 100
+}
+
+/** What the loan costs on its first terms: `{ cost, repaid, monthlyPct, endsOn }`, or null when that cannot be known. */
 export function trueCost (record) {
-  const payments = record.amountReceived && !record.rateUnknown ? agreedPayments(record) : null
-  if (!payments) return null
-  const repaid = sumBy(payments, payment => payment.amount)
-  if (repaid < record.amountReceived) return null
-  return { repaid, cost: repaid - record.amountReceived, monthlyPct: effectiveRate(record.amountReceived, payments) * 100 }
+  const { amountReceived, borrowedOn, rateUnknown, originalAmount } = record
+  const [terms] = termsHistory(record)
+  const isTimed = borrowedOn !== undefined || (repeats(terms) && !isDueInFull(terms))
+  const dues = amountReceived && !rateUnknown && isTimed ? duesFromStart(record, terms, originalAmount) : null
+  if (!dues?.length || dues.at(-1).day <= borrowedOn) return null
+
+  const repaid = sumBy(dues, due => due.amount)
+  if (repaid < amountReceived) return null
+  const monthlyPct = borrowedOn
+    ? effectiveMonthlyPct(amountReceived, borrowedOn, dues)
+    : evenlySpacedPct(amountReceived, dues, terms)
+  return { repaid, cost: repaid - amountReceived, monthlyPct, endsOn: dues.at(-1).day }
 }
 
 const HIGHEST_SHOWN_PCT = 1000
-export const formatEffectiveRate = monthlyPct => (monthlyPct > HIGHEST_SHOWN_PCT ? 'over 1,000%' : `${monthlyPct.toFixed(2)}%`)
+export const formatEffectiveRate = monthlyPct =>
+  (monthlyPct > HIGHEST_SHOWN_PCT ? '> 1,000%' : `${monthlyPct.toFixed(2)}%`)

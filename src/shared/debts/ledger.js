@@ -1,65 +1,134 @@
-// A debt's history, worked out from its records: every entry with its running balance, and every due so far.
-import { monthOf } from '../calendar.js'
-import { openDueBook } from './dueBook.js'
+// A debt's history: the step run over its records up to today, with a note of what each event did.
+import { advance, payableNow } from './forecast.js'
+import { post } from './posting.js'
 import { scheduleOf } from './schedule.js'
-import { byRecording, postingOrder } from './timeline.js'
+import { openingState } from './step.js'
+import { frequencyOf } from './terms.js'
+import { postingOrder } from './timeline.js'
 
-function changeBy ({ kind, record }, balance) {
-  if (kind === 'statement') return record.balance - balance
-  return kind === 'payment' || kind === 'discount' ? -record.amount : record.amount
-}
+/**
+ * @typedef {object} Entry A line of a debt's history.
+ * @property {string} key
+ * @property {string} kind 'opening', 'payment', 'statement', an adjustment's kind, or one of the estimates:
+ *   'interest', 'lateFee' and 'lateCharge'.
+ * @property {string} day
+ * @property {string} postedOn When it reached the balance.
+ * @property {number} amount
+ * @property {number} change What it did to the balance: 0 if the opening balance holds it.
+ * @property {number} [balance] After it.
+ * @property {object} [record] What is stored. For an estimate that is the borrower's correction, if any.
+ * @property {number} [estimate] An estimate's amount before any correction. `isDaily` marks one of a daily run.
+ * @property {Covers} [covers] For a payment or a statement.
+ * @property {string} [dueOn] The oldest due that a payment covered. `onTime` goes by that due as it then stood.
+ * @property {boolean} [fromPay] A payment out of pay, which is `assumed` when it has no record.
+ * @property {string} [paidBy] The debt whose loan made a payment.
+ */
 
+/**
+ * @typedef {object} Covers
+ * @property {number} lateCharges
+ * @property {{ day: string, amount: number, left: number, coming: boolean }[]} dues
+ * @property {number} extra
+ */
+
+/**
+ * Gives today's `state`, the `entries`, the `dues` that have fallen (by day, each with what was `paid` and on which
+ * day last), and `payable`: what was left to pay at the end of each day on which that changed.
+ */
 export function runLedger (record, sources, today) {
   const { trackedSince, openingBalance } = record
-  const extensions = sources.adjustments.filter(({ kind }) => kind === 'extension').sort(byRecording)
-  const schedule = scheduleOf(record, extensions)
-  const book = openDueBook(record, schedule)
-  const overrides = new Map(sources.interestOverrides.map(override => [monthOf(override.day), override]))
-  const postings = postingOrder(record, sources, today)
   const entries = []
-  let balance = 0
+  const dues = new Map()
+  const paidAheadOn = new Map()
+  const payable = [{ postedOn: '', amount: 0 }]
+  let balance = openingBalance
 
   function enter (entry, change) {
     balance += change
-    entries.push(Object.assign(entry, { change, balance }))
-    book.fit(balance, entry.postedOn)
+    entry.change = change
+    entry.balance = entry.postedOn < trackedSince ? undefined : balance
+    entries.push(entry)
   }
 
-  function post ({ kind, day, postedOn, record }) {
+  function notePayable (state) {
+    const last = payable[payable.length - 1]
+    const amount = payableNow(state)
+    if (last.postedOn === state.day) last.amount = amount
+    else if (last.amount !== amount) payable.push({ postedOn: state.day, amount })
+  }
+
+  function noteEstimate (kind, day, { amount, estimate, correction }, more) {
+    enter({ key: `${kind}:${day}`, kind, day, postedOn: day, amount, estimate, record: correction, ...more }, amount)
+  }
+
+  function noteDue ({ lastDue: { day, amount, paid, slot }, outcome }) {
+    const deducted = outcome?.deducted ?? 0
+    dues.set(day, { day, amount, paid: paid + deducted, slot, lastPaidOn: deducted > 0 ? day : paidAheadOn.get(day) })
+    if (deducted === 0) return
+    const covers = { lateCharges: 0, dues: [{ day, amount: deducted, left: 0, coming: false }], extra: 0 }
+    const timing = { dueOn: day, onTime: true, fromPay: true, assumed: true }
+    enter({ key: `deducted:${day}`, kind: 'payment', day, postedOn: day, amount: deducted, covers, ...timing }, -deducted)
+  }
+
+  function noteEvent (state, { kind, day, share }) {
+    const { outcome, terms } = state
+    if (kind === 'due') noteDue(state)
+    if (kind === 'interest' && outcome) {
+      const isDaily = frequencyOf(terms) === 'day' && share[0] < share[1]
+      noteEstimate(kind, day, outcome, { ratePct: terms.monthlyRatePct, isDaily, isMonthly: share[0] >= share[1] })
+    }
+    if (kind === 'late') {
+      const { lateFee, lateCharge } = outcome
+      if (lateFee.estimate > 0) noteEstimate('lateFee', day, lateFee, { isDaily: frequencyOf(terms) === 'day' })
+      if (lateCharge.estimate > 0) noteEstimate('lateCharge', day, lateCharge, { isDaily: true })
+    }
+    notePayable(state)
+  }
+
+  function notePayment (entry, { outcome: covers, terms, schedule }) {
+    for (const { day, amount, coming } of covers.dues) {
+      if (coming) {
+        paidAheadOn.set(day, entry.day)
+        continue
+      }
+      const due = dues.get(day)
+      due.paid += amount
+      due.lastPaidOn = entry.day
+    }
+    const dueOn = covers.dues[0]?.day ?? covers.earlierDueOn
+    entry.covers = covers
+    entry.dueOn = dueOn
+    entry.onTime = dueOn && entry.day <= dueOn
+    entry.paidBy = entry.record.paidBy
+    entry.fromPay = terms.fromPay === true && dueOn >= trackedSince && schedule.slots.from(dueOn).next().value.fromPay
+  }
+
+  function notePosting ({ kind, day, postedOn, record }, state) {
     const entry = { key: record.id, kind, day, postedOn, amount: record.amount ?? record.balance, record }
-    book.reach(postedOn)
-    if (kind === 'payment') Object.assign(entry, book.pay(record, day, balance))
-    enter(entry, changeBy(entry, balance))
+    if (kind === 'payment') notePayment(entry, state)
+    if (kind === 'statement') entry.covers = state.outcome
+    if (kind === 'extension' && state.outcome) {
+      const due = dues.get(state.outcome.moved.day)
+      due.amount = Math.max(0, due.amount - state.outcome.moved.left)
+      due.wasExtended = true
+    }
+    enter(entry, state.balance - balance)
+    notePayable(state)
   }
 
-  /** A payment that the opening balance already holds covers its due and moves nothing. */
-  function postBeforeOpening ({ kind, day, record }) {
-    const covered = book.pay(record, day, openingBalance + record.amount)
-    entries.push({ key: record.id, kind, day, postedOn: day, amount: record.amount, record, change: 0, ...covered })
+  let state = openingState(scheduleOf(record, sources))
+  const postings = postingOrder(record, sources, today)
+  const beforeAdded = postings.splice(0, postings.findLastIndex(({ postedOn }) => postedOn < trackedSince) + 1)
+  for (const posting of beforeAdded) {
+    state = post(state, posting)
+    notePosting(posting, state)
   }
+  const opening = { key: 'opening', kind: 'opening', day: trackedSince, postedOn: trackedSince, amount: openingBalance }
+  entries.push({ ...opening, change: openingBalance, balance })
 
-  function chargeInterest (event) {
-    if (balance <= 0) return
-    const { day, ratePct } = event
-    const estimate = book.interestOn(balance, event)
-    const override = overrides.get(monthOf(day))
-    const amount = override?.amount ?? estimate
-    enter({ key: `interest:${day}`, kind: 'interest', day, postedOn: day, amount, estimate, ratePct, record: override }, amount)
+  for (const posting of postings) {
+    state = post(advance(state, posting.postedOn, noteEvent), posting)
+    notePosting(posting, state)
   }
-
-  let next = 0
-  while (postings[next]?.postedOn < trackedSince) postBeforeOpening(postings[next++])
-  enter({ key: 'opening', kind: 'opening', day: trackedSince, postedOn: trackedSince, amount: openingBalance }, openingBalance)
-
-  // Interest and dues fall at the start of their day, so the balance shown on a due day is all that is owed.
-  for (const event of schedule.eventsBetween(trackedSince, today)) {
-    while (postings[next]?.postedOn < event.day) post(postings[next++])
-    book.reach(event.day)
-    if (event.ratePct) chargeInterest(event)
-    else book.fall(event, balance)
-  }
-  while (next < postings.length) post(postings[next++])
-  book.reach(today)
-
-  return { entries, balance, schedule, book }
+  return { state: advance(state, today, noteEvent), entries, dues, payable }
 }

@@ -1,71 +1,143 @@
 // The rules of the payment form.
-import { addDays, isDay } from '../calendar.js'
-import { formatMoney, sumBy } from '../money.js'
-import { entryChange } from './changes.js'
+import { daysBetween } from '../calendar.js'
+import { sumBy } from '../money.js'
+import { dueChange, entryChange, storedEntry } from './changes.js'
 import { debtAfter } from './debt.js'
-import { duesBetween, uncoveredDues } from './dues.js'
-import { instalmentOf, isSmallRemainder } from './terms.js'
-import { byRecording } from './timeline.js'
+import { duesBetween } from './dues.js'
+import { nextUncoveredDue } from './forecast.js'
+import { CURRENT_RULES } from './records.js'
+import { hasFixedTotal } from './terms.js'
+import { byRecording, mayBeHeld } from './timeline.js'
 
-const DUES_OFFERED = 12
-
-/** The dues that a payment may name: the oldest uncovered, the latest covered (to pay extra), and `named`. */
-export function duesToChoose (debt, named) {
-  const uncovered = uncoveredDues(debt, Math.min(DUES_OFFERED, debt.unpaidDues.length + 3))
-  const nearby = duesBetween(debt, addDays(debt.today, -31), addDays(debt.today, 62))
-  const dues = [...uncovered, ...nearby.filter(({ left }) => left === 0).slice(-1)]
-  if (!named || dues.some(({ day }) => day === named)) return dues
-  return [...duesBetween(debt, named, named), ...dues]
-}
-
-/** The due on `day` and the uncovered ones after it, `count` in all. */
-export function duesFrom (debt, day, count = 1) {
-  if (!isDay(day)) return []
-  if (count === 1) return duesBetween(debt, day, day)
-  return uncoveredDues(debt, debt.unpaidDues.length + DUES_OFFERED + count).filter(due => due.day >= day).slice(0, count)
-}
-
-/** What is left of these dues, or the whole balance when that would leave a tenth of the minimum or less. */
+/** What is left of these dues, with the late charges, which any payment goes to first. */
 export function offeredAmount (debt, dues) {
-  const left = sumBy(dues, due => due.left)
-  if (left === 0) return undefined
-  const minimum = debt.dueInFull ? 0 : instalmentOf(debt)
-  return isSmallRemainder(debt.balance - left, minimum) ? debt.balance : left
+  const amount = Math.min(debt.balance, debt.lateCharges + sumBy(dues, due => due.left))
+  return amount > 0 ? amount : undefined
 }
 
 /**
- * The opening balance or statement that may already hold a payment of this date, as `{ kind, day, amount }`.
- * `existing` is the payment's record when it is being edited: a statement recorded after it absorbs it unasked.
+ * The latest entry (the opening balance or a statement) that may already hold an entry of this date. A statement of the
+ * same date may only if it covered dues. `existing` is a record being edited: a statement recorded since holds it unasked.
  */
-export function balanceThatMayHold (debt, paidOn, existing) {
-  const isEarlier = ({ record }) => !record || !existing || byRecording(record, existing) < 0
-  const balances = debt.entries.filter(entry => ['opening', 'statement'].includes(entry.kind) && entry.day > paidOn)
-  return balances.filter(isEarlier).at(-1)
+export function balanceThatMayHold (debt, day, existing) {
+  return debt.entries.findLast(({ kind, day: dated, covers, record }) => {
+    if (kind === 'opening') return dated > day
+    if (kind !== 'statement' || (existing && byRecording(record, existing) > 0)) return false
+    return dated > day || (dated === day && (covers.dues.length > 0 || existing?.alreadyCounted === true))
+  })
 }
 
-/**
- * One payment, or one for each of several dues, since a surplus never covers a future due.
- * With `eachOnItsDay`, a due that has passed is recorded as paid on its own day.
- */
-export function paymentChanges (debt, { id, amount, eachOnItsDay, ...fields }, dues, now) {
-  if (dues.length <= 1) return [entryChange(debt, 'payments', { ...fields, id, amount, dueOn: dues[0]?.day ?? fields.dueOn }, now)]
+/** A payment on a statement's own day is in it when it can only be for dues that the statement covered. */
+function isForDuesCoveredBy ({ covers }, { amount, dueOn, extra }, debt) {
+  const covered = covers.dues.filter(({ left }) => left === 0)
+  if (dueOn) return covered.some(({ day }) => day === dueOn) && amount <= sumBy(covers.dues, due => due.amount)
+  const isUpToDate = debt.unpaidDues.length === 0
+  return !extra && isUpToDate && amount <= covers.lateCharges + sumBy(covered, due => due.amount)
+}
 
-  const changes = []
+/** The deduction that a payment records: one assumed on the same day, or of the same amount within a week. */
+function deductionMeantBy ({ amount, paidOn }, debt) {
+  return debt.payments.findLast(deduction => deduction.assumed && deduction.day <= paidOn &&
+    (deduction.day === paidOn || (deduction.amount === amount && daysBetween(deduction.day, paidOn) <= 7)))
+}
+
+/** A new payment with what the borrower left unsaid filled in. */
+function withDefaults (debt, payment) {
+  const holder = balanceThatMayHold(debt, payment.paidOn)
+  const isInTodays = holder?.day === payment.paidOn && isForDuesCoveredBy(holder, payment, debt)
+  const mayBeDeduction = !payment.extra && !payment.paidBy
+  return {
+    ...payment,
+    dueOn: payment.extra ? undefined : payment.dueOn ?? (mayBeDeduction ? deductionMeantBy(payment, debt)?.day : undefined),
+    alreadyCounted: holder && (payment.alreadyCounted ?? (isInTodays || undefined))
+  }
+}
+
+/** One payment for each passed due that the amount reaches, dated on that due's day, and one for the rest. */
+function splitByDay (debt, { id, amount, ...payment }) {
+  const holder = payment.alreadyCounted === false ? undefined : balanceThatMayHold(debt, payment.paidOn)
+  const isHeld = holder?.covers && (payment.alreadyCounted || holder.day > payment.paidOn)
+  const dues = isHeld ? holder.covers.dues.map(due => ({ day: due.day, left: due.amount })) : debt.unpaidDues
+  const payments = []
   let rest = amount
-  for (const [index, due] of dues.entries()) {
-    const share = index === dues.length - 1 ? rest : Math.min(rest, due.left)
-    if (share === 0) break
-    const paidOn = eachOnItsDay && due.day < fields.paidOn ? due.day : fields.paidOn
-    changes.push(entryChange(debt, 'payments', { ...fields, id: `${id}:${index}`, amount: share, paidOn, dueOn: due.day }, now))
+  for (const { day, left } of dues) {
+    if (rest === 0 || day >= payment.paidOn) break
+    const share = Math.min(rest, left)
+    const alreadyCounted = balanceThatMayHold(debt, day) && Boolean(isHeld)
+    payments.push({ ...payment, id: `${id}:${day}`, amount: share, paidOn: day, dueOn: day, extra: undefined, alreadyCounted })
     rest -= share
   }
-  return changes
+  return rest > 0 ? [...payments, { ...payment, id, amount: rest }] : payments
 }
 
-/** The balance after these changes, by how much they would overpay the debt, and whether they clear it. An edit that lessens an overpayment passes. */
-export function outcomeOf (debt, changes) {
-  const { overpaid, balance } = debtAfter(debt, changes)
-  return { balance, excess: overpaid > debt.overpaid ? overpaid : 0, clears: debt.balance > 0 && balance === 0 }
+/** Adds or edits a payment. With `eachOnItsDay`, the dues that have passed are recorded as paid on their own days. */
+export function paymentChanges (debt, { eachOnItsDay, ...typed }, now) {
+  if (storedEntry(debt, 'payments', typed.id)) return [entryChange(debt, 'payments', typed, now)]
+  const payment = withDefaults(debt, typed)
+  return (eachOnItsDay ? splitByDay(debt, payment) : [payment]).map(each => entryChange(debt, 'payments', each, now))
 }
 
-export const describeExcess = excess => `This exceeds balance by ${formatMoney(excess)}.`
+/** The most by which any entry is left more overpaid than it was, even where a later statement would hide that. */
+function excessOf (before, after) {
+  const overpaidAt = new Map(before.entries.filter(({ balance }) => balance < 0).map(({ key, balance }) => [key, -balance]))
+  const worse = after.entries.filter(({ key, balance, assumed }) => !assumed && -balance > (overpaidAt.get(key) ?? 0))
+  return Math.max(0, ...worse.map(({ balance }) => -balance))
+}
+
+function outcomeBetween (before, after) {
+  return { balance: after.balance, excess: excessOf(before, after), clears: before.balance > 0 && after.balance === 0 }
+}
+
+/** The balance after these changes, by how much they exceed it, and whether they clear the debt. */
+export const outcomeOf = (debt, changes) => outcomeBetween(debt, debtAfter(debt, changes))
+
+function coversOf (entries) {
+  return {
+    lateCharges: sumBy(entries, ({ covers }) => covers.lateCharges),
+    dues: entries.flatMap(({ covers }) => covers.dues),
+    extra: sumBy(entries, ({ covers }) => covers.extra)
+  }
+}
+
+/** The one other way to apply what is left after the fallen dues: as extra, or to the coming dues. */
+function otherWayFor (covers, after, { extra }) {
+  if (covers.dues.some(({ coming }) => coming)) return { extra: true, dueOn: undefined }
+  const next = covers.extra > 0 ? after.unpaidDues[0] ?? nextUncoveredDue(after.state) : undefined
+  if (!next) return undefined
+  const fillsInOrder = extra && hasFixedTotal(after.record, after.today)
+  return { extra: undefined, dueOn: fillsInOrder ? undefined : next.day }
+}
+
+/** Paying less than our estimate of a card's minimum may mean that the statement asked for less. */
+function lowerMinimumFor (covers, after) {
+  const last = covers.dues.at(-1)
+  const [due] = last?.left > 0 ? duesBetween(after, last.day, last.day) : []
+  return due?.isEstimate && due.left > 0 ? [dueChange(after, due, { amount: due.paid })] : undefined
+}
+
+/**
+ * All that the form says of a payment before it is saved: {@link outcomeOf}, its `changes`, what it `covers`, the values
+ * for the `otherWay` to apply it, the entry that it may be `heldBy` and whether it `isHeld`, and the further changes that
+ * make its amount the card's `lowerMinimum`.
+ */
+export function previewPayment (debt, typed, now) {
+  const changes = paymentChanges(debt, typed, now)
+  const after = debtAfter(debt, changes)
+  const ids = new Set(changes.map(({ id }) => id))
+  const entries = after.payments.filter(({ key }) => ids.has(key))
+  const covers = coversOf(entries)
+
+  const existing = storedEntry(debt, 'payments', typed.id)
+  const payment = existing ? { ...existing, ...typed } : { ...withDefaults(debt, typed), rules: CURRENT_RULES }
+  const heldBy = balanceThatMayHold(debt, payment.paidOn, existing)
+  const isHeld = heldBy?.day === payment.paidOn ? payment.alreadyCounted === true : heldBy !== undefined && mayBeHeld(payment)
+  return {
+    ...outcomeBetween(debt, after),
+    changes,
+    covers,
+    otherWay: otherWayFor(covers, after, payment),
+    heldBy,
+    isHeld,
+    lowerMinimum: lowerMinimumFor(covers, after)
+  }
+}

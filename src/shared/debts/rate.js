@@ -1,4 +1,5 @@
 // A monthly rate is a decimal string of up to four places, such as '1.4583', so no float touches money.
+import { remembered } from '../cached.js'
 import { divideHalfUp } from '../money.js'
 
 const PLACES = 4
@@ -25,6 +26,20 @@ export function readRate (text) {
   if (decimals.length > PLACES) return { problem: 'A rate takes up to four decimal places.' }
   const value = `${Number(whole)}${decimals && '.'}${decimals}`
   return isRate(value) ? { value } : { problem: RATE_RANGE_MESSAGE }
+}
+
+const millionthsByPct = new Map()
+
+function toMillionths (pct) {
+  const [whole, fraction = ''] = pct.split('.')
+  return BigInt(whole + fraction.padEnd(PLACES, '0'))
+}
+
+/** amount × pct% × numerator ÷ denominator, in centavos, exact and rounded half up once. */
+export function percentOf (amount, pct, numerator = 1, denominator = 1) {
+  const scaled = BigInt(amount) * remembered(millionthsByPct, pct, toMillionths)
+  if (numerator === denominator) return Number(divideHalfUp(scaled, WHOLE))
+  return Number(divideHalfUp(scaled * BigInt(numerator), WHOLE * BigInt(denominator)))
 }
 
 /** A function from a BigInt balance to its month's interest, for loops that use one rate many times. */

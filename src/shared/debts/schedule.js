@@ -1,125 +1,123 @@
-// When a debt's dues and interest fall. It knows nothing of payments or balances.
+// All that happens to a debt by the calendar alone: new terms, interest and dues, as one list of events in order.
 import { addDays, addMonths, dayInMonth, monthOf } from '../calendar.js'
-import { compareText } from '../text.js'
-import { firstPayableDay, frequencyOf, instalmentOf, scheduledDaysIn, termsApplyOn, termsHistory } from './terms.js'
+import { groupBy } from '../groups.js'
+import { followsCurrentRules } from './records.js'
+import { END_OF_TIME, byDay, latestOf, slotsOf } from './slots.js'
+import {
+  DAYS_A_MONTH, bearsInterest, firstPayableDay, frequencyOf, isDueInFull, listedDuesOf, repeats, shareOfMonth,
+  termsApplyOn, termsHistory, termsOn, thirtiethsBetween
+} from './terms.js'
 
-const END_OF_TIME = '2999-12-31'
-const latestOf = days => days.reduce((latest, day) => (day > latest ? day : latest), '')
-const byDay = (left, right) => compareText(left.day, right.day)
+const WHOLE_MONTH = [1, 1]
 
-/** New terms that start by a one-off due's day, even an extended one, take its place. */
-const stillStands = ({ day, replacedOn }) => !replacedOn || day < replacedOn
-
-/** One slot for each one-off date. A date that had passed when it was entered is due at once, not overdue. */
-function oneOffSlots (history, trackedSince) {
-  const runs = []
-  history.forEach((terms, index) => {
-    if (frequencyOf(terms) !== 'once') return
-    const { dueOn } = terms.schedule
-    if (history[index - 1]?.schedule?.dueOn === dueOn) runs.at(-1).replacedOn = terms.replacedOn
-    else runs.push({ day: latestOf([dueOn, trackedSince, terms.since]), instalment: Infinity, once: true, replacedOn: terms.replacedOn })
+/** New terms take over what is left of a one-off due, unless they keep its date. */
+function termsEvents (history) {
+  return history.slice(1).map((terms, index) => {
+    const [oneOff] = frequencyOf(history[index]) === 'once' ? listedDuesOf(history[index]) : []
+    const keepsDate = frequencyOf(terms) === 'once' && terms.schedule.dueOn === oneOff?.day
+    return { kind: 'terms', day: terms.since, terms, takesOverFrom: keepsDate ? undefined : oneOff?.day }
   })
-  return runs.filter(stillStands)
 }
 
-function recurringSlotsIn (month, history) {
-  const slots = []
-  let hasMonthlyDue = false
-  for (const terms of history) {
-    const every = frequencyOf(terms)
-    const instalment = instalmentOf(terms)
-    // A new due day starts next month when this month's due has already fallen.
-    if (every === 'once' || instalment === 0 || (every === 'month' && hasMonthlyDue)) continue
-    const days = scheduledDaysIn(month, terms).filter(day => termsApplyOn(terms, day))
-    hasMonthlyDue ||= every === 'month' && days.length > 0
-    for (const day of days) slots.push({ day, instalment })
-  }
-  return slots
+/** The first due of a monthly loan whose date borrowed is known. Its interest is for the time since then. */
+function firstPeriodOf (record, slots) {
+  const [terms] = termsHistory(record)
+  const isLoan = record.type !== 'bank_card' && record.type !== 'store_credit' && !terms.statementDay
+  if (!record.borrowedOn || !isLoan || frequencyOf(terms) !== 'month') return undefined
+  const day = slots.from(firstPayableDay(record)).next().value?.day
+  return day > record.borrowedOn ? { day, share: [thirtiethsBetween(record.borrowedOn, day), DAYS_A_MONTH] } : undefined
 }
 
-/** Two dues on one day, as the 30th and 31st are in February, are one due of both amounts. */
-function mergeSameDay (slots) {
-  const merged = []
-  for (const slot of slots.sort(byDay)) {
-    const last = merged.at(-1)
-    if (last?.day === slot.day) merged[merged.length - 1] = { ...last, instalment: last.instalment + slot.instalment }
-    else merged.push(slot)
-  }
-  return merged
-}
-
-/** `extensions` are in the order recorded. A slot is `{ day, instalment }`: a due before anything is paid on it. */
-export function scheduleOf (record, extensions) {
+function interestEvents (record, slots) {
   const history = termsHistory(record)
-  const current = history.at(-1)
+  const withEachDue = terms => followsCurrentRules(record) && repeats(terms)
+  const hasMonthlyInterest = !history.every(withEachDue)
+  const firstPeriod = followsCurrentRules(record) ? firstPeriodOf(record, slots) : undefined
   const firstPayable = firstPayableDay(record)
-  const start = latestOf([record.trackedSince, firstPayable])
-  const oneOffs = oneOffSlots(history, record.trackedSince)
-  const recurs = frequencyOf(current) !== 'once' && instalmentOf(current) > 0
-  const end = recurs ? END_OF_TIME : latestOf([start, current.since, oneOffs.at(-1)?.day, ...extensions.map(({ movedTo }) => movedTo)])
 
-  const unmovedSlotsIn = month => [
-    ...recurringSlotsIn(month, history).filter(({ day }) => day >= firstPayable),
-    ...oneOffs.filter(({ day }) => day.startsWith(month))
-  ]
+  const eventOf = (day, terms, share) => ({
+    kind: 'interest',
+    day,
+    terms,
+    share,
+    // What was paid ahead with this due still bears it.
+    dueOn: slots.follow(day).to,
+    waivedWhileMet: record.type === 'bank_card' && withEachDue(terms) && isDueInFull(terms)
+  })
 
-  function extended (slot) {
-    const move = (moved, { dueOn, movedTo, amount }) =>
-      moved.day === dueOn ? { ...moved, day: movedTo, instalment: moved.instalment + amount } : moved
-    return extensions.reduce(move, slot)
-  }
-
-  const monthsWithMoves = extensions.map(({ dueOn }) => monthOf(dueOn))
-  const slotsAfterMoves = month =>
-    [...new Set([month, ...monthsWithMoves])].flatMap(unmovedSlotsIn).map(extended).filter(slot => slot.day.startsWith(month) && stillStands(slot))
-  const slotsByMonth = new Map()
-
-  /** A month's slots, those from before the debt was added included. */
-  function slotsIn (month) {
-    if (!slotsByMonth.has(month)) {
-      slotsByMonth.set(month, mergeSameDay(extensions.length > 0 ? slotsAfterMoves(month) : unmovedSlotsIn(month)))
-    }
-    return slotsByMonth.get(month)
-  }
-
-  function * slotsFrom (from) {
-    for (let month = monthOf(from); month <= monthOf(end); month = addMonths(month, 1)) {
-      for (const slot of slotsIn(month)) if (slot.day >= from) yield slot
-    }
-  }
-
-  /** The slot that a payment means by `day`, even after an extension or a new due day has moved it. */
-  function slotNamed (day) {
-    const onThatDay = slotsIn(monthOf(day)).find(slot => slot.day === day)
-    if (onThatDay) return onThatDay
-    const named = extended({ day, instalment: 0 }).day
-    const inMonth = slotsIn(monthOf(named))
-    const nearest = inMonth.find(slot => slot.day >= named) ?? inMonth.at(-1) ?? slotsFrom(named).next().value
-    return nearest ?? oneOffs.map(extended).at(-1)
+  function withDue ({ day, terms, count }) {
+    if (count === 0 || day <= record.trackedSince || !bearsInterest(terms) || !withEachDue(terms)) return undefined
+    const [numerator, denominator] = day === firstPeriod?.day ? firstPeriod.share : shareOfMonth(terms)
+    return eventOf(day, terms, [numerator * count, denominator])
   }
 
   /** Exactly one interest day a month, however the due day changed within it. */
-  function interestIn (month) {
+  function monthlyIn (month) {
+    if (!hasMonthlyInterest) return undefined
     const dayUnder = terms => dayInMonth(month, terms.dueDay)
-    const termsOn = day => history.find(terms => termsApplyOn(terms, day))
-    const day = dayUnder(history.find(terms => termsApplyOn(terms, dayUnder(terms))) ?? termsOn(`${month}-01`))
-    const { monthlyRatePct } = termsOn(day)
-    const falls = day > record.trackedSince && day >= start && Number(monthlyRatePct) > 0
-    return falls ? [{ day, ratePct: monthlyRatePct, dueOn: extended({ day, instalment: 0 }).day }] : []
+    const day = dayUnder(history.find(terms => termsApplyOn(terms, dayUnder(terms))) ?? termsOn(record, `${month}-01`))
+    const terms = termsOn(record, day)
+    const falls = day > record.trackedSince && day >= firstPayable && bearsInterest(terms) && !withEachDue(terms)
+    return falls ? eventOf(day, terms, WHOLE_MONTH) : undefined
   }
 
-  /** Interest days (with a `ratePct`) and slots in order. On one day, interest comes first. */
-  function * eventsBetween (from, to) {
-    const first = latestOf([from, record.trackedSince])
-    for (let month = monthOf(first); month <= monthOf(to); month = addMonths(month, 1)) {
-      for (const event of [...interestIn(month), ...slotsIn(month)].sort(byDay)) {
-        if (event.day >= first && event.day <= to) yield event
-      }
+  return { withDue, monthlyIn }
+}
+
+/** Finds the borrower's correction, if any, of an estimated charge. */
+function correctionsIn (overrides) {
+  const monthly = new Map(overrides.filter(({ until }) => !until).map(override => [monthOf(override.day), override]))
+  const ranged = overrides.filter(({ until }) => until)
+  return (kind, day, isMonthly) => {
+    if (overrides.length === 0) return undefined
+    const inRange = ranged.find(override => override.kind === kind && override.day <= day && day <= override.until)
+    return inRange ?? (isMonthly ? monthly.get(monthOf(day)) : undefined)
+  }
+}
+
+/**
+ * @typedef {object} Schedule
+ * @property {object} record The stored debt.
+ * @property {object} slots As {@link slotsOf} gives them.
+ * @property {(position: number) => object|undefined} eventAt Its events from the first day on. Within a day
+ *   they are new terms, then interest, then the due. They are worked out a month at a time, as they are asked for.
+ * @property {(kind: string, day: string, isMonthly?: boolean) => object|undefined} correctionOf
+ * @property {Set<string>} recordedDues The payroll dues whose deduction the borrower recorded.
+ * @returns {Schedule}
+ */
+export function scheduleOf (record, sources) {
+  const history = termsHistory(record)
+  const slots = slotsOf(record, sources)
+  const interest = interestEvents(record, slots)
+  const newTerms = groupBy(termsEvents(history), ({ day }) => monthOf(day))
+  const lastMonth = monthOf(bearsInterest(history.at(-1)) ? END_OF_TIME : latestOf([slots.lastDay, slots.firstDay]))
+
+  function eventsIn (month) {
+    const monthly = interest.monthlyIn(month)
+    const events = [...newTerms.get(month) ?? []]
+    if (monthly) events.push(monthly)
+    const needsSorting = events.length > 0
+    for (const slot of slots.inMonth(month)) {
+      const charge = interest.withDue(slot)
+      if (charge) events.push(charge)
+      events.push(slot)
     }
+    return needsSorting ? events.sort(byDay) : events
   }
 
-  /** Where extensions have moved the latest one-off due, if they have. */
-  const extendedTo = oneOffs.slice(-1).map(extended).find(slot => !oneOffs.includes(slot))?.day
+  const events = eventsIn(monthOf(slots.firstDay)).filter(({ day }) => day >= slots.firstDay)
+  let month = monthOf(slots.firstDay)
 
-  return { extendedTo, slotsFrom, slotNamed, eventsBetween, eventsAfter: day => eventsBetween(addDays(day, 1), end) }
+  function eventAt (position) {
+    while (position >= events.length && month < lastMonth) {
+      month = addMonths(month, 1)
+      events.push(...eventsIn(month))
+    }
+    return events[position]
+  }
+
+  const isEverFromPay = history.some(({ fromPay }) => fromPay)
+  const recordedDues = new Set(isEverFromPay ? sources.payments.map(({ dueOn, extra }) => !extra && dueOn) : [])
+  const eve = addDays(slots.firstDay, -1)
+  return { record, slots, eve, eventAt, correctionOf: correctionsIn(sources.interestOverrides), recordedDues }
 }

@@ -1,7 +1,14 @@
-// Terms are a debt's rate and schedule. Each set is kept with the days on which it applied.
-import { remembered } from '../cached.js'
-import { addDays, addMonths, dayInMonth, daysInMonth, formatDay, formatOrdinal, formatWeekday, monthOf, weekdayOf } from '../calendar.js'
+// Terms are what was agreed: the rate, the schedule and the late charges. Each set is kept with the days on which it applies.
+import { cached, remembered } from '../cached.js'
+import {
+  addDays, addMonths, dayInMonth, dayOfMonth, daysBetween, daysInMonth, formatDay, formatOrdinal, formatWeekday, monthOf,
+  monthsBetween, weekdayOf
+} from '../calendar.js'
 import { formatMoney, scaleMoney } from '../money.js'
+import { TERM_FIELDS } from './records.js'
+
+export const DAYS_A_MONTH = 30
+const SUNDAY = 7
 
 const knownDays = new Map()
 
@@ -13,40 +20,78 @@ function everyNthDay (month, first, step) {
   })
 }
 
-/** `perMonth` is a fraction: how many instalments make a month. */
-const FREQUENCIES = {
-  month: {
-    perMonth: [1, 1],
-    daysIn: (month, { dueDay }) => [dayInMonth(month, dueDay)],
-    describe: ({ dueDay }) => `every ${formatOrdinal(dueDay)}`
-  },
+const weekdaysIn = (month, weekday) => everyNthDay(month, 1 + (weekday - weekdayOf(`${month}-01`) + 7) % 7, 7)
+
+function fortnightsIn (month, { schedule }) {
+  const daysToOne = daysBetween(`${month}-01`, schedule.dueOn)
+  return everyNthDay(month, 1 + (daysToOne % 14 + 14) % 14, 14)
+}
+
+function collectionDaysIn (month, { schedule }) {
+  const days = everyNthDay(month, 1, 1)
+  if (!schedule.skipSundays) return days
+  const sundays = weekdaysIn(month, SUNDAY)
+  return days.filter(day => !sundays.includes(day))
+}
+
+/** The schedules that repeat. Each has `dues` dues in `months` months. */
+const REPEATS = {
+  month: { dues: 1, months: 1, daysIn: (month, { dueDay }) => [dayInMonth(month, dueDay)] },
   halfMonth: {
-    perMonth: [2, 1],
-    daysIn: (month, { dueDay, schedule }) => [dayInMonth(month, dueDay), dayInMonth(month, schedule.secondDay)].sort(),
-    describe: ({ dueDay, schedule }) => `every ${formatOrdinal(dueDay)} and ${formatOrdinal(schedule.secondDay)}`
+    dues: 2,
+    months: 1,
+    daysIn: (month, { dueDay, schedule }) => [dayInMonth(month, dueDay), dayInMonth(month, schedule.secondDay)].sort()
   },
-  week: {
-    perMonth: [52, 12],
-    daysIn: (month, { schedule }) => everyNthDay(month, 1 + (schedule.weekday - weekdayOf(`${month}-01`) + 7) % 7, 7),
-    describe: ({ schedule }) => `every ${formatWeekday(schedule.weekday)}`
-  },
-  day: {
-    perMonth: [30, 1],
-    daysIn: month => everyNthDay(month, 1, 1),
-    describe: () => 'every day'
-  },
-  once: {
-    perMonth: [0, 1],
-    daysIn: (month, { schedule }) => (schedule.dueOn.startsWith(month) ? [schedule.dueOn] : []),
-    describe: ({ schedule, ledger }) => `on ${formatDay(ledger?.schedule.extendedTo ?? schedule.dueOn)}`
-  }
+  twoWeeks: { dues: 26, months: 12, daysIn: fortnightsIn },
+  week: { dues: 52, months: 12, daysIn: (month, { schedule }) => weekdaysIn(month, schedule.weekday) },
+  day: { dues: DAYS_A_MONTH, months: 1, daysIn: collectionDaysIn }
 }
 
 export const frequencyOf = terms => terms.schedule?.every ?? 'month'
 export const isDueInFull = terms => frequencyOf(terms) === 'once' || terms.schedule?.inFull === true
-export const scheduledDaysIn = (month, terms) => FREQUENCIES[frequencyOf(terms)].daysIn(month, terms)
-export const instalmentsPerMonth = terms => FREQUENCIES[frequencyOf(terms)].perMonth
-export const monthlyEquivalent = (amount, every) => scaleMoney(amount, ...FREQUENCIES[every].perMonth)
+
+/** What one due asks for before it is capped at what is owed. On a card this is the floor; a list has no one amount. */
+export function instalmentOf (terms) {
+  if (isDueInFull(terms)) return Infinity
+  return frequencyOf(terms) === 'list' ? 0 : terms.schedule?.amount ?? terms.minPayment
+}
+
+/** The dues of a list or a one-off loan as `{ day, amount }`, in order. */
+export function listedDuesOf ({ schedule }) {
+  if (schedule?.every === 'once') return [{ day: schedule.dueOn, amount: Infinity }]
+  return schedule?.every === 'list' ? [...schedule.list].sort((left, right) => daysBetween(right.day, left.day)) : []
+}
+
+/** A pay-later account has a bill every month, even when all that it asks for is parts of purchases. */
+export function repeats (terms) {
+  const asksSomething = instalmentOf(terms) > 0 || Number(terms.schedule?.percent) > 0 || terms.statementDay !== undefined
+  return frequencyOf(terms) in REPEATS && asksSomething
+}
+
+export const hasPaymentSet = terms => repeats(terms) || !(frequencyOf(terms) in REPEATS)
+
+/** The days of a month on which the terms put a due. A day is there twice when two dues meet on it. */
+export function scheduledDaysIn (month, terms) {
+  const repeat = REPEATS[frequencyOf(terms)]
+  return repeat ? repeat.daysIn(month, terms) : listedDuesOf(terms).map(due => due.day).filter(day => day.startsWith(month))
+}
+
+/** The part of a month between two dues of a repeating schedule, as `[numerator, denominator]`. */
+export function shareOfMonth (terms) {
+  const { months, dues } = REPEATS[frequencyOf(terms)]
+  return [months, dues]
+}
+
+export const monthlyEquivalent = (amount, every) =>
+  (every in REPEATS ? scaleMoney(amount, REPEATS[every].dues, REPEATS[every].months) : 0)
+
+/** Whole months count 30 each and the days left over 1: January 15 to March 20 is 65. */
+export function thirtiethsBetween (from, to) {
+  const sameDayIn = months => dayInMonth(addMonths(monthOf(from), months), dayOfMonth(from))
+  const calendarMonths = monthsBetween(from, to)
+  const wholeMonths = sameDayIn(calendarMonths) > to ? calendarMonths - 1 : calendarMonths
+  return wholeMonths * DAYS_A_MONTH + daysBetween(sameDayIn(wholeMonths), to)
+}
 
 /** The first time after `day` that a day of the month comes round. */
 export function monthlyDayAfter (day, number) {
@@ -54,33 +99,50 @@ export function monthlyDayAfter (day, number) {
   return thisMonth > day ? thisMonth : dayInMonth(addMonths(monthOf(day), 1), number)
 }
 
-/** What one due asks for, before it is capped at what is owed. */
-export const instalmentOf = terms => (isDueInFull(terms) ? Infinity : terms.schedule?.amount ?? terms.minPayment)
-
 /** Lenders fold a tenth of an instalment or less into the last payment rather than bill again for it. */
 export const isSmallRemainder = (remainder, instalment) => remainder * 10 <= instalment
+
+export const termsOf = source => Object.fromEntries(TERM_FIELDS.map(name => [name, source[name]]))
+
+/** Every set of terms, oldest first. The first has no `since` and the last has no `replacedOn`. */
+export const termsHistory = cached(record => {
+  const history = [...record.earlierTerms ?? [], record]
+  return history.map((terms, index) => ({
+    ...termsOf(terms), since: history[index - 1]?.replacedOn, replacedOn: terms.replacedOn
+  }))
+})
+
+export const termsApplyOn = ({ since, replacedOn }, day) => (!since || since <= day) && (!replacedOn || day < replacedOn)
+export const termsOn = (record, day) => termsHistory(record).find(terms => termsApplyOn(terms, day))
+export const bearsInterest = terms => Number(terms.monthlyRatePct) > 0
+
+/** The first day on which the lender expects a payment, whether or not the debt had been added by then. */
+export function firstPayableDay ({ borrowedOn, firstDueOn }) {
+  return firstDueOn ?? (borrowedOn ? addDays(borrowedOn, 1) : '')
+}
+
+/** Whether all that will ever be owed is already in the balance, as on a loan with its interest included. */
+export function hasFixedTotal (record, day) {
+  const nowAndLater = termsHistory(record).filter(({ replacedOn }) => !replacedOn || replacedOn > day)
+  const takesPurchases = record.type === 'bank_card' || record.kind === 'payLater' || nowAndLater[0].statementDay
+  return !takesPurchases && !nowAndLater.some(bearsInterest)
+}
+
+const WHEN_DUE = {
+  month: ({ dueDay }) => `every ${formatOrdinal(dueDay)}`,
+  halfMonth: ({ dueDay, schedule }) => `every ${formatOrdinal(dueDay)} and ${formatOrdinal(schedule.secondDay)}`,
+  twoWeeks: () => 'every two weeks',
+  week: ({ schedule }) => `every ${formatWeekday(schedule.weekday)}`,
+  day: () => 'every day',
+  once: ({ schedule, nextDue }) => `on ${formatDay(nextDue?.day ?? schedule.dueOn)}`
+}
 
 /** "₱1,000.00 every 20th". */
 export function describeTerms (terms) {
   const instalment = instalmentOf(terms)
   if (instalment === 0) return 'No fixed payment'
   const amount = isDueInFull(terms) ? 'In full' : formatMoney(instalment)
-  return `${amount} ${FREQUENCIES[frequencyOf(terms)].describe(terms)}`
-}
-
-export const termsOf = ({ monthlyRatePct, minPayment, dueDay, schedule }) => ({ monthlyRatePct, minPayment, dueDay, schedule })
-
-/** Every set of terms, oldest first. The first has no `since` and the last has no `replacedOn`. */
-export function termsHistory (record) {
-  const history = [...record.earlierTerms ?? [], termsOf(record)]
-  return history.map((terms, index) => ({ ...terms, since: history[index - 1]?.replacedOn }))
-}
-
-export const termsApplyOn = ({ since, replacedOn }, day) => (!since || since <= day) && (!replacedOn || day < replacedOn)
-
-/** The first day on which the lender expects a payment, whether or not the debt had been added by then. */
-export function firstPayableDay ({ borrowedOn, firstDueOn }) {
-  return firstDueOn ?? (borrowedOn ? addDays(borrowedOn, 1) : '')
+  return `${amount} ${WHEN_DUE[frequencyOf(terms)](terms)}`
 }
 
 export function describeRate ({ monthlyRatePct, interestIncluded, rateUnknown }) {

@@ -1,13 +1,20 @@
 // The order in which a debt's stored entries reach its balance.
 import { addDays, dayOf } from '../calendar.js'
 import { compareText } from '../text.js'
+import { followsCurrentRules } from './records.js'
 
 /** A record from another client may have no `recordedAt`. */
 export const recordedAtOf = record => record.recordedAt ?? record.updatedAt ?? ''
 
-export const byRecording = (left, right) => compareText(recordedAtOf(left), recordedAtOf(right)) || compareText(left.id, right.id)
+export const byRecording = (left, right) =>
+  compareText(recordedAtOf(left), recordedAtOf(right)) ||
+  compareText(left.dueOn ?? '', right.dueOn ?? '') ||
+  compareText(left.id, right.id)
 
-const byPosting = (left, right) => compareText(left.postedOn, right.postedOn) || byRecording(left.record, right.record)
+function byPosting (left, right) {
+  if (left.postedOn !== right.postedOn) return left.postedOn < right.postedOn ? -1 : 1
+  return right.goesFirst - left.goesFirst || byRecording(left.record, right.record)
+}
 
 /**
  * No form takes a later day than today, so an entry dated ahead did happen. Tomorrow is today in another time zone;
@@ -18,30 +25,53 @@ function dayCounted (day, { updatedAt }, today) {
   return updatedAt && dayOf(updatedAt) < today ? dayOf(updatedAt) : today
 }
 
+/** Whether a balance of a later date holds this entry even when the entry is recorded after it. */
+export const mayBeHeld = record => record.alreadyCounted ?? followsCurrentRules(record)
+
 /**
- * Payments, adjustments and statements as `{ kind, day, postedOn, record }`, in posting order.
- * A statement sets the balance and so absorbs whatever is posted before it. An entry that it could not have known of,
- * recorded later but dated earlier, is therefore posted just after it. The opening balance acts the same way.
+ * @typedef {object} Posting
+ * @property {string} kind
+ * @property {string} day Its own date.
+ * @property {string} postedOn The day on which it reaches the balance. Before the day added, it is only history.
+ * @property {boolean} notedLater It was recorded after a balance that already holds it.
+ * @property {object} record
+ */
+
+/**
+ * Payments, adjustments and statements as {@link Posting}s, in order. A statement sets the balance, and so holds
+ * whatever is posted before it. An entry of an earlier date that it does not hold is posted just after it.
  */
 export function postingOrder ({ trackedSince }, { payments, adjustments, statements }, today) {
-  function postingDay (day) {
+  function withinLedger (day) {
     const byToday = day > today ? today : day
     return byToday < trackedSince ? trackedSince : byToday
   }
-  const matched = statements
-    .map(record => {
-      const day = dayCounted(record.day, record, today)
-      return { kind: 'statement', day, postedOn: postingDay(day), record }
-    })
-    .sort(byPosting)
-  const latestFirst = [...matched].reverse()
+  const posting = (kind, day, postedOn, record, notedLater = false, goesFirst = false) =>
+    ({ kind, day, postedOn, record, notedLater, goesFirst })
+
+  const matched = statements.map(record => {
+    const day = dayCounted(record.day, record, today)
+    return posting('statement', day, withinLedger(day), record)
+  }).sort(byPosting)
 
   function post (kind, dated, record) {
     const day = dayCounted(dated, record, today)
-    if (record.alreadyCounted) return { kind, day, postedOn: day, record }
-    const postedOn = postingDay(day)
-    const unaware = latestFirst.find(statement => statement.postedOn >= postedOn && byRecording(statement.record, record) < 0)
-    return { kind, day, postedOn: unaware?.postedOn ?? postedOn, record }
+    if (day < trackedSince && mayBeHeld(record)) return posting(kind, day, day, record, true)
+    const postedOn = withinLedger(day)
+    if (matched.length === 0) return posting(kind, day, postedOn, record, record.alreadyCounted)
+
+    const isEarlier = statement => byRecording(statement.record, record) < 0
+    const recordedBefore = matched.findLast(statement => statement.postedOn >= postedOn && isEarlier(statement))
+    if (recordedBefore && !mayBeHeld(record)) return posting(kind, day, recordedBefore.postedOn, record)
+    if (recordedBefore) {
+      const isHeldOnItsDay = record.alreadyCounted === true && followsCurrentRules(record)
+      return posting(kind, day, postedOn, record, isHeldOnItsDay || recordedBefore.postedOn > postedOn, isHeldOnItsDay)
+    }
+
+    // Paid in Manila after midnight, then matched in Riyadh where it was still yesterday.
+    const yesterdays = matched.find(statement => statement.record.ofToday && statement.postedOn < postedOn &&
+      !isEarlier(statement) && addDays(statement.postedOn, 1) === postedOn)
+    return posting(kind, day, yesterdays?.postedOn ?? postedOn, record, record.alreadyCounted)
   }
 
   return [

@@ -1,0 +1,102 @@
+// What each recorded entry does to a debt's state.
+import { addDays, addMonths, dayInMonth, monthOf } from '../calendar.js'
+import { scaleMoney } from '../money.js'
+import { NEAR_DUE_DAYS, comingDues, nextUncoveredDue, pay } from './forecast.js'
+import { followsCurrentRules } from './records.js'
+import { movesFallenDue } from './slots.js'
+import { step } from './step.js'
+import { frequencyOf, termsOn } from './terms.js'
+
+/** The payment of an extension's fee has the extension's id and this after it. */
+export const FEE_MARK = ':fee'
+
+/** The last statement before a due. */
+function statementBefore (dueOn, statementDay) {
+  const thatMonth = dayInMonth(monthOf(dueOn), statementDay)
+  return thatMonth < dueOn ? thatMonth : dayInMonth(addMonths(monthOf(dueOn), -1), statementDay)
+}
+
+/** The coming dues that bill a purchase: one, or one for each of its parts. The last part takes what rounding left. */
+function billingOf (state, { amount, months }, day) {
+  const { record, slots } = state.schedule
+  const { statementDay } = termsOn(record, day)
+  const billing = []
+  if (!months && !statementDay) return billing
+
+  const count = months ?? 1
+  const part = scaleMoney(amount, 1, count)
+  let rest = amount
+  for (const slot of slots.from(addDays(day, 1))) {
+    if (slot.count === 0 || (statementDay && statementBefore(slot.day, statementDay) < day)) continue
+    const isLast = billing.length === count - 1
+    const share = isLast ? rest : Math.min(part, rest)
+    billing.push({ day: slot.day, amount: share, isPart: months !== undefined })
+    rest -= share
+    if (isLast) break
+  }
+  return billing.filter(due => due.day > state.day)
+}
+
+/** A payment from before the debt was added is for a due that was near, or else for the one before it. */
+function dueBeforeAdded ({ terms, schedule: { slots } }, record, paidOn) {
+  const firstFrom = day => slots.from(day).next().value?.day
+  if (!followsCurrentRules(record)) return firstFrom(frequencyOf(terms) === 'month' ? `${monthOf(paidOn)}-01` : paidOn)
+  const next = firstFrom(paidOn)
+  return next <= addDays(paidOn, NEAR_DUE_DAYS) ? next : firstFrom(addDays(paidOn, -31))
+}
+
+/** Which dues a recorded payment may cover, as {@link pay} takes it. */
+function reachOf (state, record, paidOn) {
+  if (record.extra) return { extra: true }
+  if (!record.dueOn && paidOn >= state.schedule.record.trackedSince && followsCurrentRules(record)) return {}
+
+  let dueOn
+  if (record.dueOn) dueOn = state.schedule.slots.dayNamed(record.dueOn)
+  else if (paidOn < state.schedule.record.trackedSince) dueOn = dueBeforeAdded(state, record, paidOn)
+  else dueOn = (state.unpaid[0] ?? nextUncoveredDue(state))?.day
+  return { dueOn, extra: !dueOn }
+}
+
+/** The fee was added to the extended due, so its payment goes there, past any older due. */
+function payFee (state, amount, dueOn, options) {
+  const left = [...comingDues(state, dueOn)].find(({ day }) => day === dueOn)?.left ?? 0
+  return step(state, { ...options, kind: 'payment', amount, withComing: [{ day: dueOn, share: amount, left }] })
+}
+
+function postPayment (state, { day, record, notedLater }, movesBalance) {
+  const { extra, dueOn } = reachOf(state, record, day)
+  // Noting a payment that a balance already holds must not raise the interest on that balance.
+  const options = { extra, dueOn, paidOn: day, movesBalance, bearsInterest: !notedLater }
+  const isFee = dueOn > state.day && record.id.includes(FEE_MARK)
+  const paid = isFee ? payFee(state, record.amount, dueOn, options) : pay(state, record.amount, options)
+  const isForEarlierDue = dueOn < state.schedule.slots.firstDay
+  return isForEarlierDue ? { ...paid, outcome: { ...paid.outcome, earlierDueOn: dueOn } } : paid
+}
+
+function eventOf (state, { kind, day, record }, amount) {
+  const { record: debt, slots } = state.schedule
+  switch (kind) {
+    case 'statement':
+      return { kind, balance: record.balance, minimum: record.minimum, minimumDueOn: slots.dayOfMinimum(record) }
+    case 'purchase':
+      return { kind, amount, billing: billingOf(state, record, day) }
+    case 'penalty': {
+      const onlyRaisesBalance = debt.type === 'bank_card' || (debt.type === 'store_credit' && debt.kind !== 'payLater')
+      return { kind, amount, isLateCharge: followsCurrentRules(record) && !onlyRaisesBalance }
+    }
+    case 'extension': {
+      const { to, fee } = slots.follow(record.movedTo, record)
+      const fallenOn = movesFallenDue(record, debt) ? record.dueOn : undefined
+      return { kind, amount, fallenOn, extended: { to, fee: fee + amount } }
+    }
+    default:
+      return { kind, amount }
+  }
+}
+
+/** The state after a {@link Posting}. One that the opening balance holds moves no money. */
+export function post (state, posting) {
+  const movesBalance = posting.postedOn >= state.schedule.record.trackedSince
+  if (posting.kind === 'payment') return postPayment(state, posting, movesBalance)
+  return step(state, eventOf(state, posting, movesBalance ? posting.record.amount : 0))
+}
