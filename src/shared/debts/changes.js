@@ -85,3 +85,5 @@ export function estimateChange (debt, { kind, day, from = day, isMonthly, record
 export function dueChange (debt, { scheduledOn }, fields) {
   return { collection: 'dueChanges', id: `${debt.id}:${scheduledOn}`, data: { debtId: debt.id, dueOn: scheduledOn, ...fields } }
 }
+
+export const interestOverrideChange = estimateChange

@@ -1,9 +1,9 @@
 // The rules of the payment form.
 import { daysBetween } from '../calendar.js'
-import { sumBy } from '../money.js'
+import { formatMoney, sumBy } from '../money.js'
 import { dueChange, entryChange, storedEntry } from './changes.js'
 import { debtAfter } from './debt.js'
-import { duesBetween } from './dues.js'
+import { duesBetween, uncoveredDues } from './dues.js'
 import { nextUncoveredDue } from './forecast.js'
 import { CURRENT_RULES } from './records.js'
 import { hasFixedTotal } from './terms.js'
@@ -141,3 +141,7 @@ export function previewPayment (debt, typed, now) {
     lowerMinimum: lowerMinimumFor(covers, after)
   }
 }
+
+export const duesToChoose = debt => uncoveredDues(debt, 12)
+export const duesFrom = (debt, day, count = 1) => uncoveredDues(debt, 60).filter(due => due.day >= day).slice(0, count)
+export const describeExcess = excess => `This exceeds balance by ${formatMoney(excess)}.`

@@ -10,8 +10,8 @@ export function paymentRules ({ debt, unpaid, id, initial, now }) {
   const dateProblem = ({ paidOn }) => paidOn !== initial.paidOn && refuseFuture(paidOn, debt.today)
 
   function changesFor ({ count, amountTyped, alreadyCounted, ...payment }) {
-    const dues = count > 1 ? duesFrom(unpaid, payment.dueOn, count) : []
-    return paymentChanges(debt, { ...payment, id, alreadyCounted: alreadyCounted || undefined }, dues, now())
+    const dueOn = count > 1 ? duesFrom(unpaid, payment.dueOn, count).at(-1)?.day : payment.dueOn
+    return paymentChanges(debt, { ...payment, id, dueOn, alreadyCounted }, now())
   }
 
   // The form shows the outcome while it is filled in, so a save finds it worked out.
