@@ -11,8 +11,9 @@ export async function openSettings (page) {
 }
 
 /** From Settings. */
-export async function signOut (page) {
+export async function signOut (page, { removeRecords } = {}) {
   await row(page, 'Sign out').click()
+  if (removeRecords) await page.getByRole('checkbox', { name: 'Also remove my records from this phone' }).click()
   await inDialog(page, 'Sign out').click()
 }
 

@@ -1,17 +1,29 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { GoogleSignin } from '@react-native-google-signin/google-signin'
+import { statusCodes } from '@react-native-google-signin/google-signin'
 import { act, fireEvent, render, screen } from '@testing-library/react-native'
-import { authenticateAsync } from 'expo-local-authentication'
+import { SecurityLevel } from 'expo-local-authentication'
+import nativeBiometrics from 'expo-local-authentication/build/ExpoLocalAuthentication'
 import { screenGuards } from 'expo-screen-capture'
 import { secrets } from 'expo-secure-store'
-import { BackHandler, DeviceEventEmitter, Platform } from 'react-native'
+import { AppState, BackHandler, DeviceEventEmitter, Platform, StyleSheet } from 'react-native'
 import App from '../../App.jsx'
+import { NativeModule as nativeGoogle } from '../../node_modules/@react-native-google-signin/google-signin/lib/module/spec/NativeGoogleSignin.js'
 import { open, press, renderApp, settle } from './support/app.jsx'
 
-jest.mock('@react-native-google-signin/google-signin', () => ({
-  GoogleSignin: { configure: jest.fn(), hasPlayServices: jest.fn(), signIn: jest.fn(), signOut: jest.fn() }
-}))
-jest.mock('expo-local-authentication', () => ({ hasHardwareAsync: async () => true, isEnrolledAsync: async () => true, authenticateAsync: jest.fn() }))
+// Both libraries run their own JavaScript, over stand-ins for their native halves.
+jest.mock('expo-local-authentication/build/ExpoLocalAuthentication', () => ({ getEnrolledLevelAsync: jest.fn(), authenticateAsync: jest.fn() }))
+
+const { authenticateAsync, getEnrolledLevelAsync } = nativeBiometrics
+const rejectSignInWith = code => nativeGoogle.signIn.mockRejectedValueOnce(Object.assign(new Error('From Google'), { code }))
+
+function moveApp (state) {
+  act(() => AppState.addEventListener.mock.calls.filter(([event]) => event === 'change').forEach(([, listener]) => listener(state)))
+}
+
+beforeEach(() => {
+  AppState.addEventListener.mockClear()
+  getEnrolledLevelAsync.mockResolvedValue(SecurityLevel.BIOMETRIC_STRONG)
+})
 
 const ACCESS_TOKEN = 'e30.e30.unsigned'
 
@@ -42,10 +54,10 @@ async function setPin () {
 
 test('Google\'s ID token signs in, the access token stays in secure storage, and Skip is stored', async () => {
   const signIn = await openPublicApp()
-  GoogleSignin.signIn.mockResolvedValue({ type: 'success', data: { idToken: 'from-google' } })
+  nativeGoogle.signIn.mockResolvedValueOnce({ idToken: 'from-google' })
   await press('Continue with Google')
   await settle()
-  expect(GoogleSignin.configure).toHaveBeenCalledWith(expect.objectContaining({ webClientId: 'web-client' }))
+  expect(nativeGoogle.configure).toHaveBeenCalledWith(expect.objectContaining({ webClientId: 'web-client' }))
   expect(signIn).toHaveBeenCalledWith({ idToken: 'from-google' })
 
   await press('Skip')
@@ -56,16 +68,70 @@ test('Google\'s ID token signs in, the access token stays in secure storage, and
   expect([...secrets.values()].join()).toContain(ACCESS_TOKEN)
 })
 
-test('closing Google\'s chooser says nothing, and a failure shows the banner', async () => {
+test('closing Google\'s chooser says nothing, and a failure names its cause', async () => {
   const signIn = await openPublicApp()
-  GoogleSignin.signIn.mockResolvedValue({ type: 'cancelled', data: null })
-  await press('Continue with Google')
-  expect(screen.queryByText('Could not sign in')).toBeNull()
+  for (const code of [statusCodes.SIGN_IN_CANCELLED, statusCodes.IN_PROGRESS]) {
+    rejectSignInWith(code)
+    await press('Continue with Google')
+    expect(screen.queryByText('Could not sign in')).toBeNull()
+  }
 
-  GoogleSignin.signIn.mockRejectedValue(new Error('NETWORK_ERROR'))
-  await press('Continue with Google')
-  expect(screen.getByText('Could not sign in')).toBeTruthy()
+  const causes = [
+    ['7', /Check your connection/],
+    ['10', /not set up for Google sign-in/],
+    [statusCodes.PLAY_SERVICES_NOT_AVAILABLE, /needs Google Play services/],
+    ['12500', /choose another Google account/]
+  ]
+  for (const [code, words] of causes) {
+    rejectSignInWith(code)
+    await press('Continue with Google')
+    expect(screen.getByText(words)).toBeOnTheScreen()
+  }
   expect(signIn).not.toHaveBeenCalled()
+})
+
+test('a weak face unlock is not offered', async () => {
+  getEnrolledLevelAsync.mockResolvedValue(SecurityLevel.BIOMETRIC_WEAK)
+  await renderApp()
+  await setPin()
+  expect(screen.getByText('Lock now')).toBeOnTheScreen()
+  expect(screen.queryByText('Unlock with fingerprint or face')).toBeNull()
+})
+
+test('with no timer running, the app is blank from leaving until it is known whether it locks', async () => {
+  await renderApp()
+  moveApp('background')
+  expect(screen.queryByTestId('away-cover')).toBeNull()
+  moveApp('active')
+
+  await setPin()
+  await open('Settings')
+  await press(/Signed in as/)
+  moveApp('background')
+  expect(screen.getAllByTestId('away-cover')).toHaveLength(2)
+  moveApp('active')
+  expect(screen.queryByTestId('away-cover')).toBeNull()
+  expect(screen.getByText('Sign out?')).toBeOnTheScreen()
+
+  moveApp('background')
+  jest.setSystemTime(Date.now() + 61_000)
+  moveApp('active')
+  expect(screen.getByText('Enter your PIN')).toBeOnTheScreen()
+  expect(screen.queryByText('Sign out?')).toBeNull()
+})
+
+test('the lock covers the screens without taking them out of the layout, and offers no removal of records', async () => {
+  await renderApp()
+  await setPin()
+  await press('Lock now')
+  expect(screen.queryByText('Change PIN')).toBeNull()
+  const covered = screen.getByText('Change PIN', { includeHiddenElements: true })
+  expect(covered).not.toBeVisible()
+  for (let part = covered; part; part = part.parent) expect(StyleSheet.flatten(part.props.style)?.display).not.toBe('none')
+
+  await press('Sign out')
+  expect(screen.getByText('Sign out?')).toBeOnTheScreen()
+  expect(screen.queryByRole('checkbox')).toBeNull()
 })
 
 test('a fingerprint unlocks only once it is allowed, and never by the phone\'s passcode', async () => {

@@ -47,11 +47,11 @@ export async function moveLock (fromUserId, toUserId) {
   await eraseLock(fromUserId)
 }
 
-/** Calls `use` with the records that this phone holds for an account that is not signed in. */
-export async function withStoreOnPhone (userId, use) {
+/** Calls `task` with the records that this phone holds for an account that is not signed in. */
+export async function withStoreOnPhone (userId, task) {
   const store = await openRecordStore({ storage: openAccountStorage(accountKeyOf(userId)), newId })
   try {
-    return await use(store)
+    return await task(store)
   } finally {
     await store.close()
   }

@@ -1,37 +1,58 @@
 import { jwtDecode } from 'jwt-decode'
+import { say } from '../../shared/words.js'
 import { forgetOpenPage } from '../platform/addressBar'
+import { onFreshInstall } from '../platform/installation'
 import { readSecret, watchSecret, writeSecret } from '../platform/secrets'
 import { serverUrl } from '../platform/serverAddress'
-import { eraseLock, eraseRecordsFromPhone, hasLock, keyOnThisServer, openAccount } from './account.js'
-import { ApiError, createApiClient } from './apiClient.js'
+import { keyOnThisServer, openAccount } from './account.js'
+import { createApiClient } from './apiClient.js'
+import { carryFormerRecordsOver, eraseFormerRecords, readFormerIds, removeUserFromPhone, settleFormerAccounts } from './formerAccounts.js'
 import { createObservable } from './observable.js'
+import { queueSignOut, sendSignOuts } from './signOuts.js'
 
 const SIGN_IN_KEY = keyOnThisServer('signIn')
-const SIGN_IN_ENDED = 'Your sign-in has ended. Your records are still on this phone. Sign in again to open them.'
-const DELETION_REQUESTED = 'Your account will be deleted, and its records are off this phone. To change your mind, sign in again soon.'
+const AWAITS_ERASURE = 'server.awaitsErasure'
+
+const MORE_UNSENT = /* i18n */ {
+  id: 'session.moreUnsent',
+  message: 'Some changes have not reached the server. Read the warning, then ask again.'
+}
+
+/**
+ * @typedef {object} Credentials What secure storage holds while someone is signed in.
+ * @property {string} accessToken
+ * @property {object} user As the server last described them.
+ * @property {{ unsent: number }} [deletionAsked] Set from just before a request for deletion until its outcome is
+ *   known, with how many unsent changes the user agreed to lose.
+ */
 
 /** The calls that need no sign-in. */
 export const publicApi = createApiClient({ serverUrl })
+
+/** How many changes exist on this phone alone, from a store's status. */
+export const countUnsent = ({ waiting, parked }) => waiting + parked
 
 function isPastHalfLife (accessToken, now) {
   const { iat, exp } = jwtDecode(accessToken)
   return now / 1000 > (iat + exp) / 2
 }
 
-/** A Google account that comes back under a new id was erased on the server, so what this phone kept of it goes too. */
-async function eraseFormerSelf ({ id, googleSubject }) {
-  const key = keyOnThisServer('userId', googleSubject)
-  const formerId = await readSecret(key)
-  if (formerId && formerId !== id) {
-    await eraseRecordsFromPhone(formerId)
-    await eraseLock(formerId)
-  }
-  await writeSecret(key, id)
+/** Release 1.0 could store an empty answer in place of the user. The token names them, and a refresh brings the rest. */
+function withUser (stored) {
+  if (!stored || stored.user?.id) return stored
+  const { sub: id, account } = jwtDecode(stored.accessToken)
+  return { ...stored, user: { id, googleSubject: account.googleSubject, displayName: '' } }
 }
 
-/** Who is signed in on this phone. Only the server ends a sign-in: a token that lapses offline locks nobody out. */
+const readCredentials = () => readSecret(SIGN_IN_KEY).then(withUser).catch(() => null)
+
+/**
+ * Who is signed in on this phone. Only the server ends a sign-in: a token that lapses offline locks nobody out.
+ * The state's `notice` says why nobody is: 'ended', 'endedEverywhere', 'removed', 'deletionRequested' or 'awaitsErasure'.
+ */
 export function createSession () {
-  const state = createObservable({ status: 'loading', user: null, account: null, notice: null, cannotOpen: false })
+  const state = createObservable({ status: 'loading', user: null, account: null, hasFormerRecords: false, notice: null, cannotOpen: false })
+  /** @type {Credentials | null} */
   let credentials = null
   let lastStep = Promise.resolve()
 
@@ -42,13 +63,14 @@ export function createSession () {
     state.update({ status: next ? 'loading' : 'signedOut', user: null, account: null, notice, cannotOpen: false })
     if (former) await former.close().then(forgetOpenPage)
     if (!next) return
+    const formerIds = await readFormerIds(next.user)
     const account = await openAccount({
       userId: next.user.id,
       // A call still under way after a switch must not carry the next account's token.
       getToken: () => (credentials?.user.id === next.user.id ? credentials.accessToken : undefined),
-      onTokenRejected: token => token === credentials?.accessToken && keep(null, SIGN_IN_ENDED)
+      onTokenRejected: (token, refusal) => token === credentials?.accessToken && leaveAfterRejection(refusal)
     })
-    state.update({ status: 'signedIn', user: next.user, account })
+    state.update({ status: 'signedIn', user: next.user, account, hasFormerRecords: formerIds.length > 0 })
   }
 
   function follow (next, notice = null) {
@@ -61,54 +83,126 @@ export function createSession () {
     await Promise.all([follow(next, notice), writeSecret(SIGN_IN_KEY, next)])
   }
 
-  /** Brings the user's role up to date, and renews the token well before it lapses. A failure waits for the next time. */
+  async function leaveAndRemove (user, notice) {
+    await keep(null, notice)
+    await removeUserFromPhone(user)
+  }
+
+  /** A rejected token erases nothing, unless it shows that this phone's own request for deletion arrived. */
+  async function leaveAfterRejection (refusal) {
+    if (refusal.code !== AWAITS_ERASURE) return keep(null, 'ended')
+    const { user, deletionAsked } = credentials
+    await lastStep
+    const { account } = state.get()
+    if (!account) return
+    const losesNothingMore = deletionAsked && countUnsent(account.store.status.get()) <= deletionAsked.unsent
+    return losesNothingMore ? leaveAndRemove(user, 'deletionRequested') : keep(null, 'awaitsErasure')
+  }
+
+  /**
+   * Brings the user's role up to date, and renews the token well before it lapses.
+   * Resolves to whether the server answered. A failure waits for the next time.
+   */
   async function refresh () {
     const { account } = state.get()
     const held = credentials
-    if (!account || !held) return
+    if (!account || !held) return false
     try {
       const fresh = isPastHalfLife(held.accessToken, account.store.now())
         ? await account.api.post('/auth/renewal')
-        : { ...held, user: await account.api.get('/account') }
+        : { accessToken: held.accessToken, user: await account.api.get('/account') }
       if (credentials === held && JSON.stringify(fresh) !== JSON.stringify(held)) await keep(fresh)
-    } catch {}
+      return true
+    } catch {
+      return false
+    }
   }
 
-  async function eraseAndSignOut ({ id, googleSubject }) {
-    await keep(null, DELETION_REQUESTED)
-    await eraseRecordsFromPhone(id)
-    // A PIN stays until the server has erased the account: anyone could otherwise sign in here, cancel, and read it all.
-    if (!await hasLock(id)) await writeSecret(keyOnThisServer('userId', googleSubject), null)
+  async function dropLeftoverSignIn () {
+    const leftover = await readCredentials()
+    if (leftover) await queueSignOut(leftover.accessToken)
+    await writeSecret(SIGN_IN_KEY, null)
   }
 
-  const restore = () => readSecret(SIGN_IN_KEY).catch(() => null).then(follow)
+  async function restore () {
+    // Storage that will not open is reported when the account is opened.
+    await onFreshInstall(dropLeftoverSignIn).catch(() => {})
+    sendSignOuts()
+    await follow(await readCredentials())
+  }
+
+  async function signIn (idToken) {
+    const signedIn = await publicApi.post('/auth/google', { idToken })
+    await settleFormerAccounts(signedIn.user, createApiClient({ serverUrl, getToken: () => signedIn.accessToken }))
+    await keep(signedIn)
+  }
+
+  /** Works offline: the server is told once it can be reached. */
+  async function signOut ({ removeRecords, notice = removeRecords && 'removed' } = {}) {
+    if (!credentials) return
+    const { accessToken, user } = credentials
+    // A full phone must not keep anyone signed in.
+    await queueSignOut(accessToken).catch(() => {})
+    await (removeRecords ? leaveAndRemove(user, notice) : keep(null)).finally(() => { sendSignOuts() })
+  }
+
+  async function signOutEverywhere () {
+    await state.get().account.api.post('/auth/sign-out-everywhere')
+    await keep(null, 'endedEverywhere')
+  }
+
+  /**
+   * `unsent` is how many changes the user was warned that they would lose. If it throws, nothing was deleted.
+   * Resolves to 'unsure' when the request may have arrived: the next call to the server then settles it.
+   */
+  async function requestDeletion ({ unsent }) {
+    const { account: { api, store, sync }, user } = state.get()
+    // Waiting changes go first, so that cancelling the request brings every record back.
+    store.outbox.endUndo()
+    if (!await sync.syncNow()) throw sync.status.get().problem
+    if (countUnsent(store.status.get()) > unsent) throw new Error(say(MORE_UNSENT))
+
+    await keep({ ...credentials, deletionAsked: { unsent } })
+    try {
+      await api.post('/account/deletion')
+    } catch (failure) {
+      const isStillSignedIn = await refresh()
+      if (isStillSignedIn) throw failure
+      return 'unsure'
+    }
+    await leaveAndRemove(user, 'deletionRequested')
+  }
+
+  async function cancelDeletion () {
+    const { account } = state.get()
+    const user = await account.api.delete('/account/deletion')
+    await keep({ ...credentials, user })
+    account.sync.syncNow()
+  }
+
+  async function carryOver () {
+    const { account, user } = state.get()
+    await carryFormerRecordsOver(user, account.store)
+    state.update({ hasFormerRecords: false })
+    account.sync.syncNow()
+  }
+
+  async function discardFormerRecords () {
+    await eraseFormerRecords(state.get().user)
+    state.update({ hasFormerRecords: false })
+  }
 
   return {
     state,
     refresh,
     restore,
-    leaveAndErase: () => eraseAndSignOut(state.get().user),
-    followOtherTabs: () => watchSecret(SIGN_IN_KEY, follow),
-    signOut: () => keep(null),
-
-    async signIn (idToken) {
-      const signedIn = await publicApi.post('/auth/google', { idToken })
-      await eraseFormerSelf(signedIn.user)
-      await keep(signedIn)
-    },
-
-    async requestDeletion () {
-      const { account } = state.get()
-      // Waiting changes go first, so that cancelling the request brings every record back.
-      if (!await account.sync.syncNow()) throw new ApiError()
-      await eraseAndSignOut(await account.api.post('/account/deletion'))
-    },
-
-    async cancelDeletion () {
-      const { account } = state.get()
-      const user = await account.api.delete('/account/deletion')
-      await keep({ ...credentials, user })
-      account.sync.syncNow()
-    }
+    signIn,
+    signOut,
+    signOutEverywhere,
+    requestDeletion,
+    cancelDeletion,
+    carryOver,
+    discardFormerRecords,
+    followOtherTabs: () => watchSecret(SIGN_IN_KEY, next => follow(withUser(next)))
   }
 }

@@ -2,12 +2,14 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query'
 import { useEffect, useState } from 'react'
 import { rememberLinkCodes } from '../helpers/localCode.js'
 import { createSession } from '../helpers/session.js'
+import { sendSignOuts } from '../helpers/signOuts.js'
 import { watchAppState } from '../platform/appState.js'
 import { isOnline, watchOnline } from '../platform/connectivity'
 import { useObservable } from './useObservable.js'
 import { AccountContext, SessionContext } from './useSession.js'
 
 const REFRESH_EVERY_MS = 30 * 60_000
+const RETRY_SIGN_OUTS_EVERY_MS = 60_000
 
 // Offline or timed out, a screen says so at once and offers its own retry. Only a server's own fault is worth a second try.
 const retryServerFault = (failures, error) => failures < 1 && error.status >= 500
@@ -40,6 +42,18 @@ function useCatchingUp (session, account) {
   }, [session, account])
 }
 
+/** A sign-out made with no signal reaches the server as soon as there is one, whoever is signed in by then. */
+function useSendingSignOuts () {
+  useEffect(() => {
+    const timer = setInterval(sendSignOuts, RETRY_SIGN_OUTS_EVERY_MS)
+    const stopWatching = watchOnline(() => isOnline() && sendSignOuts())
+    return () => {
+      clearInterval(timer)
+      stopWatching()
+    }
+  }, [])
+}
+
 function AccountProvider ({ session, account, children }) {
   const [queryClient] = useState(createQueryClient)
   useCatchingUp(session, account)
@@ -56,6 +70,7 @@ export function SessionProvider ({ children }) {
   const { account } = useObservable(session.state)
 
   useEffect(rememberLinkCodes, [])
+  useSendingSignOuts()
   useEffect(() => {
     session.restore()
     return session.followOtherTabs()

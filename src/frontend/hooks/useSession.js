@@ -4,7 +4,7 @@ import { useObservable } from './useObservable.js'
 export const SessionContext = createContext(null)
 export const AccountContext = createContext(null)
 
-/** `{ status: 'loading' | 'signedOut' | 'signedIn', user, notice, cannotOpen }` and the session's actions. */
+/** `{ status: 'loading' | 'signedOut' | 'signedIn', user, notice, cannotOpen, hasFormerRecords }` and the session's actions. */
 export function useSession () {
   const { state, ...actions } = useContext(SessionContext)
   const { account, ...facts } = useObservable(state)

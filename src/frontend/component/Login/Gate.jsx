@@ -1,12 +1,18 @@
+import { t } from '@lingui/core/macro'
 import { useState } from 'react'
 import { StyleSheet } from 'react-native'
+import { useAccountValue } from '../../hooks/useAccountValue.js'
 import { useAfterPaint } from '../../hooks/useAfterPaint.js'
-import { CoveredByLockContext, useHidingFromAppSwitcher, useLock, useLockingWhenAway } from '../../hooks/useLock.js'
+import { AwayContext, CoveredByLockContext, useHidingFromAppSwitcher, useLock, useLockingWhenAway } from '../../hooks/useLock.js'
 import { useIsNewAccount } from '../../hooks/useOnboarding.js'
 import { useSession } from '../../hooks/useSession.js'
 import { useHadChangesWaiting, useHasPulledOnce } from '../../hooks/useSync.js'
+import { Concealed } from '../../platform/Concealed'
 import { View } from '../../platform/primitives'
-import { ErrorState, Loading, PlainScreen } from '../Common/index.js'
+import { AwayCover } from '../Common/AwayCover.jsx'
+import { ErrorBoundary } from '../Common/ErrorBoundary.jsx'
+import { Button, ErrorState, Loading, PlainScreen } from '../Common/index.js'
+import CarryOverScreen from './CarryOverScreen.jsx'
 import DeletionOfferScreen from './DeletionOfferScreen.jsx'
 import FirstSyncScreen from './FirstSyncScreen.jsx'
 import { AfterUnlock, HasBeenUnlockedContext } from './Lock/AfterUnlock.jsx'
@@ -14,10 +20,7 @@ import LockScreen from './Lock/LockScreen.jsx'
 import { ResetCancelledDialog } from './Lock/ResetCancelledDialog.jsx'
 import OnboardingScreen from './OnboardingScreen.jsx'
 import SignInScreen from './SignInScreen.jsx'
-
-const CANNOT_OPEN = new Error('This phone would not open its storage. Free some space, then try again.')
-
-const styles = StyleSheet.create({ shown: { flex: 1 }, hidden: { display: 'none' } })
+import { WayOut } from './WayOut.jsx'
 
 /**
  * While the first PIN is typed, the app starts up out of sight with every screen blank.
@@ -28,18 +31,23 @@ function BehindLock ({ children }) {
   const [wasOpen, setWasOpen] = useState(!locked)
   if (!locked && !wasOpen) setWasOpen(true)
   const isStarted = useAfterPaint(true, false) || wasOpen
-  useLockingWhenAway()
+  const isAway = useLockingWhenAway()
   useHidingFromAppSwitcher()
 
   return (
     <>
-      {locked && <LockScreen />}
-      <CoveredByLockContext value={locked}>
-        <HasBeenUnlockedContext value={wasOpen}>
-          <View style={locked ? styles.hidden : styles.shown}>{isStarted && children}</View>
-        </HasBeenUnlockedContext>
-        <ResetCancelledDialog />
-      </CoveredByLockContext>
+      <AwayContext value={isAway}>
+        <CoveredByLockContext value={locked}>
+          <HasBeenUnlockedContext value={wasOpen}>
+            <Concealed when={locked}>
+              {isStarted && children}
+              <AwayCover />
+            </Concealed>
+          </HasBeenUnlockedContext>
+          <ResetCancelledDialog />
+        </CoveredByLockContext>
+      </AwayContext>
+      {locked && <View style={StyleSheet.absoluteFill}><LockScreen /></View>}
     </>
   )
 }
@@ -56,17 +64,35 @@ function AfterFirstSync ({ children }) {
   return hasPulledOnce ? <OnboardingScreen /> : <FirstSyncScreen onGoAhead={() => setIsInside(true)} />
 }
 
+function AfterQuestions ({ children }) {
+  const { user, hasFormerRecords } = useSession()
+  const [isCarryOverPutOff, setCarryOverPutOff] = useAccountValue('carryOverPutOff', false)
+
+  if (user.deletionRequestedAt) return <AfterUnlock><DeletionOfferScreen /></AfterUnlock>
+  if (hasFormerRecords && !isCarryOverPutOff) {
+    return <AfterUnlock><CarryOverScreen onPutOff={() => setCarryOverPutOff(true)} /></AfterUnlock>
+  }
+  return <AfterFirstSync>{children}</AfterFirstSync>
+}
+
+function CannotOpenScreen () {
+  const { restore, signOut } = useSession()
+  return (
+    <PlainScreen footer={<Button kind='quiet' onPress={() => signOut()}>{t`Sign out`}</Button>}>
+      <ErrorState error={{ message: t`This phone would not open its storage. Free some space, then try again.` }} onRetry={restore} />
+    </PlainScreen>
+  )
+}
+
 /** Shows whatever stands between a person and the app, and then `children`. */
 export function Gate ({ children }) {
-  const { status, user, cannotOpen, restore } = useSession()
+  const { status, cannotOpen } = useSession()
 
   if (status === 'signedOut') return <SignInScreen />
-  if (status === 'loading') {
-    return <PlainScreen>{cannotOpen ? <ErrorState error={CANNOT_OPEN} onRetry={restore} /> : <Loading />}</PlainScreen>
-  }
+  if (status === 'loading') return cannotOpen ? <CannotOpenScreen /> : <PlainScreen><Loading /></PlainScreen>
   return (
     <BehindLock>
-      {user.deletionRequestedAt ? <AfterUnlock><DeletionOfferScreen /></AfterUnlock> : <AfterFirstSync>{children}</AfterFirstSync>}
+      <ErrorBoundary footer={<WayOut />}><AfterQuestions>{children}</AfterQuestions></ErrorBoundary>
     </BehindLock>
   )
 }

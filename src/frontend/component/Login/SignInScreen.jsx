@@ -1,22 +1,32 @@
+import { msg, t } from '@lingui/core/macro'
 import { mdiAccountGroupOutline, mdiCalendarCheckOutline, mdiCartOutline, mdiGoogle } from '@mdi/js'
 import { useState } from 'react'
+import { openServerPage } from '../../hooks/useOperatorContact.js'
 import { useSession } from '../../hooks/useSession.js'
 import { useSignIn } from '../../hooks/useSignIn.js'
 import { GoogleButton } from '../../platform/GoogleButton'
-import { Button, Column, Hero, Icon, Notice, PlainScreen, Row, Sheet, TextField, Txt } from '../Common/index.js'
+import { Button, Column, Hero, Icon, LanguageChoice, Notice, PlainScreen, Row, Sheet, TextField, Txt } from '../Common/index.js'
 import { DISCLAIMER_SUMMARY, DisclaimerText } from '../Help/DisclaimerText.jsx'
 
 const PROMISES = [
-  { icon: mdiCalendarCheckOutline, words: 'See what you owe and what is due' },
-  { icon: mdiCartOutline, words: 'Plan each payday and grocery trip' },
-  { icon: mdiAccountGroupOutline, words: 'Ask others without giving your name' }
+  { icon: mdiCalendarCheckOutline, words: msg`See what you owe and what is due` },
+  { icon: mdiCartOutline, words: msg`Plan each payday and grocery trip` },
+  { icon: mdiAccountGroupOutline, words: msg`Ask others without giving your name` }
 ]
+
+const NOTICES = {
+  ended: msg`Your sign-in has ended. Your records are still on this phone. Sign in again to open them.`,
+  endedEverywhere: msg`You are signed out everywhere. Your records are still on this phone.`,
+  removed: msg`You are signed out, and your records are off this phone.`,
+  deletionRequested: msg`Your account will be deleted, and its records are off this phone. To change your mind, sign in again soon.`,
+  awaitsErasure: msg`Your account will be deleted. Its records are still on this phone. Sign in to cancel that, or to remove them.`
+}
 
 function Introduction () {
   return (
-    <Hero label='For Filipino borrowers' figure='Out of debt, one payday at a time'>
+    <Hero label={t`For Filipino borrowers`} figure={t`Out of debt, one payday at a time`}>
       {PROMISES.map(({ icon, words }) => (
-        <Row key={words} gap='md'><Icon icon={icon} size={20} /><Txt variant='small'>{words}</Txt></Row>
+        <Row key={words.id} gap='md'><Icon icon={icon} size={20} /><Txt variant='small'>{words}</Txt></Row>
       ))}
     </Hero>
   )
@@ -27,8 +37,11 @@ function DisclaimerSummary () {
   return (
     <Column gap='none'>
       <Txt variant='small' tone='muted' centered>{DISCLAIMER_SUMMARY}</Txt>
-      <Button kind='quiet' onPress={() => setOpen(true)}>Read the full disclaimer</Button>
-      {open && <Sheet title='Disclaimer' onClose={() => setOpen(false)}><DisclaimerText /></Sheet>}
+      <Row wrap style={{ justifyContent: 'center' }}>
+        <Button kind='quiet' onPress={() => setOpen(true)}>{t`Read the full disclaimer`}</Button>
+        <Button kind='quiet' onPress={() => openServerPage('/privacy')}>{t`Privacy`}</Button>
+      </Row>
+      {open && <Sheet title={t`Disclaimer`} onClose={() => setOpen(false)}><DisclaimerText /></Sheet>}
     </Column>
   )
 }
@@ -41,24 +54,25 @@ export default function SignInScreen () {
   const isLocal = method?.mode === 'local'
 
   const submitLocally = () => signInLocally(name, code)
-  const button = onPress => <Button icon={mdiGoogle} busy={busy} onPress={onPress}>Continue with Google</Button>
+  const button = onPress => <Button icon={mdiGoogle} busy={busy} onPress={onPress}>{t`Continue with Google`}</Button>
   const typedPlainly = { autoCapitalize: 'none', autoCorrect: false, onSubmitEditing: submitLocally }
 
   return (
     <PlainScreen>
-      {notice && <Notice>{notice}</Notice>}
+      {notice && <Notice>{NOTICES[notice]}</Notice>}
       <Introduction />
+      <LanguageChoice />
       <Column gap='md' style={{ marginTop: 'auto' }}>
-        {isLocal && <Notice tone='muted'>Local mode: this server is a trial on your own machine, and Google is not contacted.</Notice>}
+        {isLocal && <Notice tone='muted'>{t`Local mode: this server is a trial on your own machine, and Google is not contacted.`}</Notice>}
         {isLocal && needsCode && (
-          <TextField label='Sign-in code' hint='It ends the link that the server printed.' value={code} onChange={setCode} {...typedPlainly} />
+          <TextField label={t`Sign-in code`} hint={t`It ends the link that the server printed.`} value={code} onChange={setCode} {...typedPlainly} />
         )}
-        {error && <Notice tone='danger' title='Could not sign in'>{error.message}</Notice>}
+        {error && <Notice tone='danger' title={t`Could not sign in`}>{error.message}</Notice>}
         {method?.mode === 'public'
           ? <GoogleButton clientId={method.googleWebClientId} onToken={signInWithGoogle} onError={reportGoogleFailure}>{button}</GoogleButton>
           : button(submitLocally)}
         {isLocal && (
-          <TextField label='Name' placeholder='borrower' hint='Optional. Each one is its own account; try "moderator".' value={name} onChange={setName} {...typedPlainly} />
+          <TextField label={t`Name`} placeholder='borrower' hint={t`Optional. Each one is its own account; try "moderator".`} value={name} onChange={setName} {...typedPlainly} />
         )}
         <DisclaimerSummary />
       </Column>

@@ -10,6 +10,7 @@ import { ScreenExtras } from '../Common/Screen.jsx'
 import { hideUndoBar } from '../Common/UndoBar.jsx'
 import { TutorialButton } from '../Help/TutorialButton.jsx'
 import { AfterUnlock } from '../Login/Lock/AfterUnlock.jsx'
+import { WayOut } from '../Login/WayOut.jsx'
 import { ReminderScheduler } from '../Reminders/ReminderScheduler.jsx'
 import { SyncLine } from '../Settings/SyncLine.jsx'
 import { backClosesMenu } from './backClosesMenu.js'
@@ -29,8 +30,12 @@ const PLAIN_TITLE = { enabled: false }
 
 const SCREEN_EXTRAS = { status: <SyncLine />, TabAction: TutorialButton }
 
+const WAY_OUT = <WayOut />
+
 const guardScreen = ({ route, children }) => (
-  <ErrorBoundary onLeave={route.name === 'Home' ? undefined : () => goTo('Home')}><AfterUnlock>{children}</AfterUnlock></ErrorBoundary>
+  <ErrorBoundary footer={WAY_OUT} onLeave={route.name === 'Home' ? undefined : () => goTo('Home')}>
+    <AfterUnlock>{children}</AfterUnlock>
+  </ErrorBoundary>
 )
 const unguarded = ({ children }) => children
 

@@ -1,50 +1,12 @@
-import { mdiAccountRemoveOutline, mdiLogout } from '@mdi/js'
+import { t } from '@lingui/core/macro'
+import { mdiAccountRemoveOutline, mdiBackupRestore, mdiCellphoneRemove, mdiLogout } from '@mdi/js'
 import { useState } from 'react'
-import { useAction } from '../../hooks/useAction.js'
 import { useSession } from '../../hooks/useSession.js'
-import { useSync } from '../../hooks/useSync.js'
-import { ConfirmDialog, ListRow, Notice } from '../Common/index.js'
-import { describeWaiting } from './SyncLine.jsx'
-
-export function SignOutDialog ({ onClose }) {
-  const { signOut } = useSession()
-  const { waiting, storageRefused } = useSync()
-  const fate = storageRefused
-    ? 'This phone could not store the latest, so signing out now loses them.'
-    : 'Nothing is lost: they are sent when you next sign in on this phone.'
-  return (
-    <ConfirmDialog
-      icon={mdiLogout}
-      title='Sign out?'
-      message='Your records stay on this phone, hidden from other accounts. You need internet to sign in again.'
-      confirmLabel='Sign out'
-      onConfirm={signOut}
-      onClose={onClose}
-    >
-      {waiting > 0 && <Notice tone='warning' title={describeWaiting(waiting)}>{fate}</Notice>}
-    </ConfirmDialog>
-  )
-}
-
-function DeletionDialog ({ onClose }) {
-  const { requestDeletion } = useSession()
-  const { run, busy, error } = useAction(requestDeletion)
-  return (
-    <ConfirmDialog
-      danger
-      icon={mdiAccountRemoveOutline}
-      title='Delete your account?'
-      message={'This phone is cleared now, and your records are erased from the server within 30 days. Forum posts stay, as "deleted user". Until then, you can sign in and cancel.'}
-      cancelLabel='Keep account'
-      confirmLabel='Request deletion'
-      busy={busy}
-      onConfirm={run}
-      onClose={onClose}
-    >
-      {error && <Notice tone='danger' title='Nothing was deleted'>{error.message}</Notice>}
-    </ConfirmDialog>
-  )
-}
+import { ListRow } from '../Common/index.js'
+import { DeletionDialog } from './Dialogs/DeletionDialog.jsx'
+import { FormerRecordsDialog } from './Dialogs/FormerRecordsDialog.jsx'
+import { SignOutDialog } from './Dialogs/SignOutDialog.jsx'
+import { SignOutEverywhereDialog } from './Dialogs/SignOutEverywhereDialog.jsx'
 
 function AskingRow ({ Dialog, ...row }) {
   const [asking, setAsking] = useState(false)
@@ -56,6 +18,20 @@ function AskingRow ({ Dialog, ...row }) {
   )
 }
 
-export const SignOutRow = ({ name }) => <AskingRow icon={mdiLogout} title='Sign out' subtitle={`Signed in as ${name}`} Dialog={SignOutDialog} />
+export function FormerRecordsRow () {
+  const { hasFormerRecords } = useSession()
+  return hasFormerRecords && (
+    <AskingRow icon={mdiBackupRestore} title={t`Earlier records`} subtitle={t`Only on this phone. Bring them back.`} Dialog={FormerRecordsDialog} />
+  )
+}
 
-export const DeletionRow = () => <AskingRow icon={mdiAccountRemoveOutline} title='Request account deletion' Dialog={DeletionDialog} />
+export function AccountRows () {
+  const { displayName: name } = useSession().user
+  return (
+    <>
+      <AskingRow icon={mdiLogout} title={t`Sign out`} subtitle={name && t`Signed in as ${name}`} Dialog={SignOutDialog} />
+      <AskingRow icon={mdiCellphoneRemove} title={t`Lost or lent a phone?`} subtitle={t`Sign out everywhere`} Dialog={SignOutEverywhereDialog} />
+      <AskingRow icon={mdiAccountRemoveOutline} title={t`Request account deletion`} Dialog={DeletionDialog} />
+    </>
+  )
+}

@@ -1,7 +1,8 @@
+import { t } from '@lingui/core/macro'
 import { mdiCloudCheckOutline, mdiCloudUploadOutline, mdiDownloadOutline } from '@mdi/js'
-import { NEEDS_INTERNET } from '../../helpers/apiClient.js'
 import { useAction } from '../../hooks/useAction.js'
 import { useDataExport } from '../../hooks/useDataExport.js'
+import { useAccount } from '../../hooks/useSession.js'
 import { useSync } from '../../hooks/useSync.js'
 import { icons } from '../../theme/icons.js'
 import { ListRow, Txt, goTo, showUndoBar } from '../Common/index.js'
@@ -9,14 +10,15 @@ import { describeParked, describeWaiting } from './SyncLine.jsx'
 
 export function SyncRows () {
   const { waiting, parked, syncNow } = useSync()
-  const syncing = useAction(async () => showUndoBar(await syncNow() ? 'Up to date.' : NEEDS_INTERNET))
-  const standing = waiting > 0 ? describeWaiting(waiting) : 'Nothing is waiting to be sent'
+  const { status } = useAccount().sync
+  const syncing = useAction(async () => showUndoBar(await syncNow() ? t`Up to date.` : status.get().problem.message))
+  const standing = waiting > 0 ? describeWaiting(waiting) : t`Nothing is waiting to be sent`
   return (
     <>
       <ListRow
         icon={waiting > 0 ? mdiCloudUploadOutline : mdiCloudCheckOutline}
-        title='Sync now'
-        subtitle={syncing.busy ? 'Syncing…' : standing}
+        title={t`Sync now`}
+        subtitle={syncing.busy ? t`Syncing…` : standing}
         onPress={syncing.run}
       />
       {parked > 0 && <ListRow icon={icons.alert} title={describeParked(parked)} endIcon={icons.next} onPress={() => goTo('ParkedRecords')} />}
@@ -25,10 +27,10 @@ export function SyncRows () {
 }
 
 export function ExportRow () {
-  const { run, busy, error } = useDataExport(missing => showUndoBar(missing ?? 'Your data is exported.'))
+  const { run, busy, problem } = useDataExport(showUndoBar)
   return (
-    <ListRow icon={mdiDownloadOutline} title='Export all my data' subtitle={busy ? 'Preparing…' : 'One file that you can keep'} disabled={busy} onPress={run}>
-      {error && <Txt variant='small' tone='danger' role='alert'>The file could not be saved. Free some space and try again.</Txt>}
+    <ListRow icon={mdiDownloadOutline} title={t`Export all my data`} subtitle={busy ? t`Preparing…` : t`One file that you can keep`} disabled={busy} onPress={run}>
+      {problem && <Txt variant='small' tone='danger' role='alert'>{problem}</Txt>}
     </ListRow>
   )
 }

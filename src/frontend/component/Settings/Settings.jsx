@@ -1,53 +1,57 @@
-import { mdiCardAccountDetailsOutline, mdiLockOutline, mdiScaleBalance } from '@mdi/js'
+import { msg, t } from '@lingui/core/macro'
+import { mdiCardAccountDetailsOutline, mdiLockOutline, mdiOpenInNew, mdiScaleBalance, mdiShieldLockOutline } from '@mdi/js'
 import { useLock } from '../../hooks/useLock.js'
+import { openServerPage } from '../../hooks/useOperatorContact.js'
 import { useProfile } from '../../hooks/useProfile.js'
-import { useSession } from '../../hooks/useSession.js'
 import { useThemeChoice } from '../../hooks/useThemeChoice.js'
 import { icons } from '../../theme/icons.js'
-import { AfterPaint, Card, ChoiceField, ListRow, Screen, Section, goTo } from '../Common/index.js'
+import { AfterPaint, Card, ChoiceField, LanguageChoice, ListRow, Screen, Section, goTo } from '../Common/index.js'
 import { PAY_FREQUENCY_OPTIONS, PERIOD_HINT_BY_PAY_FREQUENCY } from '../Login/payFrequencies.js'
 import { ReminderSettings } from '../Reminders/ReminderSettings.jsx'
-import { DeletionRow, SignOutRow } from './AccountRows.jsx'
+import { AccountRows, FormerRecordsRow } from './AccountRows.jsx'
 import { ExportRow, SyncRows } from './DataRows.jsx'
+import { ExactAlarmsRow } from './ExactAlarmsRow.jsx'
 
-const THEME_OPTIONS = [{ value: 'system', label: 'Same as phone' }, { value: 'light', label: 'Light' }, { value: 'dark', label: 'Dark' }]
+const THEME_OPTIONS = [{ value: 'system', label: msg`Same as phone` }, { value: 'light', label: msg`Light` }, { value: 'dark', label: msg`Dark` }]
 
-const LinkRow = ({ to, ...row }) => <ListRow endIcon={icons.next} onPress={() => goTo(to)} {...row} />
+const LinkRow = ({ name, ...row }) => <ListRow endIcon={icons.next} onPress={() => goTo(name)} {...row} />
 
 export default function Settings () {
-  const { user } = useSession()
   const { profile, updateProfile } = useProfile()
   const { settings: lock } = useLock()
   const [theme, setTheme] = useThemeChoice()
 
   return (
-    <Screen title='Settings'>
+    <Screen title={t`Settings`}>
       <Card flush>
-        <LinkRow to='Profile' icon={mdiCardAccountDetailsOutline} title='Profile' subtitle={profile.fullName ?? 'Your name and address, for letters'} />
-        <LinkRow to='AppLock' icon={mdiLockOutline} title='App lock' subtitle={lock ? 'On for this phone' : 'Off. For a shared phone.'} />
+        <LinkRow name='Profile' icon={mdiCardAccountDetailsOutline} title={t`Profile`} subtitle={profile.fullName ?? t`Your name and address, for letters`} />
+        <LinkRow name='AppLock' icon={mdiLockOutline} title={t`App lock`} subtitle={lock ? t`On for this phone` : t`Off. For a shared phone.`} />
       </Card>
       <ChoiceField
-        label='Pay frequency'
+        label={t`Pay frequency`}
         hint={PERIOD_HINT_BY_PAY_FREQUENCY[profile.payFrequency]}
         options={PAY_FREQUENCY_OPTIONS}
         value={profile.payFrequency}
         onChange={payFrequency => updateProfile({ payFrequency })}
       />
-      <ChoiceField label='Theme' options={THEME_OPTIONS} value={theme} onChange={setTheme} />
+      <ChoiceField label={t`Theme`} options={THEME_OPTIONS} value={theme} onChange={setTheme} />
+      <LanguageChoice />
       <AfterPaint>
-        <Section title='Reminders'><ReminderSettings /></Section>
-        <Section title='Your data'>
+        <Section title={t`Reminders`}>
+          <ReminderSettings />
+          <ExactAlarmsRow />
+        </Section>
+        <Section title={t`Your data`}>
           <Card flush>
             <SyncRows />
+            <FormerRecordsRow />
             <ExportRow />
-            <LinkRow to='Disclaimers' icon={mdiScaleBalance} title='Disclaimers' subtitle='What Ahon is and is not' />
+            <ListRow icon={mdiShieldLockOutline} title={t`Privacy`} subtitle={t`What is kept, and who sees it`} endIcon={mdiOpenInNew} onPress={() => openServerPage('/privacy')} />
+            <LinkRow name='Disclaimers' icon={mdiScaleBalance} title={t`Disclaimers`} subtitle={t`What Ahon is and is not`} />
           </Card>
         </Section>
-        <Section title='Account'>
-          <Card flush>
-            <SignOutRow name={user.displayName} />
-            <DeletionRow />
-          </Card>
+        <Section title={t`Account`}>
+          <Card flush><AccountRows /></Card>
         </Section>
       </AfterPaint>
     </Screen>

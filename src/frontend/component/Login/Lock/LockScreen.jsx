@@ -1,10 +1,11 @@
+import { t } from '@lingui/core/macro'
 import { mdiFingerprint } from '@mdi/js'
 import { useEffect, useEffectEvent, useState } from 'react'
 import { Keyboard } from 'react-native'
 import { useLock } from '../../../hooks/useLock.js'
 import { askForFingerprint } from '../../../platform/fingerprint'
 import { Button, PlainScreen, Row } from '../../Common/index.js'
-import { SignOutDialog } from '../../Settings/AccountRows.jsx'
+import { SignOutDialog } from '../../Settings/Dialogs/SignOutDialog.jsx'
 import ForgotPinScreen from './ForgotPinScreen.jsx'
 import { PinCheck } from './PinCheck.jsx'
 
@@ -28,11 +29,11 @@ export default function LockScreen () {
 
   const footer = (
     <Row spread wrap>
-      <Button kind='quiet' onPress={() => setForgot(true)}>Forgot PIN?</Button>
-      <Button kind='quiet' onPress={() => setIsSigningOut(true)}>Sign out</Button>
-      {isSigningOut && <SignOutDialog onClose={() => setIsSigningOut(false)} />}
+      <Button kind='quiet' onPress={() => setForgot(true)}>{t`Forgot PIN?`}</Button>
+      <Button kind='quiet' onPress={() => setIsSigningOut(true)}>{t`Sign out`}</Button>
+      {isSigningOut && <SignOutDialog withoutRemoval onClose={() => setIsSigningOut(false)} />}
     </Row>
   )
-  const corner = settings.fingerprint && { icon: mdiFingerprint, label: 'Use fingerprint', onPress: tryFingerprint }
-  return <PlainScreen footer={footer}><PinCheck prompt='Enter your PIN' corner={corner} onRight={unlock} /></PlainScreen>
+  const corner = settings.fingerprint && { icon: mdiFingerprint, label: t`Use fingerprint`, onPress: tryFingerprint }
+  return <PlainScreen footer={footer}><PinCheck prompt={t`Enter your PIN`} corner={corner} onRight={unlock} /></PlainScreen>
 }

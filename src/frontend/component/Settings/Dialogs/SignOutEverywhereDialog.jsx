@@ -1,0 +1,23 @@
+import { t } from '@lingui/core/macro'
+import { mdiCellphoneRemove } from '@mdi/js'
+import { useAction } from '../../../hooks/useAction.js'
+import { useSession } from '../../../hooks/useSession.js'
+import { ConfirmDialog, Notice } from '../../Common/index.js'
+
+export function SignOutEverywhereDialog ({ onClose }) {
+  const { signOutEverywhere } = useSession()
+  const { run, busy, error } = useAction(signOutEverywhere)
+  return (
+    <ConfirmDialog
+      icon={mdiCellphoneRemove}
+      title={t`Sign out everywhere?`}
+      message={t`This phone is signed out now, and each other phone when it next has internet. No record is erased. If someone else can use your Google account, change its password too.`}
+      confirmLabel={t`Sign out everywhere`}
+      busy={busy}
+      onConfirm={run}
+      onClose={onClose}
+    >
+      {error && <Notice tone='danger'>{error.message}</Notice>}
+    </ConfirmDialog>
+  )
+}

@@ -1,0 +1,79 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { render, screen } from '@testing-library/react-native'
+import { paths } from 'expo-file-system'
+import { secrets } from 'expo-secure-store'
+import { shareAsync } from 'expo-sharing'
+import { Linking, Platform } from 'react-native'
+import App from '../../App.jsx'
+import { keyOnThisServer } from '../../src/frontend/helpers/account.js'
+import { savePdf } from '../../src/frontend/platform/letterPdf'
+import { readSecret, writeSecret } from '../../src/frontend/platform/secrets'
+import { open, press, renderApp, settle } from './support/app.jsx'
+
+const SIGN_IN = keyOnThisServer('signIn')
+
+async function restart (meanwhile) {
+  screen.unmount()
+  await meanwhile()
+  render(<App />)
+  await settle()
+  await settle()
+}
+
+test('a sign-in that the Keychain kept through an uninstall is ended, on the server too', async () => {
+  const signOut = jest.fn(() => ({ signedOut: true }))
+  await renderApp({ answers: { 'POST /auth/sign-out': signOut } })
+  await restart(() => AsyncStorage.clear())
+  expect(screen.getByText('Continue with Google')).toBeOnTheScreen()
+  expect(signOut).toHaveBeenCalledTimes(1)
+  expect([...secrets.keys()]).toEqual([])
+})
+
+test('an upgrade from the first release, which left no mark of its install, stays signed in', async () => {
+  await renderApp()
+  await restart(() => AsyncStorage.removeItem('installed'))
+  expect(screen.getByRole('tab', { name: 'Home' })).toBeOnTheScreen()
+})
+
+test('a phone that the first release locked out, by storing an empty answer as its user, opens again', async () => {
+  await renderApp({ profile: { fullName: 'Ana Reyes' } })
+  const claims = Buffer.from(JSON.stringify({ sub: 'borrower', account: { googleSubject: '1' } })).toString('base64url')
+  await restart(() => writeSecret(SIGN_IN, { accessToken: `e30.${claims}.unsigned`, user: null }))
+  await open('Settings')
+  expect(screen.getByText('Ana Reyes')).toBeOnTheScreen()
+})
+
+test('a phone whose storage will not open can still sign out', async () => {
+  await renderApp()
+  await restart(() => AsyncStorage.getAllKeys.mockRejectedValueOnce(new Error('Disk I/O error')))
+  expect(screen.getByText(/would not open its storage/)).toBeOnTheScreen()
+  await press('Sign out')
+  expect(screen.getByText('Continue with Google')).toBeOnTheScreen()
+  expect(await readSecret(SIGN_IN)).toBeNull()
+})
+
+test('a PDF whose share was cancelled is listed, and is shared again with no unlock or connection', async () => {
+  await savePdf({ userId: 'borrower', name: 'letter-2027-01-06-ab12.pdf', body: 'Words' })
+  await savePdf({ userId: 'sibling', name: 'letter-2027-01-07-cd34.pdf', body: 'Words' })
+  await renderApp()
+  await open('Documents')
+  expect(screen.queryByText(/cd34/)).toBeNull()
+
+  await press('Share letter-2027-01-06-ab12.pdf')
+  expect(shareAsync).toHaveBeenLastCalledWith('documents/letters/borrower/letter-2027-01-06-ab12.pdf', expect.anything())
+  await press('Remove letter-2027-01-06-ab12.pdf')
+  await press('Remove')
+  expect(screen.queryByText(/ab12/)).toBeNull()
+  expect([...paths]).toEqual(['documents/letters/sibling/letter-2027-01-07-cd34.pdf'])
+})
+
+test('Settings leads to the switch for exact alarms, on Android 14 alone', async () => {
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(34)
+  const sendIntent = jest.spyOn(Linking, 'sendIntent').mockResolvedValue()
+  await renderApp()
+  await open('Settings')
+  if (Platform.OS === 'ios') return expect(screen.queryByText('Get reminders on time')).toBeNull()
+
+  await press(/^Get reminders on time/)
+  expect(sendIntent).toHaveBeenCalledWith('android.settings.REQUEST_SCHEDULE_EXACT_ALARM')
+})
