@@ -46,6 +46,8 @@ export async function furnishEveryScreen (server) {
       GroceryPriceHistory: `/grocery/price-history?itemId=${firstOf('groceryItems')}`,
       Budget: '/budget',
       BudgetLineForm: '/budget-line?category=household',
+      LivingCostsForm: '/living-costs',
+      PayCycleForm: '/settings/paydays',
       CashFlow: '/cash-flow',
       Habits: '/habits',
       Forum: '/forum',

@@ -93,6 +93,17 @@ export function periodsUpTo (last, count) {
   return periods
 }
 
+/**
+ * The period's last day that a monthly due could keep to and still fall in the period only once.
+ * February 28 to March 30 holds two 30ths, since February's is its last day.
+ */
+export function lastSingleDueDay ({ start, end }) {
+  const fallsEarlierToo = day => dayInMonth(addMonths(monthOf(day), -1), dayOfMonth(day)) >= start
+  let day = end
+  while (fallsEarlierToo(day)) day = addDays(day, -1)
+  return day
+}
+
 const isCalendarMonth = ({ start, end }) => dayOfMonth(start) === 1 && end === dayInMonth(monthOf(start), 31)
 
 export const formatPeriod = period =>

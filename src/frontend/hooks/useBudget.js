@@ -1,20 +1,25 @@
 import { useMemo } from 'react'
 import { budgetFor } from '../../shared/budget/budget.js'
-import { monthlyBudgetFrom } from '../../shared/budget/monthlyBudget.js'
+import { monthlyBudgetOn } from '../../shared/budget/monthlyBudget.js'
 import { cached, remembered } from '../../shared/cached.js'
-import { groceryLineFor } from '../../shared/grocery/budgetLine.js'
 import { periodOf } from '../../shared/periods.js'
+import { PROFILE_ID } from '../../shared/profile/records.js'
 import { sharedReading } from '../helpers/store/sharedReading.js'
 import { readBudgetBook } from './useBudgetLines.js'
 import { readDebts } from './useDebts.js'
-import { readPlanSummaries } from './useGroceryPlanSummaries.js'
-import { useProfile } from './useProfile.js'
+import { readGroceryLineOf } from './useGroceryLine.js'
+import { readPayCycles, useProfile } from './useProfile.js'
 import { useStoreReading } from './useRecords.js'
 import { useToday } from './useToday.js'
 
 const readSources = sharedReading(
-  (store, today) => ({ book: readBudgetBook(store), debts: readDebts(store, today), summaries: readPlanSummaries(store) }),
-  ({ book, debts, summaries }) => ({ book, debts, groceryLineOf: period => groceryLineFor(period, summaries) })
+  (store, today) => ({
+    today,
+    book: readBudgetBook(store),
+    debts: readDebts(store, today),
+    groceryLineOf: readGroceryLineOf(store, today)
+  }),
+  sources => sources
 )
 
 export function useBudgetSources () {
@@ -26,7 +31,7 @@ const knownBudgetsOf = cached(() => new Map())
 
 /** Home, the planner and each part of the Budget tab ask for the same periods. */
 export function budgetOf (period, sources) {
-  return remembered(knownBudgetsOf(sources), `${period.start}/${period.end}`, () => budgetFor(period, sources))
+  return remembered(knownBudgetsOf(sources), `${period.kind}/${period.start}/${period.end}`, () => budgetFor(period, sources))
 }
 
 /** The pay period that holds today. */
@@ -45,9 +50,25 @@ export function useBudgets (periods) {
   return useMemo(() => periods.map(period => budgetOf(period, sources)), [periods, sources])
 }
 
-/** A month's totals, `capacity` among them, counted from the latest payday. */
+/** A month's `income`, `savings`, `expenses` and `capacity`, with `hasIncome` and `hasExpenses`. */
+export const readMonthlyBudget = sharedReading(
+  (store, today) => ({
+    today,
+    payCycles: readPayCycles(store),
+    book: readBudgetBook(store),
+    groceryLineOf: readGroceryLineOf(store, today),
+    noLivingCosts: store.get('profile', PROFILE_ID)?.noLivingCosts
+  }),
+  ({ today, ...sources }) => monthlyBudgetOn(today, sources)
+)
+
 export function useMonthlyBudget () {
-  const sources = useBudgetSources()
-  const period = useCurrentPeriod()
-  return useMemo(() => monthlyBudgetFrom(period, sources), [period, sources])
+  const today = useToday()
+  return useStoreReading(store => readMonthlyBudget(store, today))
+}
+
+/** With an income and no expenses, all of it would look spare. */
+export function useLacksLivingCosts () {
+  const { hasIncome, hasExpenses } = useMonthlyBudget()
+  return hasIncome && !hasExpenses
 }

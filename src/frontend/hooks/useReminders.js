@@ -8,6 +8,7 @@ import { useBudgetBook } from './useBudgetLines.js'
 import { useDebts } from './useDebts.js'
 import { useNotificationPermission } from './useNotificationPermission.js'
 import { useProfile } from './useProfile.js'
+import { useDebtLogs } from './usePromises.js'
 import { useSession } from './useSession.js'
 import { useToday } from './useToday.js'
 
@@ -18,6 +19,7 @@ const REBUILD_AFTER_MS = 400
 export function useScheduledReminders () {
   const debts = useDebts()
   const book = useBudgetBook()
+  const logs = useDebtLogs()
   const today = useToday()
   const { reminderTime } = useProfile().profile
   const { permission } = useNotificationPermission()
@@ -27,7 +29,7 @@ export function useScheduledReminders () {
     if (!permission) return
 
     function rebuild () {
-      const duesIn = range => duesToRemind(range, { debts, book })
+      const duesIn = range => duesToRemind(range, { debts, book, logs })
       const reminders = permission === 'granted' ? planReminders({ duesIn, reminderTime, now: Date.now() }) : []
       const plan = JSON.stringify(reminders)
       if (plan === scheduledPlan.current) return
@@ -48,7 +50,7 @@ export function useScheduledReminders () {
       clearTimeout(timer)
       stopWatchingApp()
     }
-  }, [debts, book, today, reminderTime, permission])
+  }, [debts, book, logs, today, reminderTime, permission])
 }
 
 /** Calls `onTap({ kind, id, date })`, which must keep its identity, when a reminder is tapped. */

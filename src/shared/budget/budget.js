@@ -1,8 +1,7 @@
-import { cached, remembered } from '../cached.js'
 import { addDays } from '../calendar.js'
-import { minimumsIn } from '../debts/dues.js'
 import { sumBy } from '../money.js'
-import { compareNames, compareText } from '../text.js'
+import { periodHolds } from '../periods.js'
+import { arrearsByDebt, minimumsByDebt } from './debtsInBudget.js'
 import { occurrencesIn } from './occurrences.js'
 import { EXPENSE_CATEGORIES } from './records.js'
 
@@ -12,7 +11,7 @@ const LONGEST_MONTH = 31
 const amountOf = ({ amount }) => amount
 
 /** The figures that a period's occurrences, grocery line and minimums come to. A negative room is a shortfall. */
-export function totalsOf (occurrences, groceries, minimums) {
+export function totalsOf (occurrences, groceries, minimums = 0) {
   const totalIn = categories => sumBy(occurrences.filter(({ category }) => categories.includes(category)), amountOf)
   const income = totalIn(['income'])
   const savings = totalIn(['savings'])
@@ -26,52 +25,56 @@ export function totalsOf (occurrences, groceries, minimums) {
     minimums,
     capacity,
     room: capacity - minimums,
-    hasIncome: income > 0,
+    // A week of days with no takings is still a week whose income is known.
+    hasIncome: occurrences.some(({ category }) => category === 'income'),
     minimumsExceedCapacity: minimums > 0 && capacity < minimums
   }
 }
 
-const knownMinimumsOf = cached(() => new Map())
-
-/** Kept with the derived debt, so that a change to a line or a grocery list walks no debt's dues again. */
-function minimumOf (debt, period) {
-  return remembered(knownMinimumsOf(debt), `${period.start}/${period.end}`, () => {
-    const dues = minimumsIn(debt, period)
-    return { debt, dues, amount: sumBy(dues, amountOf), left: sumBy(dues, due => due.left) }
-  })
+/**
+ * The first repeating income in the month from `day`. Pay that comes less often than the periods leaves some of them
+ * with none, and adding it again would count it twice.
+ */
+function firstPayFrom (day, book) {
+  return occurrencesIn(book, { start: day, end: addDays(day, LONGEST_MONTH) })
+    .find(({ category, terms }) => category === 'income' && terms.repeat !== 'once')
 }
 
-/** Each debt with a minimum in the period, paid or not, as `{ debt, dues, amount, left }`, soonest first. */
-function minimumsByDebt (period, debts) {
-  return debts
-    .map(debt => minimumOf(debt, period))
-    .filter(({ amount }) => amount > 0)
-    .sort((left, right) => compareText(left.dues[0].day, right.dues[0].day) || compareNames(left.debt.lenderName, right.debt.lenderName))
-}
+export const hasPayFrom = (day, book) => firstPayFrom(day, book) !== undefined
 
 /**
- * The next recurring income after a week or cutoff. Pay that comes less often than the periods, as after a
- * change of pay frequency, leaves some of them with none, and adding it again would count it twice.
+ * @typedef {object} Budget A period's totals, as `totalsOf` gives them, and what they are made of.
+ * @property {object} period
+ * @property {boolean} isPresent Whether the period holds today.
+ * @property {object[]} occurrences
+ * @property {object} groceryLine
+ * @property {object[]} debtMinimums Each debt's own dues in the period.
+ * @property {object[]} debtArrears What each debt had overdue when the period began. Only the present one has any.
+ * @property {number} dues The sum of `debtMinimums`. With the arrears, that is `minimums`.
+ * @property {boolean} hasData
+ * @property {object} [nextPay] The next pay, when none falls in the period.
  */
-function nextPayAfter ({ kind, end }, book) {
-  if (kind === 'month') return undefined
-  return occurrencesIn(book, { start: addDays(end, 1), end: addDays(end, LONGEST_MONTH) })
-    .find(({ category, terms }) => category === 'income' && terms.repeat !== 'once' && terms.repeat !== kind)
-}
 
-/** The budget of any `{ start, end }`, from the budget's lines, the derived debts and the grocery line. */
-export function budgetFor (period, { book, debts, groceryLineOf }) {
+/** The {@link Budget} of a period, from the budget's lines, the derived debts and the grocery line. */
+export function budgetFor (period, { book, debts, groceryLineOf, today }) {
+  const isPresent = periodHolds(period, today)
   const occurrences = occurrencesIn(book, period)
   const groceryLine = groceryLineOf(period)
   const debtMinimums = minimumsByDebt(period, debts)
-  const totals = totalsOf(occurrences, groceryLine.amount, sumBy(debtMinimums, amountOf))
+  const debtArrears = isPresent ? arrearsByDebt(period.start, debts) : []
+  const dues = sumBy(debtMinimums, amountOf)
+  const totals = totalsOf(occurrences, groceryLine.amount, dues + sumBy(debtArrears, amountOf))
+  const wasPaidIn = debt => debt.payments.some(({ day }) => periodHolds(period, day))
   return {
     period,
+    isPresent,
     occurrences,
     groceryLine,
     debtMinimums,
-    hasData: occurrences.length + groceryLine.plans.length + debtMinimums.length > 0,
-    nextPay: totals.hasIncome ? undefined : nextPayAfter(period, book),
+    debtArrears,
+    dues,
+    hasData: occurrences.length + groceryLine.plans.length > 0 || totals.minimums > 0 || debts.some(wasPaidIn),
+    nextPay: totals.hasIncome ? undefined : firstPayFrom(addDays(period.end, 1), book),
     ...totals
   }
 }
@@ -80,5 +83,5 @@ export function budgetFor (period, { book, debts, groceryLineOf }) {
 export function savedUpTo (today, book) {
   const lines = book.lines.filter(({ id, category }) => category === 'savings' || book.revisions.has(id))
   const occurrences = occurrencesIn({ ...book, lines }, { start: EARLIEST_DAY, end: today })
-  return totalsOf(occurrences, 0, 0).savings
+  return totalsOf(occurrences, 0).savings
 }

@@ -2,13 +2,15 @@ import assert from 'node:assert/strict'
 import { describe, test } from 'node:test'
 import { budgetLine, budgetSources } from '../../../test/support/budgetSources.js'
 import { openDebt, pesos } from '../../../test/support/debtBook.js'
+import { PAY_CYCLES } from '../../../test/support/payCycles.js'
 import { addDays, dayOfMonth } from '../calendar.js'
 import { formatMoney } from '../money.js'
-import { PERIOD_KIND_BY_PAY_FREQUENCY, nextPeriod, periodOf, previousPeriod } from '../periods.js'
-import { budgetFor, savedUpTo } from './budget.js'
-import { firstIncomeLine } from './firstIncomeLine.js'
-import { usualTiming } from './lineTerms.js'
-import { monthlyBudgetFrom } from './monthlyBudget.js'
+import { USUAL_CYCLES, lastSingleDueDay, nextPeriod, periodOf, previousPeriod } from '../periods.js'
+import { budgetFor, hasPayFrom, savedUpTo } from './budget.js'
+import { cashFlowOf } from './cashFlow.js'
+import { termsFrom, usualTiming } from './lineTerms.js'
+import { monthlyBudgetOn, monthlyDuesOn } from './monthlyBudget.js'
+import { payTiming } from './paydayLines.js'
 
 const JANUARY = periodOf('month', '2027-01-01')
 const FEBRUARY = nextPeriod(JANUARY)
@@ -18,23 +20,78 @@ function daysFrom (start, end) {
   return start > end ? [] : [start, ...daysFrom(addDays(start, 1), end)]
 }
 
-for (const [payFrequency, kind] of Object.entries(PERIOD_KIND_BY_PAY_FREQUENCY)) {
-  test(`check 5: a ₱2,000 shortfall and the warning on every day, with any due day of the period, paid ${payFrequency}`, () => {
+/** A line as its form saves it when only the kind and the amount are given. */
+const typedLine = (category, amount, today, setting) =>
+  termsFrom({ ...budgetLine(category, pesos(amount)), ...usualTiming(category, today, setting) }, setting)
+
+for (const [name, cycle] of Object.entries(PAY_CYCLES)) {
+  test(`check 5: a ₱2,000 shortfall and the warning on every day, paid ${name}`, () => {
+    const setting = { payCycles: [cycle] }
     for (const today of daysFrom('2027-01-01', '2028-03-31')) {
-      const period = periodOf(kind, today)
+      const period = periodOf([cycle], today)
+      // Paid by the day, the week's ₱20,000 is six usual days of ₱3,000 and one that brought ₱2,000.
+      const exceptions = cycle.varies ? [{ lineId: 'line-0', on: today, amount: pesos(2000) }] : []
       const lines = [
-        firstIncomeLine({ amount: pesos(20_000), payFrequency, today }),
-        { ...budgetLine('household', pesos(10_000)), ...usualTiming('household', today, kind) },
-        { ...budgetLine('recurring', pesos(5000)), ...usualTiming('recurring', today, kind) }
+        typedLine('income', cycle.varies ? 3000 : 20_000, today, setting),
+        typedLine('household', 15_000, today, setting)
       ]
-      for (const dueOn of [period.start, today, period.end]) {
-        const { debt } = openDebt({ originalAmount: pesos(50_000), minPayment: pesos(7000), dueDay: dayOfMonth(dueOn), trackedSince: today })
-        const { room, capacity, minimumsExceedCapacity } = budgetOf(period, { lines, debts: [debt] })
-        assert.deepEqual([room, capacity, minimumsExceedCapacity], [pesos(-2000), pesos(5000), true], `${today}, due ${dueOn}`)
-      }
+      const dueDay = dayOfMonth(lastSingleDueDay(period))
+      const { debt } = openDebt({ originalAmount: pesos(50_000), minPayment: pesos(7000), dueDay, trackedSince: today })
+      const { room, capacity, minimumsExceedCapacity } = budgetOf(period, { lines, exceptions, debts: [debt] })
+      assert.deepEqual([room, capacity, minimumsExceedCapacity], [pesos(-2000), pesos(5000), true], today)
     }
   })
 }
+
+test('₱500 of income added on a Wednesday by someone paid weekly counts once', () => {
+  const payCycles = USUAL_CYCLES.week
+  const pay = typedLine('income', 3000, '2027-01-06', { payCycles, hasPay: false })
+  const hasPay = hasPayFrom('2027-01-04', budgetSources({ lines: [pay] }).book)
+  const lines = [pay, typedLine('income', 500, '2027-01-06', { payCycles, hasPay })]
+  const week = periodOf(payCycles, '2027-01-06')
+  assert.deepEqual([week, nextPeriod(week)].map(period => budgetOf(period, { lines }).income), [pesos(3500), pesos(3000)])
+})
+
+describe('what debts ask of a period', () => {
+  const APRIL = periodOf('month', '2027-04-01')
+  const marchDue = { minPayment: pesos(3000), dueDay: 28, trackedSince: '2027-03-01' }
+
+  test('₱3,000 missed on March 28 counts on April 2, on a row of its own, and still once it is paid', () => {
+    const book = openDebt(marchDue).on('2027-04-02')
+    const cutoff = () => budgetOf(periodOf('cutoff', '2027-04-02'), { debts: [book.debt] })
+    assert.deepEqual([cutoff().minimums, cutoff().dues, cutoff().debtArrears[0].isPaid], [pesos(3000), 0, false])
+    book.pay()
+    assert.deepEqual([cutoff().minimums, cutoff().debtArrears[0].isPaid], [pesos(3000), true])
+  })
+
+  test('arrears count in the present period only', () => {
+    const debts = [openDebt(marchDue).on('2027-04-02').debt]
+    const minimums = [previousPeriod(APRIL), APRIL, nextPeriod(APRIL)].map(period => budgetOf(period, { debts }).minimums)
+    assert.deepEqual(minimums, [3000, 6000, 3000].map(pesos))
+  })
+
+  test('a debt added already behind counts each missed due once, and none as paid', () => {
+    const debts = [openDebt({ dueDay: 3, trackedSince: '2027-04-10', behindSince: '2027-02-03' }).debt]
+    const budget = budgetOf(APRIL, { debts })
+    assert.deepEqual([budget.minimums, cashFlowOf(budget, debts).countedAsPaid], [pesos(3000), 0])
+  })
+
+  test('dues deducted from pay, and those that another loan paid, are left out', () => {
+    const moved = openDebt(marchDue).on('2027-04-29')
+    moved.pay({ amount: moved.debt.balance, paidBy: 'new-loan' })
+    const debts = [openDebt({ ...marchDue, fromPay: true }).on('2027-04-29').debt, moved.debt]
+    const budget = budgetOf(APRIL, { debts })
+    assert.deepEqual([budget.minimums, cashFlowOf(budget, debts).paid], [0, 0])
+  })
+
+  test('cash flow shows ₱10,000 paid on a ₱4,000 due, and what is left after it', () => {
+    const book = openDebt({ originalAmount: pesos(50_000), minPayment: pesos(4000) }).on('2027-01-20')
+    book.pay({ amount: pesos(10_000) })
+    const budget = budgetOf(JANUARY, { lines: [budgetLine('income', pesos(12_000), '2027-01-01')], debts: [book.debt] })
+    assert.deepEqual([budget.minimums, budget.room], [pesos(4000), pesos(8000)])
+    assert.deepEqual(cashFlowOf(budget, [book.debt]), { paid: pesos(10_000), countedAsPaid: 0, left: pesos(2000) })
+  })
+})
 
 describe('room', () => {
   test('0.30 less 0.10 and 0.20 is exactly ₱0.00, with no minus sign', () => {
@@ -81,20 +138,42 @@ describe('room', () => {
 })
 
 describe('a month’s budget', () => {
-  const monthFor = (payFrequency, today, more) => monthlyBudgetFrom(
-    periodOf(PERIOD_KIND_BY_PAY_FREQUENCY[payFrequency], today),
-    budgetSources({ lines: [firstIncomeLine({ amount: pesos(3000), payFrequency, today })], ...more })
-  )
+  const monthOn = (today, payCycles, { lines = [], ...more } = {}) => monthlyBudgetOn(today, {
+    payCycles,
+    ...budgetSources({ lines: [{ ...budgetLine('income', pesos(3000)), ...payTiming(payCycles, today) }, ...lines], ...more })
+  })
 
-  test('holds a whole month of pay whichever day someone starts', () => {
-    for (const today of daysFrom('2027-01-01', '2027-12-31')) {
-      const incomes = ['weekly', 'semimonthly', 'monthly'].map(payFrequency => monthFor(payFrequency, today).income)
-      assert.deepEqual(incomes, [pesos(13_000), pesos(6000), pesos(3000)], today)
+  test('holds a whole month of pay, and rent once, on whatever day it is asked', () => {
+    const incomeByEvery = { week: 13_000, twoWeeks: 6500, halfMonth: 6000, month: 3000 }
+    const lines = [1, 28, 31].map(day => budgetLine('recurring', pesos(1000), `2026-10-${String(day).padStart(2, '0')}`, 'month'))
+    for (const cycle of Object.values(PAY_CYCLES)) {
+      for (const today of daysFrom('2027-01-01', '2027-12-31')) {
+        const { income, expenses } = monthOn(today, [cycle], { lines })
+        assert.deepEqual([income, expenses], [cycle.varies ? 90_000 : incomeByEvery[cycle.every], 3000].map(pesos), today)
+      }
     }
   })
 
-  test('expects the next cutoff’s groceries to cost what the last one’s did', () => {
-    assert.equal(monthFor('semimonthly', '2027-01-20', { trips: [['2027-01-02', pesos(900)], ['2027-01-16', pesos(1000)]] }).expenses, pesos(1900))
+  test('holds minimums of the 22nd and 28th once each, on January 30, February 28 and every other day', () => {
+    const books = [[22, 4000], [28, 3000]].map(([dueDay, amount]) =>
+      openDebt({ originalAmount: pesos(90_000), minPayment: pesos(amount), dueDay, trackedSince: '2026-11-01' }))
+    for (const today of daysFrom('2027-01-01', '2027-04-30')) {
+      const debts = books.map(book => book.on(today).debt)
+      for (const cycle of Object.values(PAY_CYCLES)) assert.equal(monthlyDuesOn(today, { payCycles: [cycle], debts }).dues, pesos(7000), today)
+    }
+  })
+
+  test('holds each payday’s list once, and expects the next to cost what the last one did', () => {
+    const paydays = ['2026-12-30', '2027-01-15', '2027-01-30', '2027-02-15', '2027-02-28', '2027-03-15']
+    for (const today of daysFrom('2027-01-15', '2027-03-29')) {
+      const trips = paydays.filter(day => day <= today).map(day => [day, pesos(1000)])
+      assert.equal(monthOn(today, USUAL_CYCLES.cutoff, { trips }).expenses, pesos(2000), today)
+    }
+  })
+
+  test('has no expenses until one is added', () => {
+    const withLines = lines => monthOn('2027-01-06', USUAL_CYCLES.week, { lines }).hasExpenses
+    assert.deepEqual([withLines([]), withLines([budgetLine('household', 100, '2027-01-04', 'day')])], [false, true])
   })
 })
 

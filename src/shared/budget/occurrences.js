@@ -17,6 +17,22 @@ function scheduled (line, revisions, range) {
   })
 }
 
+/** Income that repeats daily is takings: each day has its own figure, and the line's amount is only the usual one. */
+export const isTakings = ({ category, repeat }) => category === 'income' && repeat === 'day'
+
+/**
+ * @typedef {object} Occurrence One time that a line falls.
+ * @property {string} key
+ * @property {string} lineId
+ * @property {string} on The day that its rule gave it.
+ * @property {string} date The day that it counts on.
+ * @property {object} terms The line as it stood then.
+ * @property {string} category
+ * @property {string} label
+ * @property {number} amount
+ * @property {boolean} paid
+ * @property {boolean} assumed Takings that were not recorded, and count at the usual amount.
+ */
 function toOccurrence (lineId, { on, terms }, exception = {}) {
   return {
     key: `${lineId}:${on}`,
@@ -27,7 +43,8 @@ function toOccurrence (lineId, { on, terms }, exception = {}) {
     label: exception.label ?? terms.label,
     amount: exception.amount ?? terms.amount,
     date: exception.date ?? on,
-    paid: Boolean(exception.paid)
+    paid: Boolean(exception.paid),
+    assumed: isTakings(terms) && exception.amount === undefined
   }
 }
 
@@ -42,8 +59,8 @@ function occurrencesOfLine (line, revisions, exceptions, range) {
 }
 
 /**
- * Every time that a line falls in `range`, by date. `book` is `{ lines, revisions, exceptions }`, the last
- * two as Maps by line id. An occurrence's `on` is the day its rule gave it and `date` the day it counts on.
+ * Every {@link Occurrence} in `range`, by date. `book` is `{ lines, revisions, exceptions }`, the last
+ * two as Maps by line id.
  */
 export function occurrencesIn ({ lines, revisions, exceptions }, range) {
   const occurrences = []

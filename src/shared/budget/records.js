@@ -1,9 +1,11 @@
-import { PERIOD_KINDS } from '../periods.js'
-import { centavos, day, flag, oneOf, recordId, shape, text, wholeNumber } from '../records/fields.js'
+import { centavos, day, flag, listOf, oneOf, recordId, shape, text, wholeNumber } from '../records/fields.js'
 
 export const EXPENSE_CATEGORIES = ['household', 'recurring', 'other']
 export const LINE_CATEGORIES = ['income', 'savings', ...EXPENSE_CATEGORIES]
-export const LINE_REPEATS = ['once', ...PERIOD_KINDS]
+export const LINE_REPEATS = ['once', 'day', 'week', 'twoWeeks', 'cutoff', 'month']
+
+/** The terms that together say on which days a line falls. */
+export const TIMING = ['date', 'repeat', 'monthDay', 'monthDays']
 
 const label = () => text(80)
 const amount = () => centavos(1)
@@ -17,6 +19,8 @@ const terms = {
   repeat: oneOf(LINE_REPEATS).required(),
   // The day of the month it keeps to, when a short month moved `date` off that day.
   monthDay: wholeNumber(1, 31),
+  // Each cutoff: its two days of the month. Without them they are fifteen days apart.
+  monthDays: listOf(wholeNumber(1, 31).required()).length(2),
   // A bill is an expense that is due on its date.
   isBill: flag(),
   reminderOn: flag()
@@ -36,7 +40,8 @@ const exceptionSchema = shape({
   lineId: recordId().required(),
   on: day().required(),
   label: label(),
-  amount: amount(),
+  // A day's takings may be nothing.
+  amount: centavos(),
   date: day(),
   skipped: flag(),
   paid: flag()
@@ -45,7 +50,7 @@ const exceptionSchema = shape({
 const parent = { collection: 'budgetLines', field: 'lineId' }
 
 export const budgetCollections = {
-  budgetLines: { schema: budgetLineSchema },
+  budgetLines: { schema: budgetLineSchema, together: [TIMING] },
   budgetRevisions: { schema: revisionSchema, parent },
   budgetExceptions: { schema: exceptionSchema, parent }
 }

@@ -1,5 +1,5 @@
 // The days on which a line's rule makes it fall.
-import { addDays, addMonths, dayInMonth, dayOfMonth, daysBetween, formatOrdinal, formatWeekday, monthOf, weekdayOf } from '../calendar.js'
+import { addDays, addMonths, dayInMonth, dayOfMonth, daysBetween, monthOf } from '../calendar.js'
 import { periodHolds } from '../periods.js'
 
 const SECOND_PAYDAY = 30
@@ -13,12 +13,14 @@ function monthDayOf ({ repeat, date, monthDay }) {
 }
 
 /** A line that falls each cutoff keeps to two days of the month: the 15th and 30th, the 5th and 20th. */
-function cutoffDayNumbers (terms) {
+export function cutoffDayNumbers (terms) {
+  if (terms.monthDays) return terms.monthDays
   const number = monthDayOf(terms)
   return number > HALF_MONTH ? [number - HALF_MONTH, number] : [number, number + HALF_MONTH]
 }
 
 function cutoffDaysIn (month, terms) {
+  if (terms.monthDays) return terms.monthDays.map(number => dayInMonth(month, number))
   const [early, late] = cutoffDayNumbers(terms)
   // February's second cutoff starts on its last day, so a 28th or 29th steps back to stay in the first.
   const latest = late < SECOND_PAYDAY ? dayOfMonth(secondPaydayOf(month)) - 1 : late
@@ -31,16 +33,18 @@ const eachMonth = daysIn => (terms, { start, end }) => {
   return days
 }
 
-function eachWeek ({ date }, { start, end }) {
+const everyFewDays = step => ({ date }, { start, end }) => {
   const days = []
-  const first = addDays(date, Math.ceil(daysBetween(date, start) / 7) * 7)
-  for (let day = first; day <= end; day = addDays(day, 7)) days.push(day)
+  const first = addDays(date, Math.ceil(daysBetween(date, start) / step) * step)
+  for (let day = first; day <= end; day = addDays(day, step)) days.push(day)
   return days
 }
 
 const CANDIDATE_DAYS = {
   once: ({ date }) => [date],
-  week: eachWeek,
+  day: everyFewDays(1),
+  week: everyFewDays(7),
+  twoWeeks: everyFewDays(14),
   cutoff: eachMonth(cutoffDaysIn),
   month: eachMonth((month, terms) => [dayInMonth(month, monthDayOf(terms))])
 }
@@ -53,13 +57,11 @@ export function daysOf (terms, { start, end }) {
 }
 
 /** The `monthDay` that keeps these terms on their days when they restart from a later occurrence. */
-export const keptMonthDay = terms => (terms.repeat === 'cutoff' || terms.repeat === 'month' ? monthDayOf(terms) : undefined)
-
-const DESCRIPTIONS = {
-  once: () => 'One time',
-  week: ({ date }) => `Every ${formatWeekday(weekdayOf(date))}`,
-  cutoff: terms => `Every ${cutoffDayNumbers(terms).map(formatOrdinal).join(' and ')}`,
-  month: terms => (monthDayOf(terms) === 31 ? 'Monthly on the last day' : `Monthly on the ${formatOrdinal(monthDayOf(terms))}`)
+export function keptMonthDay (terms) {
+  const keepsToADay = terms.repeat === 'month' || (terms.repeat === 'cutoff' && !terms.monthDays)
+  return keepsToADay ? monthDayOf(terms) : undefined
 }
 
-export const describeRepeat = terms => DESCRIPTIONS[terms.repeat](terms)
+/** The timing of `terms`, restarted on `date`, one of the days on which they fall. */
+export const timingFrom = (terms, date) =>
+  ({ date, repeat: terms.repeat, monthDay: keptMonthDay(terms), monthDays: terms.monthDays })

@@ -43,6 +43,8 @@ export const profileSchema = shape({
   payCycles: payCyclesSchema,
   reminderTime: clockTime(),
   onboarded: flag(),
+  // Asked for rent, food and fares, the borrower said that there are none.
+  noLivingCosts: flag(),
   fullName: text(120),
   address: text(300),
   contact: text(120)

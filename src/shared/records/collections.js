@@ -2,6 +2,7 @@ import { budgetCollections } from '../budget/records.js'
 import { debtCollections } from '../debts/records.js'
 import { groceryCollections } from '../grocery/records.js'
 import { letterCollections } from '../letters/records.js'
+import { paydayCollections } from '../payday/records.js'
 import { profileCollections } from '../profile/records.js'
 import { roadmapCollections } from '../roadmap/records.js'
 
@@ -18,6 +19,7 @@ export const COLLECTIONS = {
   ...debtCollections,
   ...roadmapCollections,
   ...budgetCollections,
+  ...paydayCollections,
   ...groceryCollections,
   ...letterCollections
 }

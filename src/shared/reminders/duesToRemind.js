@@ -1,18 +1,28 @@
 import { occurrencesIn } from '../budget/occurrences.js'
 import { duesBetween } from '../debts/dues.js'
+import { promisesOwedBy } from '../payday/promises.js'
 
-/** The uncovered dues of debts and bills in `range` that have their reminder on, as `{ kind, id, date }`. */
-export function duesToRemind (range, { debts, book }) {
+/**
+ * The uncovered dues of debts and bills in `range` that have their reminder on, and every promise still to be kept,
+ * as `{ kind, id, date }`. `logs` are the debts' logs by debt id.
+ */
+export function duesToRemind (range, { debts, book, logs = new Map() }) {
   const debtDues = debts
     .filter(({ status, reminderOn }) => status === 'active' && reminderOn)
     .flatMap(debt => duesBetween(debt, range.start, range.end))
     .filter(({ left }) => left > 0)
     .map(({ debtId, day }) => ({ kind: 'debt', id: debtId, date: day }))
 
+  const promises = debts
+    .filter(({ status }) => status === 'active')
+    .flatMap(debt => promisesOwedBy(range.end, debt, logs.get(debt.id)))
+    .filter(({ promisedFor }) => promisedFor >= range.start)
+    .map(({ debtId, promisedFor }) => ({ kind: 'debt', id: debtId, date: promisedFor }))
+
   const lines = book.lines.filter(({ id, reminderOn }) => reminderOn || book.revisions.has(id))
   const billDues = occurrencesIn({ ...book, lines }, range)
     .filter(({ terms, paid }) => terms.reminderOn && !paid)
     .map(({ lineId, date }) => ({ kind: 'bill', id: lineId, date }))
 
-  return [...debtDues, ...billDues]
+  return [...debtDues, ...promises, ...billDues]
 }

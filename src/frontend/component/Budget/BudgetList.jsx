@@ -4,17 +4,20 @@ import { nextPeriod } from '../../../shared/periods.js'
 import { useAfterPaint } from '../../hooks/useAfterPaint.js'
 import { budgetOf, useBudgetSources } from '../../hooks/useBudget.js'
 import { icons } from '../../theme/icons.js'
-import { sizes } from '../../theme/sizes.js'
+import { sizes, space } from '../../theme/sizes.js'
 import { Column, IconButton, List, Row, Txt, goTo } from '../Common/index.js'
 import { budgetRows } from './budgetRows.js'
-import { LineRow } from './LineRow.jsx'
-import { GroceryRow, MinimumRow } from './LinkedRows.jsx'
+import { DailyRow, LineRow } from './LineRow.jsx'
+import { ArrearsRow, GroceryRow, MinimumRow, PlanRow } from './LinkedRows.jsx'
 
 const NO_ROWS = []
 
-function Heading ({ title, note, total, newLine }) {
+// The button's target reaches into the gaps between rows, so that a heading is shorter than a row.
+const TIGHT = { marginVertical: -6 }
+
+function Heading ({ title, note, total, add }) {
   return (
-    <Row gap='none' style={{ minHeight: sizes.touch }}>
+    <Row gap='none' style={{ minHeight: 36, paddingLeft: space.xs }}>
       <Row grow spread wrap>
         <Column gap='none' style={{ flexShrink: 1 }}>
           <Txt variant='heading' tone='primary' role='heading' aria-level={2}>{title}</Txt>
@@ -22,8 +25,8 @@ function Heading ({ title, note, total, newLine }) {
         </Column>
         <Txt variant='heading' tone='primary'>{formatMoney(total)}</Txt>
       </Row>
-      {newLine
-        ? <IconButton icon={icons.add} label={`Add to ${title}`} onPress={() => goTo('BudgetLineForm', newLine)} />
+      {add
+        ? <IconButton icon={icons.add} label={add.label} style={TIGHT} onPress={() => goTo('BudgetLineForm', add.params)} />
         : <Column style={{ width: sizes.touch }} />}
     </Row>
   )
@@ -32,8 +35,11 @@ function Heading ({ title, note, total, newLine }) {
 const ROW_BY_TYPE = {
   heading: memo(Heading),
   line: memo(LineRow),
+  daily: memo(DailyRow),
   groceries: memo(GroceryRow),
-  minimum: memo(MinimumRow)
+  minimum: memo(MinimumRow),
+  arrears: memo(ArrearsRow),
+  plan: PlanRow
 }
 
 function renderRow ({ item: { type, ...row } }) {
@@ -41,12 +47,13 @@ function renderRow ({ item: { type, ...row } }) {
   return <BudgetRow {...row} />
 }
 
-const rowsFor = ({ sources, period, day }) => budgetRows(budgetOf(period, sources), budgetOf(nextPeriod(period), sources), day)
+const rowsFor = ({ sources, period, day }) =>
+  budgetRows(budgetOf(period, sources), budgetOf(nextPeriod(period), sources), day)
 
 /** The rows are worked out and drawn a frame after the `header`, which holds the figure. */
 export function BudgetList ({ shown: { period, day }, header }) {
   const sources = useBudgetSources()
   const painted = useAfterPaint(useMemo(() => ({ sources, period, day }), [sources, period, day]))
   const rows = useMemo(() => (painted ? rowsFor(painted) : NO_ROWS), [painted])
-  return <List data={rows} renderItem={renderRow} ListHeaderComponent={header} />
+  return <List initialNumToRender={9} data={rows} renderItem={renderRow} ListHeaderComponent={header} />
 }

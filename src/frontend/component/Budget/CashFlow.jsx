@@ -1,40 +1,65 @@
+import { t } from '@lingui/core/macro'
 import { memo, useDeferredValue, useMemo } from 'react'
+import { cashFlowOf } from '../../../shared/budget/cashFlow.js'
 import { formatMoney } from '../../../shared/money.js'
 import { formatPeriod, formatShortPeriod, periodsUpTo } from '../../../shared/periods.js'
+import { say } from '../../../shared/words.js'
 import { useBudget, useBudgets } from '../../hooks/useBudget.js'
+import { useDebts } from '../../hooks/useDebts.js'
 import { useTheme } from '../../theme/useTheme.js'
 import { LineChart } from '../Charts/LineChart.jsx'
-import { AfterPaint, Button, Card, Column, EmptyState, Fact, ProgressBar, Screen, Section, Txt, goTo } from '../Common/index.js'
+import {
+  AfterPaint, Band, Button, Card, Column, EmptyState, Fact, PeriodStepper, ProgressBar, Screen, Section, Txt, goTo
+} from '../Common/index.js'
 import { MODULES } from '../Main/modules.js'
-import { PeriodPicker, useShownPeriod } from './PeriodPicker.jsx'
-import { RoomHero } from './RoomHero.jsx'
+import { LivingCostsNotice } from './LivingCostsNotice.jsx'
+import { MonthSwitch, useShownPeriod } from './PeriodPicker.jsx'
+import { PERIOD_WORDS } from './periodWords.js'
 
 const PERIODS_CHARTED = 6
 
-function flowsOf ({ income, savings, expenses, minimums, room }) {
+const roomFlow = room => (room < 0 ? { name: t`Shortfall`, amount: -room, tone: 'danger' } : { name: t`Room`, amount: room, tone: 'good' })
+
+function flowsOf ({ income, savings, expenses, minimums, room }, { paid, countedAsPaid }) {
   return [
-    { name: 'Income', amount: income, tone: 'inFill' },
-    { name: 'Savings', amount: savings, tone: 'primary' },
-    { name: 'Expenses', amount: expenses, tone: 'outFill' },
-    { name: 'Debt payments', amount: minimums, tone: 'outFill' },
-    room < 0 ? { name: 'Shortfall', amount: -room, tone: 'danger' } : { name: 'Room', amount: room, tone: 'good' }
+    { name: t`Income`, amount: income, tone: 'inFill' },
+    { name: t`Savings`, amount: savings, tone: 'primary' },
+    { name: t`Expenses`, amount: expenses, tone: 'outFill' },
+    { name: t`Minimums due`, amount: minimums, tone: 'outFill' },
+    roomFlow(room),
+    { name: t`Paid to lenders`, amount: paid, tone: 'outFill' },
+    ...(countedAsPaid > 0 ? [{ name: t`Paid before you added the debt`, amount: countedAsPaid, tone: 'outFill' }] : [])
   ]
 }
 
 /** Bars on their sides, so that each keeps its whole name and figure on a narrow phone. */
-function Breakdown ({ budget }) {
-  const flows = flowsOf(budget)
+function Breakdown ({ budget, cashFlow }) {
+  const flows = flowsOf(budget, cashFlow)
   const largest = Math.max(1, ...flows.map(({ amount }) => amount))
   return (
     <Card>
       {flows.map(({ name, amount, tone }) => (
         <Column key={name} gap='xs'>
           <Fact label={name} value={formatMoney(amount)} />
-          <ProgressBar label={`${name}, beside the largest figure`} percent={amount * 100 / largest} tone={tone} />
+          <ProgressBar label={t`${name}, beside the largest figure`} percent={amount * 100 / largest} tone={tone} />
         </Column>
       ))}
-      <Txt variant='small' tone='muted'>Debt payments are the minimums due in this {budget.period.kind}, paid or not.</Txt>
+      <Fact strong label={t`Left after paying lenders`} value={formatMoney(cashFlow.left)} tone={cashFlow.left < 0 ? 'danger' : 'text'} />
+      <Txt variant='small' tone='muted'>{t`Room counts every minimum, paid or not. What is left counts only what you paid.`}</Txt>
     </Card>
+  )
+}
+
+function InAndOut ({ budget }) {
+  const debts = useDebts()
+  const cashFlow = useMemo(() => cashFlowOf(budget, debts), [budget, debts])
+  const { name, amount } = roomFlow(budget.room)
+  return (
+    <>
+      <Band alert={budget.room < 0} label={name} figure={formatMoney(amount)} facts={[{ label: t`Payment capacity`, value: formatMoney(budget.capacity) }]} />
+      <LivingCostsNotice />
+      <Section title={t`In and out`}><Breakdown budget={budget} cashFlow={cashFlow} /></Section>
+    </>
   )
 }
 
@@ -45,15 +70,15 @@ const RoomLine = memo(function RoomLine ({ period }) {
   const chart = useMemo(() => ({
     labels: periods.map(formatShortPeriod),
     captions: periods.map(formatPeriod),
-    series: [{ name: 'Room', color: colors.inFill, values: budgets.map(({ hasData, room }) => (hasData ? room : null)) }]
+    series: [{ name: t`Room`, color: colors.inFill, values: budgets.map(({ hasData, room }) => (hasData ? room : null)) }]
   }), [periods, budgets, colors])
 
-  const title = `Room over ${PERIODS_CHARTED} ${period.kind}s`
+  const title = say(PERIOD_WORDS[period.kind].roomChart)
   return budgets.some(({ hasData }) => hasData) && (
     <Section title={title}>
       <Card>
         <LineChart title={title} initialIndex={PERIODS_CHARTED - 1} {...chart} />
-        <Txt variant='small' tone='muted'>Below zero is a shortfall. A {period.kind} with nothing recorded is left blank.</Txt>
+        <Txt variant='small' tone='muted'>{t`Below zero is a shortfall. Days with nothing recorded are left blank.`}</Txt>
       </Card>
     </Section>
   )
@@ -61,17 +86,20 @@ const RoomLine = memo(function RoomLine ({ period }) {
 
 export default function CashFlow ({ route }) {
   const shown = useShownPeriod(route.params)
-  const { period, day } = shown
+  const { period, day, showPeriod } = shown
   const budget = useBudget(period)
   const chartedPeriod = useDeferredValue(period)
   return (
-    <Screen title='Cash flow'>
-      <PeriodPicker shown={shown} />
-      {budget.hasData && <RoomHero room={budget.room} />}
-      {budget.hasData && <Section title='In and out'><Breakdown budget={budget} /></Section>}
+    <Screen title={t`Cash flow`} actions={<MonthSwitch shown={shown} />}>
+      <PeriodStepper period={period} onChange={showPeriod} />
+      {budget.hasData && <InAndOut budget={budget} />}
       {!budget.hasData && (
-        <EmptyState icon={MODULES.CashFlow.icon} title={`Nothing recorded for this ${period.kind}.`} message='Add your income and expenses to see where the money goes.'>
-          <Button onPress={() => goTo('BudgetLineForm', { category: 'income', day })}>Add your income</Button>
+        <EmptyState
+          icon={MODULES.CashFlow.icon}
+          title={t`Nothing is recorded for these days.`}
+          message={t`Add your income and expenses to see where the money goes.`}
+        >
+          <Button onPress={() => goTo('BudgetLineForm', { category: 'income', day })}>{t`Add your income`}</Button>
         </EmptyState>
       )}
       <AfterPaint><RoomLine period={chartedPeriod} /></AfterPaint>

@@ -1,16 +1,33 @@
+import { t } from '@lingui/core/macro'
+import { mdiCashPlus } from '@mdi/js'
+import { useState } from 'react'
+import { isTakings } from '../../../shared/budget/occurrences.js'
 import { formatShortDay } from '../../../shared/calendar.js'
 import { formatMoney } from '../../../shared/money.js'
 import { formatPeriod } from '../../../shared/periods.js'
-import { useBudget, useCurrentPeriod } from '../../hooks/useBudget.js'
+import { useBudget, useCurrentPeriod, useLacksLivingCosts } from '../../hooks/useBudget.js'
+import { useToday } from '../../hooks/useToday.js'
 import { icons } from '../../theme/icons.js'
 import { Card, ListRow, goTo } from '../Common/index.js'
 import { MODULES } from '../Main/modules.js'
+import { TakingsSheet } from './Dialogs/TakingsSheet.jsx'
+import { LivingCostsNotice } from './LivingCostsNotice.jsx'
+import { PERIOD_WORDS } from './periodWords.js'
 
-function rowFor ({ period, room, hasIncome, hasData, nextPay }) {
+function describeRoom ({ period, nextPay, occurrences }, lacksLivingCosts) {
+  if (lacksLivingCosts) return t`Before rent, food and fares`
+  if (occurrences.some(({ assumed }) => assumed)) return t`Some days’ takings are assumed`
+  if (!nextPay) return formatPeriod(period)
+  const day = formatShortDay(nextPay.date)
+  return t`No pay until ${day}`
+}
+
+function rowFor (budget, lacksLivingCosts) {
+  const { period, room, hasIncome, hasData, nextPay } = budget
   if (!hasIncome && !nextPay) {
     return {
-      title: 'Add your income',
-      subtitle: `to see your room this ${period.kind}`,
+      title: t`Add your income`,
+      subtitle: t`Then you see what you have left.`,
       // Dues with no income beside them would read as a shortfall that may not exist.
       value: hasData ? undefined : formatMoney(0),
       onPress: () => goTo('BudgetLineForm', { category: 'income' })
@@ -18,8 +35,8 @@ function rowFor ({ period, room, hasIncome, hasData, nextPay }) {
   }
   const isShort = room < 0
   return {
-    title: `${isShort ? 'Shortfall' : 'Room'} this ${period.kind}`,
-    subtitle: nextPay ? `No pay until ${formatShortDay(nextPay.date)}` : formatPeriod(period),
+    title: PERIOD_WORDS[period.kind][isShort ? 'shortfall' : 'room'],
+    subtitle: describeRoom(budget, lacksLivingCosts),
     value: formatMoney(Math.abs(room)),
     valueTone: isShort ? 'danger' : 'in',
     ...(isShort && { icon: icons.alert }),
@@ -27,7 +44,40 @@ function rowFor ({ period, room, hasIncome, hasData, nextPay }) {
   }
 }
 
-export function BudgetHomeCard () {
+function TakingsRow ({ takings }) {
+  const [recording, setRecording] = useState(false)
+  const name = takings.label
+  return (
+    <>
+      <ListRow
+        dense
+        icon={mdiCashPlus}
+        title={t`Today’s takings`}
+        subtitle={takings.assumed ? t`${name}: assumed. Tap to record.` : t`${name}: recorded`}
+        value={formatMoney(takings.amount)}
+        valueTone={takings.assumed ? 'muted' : 'in'}
+        endIcon={icons.edit}
+        onPress={() => setRecording(true)}
+      />
+      {recording && <TakingsSheet takings={takings} onClose={() => setRecording(false)} />}
+    </>
+  )
+}
+
+/** Room or shortfall, and today's takings when income varies. `children` are more rows of the same card. */
+export function BudgetHomeCard ({ children }) {
   const budget = useBudget(useCurrentPeriod())
-  return <Card flush><ListRow icon={MODULES.Budget.icon} endIcon={icons.next} {...rowFor(budget)} /></Card>
+  const lacksLivingCosts = useLacksLivingCosts()
+  const today = useToday()
+  const takingsToday = budget.occurrences.filter(({ terms, date }) => date === today && isTakings(terms))
+  return (
+    <>
+      <Card flush>
+        <ListRow dense icon={MODULES.Budget.icon} endIcon={icons.next} {...rowFor(budget, lacksLivingCosts)} />
+        {takingsToday.map(takings => <TakingsRow key={takings.key} takings={takings} />)}
+        {children}
+      </Card>
+      <LivingCostsNotice />
+    </>
+  )
 }

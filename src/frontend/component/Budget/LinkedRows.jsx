@@ -1,65 +1,74 @@
 // The budget's rows that are not typed in: they come from the grocery planner and from debts.
+import { plural, t } from '@lingui/core/macro'
 import { formatShortDay } from '../../../shared/calendar.js'
-import { planIdOf } from '../../../shared/grocery/plans.js'
 import { formatMoney, sumBy } from '../../../shared/money.js'
-import { periodOf } from '../../../shared/periods.js'
-import { countOf } from '../../../shared/text.js'
-import { useGroceryPeriodKind } from '../../hooks/useGroceryPlan.js'
 import { icons } from '../../theme/icons.js'
-import { Card, ListRow, goTo } from '../Common/index.js'
+import { Button, Card, ListRow, Txt, goTo } from '../Common/index.js'
 
-const MOST_DATES_LISTED = 2
+const LinkRow = row => <Card flush><ListRow dense endIcon={icons.next} {...row} /></Card>
 
 function describeGroceries ({ plans, onDebt }) {
-  if (plans.length === 0) return 'No list yet'
-  const source = `From ${countOf(plans.length, 'list')}`
-  return onDebt > 0 ? `${source}. Another ${formatMoney(onDebt)} went on a tab or card.` : source
+  const count = plans.length
+  const amount = formatMoney(onDebt)
+  if (onDebt > 0) return t`Another ${amount} went on a tab or card.`
+  return count === 0 ? t`No list yet` : plural(count, { 1: 'From # list', other: 'From # lists' })
 }
 
 /** Opens the line's first list, or with none, the list for `day`. */
 export function GroceryRow ({ groceryLine, day }) {
-  const [kind] = useGroceryPeriodKind()
-  const planId = groceryLine.plans[0]?.id ?? planIdOf(periodOf(kind, day))
   return (
-    <Card flush>
-      <ListRow
-        title='Groceries'
-        subtitle={describeGroceries(groceryLine)}
-        value={formatMoney(groceryLine.amount)}
-        valueTone='out'
-        endIcon={icons.next}
-        onPress={() => goTo('Grocery', { planId })}
-      />
-    </Card>
+    <LinkRow
+      title={t`Groceries`}
+      subtitle={describeGroceries(groceryLine)}
+      value={formatMoney(groceryLine.amount)}
+      onPress={() => goTo('Grocery', { planId: groceryLine.plans[0]?.id, day })}
+    />
   )
 }
 
 function describeDates (dues) {
-  const dates = dues.map(({ day }) => formatShortDay(day))
-  return dates.length > MOST_DATES_LISTED ? `${dates.length} dues from ${dates[0]}` : dates.join(' and ')
+  const count = dues.length
+  const [first, second] = dues.slice(0, 2).map(({ day }) => formatShortDay(day))
+  if (count > 2) return t`${count} dues from ${first}`
+  return second ? t`${first} and ${second}` : first
 }
 
-function describeState ({ debt, dues, amount, left }) {
+function describeMinimum ({ dues, amount: whole, left, beforeAdded }) {
+  const dates = describeDates(dues)
   // A due from before the debt was added counts for room, but whether it was paid is not known.
-  if (dues.every(({ day }) => day < debt.trackedSince)) return ' · before you added it'
-  if (left === 0) return ' · paid'
+  if (beforeAdded === whole) return t`${dates} · before you added it`
+  if (left === 0) return t`${dates} · paid`
   const overdue = sumBy(dues, due => (due.state === 'overdue' ? due.left : 0))
-  if (overdue > 0) return ` · ${formatMoney(overdue)} overdue`
-  return left < amount ? ` · ${formatMoney(left)} left` : ''
+  const amount = formatMoney(overdue || left)
+  if (overdue > 0) return t`${dates} · ${amount} overdue`
+  return left < whole ? t`${dates} · ${amount} left` : dates
 }
+
+const openDebt = debt => goTo('DebtDetail', { debtId: debt.id })
 
 export function MinimumRow ({ minimum, isAhead }) {
-  const { debt, dues, amount } = minimum
+  const { debt, amount } = minimum
   return (
-    <Card flush>
-      <ListRow
-        title={debt.lenderName}
-        subtitle={describeDates(dues) + describeState(minimum)}
-        value={formatMoney(amount)}
-        valueTone={isAhead ? 'muted' : 'out'}
-        endIcon={icons.next}
-        onPress={() => goTo('DebtDetail', { debtId: debt.id })}
-      />
-    </Card>
+    <LinkRow
+      title={debt.lenderName}
+      subtitle={describeMinimum(minimum)}
+      value={formatMoney(amount)}
+      valueTone={isAhead ? 'muted' : 'text'}
+      onPress={() => openDebt(debt)}
+    />
   )
 }
+
+/** What a debt already had overdue when the present period began. */
+export function ArrearsRow ({ arrears: { debt, amount, isPaid }, since }) {
+  const day = formatShortDay(since)
+  return (
+    <LinkRow title={debt.lenderName} value={formatMoney(amount)} onPress={() => openDebt(debt)}>
+      <Txt variant='small' tone={isPaid ? 'muted' : 'danger'}>
+        {isPaid ? t`Overdue from before ${day} · paid` : t`Overdue from before ${day}`}
+      </Txt>
+    </LinkRow>
+  )
+}
+
+export const PlanRow = () => <Button kind='secondary' onPress={() => goTo('PaydayPlan')}>{t`Plan whom to pay`}</Button>

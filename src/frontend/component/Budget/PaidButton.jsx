@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { useBudgetLineActions } from '../../hooks/useBudgetLines.js'
 import { Button } from '../Common/index.js'
 
@@ -6,7 +7,7 @@ export function PaidButton ({ bill, ...button }) {
   const lines = useBudgetLineActions()
   return (
     <Button onPress={() => lines.changeOnce(bill, { paid: !bill.paid })} {...button}>
-      {bill.paid ? 'Mark as not paid' : 'Mark as paid'}
+      {bill.paid ? t`Mark as not paid` : t`Mark as paid`}
     </Button>
   )
 }

@@ -1,6 +1,16 @@
+import { msg } from '@lingui/core/macro'
 import { EXPENSE_CATEGORIES } from '../../../shared/budget/records.js'
+import { groupBy } from '../../../shared/groups.js'
+import { PERIOD_WORDS } from './periodWords.js'
 
-const heading = (title, total, newLine) => ({ type: 'heading', id: title, title, total, newLine })
+const heading = (id, title, total, more) => ({ type: 'heading', id, title, total, ...more })
+
+/** A row for each occurrence, but one for all the days of a daily line. */
+function lineRows (occurrences, day) {
+  const rows = groupBy(occurrences, ({ key, lineId, terms }) => (terms.repeat === 'day' ? lineId : key))
+  return [...rows].map(([id, days]) =>
+    (days[0].terms.repeat === 'day' ? { type: 'daily', id, days, day } : { type: 'line', id, occurrence: days[0] }))
+}
 
 const minimumRows = ({ period, debtMinimums }, isAhead) =>
   debtMinimums.map(minimum => ({ type: 'minimum', id: `${period.start}:${minimum.debt.id}`, minimum, isAhead }))
@@ -8,25 +18,27 @@ const minimumRows = ({ period, debtMinimums }, isAhead) =>
 // A due just after payday needs money set aside before it, so the next period's minimums are named too.
 function rowsAhead (next) {
   if (next.debtMinimums.length === 0) return []
-  return [{ ...heading(`Due next ${next.period.kind}`, next.minimums), note: 'Not counted above' }, ...minimumRows(next, true)]
+  const title = PERIOD_WORDS[next.period.kind].dueNext
+  return [heading('ahead', title, next.dues, { note: msg`Not counted above` }), ...minimumRows(next, true)]
 }
 
 /** A budget as one flat list of headings and rows, so that a long one draws only what is in view. New lines start on `day`. */
 export function budgetRows (budget, next, day) {
-  const linesIn = categories => budget.occurrences
-    .filter(({ category }) => categories.includes(category))
-    .map(occurrence => ({ type: 'line', id: occurrence.key, occurrence }))
+  const linesIn = categories => lineRows(budget.occurrences.filter(({ category }) => categories.includes(category)), day)
+  const adding = (category, label) => ({ add: { label, params: { category, day } } })
 
   return [
-    heading('Income', budget.income, { category: 'income', day }),
+    heading('income', msg`Income`, budget.income, adding('income', msg`Add to Income`)),
     ...linesIn(['income']),
-    heading('Savings', budget.savings, { category: 'savings', day }),
+    heading('savings', msg`Savings`, budget.savings, adding('savings', msg`Add to Savings`)),
     ...linesIn(['savings']),
-    heading('Expenses', budget.expenses, { category: 'household', day }),
+    heading('expenses', msg`Expenses`, budget.expenses, adding('household', msg`Add to Expenses`)),
     { type: 'groceries', id: 'groceries', groceryLine: budget.groceryLine, day },
     ...linesIn(EXPENSE_CATEGORIES),
-    heading('Debt minimums', budget.minimums),
+    heading('minimums', msg`Debt minimums`, budget.minimums),
+    ...budget.debtArrears.map(arrears => ({ type: 'arrears', id: `arrears:${arrears.debt.id}`, arrears, since: budget.period.start })),
     ...minimumRows(budget),
+    ...(budget.isPresent && budget.minimumsExceedCapacity ? [{ type: 'plan', id: 'plan' }] : []),
     ...rowsAhead(next)
   ]
 }

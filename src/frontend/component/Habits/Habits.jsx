@@ -1,32 +1,35 @@
+import { plural, t } from '@lingui/core/macro'
 import { FACTOR_POINTS } from '../../../shared/habits/estimateHabits.js'
-import { countOf } from '../../../shared/text.js'
+import { say } from '../../../shared/words.js'
 import { useHabits } from '../../hooks/useHabits.js'
-import { Card, Column, Fact, Hero, Notice, ProgressBar, Screen, Txt } from '../Common/index.js'
+import { Card, Column, Fact, Hero, Notice, ProgressBar, Screen, Term, Txt } from '../Common/index.js'
+import { FACTOR_WORDS } from './factorWords.js'
 
-const BANNER = <Notice title='Personal planning estimate — not an official credit score.' />
-
-function Factor ({ name, points, hasData, reason }) {
+function Factor ({ code, points, facts }) {
+  const { name, needs, reason } = FACTOR_WORDS[code]
   return (
     <Card>
-      <Fact strong label={name} value={hasData ? `${points} of ${FACTOR_POINTS}` : 'not enough data'} tone={hasData ? 'text' : 'muted'} />
-      <ProgressBar label={name} percent={points * 100 / FACTOR_POINTS} />
-      <Txt variant='small' tone='muted'>{reason}</Txt>
+      <Fact strong label={name} value={facts ? t`${points} of 20` : t`not enough data`} tone={facts ? 'text' : 'muted'} />
+      <ProgressBar label={say(name)} percent={points * 100 / FACTOR_POINTS} />
+      <Txt variant='small' tone='muted'>{facts ? reason(facts) : needs}</Txt>
     </Card>
   )
 }
 
 function captionFor (total, factors) {
-  if (total === null) return 'Add a debt or your income to begin.'
-  const missing = factors.filter(({ hasData }) => !hasData).length
-  return missing > 0 ? `It counts 0 for ${countOf(missing, 'habit')} with not enough data.` : 'From your own records. No lender sees it.'
+  if (total === null) return t`Add a debt or your budget to begin.`
+  const count = factors.filter(({ facts }) => !facts).length
+  if (count === 0) return t`From your own records. No lender sees it.`
+  return plural(count, { 1: 'It counts 0 for # habit with not enough data.', other: 'It counts 0 for # habits with not enough data.' })
 }
 
 export default function Habits () {
   const { total, factors } = useHabits()
+  const banner = <Notice title={t`Personal planning estimate — not an official credit score.`} />
   return (
-    <Screen title='Habit estimate' footer={BANNER}>
-      <Hero label='Your estimate' figure={total === null ? 'No total yet' : `${total} of 100`} caption={captionFor(total, factors)} />
-      <Column>{factors.map(factor => <Factor key={factor.name} {...factor} />)}</Column>
+    <Screen title={t`Habit estimate`} footer={banner} actions={<Term name='habitEstimate' />}>
+      <Hero label={t`Your estimate`} figure={total === null ? t`No total yet` : t`${total} of 100`} caption={captionFor(total, factors)} />
+      <Column>{factors.map(factor => <Factor key={factor.code} {...factor} />)}</Column>
     </Screen>
   )
 }

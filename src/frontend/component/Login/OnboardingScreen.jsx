@@ -1,34 +1,38 @@
+import { msg, t } from '@lingui/core/macro'
+import { USUAL_PAY_ANSWERS, findPayProblems } from '../../../shared/profile/payCycleForm.js'
 import { useOnboarding } from '../../hooks/useOnboarding.js'
-import { Button, FormFields, FormProblems, Hero, PlainScreen, Row, useForm } from '../Common/index.js'
-import { PAY_FREQUENCY_OPTIONS, PERIOD_HINT_BY_PAY_FREQUENCY } from './payFrequencies.js'
+import { Button, Column, FormFields, FormProblems, PlainScreen, Row, Txt, useForm } from '../Common/index.js'
+import { PAY_CYCLE_FIELDS } from '../Payday/payCycleFields.js'
 
 const FIELDS = [
+  ...PAY_CYCLE_FIELDS,
   {
-    name: 'payFrequency',
-    kind: 'choice',
-    label: 'How often are you paid?',
-    options: PAY_FREQUENCY_OPTIONS,
-    hint: ({ payFrequency }) => PERIOD_HINT_BY_PAY_FREQUENCY[payFrequency]
-  },
-  { name: 'amount', kind: 'money', label: 'Income each payday', hint: 'What you take home. An estimate is fine, or leave it for later.' }
+    name: 'amount',
+    kind: 'money',
+    label: ({ paid }) => (paid === 'varies' ? msg`Usual takings in a day` : msg`Income each payday`),
+    hint: msg`What you take home. An estimate is fine, or leave it for later.`
+  }
 ]
 
 export default function OnboardingScreen () {
   const { finish, skip } = useOnboarding()
-  const form = useForm({ fields: FIELDS, initial: { payFrequency: 'semimonthly' }, onSave: finish })
+  const form = useForm({ fields: FIELDS, initial: USUAL_PAY_ANSWERS, check: findPayProblems, onSave: finish })
 
   const footer = (
     <>
       <FormProblems form={form} />
       <Row wrap>
-        <Button grow kind='secondary' onPress={skip}>Skip</Button>
-        <Button grow onPress={form.submit}>Continue</Button>
+        <Button grow kind='secondary' onPress={skip}>{t`Skip`}</Button>
+        <Button grow onPress={form.submit}>{t`Continue`}</Button>
       </Row>
     </>
   )
   return (
-    <PlainScreen title='Welcome' footer={footer}>
-      <Hero label='Two quick questions' figure='Start with payday' caption='Ahon plans from one payday to the next. You can change both answers later.' />
+    <PlainScreen title={t`Welcome`} footer={footer}>
+      <Column gap='xs'>
+        <Txt variant='title' tone='primary' role='heading' aria-level={2}>{t`Start with payday`}</Txt>
+        <Txt variant='small' tone='muted'>{t`Ahon plans from one payday to the next. You can change your answers later.`}</Txt>
+      </Column>
       <FormFields form={form} />
     </PlainScreen>
   )

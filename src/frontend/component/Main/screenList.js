@@ -9,12 +9,13 @@ import { helpScreens } from '../Help/screens.js'
 import { homeScreens } from '../Home/screens.js'
 import { lenderScreens } from '../Lenders/screens.js'
 import { moderationScreens } from '../Moderation/screens.js'
+import { paydayScreens } from '../Payday/screens.js'
 import { roadmapScreens } from '../Roadmap/screens.js'
 import { settingsScreens } from '../Settings/screens.js'
 
 // A screen is `{ name, path, getComponent }`. Metro inlines imports, so its code first runs when it is opened.
 const SCREENS = [
-  homeScreens, debtScreens, roadmapScreens, groceryScreens, budgetScreens, habitScreens,
+  homeScreens, debtScreens, paydayScreens, roadmapScreens, groceryScreens, budgetScreens, habitScreens,
   forumScreens, moderationScreens, lenderScreens, documentScreens, helpScreens, settingsScreens
 ].flat()
 

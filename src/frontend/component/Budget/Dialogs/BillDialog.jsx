@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { mdiReceiptTextOutline } from '@mdi/js'
 import { formatDay } from '../../../../shared/calendar.js'
 import { formatMoney } from '../../../../shared/money.js'
@@ -7,15 +8,17 @@ import { PaidButton } from '../PaidButton.jsx'
 
 /** The bill that a tapped reminder was about. */
 export function BillDialog ({ bill, onClose }) {
+  const amount = formatMoney(bill.amount)
+  const day = formatDay(bill.date)
   return (
     <IconDialog
       icon={bill.paid ? icons.done : mdiReceiptTextOutline}
       title={bill.label}
-      message={`${formatMoney(bill.amount)}, due ${formatDay(bill.date)}.${bill.paid ? ' Paid.' : ''}`}
+      message={bill.paid ? t`${amount}, due ${day}. Paid.` : t`${amount}, due ${day}.`}
       onClose={onClose}
       actions={
         <>
-          <Button grow kind='secondary' onPress={onClose}>Close</Button>
+          <Button grow kind='secondary' onPress={onClose}>{t`Close`}</Button>
           <PaidButton grow bill={bill} />
         </>
       }

@@ -1,0 +1,35 @@
+import { msg, t } from '@lingui/core/macro'
+import { cutoffDayNumbers, keptMonthDay } from '../../../shared/budget/repeats.js'
+import { formatOrdinal, formatWeekday, weekdayOf } from '../../../shared/calendar.js'
+
+export const CATEGORY_LABELS = {
+  income: msg`Income`,
+  savings: msg`Savings`,
+  household: msg`Household`,
+  recurring: msg`Recurring need`,
+  other: msg`Other expense`
+}
+
+export const REPEAT_LABELS = {
+  once: msg`One time`,
+  day: msg`Every day`,
+  week: msg`Each week`,
+  twoWeeks: msg`Every two weeks`,
+  cutoff: msg`Twice a month`,
+  month: msg`Monthly`
+}
+
+export function describeRepeat (terms) {
+  if (terms.repeat === 'once') return t`One time`
+  if (terms.repeat === 'day') return t`Every day`
+  if (terms.repeat === 'cutoff') {
+    const [first, second] = cutoffDayNumbers(terms).map(formatOrdinal)
+    return t`Every ${first} and ${second}`
+  }
+  if (terms.repeat === 'month') {
+    const first = formatOrdinal(keptMonthDay(terms))
+    return keptMonthDay(terms) === 31 ? t`Monthly on the last day` : t`Monthly on the ${first}`
+  }
+  const weekday = formatWeekday(weekdayOf(terms.date))
+  return terms.repeat === 'week' ? t`Every ${weekday}` : t`Every other ${weekday}`
+}

@@ -1,0 +1,20 @@
+import { useAffordableNextPayday } from '../../../hooks/usePaydayPlan.js'
+import { usePromiseActions } from '../../../hooks/usePromises.js'
+import { LenderMessageSheet } from '../../Documents/LenderMessageSheet.jsx'
+
+/** What to tell a lender whom the plan leaves short. */
+export function MessageSheet ({ row, plan, onClose }) {
+  const promises = usePromiseActions()
+  const { debt, need, share } = row
+  return (
+    <LenderMessageSheet
+      debt={debt}
+      now={share}
+      rest={need - share}
+      restOn={plan.payday}
+      restAffordable={useAffordableNextPayday(row, plan)}
+      onPromise={promise => promises.add(debt, { ...promise, payingNow: share })}
+      onClose={onClose}
+    />
+  )
+}

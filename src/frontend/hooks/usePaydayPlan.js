@@ -1,0 +1,28 @@
+import { useMemo } from 'react'
+import { affordableNextPayday, paydayPlanFor } from '../../shared/payday/paydayPlan.js'
+import { nextPeriod } from '../../shared/periods.js'
+import { budgetOf, useBudgetSources, useCurrentPeriod } from './useBudget.js'
+import { useDebtLogs } from './usePromises.js'
+import { useRecord, useStore } from './useRecords.js'
+
+/** The present period's payday plan. */
+export function usePaydayPlan () {
+  const period = useCurrentPeriod()
+  const sources = useBudgetSources()
+  const logs = useDebtLogs()
+  const saved = useRecord('paydayPlans', period.start)
+  return useMemo(() => paydayPlanFor(budgetOf(period, sources), { debts: sources.debts, logs, saved }), [period, sources, logs, saved])
+}
+
+/** What the next payday could give a row towards the part of its need that has to wait. */
+export function useAffordableNextPayday (row, plan) {
+  const sources = useBudgetSources()
+  const logs = useDebtLogs()
+  return useMemo(
+    () => affordableNextPayday(row, plan, budgetOf(nextPeriod(plan.period), sources), { debts: sources.debts, logs }),
+    [row, plan, sources, logs]
+  )
+}
+
+/** Commits changes made by shared/payday/planChanges.js, and returns `{ undo }`. */
+export const useChangePlan = () => useStore().commit

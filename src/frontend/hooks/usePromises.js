@@ -1,0 +1,32 @@
+import { useMemo } from 'react'
+import { clockTimeOf } from '../../shared/calendar.js'
+import { paidBeforePromise, promisesOf } from '../../shared/payday/promises.js'
+import { newId } from '../platform/ids'
+import { useNotificationPermission } from './useNotificationPermission.js'
+import { useRecordsBy, useStore, useStoreReading } from './useRecords.js'
+
+/** Every debt's log, as a Map by debt id. */
+export const useDebtLogs = () => useStoreReading(store => store.groups('debtLog', 'debtId'))
+
+export function usePromises (debt) {
+  const log = useRecordsBy('debtLog', 'debtId', debt.id)
+  return useMemo(() => promisesOf(debt, log), [debt, log])
+}
+
+/** `add(debt, { amount, day, payingNow? })` and `remove(promise)`, which return `{ undo }`. */
+export function usePromiseActions () {
+  const store = useStore()
+  const { permission, ask } = useNotificationPermission()
+
+  function add (debt, { amount, day: promisedFor, payingNow }) {
+    // Every promise has a reminder.
+    if (permission === 'undetermined') ask()
+    const made = { debtId: debt.id, kind: 'promise', day: debt.today, time: clockTimeOf(Date.now()) }
+    // Saying the same again, or correcting its amount, is still one promise.
+    const same = store.groups('debtLog', 'debtId').get(debt.id)?.find(entry => entry.promisedFor === promisedFor)
+    const data = { ...made, amount, promisedFor, onTopOf: paidBeforePromise(debt, payingNow) }
+    return store.commit([{ collection: 'debtLog', id: same?.id ?? newId(), data }])
+  }
+
+  return { add, remove: ({ id }) => store.commit([{ collection: 'debtLog', id, deleted: true }]) }
+}

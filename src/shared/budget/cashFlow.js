@@ -1,0 +1,16 @@
+import { cashPaidIn } from '../debts/dues.js'
+import { sumBy } from '../money.js'
+
+/**
+ * What really went to lenders in a budget's period: `paid` as recorded, `countedAsPaid` for dues from before their debt
+ * was added, and what is `left` of capacity after both.
+ */
+export function cashFlowOf ({ period, capacity, debtMinimums }, debts) {
+  const paid = sumBy(debts, debt => cashPaidIn(debt, period))
+  const countedAsPaid = sumBy(debtMinimums, ({ debt, beforeAdded }) => {
+    // Such a due may have had its payment recorded afterwards, and must not count twice.
+    const recorded = sumBy(debt.payments, ({ day, amount }) => (day >= period.start && day < debt.trackedSince ? amount : 0))
+    return Math.max(0, beforeAdded - recorded)
+  })
+  return { paid, countedAsPaid, left: capacity - paid - countedAsPaid }
+}
