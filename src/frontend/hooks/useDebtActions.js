@@ -1,4 +1,5 @@
 import { useMemo } from 'react'
+import { removalChanges } from '../../shared/debts/changes.js'
 import { historyCsv } from '../../shared/debts/historyCsv.js'
 import { saveFile } from '../platform/saveFile'
 import { useStore } from './useRecords.js'
@@ -11,7 +12,8 @@ export function useDebtActions () {
     return {
       now: () => store.now(),
       save,
-      remove: (collection, id) => save([{ collection, id, deleted: true }]),
+      removeDebt: ({ id }) => save([{ collection: 'debts', id, deleted: true }]),
+      removeEntry: (debt, collection, id) => save(removalChanges(debt, collection, id)),
       setArchived: (debt, archived) => save([{ collection: 'debts', id: debt.id, data: { archivedOn: archived ? debt.today : undefined } }]),
       exportHistory: debts => saveFile({ name: `debt-history-${debts[0].today}.csv`, mimeType: 'text/csv', content: historyCsv(debts) })
     }

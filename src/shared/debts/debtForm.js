@@ -1,129 +1,217 @@
-// The debt form's flat values, and the record that they stand for.
+// Between the debt form's values (DebtValues, in debtQuestions.js) and the record that they stand for.
 import { addDays, dayOfMonth, weekdayOf } from '../calendar.js'
-import { MAX_CENTAVOS } from '../money.js'
-import { periodOf } from '../periods.js'
-import { centavos, day, shape, wholeNumber } from '../records/fields.js'
-import { entryChange } from './changes.js'
-import { refuseFuture, refuseTooFar } from './dateChecks.js'
-import { DEBT_KINDS, isRevolving, kindOf } from './kinds.js'
-import { debtSchema } from './records.js'
-import { frequencyOf, instalmentOf, monthlyEquivalent, termsOf } from './terms.js'
+import { compareText } from '../text.js'
+import { statementChange } from './changes.js'
+import { amountsOf, answersIn, isCounted, isDated, repeats } from './debtQuestions.js'
+import { DEBT_KINDS, kindOf } from './kinds.js'
+import { CURRENT_RULES } from './records.js'
+import { frequencyOf, monthlyEquivalent, termsHistory, termsOf, termsOn } from './terms.js'
+import { monthlyRateOf } from './typedRate.js'
 
-export const asksInstalment = ({ every, inFull }) => every !== 'once' && !inFull
-export const asksDueDay = ({ every }) => every === 'month' || every === 'halfMonth'
+export { findDebtProblems } from './debtQuestions.js'
 
-const neededIf = (isAsked, schema, message) =>
-  schema.test('needed', message, (value, { parent }) => value !== undefined || !isAsked(parent))
+const isSame = (left, right) => JSON.stringify(left) === JSON.stringify(right)
 
-export const debtFormSchema = shape({
-  lenderName: debtSchema.fields.lenderName,
-  monthlyRatePct: debtSchema.fields.monthlyRatePct.required('Enter the monthly rate, or 0 if there is none.'),
-  balance: neededIf(({ originalAmount }) => originalAmount === undefined, centavos(), 'Enter what you owe now.'),
-  instalment: neededIf(asksInstalment, centavos(), 'Enter the minimum, or 0 if there is none.'),
-  dueDay: neededIf(asksDueDay, wholeNumber(1, 31), 'Enter a day from 1 to 31.'),
-  secondDay: neededIf(({ every }) => every === 'halfMonth', wholeNumber(1, 31), 'Enter a day from 1 to 31.'),
-  dueOn: neededIf(({ every }) => every === 'once', day(), 'Choose a date.'),
-  borrowedOn: day(),
-  firstDueOn: day(),
-  amountReceived: debtSchema.fields.amountReceived
+/** The due day starts as the present period's last, so that the first minimum falls in this period's budget. */
+export const newDebtValues = (today, periodEnd = today) => ({
+  kind: 'other',
+  every: 'month',
+  knows: 'balance',
+  interest: 'month',
+  dueDay: dayOfMonth(periodEnd),
+  weekday: weekdayOf(today),
+  lateBy: 'unknown',
+  lateOf: 'dues',
+  reminderOn: false
 })
 
-/** The due day starts as the period's last, so that the first minimum falls in this period's budget. */
-export function newDebtValues (today, periodKind) {
-  const dueDay = dayOfMonth(periodOf(periodKind, today).end)
-  return { kind: 'other', interest: 'rate', every: 'month', dueDay, weekday: weekdayOf(today), reminderOn: false }
-}
-
-function interestChoiceOf ({ interestIncluded, rateUnknown }) {
-  if (interestIncluded) return 'included'
-  return rateUnknown ? 'unknown' : 'rate'
-}
-
-export function debtValues (debt) {
-  const { lenderName, originalAmount, balance, monthlyRatePct, dueDay, reminderOn, borrowedOn, firstDueOn, amountReceived } = debt
-  const { inFull, secondDay, weekday = weekdayOf(debt.today), dueOn } = debt.schedule ?? {}
-  const schedule = { every: frequencyOf(debt), instalment: debt.dueInFull ? undefined : instalmentOf(debt), inFull, secondDay, weekday, dueOn }
-  const facts = { lenderName, originalAmount, balance, monthlyRatePct, dueDay, reminderOn, borrowedOn, firstDueOn, amountReceived }
-  return { ...facts, ...schedule, kind: kindOf(debt), interest: interestChoiceOf(debt), interestDay: dueDay, termsFrom: 'today' }
-}
-
-/** A daily or weekly debt has no due day of its own, so its interest falls on the day of the month it was borrowed. */
-function dueDayFrom (values, today) {
-  if (asksDueDay(values)) return values.dueDay
-  if (values.every === 'once') return dayOfMonth(values.dueOn ?? today)
-  return values.interestDay ?? dayOfMonth(values.borrowedOn ?? today)
-}
-
-function termsFrom (values, today) {
-  const { every, monthlyRatePct } = values
-  const amount = asksInstalment(values) ? values.instalment ?? 0 : undefined
-  const schedule = {
-    every,
-    amount,
-    inFull: (every !== 'once' && values.inFull) || undefined,
-    secondDay: every === 'halfMonth' ? values.secondDay : undefined,
-    weekday: every === 'week' ? values.weekday : undefined,
-    dueOn: every === 'once' ? values.dueOn : undefined
+function scheduleFrom (answers) {
+  const { every, secondDay, weekday, dueOn, minimumPct: percent, dues } = answers
+  if (every === 'none') return undefined
+  if (every === 'once') return { every, dueOn }
+  if (every === 'list') {
+    return { every, list: dues.map(({ day, amount }) => ({ day, amount })).sort((left, right) => compareText(left.day, right.day)) }
   }
-  const isPlainMonthly = every === 'month' && !schedule.inFull
-  return { monthlyRatePct, minPayment: monthlyEquivalent(amount ?? 0, every), dueDay: dueDayFrom(values, today), schedule: isPlainMonthly ? undefined : schedule }
+  const inFull = answers.inFull || undefined
+  const amount = inFull ? undefined : answers.instalment ?? 0
+  const isPlainMonthly = every === 'month' && !inFull && !percent
+  return isPlainMonthly ? undefined : { every, amount, percent, inFull, secondDay, weekday, dueOn, skipSundays: answers.skipSundays || undefined }
 }
 
-export const termsDiffer = (debt, values) =>
-  JSON.stringify(termsFrom(values, debt.today)) !== JSON.stringify(termsFrom(debtValues(debt), debt.today))
+function lateFrom ({ lateBy = 'unknown', lateFee, latePesos, latePct, lateOf = 'dues' }) {
+  if (lateBy === 'unknown') return undefined
+  return { fee: lateFee || undefined, amountADay: latePesos, ...(latePct && { [lateBy]: latePct, of: lateOf }) }
+}
 
-function factsFrom (values) {
-  const { lenderName, kind, interest, borrowedOn, firstDueOn, amountReceived } = values
+/** A debt with no due day of its own still needs a day of the month, for when its interest falls monthly. */
+function dueDayFrom ({ dueDay, every, dueOn, interestDay }, today) {
+  if (every === 'once') return dayOfMonth(dueOn)
+  return dueDay ?? interestDay ?? dayOfMonth(today)
+}
+
+/** The terms that the answers give, then any that replace them when a promotional rate ends. */
+function termsFrom (answers, today) {
+  const { ratePct = '0', interest, laterRateFrom, laterRatePct, statementDay } = answers
+  const terms = {
+    monthlyRatePct: monthlyRateOf(ratePct, interest),
+    minPayment: repeats(answers) ? monthlyEquivalent(answers.instalment ?? 0, answers.every) : 0,
+    dueDay: dueDayFrom(answers, today),
+    schedule: scheduleFrom(answers),
+    statementDay,
+    late: lateFrom(answers),
+    fromPay: answers.fromPay || undefined
+  }
+  if (!laterRateFrom) return [terms]
+  return [{ ...terms, replacedOn: laterRateFrom }, { ...terms, monthlyRatePct: monthlyRateOf(laterRatePct, interest) }]
+}
+
+/** A record keeps its last terms at the top, and those before them in a list. */
+const termFieldsOf = history => ({ ...history.at(-1), earlierTerms: history.length > 1 ? history.slice(0, -1) : undefined })
+
+/** A list holds the payments still to make, so one dated before the debt was added had been missed. */
+function behindSinceFrom (answers, today) {
+  if (!isDated(answers)) return answers.behindSince
+  const { dueOn, list } = scheduleFrom(answers)
+  const first = dueOn ?? list[0].day
+  return first < (answers.trackedSince ?? today) ? first : undefined
+}
+
+function factsFrom (answers, today) {
+  const { lenderName, kind, interest, borrowedOn, firstDueOn, amountReceived, trackedSince = today } = answers
   return {
     lenderName,
     kind,
     type: DEBT_KINDS[kind].type,
-    originalAmount: values.originalAmount ?? values.balance,
-    interestIncluded: interest === 'included' || undefined,
+    trackedSince,
+    interestIncluded: isCounted(answers) || interest === 'included' || undefined,
     rateUnknown: interest === 'unknown' || undefined,
-    reminderOn: values.reminderOn === true,
+    behindSince: behindSinceFrom(answers, today),
+    mustKeepUp: answers.mustKeepUp || undefined,
+    reminderOn: answers.reminderOn === true,
     borrowedOn,
     firstDueOn,
     amountReceived
   }
 }
 
-/** Either of the two amounts stands in for the other when it is left empty. */
-export const newDebtData = (values, today) =>
-  ({ ...factsFrom(values), ...termsFrom(values, today), openingBalance: values.balance ?? values.originalAmount, trackedSince: today })
-
-/** New terms start today, or tomorrow if today's interest has already fallen. */
-function earlierTermsAfterChange (debt) {
-  const interestFellToday = debt.entries.some(({ kind, day }) => kind === 'interest' && day === debt.today)
-  const replacedOn = interestFellToday ? addDays(debt.today, 1) : debt.today
-  const earlier = debt.earlierTerms ?? []
-  const currentSince = earlier.at(-1)?.replacedOn ?? debt.trackedSince
-  return currentSince >= debt.today ? debt.earlierTerms : [...earlier, { ...termsOf(debt), replacedOn }]
+/** The record of a new debt, from values that have no problems. */
+export function newDebtData (values, today) {
+  const answers = answersIn(values)
+  return { rules: CURRENT_RULES, ...factsFrom(answers, today), ...amountsOf(answers), ...termFieldsOf(termsFrom(answers, today)) }
 }
 
-/** `shownBalance` is what the form opened with: only a balance that the borrower changed becomes a statement. */
-export function debtEditChanges (debt, values, { shownBalance, statementId, now }) {
-  const data = factsFrom(values)
-  if (termsDiffer(debt, values)) {
-    Object.assign(data, termsFrom(values, debt.today), { earlierTerms: values.termsFrom === 'start' ? undefined : earlierTermsAfterChange(debt) })
-  }
-  const changes = [{ collection: 'debts', id: debt.id, data }]
-  if (values.balance === undefined || values.balance === shownBalance) return changes
-  return [...changes, entryChange(debt, 'statements', { id: statementId, balance: values.balance, day: debt.today }, now)]
+function interestChoiceOf ({ interestIncluded, rateUnknown }) {
+  if (interestIncluded) return 'included'
+  return rateUnknown ? 'unknown' : 'month'
 }
 
-/** What the schema cannot see: values that disagree with each other or with today. */
-export function findDebtProblems (values, today) {
-  const { type, originalAmount, minPayment } = newDebtData(values, today)
-  const { borrowedOn, dueOn, firstDueOn, amountReceived } = values
-  const refuseDue = day => (day < borrowedOn ? 'This is before the date borrowed.' : refuseTooFar(day, today))
+function lateValues (late) {
+  if (!late) return { lateBy: 'unknown', lateOf: 'dues' }
+  const { fee, amountADay, percentADay, percentAMonth, of = 'dues' } = late
+  const ways = { pesosADay: amountADay, percentADay, percentAMonth, fee }
+  const lateBy = Object.keys(ways).find(way => ways[way]) ?? 'none'
+  return { lateBy, lateFee: fee, latePesos: amountADay, latePct: percentADay ?? percentAMonth, lateOf: of }
+}
+
+function scheduleValues (terms, debt) {
+  const { amount = terms.minPayment, percent, list, weekday = weekdayOf(debt.today), ...rest } = terms.schedule ?? {}
+  const hasNoDate = !terms.schedule && amount === 0 && kindOf(debt) !== 'payLater'
+  const instalment = rest.inFull || isDated(rest) ? undefined : amount
+  return { ...rest, every: hasNoDate ? 'none' : frequencyOf(terms), instalment, minimumPct: percent, dues: list, weekday }
+}
+
+/** The values with which the form opens to edit a debt. */
+export function debtValues (debt) {
+  const { record, today, balance } = debt
+  const { lenderName, originalAmount, reminderOn, borrowedOn, firstDueOn, amountReceived, behindSince, trackedSince } = record
+  // A change made after today's due starts tomorrow, and is what the borrower expects to see.
+  const tomorrow = addDays(today, 1)
+  const terms = termsOn(record, tomorrow)
+  const later = termsHistory(record).find(({ since }) => since > tomorrow)
   return {
-    originalAmount: originalAmount === 0 && !isRevolving(type) && 'Enter the amount that you borrowed.',
-    instalment: minPayment > MAX_CENTAVOS && 'This adds up to more in a month than a debt can hold.',
-    secondDay: values.every === 'halfMonth' && values.secondDay === values.dueDay && 'Choose two different days.',
-    borrowedOn: refuseFuture(borrowedOn, today),
-    dueOn: refuseDue(dueOn),
-    firstDueOn: refuseDue(firstDueOn),
-    amountReceived: amountReceived > originalAmount && 'This is more than the original amount.'
+    ...{ lenderName, originalAmount, balance, reminderOn, borrowedOn, firstDueOn, amountReceived, behindSince, trackedSince },
+    ...scheduleValues(terms, debt),
+    ...lateValues(terms.late),
+    kind: kindOf(record),
+    addedOn: trackedSince,
+    interest: Number(terms.monthlyRatePct) > 0 ? 'month' : interestChoiceOf(record),
+    ratePct: terms.monthlyRatePct,
+    laterRateFrom: later?.since,
+    laterRatePct: later?.monthlyRatePct,
+    dueDay: terms.dueDay,
+    interestDay: terms.dueDay,
+    statementDay: terms.statementDay,
+    fromPay: terms.fromPay,
+    behind: behindSince !== undefined,
+    mustKeepUp: record.mustKeepUp,
+    termsFrom: 'today'
   }
+}
+
+/** A renewal starts from the old loan's lender and schedule, on today's date. */
+export function renewalValues (debt) {
+  const { kind, lenderName, every, instalment, dueDay, secondDay, weekday, skipSundays, reminderOn } = debtValues(debt)
+  const firstDueOn = every === 'day' ? addDays(debt.today, 1) : undefined
+  const same = { kind, lenderName, every, instalment, dueDay, secondDay, weekday, skipSundays, reminderOn }
+  return { ...newDebtValues(debt.today), ...same, knows: 'payments', interest: 'included', borrowedOn: debt.today, firstDueOn }
+}
+
+const TERM_QUESTIONS = [
+  'every', 'ratePct', 'laterRateFrom', 'laterRatePct', 'instalment', 'minimumPct', 'inFull', 'dueDay', 'secondDay', 'weekday',
+  'skipSundays', 'dueOn', 'dues', 'statementDay', 'lateBy', 'lateFee', 'latePesos', 'latePct', 'lateOf', 'fromPay'
+]
+
+/** Whether the terms were changed since the form `opened`. The values may still be unfinished. */
+export function termsDiffer (opened, values) {
+  const [before, after] = [opened, values].map(answersIn)
+  const isYearly = after.interest === 'year'
+  return isYearly || TERM_QUESTIONS.some(name => !isSame(before[name] || undefined, after[name] || undefined))
+}
+
+/** The terms that stay as they were. New ones start today, or tomorrow if today's interest or due has fallen. */
+function pastTermsOf (debt) {
+  const { record, today } = debt
+  if (record.trackedSince >= today) return []
+  const hasDayRun = debt.pastDues.at(-1)?.day === today || debt.entries.some(({ kind, day }) => kind === 'interest' && day === today)
+  const startsOn = hasDayRun ? addDays(today, 1) : today
+  const past = termsHistory(record).filter(({ since }) => !since || since < startsOn)
+  return past.map((terms, index) => ({ ...termsOf(terms), replacedOn: index < past.length - 1 ? terms.replacedOn : startsOn }))
+}
+
+/** With no balance typed, a debt opens on its original amount, so a mistake in one may be a mistake in both. */
+export const mayMendOpening = ({ record }, { originalAmount }) =>
+  record.openingBalance === record.originalAmount && originalAmount !== undefined && originalAmount !== record.originalAmount
+
+/** Nothing has happened on the debt yet, so a new balance mends a slip and is no statement. */
+export const isJustAdded = debt => debt.trackedSince === debt.today && debt.entries.length === 1
+
+function changedFacts (before, after, today) {
+  const was = factsFrom(before, today)
+  return Object.fromEntries(Object.entries(factsFrom(after, today)).filter(([name, value]) => value !== was[name]))
+}
+
+/** The changes that an edit makes: only what differs from the values with which the form `opened`. */
+export function debtEditChanges (debt, values, { opened, statementId, now }) {
+  const answers = answersIn(values)
+  const data = changedFacts(answersIn(opened), answers, debt.today)
+  if (data.kind) data.type = DEBT_KINDS[data.kind].type
+
+  if (termsDiffer(opened, values)) {
+    const past = values.termsFrom === 'start' ? [] : pastTermsOf(debt)
+    Object.assign(data, termFieldsOf([...past, ...termsFrom(answers, debt.today)]))
+    // A new date agreed today does not undo having been behind.
+    if (past.length > 0 && isDated(answers)) delete data.behindSince
+  }
+
+  const { balance = opened.balance, originalAmount = opened.originalAmount } = answers
+  if (originalAmount !== opened.originalAmount) data.originalAmount = originalAmount
+  if (mayMendOpening(debt, answers) && (answers.mendsOpening ?? originalAmount < opened.originalAmount)) {
+    data.openingBalance = originalAmount
+  }
+  const isNewBalance = balance !== opened.balance
+  if (isNewBalance && isJustAdded(debt)) data.openingBalance = balance
+
+  const changes = Object.keys(data).length > 0 ? [{ collection: 'debts', id: debt.id, data }] : []
+  if (!isNewBalance || isJustAdded(debt)) return changes
+  return [...changes, statementChange(debt, { id: statementId, balance, day: debt.today }, now)]
 }

@@ -1,15 +1,43 @@
-export const PAYDAYS = { dueDay: 15, secondDay: 30 }
-const MONTHLY = { every: 'month', inFull: false }
+const NO_INTEREST = { interest: 'month', ratePct: '0' }
+const BY_PAYMENTS = { knows: 'payments', interest: 'included' }
 
-/** The familiar kinds of debt. `interest` is 'rate', 'included' or 'unknown'. */
+/**
+ * The familiar kinds of debt. `type` is the coarser one that is stored beside the kind, and `usual` are the values
+ * that the debt form starts from. `takes` lists the entries that a debt's page offers besides a payment.
+ */
 export const DEBT_KINDS = {
-  app: { type: 'online_app', schedule: MONTHLY, charges: { interest: 'included', monthlyRatePct: '0' } },
-  card: { type: 'bank_card', schedule: MONTHLY, charges: { interest: 'rate', monthlyRatePct: '3' } },
-  loan: { type: 'bank_loan', schedule: MONTHLY, charges: { interest: 'rate', monthlyRatePct: undefined } },
-  fiveSix: { type: 'informal', schedule: { every: 'day', inFull: false }, charges: { interest: 'included', monthlyRatePct: '0' } },
-  tab: { type: 'store_credit', schedule: { every: 'halfMonth', inFull: true, ...PAYDAYS }, charges: { interest: 'rate', monthlyRatePct: '0' } },
-  family: { type: 'informal', schedule: MONTHLY, charges: { interest: 'rate', monthlyRatePct: '0' } },
-  other: { type: 'other', schedule: MONTHLY, charges: { interest: 'rate', monthlyRatePct: undefined } }
+  app: {
+    type: 'online_app',
+    usual: { ...BY_PAYMENTS, every: 'once' },
+    takes: ['penalty', 'statement', 'extension', 'fee', 'discount']
+  },
+  card: {
+    type: 'bank_card',
+    usual: { interest: 'month', ratePct: '3' },
+    takes: ['purchase', 'statement', 'penalty', 'fee', 'discount']
+  },
+  payLater: {
+    type: 'online_app',
+    usual: { interest: 'included' },
+    takes: ['purchase', 'statement', 'penalty', 'fee', 'discount']
+  },
+  loan: { type: 'bank_loan', usual: BY_PAYMENTS, takes: ['statement', 'penalty', 'extension', 'fee', 'discount'] },
+  fiveSix: {
+    type: 'informal',
+    usual: { ...BY_PAYMENTS, every: 'day' },
+    takes: ['renewal', 'statement', 'penalty', 'discount']
+  },
+  tab: {
+    type: 'store_credit',
+    usual: { ...NO_INTEREST, every: 'halfMonth', inFull: true },
+    takes: ['purchase', 'statement', 'discount']
+  },
+  family: { type: 'informal', usual: { ...NO_INTEREST, every: 'none' }, takes: ['purchase', 'statement', 'extension', 'discount'] },
+  other: {
+    type: 'other',
+    usual: { interest: 'month' },
+    takes: ['purchase', 'penalty', 'statement', 'extension', 'fee', 'discount']
+  }
 }
 
 const KIND_BY_TYPE = { online_app: 'app', bank_card: 'card', bank_loan: 'loan', informal: 'family', store_credit: 'tab', other: 'other' }
@@ -20,5 +48,8 @@ export function kindOf (debt) {
   return debt.type === 'informal' && debt.interestIncluded ? 'fiveSix' : KIND_BY_TYPE[debt.type]
 }
 
-/** Cards and tabs grow with purchases, and may start from nothing. */
-export const isRevolving = type => type === 'bank_card' || type === 'store_credit'
+/** These grow with purchases, and may start from nothing. */
+export const isRevolvingKind = kind => kind === 'card' || kind === 'payLater' || kind === 'tab'
+export const isRevolving = debt => isRevolvingKind(kindOf(debt))
+
+export const hasStatements = kind => kind === 'card' || kind === 'payLater'

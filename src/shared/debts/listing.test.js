@@ -12,7 +12,7 @@ const debts = [
   openDebt({ lenderName: 'Old', dueDay: 8, archivedOn: '2027-01-09' })
 ].map(book => book.on('2027-01-15').debt)
 
-const names = view => listDebts(debts, { search: '', show: 'current', type: 'any', order: 'due', ...view }).map(debt => debt.lenderName)
+const names = view => listDebts(debts, { search: '', show: 'current', kind: 'any', order: 'due', ...view }).map(debt => debt.lenderName)
 
 test('paid debts come last in every order', () => {
   assert.deepEqual(names(), ['Cash App', 'Aling Niña', 'Cleared'])
@@ -21,7 +21,7 @@ test('paid debts come last in every order', () => {
 
 test('search ignores case, accents and spaces, and filters narrow the list', () => {
   assert.deepEqual([names({ search: ' NINA' }), names({ search: 'cashapp' })], [['Aling Niña'], ['Cash App']])
-  assert.deepEqual([names({ show: 'overdue' }), names({ show: 'archived' }), names({ type: 'store_credit' })], [['Cash App'], ['Old'], ['Aling Niña']])
+  assert.deepEqual([names({ show: 'overdue' }), names({ show: 'archived' }), names({ kind: 'tab' })], [['Cash App'], ['Old'], ['Aling Niña']])
 })
 
 test('an archived debt leaves the total and the dues to come, and keeps its past dues', () => {

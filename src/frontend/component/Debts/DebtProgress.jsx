@@ -1,16 +1,21 @@
+import { t } from '@lingui/core/macro'
 import { instalmentCount } from '../../../shared/debts/instalments.js'
 import { Column, ProgressBar, Row, Txt } from '../Common/index.js'
 
-export function DebtProgress ({ debt, aside }) {
-  const instalments = instalmentCount(debt)
-  const words = instalments ? `${debt.progress}% · ${instalments.paid} of ${instalments.total} paid` : `${debt.progress}% paid off`
+function describeProgress (debt) {
+  const { progress } = debt
+  const { paid, total } = instalmentCount(debt) ?? {}
+  return total && !debt.wasMoved ? t`${progress}% · ${paid} of ${total} paid` : t`${progress}% paid off`
+}
+
+export function DebtProgress ({ debt }) {
+  const lender = debt.lenderName
   return (
-    <Column gap='xs'>
-      <ProgressBar percent={debt.progress} label={`${debt.lenderName} paid off`} tone={debt.balance === 0 ? 'good' : 'inFill'} />
-      <Row spread wrap style={{ rowGap: 0 }}>
-        <Txt variant='caption' tone='muted'>{words}</Txt>
-        {aside ? <Txt variant='caption' tone='muted'>{aside}</Txt> : null}
-      </Row>
-    </Column>
+    <Row>
+      <Column grow>
+        <ProgressBar percent={debt.progress} label={t`${lender} paid off`} tone={debt.progress === 100 ? 'good' : 'inFill'} />
+      </Column>
+      <Txt variant='caption' tone='muted'>{describeProgress(debt)}</Txt>
+    </Row>
   )
 }

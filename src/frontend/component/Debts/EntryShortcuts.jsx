@@ -1,23 +1,33 @@
-import { mdiAlertOctagonOutline, mdiCalendarArrowRight, mdiCartPlus, mdiFileCheckOutline, mdiReceiptTextOutline, mdiTagOutline } from '@mdi/js'
+import { msg } from '@lingui/core/macro'
+import {
+  mdiAlertOctagonOutline, mdiAutorenew, mdiCalendarArrowRight, mdiCartPlus, mdiCashPlus, mdiFileCheckOutline, mdiReceiptTextOutline,
+  mdiTagOutline
+} from '@mdi/js'
+import { DEBT_KINDS, hasStatements, isRevolving, kindOf } from '../../../shared/debts/kinds.js'
+import { ENTRY_LABELS } from '../../../shared/debts/labels.js'
 import { Chip, Row, goTo } from '../Common/index.js'
 
-const SHORTCUTS = [
-  { kind: 'purchase', label: 'Purchase', icon: mdiCartPlus },
-  { kind: 'penalty', label: 'Penalty', icon: mdiAlertOctagonOutline },
-  { kind: 'fee', label: 'Fee', icon: mdiReceiptTextOutline },
-  { kind: 'discount', label: 'Discount', icon: mdiTagOutline },
-  { kind: 'extension', label: 'Extension', icon: mdiCalendarArrowRight },
-  { kind: 'statement', label: 'Match my statement', icon: mdiFileCheckOutline }
-]
+const SHORTCUTS = {
+  purchase: debt => (isRevolving(debt) ? { label: ENTRY_LABELS.purchase, icon: mdiCartPlus } : { label: msg`Borrowed more`, icon: mdiCashPlus }),
+  penalty: () => ({ label: ENTRY_LABELS.penalty, icon: mdiAlertOctagonOutline }),
+  fee: () => ({ label: ENTRY_LABELS.fee, icon: mdiReceiptTextOutline }),
+  discount: debt => debt.balance > 0 && { label: ENTRY_LABELS.discount, icon: mdiTagOutline },
+  extension: debt => debt.nextDue && { label: ENTRY_LABELS.extension, icon: mdiCalendarArrowRight },
+  renewal: debt => debt.balance > 0 && { label: msg`Renew`, icon: mdiAutorenew },
+  statement: debt => ({ label: hasStatements(kindOf(debt)) ? msg`Match my statement` : msg`Match their balance`, icon: mdiFileCheckOutline })
+}
 
-/** One tap to the form for each thing, other than a payment, that moves a balance. */
-export function EntryShortcuts ({ debt, only }) {
-  const offered = SHORTCUTS.filter(({ kind }) => (!only || only.includes(kind)) && (kind !== 'extension' || debt.nextDue))
+function open (debt, kind) {
+  if (kind === 'renewal') goTo('DebtForm', { renews: debt.id })
+  else goTo('EntryForm', { debtId: debt.id, kind })
+}
+
+/** One tap to the form for each thing, other than a payment, that this kind of debt has. `most` keeps the commonest. */
+export function EntryShortcuts ({ debt, most }) {
+  const offered = DEBT_KINDS[kindOf(debt)].takes.map(kind => ({ kind, ...SHORTCUTS[kind](debt) })).filter(({ label }) => label)
   return (
     <Row wrap style={{ rowGap: 0 }}>
-      {offered.map(({ kind, label, icon }) => (
-        <Chip key={kind} icon={icon} onPress={() => goTo('EntryForm', { debtId: debt.id, kind })}>{label}</Chip>
-      ))}
+      {offered.slice(0, most).map(({ kind, label, icon }) => <Chip key={kind} icon={icon} onPress={() => open(debt, kind)}>{label}</Chip>)}
     </Row>
   )
 }

@@ -1,13 +1,14 @@
+import { t } from '@lingui/core/macro'
 import { useDebt } from '../../hooks/useDebts.js'
 import { DeadEnd, goTo } from '../Common/index.js'
 
-export function Missing ({ what }) {
+export function Missing ({ title }) {
   return (
     <DeadEnd
-      screenTitle='Debts'
-      title={`This ${what} is not here.`}
-      message='It may have been deleted, or has not reached this phone yet.'
-      leaveLabel='See my debts'
+      screenTitle={t`Debts`}
+      title={title}
+      message={t`It may have been deleted, or has not reached this phone yet.`}
+      leaveLabel={t`See my debts`}
       onLeave={() => goTo('Debts')}
     />
   )
@@ -17,6 +18,6 @@ export function Missing ({ what }) {
 export function withDebt (Page) {
   return function DebtScreen ({ route: { params } }) {
     const debt = useDebt(params.debtId)
-    return debt ? <Page key={debt.id} {...params} debt={debt} /> : <Missing what='debt' />
+    return debt ? <Page key={debt.id} {...params} debt={debt} /> : <Missing title={t`This debt is not here.`} />
   }
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { mdiPartyPopper, mdiStarFourPoints } from '@mdi/js'
 import { useEffect, useState } from 'react'
 import { AccessibilityInfo, Animated, Easing, Platform } from 'react-native'
@@ -34,6 +35,7 @@ export function Celebration ({ debt }) {
   const styles = useStyles()
   const { series } = useTheme().colors
   const burst = useBurst()
+  const date = formatDay(debt.paidOffOn)
   const flyTo = distance => Animated.multiply(burst, distance)
   return (
     <Card style={styles.card}>
@@ -45,8 +47,8 @@ export function Celebration ({ debt }) {
         ))}
         <Icon icon={mdiPartyPopper} size={52} tone='good' />
       </View>
-      <Txt variant='title' tone='good' role='heading' aria-level={2} centered>Bayad na!</Txt>
-      <Txt centered>{`You cleared this debt on ${formatDay(debt.paidOffOn)}. Its history stays here as your record.`}</Txt>
+      <Txt variant='title' tone='good' role='heading' aria-level={2} centered>{t`Bayad na!`}</Txt>
+      <Txt centered>{t`You cleared this debt on ${date}. Its history stays here as your record.`}</Txt>
     </Card>
   )
 }

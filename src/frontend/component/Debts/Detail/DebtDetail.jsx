@@ -1,24 +1,28 @@
+import { t } from '@lingui/core/macro'
 import { useEffect, useRef } from 'react'
-import { nextDueRow } from '../../../../shared/debts/dueRows.js'
+import { historyOf } from '../../../../shared/debts/history.js'
 import { icons } from '../../../theme/icons.js'
 import { AfterPaint, Button, Card, IconButton, Screen, Section, goTo } from '../../Common/index.js'
 import { DebtPayoff } from '../../Payoff/DebtPayoff.jsx'
-import { openPayment } from '../Dues/DueRow.jsx'
+import { CapsNotice } from '../CapsNotice.jsx'
 import { EntryShortcuts } from '../EntryShortcuts.jsx'
 import { withDebt } from '../withDebt.jsx'
+import { NextDues } from './DebtDues.jsx'
 import { DebtHousekeeping, DeleteDebtButton, LenderContact } from './DebtHousekeeping.jsx'
-import { DebtStanding } from './DebtStanding.jsx'
+import { DebtStanding, DebtSums } from './DebtStanding.jsx'
 import { DebtTerms } from './DebtTerms.jsx'
 import { EntryRow } from './EntryRow.jsx'
 
 const ENTRIES_SHOWN = 5
 
-function RecentHistory ({ debt: { id, entries, today } }) {
+function RecentHistory ({ debt }) {
+  const { id, today } = debt
+  const entries = historyOf(debt)
   const showAll = entries.length > ENTRIES_SHOWN && (
-    <Button kind='quiet' onPress={() => goTo('DebtHistory', { debtId: id })}>{`All ${entries.length} entries`}</Button>
+    <Button kind='quiet' onPress={() => goTo('DebtHistory', { debtId: id })}>{t`All entries`}</Button>
   )
   return (
-    <Section title='History' action={showAll}>
+    <Section title={t`History`} action={showAll}>
       <Card flush>
         {entries.slice(-ENTRIES_SHOWN).reverse().map((entry, index) => (
           <EntryRow key={entry.key} entry={entry} debtId={id} today={today} divided={index > 0} />
@@ -38,19 +42,22 @@ function DebtDetail ({ debt }) {
 
   const actions = (
     <>
-      <IconButton icon={icons.edit} label='Edit debt' onPress={() => goTo('DebtForm', { debtId: debt.id })} />
+      <IconButton icon={icons.edit} label={t`Edit debt`} onPress={() => goTo('DebtForm', { debtId: debt.id })} />
       <DeleteDebtButton debt={debt} />
     </>
   )
-  const footer = !isCleared && <Button onPress={() => openPayment(debt, nextDueRow(debt))}>Record payment</Button>
+  const footer = !isCleared && <Button onPress={() => goTo('PaymentForm', { debtId: debt.id })}>{t`Record payment`}</Button>
   return (
     <Screen title={debt.lenderName} actions={actions} footer={footer} scrollRef={scrollRef}>
       <DebtStanding debt={debt} />
       <EntryShortcuts debt={debt} />
       <AfterPaint>
+        <NextDues debt={debt} />
         <RecentHistory debt={debt} />
+        <CapsNotice debt={debt} />
         <DebtPayoff debt={debt} />
         <LenderContact debt={debt} />
+        <DebtSums debt={debt} />
         <DebtTerms debt={debt} />
         <DebtHousekeeping debt={debt} />
       </AfterPaint>

@@ -1,7 +1,9 @@
+import { t } from '@lingui/core/macro'
 import { mdiTrayArrowDown } from '@mdi/js'
 import { useMemo } from 'react'
-import { formatMoney } from '../../../../shared/money.js'
-import { Card, Hero, IconButton, List, Screen } from '../../Common/index.js'
+import { historyOf } from '../../../../shared/debts/history.js'
+import { Card, Column, IconButton, List, Screen, Txt } from '../../Common/index.js'
+import { OwedBand } from '../Forms/OwedBand.jsx'
 import { useExport } from '../useExport.js'
 import { withDebt } from '../withDebt.jsx'
 import { EntryRow } from './EntryRow.jsx'
@@ -10,13 +12,15 @@ const keyOf = entry => entry.key
 
 function DebtHistory ({ debt }) {
   const exportHistory = useExport()
-  const newestFirst = useMemo(() => [...debt.entries].reverse(), [debt])
+  const newestFirst = useMemo(() => [...historyOf(debt)].reverse(), [debt])
+  const exportButton = <IconButton icon={mdiTrayArrowDown} label={t`Export as CSV`} onPress={() => exportHistory([debt])} />
+  const header = <Column><OwedBand debt={debt} /><Txt variant='small' tone='muted'>{t`Tap an entry to change or delete it.`}</Txt></Column>
   return (
-    <Screen title='History' scroll={false} actions={<IconButton icon={mdiTrayArrowDown} label='Export as CSV' onPress={() => exportHistory([debt])} />}>
+    <Screen title={t`History`} scroll={false} actions={exportButton}>
       <List
         data={newestFirst}
         keyExtractor={keyOf}
-        ListHeaderComponent={<Hero label={debt.lenderName} figure={formatMoney(debt.balance)} caption='Tap an entry to change or delete it.' />}
+        ListHeaderComponent={header}
         renderItem={({ item }) => <Card flush><EntryRow entry={item} debtId={debt.id} today={debt.today} /></Card>}
       />
     </Screen>

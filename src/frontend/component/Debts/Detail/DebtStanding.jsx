@@ -1,47 +1,55 @@
+import { t } from '@lingui/core/macro'
 import { formatMoney } from '../../../../shared/money.js'
-import { Column, Fact, Hero, Notice } from '../../Common/index.js'
+import { Badge, Card, Fact, Hero, Notice, Section } from '../../Common/index.js'
 import { DebtProgress } from '../DebtProgress.jsx'
-import { NextDue } from '../Dues/NextDue.jsx'
+import { describeStanding } from '../dueWords.js'
 import { Celebration } from './Celebration.jsx'
 import { describeChange } from './describeChange.js'
 
 /** The lines that add up, from the original amount, to what is left. */
-function Movements ({ totals: { beforeAdded, paid, charges, purchases, discounts, corrections } }) {
+export function DebtSums ({ debt: { originalAmount, balance, totals } }) {
   const lines = [
-    { label: 'Before you added it', change: beforeAdded },
-    { label: 'Payments recorded', change: -paid, always: true },
-    { label: 'Interest and fees', change: charges, always: true },
-    { label: 'Purchases', change: purchases },
-    { label: 'Discounts', change: -discounts },
-    { label: 'Statement corrections', change: corrections }
+    { label: t`Before you added it`, change: totals.beforeAdded },
+    { label: t`Payments recorded`, change: -totals.paid, always: true },
+    { label: t`Moved to another loan`, change: -totals.moved },
+    { label: t`Interest and fees`, change: totals.charges, always: true },
+    { label: t`Bought or borrowed since`, change: totals.purchases },
+    { label: t`Discounts`, change: -totals.discounts },
+    { label: t`Statement corrections`, change: totals.corrections }
   ]
   return (
-    <Column gap='xs'>
-      {lines.filter(({ change, always }) => always || change !== 0).map(({ label, change }) => {
-        const { words, tone } = describeChange(change)
-        return <Fact key={label} label={label} value={words} tone={tone} />
-      })}
-    </Column>
+    <Section title={t`How it adds up`}>
+      <Card>
+        <Fact label={t`Original amount`} value={formatMoney(originalAmount)} />
+        {lines.filter(({ change, always }) => always || change !== 0).map(({ label, change }) => {
+          const { words, tone } = describeChange(change)
+          return <Fact key={label} label={label} value={words} tone={tone} />
+        })}
+        <Fact strong label={t`Balance`} value={formatMoney(balance)} />
+      </Card>
+    </Section>
   )
 }
 
 /** The top of a debt's page: what is left, how far it has come, and anything that needs a look. */
 export function DebtStanding ({ debt }) {
+  const { words, tone } = describeStanding(debt)
+  const overpaid = formatMoney(debt.overpaid)
   return (
     <>
-      {debt.balance === 0 && debt.overpaid === 0 && debt.totals.paid > 0 && <Celebration debt={debt} />}
-      <Hero label='Left to pay' figure={formatMoney(debt.balance)} caption={`It started at ${formatMoney(debt.originalAmount)}.`}>
+      {debt.balance === 0 && debt.overpaid === 0 && debt.totals.paid > 0 && !debt.wasMoved && <Celebration debt={debt} />}
+      <Hero label={t`Left to pay`} figure={formatMoney(debt.balance)}>
         <DebtProgress debt={debt} />
-        <Movements totals={debt.totals} />
-        <NextDue debt={debt} />
+        <Badge tone={tone}>{words}</Badge>
+        {debt.overdueAmount > 0 && <Fact label={t`Overdue`} value={formatMoney(debt.overdueAmount)} tone='danger' />}
       </Hero>
       {debt.overpaid > 0 && (
-        <Notice tone='warning' title={`Overpaid by ${formatMoney(debt.overpaid)}`}>
-          The payments add up to more than was owed. If one was recorded twice, perhaps on two phones, delete it below. If a charge is missing, add it.
+        <Notice tone='warning' title={t`Overpaid by ${overpaid}`}>
+          {t`The payments add up to more than was owed. If one was recorded twice, perhaps on two phones, delete it below. If a charge is missing, add it.`}
         </Notice>
       )}
       {debt.rateUnknown && debt.status === 'active' && (
-        <Notice>No interest is added, as the rate is not known. Match your statement now and then to keep the balance true.</Notice>
+        <Notice>{t`No interest is added, as the rate is not known. Match the lender's balance now and then to keep it true.`}</Notice>
       )}
     </>
   )

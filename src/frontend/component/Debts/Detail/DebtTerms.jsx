@@ -1,28 +1,45 @@
-import { addDays, formatDay } from '../../../../shared/calendar.js'
-import { describeRate, describeTerms } from '../../../../shared/debts/terms.js'
-import { formatMoney } from '../../../../shared/money.js'
+import { msg, t } from '@lingui/core/macro'
+import { addDays, formatDay, formatOrdinal } from '../../../../shared/calendar.js'
+import { termsHistory } from '../../../../shared/debts/terms.js'
 import { Card, Fact, Section, Txt } from '../../Common/index.js'
 import { kindOptionOf } from '../kinds.js'
+import { describeLateCharges, describePayment, describeRate, describeSchedule, describeWhen } from '../termWords.js'
 import { TrueCost } from '../TrueCost.jsx'
 
-const STATUS_LABELS = { active: 'Active', paid: 'Paid off', archived: 'In the archive' }
+const STATUS_LABELS = { active: msg`Active`, paid: msg`Paid off`, archived: msg`In the archive` }
+
+/** Terms that have ended or are still to start, in words. */
+function otherTermsOf ({ record, today }) {
+  return termsHistory(record).flatMap(other => {
+    const terms = `${describeSchedule(other, today)} · ${describeRate(other)}`
+    if (other.since > today) {
+      const date = formatDay(other.since)
+      return t`From ${date}: ${terms}`
+    }
+    const date = other.replacedOn <= today && formatDay(addDays(other.replacedOn, -1))
+    return date ? t`Until ${date}: ${terms}` : []
+  })
+}
 
 export function DebtTerms ({ debt }) {
+  const facts = [
+    [t`Status`, debt.wasMoved ? t`Moved to another loan` : STATUS_LABELS[debt.status]],
+    [t`Type`, kindOptionOf(debt).label],
+    [t`Payment`, describePayment(debt)],
+    [t`When`, describeWhen(debt, debt.today)],
+    [t`Statement day`, debt.statementDay && formatOrdinal(debt.statementDay)],
+    [t`Interest`, describeRate(debt)],
+    [t`Late charges`, describeLateCharges(debt)],
+    [t`Borrowed`, debt.borrowedOn && formatDay(debt.borrowedOn)],
+    [t`Deducted from my pay`, debt.fromPay && t`Yes`],
+    [t`Must keep up`, debt.mustKeepUp && t`Yes`],
+    [t`Reminders`, debt.reminderOn && debt.hasPaymentSet && !debt.fromPay ? t`On` : t`Off`]
+  ]
   return (
-    <Section title='Terms'>
+    <Section title={t`Terms`}>
       <Card>
-        <Fact label='Status' value={STATUS_LABELS[debt.status]} />
-        <Fact label='Type' value={kindOptionOf(debt).label} />
-        <Fact label='Original amount' value={formatMoney(debt.originalAmount)} />
-        <Fact label='Payment' value={describeTerms(debt)} />
-        <Fact label='Interest' value={describeRate(debt)} />
-        {debt.borrowedOn && <Fact label='Borrowed' value={formatDay(debt.borrowedOn)} />}
-        <Fact label='Reminders' value={debt.reminderOn ? 'On' : 'Off'} />
-        {debt.earlierTerms?.map(terms => (
-          <Txt key={terms.replacedOn} variant='small' tone='muted'>
-            {`Until ${formatDay(addDays(terms.replacedOn, -1))}: ${describeTerms(terms)} · ${describeRate(terms)}`}
-          </Txt>
-        ))}
+        {facts.filter(([, value]) => value).map(([label, value]) => <Fact key={label} label={label} value={value} />)}
+        {otherTermsOf(debt).map(words => <Txt key={words} variant='small' tone='muted'>{words}</Txt>)}
       </Card>
       <TrueCost record={debt.record} />
     </Section>

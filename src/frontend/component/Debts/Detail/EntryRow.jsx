@@ -1,7 +1,10 @@
+import { t } from '@lingui/core/macro'
 import { memo } from 'react'
 import { formatNearDay } from '../../../../shared/calendar.js'
 import { METHOD_LABELS, datedAheadLabel, entryLabel, timingLabel } from '../../../../shared/debts/labels.js'
+import { FEE_MARK } from '../../../../shared/debts/posting.js'
 import { formatMoney } from '../../../../shared/money.js'
+import { say } from '../../../../shared/words.js'
 import { themedStyles } from '../../../styles/themedStyles.js'
 import { icons } from '../../../theme/icons.js'
 import { Badge, Row, Touch, Txt, goTo } from '../../Common/index.js'
@@ -19,27 +22,48 @@ function amountOf ({ kind, amount, change }) {
   return describeChange(kind === 'payment' ? -amount : change)
 }
 
+function describeCorrection (change) {
+  const amount = formatMoney(Math.abs(change))
+  return change > 0 ? t`${amount} more than recorded` : t`${amount} less than recorded`
+}
+
 function detailsOf (entry, today) {
-  const { kind, change, record = {} } = entry
+  const { kind, change, covers, record = {} } = entry
+  const { reference, months, method, note } = record
+  const [from, to] = record.movedTo ? [record.dueOn, record.movedTo].map(day => formatNearDay(day, today)) : []
+  const minimum = record.minimum !== undefined && formatMoney(record.minimum)
+  const charges = kind === 'payment' && covers?.lateCharges > 0 && formatMoney(covers.lateCharges)
   return [
     datedAheadLabel(entry),
-    METHOD_LABELS[record.method],
-    record.reference && `Ref ${record.reference}`,
-    record.alreadyCounted && 'Already in a later balance',
-    record.movedTo && `Due moved from ${formatNearDay(record.dueOn, today)} to ${formatNearDay(record.movedTo, today)}`,
-    kind === 'statement' && change !== 0 && `${formatMoney(Math.abs(change))} ${change > 0 ? 'more' : 'less'} than recorded`,
-    record.note
+    charges && t`${charges} went to late charges`,
+    say(METHOD_LABELS[method]),
+    reference && t`Ref ${reference}`,
+    months > 1 && t`Over ${months} months`,
+    record.alreadyCounted && t`Already in a later balance`,
+    to && t`Due moved from ${from} to ${to}`,
+    kind === 'statement' && change !== 0 && describeCorrection(change),
+    minimum && t`Minimum ${minimum}`,
+    note
   ].filter(Boolean).join(' · ')
 }
 
-function openEntry (debtId, { kind, key }) {
-  if (kind === 'payment') goTo('PaymentForm', { debtId, entryKey: key })
-  else goTo('EntryForm', { debtId, kind, entryKey: key })
+function openEntry (debtId, { kind, key, day, assumed }) {
+  const [extensionId, feeMark] = key.split(FEE_MARK)
+  if (assumed) goTo('DueForm', { debtId, dueOn: day })
+  else if (kind !== 'payment') goTo('EntryForm', { debtId, kind, entryKey: key })
+  // The payment of an extension's fee is changed and deleted with that extension.
+  else if (feeMark !== undefined) goTo('EntryForm', { debtId, kind: 'extension', entryKey: extensionId })
+  else goTo('PaymentForm', { debtId, entryKey: key })
 }
 
-function whenOf ({ day, dueOn }, today) {
+function whenOf ({ kind, day, from, dueOn }, today) {
   const date = formatNearDay(day, today)
-  return dueOn && dueOn !== day ? `${date}, for ${formatNearDay(dueOn, today)}` : date
+  if (from < day) {
+    const first = formatNearDay(from, today)
+    return t`${first} to ${date}`
+  }
+  const due = kind === 'payment' && dueOn && dueOn !== day && formatNearDay(dueOn, today)
+  return due ? t`${date}, for ${due}` : date
 }
 
 /** One line of a debt's history, with the balance after it. A tap edits it. */
@@ -48,6 +72,7 @@ export const EntryRow = memo(function EntryRow ({ entry, debtId, today, divided 
   const amount = amountOf(entry)
   const timing = timingLabel(entry)
   const details = detailsOf(entry, today)
+  const balance = entry.balance !== undefined && formatMoney(entry.balance)
   return (
     <Touch style={[styles.row, divided && styles.divided]} onPress={() => openEntry(debtId, entry)}>
       <Row wrap>
@@ -57,7 +82,7 @@ export const EntryRow = memo(function EntryRow ({ entry, debtId, today, divided 
       </Row>
       <Row wrap>
         <Txt variant='small' tone='muted'>{whenOf(entry, today)}</Txt>
-        {entry.balance !== undefined && <Txt variant='small' tone='muted' style={styles.figure}>{`Balance ${formatMoney(entry.balance)}`}</Txt>}
+        {balance && <Txt variant='small' tone='muted' style={styles.figure}>{t`Balance ${balance}`}</Txt>}
       </Row>
       {details ? <Txt variant='small' tone='muted'>{details}</Txt> : null}
     </Touch>

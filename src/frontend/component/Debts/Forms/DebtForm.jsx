@@ -1,47 +1,75 @@
+import { t } from '@lingui/core/macro'
 import { useState } from 'react'
-import { debtEditChanges, debtFormSchema, debtValues, findDebtProblems, newDebtData, newDebtValues } from '../../../../shared/debts/debtForm.js'
-import { findProblems } from '../../../../shared/records/fields.js'
+import {
+  debtEditChanges, debtValues, findDebtProblems, newDebtData, newDebtValues, renewalValues
+} from '../../../../shared/debts/debtForm.js'
+import { paymentChanges } from '../../../../shared/debts/paying.js'
+import { formatMoney } from '../../../../shared/money.js'
+import { cycleOn, periodOf } from '../../../../shared/periods.js'
+import { useAfterPaint } from '../../../hooks/useAfterPaint.js'
 import { useDebtActions } from '../../../hooks/useDebtActions.js'
 import { useProfile } from '../../../hooks/useProfile.js'
 import { useToday } from '../../../hooks/useToday.js'
 import { newId } from '../../../platform/ids'
-import { RecordForm, goBackSaying, useForm } from '../../Common/index.js'
-import { TrueCost } from '../TrueCost.jsx'
+import { Notice, RecordForm, goBackSaying, goTo, showUndoBar, useForm } from '../../Common/index.js'
 import { withDebt } from '../withDebt.jsx'
 import { debtFields } from './debtFields.js'
+import { DebtPreview } from './DebtPreview.jsx'
 
-function CostPreview ({ values, today }) {
-  const isWhole = values.amountReceived > 0 && !findProblems(debtFormSchema, { ...values, lenderName: 'Any' })
-  return isWhole && <TrueCost record={newDebtData(values, today)} />
+function RenewalNotice ({ debt }) {
+  const balance = formatMoney(debt.balance)
+  return <Notice>{t`Enter the new loan. The ${balance} left on the old one moves into it, so count it in the amount received.`}</Notice>
 }
 
-function DebtEditor ({ debt }) {
+/** `renewed` is the debt that the new one pays off, if any. */
+function NewDebt ({ debt: renewed }) {
   const today = useToday()
-  const { periodKind } = useProfile()
+  const { payCycles } = useProfile()
   const { save, now } = useDebtActions()
   const [{ id, fields, initial }] = useState(() => ({
     id: newId(),
-    fields: debtFields(debt),
-    initial: debt ? debtValues(debt) : newDebtValues(today, periodKind)
+    fields: debtFields({ today, payCycle: cycleOn(payCycles, today) }),
+    initial: renewed ? renewalValues(renewed) : newDebtValues(today, periodOf(payCycles, today).end)
   }))
 
   function onSave (values) {
-    const changes = debt
-      ? debtEditChanges(debt, values, { shownBalance: initial.balance, statementId: id, now: now() })
-      : [{ collection: 'debts', id, data: newDebtData(values, today) }]
-    goBackSaying(debt ? 'Changes saved.' : 'Debt added.', save(changes))
+    const added = { collection: 'debts', id, data: newDebtData(values, today) }
+    if (!renewed?.balance) return goBackSaying(t`Debt added.`, save([added]))
+    const move = { id: newId(), amount: renewed.balance, paidOn: today, paidBy: id }
+    showUndoBar(t`Loan renewed.`, save([added, ...paymentChanges(renewed, move, now())]))
+    goTo('Debts')
   }
 
-  const form = useForm({ fields, initial, schema: debtFormSchema, check: values => findDebtProblems(values, today), onSave })
+  const form = useForm({ fields, initial, check: values => findDebtProblems(values, today), onSave })
+  const previewed = useAfterPaint(form.values, initial)
   return (
-    <RecordForm title={debt ? 'Edit debt' : 'Add a debt'} form={form}>
-      <CostPreview values={form.values} today={today} />
+    <RecordForm title={renewed ? t`Renew this loan` : t`Add a debt`} form={form} intro={renewed && <RenewalNotice debt={renewed} />}>
+      <DebtPreview values={previewed} today={today} />
     </RecordForm>
   )
 }
 
+function DebtEditor ({ debt }) {
+  const { save, now } = useDebtActions()
+  const { today } = debt
+  const [{ opened, fields }] = useState(() => {
+    const opened = debtValues(debt)
+    return { opened, fields: debtFields({ today, debt, opened }) }
+  })
+  const form = useForm({
+    fields,
+    initial: opened,
+    check: values => findDebtProblems(values, today),
+    onSave: values => goBackSaying(t`Changes saved.`, save(debtEditChanges(debt, values, { opened, statementId: newId(), now: now() })))
+  })
+  return <RecordForm title={t`Edit debt`} form={form} />
+}
+
 const EditDebt = withDebt(DebtEditor)
+const RenewDebt = withDebt(NewDebt)
 
 export default function DebtForm ({ route }) {
-  return route.params?.debtId ? <EditDebt route={route} /> : <DebtEditor />
+  const { debtId, renews } = route.params ?? {}
+  if (debtId) return <EditDebt route={route} />
+  return renews ? <RenewDebt route={{ params: { debtId: renews } }} /> : <NewDebt />
 }

@@ -1,13 +1,14 @@
-import { ENTRY_LABELS } from '../../../../shared/debts/labels.js'
+import { msg, t } from '@lingui/core/macro'
+import { DEBT_KINDS, kindOf } from '../../../../shared/debts/kinds.js'
 import { formatMoney } from '../../../../shared/money.js'
 import { Button, Notice } from '../../Common/index.js'
 
-const KINDS = ['penalty', 'fee', 'purchase']
+const BUTTONS = { penalty: msg`Add penalty`, fee: msg`Add fee`, purchase: msg`Add purchase` }
 
 /** Offered when a payment is more than the balance, which usually means that a charge was never recorded. */
-export function MissingCharge ({ excess, onAdd }) {
-  const actions = KINDS.map(kind => (
-    <Button key={kind} kind='secondary' label={`Add ${kind}`} onPress={() => onAdd(kind)}>{ENTRY_LABELS[kind]}</Button>
-  ))
-  return <Notice title='Is a charge missing?' actions={actions}>{`If the lender added ${formatMoney(excess)}, record that first. What was it?`}</Notice>
+export function MissingCharge ({ debt, excess, onAdd }) {
+  const amount = formatMoney(excess)
+  const kinds = Object.keys(BUTTONS).filter(kind => kind === 'fee' || DEBT_KINDS[kindOf(debt)].takes.includes(kind))
+  const actions = kinds.map(kind => <Button key={kind} kind='secondary' onPress={() => onAdd(kind)}>{BUTTONS[kind]}</Button>)
+  return <Notice title={t`Is a charge missing?`} actions={actions}>{t`If the lender added ${amount}, record that first. What was it?`}</Notice>
 }

@@ -1,90 +1,122 @@
+import { t } from '@lingui/core/macro'
 import { StackActions, useNavigation } from '@react-navigation/native'
 import { useMemo, useState } from 'react'
+import { cached } from '../../../../shared/cached.js'
+import { formatNearDay } from '../../../../shared/calendar.js'
 import { entryChange } from '../../../../shared/debts/changes.js'
-import { debtAfter } from '../../../../shared/debts/debt.js'
-import { ENTRY_LABELS } from '../../../../shared/debts/labels.js'
-import { describeExcess, duesFrom, offeredAmount } from '../../../../shared/debts/paying.js'
+import { refuseFuture } from '../../../../shared/debts/dateChecks.js'
+import { previewPayment } from '../../../../shared/debts/paying.js'
+import { offerOfLink } from '../../../../shared/debts/paymentOffer.js'
 import { paymentSchema } from '../../../../shared/debts/records.js'
 import { formatMoney } from '../../../../shared/money.js'
+import { findProblems } from '../../../../shared/records/fields.js'
+import { useAfterPaint } from '../../../hooks/useAfterPaint.js'
 import { useDebtActions } from '../../../hooks/useDebtActions.js'
+import { useDebts } from '../../../hooks/useDebts.js'
 import { useFound } from '../../../hooks/useFound.js'
 import { newId } from '../../../platform/ids'
-import { Chip, RecordForm, Row, goBack, showUndoBar, useForm } from '../../Common/index.js'
+import { changedFields } from '../../Common/Form/changedFields.js'
+import { Notice, RecordForm, goBack, showUndoBar, useForm } from '../../Common/index.js'
 import { Missing, withDebt } from '../withDebt.jsx'
 import { DeleteEntryButton } from './DeleteEntryButton.jsx'
 import { MissingCharge } from './MissingCharge.jsx'
+import { OwedBand, describeExcess } from './OwedBand.jsx'
+import { PaymentQuestions, QuickAmounts } from './PaymentChoices.jsx'
+import { PaymentCover } from './PaymentCover.jsx'
 import { paymentFields } from './paymentFields.js'
-import { PaymentHero } from './PaymentHero.jsx'
-import { paymentRules } from './paymentRules.js'
 
-const MOST_DUES_AHEAD = 31
+const paymentIn = ({ amount, paidOn, dueOn, extra, alreadyCounted, eachOnItsDay, paidBy, method, reference, note }) =>
+  ({ amount, paidOn, dueOn, extra, alreadyCounted, eachOnItsDay, paidBy, method, reference, note })
 
-/** A link may name a due that has since been covered or moved. The form then starts at the next one. */
 function newPaymentValues (debt, link) {
-  const [linked] = duesFrom(debt, link.dueOn)
-  const dueOn = linked?.left > 0 ? linked.day : debt.nextDue?.day
-  const dues = duesFrom(debt, dueOn, Math.max(1, Math.min(Number(link.count) || 1, debt.unpaidDues.length + MOST_DUES_AHEAD)))
-  const method = debt.payments.at(-1)?.record.method
-  const amount = Number.isInteger(link.amount) ? Math.min(link.amount, debt.balance) : offeredAmount(debt, dues)
-  return { amount, paidOn: debt.today, dueOn, count: Math.max(1, dues.length), alreadyCounted: false, method }
+  const method = debt.payments.findLast(({ record }) => record)?.record.method
+  return { ...offerOfLink(debt, link), isOffer: link.amount === undefined, paidOn: debt.today, method }
 }
 
-function savedPaymentValues ({ record, dueOn }) {
-  const { amount, paidOn, alreadyCounted = false, method, reference, note } = record
-  return { amount, amountTyped: true, paidOn, dueOn: dueOn ?? record.dueOn, alreadyCounted, method, reference, note }
+/** `preview(values)` is falsy while the values cannot be saved. The form shows it, so a save finds it worked out. */
+function paymentRules ({ debt, id, initial, isNew, now }) {
+  const toData = values => ({ ...paymentIn(values), debtId: debt.id })
+  const dateProblem = ({ paidOn }) => paidOn !== initial.paidOn && refuseFuture(paidOn, debt.today)
+  const preview = cached(values => {
+    if (findProblems(paymentSchema, toData(values)) || dateProblem(values)) return false
+    const typed = isNew ? paymentIn(values) : changedFields(paymentIn(initial), paymentIn(values))
+    return previewPayment(debt, { ...typed, id }, now())
+  })
+  return { toData, dateProblem, preview }
 }
 
-function PaymentEditor ({ debt, entry, link }) {
+function CoveredNotice ({ day, today }) {
+  const date = formatNearDay(day, today)
+  return <Notice tone='good' title={t`The due of ${date} is already covered.`}>{t`You do not need to pay it again.`}</Notice>
+}
+
+function PaymentEditor ({ debt, record, link }) {
   const navigation = useNavigation()
   const { save, now } = useDebtActions()
-  const [{ id, initial }] = useState(() => ({ id: entry?.key ?? newId(), initial: entry ? savedPaymentValues(entry) : newPaymentValues(debt, link) }))
-  const unpaid = useMemo(() => (entry ? debtAfter(debt, [{ collection: 'payments', id, deleted: true }]) : debt), [debt, entry, id])
-  const fields = useMemo(() => paymentFields(unpaid, initial, entry?.record), [unpaid, initial, entry])
-  const { toData, dateProblem, changesFor, foresee } = useMemo(() => paymentRules({ debt, unpaid, id, initial, now }), [debt, unpaid, id, initial, now])
-  const [excess, setExcess] = useState(0)
+  const debts = useDebts()
+  const isNew = !record
+  const [{ id, initial, fields }] = useState(() => ({
+    id: record?.id ?? newId(),
+    initial: record ?? newPaymentValues(debt, link),
+    fields: paymentFields(debts.filter(other => other.id !== debt.id && (other.status === 'active' || other.id === record?.paidBy)))
+  }))
+  const { toData, dateProblem, preview } = useMemo(() => paymentRules({ debt, id, initial, isNew, now }), [debt, id, initial, isNew, now])
 
   function check (_, values) {
     const paidOn = dateProblem(values)
     if (paidOn) return { paidOn }
-    const outcome = foresee(values)
-    setExcess(outcome.excess)
-    return { amount: outcome.excess > 0 && describeExcess(outcome.excess) }
+    const { excess } = preview(values)
+    return { amount: excess > 0 && describeExcess(excess) }
   }
 
   function onSave (_, values) {
-    showUndoBar(entry ? 'Payment changed.' : `${formatMoney(values.amount)} payment saved.`, save(changesFor(values)))
-    // The detail celebrates a cleared debt. A tab that is settled every payday is no occasion.
-    if (foresee(values).clears && !debt.schedule?.inFull) navigation.dispatch(StackActions.popTo('DebtDetail', { debtId: debt.id }))
+    const { changes, lowerMinimum = [], clears } = preview(values)
+    const amount = formatMoney(values.amount)
+    showUndoBar(isNew ? t`${amount} payment saved.` : t`Payment changed.`, save(values.wasMinimum ? [...changes, ...lowerMinimum] : changes))
+    // The debt's page celebrates its end. A tab that is settled every payday is no occasion.
+    if (clears && !debt.schedule?.inFull) navigation.dispatch(StackActions.popTo('DebtDetail', { debtId: debt.id }))
     else goBack()
   }
 
   const form = useForm({ fields, initial, schema: paymentSchema, toData, check, onSave })
+  // A frame behind the typing, so that a key never waits for the ledger.
+  const drawnValues = useAfterPaint(form.values, form.values)
+  const shown = preview(drawnValues)
 
   function addMissingCharge (kind) {
-    const charge = entryChange(debt, 'adjustments', { id: newId(), kind, amount: excess, day: form.values.paidOn }, now())
-    showUndoBar(`${ENTRY_LABELS[kind]} added. Now save the payment.`, save([charge]))
-    setExcess(0)
+    const charge = entryChange(debt, 'adjustments', { id: newId(), kind, amount: shown.excess, day: form.values.paidOn }, now())
+    showUndoBar(t`Charge added. Now save the payment.`, save([charge]))
     form.setValues({})
   }
 
-  const exceeds = form.errors.amount === describeExcess(excess)
-  const wholeBalance = !entry && debt.balance > 0 && form.values.amount !== debt.balance && (
-    <Row><Chip onPress={() => form.setValues({ amount: debt.balance, amountTyped: true })}>Pay the whole balance</Chip></Row>
+  const after = {
+    amount: (
+      <>
+        {isNew && <QuickAmounts debt={debt} amount={form.values.amount} onChoose={form.setValues} />}
+        {isNew && form.errors.amount && shown?.excess > 0
+          ? <MissingCharge debt={debt} excess={shown.excess} onAdd={addMissingCharge} />
+          : <PaymentCover preview={shown} today={debt.today} onChange={way => form.setValues({ ...way, isOffer: false })} />}
+      </>
+    ),
+    paidOn: shown && <PaymentQuestions preview={shown} values={form.values} isNew={isNew} today={debt.today} onChange={form.setValues} />
+  }
+  const remove = record && (
+    <DeleteEntryButton form={form} debt={debt} collection='payments' id={id} label={t`Delete payment`} message={t`Payment deleted.`} />
   )
   return (
     <RecordForm
-      title={entry ? 'Edit payment' : 'Record payment'}
+      title={isNew ? t`Record payment` : t`Edit payment`}
       form={form}
-      actions={entry && <DeleteEntryButton form={form} collection='payments' id={id} label='Delete payment' message='Payment deleted.' />}
-      intro={<PaymentHero debt={debt} values={form.values} foresee={foresee} />}
-      after={{ amount: <>{wholeBalance}{exceeds && <MissingCharge excess={excess} onAdd={addMissingCharge} />}</> }}
+      actions={remove}
+      intro={<><OwedBand debt={debt} />{initial.coveredOn && <CoveredNotice day={initial.coveredOn} today={debt.today} />}</>}
+      after={after}
     />
   )
 }
 
 function PaymentForm ({ debt, entryKey, ...link }) {
-  const entry = useFound(() => debt.payments.find(({ key }) => key === entryKey))
-  return entryKey && !entry ? <Missing what='payment' /> : <PaymentEditor debt={debt} entry={entry} link={link} />
+  const record = useFound(() => debt.sources.payments.find(({ id }) => id === entryKey))
+  return entryKey && !record ? <Missing title={t`This payment is not here.`} /> : <PaymentEditor debt={debt} record={record} link={link} />
 }
 
 export default withDebt(PaymentForm)

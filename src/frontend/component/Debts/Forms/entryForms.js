@@ -1,28 +1,56 @@
-// The form for each kind of entry but a payment. Each gives, from the debt and the entry being edited:
-// its `title`, `about`, `fields`, `initial` values, `schema`, the `changes` that it saves, and any further `check`.
+// The form for each kind of entry but a payment.
+import { msg, t } from '@lingui/core/macro'
 import { formatNearDay } from '../../../../shared/calendar.js'
-import { entryChange, interestOverrideChange } from '../../../../shared/debts/changes.js'
+import { entryChange, estimateChange, extensionChanges, feePaymentOf, statementChange } from '../../../../shared/debts/changes.js'
 import { refuseTooFar } from '../../../../shared/debts/dateChecks.js'
+import { DEBT_KINDS, hasStatements, isRevolving, kindOf } from '../../../../shared/debts/kinds.js'
 import { ENTRY_LABELS } from '../../../../shared/debts/labels.js'
-import { describeExcess, outcomeOf } from '../../../../shared/debts/paying.js'
+import { outcomeOf } from '../../../../shared/debts/paying.js'
 import { adjustmentSchema, interestOverrideSchema, statementSchema } from '../../../../shared/debts/records.js'
 import { formatMoney } from '../../../../shared/money.js'
+import { describeExcess } from './OwedBand.jsx'
 
-const CHARGE_OPTIONS = ['purchase', 'penalty', 'fee', 'discount'].map(value => ({ value, label: ENTRY_LABELS[value] }))
-const DATE = { name: 'day', kind: 'date', label: 'Date' }
-const NOTE = { name: 'note', kind: 'text', label: 'Note (optional)' }
+/**
+ * @typedef {object} EntryFormPlan Made from a debt and the row of its history that is being edited, if any.
+ * @property {string} title
+ * @property {string} [about]
+ * @property {object[]} fields
+ * @property {object} initial
+ * @property {object} schema
+ * @property {string} [collection] Where its record is kept, for deleting it.
+ * @property {boolean} [mayBeHeld] Whether a later balance may already have it.
+ * @property {Function} changes `(typed, now)`, where `typed` is the id with all of a new entry, or what an edit changed.
+ * @property {Function} [check] `(values, changes)`, giving further problems.
+ */
+
+const CHARGE_KINDS = ['purchase', 'penalty', 'fee', 'discount']
+const DATE = { name: 'day', kind: 'date', label: msg`Date` }
+const NOTE = { name: 'note', kind: 'text', label: msg`Note (optional)` }
 const amountField = (label, entry, name = 'amount') => ({ name, kind: 'money', label, autoFocus: !entry })
 
 function charge (debt, entry, kind) {
+  const debtKind = kindOf(debt)
+  const options = CHARGE_KINDS
+    .filter(value => value === kind || DEBT_KINDS[debtKind].takes.includes(value))
+    .map(value => ({ value, label: value === 'purchase' && !isRevolving(debt) ? msg`Borrowed more` : ENTRY_LABELS[value] }))
+  const months = {
+    name: 'months',
+    kind: 'wholeNumber',
+    label: debtKind === 'payLater' ? msg`Months to pay` : msg`Months to pay (optional)`,
+    hint: msg`For instalments. Enter the whole amount above, with any interest on it.`,
+    when: values => values.kind === 'purchase' && (hasStatements(debtKind) || entry?.record.months > 0)
+  }
   return {
-    title: entry ? 'Edit entry' : 'Add to the history',
+    title: entry ? t`Edit entry` : t`Add to the history`,
     collection: 'adjustments',
+    mayBeHeld: true,
     schema: adjustmentSchema,
-    fields: [amountField('Amount', entry), { name: 'kind', kind: 'choice', label: 'What it is', options: CHARGE_OPTIONS }, DATE, NOTE],
-    initial: entry?.record ?? { kind, day: debt.today },
-    changes: (values, now) => [entryChange(debt, 'adjustments', values, now)],
+    fields: [amountField(msg`Amount`, entry), { name: 'kind', kind: 'choice', label: msg`What it is`, options }, months, DATE, NOTE],
+    initial: entry?.record ?? { kind, day: debt.today, months: debtKind === 'payLater' ? 1 : undefined },
+    changes: (typed, now) => [entryChange(debt, 'adjustments', typed, now)],
     check (values, changes) {
-      if (values.amount === 0) return { amount: 'Enter an amount above ₱0.00.' }
+      if (values.amount === 0) return { amount: t`Enter an amount above ₱0.00.` }
+      if (values.kind === 'purchase' && debtKind === 'payLater' && !values.months) return { months: t`Enter 1 if it is all on the next bill.` }
       const excess = values.kind === 'discount' ? outcomeOf(debt, changes).excess : 0
       return { amount: excess > 0 && describeExcess(excess) }
     }
@@ -32,65 +60,90 @@ function charge (debt, entry, kind) {
 function extension (debt, entry) {
   const dueOn = entry?.record.dueOn ?? debt.nextDue?.day
   if (!dueOn) return undefined
-  const paidNow = { name: 'feePaid', kind: 'switch', label: 'I paid this fee already', when: ({ amount }) => !entry && amount > 0 }
+  const date = formatNearDay(dueOn, debt.today)
   return {
-    title: 'Extension',
-    about: `The lender moves the due of ${formatNearDay(dueOn, debt.today)} to a later date.`,
+    title: t`Extension`,
+    about: t`The lender moves the due of ${date} to a later date.`,
     collection: 'adjustments',
     schema: adjustmentSchema,
-    fields: [{ ...amountField('Extension fee', entry), hint: 'Enter 0 if there is none.' }, paidNow, { name: 'movedTo', kind: 'date', label: 'New due date' }, DATE, NOTE],
-    initial: entry?.record ?? { kind: 'extension', day: debt.today, dueOn },
-    changes ({ feePaid, ...values }, now) {
-      const { id, amount, day, movedTo } = values
-      const fee = { id: `${id}:fee`, amount, paidOn: day, dueOn: movedTo, note: 'Extension fee' }
-      return [entryChange(debt, 'adjustments', values, now), ...(feePaid ? [entryChange(debt, 'payments', fee, now + 1)] : [])]
-    },
-    check: ({ movedTo }) => ({ movedTo: movedTo <= dueOn ? `Choose a date after ${formatNearDay(dueOn, debt.today)}.` : refuseTooFar(movedTo, debt.today) })
+    fields: [
+      { ...amountField(msg`Extension fee`, entry), hint: msg`Enter 0 if there is none.` },
+      { name: 'feePaid', kind: 'switch', label: msg`I paid this fee already`, when: ({ amount }) => amount > 0 },
+      { name: 'movedTo', kind: 'date', label: msg`New due date` },
+      DATE,
+      NOTE
+    ],
+    initial: entry ? { ...entry.record, feePaid: Boolean(feePaymentOf(debt, entry.record.id)) } : { kind: 'extension', day: debt.today, dueOn },
+    changes: (typed, now) => extensionChanges(debt, typed, now),
+    check: ({ movedTo }) => ({ movedTo: movedTo <= dueOn ? t`Choose a date after ${date}.` : refuseTooFar(movedTo, debt.today) })
   }
 }
 
 function statement (debt, entry) {
   const added = formatNearDay(debt.trackedSince, debt.today)
+  const isBilled = hasStatements(kindOf(debt)) || entry?.record.minimum !== undefined
+  const minimumFields = [
+    { name: 'minimum', kind: 'money', label: msg`Minimum on the statement (optional)`, hint: msg`Leave out any past due amount. That is asked for by itself.` },
+    { name: 'minimumDueOn', kind: 'date', label: msg`Its due date (optional)`, optional: true, when: ({ minimum }) => minimum !== undefined }
+  ]
   return {
-    title: 'Match my statement',
-    about: 'Enter the balance that your lender shows. It replaces the figure here, and takes in the interest and entries up to its date.',
+    title: isBilled ? t`Match my statement` : t`Match their balance`,
+    about: t`Enter all that the lender says you owe. It replaces the figure here, and takes in everything dated before it.`,
     collection: 'statements',
     schema: statementSchema,
-    fields: [amountField('Balance on the statement', entry, 'balance'), DATE, NOTE],
+    fields: [
+      amountField(isBilled ? msg`Balance on the statement` : msg`The lender's balance`, entry, 'balance'),
+      DATE,
+      ...(isBilled ? minimumFields : []),
+      NOTE
+    ],
     initial: entry?.record ?? { day: debt.today },
-    changes: (values, now) => [entryChange(debt, 'statements', values, now)],
-    check: ({ day }) => ({ day: day < debt.trackedSince && `Choose ${added}, when you added this debt, or a later date.` })
+    changes: (typed, now) => [statementChange(debt, typed, now)],
+    check: ({ day, balance, minimum, minimumDueOn }) => ({
+      day: day < debt.trackedSince && t`Choose ${added}, when you added this debt, or a later date.`,
+      minimum: minimum > balance && t`This is more than the balance.`,
+      minimumDueOn: minimumDueOn <= day ? t`Choose a date after the statement's.` : refuseTooFar(minimumDueOn, debt.today)
+    })
   }
 }
 
-function interest (debt, entry) {
+function describeEstimate ({ from, day, estimate }, today) {
+  const [first, last] = [from, day].map(date => formatNearDay(date, today))
+  const amount = formatMoney(estimate)
+  return from < day
+    ? t`Our estimate for ${first} to ${last} is ${amount}. Enter what your lender charged for those days, or 0.`
+    : t`Our estimate for ${last} is ${amount}. Enter what your lender charged, or 0.`
+}
+
+function estimated (debt, entry, kind) {
   return entry && {
-    title: 'Correct the interest',
-    about: `At ${entry.ratePct}% a month, the estimate for ${formatNearDay(entry.day, debt.today)} is ${formatMoney(entry.estimate)}. Enter what your lender charged, or 0.`,
+    title: kind === 'interest' ? t`Correct the interest` : t`Correct the late charge`,
+    about: describeEstimate(entry, debt.today),
     collection: 'interestOverrides',
-    removal: { label: 'Go back to the estimate', message: 'The estimate is back.' },
+    removal: { label: t`Go back to the estimate`, message: t`The estimate is back.` },
     schema: interestOverrideSchema,
-    fields: [amountField('Interest charged', entry)],
+    fields: [amountField(kind === 'interest' ? msg`Interest charged` : msg`Amount charged`, entry)],
     initial: { amount: entry.amount, day: entry.day },
-    changes: ({ amount }) => [interestOverrideChange(debt, entry, amount)]
+    changes: ({ amount = entry.amount }) => [estimateChange(debt, entry, amount)]
   }
 }
 
 function opening (debt, entry) {
+  const date = formatNearDay(debt.trackedSince, debt.today)
   return entry && {
-    title: 'Opening balance',
-    about: `What you owed on ${formatNearDay(entry.day, debt.today)}, when you added this debt.`,
+    title: t`Opening balance`,
+    about: t`What you owed on ${date}, when you added this debt. To change that day, edit the debt.`,
     schema: statementSchema,
-    fields: [amountField('Opening balance', entry, 'balance')],
+    fields: [amountField(msg`Opening balance`, entry, 'balance')],
     initial: { balance: entry.amount, day: entry.day },
-    changes: ({ balance }) => [{ collection: 'debts', id: debt.id, data: { openingBalance: balance } }]
+    changes: ({ balance = entry.amount }) => [{ collection: 'debts', id: debt.id, data: { openingBalance: balance } }]
   }
 }
 
 const FORMS = new Map([
-  ...CHARGE_OPTIONS.map(({ value }) => [value, charge]),
-  ...Object.entries({ extension, statement, interest, opening })
+  ...CHARGE_KINDS.map(kind => [kind, charge]),
+  ...Object.entries({ extension, statement, opening, interest: estimated, lateFee: estimated, lateCharge: estimated })
 ])
 
-/** Undefined when the debt has nothing of that kind to edit or extend. */
+/** An EntryFormPlan, or undefined when the debt has nothing of that kind to edit or extend. */
 export const entryForm = (kind, debt, entry) => FORMS.get(kind)?.(debt, entry, kind)

@@ -1,35 +1,84 @@
-import { memo } from 'react'
-import { StyleSheet } from 'react-native'
-import { nextDueRow } from '../../../../shared/debts/dueRows.js'
-import { describeRate, describeTerms } from '../../../../shared/debts/terms.js'
+import { t } from '@lingui/core/macro'
+import { memo, useState } from 'react'
 import { formatMoney } from '../../../../shared/money.js'
-import { space } from '../../../theme/sizes.js'
-import { Button, Column, Fact, Row, UnfoldingRow, goTo } from '../../Common/index.js'
+import { View } from '../../../platform/primitives'
+import { themedStyles } from '../../../styles/themedStyles.js'
+import { icons } from '../../../theme/icons.js'
+import { Button, Card, Column, Icon, Row, Touch, Txt, goTo } from '../../Common/index.js'
 import { DebtProgress } from '../DebtProgress.jsx'
-import { PayButton } from '../Dues/DueRow.jsx'
-import { NextDue } from '../Dues/NextDue.jsx'
+import { describeStanding } from '../dueWords.js'
 import { EntryShortcuts } from '../EntryShortcuts.jsx'
-import { kindOptionOf } from '../kinds.js'
+import { describeRate, describeSchedule } from '../termWords.js'
 
-const QUICK_ENTRIES = ['purchase', 'penalty', 'statement']
-const styles = StyleSheet.create({ summary: { paddingHorizontal: space.lg, paddingBottom: space.md } })
+const QUICK_ENTRIES = 3
 
-export const DebtCard = memo(function DebtCard ({ debt }) {
-  const summary = (
-    <Column gap='xs' style={styles.summary}>
-      <DebtProgress debt={debt} aside={debt.balance > 0 && describeTerms(debt)} />
-      <Row>
-        <Column grow><NextDue debt={debt} /></Column>
-        {debt.status === 'active' && <PayButton debt={debt} row={nextDueRow(debt)} />}
-      </Row>
-    </Column>
-  )
+const useStyles = themedStyles(({ colors, radius, space }) => ({
+  head: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingLeft: space.md, paddingRight: space.sm, paddingTop: space.xs },
+  // The balance drops under the name when large text leaves no room beside it.
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  balance: { alignItems: 'flex-end' },
+  foot: { paddingLeft: space.md, paddingRight: space.sm, paddingBottom: 6 },
+  amounts: { rowGap: 0, columnGap: space.md },
+  detail: { gap: space.sm, margin: space.sm, marginTop: 0, padding: space.md, borderRadius: radius.small, backgroundColor: colors.panel }
+}))
+
+function describeMinimum ({ nextDue }) {
+  if (!nextDue) return t`No payment set`
+  const amount = formatMoney(nextDue.left)
+  return nextDue.paid > 0 ? t`Minimum: ${amount} left` : t`Minimum ${amount}`
+}
+
+function Amounts ({ debt }) {
+  const styles = useStyles()
+  const overdue = formatMoney(debt.overdueAmount)
   return (
-    <UnfoldingRow icon={kindOptionOf(debt).icon} title={debt.lenderName} value={formatMoney(debt.balance)} summary={summary}>
-      <Button kind='secondary' onPress={() => goTo('DebtDetail', { debtId: debt.id })}>History and details</Button>
-      <Fact label='Original amount' value={formatMoney(debt.originalAmount)} />
-      <Fact label='Interest' value={describeRate(debt)} />
-      <EntryShortcuts debt={debt} only={QUICK_ENTRIES} />
-    </UnfoldingRow>
+    <Row wrap style={styles.amounts}>
+      <Txt variant='caption'>{describeMinimum(debt)}</Txt>
+      {debt.overdueAmount > 0 && <Txt variant='caption' tone='danger'>{t`Overdue ${overdue}`}</Txt>}
+    </Row>
+  )
+}
+
+/** Lender, next due, balance, minimum and progress in two short rows, which unfold into the debt's actions. */
+export const DebtCard = memo(function DebtCard ({ debt }) {
+  const styles = useStyles()
+  const [open, setOpen] = useState(false)
+  const { id: debtId, lenderName: lender } = debt
+  const { words, tone } = describeStanding(debt)
+  const isActive = debt.status === 'active'
+  return (
+    <Card flush testID='debt'>
+      <Touch aria-expanded={open} style={styles.head} onPress={() => setOpen(!open)}>
+        <Row grow wrap>
+          <View style={styles.name}>
+            <Txt variant='strong' numberOfLines={open ? undefined : 1}>{lender}</Txt>
+            <Txt variant='caption' tone={tone}>{words}</Txt>
+          </View>
+          <View style={styles.balance}>
+            <Txt variant='strong'>{formatMoney(debt.balance)}</Txt>
+            <Txt variant='caption' tone='muted'>{t`Balance`}</Txt>
+          </View>
+        </Row>
+        <Icon icon={open ? icons.fold : icons.unfold} size={20} tone='muted' />
+      </Touch>
+      <Row style={styles.foot}>
+        <Column gap='xs' grow>
+          {isActive && <Amounts debt={debt} />}
+          <DebtProgress debt={debt} />
+        </Column>
+        {isActive && (
+          <Button kind={tone === 'muted' ? 'secondary' : 'primary'} label={t`Pay ${lender}`} onPress={() => goTo('PaymentForm', { debtId })}>
+            {t`Pay`}
+          </Button>
+        )}
+      </Row>
+      {open && (
+        <View style={styles.detail}>
+          <Txt variant='small'>{`${describeSchedule(debt, debt.today)} · ${describeRate(debt)}`}</Txt>
+          <Button kind='secondary' onPress={() => goTo('DebtDetail', { debtId })}>{t`History and details`}</Button>
+          <EntryShortcuts debt={debt} most={QUICK_ENTRIES} />
+        </View>
+      )}
+    </Card>
   )
 })

@@ -1,5 +1,7 @@
+import { msg, t } from '@lingui/core/macro'
 import { useState } from 'react'
 import { clockTimeOf } from '../../../../shared/calendar.js'
+import { refuseFuture, refuseTooFar } from '../../../../shared/debts/dateChecks.js'
 import { LOG_LABELS } from '../../../../shared/debts/labels.js'
 import { logEntrySchema } from '../../../../shared/debts/records.js'
 import { useDebtActions } from '../../../hooks/useDebtActions.js'
@@ -10,32 +12,45 @@ import { RecordForm, goBackSaying, optionsFrom, useForm } from '../../Common/ind
 import { DeleteEntryButton } from '../Forms/DeleteEntryButton.jsx'
 import { Missing, withDebt } from '../withDebt.jsx'
 
+const isPromise = ({ kind }) => kind === 'promise'
+
 const FIELDS = [
-  { name: 'kind', kind: 'choice', label: 'What it was', options: optionsFrom(LOG_LABELS) },
-  { name: 'note', kind: 'longText', label: 'What was said' },
-  { name: 'who', kind: 'text', label: 'Name or number (optional)' },
-  { name: 'day', kind: 'date', label: 'Date' },
-  { name: 'time', kind: 'time', label: 'Time' }
+  { name: 'kind', kind: 'choice', label: msg`What it was`, options: optionsFrom(LOG_LABELS) },
+  { name: 'amount', kind: 'money', label: msg`Amount promised`, when: isPromise },
+  { name: 'promisedFor', kind: 'date', label: msg`Pay by`, optional: true, when: isPromise },
+  { name: 'note', kind: 'longText', label: values => (isPromise(values) ? t`What was said (optional)` : t`What was said`) },
+  { name: 'who', kind: 'text', label: msg`Name or number (optional)` },
+  { name: 'day', kind: 'date', label: msg`Date` },
+  { name: 'time', kind: 'time', label: msg`Time` }
 ]
 
+/** A promise is an amount with a date, or only words. */
+function checkPromise ({ amount, promisedFor, note, day }, today) {
+  if (amount === undefined) return { amount: (promisedFor || !note) && t`Enter the amount that you promised.` }
+  return { promisedFor: promisedFor >= day ? refuseTooFar(promisedFor, today) : t`Choose the day by which you promised to pay.` }
+}
+
 function LogEditor ({ debt, entry }) {
-  const { save } = useDebtActions()
-  const [initial] = useState(() => entry ?? { id: newId(), debtId: debt.id, kind: 'call', day: debt.today, time: clockTimeOf(Date.now()) })
+  const { save, now } = useDebtActions()
+  const { today } = debt
+  const [initial] = useState(() => entry ?? { id: newId(), debtId: debt.id, kind: 'call', day: today, time: clockTimeOf(now()) })
   const form = useForm({
     fields: FIELDS,
     initial,
     schema: logEntrySchema,
-    onSave ({ id, ...data }) {
-      goBackSaying('Saved to the log.', save([{ collection: 'debtLog', id, data }]))
+    check: values => ({ day: refuseFuture(values.day, today), ...(isPromise(values) && checkPromise(values, today)) }),
+    onSave ({ id, ...data }, _, changed) {
+      goBackSaying(t`Saved to the log.`, save([{ collection: 'debtLog', id, data: entry ? changed : data }]))
     }
   })
-  return <RecordForm title={entry ? 'Edit log entry' : 'Add to the log'} form={form} actions={entry && <DeleteEntryButton form={form} collection='debtLog' id={entry.id} />} />
+  const remove = entry && <DeleteEntryButton form={form} debt={debt} collection='debtLog' id={entry.id} />
+  return <RecordForm title={entry ? t`Edit log entry` : t`Add to the log`} form={form} actions={remove} />
 }
 
 function LogForm ({ debt, entryKey }) {
   const log = useDebtLog(debt.id)
   const entry = useFound(() => log.find(({ id }) => id === entryKey))
-  return entryKey && !entry ? <Missing what='entry' /> : <LogEditor debt={debt} entry={entry} />
+  return entryKey && !entry ? <Missing title={t`This entry is not here.`} /> : <LogEditor debt={debt} entry={entry} />
 }
 
 export default withDebt(LogForm)

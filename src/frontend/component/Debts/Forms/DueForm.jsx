@@ -1,0 +1,62 @@
+import { msg, t } from '@lingui/core/macro'
+import { formatNearDay, isDay } from '../../../../shared/calendar.js'
+import { dueChange } from '../../../../shared/debts/changes.js'
+import { refuseTooFar } from '../../../../shared/debts/dateChecks.js'
+import { duesBetween } from '../../../../shared/debts/dues.js'
+import { centavos, day, shape } from '../../../../shared/records/fields.js'
+import { useDebtActions } from '../../../hooks/useDebtActions.js'
+import { useFound } from '../../../hooks/useFound.js'
+import { RecordForm, Txt, goBackSaying, useForm } from '../../Common/index.js'
+import { Missing, withDebt } from '../withDebt.jsx'
+import { DeleteEntryButton } from './DeleteEntryButton.jsx'
+import { describeExcess, OwedBand } from './OwedBand.jsx'
+
+const schema = shape({ amount: centavos().required(), movedTo: day().required() })
+
+const FIELDS = [
+  {
+    name: 'notDeducted',
+    kind: 'switch',
+    label: msg`This was not deducted from my pay`,
+    hint: msg`It then counts as unpaid until you record a payment.`,
+    when: ({ isPayroll }) => isPayroll
+  },
+  { name: 'amount', kind: 'money', label: msg`Amount due` },
+  { name: 'movedTo', kind: 'date', label: msg`Due date` }
+]
+
+function DueEditor ({ debt, due }) {
+  const { save } = useDebtActions()
+  const { today } = debt
+  const record = debt.sources.dueChanges.find(({ dueOn }) => dueOn === due.scheduledOn)
+  const date = formatNearDay(due.day, today)
+
+  function check ({ amount, movedTo }) {
+    const mayBeOwed = Math.max(due.amount, debt.balance + due.paid + (due.interest ?? 0))
+    const isMovedBack = movedTo !== due.day && movedTo < today
+    return {
+      amount: amount > mayBeOwed && describeExcess(amount - mayBeOwed),
+      movedTo: isMovedBack ? t`Choose today or a later date.` : refuseTooFar(movedTo, today)
+    }
+  }
+
+  const form = useForm({
+    fields: FIELDS,
+    initial: { amount: due.amount, movedTo: due.day, notDeducted: record?.notDeducted, isPayroll: debt.fromPay || due.fromPay },
+    schema,
+    check,
+    onSave: (_, __, changed) => goBackSaying(t`Due changed.`, save([dueChange(debt, due, changed)]))
+  })
+  const reset = record && (
+    <DeleteEntryButton form={form} debt={debt} collection='dueChanges' id={record.id} label={t`Go back to the usual due`} message={t`The usual due is back.`} />
+  )
+  const about = <Txt tone='muted'>{t`This changes only the due of ${date}. What you owe in all stays the same.`}</Txt>
+  return <RecordForm title={t`Change this due`} form={form} actions={reset} intro={<><OwedBand debt={debt} />{about}</>} />
+}
+
+function DueForm ({ debt, dueOn }) {
+  const due = useFound(() => (isDay(dueOn) ? duesBetween(debt, dueOn, dueOn)[0] : undefined))
+  return due ? <DueEditor debt={debt} due={due} /> : <Missing title={t`This due is not here.`} />
+}
+
+export default withDebt(DueForm)

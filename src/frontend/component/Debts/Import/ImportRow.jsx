@@ -1,0 +1,48 @@
+import { msg, t } from '@lingui/core/macro'
+import { formatDay } from '../../../../shared/calendar.js'
+import { newDebtData } from '../../../../shared/debts/debtForm.js'
+import { formatMoney } from '../../../../shared/money.js'
+import { say } from '../../../../shared/words.js'
+import { Badge, Card, Checkbox, ListRow, Txt } from '../../Common/index.js'
+import { describeRate, describeSchedule } from '../termWords.js'
+
+const LEFT_OUT = { kept: msg`Already in your debts`, repeated: msg`Same as a row above`, paid: msg`Nothing is owed` }
+
+export const needsMending = row => Object.keys(row.problems).length > 0
+
+function Reading ({ values, today }) {
+  const record = newDebtData(values, today)
+  const balance = formatMoney(record.openingBalance)
+  const since = record.behindSince && formatDay(record.behindSince)
+  return (
+    <>
+      <Txt variant='label'>{t`Balance ${balance}`}</Txt>
+      <Txt variant='small' tone='muted'>{describeSchedule(record, today)}</Txt>
+      <Txt variant='small' tone='muted'>{describeRate(record)}</Txt>
+      {since && <Txt variant='small' tone='warning'>{t`Overdue since ${since}. If you paid it, tap to change this.`}</Txt>}
+    </>
+  )
+}
+
+function Problems ({ row: { line, problems } }) {
+  return (
+    <>
+      <Badge tone='warning'>{t`Row ${line} needs a fix`}</Badge>
+      <Txt variant='small' tone='muted'>{say(Object.values(problems).at(-1))}</Txt>
+    </>
+  )
+}
+
+/** One row of the sheet, as it was understood. */
+export function ImportRow ({ row, today, onTick, onMend }) {
+  const lender = row.values.lenderName ?? t`No name`
+  const tick = <Checkbox label={t`Add ${lender}`} checked={row.ticked} onChange={onTick} />
+  return (
+    <Card flush>
+      <ListRow title={lender} trailing={tick} onPress={onMend}>
+        {row.leftOut && <Badge>{say(LEFT_OUT[row.leftOut])}</Badge>}
+        {needsMending(row) ? <Problems row={row} /> : <Reading values={row.values} today={today} />}
+      </ListRow>
+    </Card>
+  )
+}

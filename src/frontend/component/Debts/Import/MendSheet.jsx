@@ -1,0 +1,29 @@
+import { t } from '@lingui/core/macro'
+import { useState } from 'react'
+import { findDebtProblems } from '../../../../shared/debts/debtForm.js'
+import { say } from '../../../../shared/words.js'
+import { FormFields, Notice, SaveBar, Sheet, useForm } from '../../Common/index.js'
+import { debtFields, labelOfField } from '../Forms/debtFields.js'
+
+/** The debt form's own questions, for one row of the sheet. */
+export function MendSheet ({ row, today, onSave, onClose }) {
+  const [fields] = useState(() => debtFields({ today }))
+  const form = useForm({
+    fields,
+    initial: row.values,
+    check: values => findDebtProblems(values, today),
+    onSave (values) {
+      onSave(values)
+      onClose()
+    }
+  })
+  const { line } = row
+  return (
+    <Sheet title={t`Row ${line}`} onClose={onClose} footer={<SaveBar form={form} label={t`Done`} />}>
+      {Object.entries(row.problems).map(([name, problem]) => (
+        <Notice key={name} tone='warning' title={labelOfField(fields, name, row.values)}>{say(problem)}</Notice>
+      ))}
+      <FormFields form={form} />
+    </Sheet>
+  )
+}
