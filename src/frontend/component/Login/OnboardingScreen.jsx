@@ -3,6 +3,7 @@ import { USUAL_PAY_ANSWERS, findPayProblems } from '../../../shared/profile/payC
 import { useOnboarding } from '../../hooks/useOnboarding.js'
 import { Button, Column, FormFields, FormProblems, PlainScreen, Row, Txt, useForm } from '../Common/index.js'
 import { PAY_CYCLE_FIELDS } from '../Payday/payCycleFields.js'
+import { WayOut } from './WayOut.jsx'
 
 const FIELDS = [
   ...PAY_CYCLE_FIELDS,
@@ -34,6 +35,7 @@ export default function OnboardingScreen () {
         <Txt variant='small' tone='muted'>{t`Ahon plans from one payday to the next. You can change your answers later.`}</Txt>
       </Column>
       <FormFields form={form} />
+      <WayOut />
     </PlainScreen>
   )
 }

@@ -6,7 +6,7 @@ import { useProfile } from '../../hooks/useProfile.js'
 import { useThemeChoice } from '../../hooks/useThemeChoice.js'
 import { icons } from '../../theme/icons.js'
 import { AfterPaint, Card, ChoiceField, LanguageChoice, ListRow, Screen, Section, goTo } from '../Common/index.js'
-import { PAY_FREQUENCY_OPTIONS, PERIOD_HINT_BY_PAY_FREQUENCY } from '../Login/payFrequencies.js'
+import { PayCycleRow } from '../Payday/PayCycleRow.jsx'
 import { ReminderSettings } from '../Reminders/ReminderSettings.jsx'
 import { AccountRows, FormerRecordsRow } from './AccountRows.jsx'
 import { ExportRow, SyncRows } from './DataRows.jsx'
@@ -17,7 +17,7 @@ const THEME_OPTIONS = [{ value: 'system', label: msg`Same as phone` }, { value: 
 const LinkRow = ({ name, ...row }) => <ListRow endIcon={icons.next} onPress={() => goTo(name)} {...row} />
 
 export default function Settings () {
-  const { profile, updateProfile } = useProfile()
+  const { profile } = useProfile()
   const { settings: lock } = useLock()
   const [theme, setTheme] = useThemeChoice()
 
@@ -25,15 +25,9 @@ export default function Settings () {
     <Screen title={t`Settings`}>
       <Card flush>
         <LinkRow name='Profile' icon={mdiCardAccountDetailsOutline} title={t`Profile`} subtitle={profile.fullName ?? t`Your name and address, for letters`} />
+        <PayCycleRow />
         <LinkRow name='AppLock' icon={mdiLockOutline} title={t`App lock`} subtitle={lock ? t`On for this phone` : t`Off. For a shared phone.`} />
       </Card>
-      <ChoiceField
-        label={t`Pay frequency`}
-        hint={PERIOD_HINT_BY_PAY_FREQUENCY[profile.payFrequency]}
-        options={PAY_FREQUENCY_OPTIONS}
-        value={profile.payFrequency}
-        onChange={payFrequency => updateProfile({ payFrequency })}
-      />
       <ChoiceField label={t`Theme`} options={THEME_OPTIONS} value={theme} onChange={setTheme} />
       <LanguageChoice />
       <AfterPaint>
