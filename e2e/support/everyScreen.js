@@ -33,6 +33,7 @@ export async function furnishEveryScreen (server) {
       DebtLog: `${debt}/log`,
       LogForm: `${debt}/log-form`,
       Roadmap: '/roadmap',
+      OfferCheck: '/roadmap/offer',
       PayoffProgress: '/payoff',
       Grocery: '/grocery',
       GroceryAdd: `/grocery/add?${plan}`,

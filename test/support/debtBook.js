@@ -56,6 +56,6 @@ export function openDebt (fields) {
 
 /** A plan saved over these books' debts, as the app reads it back. */
 export function savePlan (books, { strategy = 'snowball', extraMonthly = 0 } = {}) {
-  const [record, ...positions] = newPlanChanges(books.map(book => book.debt), { strategy, extraMonthly }, { id: 'plan', now: books[0].now() + 60_000 })
-  return { ...record.data, positions: positions.map(({ data }) => data) }
+  const [record, ...courses] = newPlanChanges(books.map(book => book.debt), { strategy, extraMonthly }, { id: 'plan', now: books[0].now() + 60_000 })
+  return { ...record.data, courses: courses.map(({ data }) => data) }
 }

@@ -4,15 +4,14 @@ import fc from 'fast-check'
 import { openDebt, pesos } from '../../../test/support/debtBook.js'
 import { addDays } from '../calendar.js'
 import { sumBy } from '../money.js'
-import { positionOf } from '../roadmap/position.js'
-import { MINIMUMS_ONLY, buildRoadmap } from '../roadmap/roadmap.js'
+import { roadmapAlone } from '../roadmap/roadmap.js'
 import { duesBetween, uncoveredDues } from './dues.js'
 
 test("check 2: paying each due with the form's defaults follows the projection to the centavo", () => {
   const book = openDebt({ monthlyRatePct: '3' })
   for (let month = 1; month <= 12; month++) {
-    const projected = buildRoadmap([positionOf(book.debt)], MINIMUMS_ONLY)
-    assert.deepEqual([projected.months, projected.totalInterest + book.debt.totals.charges], [13 - month, pesos(2065.58)])
+    const projected = roadmapAlone(book.debt)
+    assert.deepEqual([projected.courses[0].payments.length, projected.interest + book.debt.totals.charges], [13 - month, pesos(2065.58)])
     book.on(book.debt.nextDue.day).pay()
   }
   assert.deepEqual(book.debt.payments.map(({ amount }) => amount), [...Array(11).fill(pesos(1000)), pesos(1065.58)])

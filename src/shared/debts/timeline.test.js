@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { openDebt, pesos, savePlan } from '../../../test/support/debtBook.js'
-import { compareWithPlan } from '../roadmap/plan.js'
+import { compareWithPlan } from '../roadmap/comparison.js'
 import { balanceOn } from './debt.js'
 import { datedAheadLabel } from './labels.js'
 
@@ -35,5 +35,5 @@ test('a payment from a time zone where it is already tomorrow keeps its date and
   const { debt } = book.on('2027-01-18').pay({ paidOn: '2027-01-19' })
   const [payment] = debt.payments
   assert.deepEqual([payment.day, datedAheadLabel(payment), balanceOn(debt, debt.today)], ['2027-01-19', false, pesos(9000)])
-  assert.equal(compareWithPlan(plan, [debt], debt.today).actual, pesos(1000))
+  assert.equal(compareWithPlan(plan, [debt], debt.today).paidAhead, pesos(1000))
 })

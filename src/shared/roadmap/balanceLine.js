@@ -9,29 +9,7 @@ const MOST_POINTS = 48
 /** A projection with no end is shown this far, since a growing balance soon dwarfs the rest. */
 const MONTHS_SHOWN_WITHOUT_END = 24
 
-/** `{ month, paid, interest, balance }` for each calendar month from this one to the last payment. */
-export function monthByMonth ({ courses, freeOn }, today) {
-  const first = monthOf(today)
-  const count = freeOn ? monthsBetween(first, freeOn) + 1 : MONTHS_SHOWN_WITHOUT_END
-  const rows = Array.from({ length: count }, (_, index) => ({ month: addMonths(first, index), paid: 0, interest: 0 }))
-  function add (name, day, amount) {
-    const row = rows[monthsBetween(first, day)]
-    if (row) row[name] += amount
-  }
-  for (const { catchUp, schedule } of courses) {
-    add('paid', today, catchUp)
-    for (const { dues: { days: [day] }, payment, interest, earlierInterest = [] } of schedule.slice(0, count)) {
-      add('paid', day, payment)
-      add('interest', day, interest - sumBy(earlierInterest, ({ amount }) => amount))
-      for (const charge of earlierInterest) add('interest', charge.day, charge.amount)
-    }
-  }
-  let balance = sumBy(courses, ({ position }) => position.balance)
-  return rows.map(row => {
-    balance += row.interest - row.paid
-    return { ...row, balance: Math.max(0, balance) }
-  })
-}
+export const monthsToShow = ({ months, freeOn }) => (freeOn ? months : months.slice(0, MONTHS_SHOWN_WITHOUT_END))
 
 function pastPoints (debts, lastDay) {
   const since = debts.map(debt => debt.trackedSince).sort()[0]
@@ -50,7 +28,7 @@ function pastPoints (debts, lastDay) {
 }
 
 /**
- * `{ kind: opening | past | now | projected, day, balance }`, oldest first. `rows` come from monthByMonth.
+ * `{ kind: opening | past | now | projected, day, balance }`, oldest first. `rows` are a roadmap's months.
  * Once all is paid, the line ends on the day that it reached zero.
  */
 export function balanceLine (debts, rows, today) {

@@ -1,137 +1,145 @@
-// A borrower who follows a plan, payment by payment, through the real ledger.
+// What must hold of any roadmap, over households that mix every kind of debt.
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import fc from 'fast-check'
-import { openDebt, pesos, savePlan } from '../../../test/support/debtBook.js'
+import { borrowerWith } from '../../../test/support/borrower.js'
+import { pesos } from '../../../test/support/debtBook.js'
 import { addDays, dayInMonth } from '../calendar.js'
-import { balanceOn, openDebts } from '../debts/debt.js'
-import { debtEditChanges, debtValues } from '../debts/debtForm.js'
-import { uncoveredDues } from '../debts/dues.js'
+import { duesBetween, needUntil } from '../debts/dues.js'
 import { monthlyEquivalent } from '../debts/terms.js'
 import { sumBy } from '../money.js'
 import { compareText } from '../text.js'
-import { monthByMonth } from './balanceLine.js'
-import { compareWithPlan } from './plan.js'
-import { positionOf } from './position.js'
-import { resumePlan } from './resume.js'
-import { MINIMUMS_ONLY, buildRoadmap, paymentsOf } from './roadmap.js'
+import { reasonsForMore } from './roadmap.js'
 
-const START = '2027-01-06'
-const between = (least, most) => fc.integer({ min: pesos(least), max: pesos(most) })
-const dayNumber = fc.oneof(fc.integer({ min: 1, max: 31 }), fc.constantFrom(28, 29, 30, 31))
-const every = (every, amount, more) => fc.record({ every: fc.constant(every), amount, ...more })
-  .map(schedule => ({ schedule, minPayment: monthlyEquivalent(schedule.amount, every) }))
+const RUNS = Number(process.env.RUNS ?? 60)
+const every = (name, amount, more) => ({ minPayment: monthlyEquivalent(amount, name), schedule: { every: name, amount, ...more } })
+const part = (owed, count) => Math.ceil(owed / count)
 
-const INSTALMENTS = [
-  fc.record({ minPayment: between(900, 2000) }),
-  every('halfMonth', between(450, 1000), { secondDay: dayNumber }),
-  every('week', between(220, 500), { weekday: fc.integer({ min: 1, max: 7 }) }),
-  every('day', between(40, 100))
-]
-const IN_FULL = [
-  fc.nat(200).map(days => ({ minPayment: 0, schedule: { every: 'once', dueOn: addDays(START, days) } })),
-  fc.constant({ minPayment: 0, schedule: { every: 'halfMonth', secondDay: 30, inFull: true } })
-]
-const NO_MINIMUM = fc.constant({ minPayment: 0 })
-
-const anyDebt = (...terms) => fc.tuple(fc.oneof(...terms), fc.record({
-  originalAmount: between(300, 6000),
-  monthlyRatePct: fc.constantFrom('0', '1.4583', '3', '8'),
-  dueDay: dayNumber,
-  firstDueOn: fc.option(fc.nat(70).map(days => addDays(START, days)), { nil: undefined, freq: 2 })
-})).map(([terms, fields]) => ({ ...fields, ...terms }))
-
-const anyPast = fc.array(fc.record({
-  wait: fc.nat(20),
-  action: fc.constantFrom('pay', 'payAhead', 'penalty', 'statement', 'extension', 'newTerms'),
-  amount: between(1, 1200),
-  number: fc.integer({ min: 1, max: 31 })
-}), { maxLength: 5 })
-
-function live (book, past) {
-  for (const { wait, action, amount, number } of past) {
-    const { debt } = book.on(addDays(book.debt.today, wait))
-    const due = uncoveredDues(debt, 1 + number % 4).at(-1)
-    const within = Math.min(amount, debt.balance - 1)
-    if (action === 'pay' && within > 0) book.pay({ amount: within })
-    if (action === 'payAhead' && within > 0 && due) book.pay({ amount: within, dues: [due] })
-    if (action === 'penalty') book.charge('penalty', amount)
-    if (action === 'statement') book.match(amount * 4)
-    if (action === 'extension' && due) book.charge('extension', amount, { dueOn: due.day, movedTo: addDays([due.day, debt.today].sort()[1], number) })
-    if (action === 'newTerms') {
-      const values = { ...debtValues(debt), every: number % 2 ? 'month' : 'week', inFull: false, instalment: pesos(1500), dueDay: number, monthlyRatePct: '2' }
-      book.edit(debtEditChanges(debt, values, { shownBalance: debt.balance })[0].data)
-    }
-  }
-  return book
+const KINDS = {
+  monthly: owed => ({ minPayment: part(owed, 6) }),
+  twiceAMonth: owed => every('halfMonth', part(owed, 9), { secondDay: 30 }),
+  everyTwoWeeks: owed => every('twoWeeks', part(owed, 8), { dueOn: '2027-01-15' }),
+  weekly: owed => every('week', part(owed, 17), { weekday: 3 }),
+  fiveSix: owed => ({ ...every('day', part(owed, 40), { skipSundays: true }), monthlyRatePct: '0', firstDueOn: '2027-01-07' }),
+  once: () => ({ minPayment: 0, schedule: { every: 'once', dueOn: '2027-02-10' } }),
+  list: owed => ({
+    minPayment: 0,
+    schedule: { every: 'list', list: [['2027-01-21', 2], ['2027-02-05', 4], ['2027-04-05', 4]].map(([day, count]) => ({ day, amount: part(owed, count) })) }
+  }),
+  card: owed => ({ type: 'bank_card', statementDay: 1, ...every('month', part(owed, 12), { percent: '15' }) }),
+  payLater: owed => ({ kind: 'payLater', type: 'online_app', statementDay: 1, minPayment: 0, schedule: { every: 'month', inFull: true }, bought: owed }),
+  tab: () => ({ type: 'store_credit', monthlyRatePct: '0', minPayment: 0, schedule: { every: 'halfMonth', inFull: true, secondDay: 30 } }),
+  promotion: (owed, dueDay) => {
+    const terms = { minPayment: part(owed, 7), dueDay }
+    return { ...terms, earlierTerms: [{ ...terms, monthlyRatePct: '0', replacedOn: '2027-03-01' }] }
+  },
+  payroll: owed => ({ minPayment: part(owed, 5), fromPay: true }),
+  behind: owed => ({ minPayment: part(owed, 6), behindSince: '2026-12-01', late: { fee: pesos(100), percentAMonth: '5' } }),
+  noDate: () => ({ minPayment: 0, monthlyRatePct: '0' }),
+  storedByFirstRelease: owed => ({ ...every('week', part(owed, 12), { weekday: 5 }), rules: undefined })
 }
 
-const inOrder = ({ courses }) => courses
-  .flatMap(course => paymentsOf(course).map(({ day, amount }) => ({ debtId: course.debtId, day, amount })))
-  .sort((left, right) => compareText(left.day, right.day) || compareText(left.debtId, right.debtId))
+const anyDebt = fc.record({
+  kind: fc.constantFrom(...Object.keys(KINDS)),
+  owed: fc.integer({ min: pesos(500), max: pesos(30_000) }),
+  monthlyRatePct: fc.constantFrom('0', '1.4583', '3'),
+  dueDay: fc.integer({ min: 1, max: 28 })
+})
+const anyHousehold = fc.array(anyDebt, { minLength: 1, maxLength: 4 })
+const anySettings = fc.record({
+  strategy: fc.constantFrom('snowball', 'avalanche', 'own'),
+  extraMonthly: fc.integer({ min: pesos(1500), max: pesos(5000) }),
+  lumpSums: fc.constantFrom([], [{ day: '2027-02-24', amount: pesos(6000) }])
+})
+const anyWait = fc.integer({ min: 0, max: 50 })
 
-const interestOf = ({ entries }) => sumBy(entries, ({ kind, amount }) => (kind === 'interest' ? amount : 0))
-const openBooks = debts => debts.map((fields, index) => openDebt({ ...fields, id: `${index}` }))
-const anyChoice = fc.record({ strategy: fc.constantFrom('snowball', 'avalanche'), extraMonthly: fc.oneof(fc.constant(0), between(300, 2000)) })
+function householdOf (debts, wait, capacity) {
+  const borrower = borrowerWith({}, capacity)
+  debts.forEach(({ kind, owed, ...terms }, index) => {
+    const id = `${kind}-${index}`
+    const { bought, ...fields } = KINDS[kind](owed, terms.dueDay)
+    const purchase = { rules: 2, debtId: id, kind: 'purchase', amount: bought, months: 3, day: borrower.today }
+    borrower.add(id, { originalAmount: owed, ...terms, ...fields })
+    if (bought) borrower.commit([{ collection: 'adjustments', id: 'purchase', data: purchase }])
+  })
+  return borrower.on(addDays(borrower.today, wait))
+}
 
-test('₱10,000 at 3% paying ₱250 every Saturday', () => {
-  const book = openDebt({ monthlyRatePct: '3', minPayment: monthlyEquivalent(pesos(250), 'week'), schedule: { every: 'week', weekday: 6, amount: pesos(250) } })
-  const [course] = buildRoadmap([positionOf(book.debt)], MINIMUMS_ONLY).courses
-  assert.deepEqual([course.freeOn, course.totalInterest, paymentsOf(course).at(-1).amount], ['2027-11-27', pesos(1704.04), pesos(204.04)])
+/** A saved plan whose dues fit its ceiling, which is tight enough to hold some extras back. */
+function plannedHousehold (debts, wait, settings, hasLimit) {
+  const borrower = householdOf(debts, wait)
+  const order = borrower.debts.map(debt => debt.id).reverse()
+  const monthlyLimit = hasLimit ? Math.max(...borrower.roadmap.months.map(month => month.needed), 0) + pesos(2000) : undefined
+  return borrower.savePlan({ ...settings, monthlyLimit, order: settings.strategy === 'own' ? order : undefined })
+}
+
+/** Pays the next row on its day. An extra with no due is listed only once its month has begun. */
+function followOneStep (borrower) {
+  const [next] = borrower.roadmap.courses
+    .flatMap(({ debt, payments }) => payments.slice(0, 1).map(({ day }) => ({ id: debt.id, day })))
+    .sort((left, right) => compareText(left.day, right.day))
+  if (!next) return false
+  borrower.payRow(borrower.on(next.day).row(next.id))
+  return true
+}
+
+test('the roadmap asks for each due that the other screens list, on its day', () => {
+  fc.assert(fc.property(anyDebt, anyWait, (drawn, wait) => {
+    const borrower = householdOf([drawn], wait)
+    const [debt] = borrower.debts
+    fc.pre(debt.balance > 0)
+    const [course] = borrower.roadmap.courses
+    const lastDay = dayInMonth(borrower.today.slice(0, 7), 31)
+    const asked = course.payments.filter(({ day }) => day <= lastDay).map(({ day, amount, extra }) => ({ day, left: amount - extra }))
+    const listed = duesBetween(debt, addDays(borrower.today, 1), lastDay).filter(due => due.left > 0 && !due.fromPay)
+    assert.deepEqual(asked.filter(({ day, left }) => day > borrower.today && left > 0), listed.map(({ day, left }) => ({ day, left })))
+    // Past a loan's last due the roadmap also asks for the interest since, which is in no due.
+    if (debt.nextDue?.day >= borrower.today) assert.equal(sumBy(asked, due => due.left), needUntil(debt, lastDay))
+  }), { seed: 1, numRuns: 300 })
 })
 
-test("on minimums alone, the roadmap's payments are those that the payment form offers", () => {
-  fc.assert(fc.property(anyDebt(...INSTALMENTS, ...IN_FULL), anyPast, (fields, past) => {
-    const book = live(openDebt(fields), past)
-    const roadmap = buildRoadmap([positionOf(book.debt)], MINIMUMS_ONLY)
-    fc.pre(roadmap.freeOn !== null)
-    const planned = inOrder(roadmap)
-    if (book.debt.overdueAmount > 0) book.pay({ amount: planned.shift().amount })
-    const offered = []
-    while (book.debt.balance > 0) {
-      const { today, totals } = book.on(book.debt.nextDue.day).debt
-      offered.push({ debtId: 'debt', day: today, amount: book.pay().debt.totals.paid - totals.paid })
+test('paying each amount as shown leaves nothing overdue and the date unchanged', () => {
+  fc.assert(fc.property(anyHousehold, anyWait, anySettings, fc.boolean(), (debts, wait, settings, hasLimit) => {
+    const borrower = plannedHousehold(debts, wait, settings, hasLimit)
+    fc.pre(borrower.roadmap.freeOn !== null && !borrower.roadmap.months.some(month => month.isShort))
+    const savedOn = borrower.today
+    // Clearing a debt today, arrears and all, spares interest that the plan counted on.
+    for (const row of borrower.rows) if (row.overdue > 0 && row.amount > row.debt.balance) borrower.payRow(row)
+    const freeOn = borrower.roadmap.freeOn ?? savedOn
+    while (followOneStep(borrower)) {
+      assert.equal((borrower.roadmap.freeOn ?? borrower.today).slice(0, 7), freeOn.slice(0, 7))
+      if (borrower.today > savedOn) assert.equal(sumBy(borrower.debts, debt => debt.overdueAmount), 0)
+      if (borrower.today > savedOn) assert.notEqual(borrower.standing.comparison.status, 'offTrack')
     }
-    assert.deepEqual(planned, offered)
-  }), { seed: 21, numRuns: 120 })
+    assert.equal(sumBy(borrower.on(addDays(freeOn, 31)).debts, debt => debt.balance), 0)
+  }), { seed: 2, numRuns: RUNS })
 })
 
-test('whatever came before, following a saved plan gives its dates, interest and month-end balances to the centavo', () => {
-  const lives = fc.array(fc.tuple(anyDebt(...INSTALMENTS, ...IN_FULL, NO_MINIMUM), anyPast), { minLength: 1, maxLength: 3 })
-  fc.assert(fc.property(lives, anyChoice, (lives, choice) => {
-    const books = openBooks(lives.map(([fields]) => fields)).map((book, index) => live(book, lives[index][1]))
-    const today = books.map(book => book.debt.today).sort().at(-1)
-    const interestBefore = books.map(book => interestOf(book.on(today).debt))
-    const plan = JSON.parse(JSON.stringify(savePlan(books, choice)))
-    const roadmap = buildRoadmap(plan.positions, plan)
-    fc.pre(roadmap.freeOn !== null && roadmap.months < 30)
+test('a further payment never makes the date later or the interest greater', () => {
+  const anyFurther = fc.record({ after: fc.nat(8), which: fc.nat(3), amount: fc.integer({ min: 1, max: pesos(20_000) }), extra: fc.boolean() })
+  fc.assert(fc.property(anyHousehold, anyWait, anySettings, fc.boolean(), anyFurther, (debts, wait, settings, hasLimit, further) => {
+    const borrower = plannedHousehold(debts, wait, settings, hasLimit)
+    fc.pre(borrower.roadmap.freeOn !== null && !borrower.roadmap.months.some(month => month.isShort))
+    for (let step = 0; step < further.after; step++) followOneStep(borrower)
+    const before = borrower.roadmap
+    const debt = before.courses[further.which % before.courses.length]?.debt
+    fc.pre(debt !== undefined)
+    // On a payroll loan, a payment for a due takes the deduction's place and is not a further one.
+    const after = borrower.pay(debt.id, Math.min(further.amount, debt.balance), { extra: further.extra || debt.fromPay }).roadmap
+    if (after.courses.length > 0) assert.ok(after.freeOn.slice(0, 7) <= before.freeOn.slice(0, 7), `${after.freeOn} after ${before.freeOn}`)
+    assert.ok(after.interest <= before.interest, `${after.interest} above ${before.interest}`)
+  }), { seed: 3, numRuns: 5 * RUNS })
+})
 
-    for (const { debtId, day, amount } of inOrder(roadmap)) books[debtId].on(day).pay({ amount })
-    const debts = books.map(book => book.on(addDays(roadmap.freeOn, 45)).debt)
-    assert.deepEqual(
-      debts.map((debt, index) => [debt.balance, debt.overpaid, debt.paidOffOn, interestOf(debt) - interestBefore[index]]),
-      roadmap.courses.map(course => [0, 0, course.freeOn, course.totalInterest]))
-    for (const { month, balance } of monthByMonth(roadmap, today)) {
-      assert.equal(balance, sumBy(debts, debt => balanceOn(debt, dayInMonth(month, 31))), month)
+test('no month asks for more than the ceiling, nor for more than the stated sum without a reason', () => {
+  const anyCapacity = fc.option(fc.integer({ min: -pesos(1000), max: pesos(20_000) }), { nil: undefined })
+  fc.assert(fc.property(anyHousehold, anyWait, anySettings, anyCapacity, (debts, wait, settings, capacity) => {
+    const { months, monthlySum } = householdOf(debts, wait, capacity).savePlan(settings).roadmap
+    for (const month of months) {
+      assert.ok(month.paid - month.lumpSum <= Math.max(0, capacity ?? Infinity))
+      if (month.paid > monthlySum) assert.notDeepEqual(reasonsForMore(month, monthlySum), [])
+      // Only dues and lump sums go beyond the sum: an extra does by no more than the small remainders that it settles.
+      assert.ok(month.extra - month.lumpSum <= monthlySum + sumBy(debts, debt => debt.owed) / 10)
     }
-    for (const debt of debts) assert.deepEqual(debt.pastDues.filter(({ day, onTime }) => day >= today && !onTime), [])
-  }), { seed: 22, numRuns: 80 })
-})
-
-test('after each payment made as planned, the roadmap asks for the rest of the saved schedule, and planned equals actual', () => {
-  const debts = fc.array(anyDebt(...INSTALMENTS, ...IN_FULL, NO_MINIMUM), { minLength: 1, maxLength: 3 })
-  fc.assert(fc.property(debts, fc.nat(45), anyChoice, (fields, wait, choice) => {
-    const books = openBooks(fields).map(book => book.on(addDays(START, wait)))
-    const plan = { ...savePlan(books, choice), createdAt: new Date(books[0].now()).toISOString() }
-    const frozen = buildRoadmap(plan.positions, plan)
-    fc.pre(frozen.freeOn !== null && frozen.months < 30)
-    const schedule = inOrder(frozen)
-    schedule.forEach(({ debtId, day, amount }, index) => {
-      const debts = books.map(book => book.on(day).debt)
-      assert.deepEqual(inOrder(buildRoadmap(openDebts(debts).map(positionOf), resumePlan(plan, debts))), schedule.slice(index))
-      const { planned, actual } = compareWithPlan(plan, debts, day)
-      if (schedule[index - 1]?.day !== day) assert.equal(planned, actual)
-      books[debtId].pay({ amount })
-    })
-  }), { seed: 23, numRuns: 50 })
+  }), { seed: 4, numRuns: 200 })
 })

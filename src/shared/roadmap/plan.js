@@ -1,107 +1,84 @@
-// The saved plan, and how the payments since compare with it.
-import { cached } from '../cached.js'
-import { addDays, addMonths, dayInMonth, monthOf, monthsBetween } from '../calendar.js'
-import { countedDebts, openDebts } from '../debts/debt.js'
-import { isDueInFull } from '../debts/terms.js'
-import { recordedAtOf } from '../debts/timeline.js'
-import { sumBy } from '../money.js'
-import { positionOf } from './position.js'
-import { buildRoadmap, paymentsOf } from './roadmap.js'
+// The saved plan: freezing a roadmap, and carrying it on from today.
+import { monthOf } from '../calendar.js'
+import { MAX_CENTAVOS, sumBy } from '../money.js'
+import { buildRoadmap } from './roadmap.js'
 
-const MONTHS_AHEAD = 4
+// Four years of a daily debt, which keeps its record well within the size that can be synced.
+const MOST_FROZEN_PAYMENTS = 1500
 
-/** The store changes that save a plan under `id` at `now`, in milliseconds. Read back, a plan carries its `positions`. */
-export function newPlanChanges (debts, { strategy, extraMonthly }, { id, now }) {
-  const positions = openDebts(debts).map(positionOf)
-  const { freeOn } = buildRoadmap(positions, { strategy, extraMonthly })
-  const data = { strategy, extraMonthly, createdAt: new Date(now).toISOString(), projectedFreeDate: freeOn ?? undefined }
-  return [
-    { collection: 'roadmapPlans', id, data },
-    ...positions.map((position, index) => ({ collection: 'roadmapPositions', id: `${id}:${index}`, data: { ...position, planId: id } }))
-  ]
+/**
+ * @typedef {object} Plan A stored `roadmapPlans` record, with the `courses` that records.js describes.
+ * @typedef {object} Settings What the borrower chooses: a Choice, with `monthlyLimit` in place of `ceiling`.
+ */
+
+/** The Choice for these Settings. With no limit of the borrower's own, the ceiling is the `budget`'s, if it has income. */
+export function withCeiling (settings, { capacity, hasIncome }) {
+  return { ...settings, ceiling: settings.monthlyLimit ?? (hasIncome ? Math.max(0, capacity) : undefined) }
 }
 
-const startOf = plan => plan.positions[0].day
+const storable = amount => Math.min(amount, Number.MAX_SAFE_INTEGER)
 
-export const frozenRoadmapOf = cached(plan => buildRoadmap(plan.positions, plan))
-
-/** A payment that the frozen balances did not yet hold, even one dated earlier and recorded late. */
-export const cameAfter = (plan, { day, record }) =>
-  !record.alreadyCounted && (day > startOf(plan) || recordedAtOf(record) >= plan.createdAt)
-
-const monthEndAfter = (day, months) => dayInMonth(addMonths(monthOf(day), months), 31)
-
-const paidBy = (payments, lastDay) => sumBy(payments, ({ day, amount }) => (day <= lastDay ? amount : 0))
-
-/** `payments` as far as they come to `limit` in all. */
-function upTo (limit, payments) {
-  let left = limit
-  return payments.map(({ day, amount }) => {
-    const counted = Math.min(amount, left)
-    left -= counted
-    return { day, amount: counted }
+export function frozenCourses ({ courses, today }) {
+  return courses.map(({ debt, payments, part }, place) => {
+    const frozen = payments.slice(0, MOST_FROZEN_PAYMENTS)
+    return {
+      debtId: debt.id,
+      day: today,
+      place,
+      dueInFull: debt.dueInFull,
+      days: frozen.map(payment => payment.day),
+      amounts: frozen.map(payment => storable(payment.amount)),
+      sums: part.sums.map(storable),
+      minimum: part.minimum
+    }
   })
 }
 
-/**
- * One debt's `scheduled` and `paid` payments. A debt due in full is outside the monthly sum, so paying for a tab's
- * later purchases does not make up for other debts, and what a lender waived is not missed.
- */
-function bothSidesOf (course, debt, plan, lastDay) {
-  const scheduled = paymentsOf(course, lastDay)
-  const paid = debt.payments.filter(payment => cameAfter(plan, payment))
-  if (!isDueInFull(course.position)) return { scheduled, paid }
-  const limit = Math.min(course.position.balance + course.totalInterest, debt.balance + sumBy(paid, ({ amount }) => amount))
-  return { scheduled: upTo(limit, scheduled), paid: upTo(limit, paid) }
+/** The store changes that save a choice as a plan under `id` at `now`, in milliseconds. */
+export function newPlanChanges (debts, choice, { id, now }) {
+  const { strategy, extraMonthly, monthlyLimit, lumpSums } = choice
+  const roadmap = buildRoadmap(debts, choice, debts[0].today)
+  const createdAt = new Date(now).toISOString()
+  const data = { strategy, extraMonthly, monthlyLimit, lumpSums, createdAt, projectedFreeDate: roadmap.freeOn ?? undefined }
+  const courses = frozenCourses(roadmap).map(course =>
+    ({ collection: 'roadmapCourses', id: `${id}:${course.place}`, data: { ...course, planId: id } }))
+  return [{ collection: 'roadmapPlans', id, data }, ...courses]
 }
 
-/** Running totals at the start, at each month's end since, today, and at the next month ends of the plan. */
-export function planLine ({ startedOn, endsOn, scheduled, paid, planned, actual }, today) {
-  const monthEnd = offset => monthEndAfter(today, offset)
-  const monthsSince = Math.max(0, monthsBetween(startedOn, today))
-  const pastDays = Array.from({ length: monthsSince }, (_, index) => monthEnd(index - monthsSince))
-  const daysAhead = Array.from({ length: MONTHS_AHEAD }, (_, index) => monthEnd(index))
-    .filter(day => monthOf(day) <= endsOn)
-  return [
-    { kind: 'opening', day: startedOn, planned: 0, actual: 0 },
-    ...pastDays.map(day => ({ kind: 'past', day, planned: paidBy(scheduled, day), actual: paidBy(paid, day) })),
-    { kind: 'now', day: today, planned, actual },
-    ...daysAhead.map(day => ({ kind: 'projected', day, planned: paidBy(scheduled, day), actual: null }))
-  ]
+/** `{ course, debt }` in the plan's order, less the debts that were deleted, archived unpaid or moved to another loan. */
+export function followedCourses (plan, debts) {
+  const isFollowed = debt => !debt.wasMoved && (debt.status === 'active' || debt.balance === 0)
+  const debtsById = new Map(debts.filter(isFollowed).map(debt => [debt.id, debt]))
+  return plan.courses
+    .filter(({ debtId }) => debtsById.has(debtId))
+    .sort((left, right) => left.place - right.place)
+    .map(course => ({ course, debt: debtsById.get(course.debtId) }))
 }
 
-function statusOf (debts, planned, actual) {
-  if (debts.every(debt => debt.balance === 0)) return 'done'
-  if (planned === 0) return 'notDueYet'
-  return actual * 10 < planned * 9 ? 'offTrack' : 'onTrack'
-}
-
-/**
- * Planned against actual, counting only due days before today. A debt that was deleted or archived unpaid
- * counts on neither side. Null when none of the plan's debts is left.
- */
-export function compareWithPlan (plan, allDebts, today) {
-  const debtsById = new Map(countedDebts(allDebts).map(debt => [debt.id, debt]))
-  const courses = frozenRoadmapOf(plan).courses.filter(({ debtId }) => debtsById.has(debtId))
-  if (courses.length === 0) return null
-
-  const debts = courses.map(({ debtId }) => debtsById.get(debtId))
-  const lastCharted = monthEndAfter(today, MONTHS_AHEAD - 1)
-  const sides = courses.map((course, index) => bothSidesOf(course, debts[index], plan, lastCharted))
-  const scheduled = sides.flatMap(side => side.scheduled)
-  const paid = sides.flatMap(side => side.paid)
-  const planned = paidBy(scheduled, addDays(today, -1))
-  const actual = sumBy(paid, ({ amount }) => amount)
-
+/** The Settings that carry a plan on, with the minimums that it has `freed`. Undefined once it is finished. */
+export function resumePlan (plan, debts) {
+  const followed = followedCourses(plan, debts)
+  if (followed.every(({ debt }) => debt.balance === 0)) return undefined
+  const { strategy, extraMonthly, monthlyLimit, lumpSums } = plan
+  const partOf = ({ day, sums, minimum }) => ({ since: monthOf(day), sums, minimum })
   return {
-    status: statusOf(debts, planned, actual),
-    startedOn: startOf(plan),
-    planned,
-    actual,
-    endsOn: courses.map(({ freeOn }) => freeOn ?? lastCharted).sort().at(-1),
-    scheduled,
-    paid,
-    leftOut: openDebts(allDebts).filter(debt => !debts.includes(debt)),
-    dropped: plan.positions.length - courses.length
+    strategy,
+    extraMonthly,
+    monthlyLimit,
+    lumpSums,
+    order: followed.map(({ debt }) => debt.id),
+    parts: new Map(followed.map(({ course }) => [course.debtId, partOf(course)])),
+    freed: sumBy(followed, ({ course, debt }) => (debt.balance === 0 ? course.minimum : 0))
+  }
+}
+
+/** The same Settings for a plan that starts today. What cleared debts have freed joins its extra. */
+export function startingAfresh ({ strategy, order, extraMonthly, freed = 0, monthlyLimit, lumpSums = [] }, today) {
+  return {
+    strategy,
+    order: strategy === 'own' ? order : undefined,
+    extraMonthly: Math.min(extraMonthly + freed, MAX_CENTAVOS),
+    monthlyLimit,
+    lumpSums: lumpSums.filter(({ day }) => monthOf(day) >= monthOf(today))
   }
 }

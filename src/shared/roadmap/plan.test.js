@@ -1,81 +1,98 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
-import { openDebt, pesos, savePlan } from '../../../test/support/debtBook.js'
-import { compareWithPlan, planLine } from './plan.js'
+import { borrowerWith } from '../../../test/support/borrower.js'
+import { pesos } from '../../../test/support/debtBook.js'
+import { planLine } from './comparison.js'
+import { tipsFor } from './tips.js'
 
-const compare = (plan, ...books) => compareWithPlan(plan, books.map(book => book.debt), books[0].debt.today)
-const summary = ({ status, planned, actual }) => [status, planned, actual]
+const CARD = { originalAmount: pesos(20_000), monthlyRatePct: '3', minPayment: pesos(1000) }
+const withExtra = debts => borrowerWith(debts).savePlan({ extraMonthly: pesos(1000) })
 
-test('only due days that have passed count as planned', () => {
-  const book = openDebt()
-  const plan = savePlan([book])
-  assert.deepEqual(summary(compare(plan, book.on('2027-01-20'))), ['notDueYet', 0, 0])
-  assert.deepEqual(summary(compare(plan, book.on('2027-01-21'))), ['offTrack', pesos(1000), 0])
+function tipsOf (borrower, knowsLivingCosts = true) {
+  const { debts, comparison } = borrower.standing
+  return tipsFor({ debts, roadmap: borrower.roadmap, alternatives: [], comparison, knowsLivingCosts })
+}
+const tipOf = (borrower, code, knowsLivingCosts) => tipsOf(borrower, knowsLivingCosts).find(tip => tip.code === code)
+
+function figuresOf (borrower) {
+  const { status, planned, actual } = borrower.standing.comparison
+  return [status, planned / 100, actual / 100]
+}
+
+test("paying the catch-up that is named keeps the date, and February's payment stays to pay", () => {
+  const borrower = withExtra({ card: CARD })
+  borrower.on('2027-01-20').pay('card', pesos(1000)).on('2027-01-22')
+  const { debt, amount } = tipOf(borrower, 'closeTheGap')
+  assert.equal(amount, pesos(1000))
+  borrower.pay(debt.id, amount, { extra: true })
+  const row = borrower.row('card')
+  assert.deepEqual([borrower.roadmap.freeOn.slice(0, 7), row.day, row.amount], ['2028-01', '2027-02-20', pesos(2000)])
+  assert.deepEqual(figuresOf(borrower), ['onTrack', 2000, 2000])
 })
 
-test('90% of the plan is on track, and a centavo less is off track', () => {
-  const book = openDebt()
-  const plan = savePlan([book], { extraMonthly: pesos(1000) })
-  assert.equal(compare(plan, book.on('2027-01-21').pay({ amount: pesos(1799.99) })).status, 'offTrack')
-  assert.equal(compare(plan, book.pay({ amount: 1 })).status, 'onTrack')
+test('after a missed February the row asks for ₱3,000, and paying it leaves nothing overdue', () => {
+  const borrower = withExtra({ card: CARD })
+  borrower.on('2027-01-20').payRow(borrower.row('card')).on('2027-03-15')
+  assert.equal(borrower.row('card').amount, pesos(3000))
+  borrower.payRow(borrower.row('card'))
+  assert.equal(borrower.on('2027-04-01').debt('card').overdueAmount, 0)
 })
 
-test('a saved schedule is frozen against new terms and charges', () => {
-  const book = openDebt()
-  const plan = savePlan([book])
-  book.on('2027-03-01').edit({ minPayment: pesos(50) }).charge('penalty', pesos(5000))
-  assert.equal(compare(plan, book).planned, pesos(2000))
-  assert.equal(plan.projectedFreeDate, '2027-10-20')
+test('arrears and a due that is weeks away are separate payments', () => {
+  const borrower = withExtra({ card: { ...CARD, dueDay: 28 } }).on('2027-02-01')
+  assert.deepEqual([borrower.row('card').amount, borrower.row('card').later], [pesos(1000), pesos(2000)])
 })
 
-test('a payment made before saving does not count, and one recorded late does', () => {
-  const book = openDebt().on('2027-02-25').pay()
-  const plan = savePlan([book])
-  assert.deepEqual(summary(compare(plan, book.on('2027-02-26'))), ['offTrack', pesos(1000), 0])
-  assert.deepEqual(summary(compare(plan, book.pay({ paidOn: '2027-02-20' }))), ['onTrack', pesos(1000), pesos(1000)])
+test('₱1,000 behind, a payment on a due day or ahead of one leaves the plan still behind', () => {
+  for (const day of ['2027-02-20', '2027-02-12']) {
+    const borrower = withExtra({ card: CARD })
+    borrower.on('2027-01-20').pay('card', pesos(1000)).on(day).payRow(borrower.row('card'))
+    const { status, planned, actual } = borrower.standing.comparison
+    assert.deepEqual([status, planned - actual], ['offTrack', pesos(1000)])
+  }
 })
 
-test('a daily debt is judged day by day', () => {
-  const book = openDebt({ borrowedOn: '2027-01-06', minPayment: pesos(3000), schedule: { every: 'day', amount: pesos(100) } })
-  assert.equal(compare(savePlan([book]), book.on('2027-01-10')).planned, pesos(300))
+test("an extra paid with next month's due counts in that month, and does not cover the due after it", () => {
+  const borrower = withExtra({ loan: {} })
+  borrower.on('2027-01-20').payRow(borrower.row('loan')).on('2027-01-30').payRow(borrower.row('loan'))
+  assert.deepEqual([borrower.on('2027-02-10').row('loan').day, borrower.row('loan').amount], ['2027-03-20', pesos(2000)])
 })
 
-test('a debt that is gone counts on neither side, and a new one is named as left out', () => {
-  const [kept, gone, added] = ['kept', 'gone', 'added'].map(id => openDebt({ id }))
-  const plan = savePlan([kept, gone])
-  const comparison = compare(plan, kept.on('2027-01-21').pay(), added)
-  assert.deepEqual([...summary(comparison), comparison.dropped, comparison.leftOut], ['onTrack', pesos(1000), pesos(1000), 1, [added.debt]])
-  assert.equal(compare(plan, added), null)
+test('a windfall to another debt does not come off the extra', () => {
+  const borrower = withExtra({ small: {}, card: CARD }).pay('card', pesos(5000), { extra: true })
+  assert.equal(borrower.row('small').amount, pesos(2000))
 })
 
-test('a plan whose debts are paid is finished, even for less than was planned', () => {
-  const book = openDebt({ monthlyRatePct: '5' })
-  const plan = savePlan([book])
-  assert.equal(compare(plan, book.pay({ amount: pesos(10_000) }).on('2029-01-01')).status, 'done')
+test('a finished plan leaves no extra for a new debt', () => {
+  const borrower = withExtra({ old: {} }).pay('old', pesos(10_000)).on('2027-03-01').add('new', {})
+  assert.deepEqual([borrower.standing.isFollowed, borrower.roadmap.monthlySum, borrower.row('new').extra], [false, pesos(1000), 0])
 })
 
-test('the chart holds running totals by month, and only the plan runs on ahead', () => {
-  const book = openDebt({ originalAmount: pesos(3000) })
-  const plan = savePlan([book])
-  const points = planLine(compare(plan, book.on('2027-01-20').pay({ amount: pesos(700) }).on('2027-02-10')), '2027-02-10')
-  assert.deepEqual(points.map(({ day, planned, actual }) => [day, planned, actual]), [
-    ['2027-01-06', 0, 0], ['2027-01-31', pesos(1000), pesos(700)], ['2027-02-10', pesos(1000), pesos(700)],
-    ['2027-02-28', pesos(2000), null], ['2027-03-31', pesos(3000), null]
-  ])
+test('a debt added later is paid beside the plan, and is named as left out', () => {
+  const borrower = withExtra({ card: CARD }).add('new', { originalAmount: pesos(2000) })
+  assert.deepEqual([borrower.row('card').amount, borrower.row('new').amount], [pesos(2000), pesos(1000)])
+  assert.deepEqual(borrower.standing.comparison.leftOut.map(debt => debt.id), ['new'])
 })
 
-test("paying for a tab's later purchases does not hide a missed payment", () => {
-  const card = openDebt({ id: 'card' })
-  const tab = openDebt({ id: 'tab', originalAmount: pesos(850), minPayment: 0, dueDay: 15, schedule: { every: 'halfMonth', secondDay: 30, inFull: true } })
-  const plan = savePlan([card, tab])
-  tab.on('2027-01-15').pay().on('2027-01-16').charge('purchase', pesos(1200)).on('2027-01-30').pay()
-  assert.deepEqual(summary(compare(plan, card.on('2027-01-31'), tab)), ['offTrack', pesos(1850), pesos(850)])
+test('a plan is off track below nine tenths, and its chart has both sides', () => {
+  const paying = amount => withExtra({ card: CARD }).on('2027-01-20').pay('card', pesos(amount)).on('2027-02-02')
+  assert.deepEqual([figuresOf(paying(1800))[0], figuresOf(paying(1799.99))[0]], ['onTrack', 'offTrack'])
+  const points = planLine(paying(1800).standing.comparison, '2027-02-02').map(({ planned, actual }) => [planned / 100, actual && actual / 100])
+  assert.deepEqual(points.slice(0, 4), [[0, 0], [2000, 1800], [2000, 1800], [4000, null]])
 })
 
-test('a one-off loan settled at a discount leaves the plan on track', () => {
-  const card = openDebt({ id: 'card' })
-  const app = openDebt({ id: 'app', minPayment: 0, schedule: { every: 'once', dueOn: '2027-01-15' } })
-  const plan = savePlan([card, app])
-  app.on('2027-01-15').charge('discount', pesos(3000)).pay()
-  assert.deepEqual(summary(compare(plan, card.on('2027-01-21').pay(), app)), ['onTrack', pesos(8000), pesos(8000)])
+test("paying for a tab's later purchases hides no missed payment", () => {
+  const tab = { originalAmount: pesos(500), type: 'store_credit', minPayment: 0, schedule: { every: 'month', inFull: true } }
+  const purchase = { debtId: 'tab', kind: 'purchase', amount: pesos(3000), day: '2027-01-06' }
+  const borrower = withExtra({ card: CARD, tab }).commit([{ collection: 'adjustments', id: 'rice', data: purchase }])
+  borrower.on('2027-01-20').pay('tab', pesos(3500)).on('2027-01-21')
+  assert.deepEqual(figuresOf(borrower), ['offTrack', 2500, 500])
+})
+
+test('paying more is suggested only from what is known to be spare', () => {
+  const borrower = borrowerWith({ card: CARD }, pesos(4000))
+  assert.equal(tipOf(borrower, 'payALittleMore').amount, pesos(1500))
+  assert.equal(tipOf(borrower, 'payALittleMore', false), undefined)
+  const short = borrowerWith({ card: CARD }, pesos(900)).on('2027-01-25')
+  assert.deepEqual(tipsOf(short).map(tip => tip.code), ['catchUp', 'askForSmallerPayments', 'askForALowerRate'])
 })

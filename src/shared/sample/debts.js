@@ -1,6 +1,8 @@
 import { addDays, addMonths, dayInMonth, monthOf } from '../calendar.js'
+import { deriveDebt } from '../debts/debt.js'
+import { duesBetween } from '../debts/dues.js'
 import { instalmentOf, monthlyEquivalent } from '../debts/terms.js'
-import { dueDaysAfter } from '../roadmap/position.js'
+import { MAX_CENTAVOS } from '../money.js'
 
 const pesos = amount => amount * 100
 
@@ -9,11 +11,8 @@ export const sampleStart = today => dayInMonth(addMonths(monthOf(today), -3), 1)
 
 /** A schedule's due days after one day and before another. */
 export function dueDaysBetween (terms, after, before) {
-  const days = []
-  for (const day of dueDaysAfter(terms, after)) {
-    if (day >= before) return days
-    days.push(day)
-  }
+  const record = { ...terms, openingBalance: MAX_CENTAVOS, monthlyRatePct: '0', trackedSince: after }
+  return duesBetween(deriveDebt(record, {}, after), addDays(after, 1), addDays(before, -1)).map(due => due.day)
 }
 
 /** A payment on each due that has passed. */

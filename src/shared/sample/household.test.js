@@ -5,7 +5,7 @@ import { deriveDebt } from '../debts/debt.js'
 import { PERIOD_KINDS } from '../periods.js'
 import { COLLECTIONS } from '../records/collections.js'
 import { findProblems } from '../records/fields.js'
-import { compareWithPlan } from '../roadmap/plan.js'
+import { compareWithPlan } from '../roadmap/comparison.js'
 import { buildSampleHousehold, removeSampleHousehold } from './household.js'
 
 const listerOf = changes => name => changes.filter(({ collection }) => collection === name).map(({ id, data }) => ({ id, ...data }))
@@ -22,7 +22,7 @@ test('on any day the household is valid, has nothing overdue and keeps to its pl
     assert.ok(list('payments').every(({ paidOn }) => paidOn <= today), today)
     assert.deepEqual(debts.filter(debt => debt.overdueAmount > 0), [], today)
     assert.equal(debts.filter(debt => debt.status === 'paid').length, 1)
-    const plan = { ...list('roadmapPlans')[0], positions: list('roadmapPositions') }
+    const plan = { ...list('roadmapPlans')[0], courses: list('roadmapCourses') }
     assert.equal(compareWithPlan(plan, debts, today).status, 'onTrack', today)
   }
 })

@@ -2,9 +2,12 @@ import { t } from '@lingui/core/macro'
 import { dayOf, formatDay } from '../../../shared/calendar.js'
 import { useDrafts } from '../../hooks/useDrafts.js'
 import { icons } from '../../theme/icons.js'
-import { Badge, Button, Card, EmptyState, List, ListRow, Screen, goTo } from '../Common/index.js'
+import { Badge, Button, Card, Column, EmptyState, List, ListRow, Screen, goTo } from '../Common/index.js'
 import { MODULES } from '../Main/modules.js'
 import { HouseBanner } from '../Sponsor/HouseBanner.jsx'
+import { SavedPdfs } from './SavedPdfs.jsx'
+
+const ListEnd = () => <Column gap='lg'><SavedPdfs /><HouseBanner /></Column>
 
 function renderDraft ({ item: { id, title, updatedAt, copyOf } }) {
   const day = formatDay(dayOf(updatedAt))
@@ -32,7 +35,7 @@ export default function Documents () {
             message={t`Propose a payment plan, dispute a charge or complain about a collector. Ahon fills in what it knows.`}
           />
         }
-        ListFooterComponent={HouseBanner}
+        ListFooterComponent={ListEnd}
       />
     </Screen>
   )

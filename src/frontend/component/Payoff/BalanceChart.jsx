@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { memo, useMemo } from 'react'
 import { balanceLine } from '../../../shared/roadmap/balanceLine.js'
 import { useTheme } from '../../theme/useTheme.js'
@@ -17,7 +18,7 @@ export const BalanceChart = memo(function BalanceChart ({ title, name, debts, ro
   return (
     <>
       <LineChart title={title} {...chart} />
-      {rows.length > 0 && <Txt variant='small' tone='muted'>The dashed line is an estimate. Touch the chart to read a month.</Txt>}
+      {rows.length > 0 && <Txt variant='small' tone='muted'>{t`The dashed line is an estimate. Touch the chart to read a month.`}</Txt>}
     </>
   )
 })

@@ -1,65 +1,86 @@
+import { plural, t } from '@lingui/core/macro'
 import { memo, useDeferredValue, useMemo } from 'react'
 import { formatDay } from '../../../shared/calendar.js'
+import { remainingDues } from '../../../shared/debts/dues.js'
 import { formatMoney } from '../../../shared/money.js'
-import { monthByMonth } from '../../../shared/roadmap/balanceLine.js'
-import { positionOf } from '../../../shared/roadmap/position.js'
-import { MINIMUMS_ONLY, buildRoadmap } from '../../../shared/roadmap/roadmap.js'
-import { describeEnd, describePayments } from '../../../shared/roadmap/wording.js'
-import { useLiveRoadmap, useStanding } from '../../hooks/useRoadmap.js'
+import { monthsToShow } from '../../../shared/roadmap/balanceLine.js'
+import { roadmapAlone } from '../../../shared/roadmap/roadmap.js'
+import { liveRoadmapOf } from '../../../shared/roadmap/standing.js'
+import { useStanding } from '../../hooks/useRoadmap.js'
 import { AfterPaint, Card, Column, Fact, Notice, Section, Txt } from '../Common/index.js'
 import { BalanceChart } from './BalanceChart.jsx'
 import { MonthTable } from './MonthTable.jsx'
 import { WhatIf } from './WhatIf.jsx'
+import { describeAssumption, describeDate, formatMonthOf } from './wording.js'
 
 const NO_ROWS = []
 
-/** The month in which the roadmap, with its extra and the minimums that other debts free, clears this debt. */
+/** The month in which the roadmap clears this debt, with its extra, its ceiling and what other debts free. */
 function OnTheRoadmap ({ course }) {
   const standing = useStanding()
-  const roadmap = useLiveRoadmap(standing)
-  const planned = roadmap.courses.find(({ debtId }) => debtId === course.debtId)
-  if (!planned?.freeOn || describeEnd(planned) === describeEnd(course)) return null
-  return <Fact label={standing.plan ? 'With your plan' : 'With freed minimums'} value={describeEnd(planned)} tone='good' />
+  const roadmap = liveRoadmapOf(standing)
+  const planned = roadmap.courses.find(({ debt }) => debt.id === course.debt.id)
+  if (!planned || describeDate(planned) === describeDate(course)) return null
+  return (
+    <Column gap='none'>
+      <Fact label={t`On your roadmap`} value={describeDate(planned)} />
+      <Txt variant='small' tone='muted'>{describeAssumption(roadmap, standing.isFollowed)}</Txt>
+    </Column>
+  )
 }
 
-function NoEnd ({ debt, course }) {
-  const reason = debt.minPayment === 0
-    ? 'It has no minimum payment. Try an amount below to give it a date.'
-    : 'Interest takes all or nearly all of each payment. Try a larger one below.'
-  const title = course.neverAtThisAmount ? `This debt ${describeEnd(course)}` : `This debt takes ${describeEnd(course)}`
-  return <Notice tone='warning' title={title}>{reason}</Notice>
+function NoEnd ({ course }) {
+  if (!course.debt.hasPaymentSet) {
+    return <Notice tone='muted' title={t`This debt has no payment set`}>{t`Try an amount below to give it a date.`}</Notice>
+  }
+  const title = course.neverAtThisAmount ? t`This debt never pays off at this amount` : t`This debt takes over 30 years`
+  return <Notice tone='warning' title={title}>{t`Interest takes all or nearly all of each payment. Try a larger one below.`}</Notice>
 }
 
-function End ({ debt, course }) {
+function describeDues (debt) {
+  const dues = remainingDues(debt)
+  if (dues.length === 0) return undefined
+  const count = dues.length
+  const last = formatMoney(dues.at(-1).left)
+  return plural(count, {
+    1: `One payment of ${last}, if you pay it on time.`,
+    other: `# payments, the last ${last}, if you pay each due on time and nothing more.`
+  })
+}
+
+function End ({ course: { debt, freeOn, interest } }) {
+  const date = formatMonthOf(freeOn)
   return (
     <>
       <Column gap='none'>
-        <Txt variant='title' tone='primary'>Paid off in {describeEnd(course)}</Txt>
-        <Txt variant='small' tone='muted'>{describePayments(course)}{debt.dueInFull ? '' : ', on minimums alone'}</Txt>
+        <Txt variant='title' tone='primary'>{t`Paid off in ${date}`}</Txt>
+        <Txt variant='small' tone='muted'>{describeDues(debt)}</Txt>
       </Column>
-      <Fact label='Last payment' value={formatDay(course.freeOn)} />
-      <Fact label='Interest still to come' value={formatMoney(course.totalInterest)} />
+      <Fact label={t`Last payment`} value={formatDay(freeOn)} />
+      <Fact label={t`Interest still to come`} value={formatMoney(interest)} />
     </>
   )
 }
 
 function Outlook ({ debt }) {
-  const { debts, course, rows } = useMemo(() => {
-    const roadmap = buildRoadmap([positionOf(debt)], MINIMUMS_ONLY)
-    return { debts: [debt], course: roadmap.courses[0], rows: monthByMonth(roadmap, debt.today) }
+  const { debts, roadmap, rows } = useMemo(() => {
+    const roadmap = roadmapAlone(debt)
+    return { debts: [debt], roadmap, rows: monthsToShow(roadmap) }
   }, [debt])
+  const [course] = roadmap.courses
+  const overdue = formatMoney(debt.overdueAmount)
 
   return (
     <Column gap='lg'>
-      <Section title='Payoff'>
+      <Section title={t`Payoff`}>
         <Card>
-          {course.freeOn ? <End debt={debt} course={course} /> : <NoEnd debt={debt} course={course} />}
+          {course.freeOn ? <End course={course} /> : <NoEnd course={course} />}
+          {debt.overdueAmount > 0 && <Txt variant='small' tone='muted'>{t`This counts on paying the overdue ${overdue} now.`}</Txt>}
+          {debt.rateUnknown && <Txt variant='small' tone='muted'>{t`The rate is not known, so no interest is counted.`}</Txt>}
           <AfterPaint><OnTheRoadmap course={course} /></AfterPaint>
-          {debt.overdueAmount > 0 && <Txt variant='small' tone='muted'>This counts on paying the overdue {formatMoney(debt.overdueAmount)} now.</Txt>}
-          {debt.rateUnknown && <Txt variant='small' tone='muted'>The rate is not known, so no interest is counted.</Txt>}
-          <BalanceChart title='Balance over time' name='Balance' debts={debts} rows={rows} today={debt.today} />
+          <BalanceChart title={t`Balance over time`} name={t`Balance`} debts={debts} rows={rows} today={debt.today} />
         </Card>
-        {!debt.dueInFull && <MonthTable rows={rows} ends={course.freeOn !== null} />}
+        {!debt.dueInFull && <MonthTable roadmap={roadmap} />}
       </Section>
       {!debt.dueInFull && <WhatIf course={course} />}
     </Column>
@@ -69,8 +90,8 @@ function Outlook ({ debt }) {
 function PastOnly ({ debt }) {
   const debts = useMemo(() => [debt], [debt])
   return (
-    <Section title='Balance over time'>
-      <Card><BalanceChart title='Balance over time' name='Balance' debts={debts} rows={NO_ROWS} today={debt.today} /></Card>
+    <Section title={t`Balance over time`}>
+      <Card><BalanceChart title={t`Balance over time`} name={t`Balance`} debts={debts} rows={NO_ROWS} today={debt.today} /></Card>
     </Section>
   )
 }

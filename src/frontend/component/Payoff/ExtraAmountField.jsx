@@ -1,22 +1,28 @@
+import { t } from '@lingui/core/macro'
 import { useState } from 'react'
 import { formatAmount, formatMoney, readMoney } from '../../../shared/money.js'
+import { useDebounced } from '../../hooks/useDebounced.js'
 import { Choices, Column, MoneyField } from '../Common/index.js'
 
 const QUICK_AMOUNTS = [20_000, 50_000, 100_000].map(value => ({ value, label: formatMoney(value).replace('.00', '') }))
 
-const entryOf = amount => ({ amount, text: amount > 0 ? formatAmount(amount) : '' })
-
-/** `{ amount, text, problem }` and its setters. Half-typed text keeps the last amount that could be read. */
-export function useExtraAmount (initial = 0) {
-  const [typed, setTyped] = useState()
-  const entry = typed ?? entryOf(initial)
+/**
+ * A typed amount: `{ amount, text, problem }` and its setters. An empty field holds `whenEmpty`, and half-typed text
+ * the last amount that could be read. Forecast from `settled`, which waits for a pause, so that typing never does.
+ */
+export function useTypedAmount (initial, whenEmpty) {
+  const [entry, setEntry] = useState()
+  const entryOf = amount => ({ amount, text: amount === whenEmpty ? '' : formatAmount(amount) })
+  const shown = entry ?? entryOf(initial)
+  const paused = useDebounced(shown.amount, 250)
   return {
-    ...entry,
-    choose: amount => setTyped(entryOf(amount)),
-    reset: () => setTyped(undefined),
+    ...shown,
+    settled: shown.isTyped ? paused : shown.amount,
+    choose: amount => setEntry(entryOf(amount)),
+    reset: () => setEntry(undefined),
     type (text) {
-      const { value, problem } = text.trim() === '' ? { value: 0 } : readMoney(text)
-      setTyped({ text, problem, amount: value ?? entry.amount })
+      const { value, problem } = text.trim() === '' ? { value: whenEmpty } : readMoney(text)
+      setEntry({ text, problem, amount: problem ? shown.amount : value, isTyped: true })
     }
   }
 }
@@ -25,7 +31,7 @@ export function ExtraAmountField ({ label, hint, extra }) {
   return (
     <Column gap='xs'>
       <MoneyField label={label} hint={hint} error={extra.problem} value={extra.text} onChange={extra.type} />
-      <Choices label='Quick amounts' options={QUICK_AMOUNTS} value={extra.amount} onChange={extra.choose} />
+      <Choices label={t`Quick amounts`} options={QUICK_AMOUNTS} value={extra.amount} onChange={extra.choose} />
     </Column>
   )
 }

@@ -1,7 +1,11 @@
+import { msg, t } from '@lingui/core/macro'
 import { mdiTableLarge } from '@mdi/js'
 import { memo } from 'react'
 import { formatMonth } from '../../../shared/calendar.js'
 import { formatMoney } from '../../../shared/money.js'
+import { monthsToShow } from '../../../shared/roadmap/balanceLine.js'
+import { reasonsForMore } from '../../../shared/roadmap/roadmap.js'
+import { say } from '../../../shared/words.js'
 import { View } from '../../platform/primitives'
 import { themedStyles } from '../../styles/themedStyles.js'
 import { Row, Txt, UnfoldingRow } from '../Common/index.js'
@@ -11,30 +15,47 @@ const useStyles = themedStyles(({ colors, space }) => ({
   month: { paddingBottom: space.sm, borderBottomWidth: 1, borderBottomColor: colors.line }
 }))
 
+const REASONS = {
+  lumpSum: msg`It includes your lump sum.`,
+  arrears: msg`It includes what is overdue.`,
+  dues: msg`More than usual falls due, or a small last amount is settled.`
+}
+
+/** Why a month asks for more than the monthly sum, or for less than its dues. Empty when it does neither. */
+export function describeMonth (month, monthlySum) {
+  const needed = formatMoney(month.needed)
+  const short = month.isShort && t`Dues come to ${needed}, so the rest waits.`
+  return [short, ...reasonsForMore(month, monthlySum).map(reason => say(REASONS[reason]))].filter(Boolean).join(' ')
+}
+
 // Two lines a month, since four columns of pesos do not fit a small phone.
-function MonthRow ({ month, paid, interest, balance }) {
+function MonthRow ({ month, note }) {
   const styles = useStyles()
+  const [paid, charges, balance] = [month.paid, month.charges, month.balance].map(formatMoney)
   return (
     <View accessible style={styles.month}>
       <Row spread wrap>
-        <Txt variant='label'>{formatMonth(month)}</Txt>
-        <Txt variant='label'>{formatMoney(balance)} left</Txt>
+        <Txt variant='label'>{formatMonth(month.month)}</Txt>
+        <Txt variant='label'>{t`${balance} left`}</Txt>
       </Row>
       <Row spread wrap>
-        <Txt variant='small' tone='muted'>Pay {formatMoney(paid)}</Txt>
-        {interest > 0 && <Txt variant='small' tone='muted'>Interest {formatMoney(interest)}</Txt>}
+        <Txt variant='small' tone='muted'>{t`Pay ${paid}`}</Txt>
+        {month.charges > 0 && <Txt variant='small' tone='muted'>{t`Charges ${charges}`}</Txt>}
       </Row>
+      {note ? <Txt variant='small' tone='warning'>{note}</Txt> : null}
     </View>
   )
 }
 
-/** `rows` come from monthByMonth. `ends` is false when they stop short of the last payment. */
-export const MonthTable = memo(function MonthTable ({ rows, ends }) {
-  const busyRows = rows.filter(({ paid, interest }) => paid > 0 || interest > 0)
-  if (busyRows.length === 0) return null
+/** With `explains`, a month says why it differs from the roadmap's monthly sum. */
+export const MonthTable = memo(function MonthTable ({ roadmap, explains }) {
+  const months = monthsToShow(roadmap).filter(({ paid, charges }) => paid > 0 || charges > 0)
+  if (months.length === 0) return null
   return (
-    <UnfoldingRow icon={mdiTableLarge} title='Month by month' subtitle={ends ? 'Until the last payment' : 'The next two years'}>
-      <Paged items={busyRows} pageSize={12} what='months'>{row => <MonthRow key={row.month} {...row} />}</Paged>
+    <UnfoldingRow icon={mdiTableLarge} title={t`Month by month`} subtitle={roadmap.freeOn ? t`Until the last payment` : t`The next two years`}>
+      <Paged items={months} pageSize={12}>
+        {month => <MonthRow key={month.month} month={month} note={explains && describeMonth(month, roadmap.monthlySum)} />}
+      </Paged>
     </UnfoldingRow>
   )
 })

@@ -1,31 +1,37 @@
+import { t } from '@lingui/core/macro'
 import { useMemo } from 'react'
 import { countedDebts } from '../../../shared/debts/debt.js'
-import { formatMoney } from '../../../shared/money.js'
-import { monthByMonth } from '../../../shared/roadmap/balanceLine.js'
-import { overallProgress } from '../../../shared/roadmap/progress.js'
-import { describeChoice } from '../../../shared/roadmap/wording.js'
-import { useLiveRoadmap, useStanding } from '../../hooks/useRoadmap.js'
+import { formatMoney, sumBy } from '../../../shared/money.js'
+import { monthsToShow } from '../../../shared/roadmap/balanceLine.js'
+import { liveRoadmapOf } from '../../../shared/roadmap/standing.js'
+import { useStanding } from '../../hooks/useRoadmap.js'
 import { DonutChart } from '../Charts/DonutChart.jsx'
-import { AfterPaint, Button, Card, Fact, Hero, Screen, Section, Txt, goTo } from '../Common/index.js'
+import { AfterPaint, Button, Card, Fact, Hero, Screen, Section, goTo } from '../Common/index.js'
 import { MODULES } from '../Main/modules.js'
 import { BalanceChart } from './BalanceChart.jsx'
-import { DebtFreeHero } from './DebtFreeHero.jsx'
+import { DebtFreeBand } from './DebtFreeBand.jsx'
+import { LimitNotice } from './LimitNotice.jsx'
 import { MonthTable } from './MonthTable.jsx'
 import { NothingOwed } from './NothingOwed.jsx'
 import { PaidOffBar } from './PaidOffBar.jsx'
 import { PayoffDates } from './PayoffDates.jsx'
+import { describeSetAside } from './wording.js'
 
 const NO_ROWS = []
 
 function SoFar ({ debts }) {
-  const { paid, charges, purchases, cleared } = overallProgress(debts)
+  const totalOf = name => sumBy(debts, debt => debt.totals[name])
+  const own = debts.filter(debt => !debt.wasMoved)
+  const cleared = own.filter(debt => debt.balance === 0).length
+  const count = own.length
   return (
-    <Section title='So far'>
+    <Section title={t`So far`}>
       <Card>
-        <Fact label='You have paid' value={formatMoney(paid)} />
-        <Fact label='Interest and fees' value={formatMoney(charges)} />
-        {purchases > 0 && <Fact label='New purchases' value={formatMoney(purchases)} />}
-        <Fact label='Debts cleared' value={`${cleared} of ${debts.length}`} />
+        <Fact label={t`You have paid`} value={formatMoney(totalOf('paid'))} />
+        <Fact label={t`Interest and fees`} value={formatMoney(totalOf('charges'))} />
+        {totalOf('purchases') > 0 && <Fact label={t`New purchases`} value={formatMoney(totalOf('purchases'))} />}
+        {totalOf('moved') > 0 && <Fact label={t`Moved to other loans`} value={formatMoney(totalOf('moved'))} />}
+        <Fact label={t`Debts cleared`} value={t`${cleared} of ${count}`} />
       </Card>
     </Section>
   )
@@ -33,8 +39,8 @@ function SoFar ({ debts }) {
 
 function TotalOverTime ({ children, ...chart }) {
   return (
-    <Section title='Total owed over time'>
-      <Card><BalanceChart title='Total owed over time' name='Total owed' {...chart} /></Card>
+    <Section title={t`Total owed over time`}>
+      <Card><BalanceChart title={t`Total owed over time`} name={t`Total owed`} {...chart} /></Card>
       {children}
     </Section>
   )
@@ -44,46 +50,55 @@ function Split ({ open }) {
   const slices = useMemo(() => open
     .map(({ lenderName, balance }) => ({ label: lenderName, value: balance }))
     .sort((left, right) => right.value - left.value), [open])
-  return <Section title='Who is owed'><Card><DonutChart title='What is owed, by lender' slices={slices} totalLabel='Total owed' /></Card></Section>
+  return (
+    <Section title={t`Who is owed`}>
+      <Card><DonutChart title={t`What is owed, by lender`} slices={slices} totalLabel={t`Total owed`} /></Card>
+    </Section>
+  )
 }
 
-function UnderWay ({ standing, debts }) {
-  const { open, plan, choice, today } = standing
-  const roadmap = useLiveRoadmap(standing)
-  const rows = useMemo(() => monthByMonth(roadmap, today), [roadmap, today])
+function UnderWay ({ standing, counted }) {
+  const { debts, open, isFollowed, today } = standing
+  const roadmap = liveRoadmapOf(standing)
+  const rows = useMemo(() => monthsToShow(roadmap), [roadmap])
   return (
     <>
-      <DebtFreeHero roadmap={roadmap} today={today}>
-        <PaidOffBar debts={debts} />
-        <Txt variant='small' tone='muted'>{plan ? `Your plan: ${describeChoice(choice)}.` : 'On minimums alone. As a debt ends, its minimum goes to the smallest one left.'}</Txt>
-      </DebtFreeHero>
+      <DebtFreeBand roadmap={roadmap} debts={debts} isPlan={isFollowed}><PaidOffBar debts={counted} /></DebtFreeBand>
       <AfterPaint>
-        <TotalOverTime debts={debts} rows={rows} today={today}><MonthTable rows={rows} ends={roadmap.freeOn !== null} /></TotalOverTime>
+        <LimitNotice debts={debts} roadmap={roadmap} />
+        <TotalOverTime debts={counted} rows={rows} today={today}><MonthTable explains roadmap={roadmap} /></TotalOverTime>
         {open.length > 1 && <Split open={open} />}
-        <PayoffDates open={open} roadmap={roadmap} />
-        <SoFar debts={debts} />
+        <PayoffDates roadmap={roadmap} />
+        <SoFar debts={counted} />
       </AfterPaint>
     </>
   )
 }
 
-function AllPaid ({ debts, today }) {
+function AllPaid ({ standing: { debts, today }, counted }) {
+  const setAside = describeSetAside(debts)
   return (
     <>
-      <Hero label='Payoff progress' figure='Debt-free' caption='You paid off every debt that you recorded.'><PaidOffBar debts={debts} /></Hero>
-      <TotalOverTime debts={debts} rows={NO_ROWS} today={today} />
-      <SoFar debts={debts} />
+      <Hero label={t`Payoff progress`} figure={setAside ? t`No open debts` : t`Debt-free`} caption={setAside ?? t`You paid off every debt that you recorded.`}>
+        {!setAside && <PaidOffBar debts={counted} />}
+      </Hero>
+      <TotalOverTime debts={counted} rows={NO_ROWS} today={today} />
+      <SoFar debts={counted} />
     </>
   )
 }
 
 export default function PayoffProgress () {
   const standing = useStanding()
-  const debts = useMemo(() => countedDebts(standing.debts), [standing.debts])
-  const { label, icon } = MODULES.PayoffProgress
-  if (debts.length === 0) return <Screen title={label}><NothingOwed icon={icon} /></Screen>
-  if (standing.open.length === 0) return <Screen title={label}><AllPaid debts={debts} today={standing.today} /></Screen>
+  const counted = useMemo(() => countedDebts(standing.debts), [standing.debts])
+  const title = t`Payoff progress`
+  if (counted.length === 0) return <Screen title={title}><NothingOwed icon={MODULES.PayoffProgress.icon} debts={standing.debts} /></Screen>
+  if (standing.open.length === 0) return <Screen title={title}><AllPaid standing={standing} counted={counted} /></Screen>
 
-  const footer = <Button icon={MODULES.Roadmap.icon} onPress={() => goTo('Roadmap')}>{standing.plan ? 'Open your roadmap' : 'Plan to finish sooner'}</Button>
-  return <Screen title={label} footer={footer}><UnderWay standing={standing} debts={debts} /></Screen>
+  const footer = (
+    <Button icon={MODULES.Roadmap.icon} onPress={() => goTo('Roadmap')}>
+      {standing.isFollowed ? t`Open your roadmap` : t`Plan to finish sooner`}
+    </Button>
+  )
+  return <Screen title={title} footer={footer}><UnderWay standing={standing} counted={counted} /></Screen>
 }

@@ -1,50 +1,44 @@
-import { useDeferredValue, useMemo, useState } from 'react'
-import { formatMoney } from '../../../shared/money.js'
-import { MINIMUMS_ONLY, buildRoadmap, monthAfterThirteenthPay, savingOver } from '../../../shared/roadmap/roadmap.js'
-import { describeEnd, describeSaving, describeWait } from '../../../shared/roadmap/wording.js'
+import { msg, t } from '@lingui/core/macro'
+import { memo, useState } from 'react'
+import { roadmapAlone, savingOver, thirteenthPayDay } from '../../../shared/roadmap/roadmap.js'
+import { say } from '../../../shared/words.js'
 import { View } from '../../platform/primitives'
 import { Card, Notice, Section, Segments, Txt } from '../Common/index.js'
-import { ExtraAmountField, useExtraAmount } from './ExtraAmountField.jsx'
+import { ExtraAmountField, useTypedAmount } from './ExtraAmountField.jsx'
+import { describeSaving, describeWait, formatMonthOf } from './wording.js'
 
 const WAYS = {
-  monthly: { label: 'Each month', when: 'each month', choice: amount => ({ extraMonthly: amount }) },
-  once: { label: 'Once', when: 'just once', choice: amount => ({ lumpSum: { amount, month: 1 } }) },
-  thirteenth: {
-    label: '13th month',
-    when: 'from your 13th-month pay',
-    choice: (amount, position) => ({ lumpSum: { amount, month: monthAfterThirteenthPay(position) } })
+  monthly: { label: msg`Each month`, more: amount => ({ extraMonthly: amount }) },
+  once: { label: msg`Once`, more: (amount, today) => ({ lumpSums: [{ amount, day: today }] }) },
+  thirteenth: { label: msg`13th month`, more: (amount, today) => ({ lumpSums: [{ amount, day: thirteenthPayDay(today) }] }) }
+}
+
+const Outcome = memo(function Outcome ({ course, way, amount }) {
+  const faster = roadmapAlone(course.debt, WAYS[way].more(amount, course.debt.today))
+  if (!faster.freeOn) {
+    return <Notice tone='warning' title={t`Not enough yet`}>{t`It still has no end within 30 years. Try a larger amount.`}</Notice>
   }
-}
-const WAY_OPTIONS = Object.entries(WAYS).map(([value, { label }]) => ({ value, label }))
-
-function Outcome ({ course, way, amount }) {
-  const faster = useMemo(() => {
-    const { position } = course
-    return buildRoadmap([position], { ...MINIMUMS_ONLY, ...WAYS[way].choice(amount, position) })
-  }, [course, way, amount])
-  const paying = `With ${formatMoney(amount)} more ${WAYS[way].when}`
-
-  if (!faster.freeOn) return <Notice tone='warning' title='Not enough yet'>{paying}, it still has no end within 30 years. Try a larger amount.</Notice>
+  const date = formatMonthOf(faster.freeOn)
   const saving = savingOver(course, faster)
-  const gain = saving ? describeSaving(saving) : `it ends ${describeWait(course.position.day, faster.freeOn)}`
-  if (!gain) return <Notice tone='muted' title={`Still paid off in ${describeEnd(faster)}`}>{paying}, the month and the interest stay the same.</Notice>
-  return <Notice tone='good' title={`Paid off in ${describeEnd(faster)}`}>{paying}: {gain}.</Notice>
-}
+  const gain = saving ? describeSaving(saving) : describeWait(faster)
+  if (!gain) return <Notice tone='muted' title={t`Still paid off in ${date}`}>{t`The month and the interest stay the same.`}</Notice>
+  return <Notice tone='good' title={t`Paid off in ${date}`}>{gain}</Notice>
+})
 
 /** What paying more would save on one debt's `course`. It stores nothing. */
 export function WhatIf ({ course }) {
   const [way, setWay] = useState('monthly')
-  const extra = useExtraAmount()
-  const amount = useDeferredValue(extra.amount)
+  const extra = useTypedAmount(0, 0)
+  const options = Object.entries(WAYS).map(([value, { label }]) => ({ value, label: say(label) }))
   return (
-    <Section title='What if I pay more?'>
-      <Segments label='How often' options={WAY_OPTIONS} value={way} onChange={setWay} />
+    <Section title={t`What if I pay more?`}>
+      <Segments label={t`How often`} options={options} value={way} onChange={setWay} />
       <Card>
-        <ExtraAmountField label='Pay this much more' extra={extra} />
+        <ExtraAmountField label={t`Pay this much more`} extra={extra} />
         <View aria-live='polite'>
-          {amount > 0
-            ? <Outcome course={course} way={way} amount={amount} />
-            : <Txt variant='small' tone='muted'>Try an amount to see the months and pesos that it saves.</Txt>}
+          {extra.settled > 0
+            ? <Outcome course={course} way={way} amount={extra.settled} />
+            : <Txt variant='small' tone='muted'>{t`Try an amount to see the months and pesos that it saves.`}</Txt>}
         </View>
       </Card>
     </Section>

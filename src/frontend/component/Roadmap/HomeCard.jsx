@@ -1,16 +1,18 @@
+import { t } from '@lingui/core/macro'
 import { countedDebts } from '../../../shared/debts/debt.js'
-import { describeEnd, describeStanding } from '../../../shared/roadmap/wording.js'
-import { useCapacity, useLiveRoadmap, useStanding } from '../../hooks/useRoadmap.js'
+import { liveRoadmapOf } from '../../../shared/roadmap/standing.js'
+import { useStanding } from '../../hooks/useRoadmap.js'
 import { icons } from '../../theme/icons.js'
 import { Card, Column, Icon, Row, Section, Txt, goTo } from '../Common/index.js'
 import { MODULES } from '../Main/modules.js'
 import { PaidOffBar } from '../Payoff/PaidOffBar.jsx'
+import { describeAssumption, describeSetAside, describeStanding, formatMonthOf } from '../Payoff/wording.js'
 import { PlanBadge } from './PlanBadge.jsx'
 
-function Summary ({ title, caption, to = 'Roadmap', badge, children }) {
+function Summary ({ title, caption, isDone, badge, children }) {
   return (
-    <Section title='Roadmap' action={badge}>
-      <Card onPress={() => goTo(to)}>
+    <Section title={t`Roadmap`} action={badge}>
+      <Card onPress={() => goTo(isDone ? 'PayoffProgress' : 'Roadmap')}>
         <Row gap='md'>
           <Icon icon={MODULES.Roadmap.icon} />
           <Column gap='none' grow>
@@ -25,26 +27,32 @@ function Summary ({ title, caption, to = 'Roadmap', badge, children }) {
   )
 }
 
-function UnderWay ({ standing, debts }) {
-  const { comparison, today } = standing
-  const roadmap = useLiveRoadmap(standing)
-  const { shortfall } = useCapacity(roadmap, today)
+function UnderWay ({ standing }) {
+  const { debts, comparison, isFollowed } = standing
+  const roadmap = liveRoadmapOf(standing)
+  const date = roadmap.freeOn && formatMonthOf(roadmap.freeOn)
+  const notes = [
+    date ? describeAssumption(roadmap, isFollowed) : t`See the least that gives you one, and where to get help.`,
+    isFollowed && describeStanding(comparison),
+    describeSetAside(debts)
+  ]
   return (
     <Summary
-      title={roadmap.freeOn ? `Debt-free in ${describeEnd(roadmap)}` : 'No debt-free date yet'}
-      caption={comparison ? describeStanding(comparison) : 'On minimums alone. Make a plan to get there sooner.'}
-      badge={comparison && <PlanBadge status={comparison.status} />}
+      title={date ? t`Debt-free in ${date}` : t`No debt-free date yet`}
+      caption={notes.filter(Boolean).join(' ')}
+      badge={isFollowed && <PlanBadge status={comparison.status} />}
     >
-      <PaidOffBar debts={debts} />
-      {shortfall && <Txt variant='small' tone='warning'>This needs more than your budget’s capacity.</Txt>}
+      <PaidOffBar debts={countedDebts(debts)} />
     </Summary>
   )
 }
 
 export function RoadmapHomeCard () {
   const standing = useStanding()
-  const debts = countedDebts(standing.debts)
-  if (standing.open.length > 0) return <UnderWay standing={standing} debts={debts} />
-  if (debts.length === 0) return <Summary title='Your debt-free date' caption='It shows here once you add a debt.' />
-  return <Summary title='You are debt-free' caption='See how far you came.' to='PayoffProgress'><PaidOffBar debts={debts} /></Summary>
+  const { debts, open } = standing
+  if (open.length > 0) return <UnderWay standing={standing} />
+  if (debts.length === 0) return <Summary title={t`Your debt-free date`} caption={t`It shows here once you add a debt.`} />
+  const setAside = describeSetAside(debts)
+  if (setAside) return <Summary title={t`No open debts`} caption={setAside} isDone />
+  return <Summary title={t`You are debt-free`} caption={t`See how far you came.`} isDone><PaidOffBar debts={debts} /></Summary>
 }

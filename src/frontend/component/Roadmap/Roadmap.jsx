@@ -1,63 +1,129 @@
-import { useDeferredValue, useState } from 'react'
-import { formatMoney } from '../../../shared/money.js'
-import { useBothRoadmaps, useStanding } from '../../hooks/useRoadmap.js'
-import { AfterPaint, Screen, Section, Txt } from '../Common/index.js'
+import { t } from '@lingui/core/macro'
+import { mdiScaleBalance, mdiSortVariant } from '@mdi/js'
+import { memo } from 'react'
+import { formatAmount, formatMoney } from '../../../shared/money.js'
+import { payingMonthly } from '../../../shared/roadmap/roadmap.js'
+import { useStanding } from '../../hooks/useRoadmap.js'
+import { icons } from '../../theme/icons.js'
+import { LivingCostsNotice } from '../Budget/LivingCostsNotice.jsx'
+import { AfterPaint, Button, Card, ListRow, MoneyField, Screen, Section, Term, Txt, goTo } from '../Common/index.js'
 import { MODULES } from '../Main/modules.js'
-import { DebtFreeHero } from '../Payoff/DebtFreeHero.jsx'
-import { ExtraAmountField, useExtraAmount } from '../Payoff/ExtraAmountField.jsx'
+import { DebtFreeBand } from '../Payoff/DebtFreeBand.jsx'
+import { ExtraAmountField } from '../Payoff/ExtraAmountField.jsx'
+import { LimitNotice } from '../Payoff/LimitNotice.jsx'
+import { MonthTable } from '../Payoff/MonthTable.jsx'
 import { NothingOwed } from '../Payoff/NothingOwed.jsx'
 import { PayoffDates } from '../Payoff/PayoffDates.jsx'
+import { LumpSums } from './LumpSums.jsx'
+import { OwnOrder } from './OwnOrder.jsx'
 import { PlanBadge } from './PlanBadge.jsx'
 import { PlanVersusActual } from './PlanVersusActual.jsx'
 import { SavePlanButton } from './SavePlanButton.jsx'
 import { StrategyCards } from './StrategyCards.jsx'
 import { Tips } from './Tips.jsx'
+import { usePlanDraft } from './usePlanDraft.js'
 import { WhatToPay } from './WhatToPay.jsx'
 
-const { label: TITLE, icon: ICON } = MODULES.Roadmap
-
-function describeMonthlySum ({ monthlySum, extraMonthly }, freed) {
-  if (extraMonthly === 0) return `On top of ${formatMoney(monthlySum)} a month in minimums.`
-  const sum = `With minimums, ${formatMoney(monthlySum)} a month.`
-  return freed > 0 && extraMonthly >= freed ? `Includes ${formatMoney(freed)} freed by debts that you paid off. ${sum}` : sum
+function describeExtra ({ choice, minimums, months, monthlySum }) {
+  const [usual, sum, freed] = [minimums, monthlySum, choice.freed ?? 0].map(formatMoney)
+  if (choice.extraMonthly + minimums > monthlySum && months.some(month => month.isHeld) && choice.extraMonthly > 0) {
+    return t`You can pay at most ${sum} a month, so only what fits in that is counted.`
+  }
+  if (choice.freed > 0) return t`Includes ${freed} freed by debts that you paid off. With minimums, ${sum} a month.`
+  return choice.extraMonthly > 0 ? t`With minimums, ${sum} a month.` : t`On top of ${usual} a month in minimums.`
 }
 
-function Details (latest) {
-  // The date and the two strategies answer a tap first; these longer parts follow.
-  const { standing, roadmap, alternative } = useDeferredValue(latest)
+function LimitField ({ limit, budget: { capacity, hasIncome } }) {
+  const most = Math.max(0, capacity)
+  const amount = formatMoney(most)
+  return (
+    <MoneyField
+      label={t`The most I can pay a month`}
+      hint={hasIncome
+        ? t`Left empty, it is what your budget leaves for lenders: ${amount}.`
+        : t`Your budget has no income yet. Left empty, there is no limit.`}
+      placeholder={hasIncome ? formatAmount(most) : ''}
+      error={limit.problem}
+      value={limit.text}
+      onChange={limit.type}
+    />
+  )
+}
+
+const OfferRow = () => (
+  <Card flush>
+    <ListRow
+      icon={mdiScaleBalance}
+      title={t`Check an offer`}
+      subtitle={t`A new loan, new terms, or one loan in place of several`}
+      endIcon={icons.next}
+      onPress={() => goTo('OfferCheck')}
+    />
+  </Card>
+)
+
+const Details = memo(function Details ({ standing, roadmap, roadmaps }) {
   return (
     <>
-      <PayoffDates open={standing.open} roadmap={roadmap} />
-      <WhatToPay open={standing.open} roadmap={roadmap} />
+      <Tips standing={standing} roadmap={roadmap} roadmaps={roadmaps} />
+      <PayoffDates roadmap={roadmap} />
+      <MonthTable explains roadmap={roadmap} />
       <PlanVersusActual standing={standing} />
-      <Tips standing={standing} roadmap={roadmap} alternative={alternative} />
-      <Txt variant='small' tone='muted' centered>These are estimates for planning. Your lender’s own figures come first.</Txt>
+      <OfferRow />
+      <Txt variant='small' tone='muted' centered>{t`These are estimates for planning. Your lender’s own figures come first.`}</Txt>
+    </>
+  )
+})
+
+function Choices ({ standing, draft }) {
+  const { choice, extra, limit, roadmap, roadmaps } = draft
+  const term = <Term name={choice.strategy === 'avalanche' ? 'avalanche' : 'snowball'} />
+  const takeOverOrder = () => draft.setOrder(roadmap.courses.map(course => course.debt.id))
+  return (
+    <>
+      <Section title={t`How much can you pay?`}>
+        <LivingCostsNotice />
+        <LimitField limit={limit} budget={standing.budget} />
+        <ExtraAmountField label={t`Extra each month`} hint={describeExtra(roadmap)} extra={extra} />
+        <LumpSums lumpSums={draft.lumpSums} today={standing.today} onChange={draft.setLumpSums} />
+      </Section>
+      <Section title={t`Which debt gets the extra first?`} action={term}>
+        <StrategyCards roadmaps={roadmaps} value={choice.strategy} onChange={draft.setStrategy} />
+        {choice.strategy === 'own' && <OwnOrder roadmap={roadmap} onChange={draft.setOrder} />}
+        {!roadmaps.own && standing.open.length > 1 && (
+          <Button kind='quiet' icon={mdiSortVariant} onPress={takeOverOrder}>{t`Choose my own order`}</Button>
+        )}
+      </Section>
     </>
   )
 }
 
 function Builder ({ standing }) {
-  const saved = standing.choice
-  const [picked, setPicked] = useState()
-  const strategy = picked ?? saved.strategy
-  const extra = useExtraAmount(saved.extraMonthly)
-  const roadmaps = useBothRoadmaps(standing, extra.amount)
-  const roadmap = roadmaps[strategy]
-  const alternative = Object.values(roadmaps).find(other => other !== roadmap)
-  const isSaved = standing.plan !== undefined && saved.strategy === strategy && saved.extraMonthly === extra.amount
+  const { debts, isFollowed, comparison } = standing
+  const draft = usePlanDraft(standing)
+  const { choice, extra, limit, roadmap, roadmaps } = draft
+  const isSaved = isFollowed && !draft.isChanged
 
-  const choice = { strategy, extraMonthly: extra.amount }
-  const footer = <SavePlanButton standing={standing} choice={choice} isSaved={isSaved} disabled={Boolean(extra.problem)} onSaved={extra.reset} />
+  function trySum (sum) {
+    limit.choose(sum)
+    extra.choose(payingMonthly(roadmap, sum).extraMonthly + (roadmap.choice.freed ?? 0))
+  }
+
+  const disabled = Boolean(extra.problem || limit.problem)
+  const saveButton = <SavePlanButton standing={standing} choice={choice} isSaved={isSaved} disabled={disabled} onSaved={draft.reset} />
   return (
-    <Screen title={TITLE} footer={footer}>
-      <DebtFreeHero roadmap={roadmap} today={standing.today}>
-        {isSaved && <PlanBadge status={standing.comparison.status} />}
-      </DebtFreeHero>
-      <Section title='Which debt gets the extra first?'>
-        <StrategyCards roadmaps={roadmaps} value={strategy} onChange={setPicked} />
-      </Section>
-      <ExtraAmountField label='Extra each month' hint={describeMonthlySum(roadmap, saved.freed)} extra={extra} />
-      <AfterPaint><Details standing={standing} roadmap={roadmap} alternative={alternative} /></AfterPaint>
+    <Screen title={t`Roadmap`} footer={!isSaved && saveButton}>
+      <DebtFreeBand roadmap={roadmap} debts={debts} isPlan={isFollowed || choice.extraMonthly > 0}>
+        {isSaved && <PlanBadge status={comparison.status} />}
+      </DebtFreeBand>
+      {!roadmap.freeOn && <LimitNotice debts={debts} roadmap={roadmap} onTry={trySum} />}
+      <WhatToPay roadmap={roadmap} />
+      <AfterPaint>
+        {roadmap.freeOn && <LimitNotice debts={debts} roadmap={roadmap} />}
+        <Choices standing={standing} draft={draft} />
+        <Details standing={standing} roadmap={roadmap} roadmaps={roadmaps} />
+        {isSaved && saveButton}
+      </AfterPaint>
     </Screen>
   )
 }
@@ -65,5 +131,5 @@ function Builder ({ standing }) {
 export default function Roadmap () {
   const standing = useStanding()
   if (standing.open.length > 0) return <Builder standing={standing} />
-  return <Screen title={TITLE}><NothingOwed icon={ICON} hadDebts={standing.debts.length > 0} /></Screen>
+  return <Screen title={t`Roadmap`}><NothingOwed icon={MODULES.Roadmap.icon} debts={standing.debts} /><OfferRow /></Screen>
 }

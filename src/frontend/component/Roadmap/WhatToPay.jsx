@@ -1,52 +1,55 @@
+import { t } from '@lingui/core/macro'
 import { memo } from 'react'
-import { formatNearDay } from '../../../shared/calendar.js'
-import { formatMoney, sumBy } from '../../../shared/money.js'
-import { firstMonthOf } from '../../../shared/roadmap/roadmap.js'
-import { compareText, countOf } from '../../../shared/text.js'
+import { formatMonth, formatNearDay } from '../../../shared/calendar.js'
+import { formatMoney } from '../../../shared/money.js'
+import { nextPayments, paymentFor } from '../../../shared/roadmap/nextPayments.js'
 import { icons } from '../../theme/icons.js'
-import { Card, ListRow, Section, Txt, goTo } from '../Common/index.js'
+import { Button, Card, ListRow, Notice, Section, Txt, goTo } from '../Common/index.js'
+import { describeMonth } from '../Payoff/MonthTable.jsx'
 import { Paged } from '../Payoff/Paged.jsx'
 
-function describeDues (dues, today) {
-  const last = formatNearDay(dues.at(-1).day, today)
-  return dues.length === 1 ? `By ${last}` : `${countOf(dues.length, 'payment')}, to ${last}`
-}
-
-function LenderRow ({ debt, total, overdue, extra, dues }) {
-  // Otherwise the form's own offer, the oldest uncovered due, is the right next step.
-  const amount = extra > 0 && overdue === 0 && dues.length === 1 ? total : undefined
+function LenderRow ({ payment }) {
+  const { debt, amount } = payment
+  const day = formatNearDay(payment.day, debt.today)
+  const [overdue, extra, later, balance] = [payment.overdue, payment.extra, payment.later, debt.balance].map(formatMoney)
   return (
     <ListRow
+      dense
       title={debt.lenderName}
-      subtitle={dues.length > 0 && describeDues(dues, debt.today)}
-      value={formatMoney(total)}
+      subtitle={payment.day === debt.today ? t`Pay today` : t`By ${day}`}
+      value={formatMoney(amount)}
       endIcon={icons.next}
-      onPress={() => goTo('PaymentForm', { debtId: debt.id, amount })}
+      onPress={() => goTo('PaymentForm', paymentFor(payment))}
     >
-      {overdue > 0 && <Txt variant='small' tone='danger'>{formatMoney(overdue)} is overdue</Txt>}
-      {extra > 0 && <Txt variant='small' tone='in'>Includes {formatMoney(extra)} extra{dues.length > 1 && ' in the last'}</Txt>}
+      {payment.overdue > 0 && <Txt variant='small' tone='danger'>{t`Includes ${overdue} overdue`}</Txt>}
+      {payment.extra > 0 && <Txt variant='small' tone='in'>{t`Includes ${extra} extra`}</Txt>}
+      {payment.later > 0 && <Txt variant='small' tone='muted'>{t`Then ${later} more that month`}</Txt>}
+      {amount > debt.balance && <Txt variant='small' tone='good'>{t`Or ${balance} clears it today`}</Txt>}
     </ListRow>
   )
 }
 
-const firstDayOf = ({ overdue, dues }) => (overdue > 0 ? '' : dues[0].day)
+function describeThisMonth ({ months: [thisMonth], monthlySum }) {
+  const month = formatMonth(thisMonth.month)
+  const amount = formatMoney(thisMonth.paid)
+  const total = thisMonth.paid > 0 ? t`${amount} is left to pay in ${month}.` : t`Nothing more is planned for ${month}.`
+  return [total, describeMonth(thisMonth, monthlySum)].filter(Boolean).join(' ')
+}
 
-/** The roadmap's first month, lender by lender, soonest first. A row opens the payment form. */
-export const WhatToPay = memo(function WhatToPay ({ open, roadmap }) {
-  const rows = roadmap.courses
-    .map((course, index) => ({ ...firstMonthOf(course), debt: open[index] }))
-    .filter(({ total }) => total > 0)
-    .sort((left, right) => compareText(firstDayOf(left), firstDayOf(right)))
-  if (rows.length === 0) return null
-
+/** Each lender's next payment, soonest first. A row opens the payment form with its amount. */
+export const WhatToPay = memo(function WhatToPay ({ roadmap }) {
+  const payments = nextPayments(roadmap)
   return (
-    <Section title='What to pay each lender'>
-      <Txt variant='small' tone='muted'>
-        From each debt’s next due to the end of that month: {formatMoney(sumBy(rows, row => row.total))} in all. Tap one to record it.
-      </Txt>
-      <Card flush>
-        <Paged items={rows} what='lenders'>{row => <LenderRow key={row.debt.id} {...row} />}</Paged>
-      </Card>
+    <Section title={t`What to pay`}>
+      <Txt variant='small' tone='muted'>{describeThisMonth(roadmap)}</Txt>
+      {payments.length > 0 && (
+        <Card flush><Paged items={payments}>{payment => <LenderRow key={payment.debt.id} payment={payment} />}</Paged></Card>
+      )}
+      {roadmap.months[0].isShort && (
+        <Notice actions={<Button kind='quiet' onPress={() => goTo('PaydayPlan')}>{t`Open the payday plan`}</Button>}>
+          {t`These are shares of the whole month. The payday plan splits the money that you have now, and writes to each lender.`}
+        </Notice>
+      )}
     </Section>
   )
 })

@@ -1,14 +1,14 @@
 import { createContext, useContext } from 'react'
+import { liveRoadmapOf } from '../../../../shared/roadmap/standing.js'
 import { useBudget, useCurrentPeriod } from '../../../hooks/useBudget.js'
-import { useCapacity, useLiveRoadmap, useStanding } from '../../../hooks/useRoadmap.js'
+import { useStanding } from '../../../hooks/useRoadmap.js'
 
 export const HasBeenUnlockedContext = createContext(false)
 
 /** Draws nothing, but has Home's figures worked out by the time the PIN is typed. */
 function WorkingAhead () {
   useBudget(useCurrentPeriod())
-  const standing = useStanding()
-  useCapacity(useLiveRoadmap(standing), standing.today)
+  liveRoadmapOf(useStanding())
   return null
 }
 

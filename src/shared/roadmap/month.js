@@ -1,0 +1,166 @@
+// One calendar month of a roadmap: what each debt is paid, and when. The debt engine does the rest.
+import { advance, nextDueDay, pay, payableNow } from '../debts/forecast.js'
+import { instalmentOf, isSmallRemainder } from '../debts/terms.js'
+import { sumBy } from '../money.js'
+import { splitCash } from '../payday/shares.js'
+import { NOTHING_PAID } from './counted.js'
+
+/**
+ * @typedef {object} Payment One that a roadmap asks for.
+ * @property {string} day
+ * @property {number} amount All of it.
+ * @property {number} extra The part that no due asks for.
+ */
+
+/**
+ * @typedef {object} Turn One debt's way through a month.
+ * @property {import('./roadmap.js').Course} course
+ * @property {string} lastDay
+ * @property {{ dues: number, extra: number }} paid What recorded payments have already put into the month.
+ * @property {object} state The engine's, after the payments so far.
+ * @property {Payment[]} payments
+ * @property {number} dues What those pay of dues, arrears and late charges.
+ * @property {string} [lastDueDay]
+ * @property {number} credit What is left of `paid.extra` to set against the extra that the month asks for.
+ */
+
+function payOn (turn, amount, extra) {
+  if (amount <= 0) return
+  const { day } = turn.state
+  turn.state = pay(turn.state, amount, { extra: true })
+  const last = turn.payments[turn.payments.length - 1]
+  if (last?.day === day) {
+    last.amount += amount
+    last.extra += extra
+  } else {
+    turn.payments.push({ day, amount, extra })
+  }
+}
+
+/** Once a loan's last due has fallen, so has whatever interest has added since. */
+const payableOn = ({ course, state }) => (course.hasLastDue && !nextDueDay(state) ? Math.max(0, state.balance) : payableNow(state))
+
+function payWhatIsPayable (turn, most) {
+  const amount = Math.min(payableOn(turn), most)
+  payOn(turn, amount, 0)
+  turn.dues += amount
+}
+
+function moveTo (turn, day) {
+  if (day > turn.state.day) turn.state = advance(turn.state, day)
+}
+
+/** Pays arrears and dues as they fall, while the `allowance` lasts. Arrears carried into a month wait for its due. */
+function takeTurn (course, { name, index, lastDay: monthEnd }, allowance = Infinity) {
+  const lastDay = course.lastDayOf?.(index) ?? monthEnd
+  const paid = course.paid.get(name) ?? NOTHING_PAID
+  const turn = { course, lastDay, paid, state: course.state, payments: [], dues: 0, lastDueDay: undefined, credit: paid.extra }
+  if (index === 0) {
+    if (turn.state.lastDue?.day === turn.state.day) turn.lastDueDay = turn.state.day
+    payWhatIsPayable(turn, allowance)
+  }
+  while (turn.state.balance > 0) {
+    const day = nextDueDay(turn.state)
+    if (day === undefined || day > lastDay) break
+    turn.lastDueDay = day
+    moveTo(turn, day)
+    payWhatIsPayable(turn, allowance - turn.dues)
+  }
+  if (turn.dues < allowance && payableOn(turn) > 0) {
+    moveTo(turn, lastDay)
+    payWhatIsPayable(turn, allowance - turn.dues)
+  }
+  return turn
+}
+
+function splitAmong (cash, turns, amountOf) {
+  return splitCash(cash, turns.map((turn, index) => {
+    const { mustKeepUp, overdueSince } = turn.course.debt
+    return { amount: amountOf(turn, index), mustKeepUp, dueOn: overdueSince ?? turn.payments[0]?.day ?? turn.lastDay }
+  }))
+}
+
+/** The month again, on fair shares. They are shares of the whole month, so a lender who has had theirs gets no more. */
+function takeShortTurns (turns, month, room) {
+  const paidAlready = sumBy(turns, turn => turn.paid.dues)
+  const shares = splitAmong(room + paidAlready, turns, turn => turn.dues + turn.paid.dues)
+  const allowances = splitAmong(room, turns, (turn, index) => Math.max(0, shares[index] - turn.paid.dues))
+  return turns.map((turn, index) => (allowances[index] < turn.dues ? takeTurn(turn.course, month, allowances[index]) : turn))
+}
+
+/** What a debt no longer asks of its part of the sum, as it has ended or its percentage minimum has fallen. */
+function freedBy ({ course, state, dues, paid }, month) {
+  const endedByPayroll = course.debt.fromPay && course.state.balance > 0
+  const asksLess = state.balance <= 0 ? !endedByPayroll : dues + paid.dues > 0 && state.terms.schedule?.percent
+  return asksLess ? Math.max(0, course.partIn(month.name) - dues - paid.dues) : 0
+}
+
+/** Sends `amount` down the order, each extra with the debt's last due of the month. Returns what was asked in all. */
+function sendDown (turns, amount, { notBefore, roomBeyond }) {
+  let left = amount
+  let remainders = 0
+  for (const turn of turns) {
+    if (left <= 0) break
+    // Paying a debt that is due in full any sooner would free nothing, so it waits for its day.
+    if (turn.course.debt.dueInFull) continue
+    const credited = Math.min(left, turn.credit)
+    turn.credit -= credited
+    left -= credited
+    if (left === 0 || turn.state.balance <= 0) continue
+
+    moveTo(turn, turn.lastDueDay ?? notBefore ?? turn.lastDay)
+    if (notBefore) moveTo(turn, notBefore)
+    const { balance, terms } = turn.state
+    const extra = Math.min(left, balance)
+    const rest = balance - extra
+    const settles = rest <= roomBeyond && isSmallRemainder(rest, instalmentOf(terms))
+    if (settles) remainders += rest
+    payOn(turn, settles ? balance : extra, settles ? balance : extra)
+    left -= extra
+  }
+  return amount - left + remainders
+}
+
+/** A lump sum goes to arrears first. Returns what is left of it. */
+function payArrears (turns, amount, day) {
+  const behind = turns.filter(turn => payableOn(turn) > 0)
+  behind.forEach(turn => moveTo(turn, day))
+  const shares = splitAmong(amount, behind, turn => payableOn(turn))
+  behind.forEach((turn, index) => payWhatIsPayable(turn, shares[index]))
+  return amount - sumBy(shares, share => share)
+}
+
+function spendLumpSums (turns, { lumpSums }, room) {
+  // Dues that were paid beyond the ceiling came out of a lump sum.
+  let spent = Math.max(0, -room)
+  for (const { day, amount } of lumpSums) {
+    const left = payArrears(turns, Math.max(0, amount - spent), day)
+    sendDown(turns, left, { notBefore: day, roomBeyond: room === Infinity ? room : 0 })
+    spent = Math.max(0, spent - amount)
+  }
+}
+
+/**
+ * Takes `courses`, which are in the plan's order, through a `month`: `{ name, index, lastDay, extra, room, lumpSums }`.
+ * `room` is what the ceiling leaves after the dues that are already paid. Each turn gains the `freed` of its debt.
+ */
+export function runMonth (courses, month) {
+  const room = Math.max(0, month.room)
+  let turns = courses.map(course => takeTurn(course, month))
+  const needed = sumBy(turns, turn => turn.dues)
+  const isShort = needed > room
+  if (isShort) turns = takeShortTurns(turns, month, room)
+
+  let wanted = month.extra
+  for (const turn of turns) {
+    turn.freed = freedBy(turn, month)
+    wanted += turn.freed
+  }
+  const spare = Math.min(wanted, Math.max(0, room - needed))
+  const sent = sendDown(turns, spare, { roomBeyond: room - needed - spare })
+  const isHeld = spare < wanted && sent >= spare && turns.some(turn => turn.state.balance > 0)
+  spendLumpSums(turns, month, month.room)
+
+  for (const turn of turns) if (turn.state.balance > 0) moveTo(turn, turn.lastDay)
+  return { turns, needed, isShort, isHeld }
+}
