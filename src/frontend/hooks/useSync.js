@@ -1,8 +1,12 @@
 import { useMemo, useState } from 'react'
+import { UNDO_MS } from '../helpers/store/outbox.js'
 import { SYNC_VALUES } from '../helpers/store/values.js'
 import { useObservable } from './useObservable.js'
 import { useStoreReading } from './useRecords.js'
 import { useAccount } from './useSession.js'
+
+/** When a sync counts as slow: later than a deletion waits for Undo. */
+export const SLOW_AFTER_MS = UNDO_MS + 5000
 
 /** `{ waiting, parked, setAside, storageRefused, failing, problem, syncNow }`. `syncNow()` resolves to whether it went through. */
 export function useSync () {
