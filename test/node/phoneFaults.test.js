@@ -3,6 +3,7 @@ import { join } from 'node:path'
 import { after, test } from 'node:test'
 import { restoreBackup, writeBackup } from '../../src/backend/services/backups.js'
 import { openTestPhone, openTestPhones, syncAll } from '../support/phone.js'
+import { preparePowerCut } from '../support/powerCut.js'
 import { debtRecord, paymentRecord, pullAll, push } from '../support/records.js'
 import { scratchFolder } from '../support/scratch.js'
 import { startTestServer } from '../support/server.js'
@@ -86,4 +87,42 @@ test('a server restored from an older backup is refilled by its phones', async (
   for (const phone of [...phones, newPhone]) {
     assert.deepEqual([phone.store.get('debts', 'debt').minPayment, paymentIds(phone)], [1, ['kept', 'later']])
   }
+})
+
+test('a power cut that loses two synced payments is noticed, though another phone pushes three first', async () => {
+  // The first phone may have lost its signal right after its push was answered.
+  for (const pullsAfterPush of [true, false]) {
+    const phones = await openTestPhones(server, {}, {})
+    const [first, second] = phones
+    first.save(debtRecord('debt'))
+    await syncAll(phones)
+    const cutPower = await preparePowerCut(server, phones.member)
+
+    first.store.commit([paymentRecord('a1', 'debt'), paymentRecord('a2', 'debt')])
+    let calls = 0
+    async function afterAnswer () {
+      calls += 1
+      if (calls === 1) await push(phones.member, debtRecord('unheard'))
+      if (calls === 3 && !pullsAfterPush) throw new Error('No signal.')
+    }
+    await first.sync({ afterAnswer }).catch(error => assert.match(error.message, /No signal/))
+    assert.equal(first.store.status.get().waiting, 0)
+    await first.store.flush()
+    await first.restart()
+    await cutPower()
+
+    second.store.commit(['b1', 'b2', 'b3'].map(id => paymentRecord(id, 'debt')))
+    await syncAll([second, first])
+    for (const phone of phones) assert.deepEqual(paymentIds(phone), ['a1', 'a2', 'b1', 'b2', 'b3'])
+  }
+})
+
+test('a power cut between two pages of a push loses neither', async () => {
+  const phones = await openTestPhones(server, {})
+  const [phone] = phones
+  const powerCuts = [await preparePowerCut(server, phones.member)]
+  phone.store.commit([debtRecord('debt'), paymentRecord('payment', 'debt')])
+  await phone.sync({ pageSize: 1, afterAnswer: method => method === 'post' && powerCuts.pop()?.() })
+  await phone.sync()
+  assert.equal((await pullAll(phones.member)).records.length, 2)
 })

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto'
 import { after, test } from 'node:test'
 import { eq } from 'drizzle-orm'
 import { users } from '../../src/backend/db/schema/users.js'
+import { preparePowerCut } from '../support/powerCut.js'
 import { debtRecord, paymentRecord, pullAll, push, stampAt, tombstoneOf } from '../support/records.js'
 import { startTestServer } from '../support/server.js'
 
@@ -117,4 +118,59 @@ test('a cursor that is foreign, or ahead of the database, is answered from the s
   const afterLoss = await pullAll(member, `${epoch}:9`)
   assert.equal(afterLoss.records.length, 1)
   assert.notEqual(afterLoss.epoch, epoch)
+})
+
+test('a cursor alone shows a power cut, also once more has been written than was lost', async () => {
+  const member = await newMember()
+  await push(member, debtRecord('kept'))
+  const early = await pullAll(member)
+  const cutPower = await preparePowerCut(server, member)
+  await push(member, debtRecord('lost'))
+  const late = await pullAll(member)
+  await cutPower()
+  await push(member, debtRecord('a'))
+  await push(member, debtRecord('b'))
+
+  assert.equal((await pullAll(member, early.cursor)).epoch, early.epoch)
+  const noticed = await pullAll(member, late.cursor)
+  assert.notEqual(noticed.epoch, late.epoch)
+  assert.equal(noticed.records.length, 3)
+})
+
+test('a record over 128 kB is refused, counted in bytes', async () => {
+  const member = await newMember()
+  const padded = (id, extra) => debtRecord(id, { extra })
+  const results = await push(member, padded('a', 'x'.repeat(197_000)), padded('b', '₱'.repeat(43_000)), padded('c', '₱'.repeat(42_000)))
+  assert.deepEqual(outcomesOf(results), ['rejected', 'rejected', 'saved'])
+  assert.match(results[0].message, /128 kB/)
+})
+
+test('an account of 100 MB takes only what does not make it larger, tombstones included', async () => {
+  const member = await newMember()
+  const earlier = { updatedAt: stampAt(-1000) }
+  await push(member, debtRecord('long', { extra: 'x'.repeat(5000) }, earlier), debtRecord('short', {}, earlier))
+  await setUser(member, { recordBytes: 100_000_000 })
+  const results = await push(member,
+    debtRecord('new'), tombstoneOf(debtRecord('never')), debtRecord('short', { extra: 'x' }), debtRecord('short'),
+    tombstoneOf(debtRecord('long')), debtRecord('new'))
+  assert.deepEqual(outcomesOf(results), ['rejected', 'rejected', 'rejected', 'saved', 'saved', 'saved'])
+  assert.match(results[0].message, /100 MB/)
+})
+
+test('the running count of bytes is what counting them afresh gives', async () => {
+  const member = await newMember()
+  const bytesHeld = async () => (await server.db.select().from(users).where(eq(users.id, member.user.id)))[0].recordBytes
+  await push(member, debtRecord('d'), paymentRecord('p', 'd', { note: '₱ ñ 🙂' }), debtRecord('ñ', {}, { versions: {} }))
+  await push(member, tombstoneOf(debtRecord('d')), paymentRecord('late', 'd'))
+  const running = await bytesHeld()
+  await setUser(member, { recordBytes: null })
+  await push(member, debtRecord('ñ', {}, { versions: {}, updatedAt: stampAt(1000) }))
+  assert.equal(await bytesHeld(), running)
+})
+
+test('versions that make no sense are refused', async () => {
+  const member = await newMember()
+  const senseless = ['text', [], { set: 7 }, { fields: { dueDay: 'soon' } }, { set: `${stampAt(60_000)} later` }, { textEdits: { a: 'one' } }]
+  const results = await push(member, ...senseless.map(versions => debtRecord('d', {}, { versions })))
+  assert.deepEqual(outcomesOf(results), senseless.map(() => 'rejected'))
 })
