@@ -40,6 +40,9 @@ export function createEntityTable () {
       return groupsByField.get(field)
     },
 
+    /** Only before anything has been read. */
+    add: entity => entities.set(entity.id, entity),
+
     /** Takes a Map of id → entity, or → undefined to remove one. */
     update (changed) {
       const swaps = []

@@ -20,8 +20,7 @@ export function createMemory () {
   const tables = new Map()
 
   function table (collection) {
-    if (!tables.has(collection)) tables.set(collection, createEntityTable())
-    return tables.get(collection)
+    return tables.get(collection) ?? tables.set(collection, createEntityTable()).get(collection)
   }
 
   function put (changedEntries) {
@@ -40,6 +39,19 @@ export function createMemory () {
     changedByCollection.forEach((changed, collection) => table(collection).update(changed))
   }
 
+  /** `put` for an empty memory, which has nothing to compare with and nobody to tell. */
+  function fill (storedEntries) {
+    for (const entry of storedEntries) {
+      const key = recordKey(entry)
+      entries.set(key, entry)
+      if (entry.unsent) unsent.set(key, entry)
+      if (entry.parked) parked.set(key, entry)
+      if (entry.setAside) setAside.set(key, entry)
+      const entity = toEntity(entry)
+      if (entity) table(entry.collection).add(entity)
+    }
+  }
+
   function forget (key) {
     const entry = entries.get(key)
     if (!entry) return
@@ -47,5 +59,5 @@ export function createMemory () {
     table(entry.collection).update(new Map([[entry.id, undefined]]))
   }
 
-  return { entries, unsent, parked, setAside, table, put, forget, find: target => entries.get(recordKey(target)) }
+  return { entries, unsent, parked, setAside, table, put, fill, forget, find: target => entries.get(recordKey(target)) }
 }

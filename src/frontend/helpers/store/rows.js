@@ -17,21 +17,34 @@ import { isUnderstood } from '../../../shared/records/validate.js'
 
 const isText = value => typeof value === 'string'
 
-/** Running every schema on opening would take seconds, so stored data is held only to its required types and choices. */
+/**
+ * Running every schema on opening would take seconds, so stored data is held only to its required types and choices.
+ * Plain loops, because they run for every record on an engine that does not inline callbacks.
+ */
 function glanceAt ({ fields }) {
   const described = Object.entries(fields).map(([name, field]) => ({ name, ...field }))
   const required = described
     .filter(({ optional, type }) => optional === false && type !== 'mixed')
     .map(({ name, type }) => ({ name, type: type === 'array' ? 'object' : type }))
-  const choices = described.filter(({ oneOf }) => oneOf?.length > 0)
+  const choices = described.filter(({ oneOf }) => oneOf?.length > 0).map(({ name, oneOf }) => ({ name, known: new Set(oneOf) }))
   const nested = described.filter(field => field.fields).map(field => ({ name: field.name, glance: glanceAt(field) }))
-  const typeOf = value => typeof value
 
   return {
-    hasRequiredFields: data => required.every(({ name, type }) => typeOf(data[name]) === type),
-    hasKnownChoices: data =>
-      choices.every(({ name, oneOf }) => data[name] === undefined || oneOf.includes(data[name])) &&
-      nested.every(({ name, glance }) => !data[name] || glance.hasKnownChoices(data[name]))
+    hasRequiredFields (data) {
+      for (let index = 0; index < required.length; index++) {
+        const type = typeof data[required[index].name]
+        if (type !== required[index].type) return false
+      }
+      return true
+    },
+
+    hasKnownChoices (data) {
+      for (let index = 0; index < choices.length; index++) {
+        const value = data[choices[index].name]
+        if (value !== undefined && !choices[index].known.has(value)) return false
+      }
+      return nested.length === 0 || nested.every(({ name, glance }) => !data[name] || glance.hasKnownChoices(data[name]))
+    }
   }
 }
 

@@ -37,7 +37,7 @@ function chooseNewIds (steps, newId) {
 }
 
 const repointed = (data, newIds) => Object.fromEntries(Object.entries(data).map(([field, value]) =>
-  [field, field.endsWith('Id') && newIds.has(value) ? newIds.get(value) : value]))
+  [field, /Id$/.test(field) && newIds.has(value) ? newIds.get(value) : value]))
 
 /** Records that name a restored parent without being its children, as a letter names its debt, follow it to its new id. */
 function repointBystanders (memory, { collection, id }, restoredId) {
