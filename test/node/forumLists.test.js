@@ -80,6 +80,16 @@ test('search finds roots inside Filipino words, parts of words and replies, titl
   assert.deepEqual([await found('hinaharass'), await found('tumigil')], [[], [inReply.id]])
 })
 
+test('search finds a name however it is spaced, but not a word that two others happen to spell', async () => {
+  const [writer] = await newMembers(server, 1)
+  const spaced = await writer.ask({ title: 'Sabay ang singil ng Home Credit', body: 'Mr. Cash at G Cash din, bago pa ang due date. Ito na ko lang.' })
+  const joined = await writer.ask({ title: 'Tungkol sa Home-Credit', body: 'Kulang sa bayad.' })
+  for (const q of ['HomeCredit', 'Home-Credit', 'homecredit', 'home credit']) assert.deepEqual(await found(q), [joined.id, spaced.id], q)
+  for (const q of ['duedate', 'MrCash', 'gcash', 'sabay', 'singil due-date']) assert.deepEqual(await found(q), [spaced.id], q)
+  assert.deepEqual(await found('ola'), [])
+  assert.match((await reader.get('/threads', { q: 'duedate' })).items[0].match.excerpt, /^….*due date/)
+})
+
 test('search pages through every match once, however old, and skips what is hidden', async () => {
   const marked = index => (index % 2 ? { title: 'Tungkol sa paluwagan' } : { body: 'Sumali ako sa paluwagan', category: 'experience' })
   const old = await postThreads(30, marked)
@@ -98,6 +108,7 @@ test('search pages through every match once, however old, and skips what is hidd
   assert.deepEqual(await found('luwag'), [...inTitle, ...inBody])
   assert.deepEqual(await found('luwag', { category: 'experience' }), inBody)
   assert.deepEqual(await found('bawal'), [])
+  assert.equal((await found('homecredit')).length, 2)
 })
 
 test('similar threads share the key words of a title, the closest first', async () => {

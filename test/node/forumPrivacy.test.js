@@ -29,6 +29,8 @@ async function setScene () {
   await asker.ok('PUT', `/threads/${thread.id}/answer`, { replyId: reported.id })
   const hiddenThread = await offender.ask({ title: `Paano ang ${HIDDEN}`, body: HIDDEN, lenderEntryId: lender.id })
   const inHiddenThread = await quoter.reply(hiddenThread, HIDDEN)
+  const heldReply = await offender.reply(thread, `Pautangin kita, ${HIDDEN} lang`)
+  const heldThread = await offender.ask({ title: `Paano ang ${HIDDEN}`, body: 'https://example.com', lenderEntryId: lender.id })
   const viewer = await newMember(server)
   for (const { id } of [thread, hiddenThread]) await viewer.ok('PUT', `/threads/${id}/saved`)
   const listeners = [await listen(server, viewer, thread), await listen(server, moderator, thread)]
@@ -39,7 +41,7 @@ async function setScene () {
   await offender.ok('DELETE', `/replies/${deleted.id}`)
   await viewer.report(replyTarget(edited))
   await offender.ok('PATCH', `/replies/${edited.id}`, { body: 'Binago' })
-  return { viewer, listeners, lender, threads: [thread, hiddenThread], replies: [...replies, ...quoting, inHiddenThread] }
+  return { viewer, listeners, lender, threads: [thread, hiddenThread, heldThread], replies: [...replies, ...quoting, inHiddenThread, heldReply] }
 }
 
 /** Calls every forum route about every post, and returns the routes called with all their answers. */
@@ -80,8 +82,8 @@ async function walk (member, { lender, threads, replies }) {
       for (const route of ['PUT /saved', 'PUT /read', 'PUT /answer', 'DELETE /saved']) {
         await visit(route.replace('/', '/threads/:id/'), { id: threadId, body: { number: 1, replyId: id } })
       }
-      for (const path of ['/reports/resolution', '/moderation/actions']) {
-        const { actionId } = await visit(`POST ${path}`, { body: { ...targetOf(post), status: 'upheld', action: 'lock' } })
+      for (const [path, action] of [['/reports/resolution'], ['/moderation/actions', 'lock'], ['/moderation/actions', 'restore_all']]) {
+        const { actionId } = await visit(`POST ${path}`, { body: { ...targetOf(post), status: 'upheld', action } })
         await visit('POST /moderation/actions/:id/undo', { id: actionId })
       }
     }
@@ -118,6 +120,7 @@ test('erasure leaves nothing of a member but anonymous posts', async () => {
   const [leaver, other] = await newMembers(server, 2)
   const [kept, deleted] = [await leaver.ask({ title: 'Naiwang tanong' }), await leaver.ask({ title: 'Burado pribado' })]
   const theirs = await other.ask()
+  for (const pseudonym of ['Datingpangalan', leaver.pseudonym]) await leaver.ok('PUT', '/forum/profile', { pseudonym })
   const reply = await leaver.reply(theirs, 'Dating pribado')
   for (const target of [threadTarget(deleted), replyTarget(reply)]) await other.report(target)
   await leaver.ok('PATCH', `/replies/${reply.id}`, { body: 'Naiwang sagot' })
@@ -138,7 +141,7 @@ test('erasure leaves nothing of a member but anonymous posts', async () => {
   })
   assert.match(dump, /Naiwang sagot/)
   assert.equal(dump.split(leaver.user.id).length, 2, 'only the list of erased ids holds theirs')
-  assert.doesNotMatch(dump, new RegExp(`${leaver.user.displayName}|${leaver.pseudonym}\\b|pribado`))
+  assert.doesNotMatch(dump, new RegExp(`${leaver.user.displayName}|${leaver.pseudonym}\\b|pribado|pangalan`))
   const { author, isMine, isAsker } = await other.get(`/replies/${reply.id}`)
   assert.deepEqual([author, isMine, isAsker], [{ pseudonym: 'deleted user', avatarKey: null }, false, false])
   assert.equal((await other.get('/threads', { q: 'naiwang' })).items.length, 2)

@@ -32,9 +32,10 @@ test('30 simultaneous threads save exactly 10', async () => {
 })
 
 test('three simultaneous reports hide a post, and of two simultaneous decisions one counts', async () => {
-  const [author, ...reporters] = await newMembers(servers[0], 4)
+  const author = await newMember(servers[0])
   const thread = await author.ask()
   for (let round = 0; round < 10; round++) {
+    const reporters = await newMembers(servers[0], 3)
     const reply = await author.reply(thread)
     await atOnce(3, turn => onServer(turn, reporters[turn]).report(replyTarget(reply)))
     assert.equal((await author.get(`/replies/${reply.id}`)).status, 'under_review')
@@ -42,6 +43,46 @@ test('three simultaneous reports hide a post, and of two simultaneous decisions 
     assert.deepEqual(decisions.sort(), [200, 409])
   }
   assert.equal((await author.get(`/threads/${thread.id}`)).replyCount, 0)
+})
+
+async function postInOwnThreads (count) {
+  return Promise.all((await newMembers(servers[0], count)).map(async author => threadTarget(await author.ask())))
+}
+
+async function countHidden (targets) {
+  const threads = await Promise.all(targets.map(({ targetId }) => moderator.get(`/threads/${targetId}`)))
+  return threads.filter(({ hidden }) => hidden).length
+}
+
+test('three new accounts that report 30 threads at once hide exactly three, and cannot send a 31st report', async () => {
+  const [ring, targets] = [await newMembers(servers[0], 3), await postInOwnThreads(31)]
+  await atOnce(90, turn => onServer(turn, ring[turn % 3]).report(targets[Math.floor(turn / 3)]))
+  assert.equal(await countHidden(targets), 3)
+  assert.equal(await onServer(1, ring[0]).statusOf('POST', '/reports', { ...targets[30], reason: 'Spam' }), 429)
+})
+
+test('two new accounts\' reports help to hide three posts, however many others add the third at once', async () => {
+  const [pair, finishers, targets] = [await newMembers(servers[0], 2), await newMembers(servers[0], 20), await postInOwnThreads(20)]
+  await atOnce(40, turn => onServer(turn, pair[turn % 2]).report(targets[turn >> 1]))
+  await atOnce(20, turn => onServer(turn, finishers[turn]).report(targets[turn]))
+  assert.equal(await countHidden(targets), 3)
+})
+
+test('of moderators who restore at once all that the same reporters hid, one does it', async () => {
+  const [ring, targets] = [await newMembers(servers[0], 3), await postInOwnThreads(3)]
+  await atOnce(9, turn => onServer(turn, ring[turn % 3]).report(targets[Math.floor(turn / 3)]))
+  const statuses = await atOnce(3, turn => onServer(turn, moderator).statusOf('POST', '/moderation/actions', { ...targets[turn], action: 'restore_all' }))
+  assert.deepEqual([statuses.sort(), await countHidden(targets)], [[200, 409, 409], 0])
+})
+
+test('nobody takes a name in the moment that it is given up', async () => {
+  const [owner, other] = await newMembers(servers[0], 2)
+  for (let round = 0; round < 10; round++) {
+    const { pseudonym } = (await owner.get('/forum/profile')).profile
+    const requests = [[owner, `Palit${round}`], [other, pseudonym]]
+    const statuses = await atOnce(2, turn => onServer(turn, requests[turn][0]).statusOf('PUT', '/forum/profile', { pseudonym: requests[turn][1] }))
+    assert.deepEqual(statuses, [200, 409])
+  }
 })
 
 test('simultaneous replies and their retries are each saved once, and reach a socket on the other process', async () => {

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto'
 import { once } from 'node:events'
 import { setTimeout as sleep } from 'node:timers/promises'
 import { WebSocket } from 'ws'
+import { run, sql } from '../../src/backend/db/statements.js'
 
 export const threadTarget = thread => ({ targetType: 'thread', targetId: thread.id })
 export const replyTarget = reply => ({ targetType: 'reply', targetId: reply.id })
@@ -38,6 +39,13 @@ export async function newMember (server) {
 }
 
 export const newMembers = (server, count) => Promise.all(Array.from({ length: count }, () => newMember(server)))
+
+/** Gives the member three threads that have stood for days, so that they are no longer new. Needs `server.db`. */
+export async function settleIn (server, member) {
+  for (let count = 0; count < 3; count++) await member.ask()
+  await run(server.db, sql`update forum_posts set created_at = now() - interval '3 days' where author_id = ${member.user.id}`)
+  return member
+}
 
 export const signInModerator = async server => asMember(await server.signIn('moderator'))
 

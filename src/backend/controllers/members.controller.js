@@ -5,6 +5,7 @@ import { countUnreadThreads } from '../services/forum/follows.js'
 import { findMembership, saveProfile } from '../services/forum/members.js'
 import { exportOwnWriting } from '../services/forum/ownWriting.js'
 import { countNotices, dismissNotice, listNotices } from '../services/moderation/log.js'
+import { countQueue } from '../services/moderation/queue.js'
 import { readBody, readNumber, readQuery } from './forumInput.js'
 
 const targetSchema = reportSchema.pick(['targetType', 'targetId'])
@@ -24,7 +25,8 @@ export async function showOwnWriting (req, res) {
 
 export async function showUnread (req, res) {
   const { db } = req.app.locals
-  res.json({ threads: await countUnreadThreads(db, req.user), notices: await countNotices(db, req.user) })
+  const counts = { threads: await countUnreadThreads(db, req.user), notices: await countNotices(db, req.user) }
+  res.json(req.user.isModerator ? { ...counts, queue: await countQueue(db) } : counts)
 }
 
 export async function showNotices (req, res) {

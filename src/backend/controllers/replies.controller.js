@@ -6,7 +6,7 @@ import { checkNewId, readBody, readId, readNumber, readQuery } from './forumInpu
 
 export async function showReplies (req, res) {
   const { threadId, cursor, from = '1' } = readQuery(req)
-  if (!threadId) throw new Refusal(400, 'threadId: Name the thread.')
+  if (!threadId) throw new Refusal(400, /* i18n */ { id: 'forum.nameTheThread', message: 'Name the thread.' }, 'threadId')
   res.json(await listReplies(req.app.locals.db, req.user, { threadId, cursor, from: readNumber(from, 'from') }))
 }
 

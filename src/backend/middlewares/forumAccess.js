@@ -1,12 +1,12 @@
-import { Refusal } from '../errors.js'
 import { findMembership, refuseIfSuspended } from '../services/forum/members.js'
+import { notModerator } from '../services/forum/refusals.js'
 
 export function requireModerator (req, res, next) {
-  if (!req.user.isModerator) throw new Refusal(403, 'Only moderators can do this.')
+  if (!req.user.isModerator) throw notModerator()
   next()
 }
 
-/** Posting checks this again under the member's lock, so its routes leave it out. */
+/** Posting and reporting check this under the member's lock, so their routes leave it out. */
 export async function refuseSuspended (req, res, next) {
   refuseIfSuspended(await findMembership(req.app.locals.db, req.user))
   next()

@@ -1,8 +1,8 @@
 import { postResolution } from '../controllers/moderation.controller.js'
 import { postReport, showQueue } from '../controllers/reports.controller.js'
-import { refuseSuspended, requireModerator } from '../middlewares/forumAccess.js'
+import { requireModerator } from '../middlewares/forumAccess.js'
 
 export function reportRoutes (app) {
-  app.route('/reports').post(refuseSuspended, postReport).get(requireModerator, showQueue)
+  app.route('/reports').post(postReport).get(requireModerator, showQueue)
   app.post('/reports/resolution', requireModerator, postResolution)
 }

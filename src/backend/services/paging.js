@@ -24,7 +24,7 @@ export function readCursor (cursor, ...checks) {
   if (!cursor) return []
   const keys = parse(cursor)
   if (Array.isArray(keys) && keys.length === checks.length && checks.every((isValid, index) => isValid(keys[index]))) return keys
-  throw new Refusal(400, 'This is not a page of this list. Start again from the top.')
+  throw new Refusal(400, /* i18n */ { id: 'server.notAPage', message: 'This is not a page of this list. Start again from the top.' })
 }
 
 export const EMPTY_PAGE = { items: [], nextCursor: null }

@@ -1,24 +1,23 @@
-export const CATEGORIES = [
-  { value: 'ask', label: 'Ask', hint: 'A question for other borrowers' },
-  { value: 'experience', label: 'Experience', hint: 'What happened to you' },
-  { value: 'lender_talk', label: 'Lender talk', hint: 'About a lender or loan app' },
-  { value: 'tips', label: 'Tips', hint: 'Something that worked' }
-]
-export const CATEGORY_KEYS = CATEGORIES.map(({ value }) => value)
+export const CATEGORY_KEYS = ['ask', 'experience', 'lender_talk', 'tips']
 
 export const AVATAR_KEYS = [
   'kalabaw', 'tarsier', 'jeepney', 'mangga', 'sampaguita', 'kubo', 'parol', 'halohalo',
   'pawikan', 'bangka', 'mayon', 'agila', 'buko', 'pandesal', 'butanding', 'araw'
 ]
 
+/** A reason is sent and stored as text. These are stored in English, and shown in the reader's language. */
 export const REPORT_REASONS = [
-  'Harassment or threats',
-  'Scam or loan offer',
-  'Reveals who someone is',
-  'Collector posing as a member',
-  'Spam',
-  'Harmful or false advice'
+  /* i18n */ { id: 'forum.reason.harassment', message: 'Harassment or threats' },
+  /* i18n */ { id: 'forum.reason.scam', message: 'Scam or loan offer' },
+  /* i18n */ { id: 'forum.reason.reveals', message: 'Reveals who someone is' },
+  /* i18n */ { id: 'forum.reason.collector', message: 'Collector posing as a member' },
+  /* i18n */ { id: 'forum.reason.spam', message: 'Spam' },
+  /* i18n */ { id: 'forum.reason.harmful', message: 'Harmful or false advice' }
 ]
+
+/** Never a reporter's own words, which could tell the author who they are. */
+export const DEFAULT_REASON = /* i18n */ { id: 'forum.reason.default', message: 'This broke the forum rules.' }
+export const EARLIER_ACCOUNT_REASON = /* i18n */ { id: 'forum.reason.earlierAccount', message: 'An earlier account of yours was suspended.' }
 
 export const LIMITS = {
   pseudonym: { min: 3, max: 20 },
@@ -29,7 +28,12 @@ export const LIMITS = {
   threadsPerDay: 10,
   repliesPerHour: 120,
   reportsPerDay: 30,
-  reportsToHide: 3
+  reportsToHide: 3,
+  hidesPerDayWhileNew: 3,
+  dismissalsToDistrust: 3,
+  newUntil: { posts: 3, days: 2 },
+  formerNameDays: 90,
+  pinned: 5
 }
 
 /** Why the server closes a socket that must not reconnect. */

@@ -6,23 +6,30 @@ import { CONTACT_MESSAGE, hasContactDetails } from './contactDetails.js'
 import { isBlank } from './plainText.js'
 import { findPseudonymProblem } from './pseudonyms.js'
 
+const SHORT_TITLE = /* i18n */ {
+  id: 'forum.shortTitle', message: 'Write a title of at least {shortest} characters.', values: { shortest: LIMITS.title.min }
+}
+const NO_REPLY = /* i18n */ { id: 'forum.noReply', message: 'Write your reply first.' }
+const NO_CATEGORY = /* i18n */ { id: 'forum.noCategory', message: 'Choose a category.' }
+const NO_REASON = /* i18n */ { id: 'forum.noReason', message: 'Choose a reason.' }
+
 /** A string that gets at most one message: the first thing that `findProblem` has against it. */
 const checkedBy = findProblem => yup.string().test('forum', (value, { createError }) => {
   const problem = typeof value === 'string' && findProblem(value)
   return problem ? createError({ message: problem }) : true
 })
 
-const publicText = ({ min = 1, max, whenShort }) => checkedBy(value => {
-  if (value.length > max) return `Use at most ${max} characters.`
+const publicText = ({ min = 1, max: longest, whenShort }) => checkedBy(value => {
+  if (value.length > longest) return /* i18n */ { id: 'field.tooLong', message: 'Use at most {longest} characters.', values: { longest } }
   if (hasContactDetails(value)) return CONTACT_MESSAGE
   if (min > 0 && (isBlank(value) || value.trim().length < min)) return whenShort
   return null
 })
 
 const id = () => text(200, 1)
-const title = publicText({ ...LIMITS.title, whenShort: `Write a title of at least ${LIMITS.title.min} characters.` })
+const title = publicText({ ...LIMITS.title, whenShort: SHORT_TITLE })
 const threadBody = publicText({ min: 0, max: LIMITS.threadBody })
-const replyBody = publicText({ max: LIMITS.replyBody, whenShort: 'Write your reply first.' })
+const replyBody = publicText({ max: LIMITS.replyBody, whenShort: NO_REPLY })
 
 export const forumProfileSchema = shape({
   pseudonym: checkedBy(findPseudonymProblem).defined(),
@@ -31,7 +38,7 @@ export const forumProfileSchema = shape({
 
 export const threadSchema = shape({
   id: id(),
-  category: oneOf(CATEGORY_KEYS).required('Choose a category.'),
+  category: oneOf(CATEGORY_KEYS).required(NO_CATEGORY),
   title: title.defined(),
   body: threadBody.defined(),
   lenderEntryId: id().nullable()
@@ -52,5 +59,5 @@ export const replyEditSchema = replySchema.pick(['body', 'helpCard'])
 export const reportSchema = shape({
   targetType: oneOf(['thread', 'reply']).required(),
   targetId: id().required(),
-  reason: text(LIMITS.reason).defined().test('said', 'Choose a reason.', value => typeof value !== 'string' || !isBlank(value))
+  reason: text(LIMITS.reason).defined().test('said', NO_REASON, value => typeof value !== 'string' || !isBlank(value))
 })

@@ -1,8 +1,8 @@
 import { rowOf, rowsOf, run, sql } from '../../db/statements.js'
-import { Refusal } from '../../errors.js'
 import { LARGEST_POSITION, PAGE_AND_ONE, isPosition, pageOf, readCursor } from '../paging.js'
 import { describeAuthor } from './describe.js'
-import { findPost, isPublic, notAvailable } from './posts.js'
+import { findPost, isPublic } from './posts.js'
+import { accountDeleted, notAvailable, ownBlock } from './refusals.js'
 
 const describeBlock = row => ({ id: row.id, ...describeAuthor(row.pseudonym, row.avatar_key) })
 
@@ -20,8 +20,8 @@ export async function blockAuthor (db, user, target) {
   const mayHaveSeen = isPublic(post) || await rowOf(db, sql`
     select true from forum_reports where post_id = ${post?.id} and reporter_id = ${user.id} limit 1`)
   if (!mayHaveSeen) throw notAvailable(target.targetType)
-  if (!post.author_id) throw new Refusal(409, 'This account has been deleted.')
-  if (post.author_id === user.id) throw new Refusal(400, 'You cannot block yourself.')
+  if (!post.author_id) throw accountDeleted()
+  if (post.author_id === user.id) throw ownBlock()
   return describeBlock(await rowOf(db, sql`
     with block as (
       insert into forum_blocks (user_id, blocked_id) values (${user.id}, ${post.author_id})

@@ -1,7 +1,8 @@
 // The columns that describe.js reads. `p` is a post and `t` its thread. None holds a user's id.
 import { literal, sql } from '../../db/statements.js'
 import { EXCERPT_LENGTH } from './describe.js'
-import { shownTo, unreadReplies } from './visibility.js'
+import { standingOf } from './standing.js'
+import { blockedReplyCount, shownTo, unreadReplies } from './visibility.js'
 
 /** Enough of a text for excerptOf to tell whether there is more. */
 export const startOf = text => sql`left(${text}, ${literal(EXCERPT_LENGTH + 1)})`
@@ -19,19 +20,20 @@ export const joinFollow = viewer =>
 
 const headColumns = viewer => sql`
   p.id, p.status, ${isoTime(sql`p.created_at`)} as created_at,
-  author.pseudonym, author.avatar_key, (p.author_id = ${viewer.id}) is true as is_mine`
+  author.pseudonym, author.avatar_key, ${standingOf(sql`p.author_id`)} as standing, (p.author_id = ${viewer.id}) is true as is_mine`
 
 export const helpedColumns = viewer => sql`
   (select count(*)::int from forum_helped where post_id = p.id) as helped_count,
   (select true from forum_helped where post_id = p.id and user_id = ${viewer.id}) is true as helped_me`
 
-export const bodyColumns = viewer => sql`p.body, ${isoTime(sql`p.edited_at`)} as edited_at, p.hidden_reason, ${helpedColumns(viewer)}`
+export const bodyColumns = viewer => sql`p.body, ${isoTime(sql`p.edited_at`)} as edited_at, p.hidden_reason, p.flagged_for, ${helpedColumns(viewer)}`
 
 /** Needs joinAuthor and joinFollow. */
 export const summaryColumns = viewer => sql`
   ${headColumns(viewer)}, p.title, ${startOf(sql`p.body`)} as opening,
   ${isoTime(sql`t.last_activity_at`)} as last_activity_at,
-  t.category, t.reply_count, t.pinned, t.locked, t.lender_id, f.saved is true as saved,
+  t.reply_count - ${blockedReplyCount(viewer)} as reply_count,
+  t.category, t.pinned, t.locked, t.lender_id, f.saved is true as saved,
   (select name from lenders where t.lender_id is not null and id = t.lender_id and removed_at is null) as lender_name,
   (select status = 'visible' from forum_posts where t.accepted_reply_id is not null and id = t.accepted_reply_id) is true as solved,
   (select count(*)::int ${unreadReplies(viewer)}) as unread_count`

@@ -6,6 +6,8 @@ const DELETED_USER = { pseudonym: 'deleted user', avatarKey: null }
 
 export const describeAuthor = (pseudonym, avatarKey) => (pseudonym ? { pseudonym, avatarKey } : DELETED_USER)
 
+export const describeStanding = row => (row.pseudonym ? row.standing : null)
+
 export const targetOf = post => ({ targetType: post.number === 0 ? 'thread' : 'reply', targetId: post.id })
 
 export function excerptOf (text) {
@@ -18,6 +20,7 @@ export const describeHelped = row => ({ helpedCount: row.helped_count, helpedMe:
 const describePost = row => ({
   id: row.id,
   author: describeAuthor(row.pseudonym, row.avatar_key),
+  authorStanding: describeStanding(row),
   isMine: row.is_mine,
   body: row.body,
   createdAt: row.created_at,
@@ -25,6 +28,7 @@ const describePost = row => ({
   hidden: row.status !== 'visible',
   status: row.status,
   hiddenReason: row.hidden_reason,
+  heldFor: row.status === 'under_review' ? row.flagged_for : null,
   ...describeHelped(row)
 })
 
@@ -45,6 +49,7 @@ export const describeReply = row => Object.assign(describePost(row), {
 export const describeSummary = row => ({
   id: row.id,
   author: describeAuthor(row.pseudonym, row.avatar_key),
+  authorStanding: describeStanding(row),
   isMine: row.is_mine,
   category: row.category,
   title: row.title,

@@ -1,7 +1,7 @@
 // The threads that a member wrote, answered or saved, and how far they have read each.
 import { rowOf, run, sql } from '../../db/statements.js'
 import { joinOpening } from './columns.js'
-import { notAvailable } from './posts.js'
+import { notAvailable } from './refusals.js'
 import { openTo, shownTo, unreadReplies } from './visibility.js'
 
 const threadSeqOf = threadId => sql`(select thread_seq from forum_posts where id = ${threadId} and number = 0)`

@@ -1,15 +1,12 @@
 // What threads and replies have in common.
 import { inTransaction, isDuplicate, rowOf, run, sql } from '../../db/statements.js'
-import { Refusal } from '../../errors.js'
+import { closeReviewNotices } from '../moderation/log.js'
+import { applyScreening, screenPost, withdrawFlag } from '../moderation/screening.js'
 import { EVERYONE, announce } from '../realtime/events.js'
 import { targetOf } from './describe.js'
 import { lockPoster } from './members.js'
+import { hiddenFromEditing, idTaken, notAvailable, notTheAuthor, threadLocked } from './refusals.js'
 import { searchableWords } from './searchWords.js'
-
-export const notAvailable = targetType => new Refusal(404, `This ${targetType} is not available. It may have been deleted or hidden.`)
-
-export const threadLocked = () => new Refusal(409, 'This thread is locked.')
-const idTaken = () => new Refusal(409, 'Another post has this id.')
 
 /** A post's row in any state, with its thread's, or undefined. */
 export async function findPost (db, { targetType, targetId }) {
@@ -20,10 +17,14 @@ export async function findPost (db, { targetType, targetId }) {
   return post && targetOf(post).targetType === targetType ? post : undefined
 }
 
+/** Always in one order, so that two callers cannot wait for each other. */
+export const lockThreadsOf = (tx, postIds) => run(tx, sql`
+  select from forum_threads where seq in (select thread_seq from forum_posts where id = any(${postIds}::text[]))
+  order by seq for no key update`)
+
 /** Locks the post's thread, then reads the post as it is after any write that held the lock. */
 export async function lockPost (tx, target) {
-  await run(tx, sql`
-    select from forum_threads where seq = (select thread_seq from forum_posts where id = ${target.targetId}) for no key update`)
+  await lockThreadsOf(tx, [target.targetId])
   const post = await findPost(tx, target)
   if (!post) throw notAvailable(target.targetType)
   return post
@@ -35,21 +36,31 @@ export async function lockOwnPost (tx, user, target) {
   const post = await lockPost(tx, target)
   const isMine = post.author_id === user.id
   if (post.status === 'deleted' || !(isMine || isPublic(post))) throw notAvailable(target.targetType)
-  if (!isMine) throw new Refusal(403, `Only its author can change this ${target.targetType}.`)
+  if (!isMine) throw notTheAuthor()
   return post
 }
 
-/** Tells open screens that a post changed, or that it is gone. */
+/** Tells open screens that a post changed, or that it is gone. Anyone may have a hidden post's words among search results. */
 export function announcePost (tx, post, change) {
   const threadId = post.thread_id
-  if (post.number > 0) return announce(tx, { watching: threadId }, { event: `reply.${change}`, threadId, replyId: post.id })
-  return announce(tx, change === 'hidden' ? EVERYONE : { watching: threadId }, { event: `thread.${change}`, threadId })
+  const to = change === 'hidden' ? EVERYONE : { watching: threadId }
+  if (post.number > 0) return announce(tx, to, { event: `reply.${change}`, threadId, replyId: post.id })
+  return announce(tx, to, { event: `thread.${change}`, threadId })
 }
 
+/** Follows a change of any post's status. A thread that is out of sight also gives up its pin. */
 export const recountReplies = (tx, threadSeqs) => run(tx, sql`
   update forum_threads t
-  set reply_count = (select count(*) from forum_posts where thread_seq = t.seq and number > 0 and status = 'visible')
+  set reply_count = (select count(*) from forum_posts where thread_seq = t.seq and number > 0 and status = 'visible'),
+    pinned = pinned and (select status = 'visible' from forum_posts where thread_seq = t.seq and number = 0)
   where seq = any(${threadSeqs}::int[])`)
+
+/** Hides a post that members could see, until a moderator has decided. */
+export async function hideForReview (tx, post) {
+  await run(tx, sql`update forum_posts set status = 'under_review' where id = ${post.id}`)
+  await recountReplies(tx, [post.thread_seq])
+  await announcePost(tx, post, 'hidden')
+}
 
 /** The columns that search reads, as `{ titleWords, words }`. */
 export const wordsOfPost = ({ title, body }) => ({
@@ -74,21 +85,28 @@ export async function postOnce (db, user, { id, threadId }, insert) {
   }
 }
 
+/** New words are screened like a new post's, or an offer could be slipped in afterwards. */
+async function rewrite (tx, user, post, { title, body }) {
+  const { titleWords, words } = wordsOfPost({ title, body })
+  await run(tx, sql`
+    update forum_posts
+    set title = ${title}, body = ${body}, title_words = ${titleWords}, words = ${words}, edited_at = now(), revision = revision + 1
+    where id = ${post.id}`)
+  const screening = await screenPost(tx, user, { title, body })
+  if (!screening.concern) await withdrawFlag(tx, post)
+  await applyScreening(tx, post, screening)
+  if (screening.isHeld) await hideForReview(tx, post)
+}
+
 /** Rewrites my post. `alsoChange(tx, post)` saves what is particular to its kind. */
 export const editPost = (db, user, target, changes, alsoChange) => inTransaction(db, async tx => {
   await lockPoster(tx, user)
   const post = await lockOwnPost(tx, user, target)
-  if (!isPublic(post)) throw new Refusal(409, `This ${target.targetType} is hidden, so it cannot be edited.`)
+  if (!isPublic(post)) throw hiddenFromEditing()
   if (post.locked) throw threadLocked()
 
   const { title = post.title, body = post.body } = changes
-  if (title !== post.title || body !== post.body) {
-    const { titleWords, words } = wordsOfPost({ title, body })
-    await run(tx, sql`
-      update forum_posts
-      set title = ${title}, body = ${body}, title_words = ${titleWords}, words = ${words}, edited_at = now(), revision = revision + 1
-      where id = ${post.id}`)
-  }
+  if (title !== post.title || body !== post.body) await rewrite(tx, user, post, { title, body })
   await alsoChange(tx, post)
   await announcePost(tx, post, 'changed')
 })
@@ -99,6 +117,8 @@ export const deletePost = (db, user, target) => inTransaction(db, async tx => {
   await run(tx, sql`
     update forum_posts set status = 'deleted', title = null, title_words = null, body = '', words = '', hidden_reason = null
     where id = ${post.id}`)
+  await withdrawFlag(tx, post)
+  await closeReviewNotices(tx, [post.id])
   await recountReplies(tx, [post.thread_seq])
   await announcePost(tx, post, 'hidden')
 })

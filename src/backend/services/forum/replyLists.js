@@ -1,13 +1,17 @@
-import { rowOf, rowsOf, sql } from '../../db/statements.js'
+import { rowOf, rowsOf, sql, when } from '../../db/statements.js'
 import { PAGE_AND_ONE, PAGE_SIZE, isPosition, pageOf, readCursor, writeCursor } from '../paging.js'
 import { joinAuthor, replyColumns } from './columns.js'
 import { describeReply } from './describe.js'
-import { notAvailable } from './posts.js'
+import { notAvailable } from './refusals.js'
 import { notBlocked, openTo } from './visibility.js'
 
 const isDirection = value => value === 'after' || value === 'before'
 
-const readable = viewer => sql`p.number > 0 and ${openTo(sql`p`, viewer)} and ${notBlocked(sql`p`, viewer)}`
+// A moderator's own blocks never keep from them what they have to judge.
+const NEEDS_JUDGING = sql`or p.reported_at is not null or p.status <> 'visible'`
+
+const readable = viewer => sql`
+  p.number > 0 and ${openTo(sql`p`, viewer)} and (${notBlocked(sql`p`, viewer)} ${when(viewer.isModerator, NEEDS_JUDGING)})`
 
 export async function findReply (db, viewer, id) {
   const row = await rowOf(db, sql`

@@ -10,9 +10,11 @@ import { shownTo } from './visibility.js'
 
 export const RECENT_THREADS = 500
 
-// strpos keeps the planner away from the trigram index, and like invites it. Terms hold no wildcard.
-export const scanFor = (column, terms) => joinSql(terms.map(term => sql`strpos(${column}, ${term}) > 0`), sql`and`)
-export const lookUp = (column, terms) => joinSql(terms.map(term => sql`${column} like ${`%${term}%`}`), sql`and`)
+const patternsOf = spellings => sql`${spellings.map(spelling => `%${spelling}%`)}::text[]`
+
+// Under "is true" a condition keeps the planner away from the trigram index. Spellings hold no wildcard.
+export const lookUp = (column, terms) => joinSql(terms.map(spellings => sql`${column} like any(${patternsOf(spellings)})`), sql`and`)
+export const scanFor = (column, terms) => sql`((${lookUp(column, terms)}) is true)`
 
 const firstMatch = (viewer, terms, threadSeq) => sql`
   select hit.id, hit.number, hit.body from forum_posts hit

@@ -2,6 +2,7 @@ import { foldText } from '../../../shared/text.js'
 
 const MOST_TERMS = 8
 const SHORTEST_PART = 3
+const LONGEST_COMPOUND = 16
 
 // nag-loan and nagloan, 'di and di, 10,000 and 10000 are each one word.
 const JOINERS = /(?<=\p{L})[-‐‑'’](?=\p{L})|(?<=\d),(?=\d{3})|\p{Cf}/gu
@@ -19,14 +20,30 @@ const plainWords = text => foldText(text.normalize('NFKC'))
 export const searchableWords = text => ` ${plainWords(text)}`
 
 /**
- * The pieces that a text must all hold to match `query`. Filipino builds words around a root
- * (bayad, nagbayad, babayaran), so a term matches anywhere in a word. A short one would match
- * nearly everything that way, so it must start a word.
+ * The ways in which one typed word may have been written as several: where its hyphens or capitals say (Mr-Cash, MrCash),
+ * and at any one place (duedate, gcash). Two letters are left alone, or "sabay" would find "sa bayad".
+ */
+function spacedSpellings (typed, word) {
+  const asMarked = plainWords(typed.replace(/[-‐‑]|(?<=\p{Ll})(?=\p{Lu})/gu, ' '))
+  const places = /^[a-z]+$/.test(word) && word.length <= LONGEST_COMPOUND ? [...word].map((_, place) => place) : []
+  const split = places
+    .filter(place => (place === 1 || place >= SHORTEST_PART) && word.length - place >= SHORTEST_PART)
+    .map(place => `${word.slice(0, place)} ${word.slice(place)}`)
+  return [...new Set([asMarked, ...split])].filter(spelling => spelling !== word).map(spelling => ` ${spelling}`)
+}
+
+/**
+ * The terms that a text must all hold to match `query`, each a list of its spellings with the typed one first.
+ * Filipino builds words around a root (bayad, nagbayad, babayaran), so a term matches anywhere in a word.
+ * A short one would match nearly everything that way, so it must start a word.
  */
 export function searchTerms (query) {
-  const terms = query.split(/\s+/).map(plainWords).filter(Boolean)
-  const anchored = terms.map(term => (term.split(' ')[0].length < SHORTEST_PART ? ` ${term}` : term))
-  return [...new Set(anchored)].sort((left, right) => right.length - left.length).slice(0, MOST_TERMS)
+  const typedByWord = new Map(query.split(/\s+/).map(typed => [plainWords(typed), typed]))
+  const words = [...typedByWord.keys()].filter(Boolean).sort((left, right) => right.length - left.length)
+  return words.slice(0, MOST_TERMS).map(word => [
+    word.split(' ')[0].length < SHORTEST_PART ? ` ${word}` : word,
+    ...spacedSpellings(typedByWord.get(word), word)
+  ])
 }
 
 const LEAD_IN_WORDS = 5
@@ -34,6 +51,9 @@ const LEAD_IN_WORDS = 5
 /** The text from shortly before its first word that holds a term. */
 export function fromFirstMatch (text, terms) {
   const words = text.split(/\s+/)
-  const at = words.findIndex(word => terms.some(term => searchableWords(word).includes(term)))
+  const spellings = terms.flat()
+  const plain = words.map(searchableWords)
+  const at = plain.findIndex((word, index) =>
+    spellings.some(spelling => word.includes(spelling) || `${word}${plain[index + 1] ?? ''}`.startsWith(spelling)))
   return at > LEAD_IN_WORDS ? `…${words.slice(at - LEAD_IN_WORDS).join(' ')}` : text
 }

@@ -28,12 +28,12 @@ export async function findSimilarThreads (db, viewer, title) {
   const words = keyWordsOf(title)
   if (words.length === 0) return EMPTY_PAGE
   const pairs = words.length === 1 ? [words] : words.flatMap((word, index) => words.slice(index + 1).map(other => [word, other]))
-  const shared = joinSql(words.map(word => sql`(${scanFor(sql`title_words`, [word])})::int`), sql`+`)
+  const shared = joinSql(words.map(word => sql`(${scanFor(sql`title_words`, [[word]])})::int`), sql`+`)
 
   const rows = await readSummaries(db, viewer, sql`
     with older as materialized (
       select p.thread_seq as seq, p.title_words from forum_posts p
-      where p.number = 0 and ${shownTo(sql`p`, viewer)} and (${joinSql(pairs.map(pair => lookUp(sql`p.title_words`, pair)), sql`or`)})
+      where p.number = 0 and ${shownTo(sql`p`, viewer)} and (${joinSql(pairs.map(pair => lookUp(sql`p.title_words`, pair.map(word => [word]))), sql`or`)})
     ), closest as (
       select seq, ${shared} + similarity(title_words, ${searchableWords(title)}) as position
       from (

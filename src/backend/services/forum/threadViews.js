@@ -1,7 +1,7 @@
 import { literal, rowOf, sql } from '../../db/statements.js'
 import { bodyColumns, joinAuthor, joinFollow, summaryColumns } from './columns.js'
 import { describeThread } from './describe.js'
-import { notAvailable } from './posts.js'
+import { notAvailable } from './refusals.js'
 import { findReply, pageAfter, selectBeyond } from './replyLists.js'
 import { openTo, shownTo, unreadReplies } from './visibility.js'
 

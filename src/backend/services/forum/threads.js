@@ -1,16 +1,17 @@
 import { randomUUID } from 'node:crypto'
 import { LIMITS } from '../../../shared/forum/constants.js'
 import { inTransaction, rowOf, run, sql } from '../../db/statements.js'
-import { Refusal } from '../../errors.js'
 import { lenderExists } from '../lenders/entries.js'
+import { applyScreening, screenPost } from '../moderation/screening.js'
 import { MANILA_MIDNIGHT } from './members.js'
-import { announcePost, editPost, findPost, isPublic, lockOwnPost, notAvailable, postOnce, wordsOfPost } from './posts.js'
+import { announcePost, editPost, findPost, isPublic, lockOwnPost, postOnce, wordsOfPost } from './posts.js'
+import { lenderGone, notAvailable, tooManyThreads } from './refusals.js'
 import { readThread } from './threadViews.js'
 
 const threadTarget = targetId => ({ targetType: 'thread', targetId })
 
 async function checkLender (tx, lenderEntryId) {
-  if (lenderEntryId && !await lenderExists(tx, lenderEntryId)) throw new Refusal(400, 'That lender entry no longer exists. Choose another, or none.')
+  if (lenderEntryId && !await lenderExists(tx, lenderEntryId)) throw lenderGone()
 }
 
 export async function createThread (db, user, { id = randomUUID(), category, title, body, lenderEntryId }) {
@@ -18,8 +19,9 @@ export async function createThread (db, user, { id = randomUUID(), category, tit
   await postOnce(db, user, { id, threadId: id }, async tx => {
     const { today } = await rowOf(tx, sql`
       select count(*)::int as today from forum_posts where author_id = ${user.id} and number = 0 and created_at >= ${MANILA_MIDNIGHT}`)
-    if (today >= LIMITS.threadsPerDay) throw new Refusal(429, `You can post at most ${LIMITS.threadsPerDay} threads per day. Try again tomorrow.`)
+    if (today >= LIMITS.threadsPerDay) throw tooManyThreads()
     await checkLender(tx, lenderEntryId)
+    const screening = await screenPost(tx, user, { title, body })
     await run(tx, sql`
       with thread as (
         insert into forum_threads (seq, activity_seq, category, lender_id)
@@ -27,8 +29,9 @@ export async function createThread (db, user, { id = randomUUID(), category, tit
       ), follow as (
         insert into forum_follows (user_id, thread_seq, posted, last_read) select ${user.id}, seq, true, 0 from thread
       )
-      insert into forum_posts (id, seq, thread_id, thread_seq, number, author_id, title, body, title_words, words)
-      select ${id}, seq, ${id}, seq, 0, ${user.id}, ${title}, ${body}, ${titleWords}, ${words} from thread`)
+      insert into forum_posts (id, seq, thread_id, thread_seq, number, author_id, title, body, title_words, words, status)
+      select ${id}, seq, ${id}, seq, 0, ${user.id}, ${title}, ${body}, ${titleWords}, ${words}, ${screening.status} from thread`)
+    await applyScreening(tx, { id, number: 0, author_id: user.id }, screening)
   })
   return readThread(db, user, id)
 }

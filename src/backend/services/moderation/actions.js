@@ -1,16 +1,12 @@
-import { inTransaction, rowOf, run, sql } from '../../db/statements.js'
-import { Refusal } from '../../errors.js'
-import { announcePost, lockPost, notAvailable } from '../forum/posts.js'
+import { DEFAULT_REASON } from '../../../shared/forum/constants.js'
+import { inTransaction, run, sql } from '../../db/statements.js'
+import { announcePost, lockPost } from '../forum/posts.js'
+import { alreadyDone, alreadyReviewed, hiddenFromPinning, notAvailable, threadsOnly, tooManyPinned } from '../forum/refusals.js'
 import { decide, statesOf } from './decisions.js'
 import { logAction } from './log.js'
+import { hasRoomToPin } from './pins.js'
+import { restoreAll } from './restoreAll.js'
 import { suspendAuthor, unsuspendAuthor } from './suspensions.js'
-
-const MOST_PINNED = 5
-
-// Never a reporter's own words, which could tell the author who they are.
-const DEFAULT_REASON = 'This broke the forum rules.'
-
-const alreadyReviewed = () => new Refusal(409, 'Already reviewed.')
 
 /** An action that removes or restores a post, as long as `isDue(post)`. */
 const decision = (action, { remove, isDue }) => async (tx, moderator, target, details) => {
@@ -24,22 +20,18 @@ const decision = (action, { remove, isDue }) => async (tx, moderator, target, de
 
 /** Pins, locks or frees a thread: `flags` is `{ pinned }` or `{ locked }`. */
 export async function setThreadFlags (tx, thread, flags) {
-  if (flags.pinned) {
-    const { count } = await rowOf(tx, sql`
-      select count(*)::int from forum_threads t join forum_posts p on p.thread_seq = t.seq and p.number = 0
-      where t.pinned and p.status <> 'deleted'`)
-    if (count >= MOST_PINNED) throw new Refusal(409, `At most ${MOST_PINNED} threads can be pinned. Unpin one first.`)
-  }
+  if (flags.pinned && thread.status !== 'visible') throw hiddenFromPinning()
+  if (flags.pinned && !await hasRoomToPin(tx)) throw tooManyPinned()
   const { pinned, locked } = { ...thread, ...flags }
   await run(tx, sql`update forum_threads set pinned = ${pinned}, locked = ${locked} where seq = ${thread.thread_seq}`)
   await announcePost(tx, thread, 'changed')
 }
 
 const threadFlag = (action, flag, value) => async (tx, moderator, target) => {
-  if (target.targetType !== 'thread') throw new Refusal(400, `You can only ${action} a thread.`)
+  if (target.targetType !== 'thread') throw threadsOnly()
   const post = await lockPost(tx, target)
   if (post.status === 'deleted') throw notAvailable('thread')
-  if (post[flag] === value) throw new Refusal(409, `This thread is ${value ? 'already' : 'not'} ${flag}.`)
+  if (post[flag] === value) throw alreadyDone()
   await setThreadFlags(tx, post, { [flag]: value })
   return logAction(tx, moderator, { action, subject: `${flag}:${post.id}`, post, before: { flags: { [flag]: !value } } })
 }
@@ -52,6 +44,7 @@ export const RESOLUTIONS = {
 export const ACTIONS = {
   hide: decision('hide', { remove: true, isDue: post => ['visible', 'under_review'].includes(post.status) }),
   restore: decision('restore', { remove: false, isDue: post => ['removed', 'under_review'].includes(post.status) }),
+  restore_all: restoreAll,
   pin: threadFlag('pin', 'pinned', true),
   unpin: threadFlag('unpin', 'pinned', false),
   lock: threadFlag('lock', 'locked', true),
@@ -62,4 +55,4 @@ export const ACTIONS = {
 
 /** Carries out one of ACTIONS or RESOLUTIONS, and resolves to its id in the log. */
 export const moderate = (db, moderator, act, { targetType, targetId, reason, hidePosts }) =>
-  inTransaction(db, tx => act(tx, moderator, { targetType, targetId }, { reason: reason || DEFAULT_REASON, hidePosts }))
+  inTransaction(db, tx => act(tx, moderator, { targetType, targetId }, { reason: reason || DEFAULT_REASON.message, hidePosts }))

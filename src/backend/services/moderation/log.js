@@ -5,7 +5,10 @@ import { LARGEST_POSITION, PAGE_AND_ONE, isPosition, pageOf, readCursor } from '
 import { announce } from '../realtime/events.js'
 
 /** The actions that their member is told about. */
-const TOLD = ['uphold', 'hide', 'suspend']
+const TOLD = ['uphold', 'hide', 'suspend', 'hold', 'review']
+
+/** No moderator did these: a post was held for its words, or hidden by reports. They are notices only, and not in the log. */
+const IS_AUTOMATIC = sql`a.action in ('hold', 'review')`
 
 /** Action `a` has been neither undone nor replaced. */
 export const STILL_STANDS = sql`(a.undone_at is null and not exists (
@@ -17,10 +20,24 @@ const waitingNotices = user => sql`a.member_id = ${user.id} and a.action = any($
 export async function logAction (tx, moderator, { action, subject, post, reason, before }) {
   const { id } = await rowOf(tx, sql`
     insert into moderation_actions (action, subject, moderator_id, member_id, post_id, reason, before)
-    values (${action}, ${subject}, ${moderator.id}, ${post?.author_id}, ${post?.id}, ${reason}, ${JSON.stringify(before)}::text::jsonb)
+    values (${action}, ${subject}, ${moderator?.id}, ${post?.author_id}, ${post?.id}, ${reason}, ${JSON.stringify(before)}::text::jsonb)
     returning id`)
-  if (TOLD.includes(action) && post.author_id) await announce(tx, { userId: post.author_id }, { event: 'notice.created' })
+  if (post?.author_id) await announceNotices(tx, post.author_id, TOLD.includes(action) ? 'created' : 'changed')
   return id
+}
+
+export const announceNotices = (tx, userId, change = 'changed') => announce(tx, { userId }, { event: `notice.${change}` })
+
+/** Tells an author that their post waits for a moderator. `action` is "hold" or "review". */
+export const tellOfReview = (tx, action, post) => logAction(tx, null, { action, subject: `post:${post.id}`, post })
+
+/** These posts no longer wait, because they were decided or deleted. */
+export async function closeReviewNotices (tx, postIds) {
+  const closed = await rowsOf(tx, sql`
+    update moderation_actions a set notice_dismissed = true
+    where a.subject = any(${postIds.map(id => `post:${id}`)}::text[]) and ${IS_AUTOMATIC} and not a.notice_dismissed and a.member_id is not null
+    returning a.member_id`)
+  for (const notice of closed) await announceNotices(tx, notice.member_id)
 }
 
 const describeNotice = row => ({
@@ -55,7 +72,7 @@ async function listActions (db, condition, cursor, describe) {
   return pageOf(rows, describe, row => [row.id])
 }
 
-export const listLog = (db, cursor) => listActions(db, sql`true`, cursor, describeAction)
+export const listLog = (db, cursor) => listActions(db, sql`not ${IS_AUTOMATIC}`, cursor, describeAction)
 
 export const listNotices = (db, user, cursor) => listActions(db, waitingNotices(user), cursor, describeNotice)
 

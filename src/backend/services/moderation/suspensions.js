@@ -1,7 +1,7 @@
 import { rowOf, rowsOf, run, sql } from '../../db/statements.js'
-import { Refusal } from '../../errors.js'
 import { lockMember } from '../forum/members.js'
-import { findPost, notAvailable } from '../forum/posts.js'
+import { findPost } from '../forum/posts.js'
+import { accountDeleted, alreadySuspended, moderatorSuspension, notAvailable, notSuspended } from '../forum/refusals.js'
 import { announceAccountChange } from '../realtime/events.js'
 import { decide, statesOf } from './decisions.js'
 import { logAction } from './log.js'
@@ -25,17 +25,19 @@ async function lockAuthor (tx, target) {
   await lockMemberAndThreads(tx, post.author_id)
   const author = await rowOf(tx, sql`
     select is_moderator, suspension_reason from users join forum_profiles on user_id = id where id = ${post.author_id}`)
-  if (!author) throw new Refusal(409, 'This account has been deleted.')
+  if (!author) throw accountDeleted()
   return { post, author, subject: `suspension:${post.author_id}` }
 }
 
 export async function suspendAuthor (tx, moderator, target, { reason, hidePosts }) {
   const { post, author, subject } = await lockAuthor(tx, target)
-  if (author.is_moderator) throw new Refusal(409, 'A moderator cannot be suspended.')
+  if (author.is_moderator) throw moderatorSuspension()
   const posts = hidePosts
-    ? await rowsOf(tx, sql`select * from forum_posts where author_id = ${post.author_id} and status in ('visible', 'under_review')`)
+    ? await rowsOf(tx, sql`
+      select p.*, t.pinned from forum_posts p join forum_threads t on t.seq = p.thread_seq
+      where p.author_id = ${post.author_id} and p.status in ('visible', 'under_review')`)
     : []
-  if (author.suspension_reason && posts.length === 0) throw new Refusal(409, 'This member is already suspended.')
+  if (author.suspension_reason && posts.length === 0) throw alreadySuspended()
 
   const before = { suspension: author.suspension_reason, posts: statesOf(posts) }
   const actionId = await logAction(tx, moderator, { action: 'suspend', subject, post, reason, before })
@@ -46,7 +48,7 @@ export async function suspendAuthor (tx, moderator, target, { reason, hidePosts 
 
 export async function unsuspendAuthor (tx, moderator, target) {
   const { post, author, subject } = await lockAuthor(tx, target)
-  if (!author.suspension_reason) throw new Refusal(409, 'This member is not suspended.')
+  if (!author.suspension_reason) throw notSuspended()
   await setSuspension(tx, post.author_id, null)
   return logAction(tx, moderator, { action: 'unsuspend', subject, post, before: { suspension: author.suspension_reason } })
 }
