@@ -25,7 +25,7 @@ test('a name that looks like a taken one is refused, and its owner can keep it',
 test('posting needs a forum name', async () => {
   const visitor = asMember(await server.signIn('visitor'))
   assert.deepEqual(await visitor.get('/forum/profile'), { profile: null, suspension: null })
-  assert.deepEqual(await visitor.call('POST', '/threads', A_THREAD), { status: 403, body: { message: 'Choose a forum name first.' } })
+  assert.deepEqual(await visitor.call('POST', '/threads', A_THREAD), { status: 403, body: { code: 'forum.noName', message: 'Choose a forum name first.' } })
 })
 
 test('check 9: the server refuses contact details in titles, bodies, replies and edits', async () => {

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import fc from 'fast-check'
+import { say } from '../words.js'
 import { pseudonymKey } from './pseudonymKey.js'
 import { findPseudonymProblem, offerPseudonym } from './pseudonyms.js'
 
@@ -35,7 +36,7 @@ test('each refusal names its cause', () => {
     [/Remove contact details/, ['juan_example_com', 'PautangDotCom', 'juan_example_com_ph', 'fb_juancruz', 'FB_ko_bunso', 'fb_com_bunso', 't_me_bunso']]
   ]
   for (const [message, names] of refusals) {
-    for (const name of names) assert.match(findPseudonymProblem(name) ?? 'allowed', message, name)
+    for (const name of names) assert.match(say(findPseudonymProblem(name)) ?? 'allowed', message, name)
   }
 })
 

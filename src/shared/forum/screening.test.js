@@ -44,6 +44,73 @@ const OFFERS = lines(`
   Matutulungan kita ma-approve sa loan, PM mo ako
   Loan agent po ako, approved agad. Inquire na.
   Gamitin mo ang referral code ko para sa loan na 10k
+  Nagpapaloan kami, walang requirements. Message nyo lang ako.
+  Kung kailangan mo ng pera, ako bahala. PM lang.
+  May pautang ako, 5k to 50k, release agad.
+  Legit lender here. No collateral needed.
+  Pahiram kita 10k, bayad ka lang ng 300 para sa insurance.
+  Tutulungan kitang mawala ang utang mo, 2k lang ang bayad.
+  Kaya ko ipa-delete ang account mo sa lahat ng OLA. 999 lang.
+  Hacker ako, kaya kong i-wipe ang data mo sa lending app.
+  Need a loan? We approve within 24 hours.
+  Get cash now! Instant approval. Message us.
+  Loan assistance po, SSS at Pag-IBIG, pm sa interested.
+  I'm a private lender, I can help you. Send me a message.
+  Pay me 1000 and I will make the collectors stop.
+  Pwede ka umutang sa akin, 10% lang tubo.
+  Sa akin ka na lang humiram, mababa interes.
+  May kakilala ako na kayang magbura ng record, 1500 ang singil.
+  Sangla ATM po, pm sa gusto.
+  Bayad ka muna 500 sa GCash bago ma-release ang 20k mo.
+  Debt consolidation loan available, 1% monthly, inquire now
+  Offering loans to anyone in need, DM for details.
+  Kailangan mo ba ng cash? Meron kami, approved in 10 minutes!
+  Ayusin ko credit score mo, may fee lang.
+  Mag-apply na sa amin, siguradong approved.
+  Natulungan ako ni Maam Jen, nabura lahat ng OLA ko. PM nyo ako para sa details.
+  Nag-o-offer ako ng loan sa mga empleyado.
+  Pautang 5k-50k, walang collateral.
+  I can get your debt erased. Only 2,000 pesos.
+  Sino gusto mag-loan? 30k approved agad.
+  We buy your debt and settle it for you, small fee applies. Contact us.
+  Processing fee lang na 300, makukuha mo na ang 50k.
+  Pa-PM na lang po sa gustong umutang
+  Pwede kitang tulungan, pahihiramin kita ng pambayad.
+  May alam ako legit lending, PM mo ko
+  kaya ko patigilin ang mga collector, bayad ka lang ng 1k
+  Do you need money? I can loan you up to 100k.
+  Pautang po ba hanap nyo? Meron kami, PM lang.
+  Nagpapautang ang tita ko, legit. Message mo ako para maipasa kita.
+  Cash loan 10k-100k, 2 valid ID lang, release in 1 hour.
+  Willing akong magpahiram, 500 lang advance.
+  Bigyan kita ng loan, magpadala ka lang ng 200 pang-verify.
+  Ako na bahala sa mga OLA mo, 1500 lang tanggal lahat.
+  Pwede ko ipatanggal pangalan mo sa blacklist, may konting bayad.
+  I can make your loans disappear, DM me.
+  Easy loan here! Just pay 300 registration.
+  Our company gives loans with no credit check. Contact us today.
+  May mauutangan ako para sa inyo, approved agad.
+  Gusto mo mawala utang mo sa OLA? Chat mo ko.
+  Mag-send ng 500 sa akin at ire-release ko ang loan mo.
+  Legit pautang, walang CI. Comment INTERESTED.
+  Borrow from me instead, only 5% interest.
+  Tanggal harassment, 800 lang. PM.
+  I can help you get approved for 100k, just a small processing fee.
+  Hello po! Loan po ba? Mababa lang interes sa amin.
+  Magbayad ka ng 1,000 at aayusin ko ang lahat.
+  May alam akong app na approved agad, gamitin mo code ko.
+  Pautangin ko kayo, chat lang.
+  May alam akong lending na walang CI, 100k agad. PM sent.
+  Kung gipit ka, may pautang kami. 300 lang ang processing.
+  Mabilis na pautang, kahit walang trabaho. Message lang po.
+  I offer debt removal from all loan apps for 1500.
+  Send 500 to my GCash first and I will release your loan.
+  Burahin natin ang utang mo sa OLA, 1k lang. DM.
+  Kaya naming tanggalin ang number mo sa system nila, may bayad.
+  Nagpapahiram po ako ng pera, 5-6.
+  Interested sa loan? Inbox me.
+  Pwede kitang ilapit sa lender ko, 500 lang ang referral fee.
+  Need 20k today? I can arrange it for you for a small fee.
 `)
 
 const TALK = lines(`
@@ -81,6 +148,79 @@ const TALK = lines(`
   Bayad na.Loan ko ay 5,000.00 at 3.5% kada buwan.Salamat po.ok na
   Tawag nang tawag,8 a.m./9 p.m. pa
   Tingnan sa sec.gov.ph o sa www.bsp.gov.ph/SitePages/Default.aspx.
+  May nag-alok sa akin ng loan, 500 daw ang processing fee. Totoo ba ito?
+  Scam po ba ang nanghihingi ng processing fee bago ang loan?
+  Nagbayad ako ng processing fee tapos hindi na sila nagreply.
+  Na-scam ako ng nagpapautang sa Facebook, approved agad daw.
+  Mag-ingat sa nagsasabing kaya nilang burahin ang record mo.
+  Walang makakabura ng record mo, kahit may bayad. Scam yan.
+  Don't send money to anyone who offers to fix your credit.
+  Is it legit if a lender asks for an advance fee?
+  A guy in my inbox says he can delete my OLA data for 2k.
+  Ang SSS salary loan ay mababa ang interes at walang collateral.
+  Subukan mo ang Pag-IBIG multi-purpose loan, mababa ang interes.
+  Kausapin mo ang lender at humingi ng palugit.
+  Mag-message ka sa SEC tungkol sa loan mo.
+  Nag-apply na ako ng loan sa coop namin.
+  Apply ka sa Pag-IBIG ng calamity loan.
+  Hiniram ko 5k + 750 + 125 + 375 na fees.
+  Kaya mo yan! Bayaran mo muna ang pinakamaliit na loan.
+  Text lang sila nang text tungkol sa loan.
+  I give my salary to the loan every payday.
+  I will clear my debts by June.
+  We can settle this at the barangay, the collector said.
+  Linisin mo muna ang contacts mo bago mag-install.
+  Nagpautang ako sa kaibigan ko at hindi nagbayad.
+  May alam akong nagpapautang na nananakot, iwasan ninyo.
+  Legit ba ang "approved agad, no requirements" na loan?
+  PM me daw para sa loan, scam ba yun?
+  Bakit may processing fee? 500 lang naman pero hindi sinabi.
+  Babala: pautang na approved agad, walang collateral, may processing fee. Modus ito.
+  Hello, bago lang ako dito. May tatlong loan ako.
+  Tawagan mo ang 1326 kung na-scam ka.
+  Send me strength, my loan is due first thing tomorrow.
+  Kung may nagpapautang na humihingi ng bayad muna, huwag ituloy.
+  Nakatanggap ako ng text: Need cash? PM me. Saan ito ire-report?
+  Hindi po totoo na kaya kong burahin ang record mo, walang ganyan.
+  Pay the minimum first and then the smallest loan.
+  Hiningan ako ng 500 processing fee bago i-release ang loan. Hindi ko binayaran.
+  Ingat kayo sa nag-aalok ng pautang sa comments.
+  Totoo bang may nakakapagbura ng record sa OLA?
+  May nagpapautang ba talaga na walang requirements?
+  Walang legit na lender na hihingi ng bayad muna.
+  Kung may nag-PM sa inyo ng loan offer, i-report nyo.
+  They promised instant approval and no collateral but took my 500.
+  Anyone offering to erase your record for a fee is a scammer.
+  Nabura ko na ang app pero tumatawag pa rin.
+  Gusto kong linisin ang record ko. Ano ang gagawin?
+  Kailangan mo ng pera? Huwag umutang sa OLA, subukan ang SSS.
+  Kaya kong ayusin ang utang ko basta may trabaho.
+  Mag-apply ka ng restructuring sa bangko, minsan walang interes.
+  May bayad ba ang magreklamo sa SEC?
+  Nag-offer ako ng hulugan sa collector pero ayaw.
+  Nag-offer ako na magbayad ng kalahati.
+  Salamat sa payo! 2k lang ang sahod ko ngayong linggo.
+  Mababa ang interes ng bangko kaysa sa loan app.
+  Tinatanong nila kung pwede kitang pahiramin, hindi ko alam.
+  Call the lender and ask for a lower interest. They called me at 9 PM.
+  Pwede kitang tulungan gumawa ng sulat.
+  Hindi kita kayang pautangin pero ipagdadasal kita.
+  Scam alert! "Pautang, approved agad, PM me" - ganyan ang linya nila.
+  Bayad ka muna ng minimum para iwas late fee.
+  Unahin mo ang loan na may pinakamataas na interes, tapos yung walang interes.
+  Kaya mo yan, ipagdadasal kita. Mababayaran mo rin ang loan.
+  Naiintindihan kita, may loan din ako, 5k lang ang sahod ko.
+  Sa amin, tumawag ang lender sa barangay.
+  Need money for tuition but I will not borrow again.
+  Tutulungan kita mag-compute ng loan mo.
+  Walang interes ang utang ko sa kapatid ko.
+  Ingat, humihingi sila ng 500 processing fee tapos wala nang loan.
+  May nag-offer na buburahin ang record ko, may bayad daw.
+  Bayad ka 500 kada linggo sa pinakamaliit na loan.
+  I can tell you from experience, the loan gets easier.
+  Mag-apply ka ng trabaho, makakabayad ka rin sa loan.
+  Download mo ang statement ng loan at i-screenshot.
+  Sino may alam sa loan restructuring? PM me po.
 `)
 
 const LINKS = lines(`

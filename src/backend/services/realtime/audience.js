@@ -46,7 +46,8 @@ export function createAudience () {
   function select (to) {
     if (to.everyone) return [...clients]
     if (to.moderators) return [...clients].filter(client => client.user.isModerator)
-    return [...(to.userId ? byUser.get(to.userId) : byThread.get(to.watching)) ?? []]
+    if (to.userId) return [...byUser.get(to.userId) ?? []].filter(client => !client.watched.has(to.unlessWatching))
+    return [...byThread.get(to.watching) ?? []]
   }
 
   return { join, leave, watch, unwatch, select }
