@@ -130,8 +130,22 @@ test('the tab counts unread threads, and a thread opens at its first unread repl
   await expect(text(page, '2 new')).toHaveCount(0)
 
   await helper.reply(thread)
-  await button(page, 'Refresh').click()
   await expect(page.getByRole('tab', { name: 'Forum, 1 unread' })).toBeVisible()
+  await expect(page.getByRole('button', { name: thread.title })).toContainText(/31 replies.*1 new/)
+})
+
+test('replying in a long thread leaves its unread replies unread', async ({ openPhone, server }) => {
+  const [asker, helper] = [await joinForum(server), await joinForum(server)]
+  const thread = await asker.ask()
+  for (let number = 1; number <= 35; number++) await helper.reply(thread, `Sagot ${number}.`)
+  const page = await openPhone({ name: asker.name })
+  await openThread(page, thread)
+  await typeReply(page, 'Babasahin ko mamaya')
+  await button(page, 'Post reply').click()
+  await expect(post(page, 'Babasahin ko mamaya')).toBeInViewport()
+  // Longer than the app waits before it marks what is in view as read.
+  await page.waitForTimeout(1000)
+  expect((await asker.get(`/threads/${thread.id}`)).unreadCount).toBeGreaterThan(25)
 })
 
 test('threads are found by scrolling, search, category, saving and a similar title', async ({ openPhone, server }) => {
@@ -150,11 +164,12 @@ test('threads are found by scrolling, search, category, saving and a similar tit
     await expect(text(page, oldest.title)).toBeVisible({ timeout: 200 })
   }).toPass({ intervals: [50] })
 
+  await button(page, 'Search the forum').click()
   await field(page, 'Search the forum').fill(word)
   await text(page, `In a reply: Nag${word}`).click()
   await button(page, 'Save thread').click()
   await button(page, 'Back').click()
-  await button(page, 'Clear Search the forum').click()
+  await button(page, 'Close the search').click()
   await button(page, 'Sort and filter').click()
   await choice(page, 'Saved').click()
   await button(page, 'Done').click()

@@ -64,6 +64,50 @@ test('when the answer to a reply is lost, Retry posts it once, with any change m
   expect((await member.ok('GET', `/replies?threadId=${thread.id}`)).items.map(({ body }) => body)).toEqual(['Isang beses lang po'])
 })
 
+/** Posts, loses the answer, and fails a Retry. */
+async function leaveUnconfirmed (page, path, postButton) {
+  await loseNextAnswer(page, path)
+  await button(page, postButton).click()
+  await expect(text(page, 'Needs internet.')).toBeVisible()
+  await page.route(url => url.pathname === path, route => route.abort(), { times: 1 })
+  const failed = page.waitForEvent('requestfailed')
+  await button(page, 'Retry').click()
+  await failed
+  await expect(button(page, 'Retry')).toBeEnabled()
+}
+
+test('after a lost answer and a restart, new words are a second reply, and the accepted one stands', async ({ openPhone, server }) => {
+  const [asker, helper] = [await joinForum(server), await joinForum(server)]
+  const thread = await asker.ask()
+  const page = await openPhone({ name: helper.name, serviceWorkers: 'block' })
+  await openThread(page, thread)
+  await typeReply(page, 'Unang payo')
+  await leaveUnconfirmed(page, '/replies', 'Post reply')
+  const repliesNow = async () => (await asker.get('/replies', { threadId: thread.id })).items
+  await asker.ok('PUT', `/threads/${thread.id}/answer`, { replyId: (await repliesNow())[0].id })
+
+  await page.goto(`/forum/threads/${thread.id}?write=reply`)
+  await field(page, 'Your reply').fill('Ibang payo naman')
+  await page.getByRole('button', { name: /^(Retry|Post reply)$/ }).click()
+  await expect(post(page, 'Ibang payo naman')).toBeVisible()
+  expect((await repliesNow()).map(({ body, isAccepted }) => [body, isAccepted])).toEqual([['Unang payo', true], ['Ibang payo naman', false]])
+})
+
+test('after a lost answer and a restart, new words are a second thread', async ({ openPhone, server }) => {
+  const member = await joinForum(server)
+  const page = await openPhone({ name: member.name, serviceWorkers: 'block' })
+  await page.goto('/forum/write')
+  await field(page, 'Title').fill('Unang tanong ko')
+  await leaveUnconfirmed(page, '/threads', 'Post')
+
+  await page.reload()
+  await field(page, 'Title').fill('Unang tanong ko, at isa pa')
+  await page.getByRole('button', { name: /^(Retry|Post)$/ }).click()
+  await expect(page.getByRole('heading', { name: 'Unang tanong ko, at isa pa' })).toBeVisible()
+  const { items } = await member.get('/threads', { view: 'mine' })
+  expect(items.map(({ title }) => title)).toEqual(['Unang tanong ko, at isa pa', 'Unang tanong ko'])
+})
+
 test('a thread opens with one request, and one Retry brings both it and its replies', async ({ openPhone, server }) => {
   const [asker, helper] = [await joinForum(server), await joinForum(server)]
   const title = `Isang hiling ${uniqueWord()}`

@@ -13,7 +13,7 @@ async function openQueue (openPhone, options) {
 async function threadWithReply (server) {
   const [asker, author] = [await joinForum(server), await joinForum(server)]
   const thread = await asker.ask()
-  const reply = await author.reply(thread, `Pautang, walang interes ${uniqueWord()}`)
+  const reply = await author.reply(thread, `Magbayad ka, tamad ${uniqueWord()}`)
   return { asker, author, thread, reply }
 }
 
@@ -40,7 +40,7 @@ test('check 10: three reports hide a reply on screens that are open and put it i
   await expect(post(writing, reply.body)).toContainText('Under review')
   await expect(post(moderating, reply.body)).toContainText(/3 reports.*Scam or loan offer × 3/)
 
-  await button(post(moderating, reply.body), 'Restore').click()
+  await button(post(moderating, reply.body), 'Keep').click()
   await expect(text(reporters[0], reply.body)).toHaveCount(2)
 })
 
@@ -51,12 +51,12 @@ test('a verdict can be undone, is logged, and its author is told why', async ({ 
   const page = await openQueue(openPhone)
   await expect(post(page, reply.body)).toContainText(/Wala akong sinabi.*As it was when reported/)
 
-  await button(post(page, reply.body), 'Uphold').click()
+  await button(post(page, reply.body), 'Remove').click()
   await button(page, 'Undo').click()
-  await button(post(page, reply.body), 'Uphold').click()
+  await button(post(page, reply.body), 'Remove').click()
   await expect(button(page, 'Undo')).toBeVisible()
   await choice(page, 'Log').click()
-  await expect(post(page, author.pseudonym)).toContainText([/Reports upheld.*Undo this/s, /Reports upheld.*Undone/])
+  await expect(post(page, author.pseudonym)).toContainText([/Post removed.*Undo this/s, /Post removed.*Undone/])
 
   const writing = await openPhone({ name: author.name })
   await openTab(writing, 'Forum')
@@ -76,7 +76,7 @@ test('a second moderator is told that a post is already reviewed', async ({ open
 
   const otherModerator = await signInModerator(server)
   await otherModerator.resolve(replyTarget(reply), 'dismissed')
-  await button(post(page, reply.body), 'Uphold').click()
+  await button(post(page, reply.body), 'Remove').click()
   await expect(text(page, 'Already reviewed.')).toBeVisible()
   await expect(post(page, reply.body)).toHaveCount(0)
 })
@@ -85,8 +85,8 @@ test('when another moderator takes a card away, the buttons rest before the next
   const [first, second] = [await threadWithReply(server), await threadWithReply(server)]
   for (const { asker, reply } of [first, second]) await asker.report(replyTarget(reply))
   const page = await openQueue(openPhone, { now: new Date() })
-  const uphold = button(post(page, second.reply.body), 'Uphold')
-  await expect(uphold).toBeEnabled()
+  const remove = button(post(page, second.reply.body), 'Remove')
+  await expect(remove).toBeEnabled()
 
   await page.clock.pauseAt(await page.evaluate(() => Date.now() + 1000))
   await (await signInModerator(server)).resolve(replyTarget(first.reply), 'dismissed')
@@ -94,10 +94,10 @@ test('when another moderator takes a card away, the buttons rest before the next
     await page.clock.runFor(5)
     expect(await post(page, first.reply.body).count()).toBe(0)
   }).toPass({ intervals: [200] })
-  await expect(uphold).toBeDisabled()
+  await expect(remove).toBeDisabled()
   await page.clock.resume()
-  await uphold.click()
-  await expect(text(page, 'Reports upheld')).toBeVisible()
+  await remove.click()
+  await expect(text(page, 'Post removed')).toBeVisible()
 })
 
 test('a reported reply can still be judged after its thread is deleted', async ({ openPhone, server }) => {
@@ -107,8 +107,8 @@ test('a reported reply can still be judged after its thread is deleted', async (
   const page = await openQueue(openPhone)
   await expect(post(page, reply.body)).toContainText('Reply in a deleted thread')
   await expect(button(post(page, reply.body), 'Open thread')).toHaveCount(0)
-  await button(post(page, reply.body), 'Uphold').click()
-  await expect(text(page, 'Reports upheld')).toBeVisible()
+  await button(post(page, reply.body), 'Remove').click()
+  await expect(text(page, 'Post removed')).toBeVisible()
 })
 
 test('from a thread, a moderator suspends a member with their posts and locks it; a member has no such tools', async ({ openPhone, server }) => {

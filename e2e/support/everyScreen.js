@@ -54,6 +54,7 @@ export async function furnishEveryScreen (server) {
       Forum: '/forum',
       Thread: `/forum/threads/${thread.id}`,
       ThreadForm: '/forum/write',
+      ForumDrafts: '/forum/drafts',
       ForumProfile: '/forum/me',
       BlockedMembers: '/forum/blocked',
       Moderation: '/moderation',

@@ -1,7 +1,9 @@
 // What keeps scammers out, and reports from being used as a weapon.
 import assert from 'node:assert/strict'
+import { randomUUID } from 'node:crypto'
 import { after, before, test } from 'node:test'
 import { run, sql } from '../../src/backend/db/statements.js'
+import { postOnce } from '../../src/frontend/helpers/forumPosting.js'
 import {
   hideByReports, idsOf, listen, newMember, newMembers, readOn, replyTarget, settleIn, signInModerator, threadTarget
 } from '../support/forum.js'
@@ -211,6 +213,24 @@ test('a name that was given up is kept from others for 90 days', async () => {
   assert.equal(await rename(other, 'AteLola'), 409)
   await age(91)
   assert.equal(await rename(other, 'AteLola'), 200)
+})
+
+test('a retry edits the post only for a correction that is made on the spot, before anyone has responded', async () => {
+  const [asker, helper] = await newMembers(server, 2)
+  const api = { post: (path, body) => helper.ok('POST', path, body), patch: (path, body) => helper.ok('PATCH', path, body) }
+  async function afterRetry (body, { isSameSitting = true, isAccepted } = {}) {
+    const thread = await asker.ask()
+    const { id } = await helper.reply(thread, 'Sumulat ka sa lender')
+    if (isAccepted) await asker.ok('PUT', `/threads/${thread.id}/answer`, { replyId: id })
+    await postOnce(api, '/replies', { id, threadId: thread.id, body }, { retry: { isSameSitting, renewId: randomUUID }, choices: [] })
+    return (await asker.get('/replies', { threadId: thread.id })).items.map(reply => reply.body)
+  }
+  const [sent, corrected] = ['Sumulat ka sa lender', 'Sumulat ka po sa lender.']
+  assert.deepEqual(await afterRetry(sent, { isSameSitting: false }), [sent])
+  assert.deepEqual(await afterRetry(corrected), [corrected])
+  assert.deepEqual(await afterRetry('Iba na ito'), [sent, 'Iba na ito'])
+  assert.deepEqual(await afterRetry(corrected, { isSameSitting: false }), [sent, corrected])
+  assert.deepEqual(await afterRetry(corrected, { isAccepted: true }), [sent, corrected])
 })
 
 test('a hidden thread frees its pin, and Undo gives it back if there is room', async () => {

@@ -46,6 +46,12 @@ export const cachedItems = (client, queryKey) =>
 
 export const patchThread = (client, threadId, fields) => editCached(client, KEYS.thread(threadId), thread => ({ ...thread, ...fields }))
 
+/** Brings a thread's row up to date where it stands, in every list. */
+export function patchRows (client, { id, replyCount, unreadCount, lastActivityAt, hidden, status }) {
+  const changes = { replyCount, unreadCount, lastActivityAt, hidden, status }
+  editItems(client, KEYS.lists, rows => rows.map(row => (row.id === id ? { ...row, ...changes } : row)))
+}
+
 /** Puts a reply in its place among those loaded. One that belongs to a page not yet loaded will come with that page. */
 export function placeReply (client, reply) {
   editItems(client, KEYS.replies(reply.threadId), (items, page, index, pages) => {

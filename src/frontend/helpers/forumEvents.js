@@ -1,4 +1,4 @@
-import { KEYS, cachedItems, dropItems, dropReply, expireLists, placeReply, refresh } from './forumCache.js'
+import { KEYS, cachedItems, dropItems, dropReply, expireLists, patchRows, placeReply, refresh } from './forumCache.js'
 
 /** Returns the function that brings the cache up to date with one socket event. Events carry ids only. */
 export function createEventHandler (client, api) {
@@ -25,16 +25,35 @@ export function createEventHandler (client, api) {
     fetchReply(ids)
   }
 
-  // Its author and moderators get it back, marked as hidden.
+  // Everyone hears of it. With its thread open, its author and moderators get it back, marked as hidden.
   function hideReply (ids) {
     dropReply(client, ids.threadId, ids.replyId)
+    if (client.getQueryState(KEYS.thread(ids.threadId))) fetchReply(ids)
+    else expireLists(client)
+  }
+
+  function addReply (ids) {
+    refresh(client, KEYS.unread)
     fetchReply(ids)
+  }
+
+  async function updateRow ({ threadId }) {
+    if (!cachedItems(client, KEYS.lists).some(({ id }) => id === threadId)) return expireLists(client)
+    const thread = await api.get(`/threads/${encodeURIComponent(threadId)}`).catch(() => null)
+    if (thread) patchRows(client, thread)
+    expireLists(client)
+  }
+
+  function noteUnread (ids) {
+    refresh(client, KEYS.unread)
+    updateRow(ids)
   }
 
   function hideThread ({ threadId }) {
     dropItems(client, KEYS.lists, ({ id, isMine }) => id === threadId && !isMine)
     refresh(client, KEYS.similar)
-    updateThread({ threadId })
+    refresh(client, KEYS.thread(threadId))
+    updateRow({ threadId })
   }
 
   function updateThread ({ threadId }) {
@@ -47,14 +66,16 @@ export function createEventHandler (client, api) {
     connected: refreshing(KEYS.all),
     suspended: refreshing(KEYS.all),
     'forum.changed': refreshing(KEYS.all),
-    'reply.created': fetchReply,
+    'reply.created': addReply,
     'reply.changed': updateReply,
     'reply.hidden': hideReply,
     'thread.changed': updateThread,
     'thread.hidden': hideThread,
+    'thread.unread': noteUnread,
+    'notice.changed': refreshing(KEYS.notices, KEYS.unread),
     'notice.created': refreshing(KEYS.notices, KEYS.unread),
-    'report.opened': refreshing(KEYS.queue),
-    'report.resolved': refreshing(KEYS.queue, KEYS.log)
+    'report.opened': refreshing(KEYS.queue, KEYS.unread),
+    'report.resolved': refreshing(KEYS.queue, KEYS.log, KEYS.unread)
   }
   return message => handlers[message.event]?.(message)
 }

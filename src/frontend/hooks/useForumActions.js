@@ -19,13 +19,3 @@ export async function optimistically ({ show, before, after, request }) {
     throw error
   }
 }
-
-/**
- * Posts a draft under its own id, so that a retry posts once. If an earlier try did arrive and
- * the draft was changed since, the server answers with the old words, so the change is sent as an edit.
- */
-export async function postOnce (api, path, fields, { isRetry, editable }) {
-  const posted = await api.post(path, fields)
-  if (!isRetry || editable.every(name => (posted[name] ?? null) === (fields[name] ?? null))) return posted
-  return api.patch(`${path}/${posted.id}`, Object.fromEntries(editable.map(name => [name, fields[name]])))
-}

@@ -26,14 +26,13 @@ function holdSocket (client, api) {
   return { watch: connection.socket.watch, release }
 }
 
-/** Keeps the forum's cache live while the screen is mounted, online and in front, with a thread's events if one is named. */
-export function useForumLive (threadId) {
+/** Holds the socket while it `isWanted` and the app is online and in front, with a thread's events if one is named. */
+export function useForumSocket ({ isWanted, threadId }) {
   const api = useApi()
   const client = useQueryClient()
   const isOnline = useOnline()
   const isInFront = useSyncExternalStore(watchAppState, () => AppState.currentState !== 'background')
-  const { suspension } = useForumProfile()
-  const shouldConnect = isOnline && isInFront && !suspension
+  const shouldConnect = isOnline && isInFront && isWanted
 
   useEffect(() => {
     if (!shouldConnect) return
@@ -45,3 +44,6 @@ export function useForumLive (threadId) {
     }
   }, [client, api, threadId, shouldConnect])
 }
+
+/** Keeps the forum's cache live while a screen is mounted. The server gives a suspended member no socket. */
+export const useForumLive = threadId => useForumSocket({ threadId, isWanted: !useForumProfile().suspension })

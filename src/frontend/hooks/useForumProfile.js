@@ -1,13 +1,19 @@
 import { useQuery } from '@tanstack/react-query'
 import { useEffect, useMemo } from 'react'
 import { KEYS, editCached, refresh } from '../helpers/forumCache.js'
+import { useAccountValue } from './useAccountValue.js'
 import { useApi } from './useApi.js'
 import { defineActions } from './useForumActions.js'
-import { useRememberedMember } from './useForumBadge.js'
 import { useProfile } from './useProfile.js'
 import { useSession } from './useSession.js'
 
 const FRESH_MS = 60_000
+
+/** My forum name and avatar as last seen on this phone, so that the forum opens without waiting for them. */
+export const useRememberedMember = () => useAccountValue('forum.member', null)
+
+/** Whether I chose to read before joining. */
+export const useReadsFirst = () => useAccountValue('forum.readsFirst', false)
 
 /** `member` is my `{ pseudonym, avatarKey }`, or null before joining. `isKnown` is false until that can be told. */
 export function useForumProfile () {

@@ -1,4 +1,4 @@
-import { REPORT_REASONS } from '../../shared/forum/constants.js'
+import { REPORT_REASONS, SCAM_REASON } from '../../shared/forum/constants.js'
 import { KEYS, dropItems, refresh } from '../helpers/forumCache.js'
 import { defineActions } from './useForumActions.js'
 import { usePagedList } from './usePagedList.js'
@@ -11,8 +11,11 @@ export const useReportQueue = () => usePagedList({ queryKey: KEYS.queue, path: '
 export const useModerationLog = () => usePagedList({ queryKey: KEYS.log, path: '/moderation/actions' })
 
 /** The author is told why, but a reporter's own words could give the reporter away, so only a preset is passed on. */
-const commonestPreset = reasons =>
-  reasons.filter(({ reason }) => REPORT_REASONS.includes(reason)).sort((left, right) => right.count - left.count)[0]?.reason
+function reasonToRemove ({ reasons, flaggedFor }) {
+  const presets = reasons.filter(({ reason }) => REPORT_REASONS.some(preset => preset.message === reason))
+  const [commonest] = presets.sort((left, right) => right.count - left.count)
+  return commonest?.reason ?? (flaggedFor === 'offer' ? SCAM_REASON.message : undefined)
+}
 
 /** `resolve` and `act` give the `{ actionId }` that `undo` takes. */
 export const useModeratorActions = defineActions((api, client) => {
@@ -21,7 +24,7 @@ export const useModeratorActions = defineActions((api, client) => {
   return {
     async resolve (card, status) {
       const { targetType, targetId } = card
-      const reason = status === 'upheld' ? commonestPreset(card.reasons) : undefined
+      const reason = status === 'upheld' ? reasonToRemove(card) : undefined
       const queue = client.getQueryData(KEYS.queue)
       dropItems(client, KEYS.queue, other => cardIdOf(other) === cardIdOf(card))
       try {

@@ -1,5 +1,6 @@
 import { KEYS, dropReply, expireLists, placeReply, refresh } from '../helpers/forumCache.js'
-import { defineActions, postOnce } from './useForumActions.js'
+import { postOnce } from '../helpers/forumPosting.js'
+import { defineActions } from './useForumActions.js'
 import { usePagedList } from './usePagedList.js'
 
 export const replyPath = replyId => `/replies/${encodeURIComponent(replyId)}`
@@ -27,7 +28,7 @@ export const useReplyActions = defineActions((api, client) => {
   }
 
   return {
-    postReply: async (fields, isRetry) => keep(await postOnce(api, '/replies', fields, { isRetry, editable: ['body', 'helpCard'] })),
+    postReply: async (fields, retry) => keep(await postOnce(api, '/replies', fields, { retry, choices: ['helpCard'] })),
     editReply: async (replyId, { body, helpCard }) => keep(await api.patch(replyPath(replyId), { body, helpCard })),
 
     async deleteReply ({ id, threadId }) {

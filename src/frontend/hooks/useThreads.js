@@ -4,19 +4,25 @@ import { useCallback, useState } from 'react'
 import { LIMITS } from '../../shared/forum/constants.js'
 import { hasContactDetails } from '../../shared/forum/contactDetails.js'
 import { KEYS, cachedItems, dropItems, expireLists, patchThread, refresh } from '../helpers/forumCache.js'
+import { postOnce } from '../helpers/forumPosting.js'
 import { useApi } from './useApi.js'
 import { useDebounced } from './useDebounced.js'
-import { defineActions, optimistically, postOnce } from './useForumActions.js'
+import { defineActions, optimistically } from './useForumActions.js'
+import { useForumLive } from './useForumLive.js'
 import { usePagedList } from './usePagedList.js'
 
 const LIST_FRESH_MS = 15_000
-const EDITABLE = ['category', 'title', 'body', 'lenderEntryId']
+const CHOICES = ['category', 'lenderEntryId']
 
 export const threadPath = threadId => `/threads/${encodeURIComponent(threadId)}`
 
-/** `filters` are any of `{ category, view, q, lenderEntryId }`. A list that has aged is fetched again when its screen is returned to. */
+/**
+ * `filters` are any of `{ category, view, q, lenderEntryId }`. What gets hidden leaves the list at once, and a list
+ * that has aged is fetched again when its screen is returned to.
+ */
 export function useThreads (filters) {
   const client = useQueryClient()
+  useForumLive()
   useFocusEffect(useCallback(() => {
     client.refetchQueries({ queryKey: KEYS.lists, type: 'active', stale: true }, { cancelRefetch: false })
   }, [client]))
@@ -56,6 +62,7 @@ export function useThread (threadId, fetchView) {
 
 export function useSimilarThreads (typedTitle) {
   const api = useApi()
+  useForumLive()
   const title = useDebounced(typedTitle.trim().slice(0, LIMITS.title.max), 500)
   const enabled = title.length >= LIMITS.title.min && !hasContactDetails(title)
   const { data } = useQuery({
@@ -81,7 +88,7 @@ export const useThreadActions = defineActions((api, client) => {
   }
 
   return {
-    postThread: async (fields, isRetry) => keep(await postOnce(api, '/threads', fields, { isRetry, editable: EDITABLE })),
+    postThread: async (fields, retry) => keep(await postOnce(api, '/threads', fields, { retry, choices: CHOICES })),
     editThread: async (threadId, { id, ...fields }) => keep(await api.patch(threadPath(threadId), fields)),
 
     async deleteThread ({ id }) {

@@ -5,10 +5,12 @@ export const AVATAR_KEYS = [
   'pawikan', 'bangka', 'mayon', 'agila', 'buko', 'pandesal', 'butanding', 'araw'
 ]
 
+export const SCAM_REASON = /* i18n */ { id: 'forum.reason.scam', message: 'Scam or loan offer' }
+
 /** A reason is sent and stored as text. These are stored in English, and shown in the reader's language. */
 export const REPORT_REASONS = [
   /* i18n */ { id: 'forum.reason.harassment', message: 'Harassment or threats' },
-  /* i18n */ { id: 'forum.reason.scam', message: 'Scam or loan offer' },
+  SCAM_REASON,
   /* i18n */ { id: 'forum.reason.reveals', message: 'Reveals who someone is' },
   /* i18n */ { id: 'forum.reason.collector', message: 'Collector posing as a member' },
   /* i18n */ { id: 'forum.reason.spam', message: 'Spam' },

@@ -1,9 +1,11 @@
+import { say } from '../words.js'
 import { findEmailAddresses } from './emailAddresses.js'
 import { findPhoneNumbers } from './phoneNumbers.js'
 import { toPlainText } from './plainText.js'
 import { findHandles, findProfileLinks } from './profileLinks.js'
 
-export const CONTACT_MESSAGE = 'Remove contact details.'
+export const CONTACT_MESSAGE = /* i18n */ { id: 'forum.contactDetails', message: 'Remove contact details.' }
+const REMOVED = /* i18n */ { id: 'forum.removedMark', message: '[removed]' }
 
 function withoutOverlaps (found) {
   const spans = []
@@ -32,4 +34,4 @@ export const hasContactDetails = text => findContactDetails(text).sure.length > 
 
 /** `text` with a mark in place of each span, so that the sentence still reads and its neighbours do not join up. */
 export const removeSpans = (text, spans) =>
-  spans.reduceRight((rest, { start, end }) => `${rest.slice(0, start)}[removed]${rest.slice(end)}`, text)
+  spans.reduceRight((rest, { start, end }) => `${rest.slice(0, start)}${say(REMOVED)}${rest.slice(end)}`, text)

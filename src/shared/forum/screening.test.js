@@ -1,5 +1,6 @@
 // The texts are made up, and model-labelled.
 import assert from 'node:assert/strict'
+import { readFileSync } from 'node:fs'
 import { test } from 'node:test'
 import fc from 'fast-check'
 import { HELP_LINKS } from '../philippines.js'
@@ -249,6 +250,11 @@ test('offers of a loan or a paid fix are found', () => assert.deepEqual(misjudge
 test('warnings, questions, stories and advice are left alone', () => assert.deepEqual(misjudged(TALK, null), []))
 test('links outside government sites are found, however they are dressed', () => assert.deepEqual(misjudged(LINKS, 'link'), []))
 test('Help\'s own links are left alone', () => assert.deepEqual(misjudged(HELP_LINKS.map(link => `Basahin: ${link}.`), null), []))
+
+test('the shared cases hold', () => {
+  const { heldFromNewMember, notHeld } = JSON.parse(readFileSync(new URL('../../../test/cases/forum-text.json', import.meta.url)))
+  assert.deepEqual([heldFromNewMember.filter(body => !findConcern({ body })), misjudged(notHeld, null)], [[], []])
+})
 
 test('an offer in a title counts, and stays one among other sentences', () => {
   assert.equal(findConcern({ title: 'Need cash?', body: 'PM me' }), 'offer')

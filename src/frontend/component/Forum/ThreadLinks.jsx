@@ -1,6 +1,7 @@
-import { countOf } from '../../../shared/text.js'
+import { t } from '@lingui/core/macro'
 import { icons } from '../../theme/icons.js'
 import { Card, FieldFrame, ListRow, goTo } from '../Common/index.js'
+import { factsLine, repliesLine } from './forumWords.js'
 
 const MOST_SHOWN = 3
 
@@ -13,7 +14,7 @@ export function ThreadLinks ({ label, threads }) {
           <ListRow
             key={id}
             title={title}
-            subtitle={`${countOf(replyCount, 'reply', 'replies')}${solved ? ' · Answered' : ''}`}
+            subtitle={factsLine(repliesLine(replyCount), solved && t`Answered`)}
             endIcon={icons.next}
             onPress={() => goTo('Thread', { threadId: id })}
           />

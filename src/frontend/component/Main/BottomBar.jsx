@@ -23,27 +23,33 @@ const useStyles = themedStyles(({ colors, radius }) => ({
   count: { fontSize: 11, lineHeight: 18, fontWeight: '700', textAlign: 'center', color: colors.onBadge }
 }))
 
-const Tab = memo(function Tab ({ name, active, unread, navigation }) {
+function spokenLabel (label, unread, queue) {
+  if (queue > 0) return unread > 0 ? t`${label}, ${unread} unread, ${queue} to review` : t`${label}, ${queue} to review`
+  return unread > 0 ? t`${label}, ${unread} unread` : label
+}
+
+const Tab = memo(function Tab ({ name, active, unread = 0, queue = 0, navigation }) {
   const styles = useStyles()
   const { icon } = MODULES[name]
   const label = say(MODULES[name].label)
+  const waiting = unread + queue
   return (
-    <Touch role='tab' aria-selected={active} label={unread ? t`${label}, ${unread} unread` : label} onPress={() => navigation.navigate(name, undefined, { merge: true })} style={styles.tab}>
+    <Touch role='tab' aria-selected={active} label={spokenLabel(label, unread, queue)} onPress={() => navigation.navigate(name, undefined, { merge: true })} style={styles.tab}>
       <View style={[styles.seat, active && styles.disc]}><Icon icon={icon} size={active ? 26 : 24} tone='onBar' /></View>
       <Text maxFontSizeMultiplier={1.2} style={[styles.label, active && styles.activeLabel]}>{label}</Text>
-      {unread > 0 && <View style={styles.badge}><Text allowFontScaling={false} style={styles.count}>{unread > 99 ? '99+' : unread}</Text></View>}
+      {waiting > 0 && <View style={styles.badge}><Text allowFontScaling={false} style={styles.count}>{waiting > 99 ? '99+' : waiting}</Text></View>}
     </Touch>
   )
 })
 
 export function BottomBar ({ state, navigation, insets }) {
   const styles = useStyles()
-  const forumUnread = useForumBadge()
+  const forumCounts = useForumBadge()
   return (
     <View role='tablist' style={[styles.box, { paddingBottom: insets.bottom }]}>
       <View style={styles.bar} />
       {state.routes.map(({ key, name }, index) => (
-        <Tab key={key} name={name} active={index === state.index} unread={name === 'Forum' ? forumUnread : 0} navigation={navigation} />
+        <Tab key={key} name={name} active={index === state.index} {...(name === 'Forum' && forumCounts)} navigation={navigation} />
       ))}
     </View>
   )

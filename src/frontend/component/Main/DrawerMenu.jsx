@@ -4,6 +4,7 @@ import { useDrawerStatus } from '@react-navigation/drawer'
 import { useState } from 'react'
 import { ScrollView } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useForumBadge } from '../../hooks/useForumBadge.js'
 import { useSession } from '../../hooks/useSession.js'
 import { holdKeyboard } from '../../platform/holdKeyboard'
 import { View } from '../../platform/primitives'
@@ -24,8 +25,13 @@ const useStyles = themedStyles(({ colors, space }) => ({
   nested: { paddingLeft: space.lg, borderTopWidth: 1, borderTopColor: colors.background }
 }))
 
-function MenuItem ({ name, onOpen }) {
-  return <ListRow icon={MODULES[name].icon} title={MODULES[name].label} onPress={() => onOpen(name)} />
+function MenuItem ({ name, value, onOpen }) {
+  return <ListRow icon={MODULES[name].icon} title={MODULES[name].label} value={value} onPress={() => onOpen(name)} />
+}
+
+function ModerationItem ({ onOpen }) {
+  const { queue } = useForumBadge()
+  return <MenuItem name='Moderation' value={queue > 0 && t`${queue} to review`} onOpen={onOpen} />
 }
 
 function Submenu ({ label, icon, names, onOpen }) {
@@ -58,7 +64,7 @@ export function DrawerMenu ({ navigation }) {
       <ScrollView contentContainerStyle={styles.content}>
         {SUBMENUS.map(submenu => <Submenu key={submenu.label.id} {...submenu} onOpen={open} />)}
         <Card flush>
-          {user.isModerator && <MenuItem name='Moderation' onOpen={open} />}
+          {user.isModerator && <ModerationItem onOpen={open} />}
           <MenuItem name='Settings' onOpen={open} />
         </Card>
       </ScrollView>

@@ -1,16 +1,20 @@
+import { plural, t } from '@lingui/core/macro'
 import { mdiCheckAll } from '@mdi/js'
 import { useCallback, useState } from 'react'
-import { countOf } from '../../../shared/text.js'
 import { useDebounced } from '../../hooks/useDebounced.js'
+import { useForumBadge } from '../../hooks/useForumBadge.js'
 import { cardIdOf, useReportQueue } from '../../hooks/useModeration.js'
-import { EmptyState, Hero } from '../Common/index.js'
+import { Band, EmptyState, Txt } from '../Common/index.js'
 import { sayFailure } from '../Forum/feedback.js'
 import { PagedList } from '../Forum/PagedList.jsx'
 import { SuspendSheet } from './Dialogs/ActionSheets.jsx'
+import { RestoreAllDialog } from './Dialogs/RestoreAllDialog.jsx'
 import { ReportCard } from './ReportCard.jsx'
 import { useUndoableActions } from './useUndoableActions.js'
 
 const REST_MS = 400
+
+const targetOfCard = ({ targetType, targetId }) => ({ targetType, targetId })
 
 /**
  * When a card leaves, by my verdict or another moderator's, the next one slides under the thumb.
@@ -27,6 +31,7 @@ export function ReportQueue ({ switcher }) {
   const queue = useReportQueue()
   const { resolve } = useUndoableActions()
   const [suspect, setSuspect] = useState(null)
+  const [restored, setRestored] = useState(null)
   const [isResting, rest] = useRestingButtons(queue.items)
 
   const judge = useCallback((card, status) => {
@@ -34,8 +39,13 @@ export function ReportQueue ({ switcher }) {
     resolve(card, status).catch(sayFailure)
   }, [rest, resolve])
 
-  const waiting = queue.hasMore ? `${queue.items.length}+ posts` : countOf(queue.items.length, 'post')
-  const hero = <Hero label='Waiting for review' figure={waiting} caption='Restore keeps a post. Uphold removes it and tells its author why.' />
+  const counted = useForumBadge().queue
+  const waiting = queue.hasMore ? Math.max(counted, queue.items.length) : queue.items.length
+  const band = (
+    <Band label={t`Waiting for review`} figure={plural(waiting, { 1: '# post', other: '# posts' })}>
+      <Txt variant='small' tone='muted'>{t`Keep shows a post to members. Remove hides it and tells its author why.`}</Txt>
+    </Band>
+  )
 
   return (
     <>
@@ -43,12 +53,15 @@ export function ReportQueue ({ switcher }) {
         list={queue}
         keyExtractor={cardIdOf}
         initialNumToRender={1}
-        header={<>{switcher}{queue.items.length > 0 && hero}</>}
-        renderItem={({ item }) => <ReportCard card={item} isResting={isResting} onResolve={judge} onSuspend={setSuspect} />}
-        empty={<EmptyState icon={mdiCheckAll} title='Nothing to review.' message='New reports show here as they come.' />}
+        header={<>{switcher}{queue.items.length > 0 && band}</>}
+        renderItem={({ item }) => (
+          <ReportCard card={item} isResting={isResting} onResolve={judge} onSuspend={setSuspect} onRestoreAll={setRestored} />
+        )}
+        empty={<EmptyState icon={mdiCheckAll} title={t`Nothing to review.`} message={t`New reports show here as they come.`} />}
       />
-      {suspect && (
-        <SuspendSheet target={{ targetType: suspect.targetType, targetId: suspect.targetId }} author={suspect.author} onClose={() => setSuspect(null)} />
+      {suspect && <SuspendSheet target={targetOfCard(suspect)} author={suspect.author} onClose={() => setSuspect(null)} />}
+      {restored && (
+        <RestoreAllDialog target={targetOfCard(restored)} alsoHiddenCount={restored.alsoHiddenCount} onClose={() => setRestored(null)} />
       )}
     </>
   )

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { mdiAccountCheckOutline, mdiAccountLockOutline, mdiEyeOffOutline, mdiEyeOutline, mdiLockOutline, mdiPinOutline } from '@mdi/js'
 import { isReply, targetOf } from '../../hooks/usePosts.js'
 import { sayFailure } from '../Forum/feedback.js'
@@ -12,10 +13,10 @@ export function useModeratorOptions (post) {
   const afterAsking = (Dialog, title, icon) => ({ title, icon, Dialog, props: { target, author: post.author } })
   const isAnotherMember = !post.isMine && post.author.avatarKey
   return [
-    post.hidden ? atOnce('restore', 'Restore', mdiEyeOutline) : afterAsking(HideSheet, 'Hide', mdiEyeOffOutline),
-    !isReply(post) && (post.pinned ? atOnce('unpin', 'Unpin', mdiPinOutline) : atOnce('pin', 'Pin', mdiPinOutline)),
-    !isReply(post) && (post.locked ? atOnce('unlock', 'Unlock', mdiLockOutline) : atOnce('lock', 'Lock', mdiLockOutline)),
-    isAnotherMember && afterAsking(SuspendSheet, 'Suspend the author', mdiAccountLockOutline),
-    isAnotherMember && atOnce('unsuspend', 'Lift the author’s suspension', mdiAccountCheckOutline)
+    post.hidden ? atOnce('restore', t`Restore`, mdiEyeOutline) : afterAsking(HideSheet, t`Hide`, mdiEyeOffOutline),
+    !isReply(post) && !post.hidden && (post.pinned ? atOnce('unpin', t`Unpin`, mdiPinOutline) : atOnce('pin', t({ message: 'Pin', context: 'keep a thread at the top' }), mdiPinOutline)),
+    !isReply(post) && (post.locked ? atOnce('unlock', t`Unlock`, mdiLockOutline) : atOnce('lock', t`Lock`, mdiLockOutline)),
+    isAnotherMember && afterAsking(SuspendSheet, t`Suspend the author`, mdiAccountLockOutline),
+    isAnotherMember && atOnce('unsuspend', t`Lift the author’s suspension`, mdiAccountCheckOutline)
   ]
 }

@@ -9,7 +9,7 @@ const ACTION_BY_STATUS = { upheld: 'uphold', dismissed: 'dismiss' }
 export function useUndoableActions () {
   const { act, resolve, undo } = useModeratorActions()
   return useMemo(() => {
-    const offerUndo = action => ({ actionId }) => sayDone(`${ACTION_WORDS[action]}.`, () => undo(actionId))
+    const offerUndo = action => ({ actionId }) => sayDone(ACTION_WORDS[action], () => undo(actionId))
     return {
       act: (target, action, details) => act(target, action, details).then(offerUndo(action)),
       resolve: (card, status) => resolve(card, status).then(offerUndo(ACTION_BY_STATUS[status]))

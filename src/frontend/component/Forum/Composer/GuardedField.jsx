@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { useDeferredValue, useMemo } from 'react'
 import { CONTACT_MESSAGE, findContactDetails, removeSpans } from '../../../../shared/forum/contactDetails.js'
 import { findRealName } from '../../../../shared/forum/realName.js'
@@ -22,13 +23,14 @@ const onOneLine = words => words.replace(/\s+/g, ' ')
 function Finding ({ tone, advice, text, spans, onRemove }) {
   const styles = useStyles()
   const [{ start, end }] = spans
+  const count = spans.length
   const before = `${start > CONTEXT ? '…' : ''}${onOneLine(text.slice(Math.max(0, start - CONTEXT), start))}`
   const after = `${onOneLine(text.slice(end, end + CONTEXT))}${end + CONTEXT < text.length ? '…' : ''}`
   return (
     <Column gap='xs' aria-live='polite' style={[styles.box, styles[tone]]}>
       <Txt variant='label' tone={tone}>{advice}</Txt>
       <Txt variant='small' numberOfLines={4}>{before}<Text testID='match' style={styles.match}>{text.slice(start, end)}</Text>{after}</Txt>
-      <Row><Button kind='quiet' onPress={onRemove}>{spans.length > 1 ? `Remove all ${spans.length}` : 'Remove it'}</Button></Row>
+      <Row><Button kind='quiet' onPress={onRemove}>{count > 1 ? t`Remove all ${count}` : t`Remove it`}</Button></Row>
     </Column>
   )
 }
@@ -37,9 +39,9 @@ function Finding ({ tone, advice, text, spans, onRemove }) {
 function findExposure (text, realNames) {
   const { sure, possible } = findContactDetails(text)
   return [
-    { tone: 'danger', advice: 'Collectors and scammers could use this.', spans: sure },
-    { tone: 'warning', advice: 'This looks like your real name.', spans: findRealName(text, realNames) },
-    { tone: 'warning', advice: 'If this leads to you or someone you know, remove it.', spans: possible }
+    { tone: 'danger', advice: t`Collectors and scammers could use this.`, spans: sure },
+    { tone: 'warning', advice: t`This looks like your real name.`, spans: findRealName(text, realNames) },
+    { tone: 'warning', advice: t`If this leads to you or someone you know, remove it.`, spans: possible }
   ].find(({ spans }) => spans.length > 0)
 }
 
@@ -50,8 +52,9 @@ export function GuardedField ({ value, onChange, error, longest, ...field }) {
   const checked = typed.length > longest ? '' : typed
   const exposure = useMemo(() => findExposure(checked, realNames), [checked, realNames])
 
-  const count = value.length > longest * SHOW_COUNT_FROM && `${value.length} of ${longest} characters`
-  const liveError = value.length > longest ? `Too long: ${count}.` : exposure?.tone === 'danger' && CONTACT_MESSAGE
+  const { length } = value
+  const count = length > longest * SHOW_COUNT_FROM && t`${length} of ${longest} characters`
+  const liveError = length > longest ? t`Too long: ${length} of ${longest} characters.` : exposure?.tone === 'danger' && CONTACT_MESSAGE
   const removeExposure = () => onChange(removeSpans(value, findExposure(value, realNames)?.spans ?? []))
 
   return (

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { mdiBankOutline } from '@mdi/js'
 import { useState } from 'react'
 import { useLender, useLenderSearch } from '../../../hooks/useLenders.js'
@@ -6,10 +7,10 @@ import { Card, Chip, ErrorState, FieldFrame, ListRow, Loading, Row, SearchField,
 
 function LenderResults ({ text, onChoose }) {
   const { lenders, isLoading, error, refetch } = useLenderSearch(text)
-  if (text.trim() === '') return <Txt tone='muted'>Type the name of the lender or its app.</Txt>
+  if (text.trim() === '') return <Txt tone='muted'>{t`Type the name of the lender or its app.`}</Txt>
   if (error) return <ErrorState error={error} onRetry={refetch} />
   if (isLoading) return <Loading />
-  if (lenders.length === 0) return <Txt tone='muted'>No entry has that name. You can write it in your post instead.</Txt>
+  if (lenders.length === 0) return <Txt tone='muted'>{t`No entry has that name. You can write it in your post instead.`}</Txt>
   return (
     <Card flush>
       {lenders.map(({ id, name, aliases }) => <ListRow key={id} title={name} subtitle={aliases.join(', ')} onPress={() => onChoose(id)} />)}
@@ -20,16 +21,16 @@ function LenderResults ({ text, onChoose }) {
 function LenderSheet ({ onChoose, onClose }) {
   const [text, setText] = useState('')
   return (
-    <Sheet title='Name a lender' onClose={onClose}>
-      <SearchField label='Lender or app' value={text} onChange={setText} autoFocus />
+    <Sheet title={t`Name a lender`} onClose={onClose}>
+      <SearchField label={t`Lender or app`} value={text} onChange={setText} autoFocus />
       <LenderResults text={text} onChoose={onChoose} />
     </Sheet>
   )
 }
 
 function ChosenLender ({ lenderId, onRemove }) {
-  const name = useLender(lenderId).data?.name ?? 'A lender'
-  return <Chip icon={icons.close} label={`Remove ${name}`} onPress={onRemove}>{name}</Chip>
+  const name = useLender(lenderId).data?.name ?? t`A lender`
+  return <Chip icon={icons.close} label={t`Remove ${name}`} onPress={onRemove}>{name}</Chip>
 }
 
 /** The loan checker's entry that a thread is about, or null. */
@@ -42,11 +43,11 @@ export function LenderField ({ value, onChange }) {
   }
 
   return (
-    <FieldFrame label='Lender (optional)' hint='The thread then also shows in the loan checker. Leave it out if it could point to you.'>
+    <FieldFrame label={t`Lender (optional)`} hint={t`The thread then also shows in the loan checker. Leave it out if it could point to you.`}>
       <Row>
         {value
           ? <ChosenLender lenderId={value} onRemove={() => onChange(null)} />
-          : <Chip icon={mdiBankOutline} onPress={() => setIsChoosing(true)}>Name a lender</Chip>}
+          : <Chip icon={mdiBankOutline} onPress={() => setIsChoosing(true)}>{t`Name a lender`}</Chip>}
       </Row>
       {isChoosing && <LenderSheet onChoose={choose} onClose={() => setIsChoosing(false)} />}
     </FieldFrame>

@@ -1,48 +1,62 @@
-import { CATEGORIES, LIMITS } from '../../../../shared/forum/constants.js'
+import { t } from '@lingui/core/macro'
+import { LIMITS } from '../../../../shared/forum/constants.js'
 import { threadSchema } from '../../../../shared/forum/schemas.js'
 import { tidyText } from '../../../../shared/text.js'
-import { useForumDraft } from '../../../hooks/useForumDraft.js'
+import { draftName, useForumDraft } from '../../../hooks/useForumDraft.js'
 import { useForumProfile } from '../../../hooks/useForumProfile.js'
-import { useThread, useThreadActions } from '../../../hooks/useThreads.js'
+import { useSimilarThreads, useThread, useThreadActions } from '../../../hooks/useThreads.js'
 import { icons } from '../../../theme/icons.js'
 import { FieldFrame, IconButton, QueryState, Row, Screen, Segments, goBack, showUndoBar } from '../../Common/index.js'
 import { Byline } from '../Byline.jsx'
 import { sayLateAnswer } from '../feedback.js'
-import { categoryOf } from '../forumChoices.js'
+import { FittingGuide } from '../FittingGuide.jsx'
+import { CATEGORIES, categoryOf } from '../forumChoices.js'
 import { MembersOnly } from '../Member/MembersOnly.jsx'
 import { SuspensionNotice } from '../Member/Notices.jsx'
+import { ThreadLinks } from '../ThreadLinks.jsx'
 import { GuardedField } from './GuardedField.jsx'
 import { LenderField } from './LenderField.jsx'
+import { LeftOverEdit } from './LeftOverEdit.jsx'
 import { SendBar } from './SendBar.jsx'
-import { SimilarThreads } from './SimilarThreads.jsx'
 
 const toFields = ({ category, title, body, lenderEntryId }) => ({ category, title: tidyText(title), body: body.trim(), lenderEntryId })
+
+const SimilarThreads = ({ title }) => <ThreadLinks label={t`Others have asked`} threads={useSimilarThreads(title)} />
 
 function ThreadComposer ({ title, sendLabel, isNew, ...options }) {
   const composer = useForumDraft({ schema: threadSchema, toFields, onLateAnswer: sayLateAnswer, ...options })
   const { draft, problems, change, isSending } = composer
   const { member, suspension } = useForumProfile()
-  const discard = <IconButton icon={icons.delete} label='Discard draft' onPress={() => showUndoBar('Draft discarded.', composer.discard())} />
-  const footer = suspension ? <SuspensionNotice suspension={suspension} /> : <SendBar composer={composer} label={sendLabel} />
+  const discard = <IconButton icon={icons.delete} label={t`Discard draft`} onPress={() => showUndoBar(t`Draft discarded.`, composer.discard())} />
+  const footer = suspension ? <SuspensionNotice suspension={suspension} /> : <SendBar composer={composer} label={sendLabel} isEdit={!isNew} />
 
   return (
     <Screen title={title} actions={composer.isStored && !isSending && discard} footer={footer}>
-      <Row><Byline author={member} detail={composer.isStored ? 'Draft kept on this phone' : 'Members see only this name'} /></Row>
-      <FieldFrame label='Category' hint={categoryOf(draft.category)?.hint} error={problems.category}>
-        <Segments label='Category' options={CATEGORIES} value={draft.category} onChange={category => change({ category })} />
+      <Row><Byline author={member} detail={composer.isStored ? t`Draft kept on this phone` : t`Members see only this name`} /></Row>
+      {!isNew && <LeftOverEdit composer={composer} />}
+      <FieldFrame label={t`Category`} hint={categoryOf(draft.category)?.hint} error={problems.category}>
+        <Segments label={t`Category`} options={CATEGORIES} value={draft.category} onChange={category => change({ category })} />
       </FieldFrame>
-      <GuardedField label='Title' longest={LIMITS.title.max} readOnly={isSending} value={draft.title} error={problems.title} onChange={title => change({ title })} />
+      <GuardedField
+        label={t`Title`}
+        longest={LIMITS.title.max}
+        readOnly={isSending}
+        value={draft.title}
+        error={problems.title}
+        onChange={title => change({ title })}
+      />
       {isNew && <SimilarThreads title={draft.title} />}
       <GuardedField
         multiline
-        label='Details'
-        placeholder='What happened, and what would help? English, Filipino or Taglish.'
+        label={t`Details`}
+        placeholder={t`What happened, and what would help? English, Filipino or Taglish.`}
         longest={LIMITS.threadBody}
         readOnly={isSending}
         value={draft.body}
         error={problems.body}
         onChange={body => change({ body })}
       />
+      {isNew && <FittingGuide title={draft.title} body={draft.body} />}
       <LenderField value={draft.lenderEntryId} onChange={lenderEntryId => change({ lenderEntryId })} />
     </Screen>
   )
@@ -53,10 +67,10 @@ function NewThread ({ navigation, category = CATEGORIES[0].value, lenderEntryId 
   return (
     <ThreadComposer
       isNew
-      title='New thread'
-      sendLabel='Post'
+      title={t`New thread`}
+      sendLabel={t`Post`}
       // One begun from a lender's page must not replace another that is half written.
-      name={lenderEntryId ? `thread.${lenderEntryId}` : 'thread'}
+      name={draftName('thread', lenderEntryId)}
       blank={{ category, lenderEntryId, title: '', body: '' }}
       send={postThread}
       onSent={({ id }) => navigation.replace('Thread', { threadId: id })}
@@ -67,12 +81,12 @@ function NewThread ({ navigation, category = CATEGORIES[0].value, lenderEntryId 
 function EditThread ({ threadId }) {
   const { query, thread } = useThread(threadId)
   const { editThread } = useThreadActions()
-  if (!thread) return <Screen title='Edit thread'><QueryState query={query} /></Screen>
+  if (!thread) return <Screen title={t`Edit thread`}><QueryState query={query} /></Screen>
   return (
     <ThreadComposer
-      title='Edit thread'
-      sendLabel='Save changes'
-      name={`edit.thread.${threadId}`}
+      title={t`Edit thread`}
+      sendLabel={t`Save changes`}
+      name={draftName('edit.thread', threadId)}
       blank={toFields(thread)}
       send={fields => editThread(threadId, fields)}
       onSent={goBack}
@@ -83,7 +97,7 @@ function EditThread ({ threadId }) {
 /** Params: `threadId` to edit one, or a `category` and `lenderEntryId` to start from. */
 export default function ThreadForm ({ navigation, route: { params = {} } }) {
   return (
-    <MembersOnly title='New thread'>
+    <MembersOnly title={t`New thread`}>
       {params.threadId ? <EditThread threadId={params.threadId} /> : <NewThread navigation={navigation} {...params} />}
     </MembersOnly>
   )

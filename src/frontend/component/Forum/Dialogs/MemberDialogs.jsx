@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { mdiAccountCancelOutline } from '@mdi/js'
 import { useBlockActions } from '../../../hooks/useBlocks.js'
 import { isReply, targetOf, usePostActions } from '../../../hooks/usePosts.js'
@@ -10,8 +11,16 @@ import { RequestDialog } from './RequestDialog.jsx'
 
 export function ReportSheet ({ post, onClose }) {
   const { report } = usePostActions()
-  const request = reason => report({ ...targetOf(post), reason }).then(() => showUndoBar('Reported. A moderator will look at it.'))
-  return <ReasonSheet title='Report this post' message='Nobody is told who reported it, not even moderators.' sendLabel='Send report' request={request} onClose={onClose} />
+  const request = reason => report({ ...targetOf(post), reason }).then(() => showUndoBar(t`Reported. A moderator will look at it.`))
+  return (
+    <ReasonSheet
+      title={t`Report this post`}
+      message={t`Nobody is told who reported it, not even moderators.`}
+      sendLabel={t`Send report`}
+      request={request}
+      onClose={onClose}
+    />
+  )
 }
 
 export function BlockDialog ({ post, thread, onClose }) {
@@ -22,15 +31,15 @@ export function BlockDialog ({ post, thread, onClose }) {
   async function request () {
     const made = await block(targetOf(post))
     if (pseudonym === thread.author.pseudonym) leave()
-    sayDone(`${pseudonym} is blocked.`, () => unblock(made))
+    sayDone(t`${pseudonym} is blocked.`, () => unblock(made))
   }
 
   return (
     <RequestDialog
       icon={mdiAccountCancelOutline}
-      title={`Block ${pseudonym}?`}
-      message='You will not see their threads or replies. They are not told, and can still read yours.'
-      confirmLabel='Block'
+      title={t`Block ${pseudonym}?`}
+      message={t`You will not see their threads or replies. They are not told, and can still read yours.`}
+      confirmLabel={t`Block`}
       request={request}
       onClose={onClose}
     />
@@ -41,9 +50,14 @@ export function DeleteDialog ({ post, onClose }) {
   const { deleteReply } = useReplyActions()
   const { deleteThread } = useThreadActions()
   const leave = useLeaving()
-  const [kind, message, remove] = isReply(post)
-    ? ['Reply', 'This cannot be undone.', () => deleteReply(post)]
-    : ['Thread', 'Its replies go with it. This cannot be undone.', () => deleteThread(post).then(() => leave())]
-  const request = () => remove().then(() => showUndoBar(`${kind} deleted.`))
-  return <RequestDialog danger title={`Delete your ${kind.toLowerCase()}?`} message={message} confirmLabel='Delete' request={request} onClose={onClose} />
+  const words = isReply(post)
+    ? { title: t`Delete your reply?`, message: t`This cannot be undone.` }
+    : { title: t`Delete your thread?`, message: t`Its replies go with it. This cannot be undone.` }
+
+  async function request () {
+    await (isReply(post) ? deleteReply(post) : deleteThread(post).then(() => leave()))
+    showUndoBar(isReply(post) ? t`Reply deleted.` : t`Thread deleted.`)
+  }
+
+  return <RequestDialog danger {...words} confirmLabel={t`Delete`} request={request} onClose={onClose} />
 }

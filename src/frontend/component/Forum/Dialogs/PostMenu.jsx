@@ -1,5 +1,7 @@
+import { t } from '@lingui/core/macro'
 import { mdiAccountCancelOutline, mdiFlagOutline } from '@mdi/js'
 import { useState } from 'react'
+import { useForumProfile } from '../../../hooks/useForumProfile.js'
 import { isReply } from '../../../hooks/usePosts.js'
 import { useSession } from '../../../hooks/useSession.js'
 import { useThreadActions } from '../../../hooks/useThreads.js'
@@ -8,21 +10,26 @@ import { Card, ListRow, Section, Sheet, goTo } from '../../Common/index.js'
 import { useModeratorOptions } from '../../Moderation/useModeratorOptions.js'
 import { EditReplySheet } from '../Composer/ReplySheet.jsx'
 import { sayFailure } from '../feedback.js'
+import { nameOf } from '../forumWords.js'
 import { BlockDialog, DeleteDialog, ReportSheet } from './MemberDialogs.jsx'
 
 function useMemberOptions (post, thread) {
   const { acceptAnswer } = useThreadActions()
+  const { member, suspension } = useForumProfile()
+  const name = nameOf(post.author)
   const accept = reply => () => acceptAnswer(thread, reply).catch(sayFailure)
   const isAccepted = isReply(post) && thread.acceptedReply?.id === post.id
-  const canChoose = thread.isMine && isReply(post) && !post.hidden
+  const canChoose = thread.isMine && isReply(post) && !post.hidden && !suspension
+  const canEdit = post.isMine && !post.hidden && !thread.hidden && !thread.locked && !suspension
+  const report = member ? { title: t`Report`, Dialog: ReportSheet } : { title: t`Join the forum to report`, run: () => goTo('ForumProfile') }
   const edit = isReply(post) ? { Dialog: EditReplySheet } : { run: () => goTo('ThreadForm', { threadId: post.id }) }
   return [
-    canChoose && !isAccepted && { title: 'Accept as the answer', icon: icons.done, run: accept(post) },
-    canChoose && isAccepted && { title: 'This is not the answer', icon: icons.close, run: accept(null) },
-    post.isMine && !post.hidden && { title: 'Edit', icon: icons.edit, ...edit },
-    post.isMine && { title: 'Delete', icon: icons.delete, Dialog: DeleteDialog },
-    !post.isMine && { title: 'Report', icon: mdiFlagOutline, Dialog: ReportSheet },
-    !post.isMine && post.author.avatarKey && { title: `Block ${post.author.pseudonym}`, icon: mdiAccountCancelOutline, Dialog: BlockDialog }
+    canChoose && !isAccepted && { title: t`Accept as the answer`, icon: icons.done, run: accept(post) },
+    canChoose && isAccepted && { title: t`This is not the answer`, icon: icons.close, run: accept(null) },
+    canEdit && { title: t`Edit`, icon: icons.edit, ...edit },
+    post.isMine && { title: t`Delete`, icon: icons.delete, Dialog: DeleteDialog },
+    !post.isMine && !suspension && post.status !== 'removed' && { ...report, icon: mdiFlagOutline },
+    !post.isMine && post.author.avatarKey && { title: t`Block ${name}`, icon: mdiAccountCancelOutline, Dialog: BlockDialog }
   ]
 }
 
@@ -30,6 +37,7 @@ function useMemberOptions (post, thread) {
 export function PostMenu ({ post, thread, onClose }) {
   const [chosen, setChosen] = useState(null)
   const isModerator = useSession().user?.isModerator
+  const name = nameOf(post.author)
   const memberOptions = useMemberOptions(post, thread)
   const moderatorOptions = useModeratorOptions(post)
 
@@ -47,9 +55,9 @@ export function PostMenu ({ post, thread, onClose }) {
 
   if (chosen) return <chosen.Dialog post={post} thread={thread} {...chosen.props} onClose={onClose} />
   return (
-    <Sheet title={post.isMine ? 'Your post' : `${post.author.pseudonym}’s post`} onClose={onClose}>
+    <Sheet title={post.isMine ? t`Your post` : t`${name}’s post`} onClose={onClose}>
       {draw(memberOptions)}
-      {isModerator && <Section title='Moderator'>{draw(moderatorOptions)}</Section>}
+      {isModerator && <Section title={t`Moderator`}>{draw(moderatorOptions)}</Section>}
     </Sheet>
   )
 }

@@ -1,16 +1,17 @@
+import { msg } from '@lingui/core/macro'
 import { REPORT_REASONS } from '../../../../shared/forum/constants.js'
 import { reportSchema } from '../../../../shared/forum/schemas.js'
 import { FieldFrame, FormFields, RadioList, SaveBar, Sheet, Txt, useForm } from '../../Common/index.js'
 
-const OTHER = 'Something else'
+const OTHER = 'other'
 
-const PRESETS = [...REPORT_REASONS, OTHER].map(reason => ({ value: reason, title: reason }))
+const PRESETS = [...REPORT_REASONS.map(title => ({ value: title.message, title })), { value: OTHER, title: msg`Something else` }]
 
 const PresetField = ({ error, ...field }) => <FieldFrame error={error}><RadioList {...field} options={PRESETS} /></FieldFrame>
 
 const FIELDS = [
-  { name: 'preset', Input: PresetField, label: 'Reason' },
-  { name: 'reason', kind: 'text', label: 'In a few words', autoFocus: true, when: ({ preset }) => preset === OTHER }
+  { name: 'preset', Input: PresetField, label: msg`Reason` },
+  { name: 'reason', kind: 'text', label: msg`In a few words`, autoFocus: true, when: ({ preset }) => preset === OTHER }
 ]
 const reasonSchema = reportSchema.pick(['reason'])
 const toData = ({ preset, reason }) => ({ reason: (preset === OTHER ? reason : preset) ?? '' })

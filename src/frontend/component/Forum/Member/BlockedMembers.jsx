@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { mdiAccountCancelOutline } from '@mdi/js'
 import { useBlockActions, useBlocks } from '../../../hooks/useBlocks.js'
 import { Button, Card, EmptyState, Row, Screen, showUndoBar } from '../../Common/index.js'
@@ -7,12 +8,13 @@ import { PagedList } from '../PagedList.jsx'
 
 function BlockRow ({ block }) {
   const { unblock } = useBlockActions()
-  const onPress = () => unblock(block).then(() => showUndoBar(`${block.pseudonym} is unblocked.`), sayFailure)
+  const { pseudonym } = block
+  const onPress = () => unblock(block).then(() => showUndoBar(t`${pseudonym} is unblocked.`), sayFailure)
   return (
     <Card>
       <Row>
-        <Byline author={block} detail='Hidden from you' />
-        <Button kind='secondary' label={`Unblock ${block.pseudonym}`} onPress={onPress}>Unblock</Button>
+        <Byline author={block} detail={t`Hidden from you`} />
+        <Button kind='secondary' label={t`Unblock ${pseudonym}`} onPress={onPress}>{t`Unblock`}</Button>
       </Row>
     </Card>
   )
@@ -21,11 +23,11 @@ function BlockRow ({ block }) {
 export default function BlockedMembers () {
   const blocks = useBlocks()
   return (
-    <Screen title='Blocked members' scroll={false}>
+    <Screen title={t`Blocked members`} scroll={false}>
       <PagedList
         list={blocks}
         renderItem={({ item }) => <BlockRow block={item} />}
-        empty={<EmptyState icon={mdiAccountCancelOutline} title='You have blocked nobody.' message='To block a member, open the menu on one of their posts. They are not told.' />}
+        empty={<EmptyState icon={mdiAccountCancelOutline} title={t`You have blocked nobody.`} message={t`To block a member, open the menu on one of their posts. They are not told.`} />}
       />
     </Screen>
   )

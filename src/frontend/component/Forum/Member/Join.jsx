@@ -1,7 +1,8 @@
+import { t } from '@lingui/core/macro'
 import { useState } from 'react'
 import { AVATAR_KEYS } from '../../../../shared/forum/constants.js'
 import { offerPseudonym } from '../../../../shared/forum/pseudonyms.js'
-import { Button, FormProblems, Screen, Txt } from '../../Common/index.js'
+import { Button, FormProblems, Row, Screen, Txt } from '../../Common/index.js'
 import { HouseRules } from './HouseRules.jsx'
 import { ProfileFields, useProfileForm } from './ProfileFields.jsx'
 
@@ -10,20 +11,24 @@ const offerProfile = () => ({
   avatarKey: AVATAR_KEYS[Math.floor(Math.random() * AVATAR_KEYS.length)]
 })
 
-export function Join ({ title, onJoined }) {
+/** The house rules come first. With `onReadFirst`, it also offers to look around before joining. */
+export function Join ({ title, onJoined, onReadFirst }) {
   const [offer] = useState(offerProfile)
   const form = useProfileForm(offer, onJoined)
   const footer = (
     <>
       <FormProblems form={form} />
-      <Txt variant='small' tone='muted' centered>Joining means keeping the house rules.</Txt>
-      <Button busy={form.saving} onPress={form.submit}>Join the forum</Button>
+      <Txt variant='small' tone='muted' centered>{t`Joining means keeping the house rules.`}</Txt>
+      <Row wrap>
+        {onReadFirst && <Button grow kind='secondary' onPress={onReadFirst}>{t`Read first`}</Button>}
+        <Button grow busy={form.saving} onPress={form.submit}>{t`Join the forum`}</Button>
+      </Row>
     </>
   )
   return (
     <Screen title={title} footer={footer}>
-      <ProfileFields form={form} />
       <HouseRules />
+      <ProfileFields form={form} />
     </Screen>
   )
 }

@@ -1,30 +1,35 @@
+import { msg, t } from '@lingui/core/macro'
 import { memo } from 'react'
 import { useForumProfile } from '../../../hooks/useForumProfile.js'
 import { useNoticeActions, useNotices } from '../../../hooks/useNotices.js'
 import { Button, Notice } from '../../Common/index.js'
 import { sayFailure } from '../feedback.js'
+import { reasonLine } from '../forumWords.js'
 
-export const reasonLine = reason => `Reason: ${reason || 'It broke the house rules.'}`
+const REMOVED = { thread: msg`A moderator removed your thread.`, reply: msg`A moderator removed your reply.` }
+const WAITING = { thread: msg`Your thread is under review.`, reply: msg`Your reply is under review.` }
 
 export function SuspensionNotice ({ suspension }) {
-  return <Notice tone='warning' title='You are suspended from posting.'>{reasonLine(suspension.reason)}{'\n'}You can still read, and the rest of the app works as before.</Notice>
+  const lines = [reasonLine(suspension.reason), t`You can still read, and the rest of the app works as before.`]
+  return <Notice tone='warning' title={t`You are suspended from posting.`}>{lines.join('\n')}</Notice>
 }
 
-/** Tells a member what moderators did to them or their posts, and why. One at a time, so that they never bury the threads. */
+/** A notice's title, and the line that says why. */
+function describe ({ action, targetType, reason }) {
+  if (action === 'suspend') return [t`A moderator suspended you from posting.`, reasonLine(reason)]
+  if (action === 'hold') return [WAITING[targetType], t`A moderator reads a new member’s links and offers before they show.`]
+  if (action === 'review') return [WAITING[targetType], t`Members reported it, so it is hidden until a moderator has read it.`]
+  return [REMOVED[targetType], reasonLine(reason)]
+}
+
+/** Tells a member what was done to them or their posts, and why. One at a time, so that they never bury the threads. */
 export const Notices = memo(function Notices () {
   const { items: [notice] } = useNotices()
   const { suspension } = useForumProfile()
   const { dismiss } = useNoticeActions()
   if (!notice) return suspension ? <SuspensionNotice suspension={suspension} /> : null
 
-  const isSuspension = notice.action === 'suspend'
-  return (
-    <Notice
-      tone='warning'
-      title={isSuspension ? 'A moderator suspended you from posting.' : `A moderator removed your ${notice.targetType}.`}
-      actions={<Button kind='quiet' onPress={() => dismiss(notice).catch(sayFailure)}>Got it</Button>}
-    >
-      {reasonLine(notice.reason)}{notice.excerpt ? `\n“${notice.excerpt}”` : ''}
-    </Notice>
-  )
+  const [title, why] = describe(notice)
+  const gotIt = <Button kind='quiet' onPress={() => dismiss(notice).catch(sayFailure)}>{t`Got it`}</Button>
+  return <Notice tone='warning' title={title} actions={gotIt}>{why}{notice.excerpt ? `\n“${notice.excerpt}”` : ''}</Notice>
 })

@@ -1,5 +1,7 @@
+import { t } from '@lingui/core/macro'
 import { mdiLifebuoy } from '@mdi/js'
 import { useState } from 'react'
+import { formatMonth } from '../../../../shared/calendar.js'
 import { FACTS_CHECKED } from '../../../../shared/philippines.js'
 import { themedStyles } from '../../../styles/themedStyles.js'
 import { icons } from '../../../theme/icons.js'
@@ -12,12 +14,13 @@ const useStyles = themedStyles(({ colors }) => ({ card: { backgroundColor: color
 export function HelpCard () {
   const styles = useStyles()
   const [isOpen, setIsOpen] = useState(false)
+  const month = formatMonth(FACTS_CHECKED)
   return (
     <Card flush style={styles.card}>
-      <ListRow icon={mdiLifebuoy} title='Help card' subtitle='Offices and hotlines' endIcon={icons.next} onPress={() => setIsOpen(true)} />
+      <ListRow icon={mdiLifebuoy} title={t`Help card`} subtitle={t`Offices and hotlines`} endIcon={icons.next} onPress={() => setIsOpen(true)} />
       {isOpen && (
-        <Sheet title='Offices and hotlines' onClose={() => setIsOpen(false)}>
-          <Txt variant='small' tone='muted'>This list is built into the app, as of {FACTS_CHECKED}. Members cannot change it.</Txt>
+        <Sheet title={t`Offices and hotlines`} onClose={() => setIsOpen(false)}>
+          <Txt variant='small' tone='muted'>{t`This list is built into the app, as of ${month}. Members cannot change it.`}</Txt>
           <OfficeList />
         </Sheet>
       )}

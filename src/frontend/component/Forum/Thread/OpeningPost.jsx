@@ -2,6 +2,7 @@ import { mdiBankOutline } from '@mdi/js'
 import { memo } from 'react'
 import { Badge, Chip, Column, Row, Txt, goTo } from '../../Common/index.js'
 import { categoryOf } from '../forumChoices.js'
+import { PostLinks } from '../OutsideLink.jsx'
 import { ThreadBadges } from '../ThreadBadges.jsx'
 import { PostCard } from './PostCard.jsx'
 
@@ -24,6 +25,7 @@ export const OpeningPost = memo(function OpeningPost ({ thread, onMenu }) {
       <ThreadTitle thread={thread} />
       <PostCard post={thread} onMenu={onMenu}>
         {body ? <Txt selectable>{body}</Txt> : null}
+        <PostLinks text={`${thread.title}\n${body}`} />
         {lenderName ? <Row><Chip icon={mdiBankOutline} onPress={() => goTo('Lender', { lenderId: lenderEntryId })}>{lenderName}</Chip></Row> : null}
       </PostCard>
     </>

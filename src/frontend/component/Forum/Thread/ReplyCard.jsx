@@ -1,7 +1,9 @@
+import { t } from '@lingui/core/macro'
 import { mdiFormatQuoteClose } from '@mdi/js'
 import { memo } from 'react'
 import { icons } from '../../../theme/icons.js'
 import { Badge, Txt } from '../../Common/index.js'
+import { PostLinks } from '../OutsideLink.jsx'
 import { HelpCard } from './HelpCard.jsx'
 import { PostAction, PostCard } from './PostCard.jsx'
 import { Quote } from './Quote.jsx'
@@ -11,15 +13,16 @@ export const ReplyCard = memo(function ReplyCard ({ reply, isAccepted, onMenu, o
   const canAccept = onAccept && !reply.isMine
   const actions = (onQuote || canAccept) && (
     <>
-      {onQuote && <PostAction icon={mdiFormatQuoteClose} onPress={() => onQuote(reply)}>Quote</PostAction>}
-      {canAccept && <PostAction icon={icons.done} label='Accept as the answer' onPress={() => onAccept(reply)}>Accept</PostAction>}
+      {onQuote && <PostAction icon={mdiFormatQuoteClose} onPress={() => onQuote(reply)}>{t`Quote`}</PostAction>}
+      {canAccept && <PostAction icon={icons.done} label={t`Accept as the answer`} onPress={() => onAccept(reply)}>{t`Accept`}</PostAction>}
     </>
   )
   return (
     <PostCard post={reply} isMarked={isAccepted} actions={actions} onMenu={onMenu}>
-      {isAccepted && <Badge tone='good' icon={icons.check}>Accepted answer</Badge>}
+      {isAccepted && <Badge tone='good' icon={icons.check}>{t`Accepted answer`}</Badge>}
       {reply.quote && <Quote author={reply.quote.author} excerpt={reply.quote.excerpt} />}
       <Txt selectable>{reply.body}</Txt>
+      <PostLinks text={reply.body} />
       {reply.helpCard && <HelpCard />}
     </PostCard>
   )

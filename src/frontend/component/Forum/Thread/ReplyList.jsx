@@ -1,6 +1,8 @@
+import { t } from '@lingui/core/macro'
 import { memo, useEffect, useImperativeHandle, useState } from 'react'
-import { countOf } from '../../../../shared/text.js'
 import { Badge, Button, Column, Row, Txt } from '../../Common/index.js'
+import { FittingGuide } from '../FittingGuide.jsx'
+import { repliesLine } from '../forumWords.js'
 import { PagedList } from '../PagedList.jsx'
 import { OpeningPost } from './OpeningPost.jsx'
 import { ReplyCard } from './ReplyCard.jsx'
@@ -11,7 +13,7 @@ import { useReadMark } from './useReading.js'
 export const ReplyList = memo(function ReplyList ({ ref, thread, reading, onPull, ...handlers }) {
   const { replies, firstNew, goal, jumpToLatest } = reading
   const { acceptedReply, replyCount } = thread
-  const noteSeen = useReadMark(thread)
+  const noteSeen = useReadMark(thread, reading.hasSkipped)
   const [scroller] = useState(createScroller)
 
   const goalIndex = replies.items.findIndex(({ number }) => number >= goal)
@@ -26,21 +28,24 @@ export const ReplyList = memo(function ReplyList ({ ref, thread, reading, onPull
   const firstNewId = firstNew && replies.items.find(({ number }) => number >= firstNew)?.id
   const renderReply = ({ item }) => (
     <Column>
-      {item.id === firstNewId && <Badge tone='in'>New since your last visit</Badge>}
+      {item.id === firstNewId && <Badge tone='in'>{t`New since your last visit`}</Badge>}
       <ReplyCard reply={item} isAccepted={item.id === acceptedReply?.id} {...handlers} />
     </Column>
   )
 
   const isAnswerNearby = !replies.isLoaded || replies.items.slice(0, 3).some(({ id }) => id === acceptedReply?.id)
+  const isUnanswered = replies.isLoaded && replyCount <= replies.items.length && replies.items.every(reply => reply.isAsker || reply.hidden)
+  const encouragement = thread.isMine ? t`Replies will show here as they come.` : t`A few kind words can help a lot.`
   const header = (
     <>
       <OpeningPost thread={thread} onMenu={handlers.onMenu} />
+      {isUnanswered && <FittingGuide title={thread.title} body={thread.body} />}
       {acceptedReply && !isAnswerNearby && <ReplyCard reply={acceptedReply} isAccepted onMenu={handlers.onMenu} />}
       <Row spread wrap>
-        <Txt variant='heading' tone='primary' role='heading' aria-level={2}>{replyCount > 0 ? countOf(replyCount, 'reply', 'replies') : 'No replies yet'}</Txt>
-        {replies.hasMore && <Button kind='quiet' onPress={jumpToLatest}>Jump to latest</Button>}
+        <Txt variant='heading' tone='primary' role='heading' aria-level={2}>{repliesLine(replyCount)}</Txt>
+        {replies.hasMore && <Button kind='quiet' onPress={jumpToLatest}>{t`Jump to latest`}</Button>}
       </Row>
-      {replies.hasEarlier && <Button kind='secondary' busy={replies.isFetching} onPress={replies.loadEarlier}>Show earlier replies</Button>}
+      {replies.hasEarlier && <Button kind='secondary' busy={replies.isFetching} onPress={replies.loadEarlier}>{t`Show earlier replies`}</Button>}
     </>
   )
 
@@ -51,7 +56,7 @@ export const ReplyList = memo(function ReplyList ({ ref, thread, reading, onPull
       header={header}
       renderItem={renderReply}
       initialNumToRender={(reached.index ?? 0) + 3}
-      empty={replyCount === 0 && !thread.locked && !thread.hidden && <Txt tone='muted'>{thread.isMine ? 'Replies will show here as they come.' : 'A few kind words can help a lot.'}</Txt>}
+      empty={replyCount === 0 && !thread.locked && !thread.hidden && <Txt tone='muted'>{encouragement}</Txt>}
       onPull={onPull}
       onViewableItemsChanged={noteSeen}
     />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { useState } from 'react'
 import { SwitchField } from '../../Common/index.js'
 import { ReasonSheet } from '../../Forum/Dialogs/ReasonSheet.jsx'
@@ -5,21 +6,29 @@ import { useUndoableActions } from '../useUndoableActions.js'
 
 export function HideSheet ({ target, onClose }) {
   const { act } = useUndoableActions()
-  return <ReasonSheet title='Hide this post' message='Its author is told the reason.' sendLabel='Hide post' request={reason => act(target, 'hide', { reason })} onClose={onClose} />
+  return (
+    <ReasonSheet
+      title={t`Hide this post`}
+      message={t`Its author is told the reason.`}
+      sendLabel={t`Hide post`}
+      request={reason => act(target, 'hide', { reason })}
+      onClose={onClose}
+    />
+  )
 }
 
-export function SuspendSheet ({ target, author, onClose }) {
+export function SuspendSheet ({ target, author: { pseudonym }, onClose }) {
   const { act } = useUndoableActions()
   const [hidePosts, setHidePosts] = useState(false)
   return (
     <ReasonSheet
-      title={`Suspend ${author.pseudonym}`}
-      message='They can still read, but not post or report. They are told the reason.'
-      sendLabel='Suspend member'
+      title={t`Suspend ${pseudonym}`}
+      message={t`They can still read, but not post or report. They are told the reason.`}
+      sendLabel={t`Suspend member`}
       request={reason => act(target, 'suspend', { reason, hidePosts })}
       onClose={onClose}
     >
-      <SwitchField label='Also hide all their posts' value={hidePosts} onChange={setHidePosts} />
+      <SwitchField label={t`Also hide all their posts`} value={hidePosts} onChange={setHidePosts} />
     </ReasonSheet>
   )
 }
