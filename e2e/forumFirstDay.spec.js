@@ -95,7 +95,7 @@ test('hidden words leave open search results and a lender’s page, and Undo tak
   await openTab(searching, 'Forum')
   await search(searching, word)
   await expect(text(searching, `In a reply: Lihim ${word}`)).toBeVisible()
-  await checking.goto(`/lenders/${lender.id}`)
+  await checking.goto(`/loan-checker/${lender.id}`)
   await expect(text(checking, thread.title)).toBeVisible()
 
   const { actionId } = await moderator.act('hide', replyTarget(reply))
@@ -129,7 +129,7 @@ test('every draft can be found, says what it is, and can be discarded', async ({
   await expect(button(page, 'Delete')).toBeVisible()
   await expect(button(page, 'Edit')).toHaveCount(0)
 
-  await page.goto(`/lenders/${lender.id}`)
+  await page.goto(`/loan-checker/${lender.id}`)
   await button(page, 'Ask about this lender').click()
   await field(page, 'Title').fill('Tungkol sa app')
   await button(page, 'Back').click()

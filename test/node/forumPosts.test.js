@@ -38,7 +38,7 @@ test('check 9: the server refuses contact details in titles, bodies, replies and
     ['POST', '/replies', { threadId: thread.id, body: '0917\u0000123\u00004567' }],
     ['PATCH', `/threads/${thread.id}`, { body: '+63 917 123 4567' }],
     ['PATCH', `/replies/${reply.id}`, { body: '09171234567' }]
-  ]) assert.deepEqual(await member.call(...request), { status: 400, body: { message: 'Remove contact details.' } })
+  ]) assert.deepEqual(await member.call(...request), { status: 400, body: { code: 'forum.contactDetails', message: 'Remove contact details.' } })
 })
 
 test('ten threads a Manila day: deleted ones count, refused ones and retries do not', async () => {
