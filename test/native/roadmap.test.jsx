@@ -15,10 +15,10 @@ beforeEach(() => jest.setSystemTime(new Date(2027, 0, 6, 9)))
 test('the roadmap answers an extra amount and saves its plan', async () => {
   await renderApp({ records: [card] })
   await open('Roadmap')
-  expect(screen.getByText(/in 12 months, with ₱2,065\.58 of interest/)).toBeOnTheScreen()
+  expect(screen.getByText(/in 12 months\. ₱2,065\.58 of interest/)).toBeOnTheScreen()
 
   type('Extra each month', '500')
-  await settle()
+  await settle(300)
   expect(screen.getByText(/in 8 months/)).toBeOnTheScreen()
 
   await press('Save this plan')
