@@ -120,6 +120,19 @@ test('undoing an edit leaves what another phone changed meanwhile', async () => 
   assert.deepEqual([fullName, address], ['Ana', 'Cebu'])
 })
 
+test('undoing the first change to a bill or to the profile keeps another phone\'s', async () => {
+  const phones = await twoPhonesWith(BILL)
+  const thisMonth = fields => record('budgetExceptions', 'meralco:2027-01-10', { ...THIS_MONTH, ...fields })
+  phones[1].store.commit([thisMonth({ paid: true }), PROFILE])
+  phones[0].store.commit([thisMonth({ amount: 264_000 }), record('profile', 'me', { address: 'Typo' })]).undo()
+  await syncAll(phones)
+  for (const { store } of phones) {
+    const [{ paid, amount }] = store.list('budgetExceptions')
+    const { fullName, address } = store.get('profile', 'me')
+    assert.deepEqual([paid, amount, fullName, address], [true, undefined, 'Ana', undefined])
+  }
+})
+
 test('saving a form unchanged sends nothing', async () => {
   const [phone] = await twoPhonesWith(PROFILE)
   phone.save(PROFILE)

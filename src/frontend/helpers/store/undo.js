@@ -47,6 +47,17 @@ function repointBystanders (memory, { collection, id }, restoredId) {
     .map(bystander => ({ ...bystander, data: { [field]: restoredId } })))
 }
 
+/** The change that reverses making `record`. Deleting one that other phones make too would take their fields with it. */
+function takingAway (record) {
+  const { collection, id, data } = record
+  const { emptiedByUndo, schema } = COLLECTIONS[collection]
+  const automatic = isAutomatic(record)
+  if (!emptiedByUndo || automatic) return { collection, id, deleted: true, automatic }
+  const { fields } = schema.describe()
+  const optional = Object.keys(data).filter(name => fields[name]?.optional)
+  return { collection, id, data: Object.fromEntries(optional.map(name => [name, undefined])) }
+}
+
 /** The changes that reverse a commit, given each of its entries as `{ before, after }`. */
 export function planUndo ({ memory, newId }, steps) {
   const newIds = chooseNewIds(steps, newId)
@@ -54,7 +65,7 @@ export function planUndo ({ memory, newId }, steps) {
   return steps.flatMap(({ before, after }) => {
     const { collection, id } = after
     const automatic = isAutomatic(after)
-    if (!isLive(before)) return [{ collection, id, deleted: true, automatic }]
+    if (!isLive(before)) return isLive(memory.find(after)) ? [takingAway(after)] : []
 
     const data = repointed(before.data, newIds)
     if (isOrphan(memory.find, { ...before, data })) return []
