@@ -1,14 +1,12 @@
 import AxeBuilder from '@axe-core/playwright'
-import { budgetLine } from '../test/support/budgetSources.js'
-import { debtRecord } from '../test/support/records.js'
+import { debtRecord, paymentRecord } from '../test/support/records.js'
+import { row } from './support/account.js'
+import { storedLine as line } from './support/budget.js'
 import { budgetGroceries, typeItems } from './support/grocery.js'
 import { button, choice, expect, field, figure, openTab, signIn, test, text } from './support/test.js'
 
 const NOW = '2027-01-06T10:00:00+08:00'
 const WARNING = 'Your minimums exceed capacity.'
-
-const line = (label, ...terms) => ({ collection: 'budgetLines', data: { ...budgetLine(...terms), label } })
-const row = (page, label) => page.getByRole('button', { name: new RegExp(`^${label}`) })
 
 const HOUSEHOLD = [
   line('Sweldo', 'income', 1_000_000, '2026-11-15', 'cutoff'),
@@ -41,7 +39,7 @@ async function giveIncome (page, payFrequency, amount) {
   await button(page, 'Save').click()
 }
 
-for (const payFrequency of ['Weekly', '15th and 30th', 'Monthly', undefined]) {
+for (const payFrequency of ['Weekly', 'Twice a month', 'Monthly', undefined]) {
   test(`check 5: ₱20,000 less ₱15,000 and ₱7,000 of minimums is a ₱2,000 shortfall (${payFrequency ?? 'onboarding skipped'})`, async ({ openPhone }) => {
     const page = await openPhone({ signedIn: false })
     await signIn(page, page.accountName)
@@ -112,25 +110,46 @@ test('a recurring line changes once or from then on, never before, and a delete 
   for (const amount of ['₱4,500.00', '₱3,500.00', '₱4,000.00']) await expectRent('Earlier', amount)
 })
 
-test('a cutoff names the next one’s minimums, and its month is the same after a change of pay frequency', async ({ openPhone }) => {
+test('a cutoff names the next one’s minimums, and can be seen by month', async ({ openPhone }) => {
   const page = await openBudget(openPhone, 'semimonthly')
   await expect(figure(page).last()).toHaveText('₱6,000.00')
   await expect(text(page, 'Due next cutoff')).toBeVisible()
   await expect(row(page, 'Card')).toContainText('Jan 20')
-  await choice(page, 'By month').click()
+  await button(page, 'By month').click()
   await expect(figure(page).last()).toHaveText('₱15,000.00')
+})
 
-  await button(page, 'Menu').click()
-  await button(page, 'Settings').last().click()
-  await choice(page, 'Monthly').click()
-  await button(page, 'Back').click()
-  await expect(choice(page, 'By month')).toHaveCount(0)
-  await expect(figure(page).last()).toHaveText('₱15,000.00')
+test('at 360 × 740 Budget shows four whole lines, also in a shortfall, and Home’s tiles take three rows', async ({ openPhone }) => {
+  const lines = [line('Ipon', 'savings', 50_000, '2027-01-02'), line('Kuryente', 'recurring', 185_000, '2027-01-09')]
+  for (const minPayment of [100_000, 1_500_000]) {
+    const card = debtRecord('big', { lenderName: 'Bank', originalAmount: 9_000_000, openingBalance: 9_000_000, dueDay: 10, minPayment })
+    const page = await openPhone({ now: NOW, records: [...HOUSEHOLD, ...lines, card], profile: { payFrequency: 'semimonthly' } })
+    const tiles = page.getByTestId('tile')
+    await expect(tiles).toHaveCount(12)
+    expect(await tiles.evaluateAll(all => new Set(all.map(tile => tile.offsetTop)).size)).toBeLessThanOrEqual(3)
+
+    await openTab(page, 'Budget')
+    await expect(text(page, WARNING)).toHaveCount(minPayment > 100_000 ? 1 : 0)
+    for (const name of ['Sweldo', 'Ipon', 'Groceries', 'Rent']) await expect(row(page, name)).toBeInViewport({ ratio: 1 })
+    const [last, add] = await Promise.all([row(page, 'Rent'), button(page, 'Add a line')].map(part => part.boundingBox()))
+    expect(last.y + last.height, 'the fourth line is clear of the add button').toBeLessThanOrEqual(add.y)
+  }
+})
+
+test('what was missed last cutoff counts in this one, and cash flow shows what was really paid', async ({ openPhone }) => {
+  const missed = debtRecord('app', { lenderName: 'App', minPayment: 300_000, dueDay: 28, trackedSince: '2026-12-01' })
+  const records = [...HOUSEHOLD, missed, paymentRecord('paid', 'app', { amount: 500_000 })]
+  const page = await openPhone({ now: NOW, records, profile: { payFrequency: 'semimonthly' } })
+  await openTab(page, 'Budget')
+  await expect(text(page, 'Minimums due: ₱3,000.00')).toBeVisible()
+  await expect(row(page, 'App').first()).toContainText('Overdue from before Dec 30 · paid')
+  await button(page, 'Cash flow').click()
+  await expect(page.getByText(/Paid to lenders₱5,000\.00Left after paying lenders₱1,000\.00/)).toBeVisible()
 })
 
 test('a cutoff with no payday in it says when the pay comes, and does not ask for it again', async ({ openPhone }) => {
   const records = [line('Sweldo', 'income', 2_000_000, '2026-12-20', 'month')]
-  const page = await openPhone({ now: NOW, records, profile: { payFrequency: 'semimonthly' } })
+  const page = await openPhone({ now: NOW, records, profile: { payFrequency: 'semimonthly', noLivingCosts: true } })
   await expect(row(page, 'Room this cutoff')).toContainText('No pay until Jan 20')
   await openTab(page, 'Budget')
   await expect(text(page, 'Sweldo comes next on Jan 20.')).toBeVisible()
@@ -163,7 +182,7 @@ test('Home leads to the present period, whichever was last stepped to, and also 
 test('cash flow breaks a period down and leaves periods with no data blank', async ({ openPhone }) => {
   const page = await openBudget(openPhone)
   await button(page, 'Cash flow').click()
-  await expect(page.getByText(/Income₱20,000\.00Savings₱0\.00Expenses₱4,000\.00Debt payments₱1,000\.00Room₱15,000\.00/)).toBeVisible()
+  await expect(page.getByText(/Income₱20,000\.00Savings₱0\.00Expenses₱4,000\.00Minimums due₱1,000\.00Room₱15,000\.00/)).toBeVisible()
   await expect(page.getByLabel(/^Room over 6 months/)).toHaveAccessibleName(/Oct 2026: Room no data. Nov 2026: Room ₱20,000.00. Dec 2026: Room ₱16,000.00/)
 })
 

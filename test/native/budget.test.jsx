@@ -21,3 +21,26 @@ test('an expense that leaves too little shows in the budget, the cash flow and t
   await open('Habits')
   expect(screen.getByText(/is ₱5,000\.00, against minimums of ₱7,000\.00/)).toBeOnTheScreen()
 })
+
+test('the payday plan splits typed cash and records a share', async () => {
+  jest.setSystemTime(dateAt('2027-01-06', '10:00'))
+  const debts = [['App', 300_000], ['Card', 100_000]].map(([lenderName, minPayment]) => debtRecord(lenderName, { lenderName, minPayment }))
+  await renderApp({ records: debts })
+  await press('Payday plan')
+  await press('My cash')
+  type('Cash for lenders', '2,000')
+  await press('Save')
+  await press('Pay ₱1,500.00 to App')
+  await press('Save')
+  expect(screen.getByText('Paid ₱1,500.00, still needs ₱1,500.00')).toBeOnTheScreen()
+  expect(screen.getByRole('button', { name: 'Pay ₱500.00 to Card' })).toBeOnTheScreen()
+})
+
+test('today’s takings are recorded from Home', async () => {
+  jest.setSystemTime(dateAt('2027-01-06', '10:00'))
+  await renderApp({ records: [{ collection: 'budgetLines', data: budgetLine('income', 60_000, '2027-01-01', 'day') }] })
+  await press(/^Today’s takings/)
+  type('Amount', '0')
+  await press('Save')
+  expect(screen.getByRole('button', { name: /^Room this month.*₱18,000\.00/ })).toBeOnTheScreen()
+})

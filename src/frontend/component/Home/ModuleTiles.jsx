@@ -24,7 +24,7 @@ export const ModuleTiles = memo(function ModuleTiles () {
     <Section title={t`All tools`}>
       <Row wrap style={styles.grid}>
         {TILES.map(name => (
-          <Card key={name} onPress={() => goTo(name)} style={[styles.tile, { flexBasis }]}>
+          <Card key={name} testID='tile' onPress={() => goTo(name)} style={[styles.tile, { flexBasis }]}>
             <Icon icon={MODULES[name].icon} />
             <Txt variant='caption' tone='primary' centered>{MODULES[name].label}</Txt>
           </Card>
