@@ -25,7 +25,7 @@ test('a newcomer signs in and answers onboarding, and a second phone goes straig
   const second = await openPhone({ signedIn: false })
   await signIn(second, page.accountName)
   await openSettings(second)
-  await expect(choice(second, 'Weekly')).toBeChecked()
+  await expect(row(second, 'Pay frequency')).toContainText('Every Monday')
 })
 
 test('skipping onboarding is remembered, and leaves the budget monthly', async ({ openPhone }) => {
@@ -35,7 +35,7 @@ test('skipping onboarding is remembered, and leaves the budget monthly', async (
   await expect(home(page)).toBeVisible()
   await page.reload()
   await openSettings(page)
-  await expect(choice(page, 'Monthly')).toBeChecked()
+  await expect(row(page, 'Pay frequency')).toContainText('Monthly on the 1st')
 })
 
 test('a refused or unreachable sign-in shows the banner, and the code can be typed', async ({ openPhone, server }) => {

@@ -44,8 +44,10 @@ test('two offline tabs see each other\'s edits, undo none, and sign out together
 
   await saveFullName(page, 'From The First Tab')
   await expect(row(tab, 'Profile')).toContainText('From The First Tab')
+  await row(tab, 'Pay frequency').click()
   await choice(tab, 'Weekly').click()
-  await expect(choice(page, 'Weekly')).toBeChecked()
+  await button(tab, 'Save').click()
+  await expect(row(page, 'Pay frequency')).toContainText('Every Monday')
   await page.reload()
   await expect(text(page, '1 change waiting').first()).toBeVisible()
 

@@ -13,14 +13,19 @@ export function usePromises (debt) {
   return useMemo(() => promisesOf(debt, log), [debt, log])
 }
 
+/** Every promise has a reminder, so making one is the moment to ask for notifications. */
+export function useAskToRemind () {
+  const { permission, ask } = useNotificationPermission()
+  return () => permission === 'undetermined' && ask()
+}
+
 /** `add(debt, { amount, day, payingNow? })` and `remove(promise)`, which return `{ undo }`. */
 export function usePromiseActions () {
   const store = useStore()
-  const { permission, ask } = useNotificationPermission()
+  const askToRemind = useAskToRemind()
 
   function add (debt, { amount, day: promisedFor, payingNow }) {
-    // Every promise has a reminder.
-    if (permission === 'undetermined') ask()
+    askToRemind()
     const made = { debtId: debt.id, kind: 'promise', day: debt.today, time: clockTimeOf(Date.now()) }
     // Saying the same again, or correcting its amount, is still one promise.
     const same = store.groups('debtLog', 'debtId').get(debt.id)?.find(entry => entry.promisedFor === promisedFor)

@@ -1,7 +1,7 @@
 import { addDays } from '../calendar.js'
 import { sumBy } from '../money.js'
 import { periodHolds } from '../periods.js'
-import { arrearsByDebt, minimumsByDebt } from './debtsInBudget.js'
+import { arrearsByDebt, lateChargesSince, minimumsByDebt } from './debtsInBudget.js'
 import { occurrencesIn } from './occurrences.js'
 import { EXPENSE_CATEGORIES } from './records.js'
 
@@ -51,6 +51,7 @@ export const hasPayFrom = (day, book) => firstPayFrom(day, book) !== undefined
  * @property {object[]} debtMinimums Each debt's own dues in the period.
  * @property {object[]} debtArrears What each debt had overdue when the period began. Only the present one has any.
  * @property {number} dues The sum of `debtMinimums`. With the arrears, that is `minimums`.
+ * @property {number} newLateCharges Those of the present period so far. They are no part of its minimums.
  * @property {boolean} hasData
  * @property {object} [nextPay] The next pay, when none falls in the period.
  */
@@ -73,6 +74,7 @@ export function budgetFor (period, { book, debts, groceryLineOf, today }) {
     debtMinimums,
     debtArrears,
     dues,
+    newLateCharges: isPresent ? lateChargesSince(period.start, debts) : 0,
     hasData: occurrences.length + groceryLine.plans.length > 0 || totals.minimums > 0 || debts.some(wasPaidIn),
     nextPay: totals.hasIncome ? undefined : firstPayFrom(addDays(period.end, 1), book),
     ...totals

@@ -1,7 +1,7 @@
 // What debts ask of a period's money. Pay is take-home, so dues deducted from it are left out, as are those that
 // another loan paid.
 import { cached, remembered } from '../cached.js'
-import { overdueOn } from '../debts/debt.js'
+import { openDebts, overdueOn } from '../debts/debt.js'
 import { minimumsIn } from '../debts/dues.js'
 import { sumBy } from '../money.js'
 import { compareNames, compareText } from '../text.js'
@@ -41,6 +41,16 @@ export function minimumsByDebt (period, debts) {
     .map(debt => minimumOf(debt, period))
     .filter(({ amount }) => amount > 0)
     .sort((left, right) => compareText(left.dues[0].day, right.dues[0].day) || byLender(left, right))
+}
+
+const LATE_KINDS = ['lateFee', 'lateCharge', 'penalty']
+
+/** What open debts have been charged for lateness from the day `start` on. */
+export function lateChargesSince (start, debts) {
+  return sumBy(openDebts(debts), ({ entries }) => {
+    const since = entries.slice(entries.findLastIndex(({ postedOn }) => postedOn < start) + 1)
+    return sumBy(since, ({ kind, change }) => (LATE_KINDS.includes(kind) ? change : 0))
+  })
 }
 
 function arrearsOf (debt, start) {

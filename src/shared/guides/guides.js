@@ -112,7 +112,7 @@ export const GUIDES = [
     ],
     sources: [SOURCES.whichDebtsFirst, SOURCES.fairShares, SOURCES.cardRelief, SOURCES.sssPenalties],
     offices: ['pao', 'ncmh'],
-    screen: 'DuesBeforePayday'
+    screen: 'PaydayPlan'
   },
   {
     id: 'borrowing-to-repay',

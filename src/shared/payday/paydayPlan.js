@@ -28,7 +28,7 @@ import { waitingCostOf } from './waitingCost.js'
  * @property {object[]} settled `{ debt, paid }` for each debt that was paid in this period and needs no more.
  * @property {number} need
  * @property {number} cash
- * @property {boolean} isCashKnown False with no income in the budget and no figure typed.
+ * @property {boolean} isCashKnown False with no income in the budget and no figure typed. Each row then gets its need.
  * @property {boolean} isCashTyped
  * @property {number} gap What the cash lacks. Zero when it reaches.
  * @property {number} spare What is left when every need is met.
@@ -99,8 +99,9 @@ export function paydayPlanFor (budget, { debts, logs, saved = {} }) {
   const cash = Math.max(0, isCashTyped ? saved.cash - paid : left)
 
   const rows = rowsFor(period, { debts, logs })
-  const shares = sharesOf(cash, rows, saved, setting)
   const need = sumBy(rows, row => row.need)
+  const isCashKnown = isCashTyped || budget.hasIncome
+  const shares = sharesOf(isCashKnown ? cash : need, rows, saved, setting)
   const settled = debts
     .filter(debt => !rows.some(row => row.debt === debt))
     .map(debt => ({ debt, paid: cashPaidIn(debt, period) }))
@@ -112,11 +113,11 @@ export function paydayPlanFor (budget, { debts, logs, saved = {} }) {
     settled,
     need,
     cash,
-    isCashKnown: isCashTyped || budget.hasIncome,
+    isCashKnown,
     isCashTyped,
-    gap: Math.max(0, need - cash),
+    gap: isCashKnown ? Math.max(0, need - cash) : 0,
     spare: Math.max(0, cash - need),
-    unshared: cash - sumBy(shares, share => share),
+    unshared: isCashKnown ? cash - sumBy(shares, share => share) : 0,
     livingGap: budget.hasIncome ? Math.max(0, -budget.capacity) : 0,
     paid,
     byHand: Boolean(saved.byHand)

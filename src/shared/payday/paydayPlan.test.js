@@ -102,6 +102,12 @@ describe('a payday that does not reach', () => {
     assert.deepEqual([cash, gap, livingGap], [0, pesos(1000), pesos(500)])
   })
 
+  test('with no income and no typed cash there is no gap, and each debt is offered its need', () => {
+    const ana = borrower(0, [debtOf('app', 1000)])
+    ana.lines = []
+    assert.deepEqual([ana.plan().isCashKnown, ana.plan().gap, ana.shares()], [false, 0, { app: 1000 }])
+  })
+
   test('a due from before a debt was added comes off the cash, as it does off room', () => {
     const ana = borrower(3000, [debtOf('app', 1000, { dueDay: 11, trackedSince: '2027-02-12' })])
     assert.deepEqual([ana.plan().need, ana.plan().cash, ana.plan().spare], [0, pesos(2000), pesos(2000)])
@@ -155,11 +161,11 @@ test('paying each share as shown, in turn, spends the smaller of the cash and th
   })
 })
 
-test('with no late charges, the plan’s gap or what it leaves over is the budget’s shortfall or room', () => {
+test('the plan’s gap, or what it leaves over, is the budget’s room less the new late charges that it names', () => {
   forAnyBorrower(ana => {
-    if (ana.debts().some(({ late }) => late?.fee || late?.percentADay)) return
     const { period, cash, need } = ana.plan()
-    assert.equal(cash - need, ana.budgetOf(period).room)
+    const { room, newLateCharges } = ana.budgetOf(period)
+    assert.equal(cash - need, room - newLateCharges)
   })
 })
 

@@ -14,8 +14,10 @@ import { TakingsSheet } from './Dialogs/TakingsSheet.jsx'
 import { LivingCostsNotice } from './LivingCostsNotice.jsx'
 import { PERIOD_WORDS } from './periodWords.js'
 
-function describeRoom ({ period, nextPay, occurrences }, lacksLivingCosts) {
+function describeRoom ({ period, nextPay, occurrences, newLateCharges }, lacksLivingCosts) {
   if (lacksLivingCosts) return t`Before rent, food and fares`
+  const amount = formatMoney(newLateCharges)
+  if (newLateCharges > 0) return t`Before ${amount} in new late charges`
   if (occurrences.some(({ assumed }) => assumed)) return t`Some days’ takings are assumed`
   if (!nextPay) return formatPeriod(period)
   const day = formatShortDay(nextPay.date)
@@ -44,7 +46,7 @@ function rowFor (budget, lacksLivingCosts) {
   }
 }
 
-function TakingsRow ({ takings }) {
+function TakingsRow ({ takings, isOneOfSeveral }) {
   const [recording, setRecording] = useState(false)
   const name = takings.label
   return (
@@ -52,8 +54,8 @@ function TakingsRow ({ takings }) {
       <ListRow
         dense
         icon={mdiCashPlus}
-        title={t`Today’s takings`}
-        subtitle={takings.assumed ? t`${name}: assumed. Tap to record.` : t`${name}: recorded`}
+        title={isOneOfSeveral ? t`Today’s takings: ${name}` : t`Today’s takings`}
+        subtitle={takings.assumed ? t`Assumed. Tap to record.` : t`Recorded`}
         value={formatMoney(takings.amount)}
         valueTone={takings.assumed ? 'muted' : 'in'}
         endIcon={icons.edit}
@@ -74,7 +76,7 @@ export function BudgetHomeCard ({ children }) {
     <>
       <Card flush>
         <ListRow dense icon={MODULES.Budget.icon} endIcon={icons.next} {...rowFor(budget, lacksLivingCosts)} />
-        {takingsToday.map(takings => <TakingsRow key={takings.key} takings={takings} />)}
+        {takingsToday.map(takings => <TakingsRow key={takings.key} takings={takings} isOneOfSeveral={takingsToday.length > 1} />)}
         {children}
       </Card>
       <LivingCostsNotice />

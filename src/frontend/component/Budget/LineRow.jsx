@@ -41,9 +41,9 @@ function LineActions ({ occurrence }) {
   return (
     <>
       <Row wrap gap='xs'>
-        <Badge>{CATEGORY_LABELS[terms.category]}</Badge>
-        <Badge>{describeRepeat(terms)}</Badge>
-        {terms.reminderOn && <Badge>{t`Reminder on`}</Badge>}
+        <Badge tone='in'>{CATEGORY_LABELS[terms.category]}</Badge>
+        <Badge tone='in'>{describeRepeat(terms)}</Badge>
+        {terms.reminderOn && <Badge tone='in'>{t`Reminder on`}</Badge>}
       </Row>
       <Row wrap>
         <Button grow kind='secondary' icon={icons.edit} onPress={() => start('edit')}>{t`Edit`}</Button>

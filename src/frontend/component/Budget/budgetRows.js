@@ -1,6 +1,7 @@
-import { msg } from '@lingui/core/macro'
+import { msg, t } from '@lingui/core/macro'
 import { EXPENSE_CATEGORIES } from '../../../shared/budget/records.js'
 import { groupBy } from '../../../shared/groups.js'
+import { formatMoney } from '../../../shared/money.js'
 import { PERIOD_WORDS } from './periodWords.js'
 
 const heading = (id, title, total, more) => ({ type: 'heading', id, title, total, ...more })
@@ -14,6 +15,11 @@ function lineRows (occurrences, day) {
 
 const minimumRows = ({ period, debtMinimums }, isAhead) =>
   debtMinimums.map(minimum => ({ type: 'minimum', id: `${period.start}:${minimum.debt.id}`, minimum, isAhead }))
+
+function lateChargesNote ({ newLateCharges }) {
+  const amount = formatMoney(newLateCharges)
+  return newLateCharges > 0 ? { note: t`Before ${amount} in new late charges` } : {}
+}
 
 // A due just after payday needs money set aside before it, so the next period's minimums are named too.
 function rowsAhead (next) {
@@ -35,7 +41,7 @@ export function budgetRows (budget, next, day) {
     heading('expenses', msg`Expenses`, budget.expenses, adding('household', msg`Add to Expenses`)),
     { type: 'groceries', id: 'groceries', groceryLine: budget.groceryLine, day },
     ...linesIn(EXPENSE_CATEGORIES),
-    heading('minimums', msg`Debt minimums`, budget.minimums),
+    heading('minimums', msg`Debt minimums`, budget.minimums, lateChargesNote(budget)),
     ...budget.debtArrears.map(arrears => ({ type: 'arrears', id: `arrears:${arrears.debt.id}`, arrears, since: budget.period.start })),
     ...minimumRows(budget),
     ...(budget.isPresent && budget.minimumsExceedCapacity ? [{ type: 'plan', id: 'plan' }] : []),

@@ -1,7 +1,6 @@
 import DebtDetail from './Detail/DebtDetail.jsx'
 import DebtDues from './Detail/DebtDues.jsx'
 import DebtHistory from './Detail/DebtHistory.jsx'
-import DuesBeforePayday from './Dues/DuesBeforePayday.jsx'
 import DebtForm from './Forms/DebtForm.jsx'
 import DueForm from './Forms/DueForm.jsx'
 import EntryForm from './Forms/EntryForm.jsx'
@@ -16,7 +15,6 @@ const PAYMENT_PATH = { path: 'debts/:debtId/payment', stringify: { amount: () =>
 
 export const debtScreens = [
   { name: 'Debts', path: 'debts', getComponent: () => Debts },
-  { name: 'DuesBeforePayday', path: 'dues', getComponent: () => DuesBeforePayday },
   { name: 'DebtForm', path: 'debt-form/:debtId?', getComponent: () => DebtForm },
   { name: 'DebtImport', path: 'debt-import', getComponent: () => DebtImport },
   { name: 'DebtDetail', path: 'debts/:debtId', getComponent: () => DebtDetail },

@@ -7,7 +7,7 @@ import { ContactLink, OfficeList } from './OfficeList.jsx'
 
 const NEXT_STEPS = {
   Documents: msg`Draft a letter`,
-  DuesBeforePayday: msg`Plan this payday`,
+  PaydayPlan: msg`Plan this payday`,
   Roadmap: msg`Open the roadmap`,
   LoanChecker: msg`Check a lender`
 }

@@ -4,16 +4,17 @@ import { formatMoney } from '../../../shared/money.js'
 import { useDebts } from '../../hooks/useDebts.js'
 import { usePaydayPlan } from '../../hooks/usePaydayPlan.js'
 import { icons } from '../../theme/icons.js'
-import { Band, Button, Txt, goTo } from '../Common/index.js'
+import { space } from '../../theme/sizes.js'
+import { Band, Button, Column, Txt, goTo } from '../Common/index.js'
 import { PlanFigures } from '../Payday/PlanFigures.jsx'
 
 function PlanInShort () {
   const plan = usePaydayPlan()
   return (
-    <>
+    <Column style={{ paddingVertical: space.xs }}>
       <PlanFigures plan={plan} />
       <Button onPress={() => goTo('PaydayPlan')}>{t`Payday plan`}</Button>
-    </>
+    </Column>
   )
 }
 

@@ -25,7 +25,6 @@ function DueRow ({ row }) {
   const pay = () => goTo('PaymentForm', { debtId: debt.id, amount: Math.min(amount, debt.balance), dueOn: day > debt.today ? day : undefined })
   return (
     <ListRow
-      dense
       title={lender}
       trailing={<Button kind='secondary' label={t`Pay ${lender}`} onPress={pay}>{t`Pay`}</Button>}
       onPress={() => goTo('DebtDetail', { debtId: debt.id })}

@@ -30,16 +30,14 @@ function PromiseBadge ({ row: { debt, promises, share } }) {
 /** One debt of the plan: what it needs, what waiting costs, and its share, ready to record. */
 export function PlanRow ({ row, plan, open }) {
   const change = useChangePlan()
-  const { debt, need, paid, promises } = row
+  const { debt, need, paid, promises, share } = row
   const lender = debt.lenderName
-  const isPlanned = plan.isCashKnown || plan.byHand
-  const toPay = isPlanned ? row.share : need
-  const [amount, needed, paidSoFar] = [Math.min(toPay, debt.balance), need, paid].map(formatMoney)
+  const [amount, needed, paidSoFar] = [Math.min(share, debt.balance), need, paid].map(formatMoney)
   const opening = sheet => () => open({ sheet, debtId: debt.id })
 
   function pay () {
-    if (plan.isCashKnown && plan.gap > 0) change(keepShares(plan))
-    goTo('PaymentForm', { debtId: debt.id, ...paymentOf(row, toPay, plan) })
+    if (plan.gap > 0) change(keepShares(plan))
+    goTo('PaymentForm', { debtId: debt.id, ...paymentOf(row, share, plan) })
   }
 
   return (
@@ -52,15 +50,15 @@ export function PlanRow ({ row, plan, open }) {
             {debt.mustKeepUp && <Badge tone='in'>{t`Must keep up`}</Badge>}
             {promises.length > 0 && <PromiseBadge row={row} />}
           </Row>
-          {(plan.gap > 0 || toPay < need) && <Txt variant='small' tone='muted'>{describeWaiting(debt, plan.payday)}</Txt>}
+          {(plan.gap > 0 || share < need) && <Txt variant='small' tone='muted'>{describeWaiting(debt, plan.payday)}</Txt>}
         </Column>
       </ListRow>
       <Row wrap spread gap='none' style={ACTIONS}>
         <Row wrap gap='none' style={{ maxWidth: '100%' }}>
           <Button kind='quiet' label={t`Change the plan for ${lender}`} onPress={opening('share')}>{t`Change`}</Button>
-          {toPay < need && <Button kind='quiet' label={t`Message ${lender}`} onPress={opening('message')}>{t`Message`}</Button>}
+          {share < need && <Button kind='quiet' label={t`Message ${lender}`} onPress={opening('message')}>{t`Message`}</Button>}
         </Row>
-        {toPay > 0
+        {share > 0
           ? <Button label={t`Pay ${amount} to ${lender}`} onPress={pay}>{t`Pay ${amount}`}</Button>
           : <Txt variant='small' tone='muted' style={{ paddingHorizontal: space.sm }}>{paid > 0 ? t`The rest waits` : t`This one waits`}</Txt>}
       </Row>

@@ -3,6 +3,7 @@ import { useEffect, useRef } from 'react'
 import { historyOf } from '../../../../shared/debts/history.js'
 import { icons } from '../../../theme/icons.js'
 import { AfterPaint, Button, Card, IconButton, Screen, Section, goTo } from '../../Common/index.js'
+import { DebtPromises } from '../../Payday/DebtPromises.jsx'
 import { DebtPayoff } from '../../Payoff/DebtPayoff.jsx'
 import { CapsNotice } from '../CapsNotice.jsx'
 import { EntryShortcuts } from '../EntryShortcuts.jsx'
@@ -50,6 +51,7 @@ function DebtDetail ({ debt }) {
   return (
     <Screen title={debt.lenderName} actions={actions} footer={footer} scrollRef={scrollRef}>
       <DebtStanding debt={debt} />
+      <DebtPromises debt={debt} />
       <EntryShortcuts debt={debt} />
       <AfterPaint>
         <NextDues debt={debt} />

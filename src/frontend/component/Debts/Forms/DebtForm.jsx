@@ -5,7 +5,7 @@ import {
 } from '../../../../shared/debts/debtForm.js'
 import { paymentChanges } from '../../../../shared/debts/paying.js'
 import { formatMoney } from '../../../../shared/money.js'
-import { cycleOn, periodOf } from '../../../../shared/periods.js'
+import { cycleOn, lastSingleDueDay, periodOf } from '../../../../shared/periods.js'
 import { useAfterPaint } from '../../../hooks/useAfterPaint.js'
 import { useDebtActions } from '../../../hooks/useDebtActions.js'
 import { useProfile } from '../../../hooks/useProfile.js'
@@ -29,7 +29,7 @@ function NewDebt ({ debt: renewed }) {
   const [{ id, fields, initial }] = useState(() => ({
     id: newId(),
     fields: debtFields({ today, payCycle: cycleOn(payCycles, today) }),
-    initial: renewed ? renewalValues(renewed) : newDebtValues(today, periodOf(payCycles, today).end)
+    initial: renewed ? renewalValues(renewed) : newDebtValues(today, lastSingleDueDay(periodOf(payCycles, today)))
   }))
 
   function onSave (values) {

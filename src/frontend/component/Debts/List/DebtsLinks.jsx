@@ -47,7 +47,7 @@ export function DebtsLinks ({ debts }) {
   return (
     <Card flush>
       {active.length > 0 && <RecordPayment active={active} />}
-      <Link icon={mdiCalendarClockOutline} title={t`Due before next payday`} onPress={() => goTo('DuesBeforePayday')} />
+      <Link icon={mdiCalendarClockOutline} title={t`Payday plan`} onPress={() => goTo('PaydayPlan')} />
       <Link icon={mdiChartTimelineVariant} title={t`Payoff progress`} onPress={() => goTo('PayoffProgress')} />
       <Link icon={mdiTableArrowRight} title={t`Bring in a spreadsheet`} onPress={() => goTo('DebtImport')} />
       <ListRow dense icon={mdiTrayArrowDown} title={t`Export all history as CSV`} onPress={() => exportHistory(debts)} />

@@ -4,9 +4,11 @@ import { clockTimeOf } from '../../../../shared/calendar.js'
 import { refuseFuture, refuseTooFar } from '../../../../shared/debts/dateChecks.js'
 import { LOG_LABELS } from '../../../../shared/debts/labels.js'
 import { logEntrySchema } from '../../../../shared/debts/records.js'
+import { paidBeforePromise } from '../../../../shared/payday/promises.js'
 import { useDebtActions } from '../../../hooks/useDebtActions.js'
 import { useDebtLog } from '../../../hooks/useDebts.js'
 import { useFound } from '../../../hooks/useFound.js'
+import { useAskToRemind } from '../../../hooks/usePromises.js'
 import { newId } from '../../../platform/ids'
 import { RecordForm, goBackSaying, optionsFrom, useForm } from '../../Common/index.js'
 import { DeleteEntryButton } from '../Forms/DeleteEntryButton.jsx'
@@ -32,6 +34,7 @@ function checkPromise ({ amount, promisedFor, note, day }, today) {
 
 function LogEditor ({ debt, entry }) {
   const { save, now } = useDebtActions()
+  const askToRemind = useAskToRemind()
   const { today } = debt
   const [initial] = useState(() => entry ?? { id: newId(), debtId: debt.id, kind: 'call', day: today, time: clockTimeOf(now()) })
   const form = useForm({
@@ -40,7 +43,9 @@ function LogEditor ({ debt, entry }) {
     schema: logEntrySchema,
     check: values => ({ day: refuseFuture(values.day, today), ...(isPromise(values) && checkPromise(values, today)) }),
     onSave ({ id, ...data }, _, changed) {
-      goBackSaying(t`Saved to the log.`, save([{ collection: 'debtLog', id, data: entry ? changed : data }]))
+      if (data.promisedFor) askToRemind()
+      const onTopOf = data.promisedFor && data.day === today ? paidBeforePromise(debt) : undefined
+      goBackSaying(t`Saved to the log.`, save([{ collection: 'debtLog', id, data: entry ? changed : { ...data, onTopOf } }]))
     }
   })
   const remove = entry && <DeleteEntryButton form={form} debt={debt} collection='debtLog' id={entry.id} />
