@@ -218,7 +218,7 @@ describe('promises', () => {
     const book = debtOf('app', 7000, { reminderOn: false })
     const logs = new Map([['app', [promise(book, 500, '2027-02-25')]]])
     const reminded = () => duesToRemind({ start: PAYDAY, end: '2027-03-31' }, { ...budgetSources({ debts: [book.debt] }), logs })
-    assert.deepEqual(reminded(), [{ kind: 'debt', id: 'app', date: '2027-02-25' }])
+    assert.deepEqual(reminded(), [{ kind: 'promise', id: 'app', date: '2027-02-25' }])
     book.pay({ amount: pesos(500) })
     assert.deepEqual(reminded(), [])
   })

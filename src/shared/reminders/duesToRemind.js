@@ -17,7 +17,7 @@ export function duesToRemind (range, { debts, book, logs = new Map() }) {
     .filter(({ status }) => status === 'active')
     .flatMap(debt => promisesOwedBy(range.end, debt, logs.get(debt.id)))
     .filter(({ promisedFor }) => promisedFor >= range.start)
-    .map(({ debtId, promisedFor }) => ({ kind: 'debt', id: debtId, date: promisedFor }))
+    .map(({ debtId, promisedFor }) => ({ kind: 'promise', id: debtId, date: promisedFor }))
 
   const lines = book.lines.filter(({ id, reminderOn }) => reminderOn || book.revisions.has(id))
   const billDues = occurrencesIn({ ...book, lines }, range)

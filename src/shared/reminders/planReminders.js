@@ -28,7 +28,7 @@ function noticesFor (dues, firstDay, lastDay) {
 
 /**
  * The nearest reminders still to come, as `{ id, at, title, body, due }` with `at` in milliseconds.
- * `duesIn({ start, end })` gives the uncovered `{ kind: 'debt' | 'bill', id, date }` that want one.
+ * `duesIn({ start, end })` gives the uncovered `{ kind: 'debt' | 'promise' | 'bill', id, date }` that want one.
  */
 export function planReminders ({ duesIn, reminderTime, now }) {
   const today = dayOf(now)

@@ -12,6 +12,7 @@ function openDue (due) {
     return
   }
   if (due.kind === 'debt') goTo('PaymentForm', { debtId: due.id, dueOn: due.date })
+  else if (due.kind === 'promise') goTo('DebtDetail', { debtId: due.id })
   else goTo('Budget', { day: due.date, billId: due.id })
 }
 
