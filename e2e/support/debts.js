@@ -2,11 +2,23 @@
 import { debtData } from '../../test/support/debtData.js'
 import { button, choice, field, openTab } from './phone.js'
 
-/** The form's steps in order: a string is a choice to tap, and an object is fields to fill by their labels. */
+async function pick (page, label, option) {
+  if (!option) return button(page, label).click()
+  await page.getByRole('button', { name: `${label}: ` }).click()
+  await choice(page, option).click()
+}
+
+const enter = (page, label, typed) => (typed === true ? page.getByRole('switch', { name: label }).click() : field(page, label).fill(typed))
+
+/**
+ * The form's steps in order. A string is a choice to tap, `[name]` a button, and `[label, option]` a pick from a list.
+ * An object is fields to fill by their labels, where `true` flips a switch.
+ */
 export async function fillForm (page, ...steps) {
   for (const step of steps) {
     if (typeof step === 'string') await choice(page, step).click()
-    else for (const [label, typed] of Object.entries(step)) await field(page, label).fill(typed)
+    else if (Array.isArray(step)) await pick(page, ...step)
+    else for (const [label, typed] of Object.entries(step)) await enter(page, label, typed)
   }
 }
 
@@ -34,14 +46,6 @@ export async function openDetail (page, lender) {
   const card = debtCard(page, lender)
   if (await card.getAttribute('aria-expanded') === 'false') await card.click()
   await button(page, 'History and details').click()
-}
-
-/** Unfolds a card, adds a 'Purchase' or a 'Penalty', and folds it again. */
-export async function addCharge (page, lender, kind, amount) {
-  await debtCard(page, lender).click()
-  await button(page, kind).click()
-  await saveForm(page, { Amount: amount })
-  await debtCard(page, lender).click()
 }
 
 /** A line of the history, by its first words. */

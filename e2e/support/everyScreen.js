@@ -1,6 +1,7 @@
 import { planIdOf } from '../../src/shared/grocery/plans.js'
 import { periodOf } from '../../src/shared/periods.js'
 import { buildSampleHousehold } from '../../src/shared/sample/household.js'
+import { storedDebt } from './debts.js'
 import { joinForum } from './forum.js'
 import { todayOnPhone } from './phone.js'
 
@@ -8,7 +9,8 @@ import { todayOnPhone } from './phone.js'
 export async function furnishEveryScreen (server) {
   const today = todayOnPhone()
   const draft = { collection: 'drafts', id: 'draft', data: { templateKey: 'request', title: 'Request', body: 'Dear [name of the lender]' } }
-  const records = [...buildSampleHousehold({ today }), draft]
+  const dueToday = storedDebt('dated', { trackedSince: today, schedule: { every: 'once', dueOn: today } })
+  const records = [...buildSampleHousehold({ today }), dueToday, draft]
   const firstOf = collection => records.find(record => record.collection === collection).id
   const debt = `/debts/${firstOf('debts')}`
   const plan = `planId=${planIdOf(periodOf('cutoff', today))}`
@@ -27,7 +29,10 @@ export async function furnishEveryScreen (server) {
       DuesBeforePayday: '/dues',
       DebtForm: '/debt-form',
       DebtDetail: debt,
+      DebtImport: '/debt-import',
       DebtHistory: `${debt}/history`,
+      DebtDues: `${debt}/dues`,
+      DueForm: `/debts/dated/dues/${today}`,
       PaymentForm: `${debt}/payment`,
       EntryForm: `${debt}/entry/penalty`,
       DebtLog: `${debt}/log`,

@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native'
-import { open, press, renderApp, type } from './support/app.jsx'
+import { fireEvent, screen } from '@testing-library/react-native'
+import { open, press, renderApp, settle, type } from './support/app.jsx'
 
 async function addDebt () {
   await renderApp()
@@ -39,4 +39,44 @@ test('a penalty and a log entry are added from the detail', async () => {
   type('What was said', 'Will call back on Friday')
   await press('Save')
   expect(screen.getByText('Will call back on Friday')).toBeOnTheScreen()
+})
+
+test('a loan is added by its payments, paid ahead, and one of its dues is changed', async () => {
+  await renderApp()
+  await open('Debts')
+  await press('Add debt')
+  await press('Bank or government loan', 'radio')
+  type('Lender name', 'Home Credit')
+  type('Number of payments', '12')
+  type('Each payment', '1,650')
+  type('Payments already made', '7')
+  await press('Save')
+  expect(screen.getByText('58% · 7 of 12 paid')).toBeOnTheScreen()
+
+  await press('Pay Home Credit')
+  type('Amount', '3300')
+  await settle()
+  expect(screen.getByText(/^Covers 2 dues/)).toBeOnTheScreen()
+  await press('Save')
+  expect(screen.getByText('75% · 9 of 12 paid')).toBeOnTheScreen()
+
+  await press(/^Home Credit/)
+  await press('History and details')
+  fireEvent.press(screen.getAllByRole('button', { name: /^Due .*₱1,650.00/ })[0])
+  await settle()
+  type('Amount due', '1000')
+  await press('Save')
+  expect(screen.getByRole('button', { name: /^Due .*₱1,000.00/ })).toBeOnTheScreen()
+})
+
+test('cells pasted from a spreadsheet become debts', async () => {
+  await renderApp()
+  await open('Debts')
+  await press('Bring in a spreadsheet')
+  type('Paste the cells here', 'Lender\tBalance\tInterest\nBangko\t10,000\t24\nTita\t500\t0')
+  await press('Read these cells')
+  await press('Yearly', 'radio')
+  expect(screen.getByText('2% interest a month')).toBeOnTheScreen()
+  await press('Add 2 debts')
+  expect(screen.getByText('₱10,500.00')).toBeOnTheScreen()
 })
