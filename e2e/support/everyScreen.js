@@ -26,7 +26,7 @@ export async function furnishEveryScreen (server) {
     addresses: {
       Home: '/',
       Debts: '/debts',
-      DuesBeforePayday: '/dues',
+      PaydayPlan: '/dues',
       DebtForm: '/debt-form',
       DebtDetail: debt,
       DebtImport: '/debt-import',

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native'
+import { debtData } from '../support/debtData.js'
 import { open, press, renderApp, settle, type } from './support/app.jsx'
 
 async function addDebt () {
@@ -62,6 +63,7 @@ test('a loan is added by its payments, paid ahead, and one of its dues is change
 
   await press(/^Home Credit/)
   await press('History and details')
+  await settle()
   fireEvent.press(screen.getAllByRole('button', { name: /^Due .*₱1,650.00/ })[0])
   await settle()
   type('Amount due', '1000')
@@ -79,4 +81,15 @@ test('cells pasted from a spreadsheet become debts', async () => {
   expect(screen.getByText('2% interest a month')).toBeOnTheScreen()
   await press('Add 2 debts')
   expect(screen.getByText('₱10,500.00')).toBeOnTheScreen()
+})
+
+test('a reminder that is tapped while a payment is being typed keeps what was typed', async () => {
+  const debt = id => ({ collection: 'debts', id, data: debtData({ lenderName: id }) })
+  await renderApp({ records: [debt('Tita'), debt('Kuya')] })
+  await open('PaymentForm', { debtId: 'Tita' })
+  type('Amount', '123')
+  await open('PaymentForm', { debtId: 'Kuya', dueOn: '2027-01-20' })
+  expect(screen.getByText('You owe Kuya')).toBeOnTheScreen()
+  await press('Back')
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('123')
 })

@@ -164,6 +164,8 @@ function gapsIn (answers) {
     laterRatePct: lacks('laterRatePct') && PROBLEMS.rate,
     dueDay: lacks('dueDay') && PROBLEMS.dayOfMonth,
     secondDay: lacks('secondDay') && PROBLEMS.dayOfMonth,
+    // With no fixed bill, only the statement day says that the account is billed at all.
+    statementDay: answers.kind === 'payLater' && answers.instalment === 0 && lacks('statementDay') && PROBLEMS.dayOfMonth,
     weekday: lacks('weekday') && PROBLEMS.weekday,
     dueOn: lacks('dueOn') && PROBLEMS.date,
     dues: ASKS.dues(answers) && !(answers.dues?.length > 0 && answers.dues.every(isDueWhole)) && PROBLEMS.listGap,

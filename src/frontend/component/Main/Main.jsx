@@ -77,7 +77,7 @@ export function Main () {
       <ScreenExtras value={SCREEN_EXTRAS}>
         <Stack.Navigator screenOptions={OWN_HEADER} screenLayout={guardScreen}>
           <Stack.Screen name='TabsWithMenu' component={TabsWithMenu} layout={unguarded} />
-          {STACK_SCREENS.map(({ name, getComponent }) => <Stack.Screen key={name} name={name} getComponent={getComponent} />)}
+          {STACK_SCREENS.map(({ name, getId, getComponent }) => <Stack.Screen key={name} name={name} getId={getId} getComponent={getComponent} />)}
         </Stack.Navigator>
       </ScreenExtras>
       <ReminderScheduler />

@@ -13,7 +13,7 @@ import { paydayScreens } from '../Payday/screens.js'
 import { roadmapScreens } from '../Roadmap/screens.js'
 import { settingsScreens } from '../Settings/screens.js'
 
-// A screen is `{ name, path, getComponent }`. Metro inlines imports, so its code first runs when it is opened.
+// A screen is `{ name, path, getComponent, getId? }`. Metro inlines imports, so its code first runs when it is opened.
 const SCREENS = [
   homeScreens, debtScreens, paydayScreens, roadmapScreens, groceryScreens, budgetScreens, habitScreens,
   forumScreens, moderationScreens, lenderScreens, documentScreens, helpScreens, settingsScreens

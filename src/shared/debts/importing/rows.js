@@ -65,6 +65,7 @@ function readRow ({ cells, overflows }, { today, readDay, answers }) {
   const values = {
     kind,
     lenderName: cells.lender || undefined,
+    lateBy: 'unknown',
     knows: 'balance',
     originalAmount,
     balance: problems.balance && !overflows ? undefined : balance,
@@ -72,7 +73,8 @@ function readRow ({ cells, overflows }, { today, readDay, answers }) {
     ...(read('rate', 'ratePct', text => readRateCell(text, answers)) ?? { interest: problems.ratePct ? answers.ratePer ?? 'month' : 'unknown' }),
     ...scheduleOf({ due, every, instalment, kind }, today)
   }
-  return { values, problems: { ...findDebtProblems(values, today), ...problems } }
+  // A cell that could not be read also leaves a gap, which need not be named as well.
+  return { values, problems: Object.keys(problems).length > 0 ? problems : { ...findDebtProblems(values, today) } }
 }
 
 /**

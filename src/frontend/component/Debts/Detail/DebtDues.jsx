@@ -13,16 +13,18 @@ const DUES_SHOWN = 3
 const keyOf = due => `${due.scheduledOn}:${due.day}`
 
 const DueRow = memo(function DueRow ({ due, today }) {
-  const { words, tone } = describeDue(due, today)
+  const { words } = describeDue(due, today)
   const paid = formatMoney(due.paid)
-  const details = [due.paid > 0 && t`${paid} paid so far`, due.isEstimate && t`Our estimate`].filter(Boolean)
+  const date = formatNearDay(due.day, today)
+  const isOverdue = due.day < today
+  const details = [isOverdue && t`Overdue`, due.paid > 0 && t`${paid} paid so far`, due.isEstimate && t`Our estimate`].filter(Boolean)
   return (
     <ListRow
       dense
-      title={words}
+      title={isOverdue ? t`Due ${date}` : words}
       subtitle={details.join(' · ')}
       value={formatMoney(due.left)}
-      valueTone={tone === 'danger' ? tone : undefined}
+      valueTone={isOverdue ? 'danger' : undefined}
       endIcon={icons.edit}
       onPress={() => goTo('DueForm', { debtId: due.debtId, dueOn: due.day })}
     />

@@ -1,8 +1,11 @@
 import { msg, t } from '@lingui/core/macro'
+import { useState } from 'react'
 import { formatNearDay, isDay } from '../../../../shared/calendar.js'
 import { dueChange } from '../../../../shared/debts/changes.js'
 import { refuseTooFar } from '../../../../shared/debts/dateChecks.js'
-import { duesBetween } from '../../../../shared/debts/dues.js'
+import { debtAfter } from '../../../../shared/debts/debt.js'
+import { isDated } from '../../../../shared/debts/debtQuestions.js'
+import { duesBetween, remainingDues } from '../../../../shared/debts/dues.js'
 import { centavos, day, shape } from '../../../../shared/records/fields.js'
 import { useDebtActions } from '../../../hooks/useDebtActions.js'
 import { useFound } from '../../../hooks/useFound.js'
@@ -11,7 +14,7 @@ import { Missing, withDebt } from '../withDebt.jsx'
 import { DeleteEntryButton } from './DeleteEntryButton.jsx'
 import { describeExcess, OwedBand } from './OwedBand.jsx'
 
-const schema = shape({ amount: centavos().required(), movedTo: day().required() })
+const schema = shape({ amount: centavos().when('isLast', { is: false, then: needed => needed.required() }), movedTo: day().required() })
 
 const FIELDS = [
   {
@@ -21,9 +24,20 @@ const FIELDS = [
     hint: msg`It then counts as unpaid until you record a payment.`,
     when: ({ isPayroll }) => isPayroll
   },
-  { name: 'amount', kind: 'money', label: msg`Amount due` },
+  { name: 'amount', kind: 'money', label: msg`Amount due`, when: ({ isLast }) => !isLast },
   { name: 'movedTo', kind: 'date', label: msg`Due date` }
 ]
+
+/** The last due of a list asks for all that is left. Were it less, the rest would have no date. */
+const isLastOfList = (debt, due) =>
+  isDated(debt.schedule ?? {}) && ![...debt.unpaidDues, ...remainingDues(debt)].some(({ day }) => day > due.day)
+
+/** A due that an extension made belongs to that extension, and does not follow a change of its own. */
+function takesEffect (debt, due, { amount = due.amount, movedTo }) {
+  if (amount === due.amount && movedTo === due.day) return true
+  const after = debtAfter(debt, [dueChange(debt, due, { amount, movedTo })])
+  return duesBetween(after, due.day, due.day)[0]?.amount !== due.amount
+}
 
 function DueEditor ({ debt, due }) {
   const { save } = useDebtActions()
@@ -34,15 +48,26 @@ function DueEditor ({ debt, due }) {
   function check ({ amount, movedTo }) {
     const mayBeOwed = Math.max(due.amount, debt.balance + due.paid + (due.interest ?? 0))
     const isMovedBack = movedTo !== due.day && movedTo < today
+    const isExtended = debt.sources.adjustments.some(extension => extension.movedTo === due.day)
+    if (isExtended && !takesEffect(debt, due, { amount, movedTo })) {
+      return { '': t`An extension made this due. To change it, tap that extension in the history.` }
+    }
     return {
       amount: amount > mayBeOwed && describeExcess(amount - mayBeOwed),
       movedTo: isMovedBack ? t`Choose today or a later date.` : refuseTooFar(movedTo, today)
     }
   }
 
+  const [initial] = useState(() => ({
+    amount: due.amount,
+    movedTo: due.day,
+    notDeducted: record?.notDeducted,
+    isPayroll: debt.fromPay || due.fromPay,
+    isLast: isLastOfList(debt, due)
+  }))
   const form = useForm({
     fields: FIELDS,
-    initial: { amount: due.amount, movedTo: due.day, notDeducted: record?.notDeducted, isPayroll: debt.fromPay || due.fromPay },
+    initial,
     schema,
     check,
     onSave: (_, __, changed) => goBackSaying(t`Due changed.`, save([dueChange(debt, due, changed)]))

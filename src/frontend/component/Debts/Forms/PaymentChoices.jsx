@@ -25,8 +25,8 @@ export const QuickAmounts = memo(function QuickAmounts ({ debt, amount, onChoose
 
 export function PaymentQuestions ({ preview, values, isNew, today, onChange }) {
   const { covers, heldBy, isHeld, lowerMinimum } = preview
-  const passedDues = covers.dues.filter(({ day }) => day < values.paidOn)
-  const maySplit = isNew && (values.eachOnItsDay || (covers.dues.length > 1 && passedDues.length > 0))
+  const fallenDues = covers.dues.filter(({ day }) => day <= values.paidOn)
+  const maySplit = isNew && (values.eachOnItsDay || fallenDues.length > 1)
   return (
     <>
       {heldBy && <AlreadyCounted holder={heldBy} today={today} value={isHeld} onChange={alreadyCounted => onChange({ alreadyCounted })} />}

@@ -1,7 +1,7 @@
 import { plural, t } from '@lingui/core/macro'
 import { formatNearDay } from '../../../../shared/calendar.js'
 import { formatMoney, sumBy } from '../../../../shared/money.js'
-import { Button, Card, Fact, Txt } from '../../Common/index.js'
+import { Button, Card, Row, Txt } from '../../Common/index.js'
 
 function describeWholeDues (dues, today) {
   const [first, last] = [dues[0], dues.at(-1)].map(({ day }) => formatNearDay(day, today))
@@ -42,7 +42,12 @@ export function PaymentCover ({ preview, today, onChange }) {
   const { covers, excess, otherWay, clears } = preview
   return (
     <Card testID='covers'>
-      {excess === 0 && linesOf(covers, today).map(({ label, amount }) => <Fact key={label} label={label} value={formatMoney(amount)} />)}
+      {excess === 0 && linesOf(covers, today).map(({ label, amount }) => (
+        <Row key={label} top>
+          <Txt variant='small' grow>{label}</Txt>
+          <Txt variant='label'>{formatMoney(amount)}</Txt>
+        </Row>
+      ))}
       <Txt variant='label' tone={excess > 0 ? 'danger' : 'text'}>{describeOutcome(preview)}</Txt>
       {otherWay && excess === 0 && !clears && (
         <Button kind='secondary' onPress={() => onChange(otherWay)}>{describeOtherWay(otherWay, today)}</Button>

@@ -112,7 +112,7 @@ const dateFields = [
   {
     name: 'statementDay',
     kind: 'wholeNumber',
-    label: msg`Statement day (optional)`,
+    label: ({ kind, instalment }) => (kind === 'payLater' && instalment === 0 ? t`Statement day` : t`Statement day (optional)`),
     hint: msg`The day of the month when the bill is made. What you buy after it waits for the next bill.`
   },
   ...upFrontIf(({ every, addedOn }) => every === 'day' && !addedOn, {

@@ -8,6 +8,7 @@ import { useDebts } from '../../../hooks/useDebts.js'
 import { useToday } from '../../../hooks/useToday.js'
 import { newId } from '../../../platform/ids'
 import { Button, Column, Fact, LeaveGuard, List, Notice, Screen, Txt, goBackSaying } from '../../Common/index.js'
+import { debtFields } from '../Forms/debtFields.js'
 import { ImportRow, needsMending } from './ImportRow.jsx'
 import { MendSheet } from './MendSheet.jsx'
 import { RateQuestion, isAnswered } from './RateQuestion.jsx'
@@ -36,6 +37,7 @@ export function ImportPreview ({ table, onStartOver }) {
   const today = useToday()
   const debts = useDebts()
   const { save } = useDebtActions()
+  const fields = useMemo(() => debtFields({ today }), [today])
   const question = useMemo(() => rateQuestionOf(table), [table])
   const [answers, setAnswers] = useState({ ratePer: question?.per })
   // What the borrower ticked or mended, by the row's line.
@@ -82,12 +84,13 @@ export function ImportPreview ({ table, onStartOver }) {
         ListHeaderComponent={header}
         ListFooterComponent={<NotRead table={table} onStartOver={onStartOver} />}
         renderItem={({ item }) => (
-          <ImportRow row={item} today={today} onTick={ticked => edit(item, { ticked })} onMend={() => setMending(item)} />
+          <ImportRow row={item} fields={fields} today={today} onTick={ticked => edit(item, { ticked })} onMend={() => setMending(item)} />
         )}
       />
       {mending && (
         <MendSheet
           row={mending}
+          fields={fields}
           today={today}
           onSave={values => edit(mending, { values, problems: {}, ticked: true })}
           onClose={() => setMending(undefined)}

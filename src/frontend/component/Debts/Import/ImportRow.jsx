@@ -4,6 +4,7 @@ import { newDebtData } from '../../../../shared/debts/debtForm.js'
 import { formatMoney } from '../../../../shared/money.js'
 import { say } from '../../../../shared/words.js'
 import { Badge, Card, Checkbox, ListRow, Txt } from '../../Common/index.js'
+import { labelOfField } from '../Forms/debtFields.js'
 import { describeRate, describeSchedule } from '../termWords.js'
 
 const LEFT_OUT = { kept: msg`Already in your debts`, repeated: msg`Same as a row above`, paid: msg`Nothing is owed` }
@@ -24,24 +25,26 @@ function Reading ({ values, today }) {
   )
 }
 
-function Problems ({ row: { line, problems } }) {
+function Problems ({ row: { line, problems, values }, fields }) {
   return (
     <>
       <Badge tone='warning'>{t`Row ${line} needs a fix`}</Badge>
-      <Txt variant='small' tone='muted'>{say(Object.values(problems).at(-1))}</Txt>
+      {Object.entries(problems).map(([name, problem]) => (
+        <Txt key={name} variant='small' tone='muted'>{`${labelOfField(fields, name, values)}: ${say(problem)}`}</Txt>
+      ))}
     </>
   )
 }
 
 /** One row of the sheet, as it was understood. */
-export function ImportRow ({ row, today, onTick, onMend }) {
+export function ImportRow ({ row, fields, today, onTick, onMend }) {
   const lender = row.values.lenderName ?? t`No name`
   const tick = <Checkbox label={t`Add ${lender}`} checked={row.ticked} onChange={onTick} />
   return (
     <Card flush>
       <ListRow title={lender} trailing={tick} onPress={onMend}>
         {row.leftOut && <Badge>{say(LEFT_OUT[row.leftOut])}</Badge>}
-        {needsMending(row) ? <Problems row={row} /> : <Reading values={row.values} today={today} />}
+        {needsMending(row) ? <Problems row={row} fields={fields} /> : <Reading values={row.values} today={today} />}
       </ListRow>
     </Card>
   )

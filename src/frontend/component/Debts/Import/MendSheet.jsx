@@ -1,13 +1,11 @@
 import { t } from '@lingui/core/macro'
-import { useState } from 'react'
 import { findDebtProblems } from '../../../../shared/debts/debtForm.js'
 import { say } from '../../../../shared/words.js'
 import { FormFields, Notice, SaveBar, Sheet, useForm } from '../../Common/index.js'
-import { debtFields, labelOfField } from '../Forms/debtFields.js'
+import { labelOfField } from '../Forms/debtFields.js'
 
 /** The debt form's own questions, for one row of the sheet. */
-export function MendSheet ({ row, today, onSave, onClose }) {
-  const [fields] = useState(() => debtFields({ today }))
+export function MendSheet ({ row, fields, today, onSave, onClose }) {
   const form = useForm({
     fields,
     initial: row.values,

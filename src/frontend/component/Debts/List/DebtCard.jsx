@@ -17,7 +17,7 @@ const useStyles = themedStyles(({ colors, radius, space }) => ({
   // The balance drops under the name when large text leaves no room beside it.
   name: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
   balance: { alignItems: 'flex-end' },
-  foot: { paddingLeft: space.md, paddingRight: space.sm, paddingBottom: 6 },
+  foot: { paddingLeft: space.md, paddingRight: space.sm, paddingTop: 2, paddingBottom: 6 },
   amounts: { rowGap: 0, columnGap: space.md },
   detail: { gap: space.sm, margin: space.sm, marginTop: 0, padding: space.md, borderRadius: radius.small, backgroundColor: colors.panel }
 }))
@@ -55,8 +55,8 @@ export const DebtCard = memo(function DebtCard ({ debt }) {
             <Txt variant='caption' tone={tone}>{words}</Txt>
           </View>
           <View style={styles.balance}>
-            <Txt variant='strong'>{formatMoney(debt.balance)}</Txt>
             <Txt variant='caption' tone='muted'>{t`Balance`}</Txt>
+            <Txt variant='strong'>{formatMoney(debt.balance)}</Txt>
           </View>
         </Row>
         <Icon icon={open ? icons.fold : icons.unfold} size={20} tone='muted' />

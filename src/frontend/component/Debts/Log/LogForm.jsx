@@ -33,10 +33,10 @@ function checkPromise ({ amount, promisedFor, note, day }, today) {
 }
 
 function LogEditor ({ debt, entry }) {
-  const { save, now } = useDebtActions()
+  const { save } = useDebtActions()
   const askToRemind = useAskToRemind()
   const { today } = debt
-  const [initial] = useState(() => entry ?? { id: newId(), debtId: debt.id, kind: 'call', day: today, time: clockTimeOf(now()) })
+  const [initial] = useState(() => entry ?? { id: newId(), debtId: debt.id, kind: 'call', day: today, time: clockTimeOf(Date.now()) })
   const form = useForm({
     fields: FIELDS,
     initial,
