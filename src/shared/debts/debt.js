@@ -62,13 +62,13 @@ function statusOf (record, balance) {
 function totalsOf ({ originalAmount, openingBalance }, entries) {
   const beforeAdded = openingBalance - originalAmount
   const totals = { beforeAdded, paid: 0, moved: 0, charges: 0, purchases: 0, discounts: 0, corrections: 0 }
-  for (const { kind, amount, change, balance, paidBy } of entries) {
-    if (kind === 'opening') continue
+  entries.forEach(({ kind, amount, change, balance, paidBy }) => {
+    if (kind === 'opening') return
     const isInOpening = balance === undefined
     if (kind === 'statement') totals.corrections += change
     else if (kind === 'payment' || !isInOpening) totals[paidBy ? 'moved' : TOTAL_BY_KIND[kind]] += amount
     if (kind === 'payment' && isInOpening) totals.beforeAdded += amount
-  }
+  })
   return totals
 }
 
@@ -83,15 +83,15 @@ function entryThatCleared (entries) {
 function fallenDues ({ dues, state }, debt) {
   const leftByDay = new Map(state.unpaid.map(({ day, left }) => [day, left]))
   const fallen = []
-  for (const due of dues.values()) {
+  dues.forEach(due => {
     const left = leftByDay.get(due.day) ?? 0
     if (due.amount > 0 || left > 0) fallen.push(describeDue(due, left, debt))
-  }
+  })
   return fallen
 }
 
 function outlookOf (debt) {
-  let coveredDueCount = sumBy(debt.pastDues, ({ left, wasExtended }) => (left === 0 && !wasExtended ? 1 : 0))
+  let coveredDueCount = debt.pastDues.filter(due => due.left === 0 && !due.wasExtended).length
   for (const due of upcomingDues(debt)) {
     if (due.left > 0) return { coveredDueCount, nextDue: debt.unpaidDues[0] ?? due }
     coveredDueCount++

@@ -54,9 +54,7 @@ export function describeDue (due, left, { id, today }) {
 }
 
 /** The dues after today, if what is overdue is paid today and each due on its day. */
-export function * upcomingDues (debt, until) {
-  for (const due of comingDues(debt.state, until)) yield describeDue(due, due.left, debt)
-}
+export const upcomingDues = (debt, until) => comingDues(debt.state, until, due => describeDue(due, due.left, debt))
 
 /** Every due from today on that has something left. */
 export const remainingDues = debt =>

@@ -43,29 +43,25 @@ export function nextDueDay ({ schedule, position }) {
   }
 }
 
-function payFallen (state) {
-  const amount = payableNow(state)
-  return amount === 0 ? state : step(state, { kind: 'payment', amount, lastFallen: state.day })
-}
-
 function forecastEnd ({ day, schedule }) {
   return latestOf([dayInMonth(addMonths(monthOf(day), LONGEST_FORECAST_MONTHS), 31), schedule.slots.lastFixedDay])
 }
 
 /**
  * The dues after the state's day, if what is payable is paid at once and each due on its day. Each is as the
- * state's `lastDue`, with `fromPay` and the `interest` that falls since the due before.
+ * state's `lastDue`, or what `describe` makes of that.
  */
-export function * comingDues (state, until = forecastEnd(state)) {
-  let charged = state.interestCharged
-  for (let day = nextDueDay(state); day <= until; day = nextDueDay(state)) {
-    state = payFallen(state)
+export function * comingDues (state, until = forecastEnd(state), describe) {
+  const { eventAt, slots } = state.schedule
+  const last = until < slots.lastDay ? until : slots.lastDay
+  const payable = payableNow(state)
+  if (payable > 0) state = step(state, { kind: 'payment', amount: payable, lastFallen: state.day })
+  state = { ...state, paysEachDue: true, wholeDueOn: undefined, interestSinceDue: 0 }
+
+  for (let event = eventAt(state.position); event?.day <= last; event = eventAt(state.position)) {
     if (state.balance <= 0 && state.ahead.length === 0) return
-    state = advance(state, day)
-    const { amount, paid, left, instalment, slot } = state.lastDue
-    if (amount === 0) continue
-    yield { day, amount, paid, left, instalment, slot, fromPay: slot.fromPay, interest: state.interestCharged - charged }
-    charged = state.interestCharged
+    state = step(state, event)
+    if (event.kind === 'due' && state.lastDue.amount > 0) yield describe ? describe(state.lastDue) : state.lastDue
   }
 }
 
@@ -99,9 +95,12 @@ function shareAmongComing (state, amount, lastDue) {
  */
 export function pay (state, amount, { extra, dueOn, paidOn = state.day, movesBalance, bearsInterest } = {}) {
   const rest = amount - payableNow(state)
-  let lastDue
-  if (!extra) lastDue = dueOn ?? (rest > 0 ? usualLastDue(state, paidOn) : state.day)
+  let lastDue = dueOn
+  if (extra) lastDue = undefined
+  else if (!dueOn && rest > 0) lastDue = usualLastDue(state, paidOn)
+
   const withComing = rest > 0 && lastDue > state.day ? shareAmongComing(state, rest, lastDue) : undefined
-  const lastFallen = lastDue > paidOn ? lastDue : paidOn
+  let lastFallen = state.day
+  if (dueOn < state.day) lastFallen = dueOn > paidOn ? dueOn : paidOn
   return step(state, { kind: 'payment', amount, lastFallen, withComing, movesBalance, bearsInterest })
 }

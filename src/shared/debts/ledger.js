@@ -85,27 +85,27 @@ export function runLedger (record, sources, today) {
     notePayable(state)
   }
 
-  function notePayment (entry, { outcome: covers, terms, schedule }) {
-    for (const { day, amount, coming } of covers.dues) {
-      if (coming) {
-        paidAheadOn.set(day, entry.day)
+  function notePayment ({ day, postedOn, record }, state) {
+    const { outcome: covers, terms, schedule } = state
+    for (let index = 0; index < covers.dues.length; index++) {
+      const covered = covers.dues[index]
+      if (covered.coming) {
+        paidAheadOn.set(covered.day, day)
         continue
       }
-      const due = dues.get(day)
-      due.paid += amount
-      due.lastPaidOn = entry.day
+      const due = dues.get(covered.day)
+      due.paid += covered.amount
+      due.lastPaidOn = day
     }
     const dueOn = covers.dues[0]?.day ?? covers.earlierDueOn
-    entry.covers = covers
-    entry.dueOn = dueOn
-    entry.onTime = dueOn && entry.day <= dueOn
-    entry.paidBy = entry.record.paidBy
-    entry.fromPay = terms.fromPay === true && dueOn >= trackedSince && schedule.slots.from(dueOn).next().value.fromPay
+    const fromPay = terms.fromPay === true && dueOn >= trackedSince && schedule.slots.from(dueOn).next().value.fromPay
+    const { id: key, amount, paidBy } = record
+    const onTime = dueOn && day <= dueOn
+    enter({ key, kind: 'payment', day, postedOn, amount, change: 0, balance, record, covers, dueOn, onTime, fromPay, paidBy }, state.balance - balance)
   }
 
-  function notePosting ({ kind, day, postedOn, record }, state) {
-    const entry = { key: record.id, kind, day, postedOn, amount: record.amount ?? record.balance, record }
-    if (kind === 'payment') notePayment(entry, state)
+  function noteEntry ({ kind, day, postedOn, record }, state) {
+    const entry = { key: record.id, kind, day, postedOn, amount: record.amount ?? record.balance, change: 0, balance, record }
     if (kind === 'statement') entry.covers = state.outcome
     if (kind === 'extension' && state.outcome) {
       const due = dues.get(state.outcome.moved.day)
@@ -113,12 +113,17 @@ export function runLedger (record, sources, today) {
       due.wasExtended = true
     }
     enter(entry, state.balance - balance)
+  }
+
+  function notePosting (posting, state) {
+    if (posting.kind === 'payment') notePayment(posting, state)
+    else noteEntry(posting, state)
     notePayable(state)
   }
 
   let state = openingState(scheduleOf(record, sources))
   const postings = postingOrder(record, sources, today)
-  const beforeAdded = postings.splice(0, postings.findLastIndex(({ postedOn }) => postedOn < trackedSince) + 1)
+  const beforeAdded = postings.splice(0, postings.filter(({ postedOn }) => postedOn < trackedSince).length)
   for (const posting of beforeAdded) {
     state = post(state, posting)
     notePosting(posting, state)
@@ -126,9 +131,10 @@ export function runLedger (record, sources, today) {
   const opening = { key: 'opening', kind: 'opening', day: trackedSince, postedOn: trackedSince, amount: openingBalance }
   entries.push({ ...opening, change: openingBalance, balance })
 
-  for (const posting of postings) {
-    state = post(advance(state, posting.postedOn, noteEvent), posting)
+  postings.forEach(posting => {
+    if (posting.postedOn > state.day) state = advance(state, posting.postedOn, noteEvent)
+    state = post(state, posting)
     notePosting(posting, state)
-  }
+  })
   return { state: advance(state, today, noteEvent), entries, dues, payable }
 }

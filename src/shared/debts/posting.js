@@ -45,16 +45,13 @@ function dueBeforeAdded ({ terms, schedule: { slots } }, record, paidOn) {
   return next <= addDays(paidOn, NEAR_DUE_DAYS) ? next : firstFrom(addDays(paidOn, -31))
 }
 
-/** Which dues a recorded payment may cover, as {@link pay} takes it. */
-function reachOf (state, record, paidOn) {
-  if (record.extra) return { extra: true }
-  if (!record.dueOn && paidOn >= state.schedule.record.trackedSince && followsCurrentRules(record)) return {}
-
-  let dueOn
-  if (record.dueOn) dueOn = state.schedule.slots.dayNamed(record.dueOn)
-  else if (paidOn < state.schedule.record.trackedSince) dueOn = dueBeforeAdded(state, record, paidOn)
-  else dueOn = (state.unpaid[0] ?? nextUncoveredDue(state))?.day
-  return { dueOn, extra: !dueOn }
+/** The last due that a recorded payment may cover. Without one it fills dues in the usual way. */
+function lastDueOf (state, record, paidOn) {
+  const { slots, record: debt } = state.schedule
+  const isForLatestDue = record.dueOn === state.day && state.lastDue?.day === state.day && !state.lastDue.slot.extended
+  if (record.dueOn) return isForLatestDue ? record.dueOn : slots.dayNamed(record.dueOn)
+  if (paidOn < debt.trackedSince) return dueBeforeAdded(state, record, paidOn)
+  return followsCurrentRules(record) ? undefined : (state.unpaid[0] ?? nextUncoveredDue(state))?.day
 }
 
 /** The fee was added to the extended due, so its payment goes there, past any older due. */
@@ -64,7 +61,8 @@ function payFee (state, amount, dueOn, options) {
 }
 
 function postPayment (state, { day, record, notedLater }, movesBalance) {
-  const { extra, dueOn } = reachOf(state, record, day)
+  const { extra } = record
+  const dueOn = extra ? undefined : lastDueOf(state, record, day)
   // Noting a payment that a balance already holds must not raise the interest on that balance.
   const options = { extra, dueOn, paidOn: day, movesBalance, bearsInterest: !notedLater }
   const isFee = dueOn > state.day && record.id.includes(FEE_MARK)

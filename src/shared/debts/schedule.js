@@ -31,7 +31,8 @@ function firstPeriodOf (record, slots) {
 function interestEvents (record, slots) {
   const history = termsHistory(record)
   const withEachDue = terms => followsCurrentRules(record) && repeats(terms)
-  const hasMonthlyInterest = !history.every(withEachDue)
+  const hasMonthlyInterest = history.some(terms => bearsInterest(terms) && !withEachDue(terms))
+  const hasDueInterest = history.some(terms => bearsInterest(terms) && withEachDue(terms))
   const firstPeriod = followsCurrentRules(record) ? firstPeriodOf(record, slots) : undefined
   const firstPayable = firstPayableDay(record)
 
@@ -45,23 +46,28 @@ function interestEvents (record, slots) {
     waivedWhileMet: record.type === 'bank_card' && withEachDue(terms) && isDueInFull(terms)
   })
 
-  function withDue ({ day, terms, count }) {
-    if (count === 0 || day <= record.trackedSince || !bearsInterest(terms) || !withEachDue(terms)) return undefined
+  function withDue (slot) {
+    const { day, terms, count } = slot
+    if (count === 0 || day <= record.trackedSince || !bearsInterest(terms) || !withEachDue(terms)) return slot
     const [numerator, denominator] = day === firstPeriod?.day ? firstPeriod.share : shareOfMonth(terms)
-    return eventOf(day, terms, [numerator * count, denominator])
+    return [eventOf(day, terms, [numerator * count, denominator]), slot]
   }
 
   /** Exactly one interest day a month, however the due day changed within it. */
   function monthlyIn (month) {
-    if (!hasMonthlyInterest) return undefined
-    const dayUnder = terms => dayInMonth(month, terms.dueDay)
-    const day = dayUnder(history.find(terms => termsApplyOn(terms, dayUnder(terms))) ?? termsOn(record, `${month}-01`))
-    const terms = termsOn(record, day)
+    const onOwnDay = history.find(terms => termsApplyOn(terms, dayInMonth(month, terms.dueDay)))
+    const day = dayInMonth(month, (onOwnDay ?? termsOn(record, `${month}-01`)).dueDay)
+    const terms = onOwnDay ?? termsOn(record, day)
     const falls = day > record.trackedSince && day >= firstPayable && bearsInterest(terms) && !withEachDue(terms)
     return falls ? eventOf(day, terms, WHOLE_MONTH) : undefined
   }
 
-  return { withDue, monthlyIn }
+  /** A month's slots with the interest among them, which comes first on its day. */
+  return function withInterest (month, dues) {
+    const events = hasDueInterest ? dues.flatMap(withDue) : dues
+    const monthly = hasMonthlyInterest && monthlyIn(month)
+    return monthly ? [monthly, ...events].sort(byDay) : events
+  }
 }
 
 /** Finds the borrower's correction, if any, of an estimated charge. */
@@ -88,21 +94,13 @@ function correctionsIn (overrides) {
 export function scheduleOf (record, sources) {
   const history = termsHistory(record)
   const slots = slotsOf(record, sources)
-  const interest = interestEvents(record, slots)
+  const withInterest = interestEvents(record, slots)
   const newTerms = groupBy(termsEvents(history), ({ day }) => monthOf(day))
   const lastMonth = monthOf(bearsInterest(history.at(-1)) ? END_OF_TIME : latestOf([slots.lastDay, slots.firstDay]))
 
   function eventsIn (month) {
-    const monthly = interest.monthlyIn(month)
-    const events = [...newTerms.get(month) ?? []]
-    if (monthly) events.push(monthly)
-    const needsSorting = events.length > 0
-    for (const slot of slots.inMonth(month)) {
-      const charge = interest.withDue(slot)
-      if (charge) events.push(charge)
-      events.push(slot)
-    }
-    return needsSorting ? events.sort(byDay) : events
+    const events = withInterest(month, slots.inMonth(month))
+    return newTerms.has(month) ? [...newTerms.get(month), ...events].sort(byDay) : events
   }
 
   const events = eventsIn(monthOf(slots.firstDay)).filter(({ day }) => day >= slots.firstDay)

@@ -119,7 +119,11 @@ export function slotsOf (record, { adjustments, statements, dueChanges }) {
   const firstPayable = firstPayableDay(record)
   const firstDay = record.behindSince < record.trackedSince ? record.behindSince : record.trackedSince
   const listed = groupBy(listedSlots(history, firstDay), slot => monthOf(slot.day))
-  const agreedIn = month => repeatingSlotsIn(month, repeating, firstPayable).concat(listed.get(month) ?? [])
+
+  function agreedIn (month) {
+    const slots = repeatingSlotsIn(month, repeating, firstPayable)
+    return listed.has(month) ? [...slots, ...listed.get(month)] : slots
+  }
 
   const minimums = statements.filter(({ minimum }) => minimum !== undefined)
     .map(statement => changeByStatement(statement, agreedIn)).filter(({ dueOn }) => dueOn)
@@ -162,11 +166,13 @@ export function slotsOf (record, { adjustments, statements, dueChanges }) {
     let slots = agreedIn(month)
     if (changes.size > 0) slots = slots.filter(({ day }) => !changes.has(day))
     if (unusual.has(month) || listed.has(month)) slots = slots.concat(unusual.get(month) ?? []).sort(byDay)
-    return extensions.length > 0 ? mergeSameDay(slots).map(withExtension) : mergeSameDay(slots)
+    if (slots.length > 1) slots = mergeSameDay(slots)
+    return extensions.length > 0 ? slots.map(withExtension) : slots
   }
 
   const months = new Map()
-  const inMonth = month => remembered(months, month, buildMonth)
+  const stays = slot => !slot.extended || arrivals.has(slot.day)
+  const inMonth = month => months.get(month) ?? remembered(months, month, buildMonth)
   const lastFixedDay = latestOf([...listed.values(), ...unusual.values()].flat().map(({ day }) => day))
   const lastDay = repeats(history.at(-1)) ? END_OF_TIME : latestOf([lastFixedDay, history.at(-1).since])
 
@@ -175,8 +181,6 @@ export function slotsOf (record, { adjustments, statements, dueChanges }) {
       for (const slot of inMonth(month)) if (slot.day >= first) yield slot
     }
   }
-
-  const stays = slot => !slot.extended || arrivals.has(slot.day)
 
   /** The due that a payment means by `day`, even after an extension or a new due day has moved it. */
   function dayNamed (day) {

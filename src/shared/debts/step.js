@@ -20,8 +20,9 @@ import { DAYS_A_MONTH, frequencyOf, isSmallRemainder, termsOn } from './terms.js
  * @property {{ day: string, amount: number, isPart: boolean }[]} unbilled Purchases and their parts, by the due that bills them.
  * @property {{ day: string, amount: number, asksAll: boolean }[]} extended What extensions moved to a coming day.
  * @property {string} [wholeDueOn] A fallen due that is always the whole balance.
+ * @property {boolean} paysEachDue Each due is paid as it falls, as a list of coming dues supposes.
  * @property {number} interestCharged So far. `lateCharged` and `deducted` (from pay) are running sums too.
- * @property {object} [lastDue] The latest due as it fell: `{ day, amount, paid, left, instalment, slot }`.
+ * @property {object} [lastDue] The latest due as it fell: `{ day, amount, paid, left, instalment, fromPay, interest, slot }`.
  * @property {object} [outcome] What the latest step charged or covered, for the history.
  */
 export function openingState (schedule) {
@@ -39,7 +40,9 @@ export function openingState (schedule) {
     unbilled: [],
     extended: [],
     wholeDueOn: undefined,
+    paysEachDue: false,
     interestCharged: 0,
+    interestSinceDue: 0,
     lateCharged: 0,
     deducted: 0,
     lastDue: undefined,
@@ -47,10 +50,14 @@ export function openingState (schedule) {
   }
 }
 
+const NONE = []
 const amountOf = item => item.amount
-const sumWhere = (items, counts) => (items.length === 0 ? 0 : sumBy(items.filter(counts), amountOf))
-const aheadWith = (state, day) => (state.ahead.length === 0 ? undefined : state.ahead.find(early => early.day === day))
+const sumWhere = (items, counts) => sumBy(items.filter(counts), amountOf)
+const aheadWith = (state, day) => state.ahead.find(early => early.day === day)
 const notYetDue = state => Math.max(0, state.balance - state.lateCharges - state.arrears)
+
+/** Most debts on most days have nothing set against a coming due, which spares the sums below. */
+const hasNothingComing = state => state.ahead.length + state.unbilled.length + state.extended.length === 0
 
 // Each function below changes `state`, which is the step's own copy. Its lists are shared, so they are replaced.
 
@@ -96,17 +103,22 @@ function chargeLate (state, { day }) {
   state.outcome = { lateFee, lateCharge }
 }
 
+/** What was paid ahead with a due still bears its interest. Unbilled purchases and parts to come bear none. */
+function baseShift (state, day, dueOn) {
+  const interestFree = sumWhere(state.unbilled, purchase => purchase.isPart || purchase.day > day)
+  return (aheadWith(state, dueOn)?.bearing ?? 0) - interestFree
+}
+
 function chargeInterest (state, { day, terms, share, dueOn, waivedWhileMet }) {
   state.position++
   state.day = day
   if (state.balance <= 0 || (waivedWhileMet && state.arrears === 0)) return
 
-  const paidAhead = aheadWith(state, dueOn)?.bearing ?? 0
-  const interestFree = sumWhere(state.unbilled, purchase => purchase.isPart || purchase.day > day)
-  const base = Math.max(0, state.balance + paidAhead - state.lateCharges - interestFree)
+  const base = Math.max(0, state.balance - state.lateCharges + (hasNothingComing(state) ? 0 : baseShift(state, day, dueOn)))
   const estimate = percentOf(base, terms.monthlyRatePct, share[0], share[1])
   state.outcome = charge(state, estimate, state.schedule.correctionOf('interest', day, share[0] >= share[1]), day)
   state.interestCharged += state.outcome.amount
+  state.interestSinceDue += state.outcome.amount
   if (state.wholeDueOn) keepDuesWithinBalance(state)
 }
 
@@ -119,39 +131,61 @@ function askedBy ({ stated, asksAll, instalment, terms }, billed, parts) {
   return isSmallRemainder(billed - minimum - parts, instalment) ? billed : minimum + parts
 }
 
+const NOTHING_SET = { paid: 0, parts: 0, movedHere: 0, movedWhole: false, billedShift: 0 }
+
+/**
+ * Takes out of the state what was set against the due of `day`. A due is worked out as if nothing had been paid ahead,
+ * so paying early does not change what it asks for, and without what later dues will bill.
+ */
+function takeSetAgainst (state, day) {
+  const { ahead, unbilled, extended } = state
+  const isLater = item => item.day > day
+  const notBilled = sumWhere(unbilled, isLater) + sumBy(extended, amountOf)
+  const set = {
+    paid: aheadWith(state, day)?.paid ?? 0,
+    parts: sumWhere(unbilled, purchase => purchase.isPart && !isLater(purchase)),
+    movedHere: sumWhere(extended, due => due.day === day),
+    movedWhole: extended.some(due => due.day === day && due.asksAll),
+    billedShift: sumBy(ahead, early => early.paid) - notBilled
+  }
+  state.ahead = ahead.filter(isLater)
+  state.unbilled = unbilled.filter(isLater)
+  state.extended = extended.filter(isLater)
+  return set
+}
+
 function fallDue (state, slot) {
   const { day, extended } = slot
+  const { record, recordedDues } = state.schedule
   state.position++
   state.day = day
 
-  // A due is worked out as if nothing had been paid ahead, so paying early does not change what it asks for.
-  const owed = notYetDue(state) + sumBy(state.ahead, early => early.paid)
-  const movedHere = sumWhere(state.extended, due => due.day === day)
-  const notBilled = sumWhere(state.unbilled, purchase => purchase.day > day) + sumBy(state.extended, amountOf)
-  const billed = Math.max(0, owed - notBilled)
-  const own = askedBy(slot, billed, sumWhere(state.unbilled, purchase => purchase.isPart && purchase.day <= day))
-  const movedWhole = movedHere > 0 && state.extended.some(due => due.day === day && due.asksAll)
-  const asksAll = movedWhole || (slot.asksAll && !extended)
-  const asked = movedHere + (movedWhole ? billed : extended ? 0 : own)
+  const set = hasNothingComing(state) ? NOTHING_SET : takeSetAgainst(state, day)
+  const owed = notYetDue(state)
+  const billed = Math.max(0, owed + set.billedShift)
+  let own = set.movedWhole ? billed : askedBy(slot, billed, set.parts)
+  if (extended && !set.movedWhole) {
+    if (own > 0) moveTo(state, extended, own, slot.asksAll)
+    own = 0
+  }
 
-  const paid = aheadWith(state, day)?.paid ?? 0
-  const left = Math.max(0, Math.min(asked - paid, notYetDue(state)))
-  const amount = Math.min(asked, paid) + left
-  state.lastDue = { day, amount, paid: amount - left, left, instalment: Math.max(slot.instalment, amount), slot }
+  const asked = own + set.movedHere
+  const paid = Math.min(asked, set.paid)
+  const left = Math.min(asked - paid, owed)
+  const amount = paid + left
+  const instalment = slot.instalment > amount ? slot.instalment : amount
+  state.lastDue = { day, amount, paid, left, instalment, fromPay: slot.fromPay, interest: state.interestSinceDue, slot }
+  state.interestSinceDue = 0
 
-  const isStillAhead = item => item.day > day
-  if (state.ahead.length > 0) state.ahead = state.ahead.filter(isStillAhead)
-  if (state.unbilled.length > 0) state.unbilled = state.unbilled.filter(isStillAhead)
-  if (state.extended.length > 0) state.extended = state.extended.filter(isStillAhead)
-  if (extended && own > 0) moveTo(state, extended, own, slot.asksAll)
-
-  const { record, recordedDues } = state.schedule
+  const asksAll = set.movedWhole || (slot.asksAll && !extended)
   if (asksAll && !followsCurrentRules(record) && frequencyOf(slot.terms) === 'once') state.wholeDueOn = day
   if (left === 0) return
   if (slot.fromPay && paid === 0 && day >= record.trackedSince && !recordedDues.has(day)) {
     state.balance -= left
     state.deducted += left
     state.outcome = { deducted: left }
+  } else if (state.paysEachDue) {
+    state.balance -= left
   } else {
     state.unpaid = [...state.unpaid, { day, left, asksAll }]
     state.arrears += left
@@ -175,28 +209,25 @@ function coverLateCharges (state, amount) {
 
 /** Spends `amount` on late charges, then on the fallen dues up to `lastDay`, oldest first. */
 function coverFallen (state, amount, lastDay) {
-  const lateCharges = coverLateCharges(state, amount)
+  const { unpaid } = state
+  const lateCharges = state.lateCharges > 0 ? coverLateCharges(state, amount) : 0
   const dues = []
   let rest = amount - lateCharges
-  for (const due of state.unpaid) {
-    if (rest === 0 || due.day > lastDay) break
-    const taken = Math.min(rest, due.left)
-    dues.push({ day: due.day, amount: taken, left: due.left - taken, coming: false })
+  while (rest > 0 && dues.length < unpaid.length && unpaid[dues.length].day <= lastDay) {
+    const { day, left, asksAll } = unpaid[dues.length]
+    const taken = Math.min(rest, left)
+    dues.push({ day, amount: taken, left: left - taken, coming: false })
     state.arrears -= taken
     rest -= taken
+    if (taken < left) state.unpaid = [{ day, left: left - taken, asksAll }, ...unpaid.slice(dues.length)]
   }
-  if (dues.length > 0) {
-    const { left } = dues[dues.length - 1]
-    const untouched = state.unpaid.slice(dues.length)
-    state.unpaid = left > 0 ? [{ ...state.unpaid[dues.length - 1], left }, ...untouched] : untouched
-  }
+  if (state.unpaid === unpaid) state.unpaid = state.arrears === 0 ? NONE : unpaid.slice(dues.length)
   return { lateCharges, dues, extra: rest }
 }
 
-/** `withComing` says how much of what the fallen dues leave goes with each coming due. */
-function pay (state, { amount, lastFallen, withComing, movesBalance = true, bearsInterest = true }) {
-  const covers = lastFallen ? coverFallen(state, amount, lastFallen) : { lateCharges: 0, dues: [], extra: amount }
-  for (const { day, share, left } of withComing ?? []) {
+/** Each share is `{ day, share, left }`: what goes with a coming due, and what was left of that due. */
+function payAhead (state, shares, bearsInterest, covers) {
+  for (const { day, share, left } of shares) {
     const { paid = 0, bearing = 0 } = aheadWith(state, day) ?? {}
     const others = state.ahead.filter(early => early.day !== day)
     state.ahead = [...others, { day, paid: paid + share, bearing: bearing + (bearsInterest ? share : 0) }]
@@ -204,8 +235,13 @@ function pay (state, { amount, lastFallen, withComing, movesBalance = true, bear
     if (taken > 0) covers.dues.push({ day, amount: taken, left: left - taken, coming: true })
     covers.extra -= taken
   }
+}
+
+/** It covers the fallen dues up to `lastFallen`, if that is given, and `withComing` shares what they leave. */
+function pay (state, { amount, lastFallen, withComing, movesBalance = true, bearsInterest = true }) {
+  state.outcome = lastFallen ? coverFallen(state, amount, lastFallen) : { lateCharges: 0, dues: [], extra: amount }
+  if (withComing) payAhead(state, withComing, bearsInterest, state.outcome)
   if (movesBalance) state.balance -= amount
-  state.outcome = covers
   keepDuesWithinBalance(state)
 }
 
@@ -251,6 +287,7 @@ function extend (state, { amount, fallenOn, extended }) {
 
 /** The newest dues give way first. */
 function keepDuesWithinBalance (state) {
+  if (state.balance > state.lateCharges + state.arrears && !state.wholeDueOn) return
   const owed = Math.max(0, state.balance)
   state.lateCharges = Math.min(state.lateCharges, owed)
   let spare = owed - state.lateCharges - state.arrears

@@ -6,10 +6,13 @@ import { followsCurrentRules } from './records.js'
 /** A record from another client may have no `recordedAt`. */
 export const recordedAtOf = record => record.recordedAt ?? record.updatedAt ?? ''
 
-export const byRecording = (left, right) =>
-  compareText(recordedAtOf(left), recordedAtOf(right)) ||
-  compareText(left.dueOn ?? '', right.dueOn ?? '') ||
-  compareText(left.id, right.id)
+/** Payments that were saved together go in the order of their dues. */
+export function byRecording (left, right) {
+  const leftAt = recordedAtOf(left)
+  const rightAt = recordedAtOf(right)
+  if (leftAt !== rightAt) return compareText(leftAt, rightAt)
+  return left.dueOn === right.dueOn ? compareText(left.id, right.id) : compareText(left.dueOn ?? '', right.dueOn ?? '')
+}
 
 function byPosting (left, right) {
   if (left.postedOn !== right.postedOn) return left.postedOn < right.postedOn ? -1 : 1
