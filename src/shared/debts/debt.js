@@ -10,17 +10,7 @@ const NO_ENTRIES = { payments: [], adjustments: [], statements: [], interestOver
 /** The collections whose records move a debt's balance or its dues. */
 export const LEDGER_COLLECTIONS = Object.keys(NO_ENTRIES)
 
-const TOTAL_BY_KIND = {
-  interest: 'charges',
-  lateFee: 'charges',
-  lateCharge: 'charges',
-  penalty: 'charges',
-  fee: 'charges',
-  extension: 'charges',
-  purchase: 'purchases',
-  discount: 'discounts',
-  payment: 'paid'
-}
+const TOTAL_BY_KIND = { purchase: 'purchases', discount: 'discounts' }
 
 /**
  * @typedef {object} Debt Has the stored record's fields, with today's terms in place of the latest, and these.
@@ -63,11 +53,16 @@ function totalsOf ({ originalAmount, openingBalance }, entries) {
   const beforeAdded = openingBalance - originalAmount
   const totals = { beforeAdded, paid: 0, moved: 0, charges: 0, purchases: 0, discounts: 0, corrections: 0 }
   entries.forEach(({ kind, amount, change, balance, paidBy }) => {
-    if (kind === 'opening') return
     const isInOpening = balance === undefined
-    if (kind === 'statement') totals.corrections += change
-    else if (kind === 'payment' || !isInOpening) totals[paidBy ? 'moved' : TOTAL_BY_KIND[kind]] += amount
-    if (kind === 'payment' && isInOpening) totals.beforeAdded += amount
+    if (kind === 'payment') {
+      if (paidBy) totals.moved += amount
+      else totals.paid += amount
+      if (isInOpening) totals.beforeAdded += amount
+    } else if (kind === 'statement') {
+      totals.corrections += change
+    } else if (kind !== 'opening' && !isInOpening) {
+      totals[TOTAL_BY_KIND[kind] ?? 'charges'] += amount
+    }
   })
   return totals
 }
@@ -109,7 +104,7 @@ export function deriveDebt (record, entryRecords, today) {
   const totals = totalsOf(record, entries)
   const cleared = balance === 0 ? entryThatCleared(entries) : undefined
   const pastDues = fallenDues(ledger, { id: record.id, today })
-  const unpaidDues = pastDues.filter(({ left }) => left > 0)
+  const unpaidDues = state.arrears > 0 ? pastDues.filter(({ left }) => left > 0) : []
   const overdueDues = unpaidDues.filter(({ day }) => day < today)
 
   const debt = {

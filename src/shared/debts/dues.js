@@ -79,9 +79,16 @@ export function duesBetween (debt, from, to) {
   return debt.archivedOn ? dues.filter(({ day, paid }) => day < debt.archivedOn || paid > 0) : dues
 }
 
+/** A due that is always the whole balance grows with later charges. Only those dated in its period count there. */
+function withChargesIn (period, due, { state, entries }) {
+  if (due.day !== state.wholeDueOn) return due
+  const charges = entries.filter(({ kind, postedOn }) => kind !== 'opening' && postedOn > due.day && postedOn <= period.end)
+  return { ...due, amount: due.amount + sumBy(charges, ({ change }) => Math.max(0, change)) }
+}
+
 /** The dues that a period's room counts. In the period in which a debt was added, its earlier dues count too, as paid. */
 export function minimumsIn (debt, period) {
-  const dues = duesBetween(debt, period.start, period.end)
+  const dues = duesBetween(debt, period.start, period.end).map(due => withChargesIn(period, due, debt))
   if (!periodHolds(period, debt.trackedSince)) return dues
 
   const { slots } = debt.state.schedule

@@ -1,7 +1,7 @@
 // Running a debt's state on: through the calendar, with a payment, or with every due paid on its day.
 import { addDays, addMonths, dayInMonth, daysBetween, monthOf } from '../calendar.js'
 import { END_OF_TIME, latestOf } from './slots.js'
-import { step } from './step.js'
+import { step, stepInPlace } from './step.js'
 import { hasFixedTotal } from './terms.js'
 
 export const LONGEST_FORECAST_MONTHS = 360
@@ -21,17 +21,20 @@ function lateEvent (state, scheduled, until, dayByDay) {
   return { kind: 'late', day: dayByDay ? addDays(latestOf([state.day, trackedSince]), 1) : last }
 }
 
-/** The state on `day`, once its late charges, interest and due have fallen. `watch(state, event)` sees each step. */
-export function advance (state, day, watch) {
-  for (;;) {
-    let scheduled = state.schedule.eventAt(state.position)
-    if (scheduled !== undefined && scheduled.day > day) scheduled = undefined
-    const isCharged = state.arrears > 0 && state.terms.late !== undefined
-    const event = (isCharged && lateEvent(state, scheduled, day, watch !== undefined)) || scheduled
-    if (!event) return state.day < day ? { ...state, day } : state
-    state = step(state, event)
-    watch?.(state, event)
-  }
+/** What the calendar brings next, up to the day `until`: late charges, new terms, interest or a due. */
+export function nextEvent (state, until, dayByDay = false) {
+  const next = state.schedule.eventAt(state.position)
+  const scheduled = next !== undefined && next.day <= until ? next : undefined
+  if (state.arrears === 0 || !state.terms.late) return scheduled
+  return lateEvent(state, scheduled, until, dayByDay) ?? scheduled
+}
+
+/** The state on `day`, once its late charges, interest and due have fallen. */
+export function advance (state, day) {
+  const run = { ...state }
+  for (let event = nextEvent(run, day); event; event = nextEvent(run, day)) stepInPlace(run, event)
+  if (run.day < day) run.day = day
+  return run
 }
 
 /** The day of the next due after the state's day, if there is one. */
@@ -55,13 +58,16 @@ export function * comingDues (state, until = forecastEnd(state), describe) {
   const { eventAt, slots } = state.schedule
   const last = until < slots.lastDay ? until : slots.lastDay
   const payable = payableNow(state)
-  if (payable > 0) state = step(state, { kind: 'payment', amount: payable, lastFallen: state.day })
-  state = { ...state, paysEachDue: true, wholeDueOn: undefined, interestSinceDue: 0 }
+  const run = { ...state }
+  if (payable > 0) stepInPlace(run, { kind: 'payment', amount: payable, lastFallen: run.day })
+  run.paysEachDue = true
+  run.wholeDueOn = undefined
+  run.interestSinceDue = 0
 
-  for (let event = eventAt(state.position); event?.day <= last; event = eventAt(state.position)) {
-    if (state.balance <= 0 && state.ahead.length === 0) return
-    state = step(state, event)
-    if (event.kind === 'due' && state.lastDue.amount > 0) yield describe ? describe(state.lastDue) : state.lastDue
+  for (let event = eventAt(run.position); event?.day <= last; event = eventAt(run.position)) {
+    if (run.balance <= 0 && run.ahead.length === 0) return
+    stepInPlace(run, event)
+    if (event.kind === 'due' && run.lastDue.amount > 0) yield describe ? describe(run.lastDue) : run.lastDue
   }
 }
 
@@ -90,17 +96,18 @@ function shareAmongComing (state, amount, lastDue) {
 }
 
 /**
- * The state after a payment on its day. `dueOn` is the last due that it may cover, and `extra` that it covers no
- * coming one. The other options are for a recorded payment whose own date is an earlier one.
+ * A payment on the state's day, as the step takes it. `dueOn` is the last due that it may cover, and `extra` says that
+ * it covers no coming one. `paidOn` is its own date, if that is earlier.
  */
-export function pay (state, amount, { extra, dueOn, paidOn = state.day, movesBalance, bearsInterest } = {}) {
+export function paymentEvent (state, amount, extra, dueOn, paidOn) {
   const rest = amount - payableNow(state)
-  let lastDue = dueOn
-  if (extra) lastDue = undefined
-  else if (!dueOn && rest > 0) lastDue = usualLastDue(state, paidOn)
-
-  const withComing = rest > 0 && lastDue > state.day ? shareAmongComing(state, rest, lastDue) : undefined
   let lastFallen = state.day
   if (dueOn < state.day) lastFallen = dueOn > paidOn ? dueOn : paidOn
-  return step(state, { kind: 'payment', amount, lastFallen, withComing, movesBalance, bearsInterest })
+
+  const lastDue = extra || rest <= 0 ? undefined : dueOn ?? usualLastDue(state, paidOn)
+  const withComing = lastDue > state.day ? shareAmongComing(state, rest, lastDue) : undefined
+  return { kind: 'payment', amount, dueOn, lastFallen, withComing, movesBalance: true, bearsInterest: true }
 }
+
+/** The state after a payment on its day. */
+export const pay = (state, amount, { extra, dueOn } = {}) => step(state, paymentEvent(state, amount, extra, dueOn, state.day))

@@ -1,8 +1,8 @@
 // A debt's history: the step run over its records up to today, with a note of what each event did.
-import { advance, payableNow } from './forecast.js'
-import { post } from './posting.js'
+import { nextEvent, payableNow } from './forecast.js'
+import { eventOf } from './posting.js'
 import { scheduleOf } from './schedule.js'
-import { openingState } from './step.js'
+import { openingState, stepInPlace } from './step.js'
 import { frequencyOf } from './terms.js'
 import { postingOrder } from './timeline.js'
 
@@ -31,110 +31,124 @@ import { postingOrder } from './timeline.js'
  * @property {number} extra
  */
 
+/** Keeps the history of `run`, a state that is being stepped. Each of its notes is taken just after a step. */
+function openHistory (run) {
+  const { record: { trackedSince }, slots } = run.schedule
+  const entries = []
+  const dues = new Map()
+  const paidAheadOn = new Map()
+
+  function noteEstimate (kind, day, { amount, estimate, correction }, balance, more) {
+    const key = `${kind}:${day}`
+    entries.push({ key, kind, day, postedOn: day, amount, change: amount, balance, record: correction, estimate, ...more })
+  }
+
+  function noteInterest ({ day, terms, share }) {
+    const isMonthly = share[0] >= share[1]
+    const isDaily = !isMonthly && frequencyOf(terms) === 'day'
+    noteEstimate('interest', day, run.outcome, run.balance, { ratePct: terms.monthlyRatePct, isMonthly, isDaily })
+  }
+
+  function noteLateCharges ({ day }) {
+    const { outcome: { lateFee, lateCharge }, balance, terms } = run
+    const isDaily = frequencyOf(terms) === 'day'
+    if (lateFee.estimate > 0) noteEstimate('lateFee', day, lateFee, balance - lateCharge.amount, { isDaily })
+    if (lateCharge.estimate > 0) noteEstimate('lateCharge', day, lateCharge, balance, { isDaily: true })
+  }
+
+  function noteDue (slot) {
+    const { day, amount, paid } = run.lastDue
+    const lastPaidOn = paid > 0 ? paidAheadOn.get(day) : undefined
+    dues.set(day, { day, amount, paid, slot, lastPaidOn, wasExtended: false, interest: 0 })
+    if (!run.outcome) return
+
+    const covers = { lateCharges: 0, dues: [{ day, amount, left: 0, coming: false }], extra: 0 }
+    const deduction = { key: `deducted:${day}`, kind: 'payment', day, postedOn: day, amount, change: -amount, covers }
+    entries.push({ ...deduction, balance: run.balance, dueOn: day, onTime: true, fromPay: true, assumed: true })
+    noteCovered(covers.dues[0], day)
+  }
+
+  function noteCovered ({ day, amount, coming }, paidOn) {
+    if (coming) return paidAheadOn.set(day, paidOn)
+    const due = dues.get(day)
+    due.paid += amount
+    due.lastPaidOn = paidOn
+  }
+
+  function notePayment ({ day, postedOn, record }, event, change, balance) {
+    const covers = run.outcome
+    for (let index = 0; index < covers.dues.length; index++) noteCovered(covers.dues[index], day)
+    const dueOn = covers.dues[0]?.day ?? (event.dueOn < slots.firstDay ? event.dueOn : undefined)
+    const onTime = dueOn && day <= dueOn
+    const fromPay = run.terms.fromPay === true && dueOn >= trackedSince && slots.from(dueOn).next().value.fromPay
+    const { id: key, amount, paidBy } = record
+    entries.push({ key, kind: 'payment', day, postedOn, amount, change, balance, record, covers, dueOn, onTime, fromPay, paidBy })
+  }
+
+  function noteMoved ({ day, left }) {
+    const due = dues.get(day)
+    due.amount = Math.max(0, due.amount - left)
+    due.wasExtended = true
+  }
+
+  function noteScheduled (event) {
+    if (event.kind === 'due') noteDue(event)
+    else if (event.kind === 'late') noteLateCharges(event)
+    else if (event.kind === 'interest' && run.outcome) noteInterest(event)
+  }
+
+  function notePosted (posting, event, change) {
+    const { kind, day, postedOn, record } = posting
+    const balance = postedOn < trackedSince ? undefined : run.balance
+    if (kind === 'payment') return notePayment(posting, event, change, balance)
+    if (kind === 'extension' && run.outcome) noteMoved(run.outcome.moved)
+    const covers = kind === 'statement' ? run.outcome : undefined
+    entries.push({ key: record.id, kind, day, postedOn, amount: record.amount ?? record.balance, change, balance, record, covers })
+  }
+
+  return { entries, dues, noteScheduled, notePosted }
+}
+
 /**
  * Gives today's `state`, the `entries`, the `dues` that have fallen (by day, each with what was `paid` and on which
  * day last), and `payable`: what was left to pay at the end of each day on which that changed.
  */
 export function runLedger (record, sources, today) {
-  const { trackedSince, openingBalance } = record
-  const entries = []
-  const dues = new Map()
-  const paidAheadOn = new Map()
+  const { trackedSince: day, openingBalance: amount } = record
+  const run = openingState(scheduleOf(record, sources))
+  const { entries, dues, noteScheduled, notePosted } = openHistory(run)
   const payable = [{ postedOn: '', amount: 0 }]
-  let balance = openingBalance
 
-  function enter (entry, change) {
-    balance += change
-    entry.change = change
-    entry.balance = entry.postedOn < trackedSince ? undefined : balance
-    entries.push(entry)
+  function endDay () {
+    const amount = payableNow(run)
+    if (amount !== payable[payable.length - 1].amount) payable.push({ postedOn: run.day, amount })
   }
 
-  function notePayable (state) {
-    const last = payable[payable.length - 1]
-    const amount = payableNow(state)
-    if (last.postedOn === state.day) last.amount = amount
-    else if (last.amount !== amount) payable.push({ postedOn: state.day, amount })
-  }
-
-  function noteEstimate (kind, day, { amount, estimate, correction }, more) {
-    enter({ key: `${kind}:${day}`, kind, day, postedOn: day, amount, estimate, record: correction, ...more }, amount)
-  }
-
-  function noteDue ({ lastDue: { day, amount, paid, slot }, outcome }) {
-    const deducted = outcome?.deducted ?? 0
-    dues.set(day, { day, amount, paid: paid + deducted, slot, lastPaidOn: deducted > 0 ? day : paidAheadOn.get(day) })
-    if (deducted === 0) return
-    const covers = { lateCharges: 0, dues: [{ day, amount: deducted, left: 0, coming: false }], extra: 0 }
-    const timing = { dueOn: day, onTime: true, fromPay: true, assumed: true }
-    enter({ key: `deducted:${day}`, kind: 'payment', day, postedOn: day, amount: deducted, covers, ...timing }, -deducted)
-  }
-
-  function noteEvent (state, { kind, day, share }) {
-    const { outcome, terms } = state
-    if (kind === 'due') noteDue(state)
-    if (kind === 'interest' && outcome) {
-      const isDaily = frequencyOf(terms) === 'day' && share[0] < share[1]
-      noteEstimate(kind, day, outcome, { ratePct: terms.monthlyRatePct, isDaily, isMonthly: share[0] >= share[1] })
+  function runTo (until) {
+    for (let event = nextEvent(run, until, true); event; event = nextEvent(run, until, true)) {
+      if (event.day > run.day) endDay()
+      stepInPlace(run, event)
+      noteScheduled(event)
     }
-    if (kind === 'late') {
-      const { lateFee, lateCharge } = outcome
-      if (lateFee.estimate > 0) noteEstimate('lateFee', day, lateFee, { isDaily: frequencyOf(terms) === 'day' })
-      if (lateCharge.estimate > 0) noteEstimate('lateCharge', day, lateCharge, { isDaily: true })
-    }
-    notePayable(state)
+    if (run.day >= until) return
+    endDay()
+    run.day = until
   }
 
-  function notePayment ({ day, postedOn, record }, state) {
-    const { outcome: covers, terms, schedule } = state
-    for (let index = 0; index < covers.dues.length; index++) {
-      const covered = covers.dues[index]
-      if (covered.coming) {
-        paidAheadOn.set(covered.day, day)
-        continue
-      }
-      const due = dues.get(covered.day)
-      due.paid += covered.amount
-      due.lastPaidOn = day
-    }
-    const dueOn = covers.dues[0]?.day ?? covers.earlierDueOn
-    const fromPay = terms.fromPay === true && dueOn >= trackedSince && schedule.slots.from(dueOn).next().value.fromPay
-    const { id: key, amount, paidBy } = record
-    const onTime = dueOn && day <= dueOn
-    enter({ key, kind: 'payment', day, postedOn, amount, change: 0, balance, record, covers, dueOn, onTime, fromPay, paidBy }, state.balance - balance)
+  function post (posting) {
+    if (posting.postedOn > run.day && posting.postedOn >= day) runTo(posting.postedOn)
+    const event = eventOf(run, posting)
+    const before = run.balance
+    stepInPlace(run, event)
+    notePosted(posting, event, run.balance - before)
   }
 
-  function noteEntry ({ kind, day, postedOn, record }, state) {
-    const entry = { key: record.id, kind, day, postedOn, amount: record.amount ?? record.balance, change: 0, balance, record }
-    if (kind === 'statement') entry.covers = state.outcome
-    if (kind === 'extension' && state.outcome) {
-      const due = dues.get(state.outcome.moved.day)
-      due.amount = Math.max(0, due.amount - state.outcome.moved.left)
-      due.wasExtended = true
-    }
-    enter(entry, state.balance - balance)
-  }
-
-  function notePosting (posting, state) {
-    if (posting.kind === 'payment') notePayment(posting, state)
-    else noteEntry(posting, state)
-    notePayable(state)
-  }
-
-  let state = openingState(scheduleOf(record, sources))
   const postings = postingOrder(record, sources, today)
-  const beforeAdded = postings.splice(0, postings.filter(({ postedOn }) => postedOn < trackedSince).length)
-  for (const posting of beforeAdded) {
-    state = post(state, posting)
-    notePosting(posting, state)
-  }
-  const opening = { key: 'opening', kind: 'opening', day: trackedSince, postedOn: trackedSince, amount: openingBalance }
-  entries.push({ ...opening, change: openingBalance, balance })
-
-  postings.forEach(posting => {
-    if (posting.postedOn > state.day) state = advance(state, posting.postedOn, noteEvent)
-    state = post(state, posting)
-    notePosting(posting, state)
-  })
-  return { state: advance(state, today, noteEvent), entries, dues, payable }
+  const firstSinceAdded = postings.findIndex(({ postedOn }) => postedOn >= day)
+  postings.splice(0, firstSinceAdded < 0 ? postings.length : firstSinceAdded).forEach(post)
+  entries.push({ key: 'opening', kind: 'opening', day, postedOn: day, amount, change: amount, balance: amount })
+  postings.forEach(post)
+  runTo(today)
+  endDay()
+  return { state: run, entries, dues, payable }
 }

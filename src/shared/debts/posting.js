@@ -1,11 +1,10 @@
-// What each recorded entry does to a debt's state.
+// Turns each recorded entry into the event that the step takes.
 import { addDays, addMonths, dayInMonth, monthOf } from '../calendar.js'
 import { scaleMoney } from '../money.js'
-import { NEAR_DUE_DAYS, comingDues, nextUncoveredDue, pay } from './forecast.js'
+import { NEAR_DUE_DAYS, comingDues, nextUncoveredDue, paymentEvent } from './forecast.js'
 import { followsCurrentRules } from './records.js'
 import { movesFallenDue } from './slots.js'
-import { step } from './step.js'
-import { frequencyOf, termsOn } from './terms.js'
+import { frequencyOf } from './terms.js'
 
 /** The payment of an extension's fee has the extension's id and this after it. */
 export const FEE_MARK = ':fee'
@@ -18,8 +17,8 @@ function statementBefore (dueOn, statementDay) {
 
 /** The coming dues that bill a purchase: one, or one for each of its parts. The last part takes what rounding left. */
 function billingOf (state, { amount, months }, day) {
-  const { record, slots } = state.schedule
-  const { statementDay } = termsOn(record, day)
+  const { slots } = state.schedule
+  const { statementDay } = state.terms
   const billing = []
   if (!months && !statementDay) return billing
 
@@ -55,31 +54,37 @@ function lastDueOf (state, record, paidOn) {
 }
 
 /** The fee was added to the extended due, so its payment goes there, past any older due. */
-function payFee (state, amount, dueOn, options) {
+function feePaymentEvent (state, amount, dueOn) {
   const left = [...comingDues(state, dueOn)].find(({ day }) => day === dueOn)?.left ?? 0
-  return step(state, { ...options, kind: 'payment', amount, withComing: [{ day: dueOn, share: amount, left }] })
+  return { kind: 'payment', amount, withComing: [{ day: dueOn, share: amount, left }] }
 }
 
-function postPayment (state, { day, record, notedLater }, movesBalance) {
-  const { extra } = record
+function recordedPaymentEvent (state, { day, record, notedLater }, movesBalance) {
+  const { id, amount, extra } = record
   const dueOn = extra ? undefined : lastDueOf(state, record, day)
+  const isFee = dueOn > state.day && id.includes(FEE_MARK)
+  const event = isFee ? feePaymentEvent(state, amount, dueOn) : paymentEvent(state, amount, extra, dueOn, day)
+  event.movesBalance = movesBalance
   // Noting a payment that a balance already holds must not raise the interest on that balance.
-  const options = { extra, dueOn, paidOn: day, movesBalance, bearsInterest: !notedLater }
-  const isFee = dueOn > state.day && record.id.includes(FEE_MARK)
-  const paid = isFee ? payFee(state, record.amount, dueOn, options) : pay(state, record.amount, options)
-  const isForEarlierDue = dueOn < state.schedule.slots.firstDay
-  return isForEarlierDue ? { ...paid, outcome: { ...paid.outcome, earlierDueOn: dueOn } } : paid
+  event.bearsInterest = !notedLater
+  return event
 }
 
-function eventOf (state, { kind, day, record }, amount) {
+/** The event for a {@link Posting}. One that the opening balance holds moves no money. */
+export function eventOf (state, posting) {
   const { record: debt, slots } = state.schedule
+  const { kind, day, record } = posting
+  const movesBalance = posting.postedOn >= debt.trackedSince
+  const amount = movesBalance ? record.amount : 0
   switch (kind) {
+    case 'payment':
+      return recordedPaymentEvent(state, posting, movesBalance)
     case 'statement':
       return { kind, balance: record.balance, minimum: record.minimum, minimumDueOn: slots.dayOfMinimum(record) }
     case 'purchase':
       return { kind, amount, billing: billingOf(state, record, day) }
     case 'penalty': {
-      const onlyRaisesBalance = debt.type === 'bank_card' || (debt.type === 'store_credit' && debt.kind !== 'payLater')
+      const onlyRaisesBalance = debt.type === 'bank_card' || debt.type === 'store_credit'
       return { kind, amount, isLateCharge: followsCurrentRules(record) && !onlyRaisesBalance }
     }
     case 'extension': {
@@ -90,11 +95,4 @@ function eventOf (state, { kind, day, record }, amount) {
     default:
       return { kind, amount }
   }
-}
-
-/** The state after a {@link Posting}. One that the opening balance holds moves no money. */
-export function post (state, posting) {
-  const movesBalance = posting.postedOn >= state.schedule.record.trackedSince
-  if (posting.kind === 'payment') return postPayment(state, posting, movesBalance)
-  return step(state, eventOf(state, posting, movesBalance ? posting.record.amount : 0))
 }

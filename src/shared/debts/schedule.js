@@ -1,4 +1,5 @@
 // All that happens to a debt by the calendar alone: new terms, interest and dues, as one list of events in order.
+import { remembered } from '../cached.js'
 import { addDays, addMonths, dayInMonth, monthOf } from '../calendar.js'
 import { groupBy } from '../groups.js'
 import { followsCurrentRules } from './records.js'
@@ -9,6 +10,10 @@ import {
 } from './terms.js'
 
 const WHOLE_MONTH = [1, 1]
+
+// Every debt walks through the same months.
+const monthsAfter = new Map()
+const monthAfter = month => monthsAfter.get(month) ?? remembered(monthsAfter, month, () => addMonths(month, 1))
 
 /** New terms take over what is left of a one-off due, unless they keep its date. */
 function termsEvents (history) {
@@ -55,7 +60,8 @@ function interestEvents (record, slots) {
 
   /** Exactly one interest day a month, however the due day changed within it. */
   function monthlyIn (month) {
-    const onOwnDay = history.find(terms => termsApplyOn(terms, dayInMonth(month, terms.dueDay)))
+    const appliesOnOwnDay = terms => termsApplyOn(terms, dayInMonth(month, terms.dueDay))
+    const onOwnDay = history.length === 1 ? history[0] : history.find(appliesOnOwnDay)
     const day = dayInMonth(month, (onOwnDay ?? termsOn(record, `${month}-01`)).dueDay)
     const terms = onOwnDay ?? termsOn(record, day)
     const falls = day > record.trackedSince && day >= firstPayable && bearsInterest(terms) && !withEachDue(terms)
@@ -88,6 +94,7 @@ function correctionsIn (overrides) {
  * @property {(position: number) => object|undefined} eventAt Its events from the first day on. Within a day
  *   they are new terms, then interest, then the due. They are worked out a month at a time, as they are asked for.
  * @property {(kind: string, day: string, isMonthly?: boolean) => object|undefined} correctionOf
+ * @property {string} eve The day before its first.
  * @property {Set<string>} recordedDues The payroll dues whose deduction the borrower recorded.
  * @returns {Schedule}
  */
@@ -108,7 +115,7 @@ export function scheduleOf (record, sources) {
 
   function eventAt (position) {
     while (position >= events.length && month < lastMonth) {
-      month = addMonths(month, 1)
+      month = monthAfter(month)
       events.push(...eventsIn(month))
     }
     return events[position]

@@ -48,6 +48,12 @@ function listedSlots (history, firstDay) {
 }
 
 function repeatingSlotsIn (month, repeating, firstPayable) {
+  const only = repeating.length === 1 ? repeating[0] : undefined
+  if (only && !only.since && !only.replacedOn && month > firstPayable) {
+    const instalment = instalmentOf(only)
+    return scheduledDaysIn(month, only).map(day => slotOf(day, only, instalment))
+  }
+
   const slots = []
   let hasMonthlyDue = false
   for (const terms of repeating) {
@@ -64,8 +70,11 @@ function repeatingSlotsIn (month, repeating, firstPayable) {
   return slots
 }
 
+const sharesDayWithNext = (slot, index, slots) => slot.day === slots[index + 1]?.day
+
 /** Two dues on one day, as the 30th and 31st are in February, are one due of both amounts. */
 function mergeSameDay (slots) {
+  if (!slots.some(sharesDayWithNext)) return slots
   const merged = []
   for (const slot of slots) {
     const last = merged[merged.length - 1]
@@ -166,7 +175,7 @@ export function slotsOf (record, { adjustments, statements, dueChanges }) {
     let slots = agreedIn(month)
     if (changes.size > 0) slots = slots.filter(({ day }) => !changes.has(day))
     if (unusual.has(month) || listed.has(month)) slots = slots.concat(unusual.get(month) ?? []).sort(byDay)
-    if (slots.length > 1) slots = mergeSameDay(slots)
+    slots = mergeSameDay(slots)
     return extensions.length > 0 ? slots.map(withExtension) : slots
   }
 

@@ -6,7 +6,7 @@ import { followsCurrentRules } from './records.js'
 import { DAYS_A_MONTH, frequencyOf, isSmallRemainder, termsOn } from './terms.js'
 
 /**
- * @typedef {object} State Where a debt stands. It is never changed, so a forecast may start from any one.
+ * @typedef {object} State Where a debt stands. Once handed out it never changes, so any forecast may start from it.
  * @property {import('./schedule.js').Schedule} schedule
  * @property {number} position How many of the schedule's events have happened.
  * @property {string} day
@@ -50,7 +50,6 @@ export function openingState (schedule) {
   }
 }
 
-const NONE = []
 const amountOf = item => item.amount
 const sumWhere = (items, counts) => sumBy(items.filter(counts), amountOf)
 const aheadWith = (state, day) => state.ahead.find(early => early.day === day)
@@ -162,7 +161,7 @@ function fallDue (state, slot) {
 
   const set = hasNothingComing(state) ? NOTHING_SET : takeSetAgainst(state, day)
   const owed = notYetDue(state)
-  const billed = Math.max(0, owed + set.billedShift)
+  const billed = set === NOTHING_SET ? owed : Math.max(0, owed + set.billedShift)
   let own = set.movedWhole ? billed : askedBy(slot, billed, set.parts)
   if (extended && !set.movedWhole) {
     if (own > 0) moveTo(state, extended, own, slot.asksAll)
@@ -170,7 +169,7 @@ function fallDue (state, slot) {
   }
 
   const asked = own + set.movedHere
-  const paid = Math.min(asked, set.paid)
+  const paid = set.paid && Math.min(asked, set.paid)
   const left = Math.min(asked - paid, owed)
   const amount = paid + left
   const instalment = slot.instalment > amount ? slot.instalment : amount
@@ -187,7 +186,8 @@ function fallDue (state, slot) {
   } else if (state.paysEachDue) {
     state.balance -= left
   } else {
-    state.unpaid = [...state.unpaid, { day, left, asksAll }]
+    const due = { day, left, asksAll }
+    state.unpaid = state.arrears === 0 ? [due] : [...state.unpaid, due]
     state.arrears += left
   }
 }
@@ -211,8 +211,16 @@ function coverLateCharges (state, amount) {
 function coverFallen (state, amount, lastDay) {
   const { unpaid } = state
   const lateCharges = state.lateCharges > 0 ? coverLateCharges(state, amount) : 0
-  const dues = []
   let rest = amount - lateCharges
+  // The usual payment is for the one due that has fallen.
+  if (unpaid.length === 1 && rest >= state.arrears && unpaid[0].day <= lastDay) {
+    const dues = [{ day: unpaid[0].day, amount: state.arrears, left: 0, coming: false }]
+    rest -= state.arrears
+    state.unpaid = []
+    state.arrears = 0
+    return { lateCharges, dues, extra: rest }
+  }
+  const dues = []
   while (rest > 0 && dues.length < unpaid.length && unpaid[dues.length].day <= lastDay) {
     const { day, left, asksAll } = unpaid[dues.length]
     const taken = Math.min(rest, left)
@@ -221,7 +229,7 @@ function coverFallen (state, amount, lastDay) {
     rest -= taken
     if (taken < left) state.unpaid = [{ day, left: left - taken, asksAll }, ...unpaid.slice(dues.length)]
   }
-  if (state.unpaid === unpaid) state.unpaid = state.arrears === 0 ? NONE : unpaid.slice(dues.length)
+  if (state.unpaid === unpaid) state.unpaid = unpaid.slice(dues.length)
   return { lateCharges, dues, extra: rest }
 }
 
@@ -258,7 +266,7 @@ function matchStatement (state, { balance, minimum, minimumDueOn }) {
 }
 
 function purchase (state, { amount, billing }) {
-  state.unbilled = [...state.unbilled, ...billing]
+  if (billing.length > 0) state.unbilled = [...state.unbilled, ...billing]
   raise(state, { amount })
 }
 
@@ -328,10 +336,15 @@ const STEPS = {
   extension: extend
 }
 
+/** The step itself, for a loop that has made `run` as its own copy of a state. Copying at each event costs a fifth more. */
+export function stepInPlace (run, event) {
+  run.outcome = undefined
+  STEPS[event.kind](run, event)
+}
+
 /** The {@link State} after one event. */
 export function step (state, event) {
   const next = { ...state }
-  next.outcome = undefined
-  STEPS[event.kind](next, event)
+  stepInPlace(next, event)
   return next
 }

@@ -5,7 +5,6 @@ import {
   monthsBetween, weekdayOf
 } from '../calendar.js'
 import { formatMoney, scaleMoney } from '../money.js'
-import { TERM_FIELDS } from './records.js'
 
 export const DAYS_A_MONTH = 30
 const SUNDAY = 7
@@ -102,7 +101,8 @@ export function monthlyDayAfter (day, number) {
 /** Lenders fold a tenth of an instalment or less into the last payment rather than bill again for it. */
 export const isSmallRemainder = (remainder, instalment) => remainder * 10 <= instalment
 
-export const termsOf = source => Object.fromEntries(TERM_FIELDS.map(name => [name, source[name]]))
+export const termsOf = ({ monthlyRatePct, minPayment, dueDay, schedule, statementDay, late, fromPay }) =>
+  ({ monthlyRatePct, minPayment, dueDay, schedule, statementDay, late, fromPay })
 
 /** Every set of terms, oldest first. The first has no `since` and the last has no `replacedOn`. */
 export const termsHistory = cached(record => {

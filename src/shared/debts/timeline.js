@@ -16,7 +16,8 @@ export function byRecording (left, right) {
 
 function byPosting (left, right) {
   if (left.postedOn !== right.postedOn) return left.postedOn < right.postedOn ? -1 : 1
-  return right.goesFirst - left.goesFirst || byRecording(left.record, right.record)
+  if (left.goesFirst !== right.goesFirst) return left.goesFirst ? -1 : 1
+  return byRecording(left.record, right.record)
 }
 
 /**
@@ -37,6 +38,7 @@ export const mayBeHeld = record => record.alreadyCounted ?? followsCurrentRules(
  * @property {string} day Its own date.
  * @property {string} postedOn The day on which it reaches the balance. Before the day added, it is only history.
  * @property {boolean} notedLater It was recorded after a balance that already holds it.
+ * @property {boolean} goesFirst It goes before a statement of its own day, which holds it.
  * @property {object} record
  */
 
@@ -58,11 +60,12 @@ export function postingOrder ({ trackedSince }, { payments, adjustments, stateme
   }).sort(byPosting)
 
   function post (kind, dated, record) {
+    const isPlain = matched.length === 0 && dated >= trackedSince && dated <= today
+    if (isPlain) return { kind, day: dated, postedOn: dated, record, notedLater: record.alreadyCounted, goesFirst: false }
+
     const day = dayCounted(dated, record, today)
     if (day < trackedSince && mayBeHeld(record)) return posting(kind, day, day, record, true)
     const postedOn = withinLedger(day)
-    if (matched.length === 0) return posting(kind, day, postedOn, record, record.alreadyCounted)
-
     const isEarlier = statement => byRecording(statement.record, record) < 0
     const recordedBefore = matched.findLast(statement => statement.postedOn >= postedOn && isEarlier(statement))
     if (recordedBefore && !mayBeHeld(record)) return posting(kind, day, recordedBefore.postedOn, record)
