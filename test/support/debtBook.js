@@ -12,8 +12,9 @@ export const pesos = amount => Math.round(amount * 100)
 
 export const debtEntity = fields => ({ id: 'debt', rules: CURRENT_RULES, ...debtData(fields) })
 
-export function openDebt (fields) {
-  const record = debtEntity(fields)
+export const openDebt = fields => openRecord(debtEntity(fields))
+
+export function openRecord (record) {
   assert.equal(findProblems(debtCollections.debts.schema, record), null)
   let ids = 0
   const newId = () => `entry-${++ids}`

@@ -1,29 +1,52 @@
 // Lives a case of test/cases/loans.json: enters it as the forms would, and reads it back as the screens do.
 import assert from 'node:assert/strict'
+import { weekdayOf } from '../../src/shared/calendar.js'
 import { purchaseChange, statementChange } from '../../src/shared/debts/changes.js'
 import { debtAfter, deriveDebt } from '../../src/shared/debts/debt.js'
+import { findDebtProblems, newDebtData, newDebtValues } from '../../src/shared/debts/debtForm.js'
 import { remainingDues } from '../../src/shared/debts/dues.js'
 import { previewPayment } from '../../src/shared/debts/paying.js'
 import { debtCollections } from '../../src/shared/debts/records.js'
 import { sumBy } from '../../src/shared/money.js'
 import { findProblems } from '../../src/shared/records/fields.js'
-import { dayOfMonth, weekdayOf } from '../../src/shared/calendar.js'
 
-export function debtDataOf ({ added, balance, ratePct = '0', schedule, statementDay, rateFrom, late, ...facts }) {
-  const { every = 'list', days = [dayOfMonth(added)], amount, floor, percent, on, skipSundays, list } = schedule
-  const terms = {
-    monthlyRatePct: ratePct,
-    minPayment: amount ?? floor ?? 0,
-    dueDay: days[0],
-    schedule: { every, amount: amount ?? floor, percent, secondDay: days[1], dueOn: on, weekday: on && weekdayOf(on), skipSundays, list },
-    statementDay,
-    late: late && { ...late, amountADay: late.pesosADay },
-    fromPay: facts.fromPay
+function kindOf ({ schedule, statementDay, ratePct = '0' }) {
+  if (schedule.percent || (statementDay && ratePct !== '0')) return 'card'
+  return statementDay ? 'payLater' : 'loan'
+}
+
+function scheduleAnswers ({ every = 'list', days = [], on, amount, percent, floor, skipSundays, list }) {
+  const [dueDay, secondDay] = days
+  const when = { dueDay, secondDay, dueOn: on, weekday: on && weekdayOf(on), skipSundays, dues: list }
+  return { every, ...when, instalment: amount ?? floor, minimumPct: percent }
+}
+
+function lateAnswers ({ fee, pesosADay, percentADay, percentAMonth, of }) {
+  const ways = { pesosADay, percentADay, percentAMonth, fee }
+  const lateBy = Object.keys(ways).find(way => ways[way])
+  return { lateBy, lateFee: fee, latePesos: pesosADay, latePct: percentADay ?? percentAMonth, lateOf: of }
+}
+
+/** The record that the debt form saves for a case's `debt`. */
+export function debtRecordOf (debt) {
+  const values = {
+    ...newDebtValues(debt.added),
+    ...scheduleAnswers(debt.schedule),
+    ...lateAnswers(debt.late ?? {}),
+    kind: kindOf(debt),
+    lenderName: 'Lender',
+    balance: debt.balance,
+    ratePct: debt.ratePct ?? '0',
+    laterRateFrom: debt.rateFrom?.day,
+    laterRatePct: debt.rateFrom?.ratePct,
+    statementDay: debt.statementDay,
+    borrowedOn: debt.borrowedOn,
+    firstDueOn: debt.firstDue,
+    behindSince: debt.behindSince,
+    fromPay: debt.fromPay
   }
-  const later = rateFrom && { monthlyRatePct: rateFrom.ratePct, earlierTerms: [{ ...terms, replacedOn: rateFrom.day }] }
-  const { borrowedOn, firstDue: firstDueOn, behindSince } = facts
-  const amounts = { originalAmount: balance, openingBalance: balance }
-  return { rules: 2, lenderName: 'Lender', type: percent ? 'bank_card' : 'other', reminderOn: false, trackedSince: added, ...amounts, ...terms, ...later, borrowedOn, firstDueOn, behindSince }
+  assert.equal(findDebtProblems(values, debt.added), null)
+  return { id: 'debt', ...newDebtData(values, debt.added) }
 }
 
 function changesFor (debt, { day, pay, extra, purchase, months, statement }, id) {
@@ -44,7 +67,7 @@ function figuresOf (debt) {
 
 /** The case's `expect` for `days`. Each event is entered on its own day. */
 export function liveLoan ({ debt, events = [], days }) {
-  const record = { id: 'debt', ...debtDataOf(debt) }
+  const record = debtRecordOf(debt)
   assert.equal(findProblems(debtCollections.debts.schema, record), null)
 
   const recorded = []

@@ -85,5 +85,3 @@ export function estimateChange (debt, { kind, day, from = day, isMonthly, record
 export function dueChange (debt, { scheduledOn }, fields) {
   return { collection: 'dueChanges', id: `${debt.id}:${scheduledOn}`, data: { debtId: debt.id, dueOn: scheduledOn, ...fields } }
 }
-
-export const interestOverrideChange = estimateChange

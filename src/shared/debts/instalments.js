@@ -97,7 +97,3 @@ export function trueCost (record) {
     : evenlySpacedPct(amountReceived, dues, terms)
   return { repaid, cost: repaid - amountReceived, monthlyPct, endsOn: dues.at(-1).day }
 }
-
-const HIGHEST_SHOWN_PCT = 1000
-export const formatEffectiveRate = monthlyPct =>
-  (monthlyPct > HIGHEST_SHOWN_PCT ? '> 1,000%' : `${monthlyPct.toFixed(2)}%`)

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { debtEntity, openDebt, pesos } from '../../../test/support/debtBook.js'
+import { capsPassed } from './caps.js'
 import { instalmentCount, trueCost } from './instalments.js'
 
 function addOnLoan (addOnPct, months) {
@@ -48,4 +49,28 @@ test('the true cost and the count of instalments are what the ledger comes to, o
     assert.equal(trueCost(book.debt.record).repaid, book.debt.totals.paid)
     if (counts.length > 1) assert.deepEqual(counts, counts.map((_, index) => ({ paid: index + 1, total: counts.length })))
   }
+})
+
+test('₱5,000 repaid by ₱3,000 in 7 days and again a month later costs 29 to 30% a month', () => {
+  const amounts = { originalAmount: pesos(6000), amountReceived: pesos(5000), minPayment: pesos(3000) }
+  const { monthlyPct } = trueCost(debtEntity({ ...amounts, dueDay: 13, borrowedOn: '2027-01-06' }))
+  assert.ok(monthlyPct > 29 && monthlyPct < 30, `${monthlyPct}`)
+})
+
+test('a penalty after a double payment leaves 2 of 12 paid', () => {
+  const book = openDebt({ originalAmount: pesos(12_000), interestIncluded: true }).pay({ amount: pesos(2000) })
+  assert.deepEqual(instalmentCount(book.charge('penalty', pesos(500)).debt), { paid: 2, total: 12 })
+})
+
+test("a small app loan names the ceilings that it passes, and a large or long one or a bank's does not", () => {
+  const schedule = { every: 'once', dueOn: '2027-02-06' }
+  const small = { type: 'online_app', amountReceived: pesos(5000), borrowedOn: '2027-01-06', minPayment: 0, schedule }
+  const capsOn = (day, fields) => capsPassed(openDebt({ ...small, originalAmount: pesos(5600), ...fields }).on(day).debt)
+  assert.deepEqual(capsOn('2027-01-06', { late: { percentAMonth: '5' } }), [])
+  assert.deepEqual(capsOn('2027-01-06', { originalAmount: pesos(5700) }), ['cost'])
+  assert.deepEqual(capsOn('2027-06-01', { late: { amountADay: pesos(50) } }), ['penalty', 'total'])
+
+  const dear = { originalAmount: pesos(20_000) }
+  const exempt = [{ amountReceived: pesos(10_001) }, { schedule: { every: 'once', dueOn: '2027-05-07' } }, { type: 'bank_loan' }]
+  assert.deepEqual(exempt.flatMap(fields => capsOn('2027-01-06', { ...dear, ...fields })), [])
 })

@@ -60,8 +60,10 @@ function openHistory (run) {
     const { day, amount, paid } = run.lastDue
     const lastPaidOn = paid > 0 ? paidAheadOn.get(day) : undefined
     dues.set(day, { day, amount, paid, slot, lastPaidOn, wasExtended: false, interest: 0 })
-    if (!run.outcome) return
+    if (run.outcome) noteDeduction(day, run.outcome.deducted)
+  }
 
+  function noteDeduction (day, amount) {
     const covers = { lateCharges: 0, dues: [{ day, amount, left: 0, coming: false }], extra: 0 }
     const deduction = { key: `deducted:${day}`, kind: 'payment', day, postedOn: day, amount, change: -amount, covers }
     entries.push({ ...deduction, balance: run.balance, dueOn: day, onTime: true, fromPay: true, assumed: true })
@@ -95,6 +97,8 @@ function openHistory (run) {
     if (event.kind === 'due') noteDue(event)
     else if (event.kind === 'late') noteLateCharges(event)
     else if (event.kind === 'interest' && run.outcome) noteInterest(event)
+    // A missed due that new terms take over stays late.
+    else run.outcome?.takenOver.forEach(({ day }) => { dues.get(day).lastPaidOn = event.day })
   }
 
   function notePosted (posting, event, change) {

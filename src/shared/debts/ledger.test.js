@@ -2,9 +2,9 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { debtEntity, openDebt, pesos } from '../../../test/support/debtBook.js'
 import { MAX_CENTAVOS } from '../money.js'
-import { interestOverrideChange } from './changes.js'
+import { estimateChange } from './changes.js'
 import { balanceOn, deriveDebt, progressOf } from './debt.js'
-import { balanceThatMayHold, outcomeOf, paymentChanges } from './paying.js'
+import { balanceThatMayHold } from './paying.js'
 
 const interestOf = ({ entries }) => entries.filter(({ kind }) => kind === 'interest').map(({ day, amount }) => [day, amount])
 
@@ -26,7 +26,7 @@ test('interest falls on each due day after the debt was added, on what was owed 
 
 test('a corrected interest replaces the estimate, and later months build on it', () => {
   const book = openDebt({ monthlyRatePct: '3' }).on('2027-02-20')
-  book.commit([interestOverrideChange(book.debt, book.debt.entries[1], 0)])
+  book.commit([estimateChange(book.debt, book.debt.entries[1], 0)])
   assert.deepEqual(interestOf(book.debt), [['2027-01-20', 0], ['2027-02-20', pesos(300)]])
   assert.equal(book.debt.sources.interestOverrides[0].id, 'debt:2027-01-20')
 })
@@ -54,21 +54,22 @@ test('a statement does not absorb an entry dated after it, and an edit keeps an 
   assert.equal(book.debt.balance, pesos(9150))
 })
 
-test('a payment dated before a balance that was recorded first reduces it, unless it is already in it', () => {
+test('a balance holds a payment of an earlier date that is recorded later, unless the borrower says it does not', () => {
   for (const [paidOn, kind] of [['2027-01-02', 'opening'], ['2027-01-10', 'statement']]) {
     const book = openDebt().on('2027-01-15')
     if (kind === 'statement') book.match(pesos(10_000))
     assert.equal(balanceThatMayHold(book.debt, paidOn).kind, kind)
     assert.equal(balanceThatMayHold(book.debt, '2027-01-15'), undefined)
-    assert.equal(book.pay({ id: 'p', paidOn }).debt.balance, pesos(9000))
-    assert.equal(book.pay({ id: 'p', paidOn, amount: pesos(1000), dues: [], alreadyCounted: true }).debt.balance, pesos(10_000))
+    assert.equal(book.preview({ amount: pesos(1000), paidOn }).isHeld, true)
+    assert.equal(book.pay({ id: 'p', paidOn }).debt.balance, pesos(10_000))
     assert.equal(book.debt.nextDue.day, '2027-02-20')
+    assert.equal(book.pay({ id: 'p', alreadyCounted: false }).debt.balance, pesos(9000))
   }
 })
 
 test('an overpayment is measured on its own date, and two phones that overpay together keep both payments', () => {
-  const { debt } = openDebt({ monthlyRatePct: '3' }).on('2027-01-21')
-  const excess = payment => outcomeOf(debt, paymentChanges(debt, { id: 'p', ...payment }, [debt.nextDue], 0)).excess
+  const book = openDebt({ monthlyRatePct: '3' }).on('2027-01-21')
+  const excess = payment => book.preview(payment).excess
   assert.equal(excess({ amount: pesos(12_000), paidOn: '2027-01-21' }), pesos(1700))
   assert.equal(excess({ amount: pesos(10_300), paidOn: '2027-01-21' }), 0)
   assert.equal(excess({ amount: pesos(10_300), paidOn: '2027-01-19' }), pesos(300))
@@ -100,7 +101,7 @@ test('the totals lead from the original amount to the balance', () => {
   book.pay({ amount: pesos(500), paidOn: '2026-12-20', alreadyCounted: true, dues: [] })
   book.on('2027-01-21').pay().charge('purchase', pesos(300)).charge('discount', pesos(40)).match(pesos(7600))
   assert.deepEqual(book.debt.totals, {
-    beforeAdded: pesos(-1500), paid: pesos(1500), charges: pesos(240), purchases: pesos(300), discounts: pesos(40), corrections: pesos(100)
+    beforeAdded: pesos(-1500), paid: pesos(1500), moved: 0, charges: pesos(240), purchases: pesos(300), discounts: pesos(40), corrections: pesos(100)
   })
   assert.equal(book.debt.balance, pesos(10_000 - 1500 - 1500 + 240 + 300 - 40 + 100))
 })

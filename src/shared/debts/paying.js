@@ -1,13 +1,15 @@
 // The rules of the payment form.
 import { daysBetween } from '../calendar.js'
-import { formatMoney, sumBy } from '../money.js'
+import { sumBy } from '../money.js'
 import { dueChange, entryChange, storedEntry } from './changes.js'
 import { debtAfter } from './debt.js'
-import { duesBetween, uncoveredDues } from './dues.js'
-import { nextUncoveredDue } from './forecast.js'
+import { duesBetween } from './dues.js'
+import { nextUncoveredDue, payableNow } from './forecast.js'
 import { CURRENT_RULES } from './records.js'
 import { hasFixedTotal } from './terms.js'
 import { byRecording, mayBeHeld } from './timeline.js'
+
+const DAYS_TO_NOTE_DEDUCTION = 7
 
 /** What is left of these dues, with the late charges, which any payment goes to first. */
 export function offeredAmount (debt, dues) {
@@ -27,28 +29,38 @@ export function balanceThatMayHold (debt, day, existing) {
   })
 }
 
-/** A payment on a statement's own day is in it when it can only be for dues that the statement covered. */
+/**
+ * Whether a payment on a statement's own day is for dues that the statement covered: it names one, or nothing else has
+ * fallen and it comes to a whole number of them.
+ */
 function isForDuesCoveredBy ({ covers }, { amount, dueOn, extra }, debt) {
   const covered = covers.dues.filter(({ left }) => left === 0)
-  if (dueOn) return covered.some(({ day }) => day === dueOn) && amount <= sumBy(covers.dues, due => due.amount)
-  const isUpToDate = debt.unpaidDues.length === 0
-  return !extra && isUpToDate && amount <= covers.lateCharges + sumBy(covered, due => due.amount)
+  if (extra || amount === debt.balance) return false
+  if (dueOn) return covered.some(({ day }) => day === dueOn) && amount <= sumBy(covered, due => due.amount)
+
+  let sum = 0
+  const sums = covered.map(due => (sum += due.amount))
+  return debt.unpaidDues.length === 0 && (sums.includes(amount) || sums.includes(amount - covers.lateCharges))
 }
 
-/** The deduction that a payment records: one assumed on the same day, or of the same amount within a week. */
-function deductionMeantBy ({ amount, paidOn }, debt) {
-  return debt.payments.findLast(deduction => deduction.assumed && deduction.day <= paidOn &&
-    (deduction.day === paidOn || (deduction.amount === amount && daysBetween(deduction.day, paidOn) <= 7)))
+/**
+ * The assumed deduction that a payment records: one of the last week, if the payment is of the same amount or by salary.
+ * Any other payment around payday is money on top.
+ */
+function deductionMeantBy ({ amount, paidOn, method, extra, paidBy }, debt) {
+  if (extra || paidBy || amount === debt.balance || payableNow(debt.state) > 0) return undefined
+  const deduction = debt.payments.findLast(({ assumed, day }) => assumed && day <= paidOn)
+  const isRecent = deduction && daysBetween(deduction.day, paidOn) <= DAYS_TO_NOTE_DEDUCTION
+  return isRecent && (deduction.amount === amount || method === 'salary') ? deduction : undefined
 }
 
 /** A new payment with what the borrower left unsaid filled in. */
 function withDefaults (debt, payment) {
   const holder = balanceThatMayHold(debt, payment.paidOn)
   const isInTodays = holder?.day === payment.paidOn && isForDuesCoveredBy(holder, payment, debt)
-  const mayBeDeduction = !payment.extra && !payment.paidBy
   return {
     ...payment,
-    dueOn: payment.extra ? undefined : payment.dueOn ?? (mayBeDeduction ? deductionMeantBy(payment, debt)?.day : undefined),
+    dueOn: payment.extra ? undefined : payment.dueOn ?? deductionMeantBy(payment, debt)?.day,
     alreadyCounted: holder && (payment.alreadyCounted ?? (isInTodays || undefined))
   }
 }
@@ -141,7 +153,3 @@ export function previewPayment (debt, typed, now) {
     lowerMinimum: lowerMinimumFor(covers, after)
   }
 }
-
-export const duesToChoose = debt => uncoveredDues(debt, 12)
-export const duesFrom = (debt, day, count = 1) => uncoveredDues(debt, 60).filter(due => due.day >= day).slice(0, count)
-export const describeExcess = excess => `This exceeds balance by ${formatMoney(excess)}.`

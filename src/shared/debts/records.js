@@ -1,7 +1,7 @@
 import {
   centavos, clockTime, day, flag, instant, listOf, oneOf, recordId, shape, text, wholeNumber
 } from '../records/fields.js'
-import { RATE_RANGE_MESSAGE, isPercent, isRate } from './rate.js'
+import { isPercent, isRate } from './rate.js'
 
 /**
  * The `rules` of a new debt or entry. One that lacks the field keeps the figures it was stored with:
@@ -20,6 +20,7 @@ const ADJUSTMENT_KINDS = ['penalty', 'fee', 'purchase', 'discount', 'extension']
 const ESTIMATED_KINDS = ['interest', 'lateFee', 'lateCharge']
 const LOG_KINDS = ['call', 'text', 'visit', 'promise', 'note']
 
+const RATE_RANGE = /* i18n */ { id: 'debts.rateRange', message: 'Enter a monthly rate from 0 to 30.' }
 const PERCENT_RANGE = /* i18n */ { id: 'debts.percentRange', message: 'Enter a percentage from 0 to 100.' }
 
 const neededWhen = (field, values, schema) =>
@@ -55,7 +56,7 @@ const lateSchema = shape({
 }).default(undefined)
 
 const terms = {
-  monthlyRatePct: text(7).required().test('rate', RATE_RANGE_MESSAGE, value => value == null || isRate(value)),
+  monthlyRatePct: text(7).required().test('rate', RATE_RANGE, value => value == null || isRate(value)),
   minPayment: centavos().required(),
   dueDay: wholeNumber(1, 31).required(),
   schedule: scheduleSchema,
@@ -63,8 +64,6 @@ const terms = {
   late: lateSchema,
   fromPay: flag()
 }
-
-export const TERM_FIELDS = Object.keys(terms)
 
 export const debtSchema = shape({
   rules,
@@ -173,7 +172,7 @@ export const debtCollections = {
   debts: {
     schema: debtSchema,
     deleteIsFinal: true,
-    together: [[...TERM_FIELDS, 'earlierTerms', 'interestIncluded', 'rateUnknown'], ['type', 'kind']]
+    together: [[...Object.keys(terms), 'earlierTerms', 'interestIncluded', 'rateUnknown'], ['type', 'kind']]
   },
   payments: { schema: paymentSchema, deleteIsFinal: true, parent, together: [['dueOn', 'extra']] },
   adjustments: { schema: adjustmentSchema, parent, together: [['dueOn', 'movedTo']] },

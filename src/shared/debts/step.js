@@ -74,6 +74,7 @@ function startTerms (state, { day, terms, takesOverFrom }) {
   state.day = addDays(day, -1)
   state.terms = terms
   if (!takesOverFrom) return
+  state.outcome = { takenOver: state.unpaid.filter(due => due.day >= takesOverFrom) }
   replaceUnpaid(state, state.unpaid.filter(due => due.day < takesOverFrom))
   state.extended = []
   state.wholeDueOn = undefined
@@ -174,12 +175,12 @@ function fallDue (state, slot) {
   const amount = paid + left
   const instalment = slot.instalment > amount ? slot.instalment : amount
   state.lastDue = { day, amount, paid, left, instalment, fromPay: slot.fromPay, interest: state.interestSinceDue, slot }
-  state.interestSinceDue = 0
+  if (amount > 0) state.interestSinceDue = 0
 
-  const asksAll = set.movedWhole || (slot.asksAll && !extended)
+  const asksAll = set.movedWhole || (slot.asksAll && !extended && slot.stated === undefined)
   if (asksAll && !followsCurrentRules(record) && frequencyOf(slot.terms) === 'once') state.wholeDueOn = day
   if (left === 0) return
-  if (slot.fromPay && paid === 0 && day >= record.trackedSince && !recordedDues.has(day)) {
+  if (slot.fromPay && day >= record.trackedSince && !recordedDues.has(day)) {
     state.balance -= left
     state.deducted += left
     state.outcome = { deducted: left }

@@ -1,10 +1,9 @@
 // Terms are what was agreed: the rate, the schedule and the late charges. Each set is kept with the days on which it applies.
 import { cached, remembered } from '../cached.js'
 import {
-  addDays, addMonths, dayInMonth, dayOfMonth, daysBetween, daysInMonth, formatDay, formatOrdinal, formatWeekday, monthOf,
-  monthsBetween, weekdayOf
+  addDays, addMonths, dayInMonth, dayOfMonth, daysBetween, daysInMonth, monthOf, monthsBetween, weekdayOf
 } from '../calendar.js'
-import { formatMoney, scaleMoney } from '../money.js'
+import { scaleMoney } from '../money.js'
 
 export const DAYS_A_MONTH = 30
 const SUNDAY = 7
@@ -92,12 +91,6 @@ export function thirtiethsBetween (from, to) {
   return wholeMonths * DAYS_A_MONTH + daysBetween(sameDayIn(wholeMonths), to)
 }
 
-/** The first time after `day` that a day of the month comes round. */
-export function monthlyDayAfter (day, number) {
-  const thisMonth = dayInMonth(monthOf(day), number)
-  return thisMonth > day ? thisMonth : dayInMonth(addMonths(monthOf(day), 1), number)
-}
-
 /** Lenders fold a tenth of an instalment or less into the last payment rather than bill again for it. */
 export const isSmallRemainder = (remainder, instalment) => remainder * 10 <= instalment
 
@@ -126,27 +119,4 @@ export function hasFixedTotal (record, day) {
   const nowAndLater = termsHistory(record).filter(({ replacedOn }) => !replacedOn || replacedOn > day)
   const takesPurchases = record.type === 'bank_card' || record.kind === 'payLater' || nowAndLater[0].statementDay
   return !takesPurchases && !nowAndLater.some(bearsInterest)
-}
-
-const WHEN_DUE = {
-  month: ({ dueDay }) => `every ${formatOrdinal(dueDay)}`,
-  halfMonth: ({ dueDay, schedule }) => `every ${formatOrdinal(dueDay)} and ${formatOrdinal(schedule.secondDay)}`,
-  twoWeeks: () => 'every two weeks',
-  week: ({ schedule }) => `every ${formatWeekday(schedule.weekday)}`,
-  day: () => 'every day',
-  once: ({ schedule, nextDue }) => `on ${formatDay(nextDue?.day ?? schedule.dueOn)}`
-}
-
-/** "₱1,000.00 every 20th". */
-export function describeTerms (terms) {
-  const instalment = instalmentOf(terms)
-  if (instalment === 0) return 'No fixed payment'
-  const amount = isDueInFull(terms) ? 'In full' : formatMoney(instalment)
-  return `${amount} ${WHEN_DUE[frequencyOf(terms)](terms)}`
-}
-
-export function describeRate ({ monthlyRatePct, interestIncluded, rateUnknown }) {
-  if (Number(monthlyRatePct) > 0) return `${monthlyRatePct}% a month`
-  if (interestIncluded) return 'Already included'
-  return rateUnknown ? 'Not known' : 'No interest'
 }

@@ -10,7 +10,7 @@ export function duesToRemind (range, { debts, book, logs = new Map() }) {
   const debtDues = debts
     .filter(({ status, reminderOn }) => status === 'active' && reminderOn)
     .flatMap(debt => duesBetween(debt, range.start, range.end))
-    .filter(({ left }) => left > 0)
+    .filter(({ left, fromPay }) => left > 0 && !fromPay)
     .map(({ debtId, day }) => ({ kind: 'debt', id: debtId, date: day }))
 
   const promises = debts

@@ -1,5 +1,6 @@
 import { addDays, dateAt, dayOf } from '../calendar.js'
 import { compareText } from '../text.js'
+import { say } from '../words.js'
 
 // iOS keeps only 64 pending notifications.
 const MOST_PENDING = 60
@@ -7,10 +8,10 @@ const MOST_PENDING = 60
 const HORIZONS_IN_DAYS = [35, 366]
 
 // A lock screen on a shared phone shows these, so they name no lender, bill or amount.
-const BODY = 'Open Ahon to see it.'
+const BODY = /* i18n */ { id: 'reminders.body', message: 'Open Ahon to see it.' }
 const NOTICES = [
-  { daysBefore: 0, title: 'You have something due today' },
-  { daysBefore: 1, title: 'You have something due tomorrow' }
+  { daysBefore: 0, title: /* i18n */ { id: 'reminders.today', message: 'You have something due today' } },
+  { daysBefore: 1, title: /* i18n */ { id: 'reminders.tomorrow', message: 'You have something due tomorrow' } }
 ]
 
 /** One notice a day for each debt or bill: where "today" and "tomorrow" meet, as on a daily loan, "today" wins. */
@@ -44,5 +45,6 @@ export function planReminders ({ duesIn, reminderTime, now }) {
   return notices
     .sort((left, right) => compareText(left.id, right.id))
     .slice(0, MOST_PENDING)
-    .map(({ id, day, title, due }) => ({ id, at: dateAt(day, reminderTime).getTime(), title, body: BODY, due }))
+    .map(({ id, day, title, due }) =>
+      ({ id, at: dateAt(day, reminderTime).getTime(), title: say(title), body: say(BODY), due }))
 }

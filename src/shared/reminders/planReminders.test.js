@@ -60,6 +60,10 @@ test('debts that are paid, archived or have their reminder off are left out', ()
   assert.deepEqual(planAt('2027-01-06', '12:00', { debts }), [])
 })
 
+test('a due deducted from pay brings no reminder', () => {
+  assert.deepEqual(planAt('2027-01-06', '12:00', { debts: [remindedDebt({ fromPay: true }).debt] }), [])
+})
+
 test('a bill is reminded unless that time is paid or deleted', () => {
   const lines = [budgetLine('recurring', pesos(1800), '2027-01-12', 'month', { isBill: true, reminderOn: true }), budgetLine('other', 100, '2027-01-09')]
   const exceptions = [{ lineId: 'line-0', on: '2027-01-12', paid: true }, { lineId: 'line-0', on: '2027-02-12', skipped: true }]
