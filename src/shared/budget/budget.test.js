@@ -33,7 +33,8 @@ for (const [name, cycle] of Object.entries(PAY_CYCLES)) {
       const exceptions = cycle.varies ? [{ lineId: 'line-0', on: today, amount: pesos(2000) }] : []
       const lines = [
         typedLine('income', cycle.varies ? 3000 : 20_000, today, setting),
-        typedLine('household', 15_000, today, setting)
+        typedLine('household', 10_000, today, setting),
+        typedLine('recurring', 5000, today, setting)
       ]
       const dueDay = dayOfMonth(lastSingleDueDay(period))
       const { debt } = openDebt({ originalAmount: pesos(50_000), minPayment: pesos(7000), dueDay, trackedSince: today })

@@ -1,13 +1,20 @@
+import { cached, remembered } from '../cached.js'
 import { cashPaidIn } from '../debts/dues.js'
 import { sumBy } from '../money.js'
+
+const knownPaidOf = cached(() => new Map())
+
+/** What was handed to one lender in a period. It is kept with the derived debt, whose payments may run to thousands. */
+export const paidIn = (debt, period) => remembered(knownPaidOf(debt), `${period.start}/${period.end}`, () => cashPaidIn(debt, period))
 
 /**
  * What really went to lenders in a budget's period: `paid` as recorded, `countedAsPaid` for dues from before their debt
  * was added, and what is `left` of capacity after both.
  */
 export function cashFlowOf ({ period, capacity, debtMinimums }, debts) {
-  const paid = sumBy(debts, debt => cashPaidIn(debt, period))
+  const paid = sumBy(debts, debt => paidIn(debt, period))
   const countedAsPaid = sumBy(debtMinimums, ({ debt, beforeAdded }) => {
+    if (beforeAdded === 0) return 0
     // Such a due may have had its payment recorded afterwards, and must not count twice.
     const recorded = sumBy(debt.payments, ({ day, amount }) => (day >= period.start && day < debt.trackedSince ? amount : 0))
     return Math.max(0, beforeAdded - recorded)

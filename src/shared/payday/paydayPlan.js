@@ -1,8 +1,8 @@
 // Whom to pay with the money that there is until the next payday.
-import { cashFlowOf } from '../budget/cashFlow.js'
+import { cashFlowOf, paidIn } from '../budget/cashFlow.js'
 import { cached, remembered } from '../cached.js'
 import { openDebts } from '../debts/debt.js'
-import { cashPaidIn, needUntil, upcomingDues } from '../debts/dues.js'
+import { needUntil, upcomingDues } from '../debts/dues.js'
 import { sumBy } from '../money.js'
 import { nextPayday } from '../periods.js'
 import { compareNames, compareText } from '../text.js'
@@ -30,6 +30,7 @@ import { waitingCostOf } from './waitingCost.js'
  * @property {number} cash
  * @property {boolean} isCashKnown False with no income in the budget and no figure typed. Each row then gets its need.
  * @property {boolean} isCashTyped
+ * @property {number} assumedIncome Takings behind the cash that have not been recorded.
  * @property {number} gap What the cash lacks. Zero when it reaches.
  * @property {number} spare What is left when every need is met.
  * @property {number} unshared The cash less the shares. Negative when typed shares are more than the cash.
@@ -51,7 +52,7 @@ function rowOf (debt, period, logs) {
     need: Math.max(dues, Math.min(totalPromised(promises), debt.balance)),
     dueOn: days.sort()[0] ?? debt.today,
     promises,
-    paid: cashPaidIn(debt, period)
+    paid: paidIn(debt, period)
   }
 }
 
@@ -104,7 +105,7 @@ export function paydayPlanFor (budget, { debts, logs, saved = {} }) {
   const shares = sharesOf(isCashKnown ? cash : need, rows, saved, setting)
   const settled = debts
     .filter(debt => !rows.some(row => row.debt === debt))
-    .map(debt => ({ debt, paid: cashPaidIn(debt, period) }))
+    .map(debt => ({ debt, paid: paidIn(debt, period) }))
     .filter(row => row.paid > 0)
   return {
     period,
@@ -115,6 +116,7 @@ export function paydayPlanFor (budget, { debts, logs, saved = {} }) {
     cash,
     isCashKnown,
     isCashTyped,
+    assumedIncome: isCashTyped ? 0 : sumBy(budget.occurrences, ({ assumed, amount }) => (assumed ? amount : 0)),
     gap: isCashKnown ? Math.max(0, need - cash) : 0,
     spare: Math.max(0, cash - need),
     unshared: isCashKnown ? cash - sumBy(shares, share => share) : 0,

@@ -108,6 +108,14 @@ describe('a payday that does not reach', () => {
     assert.deepEqual([ana.plan().isCashKnown, ana.plan().gap, ana.shares()], [false, 0, { app: 1000 }])
   })
 
+  test('cash that rests on takings not yet recorded says how much, until a figure is typed', () => {
+    const ana = borrower(0, [debtOf('app', 1000)])
+    ana.lines = [budgetLine('income', pesos(500), PAYDAY, 'day')]
+    assert.equal(ana.plan().assumedIncome, pesos(7500))
+    ana.choose(setCash, pesos(400))
+    assert.equal(ana.plan().assumedIncome, 0)
+  })
+
   test('a due from before a debt was added comes off the cash, as it does off room', () => {
     const ana = borrower(3000, [debtOf('app', 1000, { dueDay: 11, trackedSince: '2027-02-12' })])
     assert.deepEqual([ana.plan().need, ana.plan().cash, ana.plan().spare], [0, pesos(2000), pesos(2000)])

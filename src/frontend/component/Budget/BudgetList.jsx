@@ -17,18 +17,18 @@ const TIGHT = { marginVertical: -6 }
 
 function Heading ({ title, note, total, add }) {
   return (
-    <Row gap='none' style={{ minHeight: 36, paddingLeft: space.xs }}>
-      <Row grow spread wrap>
-        <Column gap='none' style={{ flexShrink: 1 }}>
+    <Column gap='none' style={{ paddingLeft: space.xs }}>
+      <Row gap='none' style={{ minHeight: 36 }}>
+        <Row grow spread wrap>
           <Txt variant='heading' tone='primary' role='heading' aria-level={2}>{title}</Txt>
-          {note && <Txt variant='small' tone='muted'>{note}</Txt>}
-        </Column>
-        <Txt variant='heading' tone='primary'>{formatMoney(total)}</Txt>
+          <Txt variant='heading' tone='primary'>{formatMoney(total)}</Txt>
+        </Row>
+        {add
+          ? <IconButton icon={icons.add} label={add.label} style={TIGHT} onPress={() => goTo('BudgetLineForm', add.params)} />
+          : <Column style={{ width: sizes.touch }} />}
       </Row>
-      {add
-        ? <IconButton icon={icons.add} label={add.label} style={TIGHT} onPress={() => goTo('BudgetLineForm', add.params)} />
-        : <Column style={{ width: sizes.touch }} />}
-    </Row>
+      {note && <Txt variant='small' tone='muted'>{note}</Txt>}
+    </Column>
   )
 }
 

@@ -49,6 +49,7 @@ export function PlanSummary ({ plan, onChangeCash }) {
   const lacksLivingCosts = useLacksLivingCosts() && !plan.isCashTyped
   const payday = formatShortDay(plan.payday)
   const livingGap = formatMoney(plan.livingGap)
+  const assumed = formatMoney(plan.assumedIncome)
   return (
     <Column>
       <Card style={{ gap: 0, paddingBottom: 0 }}>
@@ -62,6 +63,9 @@ export function PlanSummary ({ plan, onChangeCash }) {
         <Notice actions={<Button kind='quiet' onPress={onChangeCash}>{t`Type what I have`}</Button>}>
           {t`Your budget has no income for these days. Say what you have, and Ahon shares it out.`}
         </Notice>
+      )}
+      {plan.assumedIncome > 0 && plan.cash > 0 && (
+        <Notice>{t`This counts on ${assumed} of takings that you have not recorded. Pay only from money that has come in.`}</Notice>
       )}
       {plan.livingGap > 0 && (
         <Notice tone='warning' actions={<Button kind='quiet' onPress={() => goTo('Budget')}>{t`See the budget`}</Button>}>
