@@ -17,7 +17,7 @@ const TOTAL_BY_KIND = { purchase: 'purchases', discount: 'discounts' }
  * @property {object} record As stored.
  * @property {object} sources Its records in each of {@link LEDGER_COLLECTIONS}.
  * @property {string} today
- * @property {import('./step.js').State} state Where it stands now, from which any forecast starts.
+ * @property {import('./state.js').State} state Where it stands now, from which any forecast starts.
  * @property {number} balance
  * @property {number} overpaid
  * @property {'active'|'paid'|'archived'} status

@@ -1,6 +1,7 @@
 // Running a debt's state on: through the calendar, with a payment, or with every due paid on its day.
 import { addDays, addMonths, dayInMonth, daysBetween, monthOf } from '../calendar.js'
 import { END_OF_TIME, latestOf } from './slots.js'
+import { copyOf } from './state.js'
 import { step, stepInPlace } from './step.js'
 import { hasFixedTotal } from './terms.js'
 
@@ -31,7 +32,7 @@ export function nextEvent (state, until, dayByDay = false) {
 
 /** The state on `day`, once its late charges, interest and due have fallen. */
 export function advance (state, day) {
-  const run = { ...state }
+  const run = copyOf(state)
   for (let event = nextEvent(run, day); event; event = nextEvent(run, day)) stepInPlace(run, event)
   if (run.day < day) run.day = day
   return run
@@ -58,7 +59,7 @@ export function * comingDues (state, until = forecastEnd(state), describe) {
   const { eventAt, slots } = state.schedule
   const last = until < slots.lastDay ? until : slots.lastDay
   const payable = payableNow(state)
-  const run = { ...state }
+  const run = copyOf(state)
   if (payable > 0) stepInPlace(run, { kind: 'payment', amount: payable, lastFallen: run.day })
   run.paysEachDue = true
   run.wholeDueOn = undefined

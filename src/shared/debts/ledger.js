@@ -2,7 +2,8 @@
 import { nextEvent, payableNow } from './forecast.js'
 import { eventOf } from './posting.js'
 import { scheduleOf } from './schedule.js'
-import { openingState, stepInPlace } from './step.js'
+import { openingState } from './state.js'
+import { stepInPlace } from './step.js'
 import { frequencyOf } from './terms.js'
 import { postingOrder } from './timeline.js'
 
@@ -43,8 +44,7 @@ function openHistory (run) {
     entries.push({ key, kind, day, postedOn: day, amount, change: amount, balance, record: correction, estimate, ...more })
   }
 
-  function noteInterest ({ day, terms, share }) {
-    const isMonthly = share[0] >= share[1]
+  function noteInterest ({ day, terms, isMonthly }) {
     const isDaily = !isMonthly && frequencyOf(terms) === 'day'
     noteEstimate('interest', day, run.outcome, run.balance, { ratePct: terms.monthlyRatePct, isMonthly, isDaily })
   }

@@ -41,11 +41,12 @@ function interestEvents (record, slots) {
   const firstPeriod = followsCurrentRules(record) ? firstPeriodOf(record, slots) : undefined
   const firstPayable = firstPayableDay(record)
 
-  const eventOf = (day, terms, share) => ({
+  const eventOf = (day, terms, share, isMonthly) => ({
     kind: 'interest',
     day,
     terms,
     share,
+    isMonthly,
     // What was paid ahead with this due still bears it.
     dueOn: slots.follow(day).to,
     waivedWhileMet: record.type === 'bank_card' && withEachDue(terms) && isDueInFull(terms)
@@ -55,7 +56,7 @@ function interestEvents (record, slots) {
     const { day, terms, count } = slot
     if (count === 0 || day <= record.trackedSince || !bearsInterest(terms) || !withEachDue(terms)) return slot
     const [numerator, denominator] = day === firstPeriod?.day ? firstPeriod.share : shareOfMonth(terms)
-    return [eventOf(day, terms, [numerator * count, denominator]), slot]
+    return [eventOf(day, terms, [numerator * count, denominator], frequencyOf(terms) === 'month'), slot]
   }
 
   /** Exactly one interest day a month, however the due day changed within it. */
@@ -65,7 +66,7 @@ function interestEvents (record, slots) {
     const day = dayInMonth(month, (onOwnDay ?? termsOn(record, `${month}-01`)).dueDay)
     const terms = onOwnDay ?? termsOn(record, day)
     const falls = day > record.trackedSince && day >= firstPayable && bearsInterest(terms) && !withEachDue(terms)
-    return falls ? eventOf(day, terms, WHOLE_MONTH) : undefined
+    return falls ? eventOf(day, terms, WHOLE_MONTH, true) : undefined
   }
 
   /** A month's slots with the interest among them, which comes first on its day. */
