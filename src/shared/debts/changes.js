@@ -14,7 +14,7 @@ function nextRecordedAt ({ sources }, now) {
   return new Date(latest ? Math.max(now, Date.parse(latest) + 1) : now).toISOString()
 }
 
-/** Adds or edits a payment, an adjustment or a statement. An edit writes only what differs, and keeps its place in the day. */
+/** Adds or edits a payment, an adjustment or a statement. An edit writes only what differs. */
 export function entryChange (debt, collection, { id, ...fields }, now) {
   const existing = storedEntry(debt, collection, id)
   if (!existing) {
@@ -25,7 +25,8 @@ export function entryChange (debt, collection, { id, ...fields }, now) {
   return { collection, id, data: Object.fromEntries(edited.filter(([name, value]) => value !== existing[name])) }
 }
 
-export const purchaseChange = (debt, purchase, now) => entryChange(debt, 'adjustments', { ...purchase, kind: 'purchase' }, now)
+export const purchaseChange = (debt, purchase, now) =>
+  entryChange(debt, 'adjustments', { ...purchase, kind: 'purchase' }, now)
 
 export function statementChange (debt, statement, now) {
   const isNewDay = statement.day && statement.day !== storedEntry(debt, 'statements', statement.id)?.day
@@ -73,7 +74,7 @@ export function removalChanges (debt, collection, id) {
   return [...changes, ...laterExtensionChanges(debt, entry, entry.dueOn)]
 }
 
-/** Corrects a row of estimates in the history. Its id comes from the row, so two phones that correct it write one record. */
+/** Corrects a row of estimates in the history. Its id comes from the row, so two phones write one record. */
 export function estimateChange (debt, { kind, day, from = day, isMonthly, record }, amount) {
   const id = record?.id ?? (kind === 'interest' ? `${debt.id}:${from}` : `${debt.id}:${kind}:${from}`)
   // A month's interest is known by its month, so its correction follows it to a new due day.

@@ -98,7 +98,8 @@ export function minimumsIn (debt, period) {
     // What a tab paid in full came to before it was added is not known.
     const instalment = Number.isFinite(slot.instalment) ? slot.instalment : 0
     const amount = Math.min(instalment, Math.max(debt.originalAmount, debt.openingBalance))
-    if (amount > 0) earlier.push({ ...describeDue({ day: slot.day, amount, paid: amount, slot }, 0, debt), onTime: undefined })
+    const due = describeDue({ day: slot.day, amount, paid: amount, slot }, 0, debt)
+    if (amount > 0) earlier.push({ ...due, onTime: undefined })
   }
   return [...earlier, ...dues]
 }

@@ -111,4 +111,5 @@ export function paymentEvent (state, amount, extra, dueOn, paidOn) {
 }
 
 /** The state after a payment on its day. */
-export const pay = (state, amount, { extra, dueOn } = {}) => step(state, paymentEvent(state, amount, extra, dueOn, state.day))
+export const pay = (state, amount, { extra, dueOn } = {}) =>
+  step(state, paymentEvent(state, amount, extra, dueOn, state.day))

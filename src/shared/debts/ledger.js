@@ -18,7 +18,8 @@ import { postingOrder } from './timeline.js'
  * @property {number} change What it did to the balance: 0 if the opening balance holds it.
  * @property {number} [balance] After it.
  * @property {object} [record] What is stored. For an estimate that is the borrower's correction, if any.
- * @property {number} [estimate] An estimate's amount before any correction. `isDaily` marks one of a daily run.
+ * @property {number} [estimate] An estimate's amount before any correction. `isDaily` marks one of a daily run,
+ *   and `isMonthly` a month's interest.
  * @property {Covers} [covers] For a payment or a statement.
  * @property {string} [dueOn] The oldest due that a payment covered. `onTime` goes by that due as it then stood.
  * @property {boolean} [fromPay] A payment out of pay, which is `assumed` when it has no record.
@@ -84,7 +85,9 @@ function openHistory (run) {
     const onTime = dueOn && day <= dueOn
     const fromPay = run.terms.fromPay === true && dueOn >= trackedSince && slots.from(dueOn).next().value.fromPay
     const { id: key, amount, paidBy } = record
-    entries.push({ key, kind: 'payment', day, postedOn, amount, change, balance, record, covers, dueOn, onTime, fromPay, paidBy })
+    entries.push({
+      key, kind: 'payment', day, postedOn, amount, change, balance, record, covers, dueOn, onTime, fromPay, paidBy
+    })
   }
 
   function noteMoved ({ day, left }) {
@@ -107,7 +110,8 @@ function openHistory (run) {
     if (kind === 'payment') return notePayment(posting, event, change, balance)
     if (kind === 'extension' && run.outcome) noteMoved(run.outcome.moved)
     const covers = kind === 'statement' ? run.outcome : undefined
-    entries.push({ key: record.id, kind, day, postedOn, amount: record.amount ?? record.balance, change, balance, record, covers })
+    const amount = record.amount ?? record.balance
+    entries.push({ key: record.id, kind, day, postedOn, amount, change, balance, record, covers })
   }
 
   return { entries, dues, noteScheduled, notePosted }
@@ -118,7 +122,7 @@ function openHistory (run) {
  * day last), and `payable`: what was left to pay at the end of each day on which that changed.
  */
 export function runLedger (record, sources, today) {
-  const { trackedSince: day, openingBalance: amount } = record
+  const { trackedSince, openingBalance } = record
   const run = openingState(scheduleOf(record, sources))
   const { entries, dues, noteScheduled, notePosted } = openHistory(run)
   const payable = [{ postedOn: '', amount: 0 }]
@@ -140,7 +144,7 @@ export function runLedger (record, sources, today) {
   }
 
   function post (posting) {
-    if (posting.postedOn > run.day && posting.postedOn >= day) runTo(posting.postedOn)
+    if (posting.postedOn > run.day && posting.postedOn >= trackedSince) runTo(posting.postedOn)
     const event = eventOf(run, posting)
     const before = run.balance
     stepInPlace(run, event)
@@ -148,9 +152,10 @@ export function runLedger (record, sources, today) {
   }
 
   const postings = postingOrder(record, sources, today)
-  const firstSinceAdded = postings.findIndex(({ postedOn }) => postedOn >= day)
+  const firstSinceAdded = postings.findIndex(({ postedOn }) => postedOn >= trackedSince)
   postings.splice(0, firstSinceAdded < 0 ? postings.length : firstSinceAdded).forEach(post)
-  entries.push({ key: 'opening', kind: 'opening', day, postedOn: day, amount, change: amount, balance: amount })
+  const amounts = { amount: openingBalance, change: openingBalance, balance: openingBalance }
+  entries.push({ key: 'opening', kind: 'opening', day: trackedSince, postedOn: trackedSince, ...amounts })
   postings.forEach(post)
   runTo(today)
   endDay()

@@ -49,7 +49,8 @@ function listedSlots (history, firstDay) {
 
 function repeatingSlotsIn (month, repeating, firstPayable) {
   const only = repeating.length === 1 ? repeating[0] : undefined
-  if (only && !only.since && !only.replacedOn && month > firstPayable) {
+  const isWholeMonth = only && !only.since && !only.replacedOn && month > firstPayable
+  if (isWholeMonth) {
     const instalment = instalmentOf(only)
     return scheduledDaysIn(month, only).map(day => slotOf(day, only, instalment))
   }
@@ -115,8 +116,9 @@ function changeByStatement (statement, agreedIn) {
   const month = monthOf(minimumDueOn ?? day)
   const around = [-1, 0, 1].flatMap(count => agreedIn(addMonths(month, count))).map(slot => slot.day).sort()
   const distanceTo = due => Math.abs(daysBetween(due, minimumDueOn))
+  const nearestFirst = (left, right) => distanceTo(left) - distanceTo(right)
   const [dueOn = minimumDueOn] = minimumDueOn
-    ? around.filter(due => due >= day && distanceTo(due) <= NEAR_DAYS).sort((left, right) => distanceTo(left) - distanceTo(right))
+    ? around.filter(due => due >= day && distanceTo(due) <= NEAR_DAYS).sort(nearestFirst)
     : around.filter(due => due > day)
   return { ...statement, dueOn, amount: minimum, movedTo: minimumDueOn }
 }

@@ -14,12 +14,13 @@ import { termsOn } from './terms.js'
  * @property {number} arrears The sum of what is left of them.
  * @property {{ day: string, paid: number, bearing: number }[]} ahead What was paid with each coming due, and how much of
  *   that still bears the due's interest.
- * @property {{ day: string, amount: number, isPart: boolean }[]} unbilled Purchases and their parts, by the due that bills them.
+ * @property {{ day: string, amount: number, isPart: boolean }[]} unbilled Purchases and parts, by their due.
  * @property {{ day: string, amount: number, asksAll: boolean }[]} extended What extensions moved to a coming day.
  * @property {string} [wholeDueOn] A fallen due that is always the whole balance.
  * @property {boolean} paysEachDue Each due is paid as it falls, as a list of coming dues supposes.
  * @property {number} interestCharged So far. `lateCharged` and `deducted` (from pay) are running sums too.
- * @property {object} [lastDue] The latest due as it fell: `{ day, amount, paid, left, instalment, fromPay, interest, slot }`.
+ * @property {object} [lastDue] The latest due as it fell:
+ *   `{ day, amount, paid, left, instalment, fromPay, interest, slot }`.
  * @property {object} [outcome] What the latest step charged or covered, for the history.
  */
 export function openingState (schedule) {

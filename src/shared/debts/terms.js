@@ -1,4 +1,4 @@
-// Terms are what was agreed: the rate, the schedule and the late charges. Each set is kept with the days on which it applies.
+// Terms are what was agreed: the rate, the schedule and the late charges. Each set has the days on which it applies.
 import { cached, remembered } from '../cached.js'
 import {
   addDays, addMonths, dayInMonth, dayOfMonth, daysBetween, daysInMonth, monthOf, monthsBetween, weekdayOf
