@@ -2,7 +2,7 @@
 // To tell that from one edit following another, a text counts the edits of each phone that went into it.
 import { COLLECTIONS } from './collections.js'
 import { isLive } from './merge.js'
-import { readVersions, versionOfField, writeOf } from './versions.js'
+import { buildRecord, readVersions, versionOfField, writeOf } from './versions.js'
 
 export const MOST_TEXT_EDITORS = 50
 const LONGEST_ID = 200
@@ -27,9 +27,12 @@ function followsFrom (record, earlier) {
 
 /** A record of its own for the text of `record`. Whoever makes it gives it the same id, so it is made once. */
 export function copyOfText (record) {
-  const write = writeOf(textVersionOf(record))
-  const id = Array.from(`${record.id}~${write.writeId}`).slice(-LONGEST_ID).join('')
-  return { collection: record.collection, id, ...write, deleted: false, data: { ...record.data, copyOf: record.id } }
+  const textVersion = textVersionOf(record)
+  const id = Array.from(`${record.id}~${writeOf(textVersion).writeId}`).slice(-LONGEST_ID).join('')
+  // Its fields keep their versions, so copies made from different titles merge like any two.
+  const versions = readVersions(record)
+  versions.fields.set('copyOf', textVersion)
+  return buildRecord({ ...record, id }, { ...record.data, copyOf: record.id }, versions)
 }
 
 /** The copy that saves the text which merging these two would lose, if there is one. */
