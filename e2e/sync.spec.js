@@ -1,8 +1,11 @@
-import { debtRecord, pullAll } from '../test/support/records.js'
+import { debtRecord, paymentRecord, pullAll } from '../test/support/records.js'
 import { inDialog, openSettings, row, saveFullName, signOut, storedText } from './support/account.js'
-import { button, choice, expect, field, keptOffline, openTab, test, text } from './support/test.js'
+import { button, choice, expect, field, figure, keptOffline, openTab, signIn, test, text } from './support/test.js'
 
-const profileOn = async (server, page) => (await pullAll(await server.signIn(page.accountName))).records[0].data
+async function profileOn (server, page) {
+  const { records } = await pullAll(await server.signIn(page.accountName))
+  return records.find(({ collection }) => collection === 'profile').data
+}
 
 async function openSecondTab (page) {
   const tab = await page.context().newPage()
@@ -105,4 +108,69 @@ test('a refused change is parked in view, and can be discarded', async ({ openPh
   await expect(text(page, 'Nothing to review')).toBeVisible()
   await button(page, 'Back').click()
   await expect(row(page, 'Profile')).toContainText('Accepted Name')
+})
+
+test('after a failed first sync Home says that records are missing, and a choice made meanwhile wipes nothing', async ({ openPhone, server }) => {
+  const first = await openPhone({ profile: { fullName: 'Ana Reyes' }, records: [debtRecord('debt')] })
+  const page = await openPhone({ signedIn: false })
+  await page.route('**/sync*', route => route.abort())
+  await signIn(page, first.accountName)
+  await button(page, 'Continue without them').click()
+  await expect(text(page, 'Some of your records are missing')).toBeVisible()
+
+  await openSettings(page)
+  await row(page, 'Pay frequency').click()
+  await choice(page, 'Weekly').click()
+  await button(page, 'Save').click()
+  await page.unroute('**/sync*')
+  await row(page, 'Sync now').click()
+
+  await expect(row(page, 'Profile')).toContainText('Ana Reyes')
+  await expect(text(page, 'Some of your records are missing')).toHaveCount(0)
+  await expect.poll(() => profileOn(server, first)).toMatchObject({ fullName: 'Ana Reyes', payFrequency: 'weekly' })
+})
+
+test('a debt from a newer version is set aside, and every screen says to update', async ({ openPhone }) => {
+  const first = await openPhone({ records: [debtRecord('known'), debtRecord('newer', { lenderName: 'Newer', schedule: { every: 'day' } })] })
+  const page = await openPhone({ signedIn: false })
+  await page.route('**/sync*', async route => {
+    const answer = await (await route.fetch()).text()
+    await route.fulfill({ body: answer.replace('"every":"day"', '"every":"quarter"') })
+  })
+  await signIn(page, first.accountName)
+  for (const tab of ['Home', 'Budget', 'Debts']) {
+    await openTab(page, tab)
+    await expect(text(page, /^Update Ahon/)).toBeVisible()
+  }
+  await expect(text(page, 'Aling Nena').first()).toBeVisible()
+  await expect(text(page, /^Newer/)).toHaveCount(0)
+})
+
+test('a push that the server fails is not blamed on the connection', async ({ openPhone }) => {
+  const page = await openPhone()
+  await openSettings(page)
+  await page.route('**/sync', route => route.fulfill({ status: 500, json: { message: 'Something went wrong on our side.' } }))
+  await saveFullName(page, 'Ana Reyes')
+  await expect(text(page, 'Our server has a problem.')).toBeVisible()
+})
+
+test('the browser is asked to keep the records when it is short of space', async ({ openPhone }) => {
+  const page = await openPhone()
+  await page.addInitScript(() => { navigator.storage.persist = async () => (window.wasAskedToPersist = true) })
+  await page.reload()
+  await page.waitForFunction(() => window.wasAskedToPersist)
+})
+
+test('records that arrived in bulk are there after reopening, and a deleted one leaves no words behind', async ({ openPhone }) => {
+  const payments = Array.from({ length: 250 }, (_, index) => paymentRecord(`${index}`, 'kept', { amount: 100 }))
+  const page = await openPhone({ records: [debtRecord('kept'), debtRecord('secret', { lenderName: 'Mang Sikreto' }), ...payments] })
+  await expect.poll(() => storedText(page)).toContain('sync.pulledOnce')
+  await page.route('**/sync*', route => route.abort())
+  await page.goto('/debts/secret')
+  await button(page, 'Delete debt').click()
+  await button(page, 'Delete').click()
+  await expect.poll(() => storedText(page)).not.toContain('Mang Sikreto')
+
+  await page.goto('/debts')
+  await expect(figure(page)).toHaveText('₱9,750.00')
 })

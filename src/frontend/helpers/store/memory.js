@@ -39,10 +39,15 @@ export function createMemory () {
     changedByCollection.forEach((changed, collection) => table(collection).update(changed))
   }
 
-  /** `put` for an empty memory, which has nothing to compare with and nobody to tell. */
+  /** `put` for an empty memory, which has nothing to compare with and nobody to tell. It returns the repeats, untouched. */
   function fill (storedEntries) {
+    const repeats = []
     for (const entry of storedEntries) {
       const key = recordKey(entry)
+      if (entries.has(key)) {
+        repeats.push(entry)
+        continue
+      }
       entries.set(key, entry)
       if (entry.unsent) unsent.set(key, entry)
       if (entry.parked) parked.set(key, entry)
@@ -50,6 +55,7 @@ export function createMemory () {
       const entity = toEntity(entry)
       if (entity) table(entry.collection).add(entity)
     }
+    return repeats
   }
 
   function forget (key) {

@@ -127,7 +127,7 @@ export async function openRecordStore ({ storage, newId, clock = Date.now }) {
       else if (isValueRow(row)) values.set(row.name, row.value)
       else entries.push(row)
     }
-    memory.fill(entries)
+    for (const repeat of memory.fill(entries)) keep([reconcile(memory.find(repeat), repeat)])
 
     // A damaged row is left where it is, and one pull from the start brings back the server's copy of it.
     if (damagedRows > (values.get(SYNC_VALUES.damagedRows) ?? 0)) pullAgain()

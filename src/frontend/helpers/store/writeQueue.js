@@ -1,6 +1,6 @@
 import { isAutomatic } from '../../../shared/records/stamps.js'
 import { copyIdOf, reconcile } from './otherTabs.js'
-import { isValueRow, readRow, rowKey } from './rows.js'
+import { isMarked, isValueRow, readRow, rowKey } from './rows.js'
 import { isSeenValue } from './values.js'
 
 /** A record that the borrower has just made here is the only one that no other tab can have a newer copy of. */
@@ -9,9 +9,14 @@ const mayBeOutdated = (entry, replacedCopyId) => replacedCopyId !== undefined ||
 // The cursor is a value, and must never be ahead of the stored records.
 const goesLast = ({ row }) => Boolean(row) && isValueRow(row) && !isSeenValue(row.name)
 
+/**
+ * `{ key, text }`, with what a storage that tabs share needs: the copy that it replaces, `textOver(storedText)` to
+ * settle a crossing with another tab, and whether it `isFetched`, which is new here and as the server has it.
+ */
 function toWrite ({ key, row, replacedCopyId }) {
   const write = { key, text: row && JSON.stringify(row), replacedCopyId }
   if (row && !isValueRow(row) && mayBeOutdated(row, replacedCopyId)) {
+    write.isFetched = replacedCopyId === undefined && !isMarked(row)
     write.textOver = storedText => {
       const kept = reconcile(readRow(storedText), row, replacedCopyId)
       return kept === row ? write.text : JSON.stringify(kept)
