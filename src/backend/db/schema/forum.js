@@ -42,7 +42,10 @@ export const forumThreads = pgTable('forum_threads', {
 ])
 
 // Every search reads a GIN index's list of pending entries from end to end, so it is kept short (in kB).
-const trigramIndex = column => index(`forum_posts_${column.name}_index`).using('gin', column.op('gin_trgm_ops')).with({ gin_pending_list_limit: 1024 })
+// The text is also indexed without its spaces, so that "homecredit" finds "home credit".
+const trigramIndex = column => index(`forum_posts_${column.name}_spellings_index`)
+  .using('gin', sql`(replace(${column}, ' ', '') || ${column}) gin_trgm_ops`)
+  .with({ gin_pending_list_limit: 1024 })
 
 /** Opening posts (number 0, whose id is the thread's) and replies. */
 export const forumPosts = pgTable('forum_posts', {

@@ -10,11 +10,25 @@ import { shownTo } from './visibility.js'
 
 export const RECENT_THREADS = 500
 
-const patternsOf = spellings => sql`${spellings.map(spelling => `%${spelling}%`)}::text[]`
+const closedUp = text => text.replaceAll(' ', '')
 
-// Under "is true" a condition keeps the planner away from the trigram index. Spellings hold no wildcard.
-export const lookUp = (column, terms) => joinSql(terms.map(spellings => sql`${column} like any(${patternsOf(spellings)})`), sql`and`)
-export const scanFor = (column, terms) => sql`((${lookUp(column, terms)}) is true)`
+/** Most texts are ruled out in one pass, without their spaces, before each spelling is tried. Spellings hold no wildcard. */
+function scanForTerm (column, spellings) {
+  const [typed] = spellings
+  if (spellings.length === 1) return sql`strpos(${column}, ${typed}) > 0`
+  return sql`case when strpos(replace(${column}, ' ', ''), ${closedUp(typed)}) > 0
+    then ${column} like any(${spellings.map(spelling => `%${spelling}%`)}::text[]) else false end`
+}
+
+/** Keeps the planner away from the trigram index. */
+export const scanFor = (column, terms) => joinSql(terms.map(spellings => scanForTerm(column, spellings)), sql`and`)
+
+/** Invites the index, which holds each text both closed up and as it is, so that one look finds every spelling. */
+export function lookUp (column, terms) {
+  const pieces = terms.map(([typed, ...spaced]) => (spaced.length > 0 ? closedUp(typed) : typed))
+  const candidates = pieces.map(piece => sql`(replace(${column}, ' ', '') || ${column}) like ${`%${piece}%`}`)
+  return joinSql([...candidates, scanFor(column, terms)], sql`and`)
+}
 
 const firstMatch = (viewer, terms, threadSeq) => sql`
   select hit.id, hit.number, hit.body from forum_posts hit

@@ -1,6 +1,9 @@
 import { msg, t } from '@lingui/core/macro'
 import { mdiCashOff, mdiHandHeartOutline, mdiIncognito, mdiScaleBalance } from '@mdi/js'
+import { themedStyles } from '../../../styles/themedStyles.js'
 import { Card, ListRow, Section } from '../../Common/index.js'
+
+const useStyles = themedStyles(({ space }) => ({ card: { gap: space.xs, paddingVertical: space.sm } }))
 
 const RULES = [
   {
@@ -22,9 +25,10 @@ const RULES = [
 ]
 
 export function HouseRules () {
+  const styles = useStyles()
   return (
     <Section title={t`House rules`}>
-      <Card flush>{RULES.map(rule => <ListRow dense key={rule.icon} {...rule} />)}</Card>
+      <Card flush style={styles.card}>{RULES.map(rule => <ListRow dense key={rule.icon} {...rule} />)}</Card>
     </Section>
   )
 }
