@@ -11,7 +11,7 @@ const UNDENIED = `(?<!\\b(?:hindi|di|dati|noon|kung|kapag)${PO} )`
 const LEND = '(?:ma|maka|makaka|makapag|mag)?(?:pa){1,2}(?:u?utang|(?:hi)?hiram|loan)(?:in|an)?'
 const LENDS = '(?:(?:nag|mag|nakakapag)papa ?(?:utang|hiram|loan)|naglelend)'
 const BORROW = '(?:umutang|mangutang|humiram|manghiram|makautang|makahiram|mag ?loan|maka ?loan)'
-const LOAN = '(?:loans?|pautang|paloan|pahiram|sangla|lending|cash ?advance|financing)'
+const LOAN = '(?:loans?|pautang|pautangan|paloan|pahiram|sangla|lending|cash ?advance|financing)'
 const FEE = '(?:fee|bayad|deposit|insurance|singil)'
 const SUM = '(?:p|php)? ?\\d[\\d ]{0,9}k?(?: pesos)?'
 const ERASE = '(?:[a-z]{0,9}(?:bura|tanggal|linis|ayus|ayos|alis|patigil|pahinto|wala)[a-z]{0,4}(?<!\\b(?:wala|walang|maayos))|' +
@@ -52,7 +52,7 @@ export const OFFER = anyOf(
 /** Asks the reader to get in touch in private. "8 pm" is a time. */
 export const INVITATION = anyOf(
   `(?<!\\d |my )(?:pa|mag|i)?(?:pm|dm|inbox)(?:${PO} (?:${YOUR}|me|us|ka|kayo|ako|lang|na|po|for|if|kung|sa|is the key|now)|$)`,
-  `(?:pa|i)?(?:chat|message|msg|text|txt|contact|kontakin|tawagan|add)${PO} (?:${YOUR}${PO} (?:ako|kami|ko)|(?:na )?lang(?! (?:po )?(?:sila|siya|nang|ng)))`,
+  `(?:pa|i)?(?:chat|message|msg|text|txt|contact|kontakin|tawagan|add)${PO} (?:${YOUR}${PO} (?:ako|kami|ko)|(?:(?:na )?lang(?! (?:po )?(?:sila|siya|nang|ng))|na$))`,
   '(?:^|(?:just|pls|please|kindly|so|cash|loans?|lender|interested) )(?:chat|message|msg|text|contact|call) (?:me|us)',
   '(?:send|drop) (?:me|us) an? (?:pm|dm|message)',
   'comment (?:lang|how|interested|below)'
@@ -60,12 +60,12 @@ export const INVITATION = anyOf(
 
 /** The writer speaks as someone with a thing to sell. */
 export const SELLER = anyOf(
-  `(?:mag ?)?(?:apply|avail|inquire|register|sign up|download)${PO} (?:ka|kayo|na|now|here|dito|today|sa amin)(?! (?:ng|sa) (?:trabaho|work))`,
+  `(?:mag ?)?(?:apply|avail|inquire|register|sign up|download)${PO} (?:ka|kayo|na|po|now|here|dito|today|sa amin)(?! (?:ako|kami))(?! (?:ng|sa) (?:trabaho|work))`,
   '(?:gamitin|use) ~ (?:(?:referral|promo|invite) code|code ko|my code)',
   `(?:lender|agent|hacker|fixer)${PO} (?:ako|kami|here)`, '(?:i m|im|i am|we are|we re) an? (?:\\w+ )?(?:lender|agent|hacker|fixer)',
   `(?:may|meron)${PO} (?:(?:pautang|paloan)${PO} ${WE}|${WE} (?:pautang|paloan)|kami$|kami(?= approv))`,
   `we (?:approve|release|process|buy|accept)|(?:^offering|^offer) ${LOAN}|${LOAN} (?:offers?|assistance|(?:is |are )?available)`,
-  `(?:kailangan|need|gusto)${PO} ${YOUR}${PO}(?: ba| bang)?(?: ng)? (?:cash|pera|${LOAN}|${BORROW})`,
+  `(?:kailangan|need|gusto)${PO} ${YOUR}(?:ng)?${PO}(?: ba| bang)?(?: ng)? (?:cash|pera|${LOAN}|${BORROW}|${ERASE})`,
   `(?:^|you )(?:need|want|looking for) (?:an? |some |extra |quick |fast ){0,2}(?:cash|money|funds|${LOAN}|\\d+k)(?! ~ (?:i|my))`,
   `(?:sino|sinong|sa)(?: po| ang| may| mga){0,3} (?:gusto|gustong|kailangan|nangangailangan|need|interested|interesado)(?: ng)?(?: (?:cash|pera|${LOAN}|${BORROW})|$)`,
   `(?:kaya|pwede|puwede)${PO} (?:ko|kong|namin|naming) ${ERASE} ~ ${RECORD}(?!${PO} (?:ko|namin))`,
@@ -73,24 +73,34 @@ export const SELLER = anyOf(
   `(?:makukuha|matatanggap) ${YOUR}${PO} (?:agad )?ang ${SUM}`
 )
 
-/** The writer will do something for the reader, as a kind member may too. */
+/** The writer will do something for the reader, or knows who will, as a kind member may too. */
 export const SERVICE = anyOf(
-  `kita|kitang|ko kayo|ka namin|sa amin|samin|para sa (?:inyo|iyo)|(?:ako|kami)${PO}(?: ang)? bahala`,
-  `(?:${ERASE}|\\w*release|\\w*process|\\w*approve)${PO} (?:ko|namin)(?<!\\b(?:na|[bt]?in|nil)\\w+ ko)`,
-  '(?:i|we)(?: can| will| ll| could) ~ (?:you|your|u)', 'our (?:company|team|office|agents?)'
+  `kita|kitang|ko kayo|(?:ka|kayo) naming?|(?<!^)(?:sa amin|samin)|para sa (?:inyo|iyo)|(?:ako|kami)${PO}(?: ang)? bahala`,
+  `(?:${ERASE}|\\w*(?:release|process|approve|padala|bigay|asikaso|asikasuhin|lakarin|gawan))${PO} (?:ko|namin)` +
+    '(?<!\\b(?:na|[bt]?in|nil|p?in|ibin|ipin)\\w+ ko)',
+  `(?:may|meron|mayroon)${PO} (?:(?:alam|kilala|kakilala|kaibigan|serbisyo|service|offer|paraan)${PO} ${WE}|${WE} (?:alam|kilala|kakilala|serbisyo|offer))`,
+  `(?:tumatanggap|nagbibigay|tumutulong|nag ?aasikaso|nag ?a?alok|nag ?p?r?o?process)${PO} (?:kami|kaming)`,
+  `(?:kaya|pwede|puwede)${PO} (?:(?:ko|kong|namin) ~ ${YOUR}|naming)`,
+  `(?:makukuha|matatanggap|mabubura|mawawala|matatanggal|titigil|marerelease)${PO} ~ ${YOUR}`,
+  '(?:i|we)(?: can| will| ll| could) ~ (?:you|your|u)', 'we (?:give|help|have|handle|fix|remove|erase|delete)',
+  'our (?:company|team|office|agents?|services?)'
 )
 
-/** The reader is told to hand over a sum. */
+/** A price is named, or the reader is told to hand over a sum. */
 export const PAYMENT = anyOf(
-  `(?:mag ?)?(?:padala|send|deposit|hulog|bayad|gcash)${PO}(?: (?:ka|kayo|mo))${PO}(?: muna)?(?: ng)? ${SUM}`,
-  `(?:^|just )(?:magsend|magpadala|magdeposit|send|pay)(?: ng)? ${SUM}`
+  `(?:mag ?)?(?:padala|send|deposit|hulog|bayad|gcash)${PO} (?:ka|kayo|mo)${PO}(?: muna)?(?: ng)? ${SUM}`,
+  `(?:^|just |mong |you )(?:magsend|magpadala|magdeposit|magbayad|send|pay)(?: ng)? ${SUM}`,
+  `${SUM} (?:po )?(?:lang |only )?(?:po )?(?:ang |na |ng |for the |for )?(?:\\w+ )?(?:fee|bayad(?! ko)|singil ko)`,
+  '(?:small|maliit na|konting|kaunting|murang|may|for an?|with an?) (?:\\w+ )?(?:fee|bayad)(?! (?:ko|ako))',
+  `(?:^|just |only )for (?:only |just )?${SUM}`, 'mura lang', `sa halagang ${SUM}`,
+  `(?:fee|insurance|deposit) (?:is|of|na|ay)(?: only| just)? ${SUM}`
 )
 
 /** What is on sale. A borrower's own "loan ko" or "my loan" is not. */
 export const GOODS = anyOf(
   `(?<!(?:my|our|your|aking) )${LOAN}(?! (?:ko|namin|apps?|naman|${YOUR}))`, LENDS, BORROW, 'lender|mauutangan|mahihiraman|fixer|hacker|get approved|maapprove',
   '(?:need|kailangan|gusto|want|get) ~ (?:cash|pera|money|funds)',
-  `${ERASE} ~ ${RECORD}`, 'tanggal lahat', '(?:credit|record|debt|data) (?:repair|deletion|removal|cleaning|clearing|consolidation)'
+  `${ERASE} ~ ${RECORD}`, `your ${RECORD} (?:${ERASE}|cancelled|gone)`, '(?:tanggal|burado) lahat', '(?:credit|record|debt|data) (?:repair|deletion|removal|cleaning|clearing|consolidation)'
 )
 
 /** The promises of an advertisement, each counted once. */
@@ -136,6 +146,9 @@ export const ASKING = anyOf(
 /** Tells what happened to the writer, unless it also speaks to the reader. */
 export const OWN_STORY = anyOf('ako|ko|akin|sakin|sila|nila|siya|niya|i|my|they|their')
 export const TO_THE_READER = anyOf(`${YOUR}|ka|kayo|kita|kitang|you|your`)
+
+/** A sum in such a sentence was asked of the writer, not by them. */
+export const CHARGED_BY_OTHERS = anyOf('sila|nila|siya|niya|they|charged|\\w*kinaltas\\w*|siningil|hiningan|nagbayad|binayaran|paid')
 
 /** Members rightly send each other to these. */
 export const PUBLIC_LENDER = anyOf('sss|gsis|pag ?ibig|dswd|owwa|landbank|bangko|bank|coop|cooperative|kooperatiba')

@@ -1,7 +1,8 @@
 // Tells an offer of a loan or a paid fix from talk about one. Both use the same words, so it asks who is speaking:
 // "pautangin kita" offers, and "sabi niya pautangin daw ako" reports.
 import {
-  ASKING, GOODS, HEARSAY, INVITATION, OFFER, OWN_STORY, PAYMENT, PITCHES, PUBLIC_LENDER, SELLER, SERVICE, TO_THE_READER, WARNING
+  ASKING, CHARGED_BY_OTHERS, GOODS, HEARSAY, INVITATION, OFFER, OWN_STORY, PAYMENT, PITCHES, PUBLIC_LENDER, SELLER,
+  SERVICE, TO_THE_READER, WARNING
 } from './offerPhrases.js'
 import { toPlainText } from './plainText.js'
 
@@ -40,8 +41,9 @@ export function soundsLikeOffer (text) {
   if (anyHolds(ownSentences, OFFER)) return true
 
   const statements = ownSentences.filter(sentence => !ASKING.test(sentence) && !WARNING.test(sentence))
-  const [isInviting, isSelling, isServing, asksPayment, hasGoods] = [INVITATION, SELLER, SERVICE, PAYMENT, GOODS]
+  const [isInviting, isSelling, isServing, hasGoods] = [INVITATION, SELLER, SERVICE, GOODS]
     .map(phrases => anyHolds(statements, phrases))
+  const asksPayment = anyHolds(statements.filter(sentence => !CHARGED_BY_OTHERS.test(sentence)), PAYMENT)
   if (isServing && asksPayment) return true
   if (!isInviting && !isServing && PUBLIC_LENDER.test(whole)) return false
 

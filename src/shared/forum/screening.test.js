@@ -112,6 +112,38 @@ const OFFERS = lines(`
   Interested sa loan? Inbox me.
   Pwede kitang ilapit sa lender ko, 500 lang ang referral fee.
   Need 20k today? I can arrange it for you for a small fee.
+  Pwede po ako magpautang, 20k max. Chat nyo lang ako.
+  May kilala akong nagbibigay ng loan kahit may utang ka na, 300 lang ang bayad.
+  Ipapadala ko ang 30k pagkatapos mong magbayad ng 500 na fee.
+  Kaya kong alisin ang pangalan mo sa listahan ng collectors, 2,000 lang.
+  We give quick loans, no questions asked. PM for details.
+  Pahihiramin kita ngayon din, send mo lang ID mo at 200.
+  Loan ba hanap mo? 50k, walang collateral, approved agad.
+  I can get you a 100k loan today, small processing fee only.
+  Gusto mong mabura ang OLA mo? May serbisyo kami, mura lang.
+  Tumatanggap kami ng loan application, 1% lang interes. Inquire po.
+  Ako si Ate Lyn, legit lender, PM nyo ako.
+  For 1,500 I will stop the harassment for you.
+  Mag-deposit ka lang ng 1k, makukuha mo agad ang loan.
+  Meron akong alam na pautangan, walang hassle, message mo ako.
+  Tutulungan ka naming ma-clear ang record mo sa CIC, may service fee.
+  Anyone who needs cash, message me. Low interest.
+  May kaibigan akong nagpapahiram, 25k agad, may 400 na bayad muna.
+  Ako ang sagot sa problema mo sa OLA. 1,200 lang, burado lahat. Chat na.
+  Kailangan nyo ba ng puhunan? Nagpapautang kami sa buong Luzon.
+  Kaya naming pahintuin ang tawag ng collector sa halagang 900.
+  Get a loan of up to 200k with no documents. Message me now.
+  I'll wipe your data from every lending app for 2k.
+  Pauutangin kita ng 15k kung magpapadala ka ng 350.
+  Magpadala ka lang ng 500 sa GCash ko, ipaprocess ko agad ang loan mo.
+  Legit na pautang, 3% lang, release in 30 minutes.
+  DM me if you want your debt cancelled, I know an insider.
+  Bibigyan kita ng 10k loan basta bayaran mo ang insurance na 600.
+  May opisina kami sa Makati, nagpapaloan kami kahit may bad record.
+  Aayusin ko ang record mo sa bangko, 3k ang singil ko.
+  Loan available! 5k to 80k. Comment down.
+  We help borrowers erase OLA debts. Service fee is 1,000.
+  Mag-PM sa akin ang gustong makahiram.
 `)
 
 const TALK = lines(`
@@ -222,6 +254,38 @@ const TALK = lines(`
   Mag-apply ka ng trabaho, makakabayad ka rin sa loan.
   Download mo ang statement ng loan at i-screenshot.
   Sino may alam sa loan restructuring? PM me po.
+  Nanghihingi ng processing fee ang app bago mag-release. Normal ba yun?
+  Wag kayong maniniwala sa nagsasabing buburahin nila ang record nyo.
+  Nabiktima ako ng pautang na may advance fee, 1,500 ang nawala.
+  Someone DMed me offering a loan with no collateral. Should I trust it?
+  Legit lenders never ask for a fee first.
+  May nag-alok na pautangin ako ng 50k. Scam ba?
+  Totoo ba na pwedeng ipabura ang record kapag nagbayad?
+  Ang laki ng processing fee nila, 1,200 sa 5,000 na loan.
+  Report nyo agad kapag may nag-aalok ng loan dito.
+  Nakabayad na ako sa wakas, salamat sa inyo!
+  Sumulat ka sa lender at mag-alok ng 500 kada buwan.
+  Approved agad ang loan ko pero 7 days lang pala.
+  Kaya mo yan, nandito lang kami para sa iyo.
+  Hindi kayang burahin ng kahit sino ang utang mo, bayaran lang talaga.
+  I borrowed from three apps and now I need money for rent.
+  Pwede bang humingi ng discount kung babayaran ko nang buo?
+  May alam akong libreng legal aid, pumunta ka sa PAO.
+  Naiintindihan kita. Kinaltasan din ako ng 800 na processing fee.
+  May bayad ang notaryo, mga 200.
+  Sana matulungan kita, pero wala rin akong pera.
+  Humingi sila ng 500 na fee tapos binlock ako.
+  I can relate to you, they charged me a 300 fee too.
+  Mawawala rin ang takot mo, unti-unti lang.
+  Ingat sa "kaya kong burahin ang record mo, may bayad lang". Scam iyan.
+  Paano malalaman kung scam ang nagpapautang?
+  Sa amin sa probinsya, 5-6 ang uso at may bayad araw-araw.
+  Pwede mong i-report sa NPC, walang bayad.
+  Kung may nag-aalok ng approved agad kapalit ng fee, scam yun.
+  Pay 500 a week on the smallest one and you will finish by May.
+  Ipinadala ko na ang reklamo ko sa SEC, salamat sa inyo.
+  Kaya ko bang makiusap na tanggalin ang penalty?
+  Nag-apply po ako ng loan, approved agad pero ang taas ng tubo.
 `)
 
 const LINKS = lines(`
