@@ -128,4 +128,6 @@ test('moving the phone\'s clock does not end the wait, and the owner hears of th
   await button(page, 'Back').click()
   await tapPin(page, PIN)
   await expect(text(page, 'Someone asked to remove your PIN')).toBeVisible()
+  await button(page, 'OK').click()
+  await expect(row(page, 'Lock now')).toBeVisible()
 })

@@ -39,3 +39,20 @@ test('a deletion request clears the phone, and cancelling it brings everything b
   await openSettings(page)
   await expect(row(page, 'Profile')).toContainText('Last Edit')
 })
+
+test('"Sync now" tells a fault in the server from a lost connection', async ({ openPhone }) => {
+  const page = await openPhone({ serviceWorkers: 'block' })
+  await openSettings(page)
+  await page.route('**/sync*', route => route.fulfill({ status: 500, json: { message: 'Something went wrong on the server.' } }))
+  await row(page, 'Sync now').click()
+  await expect(text(page, 'Something went wrong on the server.')).toBeVisible()
+  await expect(text(page, 'Needs internet.')).toHaveCount(0)
+})
+
+test('an empty answer about the account is not kept, so the app still opens', async ({ openPhone }) => {
+  const page = await openPhone({ records, serviceWorkers: 'block' })
+  await page.route('**/account', route => route.fulfill({ body: '' }))
+  for (let opening = 0; opening < 2; opening++) await Promise.all([page.waitForResponse('**/account'), page.reload()])
+  await openSettings(page)
+  await expect(row(page, 'Sign out')).toContainText(page.accountName)
+})

@@ -133,12 +133,14 @@ export function testBackups (newDatabase) {
     const [regretted, scam, kept] = [await asker.reply(thread, 'Si Ana Reyes ako'), await scammer.reply(thread), await leaver.reply(thread)]
     await asker.report(replyTarget(scam))
     await setRole(true)
+    const [lender] = (await asker.get('/lenders', { q: 'digido' })).items
     const lentPhone = await server.signIn(asker.user.displayName)
     await writeBackup(server.db, file)
 
     await asker.ok('DELETE', `/replies/${regretted.id}`)
     await moderator.act('suspend', replyTarget(scam), { reason: 'Scam', hidePosts: true })
     await setRole(false)
+    await moderator.ok('DELETE', `/lenders/${lender.id}`)
     await lentPhone.call('POST', '/auth/sign-out')
     await moderator.act('suspend', replyTarget(kept), { reason: 'Rude' })
     await run(server.db, sql`update users set deletion_requested_at = now() - interval '30 days' where id = ${leaver.user.id}`)
@@ -151,6 +153,7 @@ export function testBackups (newDatabase) {
     assert.equal((await asker.get(`/threads/${thread.id}`)).replyCount, 1)
     assert.equal(await asker.statusOf('GET', `/replies/${regretted.id}`), 404)
     assert.equal(await asker.statusOf('GET', `/replies/${scam.id}`), 404)
+    assert.equal(await asker.statusOf('GET', `/lenders/${lender.id}`), 404)
     assert.deepEqual((await moderator.get('/reports')).items, [])
     assert.equal((await scammer.get('/forum/profile')).suspension.reason, 'Scam')
     assert.ok((await newScammer.get('/forum/profile')).suspension)

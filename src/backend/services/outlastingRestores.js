@@ -10,6 +10,7 @@ const SET_ASIDE = [
     from users u left join forum_profiles f on f.user_id = u.id`,
   sql`create temp table kept_posts on commit drop as
     select id, thread_seq, status, hidden_reason from forum_posts where status in ('deleted', 'removed')`,
+  sql`create temp table kept_lenders on commit drop as select id, source, removed_at from lenders where removed_at is not null`,
   sql`create temp table kept_sign_outs on commit drop as table ended_sign_ins`,
   sql`create temp table kept_erasures on commit drop as table erased_accounts`,
   sql`create temp table kept_suspensions on commit drop as table lasting_suspensions`
@@ -64,9 +65,13 @@ const POSTS = [
     where seq in (select p.thread_seq from forum_posts p join kept_posts using (id))`
 ]
 
+const LENDERS = [
+  sql`update lenders l set removed_at = kept.removed_at, source = kept.source from kept_lenders kept where l.id = kept.id`
+]
+
 /** Runs `goBackInTime`, then does again every erasure, request for one, sign-out, suspension, dismissal and removal. */
 export async function keepingWhatWasTakenDown (tx, goBackInTime) {
   for (const statement of SET_ASIDE) await tx.execute(statement)
   await goBackInTime()
-  for (const statement of [...ERASURES, ...ACCOUNTS, ...SUSPENSIONS, ...POSTS]) await tx.execute(statement)
+  for (const statement of [...ERASURES, ...ACCOUNTS, ...SUSPENSIONS, ...POSTS, ...LENDERS]) await tx.execute(statement)
 }

@@ -17,7 +17,7 @@ import DeletionOfferScreen from './DeletionOfferScreen.jsx'
 import FirstSyncScreen from './FirstSyncScreen.jsx'
 import { AfterUnlock, HasBeenUnlockedContext } from './Lock/AfterUnlock.jsx'
 import LockScreen from './Lock/LockScreen.jsx'
-import { ResetCancelledDialog } from './Lock/ResetCancelledDialog.jsx'
+import ResetCancelledScreen from './Lock/ResetCancelledScreen.jsx'
 import OnboardingScreen from './OnboardingScreen.jsx'
 import SignInScreen from './SignInScreen.jsx'
 import { WayOut } from './WayOut.jsx'
@@ -27,7 +27,8 @@ import { WayOut } from './WayOut.jsx'
  * After that it stays mounted under the lock, so typed text is kept.
  */
 function BehindLock ({ children }) {
-  const { locked } = useLock()
+  const { locked, resetWasCancelled } = useLock()
+  const isCovered = locked || resetWasCancelled
   const [wasOpen, setWasOpen] = useState(!locked)
   if (!locked && !wasOpen) setWasOpen(true)
   const isStarted = useAfterPaint(true, false) || wasOpen
@@ -37,17 +38,16 @@ function BehindLock ({ children }) {
   return (
     <>
       <AwayContext value={isAway}>
-        <CoveredByLockContext value={locked}>
+        <CoveredByLockContext value={isCovered}>
           <HasBeenUnlockedContext value={wasOpen}>
-            <Concealed when={locked}>
+            <Concealed when={isCovered}>
               {isStarted && children}
               <AwayCover />
             </Concealed>
           </HasBeenUnlockedContext>
-          <ResetCancelledDialog />
         </CoveredByLockContext>
       </AwayContext>
-      {locked && <View style={StyleSheet.absoluteFill}><LockScreen /></View>}
+      {isCovered && <View style={StyleSheet.absoluteFill}>{locked ? <LockScreen /> : <ResetCancelledScreen />}</View>}
     </>
   )
 }
