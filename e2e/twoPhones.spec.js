@@ -3,7 +3,7 @@ import { debtRecord, pullAll } from '../test/support/records.js'
 import { openSettings, row } from './support/account.js'
 import { storedLine } from './support/budget.js'
 import { pay } from './support/debts.js'
-import { enterPrice, itemRow, typeItems } from './support/grocery.js'
+import { enterPrice, itemRow, startTrip, typeItems } from './support/grocery.js'
 import { button, expect, field, openTab, test, text } from './support/test.js'
 
 const NOW = '2027-01-06T10:00:00+08:00'
@@ -81,13 +81,14 @@ test('an item\'s price paid and its quantity both stay', async ({ openPhone, ser
   await syncUntil(phones, () => expect(text(second, /^sardinas/i).first()).toBeVisible(SOON))
   await setOffline(phones, true)
 
-  await button(first, 'Shop').click()
+  await startTrip(first)
   await enterPrice(first, 'sardinas', '56')
   await itemRow(second, 'sardinas').click()
   await button(second, 'More sardinas').click()
 
   await syncUntil(phones, async () => {
-    expect(await storedData(server, first, 'groceryItems')).toMatchObject([{ quantity: 3000, paid: expect.any(Number), bought: true }])
+    expect(await storedData(server, first, 'groceryItems')).toMatchObject([{ quantity: 3000 }])
+    expect(await storedData(server, first, 'groceryPurchases')).toMatchObject([{ quantity: 2000, paid: expect.any(Number) }])
   })
 })
 

@@ -1,5 +1,3 @@
-import { planIdOf } from '../../src/shared/grocery/plans.js'
-import { periodOf } from '../../src/shared/periods.js'
 import { buildSampleHousehold } from '../../src/shared/sample/household.js'
 import { storedDebt } from './debts.js'
 import { joinForum } from './forum.js'
@@ -13,7 +11,9 @@ export async function furnishEveryScreen (server) {
   const records = [...buildSampleHousehold({ today }), dueToday, draft]
   const firstOf = collection => records.find(record => record.collection === collection).id
   const debt = `/debts/${firstOf('debts')}`
-  const plan = `planId=${planIdOf(periodOf('cutoff', today))}`
+  const lastTrip = records.findLast(record => record.collection === 'groceryTrips')
+  const plan = `planId=${lastTrip.data.planId}`
+  const trip = `${plan}&tripId=${lastTrip.id}`
 
   const [asker, moderator] = [await joinForum(server), await joinForum(server, { name: 'moderator' })]
   const thread = await asker.ask({ title: 'Paano makipag-usap sa collector?', body: 'Araw-araw silang tumatawag. Ano ang sinabi ninyo?' })
@@ -45,11 +45,14 @@ export async function furnishEveryScreen (server) {
       GroceryPaste: `/grocery/paste?${plan}`,
       GroceryItem: `/grocery/item?${plan}`,
       GroceryStaples: '/grocery/staples',
-      GroceryShop: `/grocery/shop?${plan}`,
-      GroceryFinish: `/grocery/finish?${plan}`,
+      GroceryShop: `/grocery/shop?${trip}`,
+      GroceryFinish: `/grocery/finish?${trip}`,
+      GroceryTrips: '/grocery/trips',
+      GroceryBought: '/grocery/bought',
+      GroceryStores: `/grocery/stores?${plan}`,
       GroceryInsights: `/grocery/insights?${plan}`,
       GroceryPrices: '/grocery/prices',
-      GroceryPriceHistory: `/grocery/price-history?itemId=${firstOf('groceryItems')}`,
+      GroceryPriceHistory: '/grocery/price-history?name=Bigas',
       Budget: '/budget',
       BudgetLineForm: '/budget-line?category=household',
       LivingCostsForm: '/living-costs',

@@ -25,6 +25,12 @@ export async function pasteList (page, list) {
   await page.getByRole('button', { name: /^Add \d+ items?/ }).click()
 }
 
+/** From the planner, starts a trip at one of the stores that it offers. */
+export async function startTrip (page, store = 'Palengke') {
+  await button(page, 'Shop').click()
+  await button(page, store).click()
+}
+
 /** A long list draws only what is near the screen, so this scrolls from the top until `row` is there. */
 export async function scrollTo (page, row) {
   await page.mouse.move(180, 300)

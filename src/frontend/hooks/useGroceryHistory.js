@@ -1,33 +1,37 @@
 import { useMemo, useState } from 'react'
 import { storesOf } from '../../shared/grocery/listing.js'
-import { rememberItems } from '../../shared/grocery/memory.js'
-import { keyOf } from '../../shared/grocery/names.js'
+import { lineContextFor, rememberItems } from '../../shared/grocery/memory.js'
 import { priceTrend } from '../../shared/grocery/priceHistory.js'
-import { schoolDaysIn } from '../../shared/grocery/quantity.js'
+import { readGroceryLists } from '../helpers/groceries.js'
 import { useAfterPaint } from './useAfterPaint.js'
-import { useGroceryPlanSummaries } from './useGroceryPlanSummaries.js'
+import { useGroceryLists } from './useGroceryList.js'
 import { useStore } from './useRecords.js'
 
 const MOST_STORES = 6
-const FIRST_STORES = ['Palengke', 'Sari-sari store', 'Supermarket']
+const RECENT_LISTS = 12
+// These are stored and compared as names, so they are the same in every language.
+const FIRST_STORES = ['Palengke', 'Sari-sari store', 'Supermarket'].map(store => ({ store }))
 
-/** What the line reader needs for a period: `{ memory, schoolDays }`. */
-export function useLineContext (period) {
-  const latest = useGroceryPlanSummaries()
+/** What the line reader needs for a list: `{ memory, schoolDays }`. */
+export function useLineContext (latestList) {
+  const latestLists = useGroceryLists()
   // Ranking every remembered name again can wait until the item just added shows.
-  const summaries = useAfterPaint(latest, latest)
-  return useMemo(() => ({ memory: rememberItems(summaries), schoolDays: schoolDaysIn(period) }), [summaries, period])
+  const lists = useAfterPaint(latestLists, latestLists)
+  const list = useAfterPaint(latestList, latestList)
+  return useMemo(() => lineContextFor(list, rememberItems(lists)), [list, lists])
 }
 
-export function usePriceTrend (item) {
-  const summaries = useGroceryPlanSummaries()
-  return useMemo(() => item && priceTrend(keyOf(item), summaries), [item, summaries])
+export function usePriceTrend (name) {
+  const lists = useGroceryLists()
+  return useMemo(() => name && priceTrend({ name }, lists), [name, lists])
 }
 
 /** The stores to offer in a form, read once as it opens. */
 export function useUsualStores () {
   const store = useStore()
-  const [stores] = useState(() =>
-    storesOf([...store.list('groceryItems'), ...FIRST_STORES.map(name => ({ store: name }))]).slice(0, MOST_STORES))
+  const [stores] = useState(() => {
+    const recent = readGroceryLists(store).slice(-RECENT_LISTS).flatMap(list => [...list.trips, ...list.items])
+    return storesOf([...recent, ...FIRST_STORES]).slice(0, MOST_STORES)
+  })
   return stores
 }

@@ -12,7 +12,7 @@ const holdsSample = cached(records => records.some(isSample))
 export function useSample () {
   const store = useStore()
   const { user } = useSession()
-  const { periodKind } = useProfile()
+  const { payCycles } = useProfile()
   const isPresent = useStoreReading(({ list }) => SAMPLE_COLLECTIONS.some(collection => holdsSample(list(collection))))
   const hasDebts = useStoreReading(({ list }) => list('debts').length > 0)
   const isLocalMode = user?.googleSubject.startsWith('local:')
@@ -20,7 +20,7 @@ export function useSample () {
   return {
     isPresent,
     isOffered: isLocalMode && !isPresent && !hasDebts,
-    add: () => store.commit(buildSampleHousehold({ today: currentDay(), periodKind, batch: newId() })),
+    add: () => store.commit(buildSampleHousehold({ today: currentDay(), payCycles, batch: newId() })),
     remove: () => store.commit(removeSampleHousehold(store.list))
   }
 }

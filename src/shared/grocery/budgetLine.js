@@ -1,51 +1,36 @@
-import { sumBy } from '../money.js'
 import { periodHolds } from '../periods.js'
-import { newPlan, periodOfPlanId } from './plans.js'
-import { planTotals } from './totals.js'
-
-const NOTHING = []
-
-function summarize (id, record, items, purchases) {
-  const period = periodOfPlanId(id)
-  // Sync can bring an item a page before its plan.
-  const plan = record ?? newPlan(period, period.start)
-  const onDebt = sumBy(purchases, purchase => purchase.amount)
-  return { id, period, shoppingDate: plan.shoppingDate, finished: plan.finished === true, items, ...planTotals(plan, items, onDebt) }
-}
-
-const lastByItems = new WeakMap()
-
-/** A tick changes one plan's items, so years of other plans keep their summaries. */
-function summaryOf (id, record, items, purchases) {
-  const last = lastByItems.get(items)
-  if (last?.summary.id === id && last.record === record && last.purchases === purchases) return last.summary
-  const summary = summarize(id, record, items, purchases)
-  lastByItems.set(items, { record, purchases, summary })
-  return summary
-}
+import { baonIn } from './baon.js'
+import { nearestDay } from './plans.js'
 
 /**
- * Every plan that holds items or money, as `{ id, period, shoppingDate, finished, items, ...its totals }`.
- * `itemsByPlan` and `purchasesByPlan` map a plan's id to its items and to the debt purchases that name it.
- * A purchase that is deleted, alone or with its debt, so hands its pesos back to the budget.
+ * @typedef {object} GroceryLine What groceries come to in a range of days. A trip counts on its own day, baon on each
+ * school day, and what is still to buy on today or on its list's nearest day.
+ * @property {number} amount What comes out of room.
+ * @property {number} onDebt What went on a tab or card, and reaches room only through that debt.
+ * @property {number} spent What is already bought, in cash and on a tab alike.
+ * @property {List[]} plans The lists that have a part in it, oldest first.
  */
-export function summarizePlans ({ plans, itemsByPlan, purchasesByPlan }) {
-  const plansById = new Map(plans.map(plan => [plan.id, plan]))
-  return [...new Set([...plansById.keys(), ...itemsByPlan.keys()])]
-    .map(id => summaryOf(id, plansById.get(id), itemsByPlan.get(id) ?? NOTHING, purchasesByPlan.get(id) ?? NOTHING))
-    .filter(({ items, total }) => items.length > 0 || total > 0)
-}
+export function groceryLineFor (range, lists, today) {
+  const line = { amount: 0, onDebt: 0, spent: 0 }
+  const counted = new Set()
 
-/**
- * The budget's grocery line: each plan counts once, in the period that holds its shopping date.
- * `amount` comes out of room; `onDebt` reaches room only through its debt.
- */
-export function groceryLineFor (period, planSummaries) {
-  const plans = planSummaries.filter(({ shoppingDate }) => periodHolds(period, shoppingDate))
-  return {
-    amount: sumBy(plans, plan => plan.inBudget),
-    onDebt: sumBy(plans, plan => plan.onDebt),
-    spent: sumBy(plans, plan => plan.spent),
-    plans
+  for (const list of lists) {
+    for (const trip of list.trips) {
+      if (trip.isEmpty || !periodHolds(range, trip.day)) continue
+      line.amount += trip.spent - trip.onDebt
+      line.onDebt += trip.onDebt
+      line.spent += trip.spent
+      counted.add(list)
+    }
+    if (list.waiting.length > 0 && periodHolds(range, nearestDay(list.period, today))) {
+      line.amount += list.waitingCost
+      counted.add(list)
+    }
   }
+  for (const { amount, bought, list } of baonIn(range, lists)) {
+    line.amount += amount
+    if (bought) line.spent += amount
+    counted.add(list)
+  }
+  return { ...line, plans: lists.filter(list => counted.has(list)) }
 }

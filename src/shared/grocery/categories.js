@@ -1,4 +1,4 @@
-/** In the order that a list shows them. */
+/** In the order that a list shows them, as a list sent as text names them. */
 export const CATEGORY_LABELS = {
   food: 'Food',
   pantry: 'Pantry',

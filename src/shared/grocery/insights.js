@@ -10,7 +10,7 @@ export const estimateAgainstPaid = items =>
     .map(group => ({ category: group.category, estimate: sumBy(group.items, estimateOf), paid: group.total }))
 
 /** `{ period, spent }` for six periods ending with `last`, cash and tab alike. One with no list is null, not zero. */
-export const spendingUpTo = (last, planSummaries) => periodsUpTo(last, 6).map(period => {
-  const { spent, plans } = groceryLineFor(period, planSummaries)
+export const spendingUpTo = (last, lists, today) => periodsUpTo(last, 6).map(period => {
+  const { spent, plans } = groceryLineFor(period, lists, today)
   return { period, spent: plans.length > 0 ? spent : null }
 })

@@ -15,7 +15,7 @@ export const groupByCategory = (items, amountOf = costOf) => CATEGORIES
   .filter(members => members.length > 0)
   .map(members => ({ category: members[0].category, items: members, total: sumBy(members, amountOf) }))
 
-/** The stores that items name, each once however it was spelled, the most used first. */
+/** The stores that trips or items name, each once however it was spelled, the most used first. */
 export function storesOf (items) {
   const spellings = new Map()
   for (const { store } of items) {

@@ -1,11 +1,9 @@
 // What the planner remembers of each name, derived from past lists and never stored.
 import { cached } from '../cached.js'
-import { compareText } from '../text.js'
 import { keyOf } from './names.js'
-import { isPriced, knownPriceOf } from './pricing.js'
-
-export const oldestFirst = plans =>
-  [...plans].sort((left, right) => compareText(left.shoppingDate, right.shoppingDate) || compareText(left.id, right.id))
+import { isPriced, knownPriceOf, resized } from './pricing.js'
+import { schoolDaysIn } from './quantity.js'
+import { isDaily } from './units.js'
 
 /** A price at which something was bought tells more than an estimate, and that more than no price. */
 const weightOf = item => (isPriced(item) ? 1 + Number(item.bought) : 0)
@@ -17,10 +15,10 @@ export function lineOf (item) {
   return { name, category, quantity, unit, price, priceFor, store }
 }
 
-/** `earlier`, a Map of name key → `{ best, latest, times }`, carried on through these plans. */
-function tally (plans, earlier) {
+/** `earlier`, a Map of name key → `{ best, latest, times }`, carried on through these lists. */
+function tally (lists, earlier) {
   const seen = new Map(earlier)
-  for (const { items } of plans) {
+  for (const { items } of lists) {
     for (const item of items) {
       const key = keyOf(item)
       const { best = item, times = 0 } = seen.get(key) ?? {}
@@ -30,30 +28,36 @@ function tally (plans, earlier) {
   return seen
 }
 
-const talliesByLastPlan = new WeakMap()
+const talliesByLastList = new WeakMap()
 
 /** The newest list changes with each item added, and the years of lists before it seldom do. */
-function tallyOfPast (plans) {
-  if (plans.length === 0) return undefined
-  const known = talliesByLastPlan.get(plans.at(-1))
-  if (known?.plans.length === plans.length && known.plans.every((plan, index) => plan === plans[index])) return known.seen
-  const seen = tally(plans)
-  talliesByLastPlan.set(plans.at(-1), { plans, seen })
+function tallyOfPast (lists) {
+  if (lists.length === 0) return undefined
+  const known = talliesByLastList.get(lists.at(-1))
+  if (known?.lists.length === lists.length && known.lists.every((list, index) => list === lists[index])) return known.seen
+  const seen = tally(lists)
+  talliesByLastList.set(lists.at(-1), { lists, seen })
   return seen
 }
 
 const rememberedLineOf = cached(({ best, latest: { name, category }, times }) => ({ ...lineOf(best), name, category, times }))
 
 /** Map of name key → the line as it was last bought, with the `times` it was listed; the most listed first. */
-export function rememberItems (planSummaries) {
-  const plans = oldestFirst(planSummaries)
-  const seen = tally(plans.slice(-1), tallyOfPast(plans.slice(0, -1)))
+export function rememberItems (lists) {
+  const seen = tally(lists.slice(-1), tallyOfPast(lists.slice(0, -1)))
   return new Map([...seen].sort((left, right) => right[1].times - left[1].times).map(([key, entry]) => [key, rememberedLineOf(entry)]))
 }
 
-/** The list to copy into a period: the latest earlier one of its kind, else the latest of any kind. */
-export function lastListBefore (period, planSummaries) {
-  const earlier = oldestFirst(planSummaries).reverse().filter(plan =>
-    plan.items.length > 0 && (plan.period.kind === period.kind ? plan.period.start < period.start : plan.period.start <= period.end))
-  return earlier.find(plan => plan.period.kind === period.kind) ?? earlier[0]
+/**
+ * What the line reader needs for one list: `{ memory, schoolDays }`. A name typed alone then means the amount that is
+ * already waiting there, and baon is for this list's school days.
+ */
+export function lineContextFor ({ period, waiting, baon }, remembered) {
+  const schoolDays = schoolDaysIn(period)
+  const memory = new Map(remembered)
+  for (const [key, line] of remembered) {
+    if (isDaily(line) && schoolDays > 0) memory.set(key, { ...line, ...resized(line, schoolDays) })
+  }
+  for (const item of [...waiting, ...baon].filter(isPriced)) memory.set(keyOf(item), lineOf(item))
+  return { memory, schoolDays }
 }

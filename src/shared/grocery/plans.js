@@ -1,22 +1,27 @@
+// A list is stored as a "plan", under an id that says which period it is for.
 import { isDay } from '../calendar.js'
-import { PERIOD_KINDS, periodHolds, periodOf } from '../periods.js'
+import { PERIOD_KINDS, cyclesOfKind, periodOf } from '../periods.js'
 
 /** One plan for each period kind and start, whichever phone makes it. */
 export const planIdOf = ({ kind, start }) => `${kind}:${start}`
 
-export const periodOfPlanId = planId => periodOf(...planId.split(':'))
+/** The week, cutoff or month that holds a day, going by these pay cycles. */
+export const listPeriodOf = (payCycles, kind, day) => periodOf(cyclesOfKind(payCycles, kind), day)
+
+/** After a change of paydays, this is the period that holds the list's first day. */
+export const periodOfPlanId = (payCycles, planId) => listPeriodOf(payCycles, ...planId.split(':'))
 
 export function isPlanId (id) {
-  const [kind, start] = String(id).split(':')
-  return PERIOD_KINDS.includes(kind) && isDay(start) && planIdOf(periodOf(kind, start)) === id
+  const [kind, start, ...rest] = String(id).split(':')
+  return PERIOD_KINDS.includes(kind) && isDay(start) && rest.length === 0
 }
 
-/** The data of a period's plan as it starts. */
-export const newPlan = (period, today) => ({
-  periodKind: period.kind,
-  start: period.start,
-  shoppingDate: periodHolds(period, today) ? today : period.start
-})
+export const newPlan = ({ kind, start }) => ({ periodKind: kind, start })
 
-/** The date to offer for a trip that ends now. A list is often begun days before it is shopped. */
-export const tripDate = ({ period, shoppingDate, dateChosen }, today) => (!dateChosen && periodHolds(period, today) ? today : shoppingDate)
+export const overlaps = (left, right) => left.start <= right.end && right.start <= left.end
+
+/** The day of a period that is nearest to today. */
+export function nearestDay ({ start, end }, today) {
+  if (today < start) return start
+  return today > end ? end : today
+}

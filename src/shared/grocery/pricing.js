@@ -16,9 +16,10 @@ export const isPriced = item => item.price !== undefined || hasPricePaid(item)
 /** What the line counts for: the price paid where there is one, else the estimate. */
 export const costOf = item => (hasPricePaid(item) ? lineAmount(item, item.paid, item.paidFor) : estimateOf(item))
 
+const TOO_MUCH = /* i18n */ { id: 'grocery.tooMuch', message: 'It comes to more than {most}.', values: { most: formatMoney(MAX_CENTAVOS) } }
+
 /** Why a line cannot be kept, if its quantity times its price is past the limit for money. */
-export const oversizeProblem = item =>
-  Math.max(estimateOf(item), costOf(item)) > MAX_CENTAVOS ? `It comes to more than ${formatMoney(MAX_CENTAVOS)}.` : undefined
+export const oversizeProblem = item => (Math.max(estimateOf(item), costOf(item)) > MAX_CENTAVOS ? TOO_MUCH : undefined)
 
 /** The best that is known of an item's price, as the estimate for another line. */
 export const knownPriceOf = item =>
@@ -48,10 +49,16 @@ export function resized (item, quantity) {
   return { quantity, price: scale(item.price, item.priceFor), paid: scale(item.paid, item.paidFor) }
 }
 
+/** The price to offer as paid, for one unit or for the line. A line's follows the weight: 1.4 kg at ₱200 a kilo is ₱280. */
+export function offeredPrice (item, { paidFor, quantity = item.quantity }) {
+  if (!isPriced(item)) return undefined
+  return paidFor === 'line' ? costOf({ ...item, ...resized(item, quantity) }) : unitPriceOf(item)
+}
+
 /** The fields of an item once its price is paid. A total that divides exactly is kept by the kilo or piece, as it was planned. */
 export function asPaid (item, { paid, paidFor, quantity }) {
-  const bought = { ...resized(item, quantity), bought: true, paid, paidFor: paid === undefined ? undefined : paidFor }
-  if (bought.paidFor !== 'line' || item.priceFor === 'line') return bought
-  const byUnit = { ...bought, paid: unitPriceOf({ ...item, ...bought }), paidFor: 'unit' }
-  return byUnit.paid <= MAX_CENTAVOS && costOf({ ...item, ...byUnit }) === paid ? byUnit : bought
+  const typed = { ...resized(item, quantity), paid, paidFor: paid === undefined ? undefined : paidFor }
+  if (typed.paidFor !== 'line' || item.priceFor === 'line') return typed
+  const byUnit = { ...typed, paid: unitPriceOf({ ...item, ...typed, bought: true }), paidFor: 'unit' }
+  return byUnit.paid <= MAX_CENTAVOS && costOf({ ...item, ...byUnit, bought: true }) === paid ? byUnit : typed
 }

@@ -6,6 +6,13 @@ const THOUSANDS = /^[1-9]\d{0,2}(?:,\d{3})+$/
 const DECIMAL = /^(\d*)(?:\.(\d{0,3})|,(\d{1,2}))?$/
 const FRACTION_SIGNS = { 250: '1/4', 500: '1/2', 750: '3/4' }
 
+const PROBLEMS = {
+  empty: /* i18n */ { id: 'quantity.empty', message: 'Enter a quantity.' },
+  notANumber: /* i18n */ { id: 'quantity.notANumber', message: 'Use a number like 2, 1.25 or 1/2.' },
+  zero: /* i18n */ { id: 'quantity.zero', message: 'Enter a quantity above zero.' },
+  tooLarge: /* i18n */ { id: 'quantity.tooLarge', message: 'The largest quantity is {most}.', values: { most: MAX_QUANTITY / ONE } }
+}
+
 function thousandthsIn (typed) {
   const fraction = FRACTION.exec(typed)
   if (fraction) return Number(fraction[1] ?? 0) * ONE + Math.round(Number(fraction[2]) * ONE / Number(fraction[3]))
@@ -16,11 +23,11 @@ function thousandthsIn (typed) {
 /** Reads "2", "1.15", "1/2", "1 1/2" or "1½": `{ value }` in thousandths, or `{ problem }`. */
 export function readQuantity (text) {
   const typed = text.replace(/[¼-¾⅓⅔⅛]/, ' $&').normalize('NFKC').replace(/\s*[/⁄]\s*/, '/').replace(/\s+/g, ' ').trim()
-  if (typed === '') return { problem: 'Enter a quantity.' }
+  if (typed === '') return { problem: PROBLEMS.empty }
   const value = thousandthsIn(typed)
-  if (!Number.isFinite(value)) return { problem: 'Use a number like 2, 1.25 or 1/2.' }
-  if (value === 0) return { problem: 'Enter a quantity above zero.' }
-  if (value > MAX_QUANTITY) return { problem: `The largest quantity is ${MAX_QUANTITY / ONE}.` }
+  if (!Number.isFinite(value)) return { problem: PROBLEMS.notANumber }
+  if (value === 0) return { problem: PROBLEMS.zero }
+  if (value > MAX_QUANTITY) return { problem: PROBLEMS.tooLarge }
   return { value }
 }
 

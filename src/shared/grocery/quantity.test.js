@@ -34,7 +34,7 @@ test('a line price grows with its quantity: 3 for ₱100 makes 6 for ₱200', ()
 test('a total paid is counted to the centavo, whatever the weight', () => {
   fc.assert(fc.property(fc.integer({ min: 1, max: 50_000 }), fc.nat(500_000), fc.constantFrom('kg', 'g', undefined), (quantity, paid, unit) => {
     const item = { quantity: 1000, unit, price: 5250 }
-    return costOf({ ...item, ...asPaid(item, { paid, paidFor: 'line', quantity }) }) === paid
+    return costOf({ ...item, ...asPaid(item, { paid, paidFor: 'line', quantity }), bought: true }) === paid
   }), { seed: 2 })
 })
 

@@ -1,5 +1,6 @@
+// None of these records says how anything was paid. A trip on a tab is known only by the debt's own purchase.
 import { PERIOD_KINDS } from '../periods.js'
-import { centavos, day, flag, oneOf, recordId, shape, text, wholeNumber } from '../records/fields.js'
+import { centavos, day, flag, instant, oneOf, recordId, shape, text, wholeNumber } from '../records/fields.js'
 import { CATEGORIES } from './categories.js'
 import { isPlanId } from './plans.js'
 import { PRICE_BASES } from './pricing.js'
@@ -7,8 +8,11 @@ import { MAX_QUANTITY, UNIT_NAMES } from './units.js'
 
 export const LONGEST_NAME = 120
 const LONGEST_STORE = 40
+const NOT_A_LIST = /* i18n */ { id: 'grocery.notAList', message: 'This is not a grocery list.' }
 
-// What an item and a staple have in common. A price with no basis is for one unit.
+const planId = recordId().required().test('plan', NOT_A_LIST, isPlanId)
+
+// What an item, a purchase and a staple have in common. A price with no basis is for one unit.
 const lineFields = {
   name: text(LONGEST_NAME).required(),
   category: oneOf(CATEGORIES).required(),
@@ -24,24 +28,53 @@ export const groceryLineSchema = shape({ ...lineFields, paid: centavos(), paidFo
 export const groceryPlanSchema = shape({
   periodKind: oneOf(PERIOD_KINDS).required(),
   start: day().required(),
-  shoppingDate: day().required(),
-  // Until the borrower sets or confirms it, the shopping date is only the day on which the list began.
-  dateChosen: flag(),
   limit: centavos(),
+  // Version 1.0 kept a list's only trip here. See formerLists.js.
+  shoppingDate: day(),
+  dateChosen: flag(),
   finished: flag(),
   receiptTotal: centavos()
 })
 
 const groceryItemSchema = groceryLineSchema.shape({
-  planId: recordId().required().test('plan', 'This is not a grocery list.', isPlanId),
+  planId,
+  // Baon is ticked here. Anything else is bought while a purchase names it.
   bought: flag().required(),
-  carriedOver: flag()
+  carriedOver: flag(),
+  dropped: flag()
 })
 
-// Each item is a record of its own, so that two phones ticking different items both keep theirs.
+export const groceryTripSchema = shape({
+  planId,
+  day: day().required(),
+  store: text(LONGEST_STORE),
+  receiptTotal: centavos(),
+  startedAt: instant(),
+  finishedAt: instant()
+})
+
+// A purchase holds its own copy of the line, so that nothing done to the item can change what a trip came to.
+const groceryPurchaseSchema = groceryLineSchema.shape({
+  planId,
+  tripId: recordId().required(),
+  itemId: recordId().required()
+})
+
+// A quantity means nothing without its unit, nor a price without its basis.
+const AMOUNT = ['quantity', 'unit']
+const ESTIMATE = ['price', 'priceFor']
+const PAID = ['paid', 'paidFor']
+
+// Each item and each tick is a record of its own, so that two phones shopping one list both keep theirs.
 // A plan is never deleted, only emptied, and an item moves between plans, so items name no parent.
 export const groceryCollections = {
   groceryPlans: { schema: groceryPlanSchema },
-  groceryItems: { schema: groceryItemSchema },
-  groceryStaples: { schema: shape(lineFields) }
+  groceryItems: { schema: groceryItemSchema, together: [AMOUNT, ESTIMATE, PAID, ['planId', 'carriedOver', 'dropped']] },
+  groceryStaples: { schema: shape(lineFields), together: [AMOUNT, ESTIMATE] },
+  groceryTrips: { schema: groceryTripSchema },
+  groceryPurchases: {
+    schema: groceryPurchaseSchema,
+    together: [AMOUNT, ESTIMATE, PAID],
+    parent: { collection: 'groceryTrips', field: 'tripId' }
+  }
 }

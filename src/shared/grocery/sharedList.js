@@ -1,32 +1,35 @@
 // A list as plain text for a chat, and the reading of its lines back. It holds nothing about any debt.
-import { formatMoney, parseMoney } from '../money.js'
+// Its few words stay English in every language, so that any phone can read it back.
+import { formatMoney, parseMoney, sumBy } from '../money.js'
 import { formatPeriod } from '../periods.js'
 import { CATEGORY_LABELS } from './categories.js'
 import { groupByCategory } from './listing.js'
-import { hasPricePaid } from './pricing.js'
-import { readQuantity } from './quantity.js'
-import { itemTotals } from './totals.js'
-import { UNIT_NAMES } from './units.js'
-import { describeAmount, describePer } from './wording.js'
+import { costOf, hasPricePaid } from './pricing.js'
+import { formatQuantity, readQuantity } from './quantity.js'
+import { ONE, UNIT_NAMES, priceUnitOf } from './units.js'
 
 const TITLE = 'Grocery list'
 const TOTAL = 'Total'
 
+const PER_UNIT = { kg: 'a kilo', L: 'a litre', piraso: 'each' }
+
 const writePrice = (centavos, basis, unit) =>
-  `${formatMoney(centavos)} ${basis === 'line' ? 'in all' : describePer(unit)}`
+  `${formatMoney(centavos)} ${basis === 'line' ? 'in all' : PER_UNIT[priceUnitOf(unit)] ?? `a ${unit}`}`
+
+const writeAmount = ({ quantity, unit }) =>
+  [formatQuantity(quantity), unit === 'day' && quantity !== ONE ? 'days' : unit].filter(Boolean).join(' ')
 
 function writeItem (item) {
-  const parts = [describeAmount(item)]
+  const parts = [writeAmount(item)]
   if (item.price !== undefined) parts.push(writePrice(item.price, item.priceFor, item.unit))
   if (hasPricePaid(item)) parts.push(`paid ${writePrice(item.paid, item.paidFor, item.unit)}`)
   return `${item.bought ? '☑' : '☐'} ${item.name} — ${parts.join(', ')}${item.store ? ` (${item.store})` : ''}`
 }
 
 export function writeList (period, items) {
-  const { spent, toBuy } = itemTotals(items)
   const sections = groupByCategory(items).map(group =>
     [`${CATEGORY_LABELS[group.category]}:`, ...group.items.map(writeItem)].join('\n'))
-  return [`${TITLE}: ${formatPeriod(period)}`, ...sections, `${TOTAL}: ${formatMoney(spent + toBuy)}`].join('\n\n')
+  return [`${TITLE}: ${formatPeriod(period)}`, ...sections, `${TOTAL}: ${formatMoney(sumBy(items, costOf))}`].join('\n\n')
 }
 
 const PRICE = '(₱[\\d,.]+) (in all|each|a \\w+)'

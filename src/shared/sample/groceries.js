@@ -1,5 +1,7 @@
+import { dateAt } from '../calendar.js'
 import { planIdOf } from '../grocery/plans.js'
-import { periodOf, periodsUpTo } from '../periods.js'
+import { purchaseIdOf, purchaseOf } from '../grocery/trips.js'
+import { periodsUpTo } from '../periods.js'
 
 const MARKET = 'Palengke'
 const SUPERMARKET = 'Supermarket'
@@ -27,13 +29,25 @@ const TICKED_SO_FAR = 4
 /** Market prices drift by a few percent from one trip to the next. */
 const driftedPrice = (price, seed) => price + Math.round(price * (seed % 5 - 2) * 0.03 / 25) * 25
 
-/** The data of the items on this period's list, part shopped, and on the three before it. */
-export function sampleGroceryItems (today, periodKind) {
-  return periodsUpTo(periodOf(periodKind, today), LISTS).flatMap((period, list) =>
-    SAMPLE_BASKET.map(([name, category, weekly, unit, price, store], row) => {
-      const bought = list < LISTS - 1 || row < TICKED_SO_FAR
-      const paid = store === MARKET ? driftedPrice(price, list * 2 + row) : price
-      const quantity = weekly * WEEKS_IN[periodKind] * 1000
-      return { planId: planIdOf(period), name, category, quantity, unit, price, bought, ...(bought && { paid }), ...(store && { store }) }
-    }))
+function addList (add, period, age) {
+  const planId = planIdOf(period)
+  const isCurrent = age === 0
+  // All are finished, or the borrower's own ticks would join one and go when the sample is removed.
+  const tripTo = store => add('groceryTrips', { planId, store, day: period.start, finishedAt: dateAt(period.start).toISOString() })
+  const trips = new Map((isCurrent ? [MARKET] : [MARKET, SUPERMARKET]).map(store => [store, tripTo(store)]))
+
+  SAMPLE_BASKET.forEach(([name, category, weekly, unit, price, store], row) => {
+    const quantity = weekly * WEEKS_IN[period.kind] * 1000
+    const item = add('groceryItems', { planId, name, category, quantity, unit, price, bought: unit === 'day' && !isCurrent })
+    // The cheapest store for something shows only once it was bought at two.
+    const trip = trips.get(age === 2 && row < 2 ? SUPERMARKET : store)
+    if (!trip || (isCurrent && row >= TICKED_SO_FAR)) return
+    const paid = store === MARKET ? driftedPrice(price, age * 2 + row) : price
+    add('groceryPurchases', { ...purchaseOf(item, trip), paid }, purchaseIdOf(trip.id, item.id))
+  })
+}
+
+/** Adds this period's list, part shopped, and the three before it. `add(collection, data, id?)` gives back the record. */
+export function addSampleGroceries (add, period) {
+  periodsUpTo(period, LISTS).forEach((each, index) => addList(add, each, LISTS - 1 - index))
 }

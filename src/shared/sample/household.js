@@ -1,13 +1,14 @@
 // A sample household to look around in. Each of its records says `sample: true`, which edits and undo both keep.
 import { addDays, dateAt } from '../calendar.js'
 import { deriveDebt } from '../debts/debt.js'
+import { USUAL_CYCLES, periodOf } from '../periods.js'
 import { newPlanChanges } from '../roadmap/plan.js'
 import { sampleBudgetLines } from './budget.js'
 import { sampleDebts, sampleStart } from './debts.js'
-import { sampleGroceryItems } from './groceries.js'
+import { addSampleGroceries } from './groceries.js'
 
 /** Payments and the like are not here because they go with their debt. */
-export const SAMPLE_COLLECTIONS = ['debts', 'roadmapPlans', 'budgetLines', 'groceryItems']
+export const SAMPLE_COLLECTIONS = ['debts', 'roadmapPlans', 'budgetLines', 'groceryItems', 'groceryTrips', 'groceryPurchases']
 
 const SAMPLE_CHOICE = { strategy: 'avalanche', extraMonthly: 50_000 }
 
@@ -25,7 +26,7 @@ function samplePlan (debts, today, id) {
  * The store changes that add the household. A deleted debt never comes back under its id,
  * so each adding needs a `batch` of its own, which starts every id.
  */
-export function buildSampleHousehold ({ today, periodKind = 'cutoff', batch = 'sample' }) {
+export function buildSampleHousehold ({ today, payCycles = USUAL_CYCLES.cutoff, batch = 'sample' }) {
   const changes = []
   function add (collection, data, id = `${batch}-${changes.length}`) {
     changes.push({ collection, id, data: { ...data, sample: true } })
@@ -41,7 +42,7 @@ export function buildSampleHousehold ({ today, periodKind = 'cutoff', batch = 's
   })
   for (const { collection, data, id } of samplePlan(debts, today, `${batch}-plan`)) add(collection, data, id)
   for (const line of sampleBudgetLines(sampleStart(today))) add('budgetLines', { ...line, label: marked(line.label) })
-  for (const item of sampleGroceryItems(today, periodKind)) add('groceryItems', item)
+  addSampleGroceries(add, periodOf(payCycles, today))
   return changes
 }
 

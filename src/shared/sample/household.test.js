@@ -2,7 +2,7 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { addDays } from '../calendar.js'
 import { deriveDebt } from '../debts/debt.js'
-import { PERIOD_KINDS } from '../periods.js'
+import { PERIOD_KINDS, USUAL_CYCLES } from '../periods.js'
 import { COLLECTIONS } from '../records/collections.js'
 import { findProblems } from '../records/fields.js'
 import { compareWithPlan } from '../roadmap/comparison.js'
@@ -13,7 +13,7 @@ const listerOf = changes => name => changes.filter(({ collection }) => collectio
 test('on any day the household is valid, has nothing overdue and keeps to its plan', () => {
   for (let step = 0; step < 60; step++) {
     const today = addDays('2027-12-01', step * 8)
-    const changes = buildSampleHousehold({ today, periodKind: PERIOD_KINDS[step % 3] })
+    const changes = buildSampleHousehold({ today, payCycles: USUAL_CYCLES[PERIOD_KINDS[step % 3]] })
     for (const { collection, data } of changes) assert.equal(findProblems(COLLECTIONS[collection].schema, data), null)
 
     const list = listerOf(changes)

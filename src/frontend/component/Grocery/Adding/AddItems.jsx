@@ -1,34 +1,33 @@
+import { msg, plural, t } from '@lingui/core/macro'
 import { mdiClipboardTextOutline, mdiFormTextbox } from '@mdi/js'
 import { memo, useCallback, useState } from 'react'
 import { keyOf } from '../../../../shared/grocery/names.js'
 import { formatMoney } from '../../../../shared/money.js'
-import { countOf } from '../../../../shared/text.js'
 import { useGroceryActions } from '../../../hooks/useGroceryActions.js'
-import { useGroceryPlan } from '../../../hooks/useGroceryPlan.js'
+import { useGroceryList } from '../../../hooks/useGroceryList.js'
 import { Button, Card, Chip, Column, Fact, List, Row, Screen, Txt, goBack, goTo } from '../../Common/index.js'
-import { FinishedTrip } from '../Parts/ListDeadEnd.jsx'
 import { ItemRow } from '../Planner/ItemRow.jsx'
 import { Composer } from './Composer.jsx'
 import PasteList from './PasteList.jsx'
 
 const EXAMPLES = [
-  ['2 kg bigas 52', '₱52 a kilo'],
-  ['1/2 kilo baboy @320', '₱320 a kilo'],
-  ['itlog x12 ₱8.50', '₱8.50 each'],
-  ['kamatis ₱20', '₱20 worth'],
-  ['mansanas 3 for 100', '₱100 in all'],
-  ['baon 50 x 10 days', '₱50 a day']
+  ['2 kg bigas 52', msg`₱52 a kilo`],
+  ['1/2 kilo baboy @320', msg`₱320 a kilo`],
+  ['itlog x12 ₱8.50', msg`₱8.50 each`],
+  ['kamatis ₱20', msg`₱20 worth`],
+  ['mansanas 3 for 100', msg`₱100 in all`],
+  ['baon 50 x 10 days', msg`₱50 a day`]
 ]
 
 const Tips = memo(function Tips ({ planId }) {
   return (
     <Column>
       <Row wrap>
-        <Chip icon={mdiClipboardTextOutline} onPress={() => goTo('GroceryPaste', { planId })}>Paste a list</Chip>
-        <Chip icon={mdiFormTextbox} onPress={() => goTo('GroceryItem', { planId })}>Use a form</Chip>
+        <Chip icon={mdiClipboardTextOutline} onPress={() => goTo('GroceryPaste', { planId })}>{t`Paste a list`}</Chip>
+        <Chip icon={mdiFormTextbox} onPress={() => goTo('GroceryItem', { planId })}>{t`Use a form`}</Chip>
       </Row>
       <Card>
-        <Txt variant='label' tone='primary'>Type it as you would say it</Txt>
+        <Txt variant='label' tone='primary'>{t`Type it as you would say it`}</Txt>
         {EXAMPLES.map(([typed, meaning]) => (
           <Row key={typed} spread wrap><Txt variant='label'>{typed}</Txt><Txt variant='small' tone='muted'>{meaning}</Txt></Row>
         ))}
@@ -38,13 +37,12 @@ const Tips = memo(function Tips ({ planId }) {
 })
 
 export default function AddItems ({ route }) {
-  const plan = useGroceryPlan(route.params?.planId)
-  const actions = useGroceryActions(plan.period)
+  const list = useGroceryList(route.params)
+  const actions = useGroceryActions(list.period)
   const [addedKeys, setAddedKeys] = useState([])
   const [pasted, setPasted] = useState()
   const renderItem = useCallback(({ item }) => <ItemRow item={item} actions={actions} />, [actions])
   if (pasted) return <PasteList route={route} pasted={pasted} />
-  if (plan.finished) return <FinishedTrip screenTitle='Add items' plan={plan} />
 
   function add (lines) {
     if (lines.length === 1) actions.add(lines[0])
@@ -52,17 +50,19 @@ export default function AddItems ({ route }) {
     setAddedKeys(keys => [...new Set([...lines.map(keyOf), ...keys])])
   }
 
-  const added = addedKeys.flatMap(key => plan.items.filter(item => keyOf(item) === key))
+  const added = addedKeys.flatMap(key => list.items.filter(item => keyOf(item) === key))
 
-  const composer = <Composer plan={plan} onAdd={add} onPasteList={setPasted} />
+  const count = list.items.length
+  const listed = plural(count, { 1: '# item on the list', other: '# items on the list' })
+  const composer = <Composer list={list} onAdd={add} onPasteList={setPasted} />
 
   return (
-    <Screen title='Add items' scroll={false} actions={<Button kind='quiet' onPress={goBack}>Done</Button>} footer={composer}>
+    <Screen title={t`Add items`} scroll={false} actions={<Button kind='quiet' onPress={goBack}>{t`Done`}</Button>} footer={composer}>
       <List
         data={added}
         renderItem={renderItem}
-        ListHeaderComponent={<Column aria-live='polite'><Fact label={`${countOf(plan.items.length, 'item')} on the list`} value={formatMoney(plan.totals.total)} /></Column>}
-        ListFooterComponent={<Tips planId={plan.id} />}
+        ListHeaderComponent={<Column aria-live='polite'><Fact label={listed} value={formatMoney(list.total)} /></Column>}
+        ListFooterComponent={<Tips planId={list.id} />}
       />
     </Screen>
   )

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { useEffect, useMemo, useRef, useState } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
 import { keyOf } from '../../../../shared/grocery/names.js'
@@ -5,13 +6,13 @@ import { suggestItems } from '../../../../shared/grocery/suggestions.js'
 import { readLine } from '../../../../shared/grocery/typing/readLine.js'
 import { readList } from '../../../../shared/grocery/typing/readList.js'
 import { describeLineBriefly } from '../../../../shared/grocery/wording.js'
-import { countOf, tidyText } from '../../../../shared/text.js'
+import { tidyText } from '../../../../shared/text.js'
 import { useLineContext } from '../../../hooks/useGroceryHistory.js'
 import { listenForPastedLines } from '../../../platform/paste'
 import { icons } from '../../../theme/icons.js'
 import { space } from '../../../theme/sizes.js'
 import { Card, Chip, Column, IconButton, LeaveGuard, Row, TextField, Txt } from '../../Common/index.js'
-import { Reading, SwapReading, readAs } from './Reading.jsx'
+import { Reading, SwapReading, needsALook, swapped } from './Reading.jsx'
 import { useTypedText } from './useTypedText.js'
 
 const NO_READINGS = []
@@ -24,15 +25,17 @@ const styles = StyleSheet.create({
   chips: { columnGap: space.sm }
 })
 
-function Preview ({ readings, onChooseBasis }) {
-  const [{ item, other, problem }] = readings
+const isReadAlike = (left, right) => ['quantity', 'price', 'priceFor'].every(field => left[field] === right[field])
+
+function Preview ({ readings, onSwap }) {
+  const [reading] = readings
   return (
     <ScrollView tabIndex={0} keyboardShouldPersistTaps='always' style={styles.previewFrame}>
-      <Card role='status' aria-label='Read as' style={styles.preview}>
+      <Card role='status' aria-label={t`Read as`} style={styles.preview}>
         {readings.length === 1
-          ? <Row><Reading item={item} problem={problem} /></Row>
-          : <Txt>{countOf(readings.length, 'item')}: {readings.map(({ item }) => `${item.name} (${describeLineBriefly(item)})`).join(', ')}</Txt>}
-        {readings.length === 1 && other && <SwapReading to={other} onChoose={onChooseBasis} />}
+          ? <Row><Reading {...reading} /></Row>
+          : <Txt>{readings.map(({ item }) => `${item.name} (${describeLineBriefly(item)})`).join(', ')}</Txt>}
+        {readings.length === 1 && reading.other && <SwapReading reading={reading} onSwap={onSwap} />}
       </Card>
     </ScrollView>
   )
@@ -42,15 +45,15 @@ function Preview ({ readings, onChooseBasis }) {
  * The field, what it was read as, and suggestions, all just above the keyboard, which stays open.
  * Several lines pasted into it go to `onPasteList`.
  */
-export function Composer ({ plan, onAdd, onPasteList }) {
-  const context = useLineContext(plan.period)
+export function Composer ({ list, onAdd, onPasteList }) {
+  const context = useLineContext(list)
   const input = useRef(null)
   const [text, setText, guard] = useTypedText()
-  const [basis, setBasis] = useState()
-  const listedKeys = useMemo(() => new Set(plan.items.map(keyOf)), [plan.items])
+  const [isSwapped, setSwapped] = useState(false)
+  const listedKeys = useMemo(() => new Set(list.items.map(keyOf)), [list.items])
 
   const { readings: found = NO_READINGS, problem } = useMemo(() => readList(text, context), [text, context])
-  const readings = found.map(reading => readAs(reading, basis))
+  const readings = isSwapped ? found.map(swapped) : found
   const typedName = found[0]?.item.name ?? ''
   const suggestions = found.length > 1 ? [] : suggestItems(typedName, context.memory, listedKeys)
 
@@ -59,11 +62,11 @@ export function Composer ({ plan, onAdd, onPasteList }) {
   function type (typed) {
     if (typed.trim().includes('\n')) return onPasteList(typed)
     setText(typed)
-    setBasis(undefined)
+    setSwapped(false)
   }
 
-  function chooseBasis (chosen) {
-    setBasis(chosen)
+  function swap () {
+    setSwapped(!isSwapped)
     input.current.focus()
   }
 
@@ -79,18 +82,23 @@ export function Composer ({ plan, onAdd, onPasteList }) {
   function addSuggested (name) {
     const completed = typedName && tidyText(text).includes(typedName) ? tidyText(text).replace(typedName, () => name) : name
     const reading = readList(completed, context).readings.find(({ item }) => item.name === name) ?? readLine(name, context)
-    add([readAs(reading, basis).item])
+    const keepsChoice = isSwapped && reading.other && isReadAlike(reading.other, readings[0].item)
+    add([keepsChoice ? reading.other : reading.item])
   }
 
-  const addTyped = () => add(readings.map(reading => reading.item))
+  // Several items on one line have no room here to show their doubts.
+  function addTyped () {
+    if (readings.length > 1 && readings.some(needsALook)) onPasteList(text)
+    else add(readings.map(reading => reading.item))
+  }
 
   return (
     <Column gap='xs'>
-      {readings.length > 0 && <Preview readings={readings} onChooseBasis={chooseBasis} />}
+      {readings.length > 0 && <Preview readings={readings} onSwap={swap} />}
       <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps='always' style={styles.strip} contentContainerStyle={styles.chips}>
         {suggestions.map(({ key, name, alias, isListed }) => (
-          <Chip key={key} keepsKeyboard icon={isListed ? icons.check : undefined} label={`Add ${isListed ? 'more ' : ''}${name}`} onPress={() => addSuggested(name)}>
-            {alias && typedName ? `${name} (${alias.toLowerCase()})` : name}
+          <Chip key={key} keepsKeyboard icon={isListed ? icons.check : undefined} label={isListed ? t`Add more ${name}` : t`Add ${name}`} onPress={() => addSuggested(name)}>
+            {alias && typedName ? `${name} (${alias})` : name}
           </Chip>
         ))}
       </ScrollView>
@@ -99,7 +107,7 @@ export function Composer ({ plan, onAdd, onPasteList }) {
           <TextField
             ref={input}
             hideLabel
-            label='Item to add'
+            label={t`Item to add`}
             placeholder='2 kg bigas 52'
             value={text}
             error={problem}
@@ -112,7 +120,7 @@ export function Composer ({ plan, onAdd, onPasteList }) {
             blurOnSubmit={false}
           />
         </Column>
-        <IconButton filled keepsKeyboard icon={icons.add} label='Add to list' onPress={addTyped} />
+        <IconButton filled keepsKeyboard icon={icons.add} label={t`Add to list`} onPress={addTyped} />
       </Row>
       <LeaveGuard form={guard} />
     </Column>

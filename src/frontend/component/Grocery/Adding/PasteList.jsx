@@ -1,95 +1,87 @@
-import { memo, useCallback, useDeferredValue, useMemo, useState } from 'react'
+import { plural, t } from '@lingui/core/macro'
+import { useCallback, useDeferredValue, useMemo } from 'react'
 import { StyleSheet } from 'react-native'
-import { itemTotals } from '../../../../shared/grocery/totals.js'
-import { readList } from '../../../../shared/grocery/typing/readList.js'
-import { formatMoney } from '../../../../shared/money.js'
-import { countOf } from '../../../../shared/text.js'
+import { matchLines } from '../../../../shared/grocery/merging.js'
+import { costOf } from '../../../../shared/grocery/pricing.js'
+import { formatMoney, sumBy } from '../../../../shared/money.js'
 import { useGroceryActions } from '../../../hooks/useGroceryActions.js'
 import { useLineContext } from '../../../hooks/useGroceryHistory.js'
-import { useGroceryPlan } from '../../../hooks/useGroceryPlan.js'
-import { space } from '../../../theme/sizes.js'
-import { Button, Card, Checkbox, Column, LeaveGuard, List, Screen, TextField, Txt, goTo, showUndoBar } from '../../Common/index.js'
-import { FinishedTrip } from '../Parts/ListDeadEnd.jsx'
-import { Reading, SwapReading, readAs } from './Reading.jsx'
+import { useGroceryList } from '../../../hooks/useGroceryList.js'
+import { Button, Column, LeaveGuard, List, Notice, Screen, TextField, Txt, goTo, showUndoBar } from '../../Common/index.js'
+import { needsALook } from './Reading.jsx'
+import { ReadRow } from './ReadRow.jsx'
+import { useReadLines } from './useReadLines.js'
 import { useTypedText } from './useTypedText.js'
 
-const styles = StyleSheet.create({
-  row: { gap: 0, paddingVertical: space.sm, paddingHorizontal: space.md },
-  text: { height: 150 }
-})
+const EXAMPLE = ['2 kg bigas 52', 'itlog x12', 'kamatis ₱20'].join('\n')
 
-const PastedRow = memo(function PastedRow ({ id, item, other, problem, isSkipped, onChoose }) {
-  return (
-    <Card style={styles.row}>
-      <Checkbox checked={!isSkipped} onChange={() => onChoose(id, { isSkipped: !isSkipped })}><Reading item={item} problem={problem} /></Checkbox>
-      {other && <SwapReading to={other} onChoose={basis => onChoose(id, { basis })} />}
-    </Card>
-  )
-})
+const styles = StyleSheet.create({ text: { height: 150 } })
 
-/** A row is known by its name and which one of that name it is, so a choice stays with it while the text is mended. */
-function withChoices (readings, choices) {
-  const counts = new Map()
-  return readings.map(reading => {
-    const { name } = reading.item
-    counts.set(name, (counts.get(name) ?? 0) + 1)
-    const id = `${counts.get(name)}:${name}`
-    return { id, ...readAs(reading, choices[id]?.basis), isSkipped: choices[id]?.isSkipped }
-  })
+function withReplaced (rows, items) {
+  const kept = rows.filter(row => !row.isSkipped)
+  const matches = matchLines(items, kept.map(row => row.item))
+  const matchByRow = new Map(kept.map((row, index) => [row, matches[index]]))
+  return rows.map(row => ({ ...row, replaces: matchByRow.get(row) }))
+}
+
+function describeAdding (lines) {
+  const count = lines.length
+  const total = formatMoney(sumBy(lines, costOf))
+  return count === 0 ? t`Add to list` : plural(count, { 1: `Add # item · ${total}`, other: `Add # items · ${total}` })
 }
 
 /** `pasted` is text to start from. */
 export default function PasteList ({ route, pasted }) {
-  const plan = useGroceryPlan(route.params?.planId)
-  const actions = useGroceryActions(plan.period)
-  const context = useLineContext(plan.period)
+  const list = useGroceryList(route.params)
+  const actions = useGroceryActions(list.period)
   const [text, setText, guard] = useTypedText(pasted)
-  const [choices, setChoices] = useState({})
   const readText = useDeferredValue(text)
-  const { readings, headings = [], problem } = useMemo(() => readList(readText, context), [readText, context])
-  const rows = useMemo(() => withChoices(readings ?? [], choices), [readings, choices])
-
-  const choose = useCallback((id, choice) => setChoices(all => ({ ...all, [id]: { ...all[id], ...choice } })), [])
-  const renderItem = useCallback(({ item: row }) => <PastedRow {...row} onChoose={choose} />, [choose])
-  if (plan.finished) return <FinishedTrip screenTitle='Paste a list' plan={plan} />
-
-  const lines = rows.filter(row => !row.isSkipped).map(row => row.item)
-  const { spent, toBuy } = itemTotals(lines)
+  const { rows, lines, headings, problem, choose } = useReadLines(readText, useLineContext(list))
+  const shownRows = useMemo(() => withReplaced(rows, list.items), [rows, list.items])
+  const renderItem = useCallback(({ item: row }) => <ReadRow {...row} onChoose={choose} />, [choose])
 
   function add () {
     if (guard.settled.current) return
+    const count = lines.length
     const { undo } = actions.addAll(lines)
     guard.settled.current = true
-    goTo('Grocery', { planId: plan.id })
-    showUndoBar(`Added ${countOf(lines.length, 'item')}.`, undo)
+    goTo('Grocery', { planId: list.id })
+    showUndoBar(plural(count, { 1: 'Added # item.', other: 'Added # items.' }), undo)
   }
 
+  const skipped = headings.join(' · ')
   const header = (
     <Column>
       <TextField
         multiline
         autoFocus
-        label='Your list'
-        placeholder={'- 2 kg bigas 52\n- itlog x12\n- kamatis ₱20'}
-        hint='One item a line. Bullets and numbering are fine.'
+        label={t`Your list`}
+        placeholder={EXAMPLE}
+        hint={t`One item a line. Bullets and numbering are fine.`}
         value={text}
         error={problem}
         onChange={setText}
         autoCorrect={false}
         inputStyle={styles.text}
       />
-      {headings.length > 0 && <Txt variant='small' tone='muted'>Read as headings, not items: {headings.join(' · ')}</Txt>}
+      {skipped ? <Txt variant='small' tone='muted'>{t`Read as headings, not items: ${skipped}`}</Txt> : null}
     </Column>
   )
+
+  // A marked line can be far down a long list, so the count stands beside the button.
+  const marked = rows.filter(row => !row.isSkipped && needsALook(row)).length
   const footer = (
-    <Button disabled={lines.length === 0 || readText !== text} onPress={add}>
-      {lines.length === 0 ? 'Add to list' : `Add ${countOf(lines.length, 'item')} · ${formatMoney(spent + toBuy)}`}
-    </Button>
+    <>
+      {marked > 0 && (
+        <Notice tone='warning'>{plural(marked, { 1: '# line is marked. Check it first.', other: '# lines are marked. Check them first.' })}</Notice>
+      )}
+      <Button disabled={lines.length === 0 || readText !== text} onPress={add}>{describeAdding(lines)}</Button>
+    </>
   )
 
   return (
-    <Screen title='Paste a list' scroll={false} footer={footer}>
-      <List data={rows} renderItem={renderItem} ListHeaderComponent={header} removeClippedSubviews={false} />
+    <Screen title={t`Paste a list`} scroll={false} footer={footer}>
+      <List data={shownRows} renderItem={renderItem} ListHeaderComponent={header} removeClippedSubviews={false} />
       <LeaveGuard form={guard} />
     </Screen>
   )

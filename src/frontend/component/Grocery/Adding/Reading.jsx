@@ -1,11 +1,14 @@
+import { t } from '@lingui/core/macro'
 import { mdiSwapHorizontal } from '@mdi/js'
 import { StyleSheet } from 'react-native'
-import { CATEGORY_LABELS } from '../../../../shared/grocery/categories.js'
 import { costOf, isPriced } from '../../../../shared/grocery/pricing.js'
-import { describeLine, describeUnitPrice } from '../../../../shared/grocery/wording.js'
+import { describeLine } from '../../../../shared/grocery/wording.js'
 import { formatMoney } from '../../../../shared/money.js'
+import { say } from '../../../../shared/words.js'
 import { View } from '../../../platform/primitives'
-import { Button, Row, Txt } from '../../Common/index.js'
+import { icons } from '../../../theme/icons.js'
+import { Badge, Button, Row, Txt } from '../../Common/index.js'
+import { CATEGORY_NAMES } from '../categoryLooks.js'
 import { wordsColumn } from '../Parts/wordsColumn.js'
 
 const styles = StyleSheet.create({
@@ -13,27 +16,43 @@ const styles = StyleSheet.create({
   swap: { alignSelf: 'flex-start' }
 })
 
-/** How a typed line was understood. */
-export function Reading ({ item, problem }) {
+export const needsALook = ({ doubtful, problem }) => Boolean(doubtful || problem)
+
+/** The reading the other way round. Having been chosen, it is no longer in doubt. */
+export const swapped = reading => (reading.other ? { ...reading, item: reading.other, other: reading.item, doubtful: false } : reading)
+
+function describeReplaced (row) {
+  if (row.purchaseId) return t`Already bought, so it is not added again.`
+  const line = describeLine(row)
+  return t`Takes the place of ${line} on the list.`
+}
+
+/** How a typed line was understood. `replaces` is the row of the same name that it will merge with. */
+export function Reading ({ item, doubtful, problem, replaces }) {
+  const reason = say(problem)
   return (
     <Row grow wrap>
       <View style={styles.words}>
         <Txt variant='strong'>{item.name}</Txt>
         {problem
-          ? <Txt variant='small' tone='warning'>Kept as typed. {problem}</Txt>
-          : <Txt variant='small' tone='muted'>{describeLine(item)} · {CATEGORY_LABELS[item.category]}</Txt>}
+          ? <Txt variant='small' tone='warning'>{t`Kept as typed. ${reason}`}</Txt>
+          : <Txt variant='small' tone='muted'>{`${describeLine(item)} · ${say(CATEGORY_NAMES[item.category])}`}</Txt>}
+        {replaces && <Txt variant='small' tone='muted'>{describeReplaced(replaces)}</Txt>}
+        {doubtful && <Badge tone='warning' icon={icons.alert}>{t`Check this: it can be read two ways`}</Badge>}
       </View>
       {isPriced(item) && <Txt variant='strong'>{formatMoney(costOf(item))}</Txt>}
     </Row>
   )
 }
 
-/** Offers the other reading of a price that could be for one unit or for the line. */
-export function SwapReading ({ to: { name, price, priceFor, unit }, onChoose }) {
-  const words = `Make it ${priceFor === 'line' ? `${formatMoney(price)} in all` : describeUnitPrice(price, unit)}`
-  return <Button kind='quiet' icon={mdiSwapHorizontal} label={`${words}, ${name}`} onPress={() => onChoose(priceFor)} style={styles.swap}>{words}</Button>
+/** Offers a line's other reading. */
+export function SwapReading ({ reading: { item, other }, onSwap }) {
+  const { name } = other
+  const line = describeLine(other)
+  const named = t`Make it ${name}, ${line}`
+  return (
+    <Button kind='quiet' icon={mdiSwapHorizontal} label={name === item.name ? t`Make it ${line}, ${name}` : named} onPress={onSwap} style={styles.swap}>
+      {name === item.name ? t`Make it ${line}` : named}
+    </Button>
+  )
 }
-
-/** The reading whose price is for `basis`, 'unit' or 'line', if one was chosen. */
-export const readAs = (reading, basis) =>
-  (basis && reading.other?.priceFor === basis ? { ...reading, item: reading.other, other: reading.item } : reading)

@@ -1,13 +1,14 @@
+import { msg, t } from '@lingui/core/macro'
 import { findAlike } from '../../../../shared/grocery/catalog.js'
-import { CATEGORIES, CATEGORY_LABELS } from '../../../../shared/grocery/categories.js'
 import { estimateOf } from '../../../../shared/grocery/pricing.js'
 import { UNIT_NAMES, isDaily } from '../../../../shared/grocery/units.js'
 import { formatMoney } from '../../../../shared/money.js'
-import { CATEGORY_ICONS } from '../categoryIcons.js'
-import { basisOptions, quantityField, storeField } from '../fields.js'
+import { basisOptions, categoryField, nameField, quantityField, storeField } from '../fields.js'
 
-const CATEGORY_OPTIONS = CATEGORIES.map(value => ({ value, label: CATEGORY_LABELS[value], icon: CATEGORY_ICONS[value] }))
-const UNIT_OPTIONS = [{ value: undefined, label: 'No unit' }, ...UNIT_NAMES.map(value => ({ value, label: value === 'day' ? 'days' : value }))]
+const UNIT_OPTIONS = [
+  { value: undefined, label: msg`No unit` },
+  ...UNIT_NAMES.map(value => ({ value, label: value === 'day' ? msg`days` : value }))
+]
 
 /** A new item takes its category and unit from its name, until a category is chosen. */
 function guessFromName (memory) {
@@ -22,18 +23,19 @@ function followCategory (category, { unit, isNew }) {
   return { categoryChosen: true, ...(startsAsBaon && { unit: 'day' }) }
 }
 
+function describeEstimate (values) {
+  if (values.price === undefined || !values.quantity) return undefined
+  const amount = formatMoney(estimateOf(values))
+  return t`This line comes to ${amount}.`
+}
+
 /** `memory` is given for a new item only. */
 export const itemFields = memory => [
-  { name: 'name', kind: 'text', label: 'Name', autoFocus: memory !== undefined, follow: memory && guessFromName(memory) },
-  { name: 'category', kind: 'choice', label: 'Category', options: CATEGORY_OPTIONS, follow: followCategory },
-  { ...quantityField, label: values => (isDaily(values) ? 'School or work days' : 'Quantity'), hint: 'Like 2, 1.25 or 1/2.' },
-  { name: 'unit', kind: 'select', label: 'Unit', options: UNIT_OPTIONS },
-  {
-    name: 'price',
-    kind: 'money',
-    label: 'Price estimate (optional)',
-    hint: values => (values.price !== undefined && values.quantity ? `This line comes to ${formatMoney(estimateOf(values))}.` : undefined)
-  },
-  { name: 'priceFor', kind: 'choice', label: 'That price is', options: ({ unit }) => basisOptions(unit).reverse() },
-  storeField
+  { ...nameField, autoFocus: memory !== undefined, follow: memory && guessFromName(memory) },
+  { ...categoryField, follow: followCategory },
+  { ...quantityField, label: values => (isDaily(values) ? t`School or work days` : t`Quantity`), hint: msg`Like 2, 1.25 or 1/2.` },
+  { name: 'unit', kind: 'select', label: msg`Unit`, options: UNIT_OPTIONS },
+  { name: 'price', kind: 'money', label: msg`Price estimate (optional)`, hint: describeEstimate },
+  { name: 'priceFor', kind: 'choice', label: msg`That price is`, options: ({ unit }) => basisOptions(unit).reverse() },
+  { ...storeField, label: msg`Where to buy it (optional)`, more: true }
 ]

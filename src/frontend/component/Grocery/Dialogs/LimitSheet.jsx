@@ -1,24 +1,43 @@
+import { msg, t } from '@lingui/core/macro'
 import { groceryPlanSchema } from '../../../../shared/grocery/records.js'
+import { formatMoney } from '../../../../shared/money.js'
+import { formatPeriod } from '../../../../shared/periods.js'
 import { useGroceryActions } from '../../../hooks/useGroceryActions.js'
-import { FormFields, SaveBar, Sheet, useForm } from '../../Common/index.js'
-import { shoppingDateField } from '../fields.js'
+import { useListBudget } from '../../../hooks/useGroceryBudget.js'
+import { Card, Fact, FormFields, SaveBar, Sheet, Txt, useForm } from '../../Common/index.js'
 
-const FIELDS = [
-  { name: 'limit', kind: 'money', label: 'Limit (optional)', hint: 'The most you want to spend on this list.', autoFocus: true },
-  shoppingDateField
-]
-const SCHEMA = groceryPlanSchema.pick(['limit', 'shoppingDate'])
+const FIELDS = [{ name: 'limit', kind: 'money', label: msg`Limit (optional)`, hint: msg`The most you want to spend on this list.` }]
+const SCHEMA = groceryPlanSchema.pick(['limit'])
 
-export function LimitSheet ({ plan: { period, limit, shoppingDate }, onClose }) {
-  const actions = useGroceryActions(period)
+function InTheBudget ({ list }) {
+  const { period, line, room } = useListBudget(list)
+  const dates = formatPeriod(period)
+  return (
+    <Card>
+      <Txt variant='label' tone='primary'>{t`Your budget for ${dates}`}</Txt>
+      <Fact label={t`Groceries`} value={formatMoney(line.amount)} />
+      {line.onDebt > 0 && <Fact label={t`Also on a tab or card`} value={formatMoney(line.onDebt)} />}
+      {room >= 0 && <Fact label={t`Room, after all bills and groceries`} value={formatMoney(room)} />}
+      {room < 0 && <Fact label={t`Shortfall: the money you lack`} value={formatMoney(-room)} tone='danger' />}
+    </Card>
+  )
+}
+
+export function LimitSheet ({ list, onClose }) {
+  const actions = useGroceryActions(list.period)
   const form = useForm({
     fields: FIELDS,
-    initial: { limit, shoppingDate },
+    initial: { limit: list.limit },
     schema: SCHEMA,
-    onSave (data) {
-      actions.editPlan(data.shoppingDate === shoppingDate ? data : { ...data, dateChosen: true })
+    onSave ({ limit }, values, changed) {
+      if ('limit' in changed) actions.setLimit(limit)
       onClose()
     }
   })
-  return <Sheet title='Limit and date' footer={<SaveBar form={form} />} onClose={onClose}><FormFields form={form} /></Sheet>
+  return (
+    <Sheet title={t`Budget and limit`} footer={<SaveBar form={form} />} onClose={onClose}>
+      <InTheBudget list={list} />
+      <FormFields form={form} />
+    </Sheet>
+  )
 }

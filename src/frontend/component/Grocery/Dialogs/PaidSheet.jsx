@@ -1,66 +1,68 @@
+import { msg, t } from '@lingui/core/macro'
 import { useEffect, useRef, useState } from 'react'
-import { asPaid, costOf, isPriced, oversizeProblem, unitPriceOf } from '../../../../shared/grocery/pricing.js'
+import { asPaid, costOf, offeredPrice, oversizeProblem } from '../../../../shared/grocery/pricing.js'
 import { groceryLineSchema } from '../../../../shared/grocery/records.js'
-import { describeAmount, describeLine } from '../../../../shared/grocery/wording.js'
+import { isDaily } from '../../../../shared/grocery/units.js'
+import { describeLine } from '../../../../shared/grocery/wording.js'
 import { formatMoney } from '../../../../shared/money.js'
-import { Button, FormFields, SaveBar, Sheet, useForm } from '../../Common/index.js'
-import { basisOptions, quantityField, storeField } from '../fields.js'
+import { FormFields, SaveBar, Sheet, useForm } from '../../Common/index.js'
+import { basisOptions, categoryField, nameField, quantityField } from '../fields.js'
 
-const SCHEMA = groceryLineSchema.pick(['paid', 'paidFor', 'quantity', 'store'])
+const SCHEMA = groceryLineSchema.pick(['paid', 'paidFor', 'quantity', 'name', 'category'])
 
-function offeredPrice (item, basis) {
-  if (!isPriced(item)) return undefined
-  return basis === 'line' ? costOf(item) : unitPriceOf(item)
-}
+const asBought = (item, values) => ({ ...item, ...asPaid(item, values), bought: true })
 
 function describeResult (item, values) {
-  if (values.paid === undefined || values.quantity === undefined) return 'Leave it empty to tick the item without a price.'
-  const result = { ...item, ...asPaid(item, values) }
-  return result.paidFor === 'line' ? describeLine(result) : `${describeLine(result)} is ${formatMoney(costOf(result))}`
+  if (values.paid === undefined || values.quantity === undefined) return t`Leave it empty to tick the item without a price.`
+  const bought = asBought(item, values)
+  const line = describeLine(bought)
+  const amount = formatMoney(costOf(bought))
+  return bought.paidFor === 'line' ? line : t`${line} is ${amount}`
 }
 
-const fieldsFor = (item, submit) => [
-  { name: 'paid', kind: 'money', label: 'Price paid', hint: values => describeResult(item, values), autoFocus: true, onSubmitEditing: submit },
-  {
-    name: 'paidFor',
-    kind: 'choice',
-    label: 'That price is',
-    options: basisOptions(item.unit),
-    // The offered price follows the choice; a typed one stays.
-    follow: (basis, { paid }) => {
-      const wasOffered = paid === offeredPrice(item, basis === 'line' ? 'unit' : 'line')
-      return wasOffered ? { paid: offeredPrice(item, basis) } : {}
-    }
-  },
-  { ...quantityField, label: item.unit ? `Quantity bought (${item.unit})` : 'Quantity bought' },
-  storeField
-]
+function quantityLabel (item) {
+  const { unit } = item
+  if (isDaily(item)) return t`School or work days`
+  return unit ? t`Quantity bought (${unit})` : t`Quantity bought`
+}
 
-/** Takes the price paid and ticks the item. It opens on the estimate, so Save alone confirms that. */
-export function PaidSheet ({ item, usualStore, onSave, onClose }) {
+function fieldsFor (item, submit) {
+  // The offered price follows the weight and the choice of basis. A typed one stays.
+  const follow = (_, values) => (values.isTyped ? {} : { paid: offeredPrice(item, values) })
+  return [
+    {
+      name: 'paid',
+      kind: 'money',
+      label: msg`Price paid`,
+      hint: values => describeResult(item, values),
+      follow: () => ({ isTyped: true }),
+      autoFocus: true,
+      onSubmitEditing: submit
+    },
+    { name: 'paidFor', kind: 'choice', label: msg`That price is`, options: basisOptions(item.unit), follow },
+    { ...quantityField, label: quantityLabel(item), follow, onSubmitEditing: submit },
+    // A purchase keeps its own name and category, so this is where they are corrected.
+    ...(item.purchaseId ? [{ ...nameField, more: true }, { ...categoryField, more: true }] : [])
+  ]
+}
+
+/** Takes the price paid and the real weight. It opens on the estimate, so Save alone confirms that. */
+export function PaidSheet ({ item, onSave, onClose }) {
   const latestForm = useRef(null)
   const [fields] = useState(() => fieldsFor(item, () => latestForm.current.submit()))
-  const [expanded, setExpanded] = useState(false)
+  const { name, category, quantity } = item
   const form = useForm({
     fields,
-    initial: { paid: offeredPrice(item, 'line'), paidFor: 'line', quantity: item.quantity, store: item.store ?? usualStore },
+    initial: { name, category, quantity, paid: offeredPrice(item, { paidFor: 'line' }), paidFor: 'line' },
     schema: SCHEMA,
-    check: values => ({ paid: oversizeProblem({ ...item, ...asPaid(item, values) }) }),
-    onSave (values) {
-      onSave({ ...asPaid(item, values), store: values.store })
+    check: values => ({ paid: oversizeProblem(asBought(item, values)) }),
+    onSave (values, _, changed) {
+      const renamed = ('name' in changed || 'category' in changed) && { name: values.name, category: values.category }
+      onSave({ ...asPaid(item, values), ...renamed })
       onClose()
     }
   })
   useEffect(() => { latestForm.current = form })
 
-  return (
-    <Sheet title={item.name} footer={<SaveBar form={form} />} onClose={onClose}>
-      <FormFields form={form} only={expanded ? undefined : ['paid', 'paidFor']} />
-      {!expanded && (
-        <Button kind='quiet' onPress={() => setExpanded(true)}>
-          {describeAmount(item)}{form.values.store ? ` at ${form.values.store}` : ', no store'} · Change
-        </Button>
-      )}
-    </Sheet>
-  )
+  return <Sheet title={name} footer={<SaveBar form={form} />} onClose={onClose}><FormFields form={form} /></Sheet>
 }

@@ -1,17 +1,21 @@
+import { msg, t } from '@lingui/core/macro'
 import { mdiTagOutline } from '@mdi/js'
 import { useMemo } from 'react'
-import { CATEGORY_LABELS } from '../../../../shared/grocery/categories.js'
 import { estimateAgainstPaid, spendingUpTo } from '../../../../shared/grocery/insights.js'
 import { groupByCategory } from '../../../../shared/grocery/listing.js'
-import { isLeftBehind } from '../../../../shared/grocery/totals.js'
-import { formatMoney } from '../../../../shared/money.js'
+import { countedCostOf } from '../../../../shared/grocery/lists.js'
+import { formatMoney, sumBy } from '../../../../shared/money.js'
 import { formatPeriod, formatShortPeriod } from '../../../../shared/periods.js'
-import { useGroceryPlanSummaries } from '../../../hooks/useGroceryPlanSummaries.js'
-import { useGroceryPlan } from '../../../hooks/useGroceryPlan.js'
+import { say } from '../../../../shared/words.js'
+import { useGroceryList, useGroceryLists } from '../../../hooks/useGroceryList.js'
+import { useToday } from '../../../hooks/useToday.js'
 import { useTheme } from '../../../theme/useTheme.js'
 import { BarChart } from '../../Charts/BarChart.jsx'
 import { DonutChart } from '../../Charts/DonutChart.jsx'
 import { AfterPaint, Button, Card, Hero, ListRow, Screen, Section, Txt, goTo } from '../../Common/index.js'
+import { CATEGORY_NAMES } from '../categoryLooks.js'
+
+const LAST_SIX = { week: msg`Last six weeks`, cutoff: msg`Last six cutoffs`, month: msg`Last six months` }
 
 const Hint = ({ children }) => <Card><Txt tone='muted'>{children}</Txt></Card>
 
@@ -20,36 +24,44 @@ function Spending ({ spending }) {
   const chart = useMemo(() => ({
     labels: spending.map(({ period }) => formatShortPeriod(period)),
     captions: spending.map(({ period }) => formatPeriod(period)),
-    series: [{ name: 'Spent', values: spending.map(({ spent }) => spent), color: colors.outFill }]
+    series: [{ name: t`Spent`, values: spending.map(({ spent }) => spent), color: colors.outFill }]
   }), [spending, colors])
-  if (!spending.some(({ spent }) => spent > 0)) return <Hint>Tick what you buy, and each period’s spending shows here.</Hint>
-  return <Card><BarChart title='Grocery spending over six periods' initialIndex={spending.length - 1} {...chart} /></Card>
+  if (!spending.some(({ spent }) => spent > 0)) return <Hint>{t`Tick what you buy, and each period’s spending shows here.`}</Hint>
+  return <Card><BarChart title={t`Grocery spending over six periods`} initialIndex={spending.length - 1} {...chart} /></Card>
 }
 
-function Categories ({ plan: { items, finished } }) {
-  const slices = useMemo(() => groupByCategory(finished ? items.filter(item => !isLeftBehind(item)) : items)
-    .map(({ category, total }) => ({ label: CATEGORY_LABELS[category], value: total })), [items, finished])
-  if (!slices.some(({ value }) => value > 0)) return <Hint>Give items a price to see where the money goes.</Hint>
-  return <Card><DonutChart title='This list by category' totalLabel='Items' slices={slices} /></Card>
+function slicesOf ({ items, total }) {
+  const slices = groupByCategory(items, countedCostOf).map(group => ({ label: say(CATEGORY_NAMES[group.category]), value: group.total }))
+  const unlisted = total - sumBy(slices, slice => slice.value)
+  return unlisted > 0 ? [...slices, { label: t`Other things on receipts`, value: unlisted }] : slices
+}
+
+function Categories ({ list }) {
+  const slices = useMemo(() => slicesOf(list), [list])
+  if (!slices.some(({ value }) => value > 0)) return <Hint>{t`Give items a price to see where the money goes.`}</Hint>
+  return <Card><DonutChart title={t`This list by category`} totalLabel={t`Items`} slices={slices} /></Card>
 }
 
 function describeGap (gap) {
-  if (gap === 0) return 'As planned'
-  return `${formatMoney(Math.abs(gap))} ${gap > 0 ? 'more' : 'less'}`
+  if (gap === 0) return t`As planned`
+  const amount = formatMoney(Math.abs(gap))
+  return gap > 0 ? t`${amount} more` : t`${amount} less`
 }
+
+const describeBoth = (estimate, paid) => t`Estimate ${estimate} · Paid ${paid}`
+const describeBefore = amount => t`${amount} in the period before`
 
 function Comparison ({ items }) {
   const categories = useMemo(() => estimateAgainstPaid(items), [items])
-  if (categories.length === 0) return <Hint>Enter the prices you pay while shopping to compare them with your estimates.</Hint>
+  if (categories.length === 0) return <Hint>{t`Enter the prices you pay while shopping to compare them with your estimates.`}</Hint>
   return (
     <Card flush>
       {categories.map(({ category, estimate, paid }) => (
         <ListRow
           key={category}
-          title={CATEGORY_LABELS[category]}
-          subtitle={`Estimate ${formatMoney(estimate)}\nPaid ${formatMoney(paid)}`}
+          title={CATEGORY_NAMES[category]}
+          subtitle={describeBoth(formatMoney(estimate), formatMoney(paid))}
           value={describeGap(paid - estimate)}
-          valueTone={paid > estimate ? 'out' : 'in'}
         />
       ))}
     </Card>
@@ -57,23 +69,25 @@ function Comparison ({ items }) {
 }
 
 export default function Insights ({ route }) {
-  const plan = useGroceryPlan(route.params?.planId)
-  const { period } = plan
-  const summaries = useGroceryPlanSummaries()
-  const spending = useMemo(() => spendingUpTo(period, summaries), [period, summaries])
+  const list = useGroceryList(route.params)
+  const { period } = list
+  const dates = formatPeriod(period)
+  const lists = useGroceryLists()
+  const today = useToday()
+  const spending = useMemo(() => spendingUpTo(period, lists, today), [period, lists, today])
   const [before, now] = spending.slice(-2).map(({ spent }) => spent)
 
   return (
-    <Screen title='Grocery spending' footer={<Button kind='secondary' icon={mdiTagOutline} onPress={() => goTo('GroceryPrices')}>Prices you paid</Button>}>
+    <Screen title={t`Grocery spending`} footer={<Button kind='secondary' icon={mdiTagOutline} onPress={() => goTo('GroceryPrices')}>{t`Prices you paid`}</Button>}>
       <Hero
-        label={`Spent, ${formatPeriod(period)}`}
+        label={t`Spent, ${dates}`}
         figure={formatMoney(now ?? 0)}
-        caption={before === null ? undefined : `${formatMoney(before)} the ${period.kind} before`}
+        caption={before === null ? undefined : describeBefore(formatMoney(before))}
       />
       <AfterPaint>
-        <Section title={`Last six ${period.kind}s`}><Spending spending={spending} /></Section>
-        <Section title='This list by category'><Categories plan={plan} /></Section>
-        <Section title='Estimate against paid'><Comparison items={plan.items} /></Section>
+        <Section title={LAST_SIX[period.kind]}><Spending spending={spending} /></Section>
+        <Section title={t`This list by category`}><Categories list={list} /></Section>
+        <Section title={t`Estimate against paid`}><Comparison items={list.items} /></Section>
       </AfterPaint>
     </Screen>
   )

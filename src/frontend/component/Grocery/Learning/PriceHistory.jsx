@@ -1,55 +1,83 @@
-import { mdiStorefrontOutline } from '@mdi/js'
+import { t } from '@lingui/core/macro'
+import { mdiArrowDown, mdiStorefrontOutline } from '@mdi/js'
 import { useMemo } from 'react'
 import { formatDay, formatShortDay } from '../../../../shared/calendar.js'
-import { describePer, describeUnitPrice } from '../../../../shared/grocery/wording.js'
+import { WORTH } from '../../../../shared/grocery/priceHistory.js'
+import { describeUnitPrice } from '../../../../shared/grocery/wording.js'
 import { formatMoney } from '../../../../shared/money.js'
 import { usePriceTrend } from '../../../hooks/useGroceryHistory.js'
-import { useGroceryItem } from '../../../hooks/useGroceryPlan.js'
+import { useGroceryItem } from '../../../hooks/useGroceryList.js'
 import { LineChart } from '../../Charts/LineChart.jsx'
-import { AfterPaint, Card, Column, Hero, List, ListRow, Notice, Screen } from '../../Common/index.js'
+import { AfterPaint, Badge, Band, Card, Column, List, ListRow, Notice, Screen } from '../../Common/index.js'
 import { ListDeadEnd } from '../Parts/ListDeadEnd.jsx'
 import { PriceChange } from '../Parts/PriceChange.jsx'
 
 const CHARTED = 12
 
-function PriceChart ({ purchases }) {
+function PriceChart ({ prices }) {
   const chart = useMemo(() => {
-    const recent = purchases.slice(-CHARTED)
+    const recent = prices.slice(-CHARTED)
     return {
       labels: recent.map(({ day }) => formatShortDay(day)),
       captions: recent.map(({ day, store }) => [formatDay(day), store].filter(Boolean).join(', ')),
-      series: [{ name: `Price ${describePer(recent[0].unit)}`, values: recent.map(({ unitPrice }) => unitPrice) }],
+      series: [{ name: t`Price`, values: recent.map(({ unitPrice }) => unitPrice) }],
       initialIndex: recent.length - 1
     }
-  }, [purchases])
-  return <Card><LineChart title='Price over time' {...chart} /></Card>
+  }, [prices])
+  return <Card><LineChart title={t`Price over time`} {...chart} /></Card>
 }
 
-const renderPurchase = ({ item: { day, store, unitPrice } }) =>
-  <Card flush><ListRow title={formatDay(day)} subtitle={store} value={formatMoney(unitPrice)} /></Card>
+function CheapestStore ({ price: { store, unitPrice, unit, day } }) {
+  const price = describeUnitPrice(unitPrice, unit)
+  const date = formatDay(day)
+  return (
+    <Notice tone='good' icon={mdiStorefrontOutline} title={t`Cheapest at ${store}`}>
+      {t`${price} on ${date}, going by the latest price at each store.`}
+    </Notice>
+  )
+}
 
-export default function PriceHistory ({ route }) {
-  const trend = usePriceTrend(useGroceryItem(route.params?.itemId))
-  if (!trend) return <ListDeadEnd screenTitle='Price history' title='No prices for this item' message='Enter what you pay for it while shopping.' />
+function PriceRow ({ price: { name, day, store, unitPrice, unit, packPrice }, isLowest }) {
+  const pack = packPrice !== undefined && `${name}: ${formatMoney(packPrice)}`
+  return (
+    <Card flush>
+      <ListRow dense title={formatDay(day)} subtitle={[store, pack].filter(Boolean).join('\n')} value={describeUnitPrice(unitPrice, unit)}>
+        {isLowest && <Badge tone='good' icon={mdiArrowDown}>{t`Lowest`}</Badge>}
+      </ListRow>
+    </Card>
+  )
+}
 
-  const { latest, purchases, change, cheapest } = trend
+/** Its product is given by a `name`, or by the `itemId` of an item that has it. */
+export default function PriceHistory ({ route: { params } }) {
+  const item = useGroceryItem(params?.itemId)
+  const trend = usePriceTrend(params?.name ?? item?.name)
+  if (!trend) {
+    return <ListDeadEnd screenTitle={t`Price history`} title={t`No prices for this item`} message={t`Enter what you pay for it while shopping.`} />
+  }
+
+  const { all, prices, latest, change, cheapest } = trend
+  const compares = prices.length > 1 && latest.unit !== WORTH
+  const lowest = compares && (trend.lowest ?? latest)
   const header = (
     <Column gap='md'>
-      <Hero label={`Last paid, ${describePer(latest.unit)}`} figure={formatMoney(latest.unitPrice)} caption={[formatDay(latest.day), latest.store].filter(Boolean).join(' · ')}>
+      <Band label={t`Last paid`} figure={describeUnitPrice(latest.unitPrice, latest.unit)}>
         <PriceChange change={change} unit={latest.unit} />
-      </Hero>
-      {cheapest && (
-        <Notice tone='good' icon={mdiStorefrontOutline} title={`Cheapest at ${cheapest.store}`}>
-          {describeUnitPrice(cheapest.unitPrice, cheapest.unit)} on {formatDay(cheapest.day)}, going by the latest price at each store.
-        </Notice>
-      )}
-      {purchases.length > 1 && <AfterPaint><PriceChart purchases={purchases} /></AfterPaint>}
+      </Band>
+      {cheapest && <CheapestStore price={cheapest} />}
+      {compares && <AfterPaint><PriceChart prices={prices} /></AfterPaint>}
     </Column>
   )
 
   return (
     <Screen title={latest.name} scroll={false}>
-      <List tabIndex={0} data={[...purchases].reverse()} renderItem={renderPurchase} initialNumToRender={1} ListHeaderComponent={header} />
+      <List
+        tabIndex={0}
+        data={[...all].reverse()}
+        renderItem={({ item: price }) => <PriceRow price={price} isLowest={price === lowest} />}
+        initialNumToRender={2}
+        ListHeaderComponent={header}
+      />
     </Screen>
   )
 }

@@ -1,24 +1,19 @@
+import { t } from '@lingui/core/macro'
 import { mdiTagOutline } from '@mdi/js'
-import { memo, useMemo, useState } from 'react'
-import { priceTrends } from '../../../../shared/grocery/priceHistory.js'
-import { describeUnitPrice } from '../../../../shared/grocery/wording.js'
-import { nameKey } from '../../../../shared/text.js'
+import { memo, useMemo } from 'react'
+import { priceTrends, searchTrends } from '../../../../shared/grocery/priceHistory.js'
 import { useAfterPaint } from '../../../hooks/useAfterPaint.js'
-import { useGroceryPlanSummaries } from '../../../hooks/useGroceryPlanSummaries.js'
+import { useGroceryLists } from '../../../hooks/useGroceryList.js'
 import { icons } from '../../../theme/icons.js'
-import { Card, EmptyState, List, ListRow, Screen, SearchField, goTo } from '../../Common/index.js'
-import { PriceChange } from '../Parts/PriceChange.jsx'
+import { Card, EmptyState, List, ListRow, Screen, Txt, goTo, useHeaderSearch } from '../../Common/index.js'
+import { describeLatest, describeLowest } from '../Parts/priceWords.js'
 
-const TrendRow = memo(function TrendRow ({ trend: { latest, change, cheapest } }) {
+const TrendRow = memo(function TrendRow ({ trend }) {
+  const { name } = trend.latest
   return (
     <Card flush>
-      <ListRow
-        title={latest.name}
-        subtitle={`${describeUnitPrice(latest.unitPrice, latest.unit)}${cheapest ? ` · cheapest at ${cheapest.store}` : ''}`}
-        endIcon={icons.next}
-        onPress={() => goTo('GroceryPriceHistory', { itemId: latest.id })}
-      >
-        <PriceChange change={change} unit={latest.unit} />
+      <ListRow dense title={name} subtitle={describeLatest(trend)} endIcon={icons.next} onPress={() => goTo('GroceryPriceHistory', { name })}>
+        {trend.lowest && <Txt variant='small' tone='good'>{describeLowest(trend)}</Txt>}
       </ListRow>
     </Card>
   )
@@ -29,27 +24,18 @@ const keyOfTrend = trend => trend.key
 
 export default function Prices () {
   // Going through years of lists can wait until the page shows.
-  const summaries = useAfterPaint(useGroceryPlanSummaries())
-  const trends = useMemo(() => priceTrends(summaries ?? []), [summaries])
-  const [query, setQuery] = useState('')
-  const found = useMemo(() => {
-    const sought = nameKey(query)
-    return trends.filter(({ key }) => key.includes(sought))
-  }, [trends, query])
+  const lists = useAfterPaint(useGroceryLists())
+  const trends = useMemo(() => priceTrends(lists ?? []), [lists])
+  const search = useHeaderSearch(t`Search items`)
+  const found = useMemo(() => searchTrends(trends, search.text), [trends, search.text])
 
   const empty = trends.length > 0
-    ? <EmptyState icon={icons.search} title='No item by that name' message='Try fewer letters.' />
-    : <EmptyState icon={mdiTagOutline} title='No prices yet' message='Enter what you pay while shopping. Each item’s price history and cheapest store show here.' />
+    ? <EmptyState icon={icons.search} title={t`No item by that name`} message={t`Try fewer letters.`} />
+    : <EmptyState icon={mdiTagOutline} title={t`No prices yet`} message={t`Tick what you buy, and its price and store are kept here.`} />
 
   return (
-    <Screen title='Prices you paid' scroll={false}>
-      <List
-        data={found}
-        keyExtractor={keyOfTrend}
-        renderItem={renderTrend}
-        ListHeaderComponent={(!summaries || trends.length > 0) && <SearchField label='Search items' value={query} onChange={setQuery} />}
-        ListEmptyComponent={summaries && empty}
-      />
+    <Screen title={t`Prices you paid`} scroll={false} actions={search.button}>
+      <List data={found} keyExtractor={keyOfTrend} renderItem={renderTrend} ListHeaderComponent={search.field} ListEmptyComponent={lists && empty} />
     </Screen>
   )
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { mdiMinus } from '@mdi/js'
 import { stepQuantity } from '../../../../shared/grocery/quantity.js'
 import { describeAmount } from '../../../../shared/grocery/wording.js'
@@ -12,12 +13,13 @@ const useStyles = themedStyles(({ colors, radius }) => ({
 
 export function QuantityStepper ({ line, onStep }) {
   const styles = useStyles()
+  const { name } = line
   const isLeast = stepQuantity(line, -1) === line.quantity
   return (
     <Row gap='none' style={styles.stepper}>
-      <IconButton icon={mdiMinus} label={`Less ${line.name}`} disabled={isLeast} onPress={() => onStep(line, -1)} />
+      <IconButton icon={mdiMinus} label={t`Less ${name}`} disabled={isLeast} onPress={() => onStep(line, -1)} />
       <Txt variant='strong' centered aria-live='polite' style={styles.amount}>{describeAmount(line)}</Txt>
-      <IconButton icon={icons.add} label={`More ${line.name}`} onPress={() => onStep(line, 1)} />
+      <IconButton icon={icons.add} label={t`More ${name}`} onPress={() => onStep(line, 1)} />
     </Row>
   )
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro'
 import { useUsualStores } from '../../../hooks/useGroceryHistory.js'
 import { Choices, Column, TextField } from '../../Common/index.js'
 
@@ -7,7 +8,7 @@ export function StoreField (field) {
   return (
     <Column gap='xs'>
       <TextField {...field} />
-      <Choices scroll label='Usual stores' options={options} value={field.value} onChange={field.onChange} />
+      <Choices scroll label={t`Usual stores`} options={options} value={field.value} onChange={field.onChange} />
     </Column>
   )
 }

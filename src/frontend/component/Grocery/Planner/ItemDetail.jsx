@@ -1,16 +1,17 @@
-import { mdiCalendarArrowRight, mdiCashCheck, mdiChartLine, mdiStar, mdiStarOutline } from '@mdi/js'
+import { t } from '@lingui/core/macro'
+import { mdiCalendarArrowRight, mdiCashCheck, mdiChartLine, mdiReceiptTextOutline, mdiStar, mdiStarOutline, mdiUndo } from '@mdi/js'
 import { useState } from 'react'
-import { formatShortDay } from '../../../../shared/calendar.js'
+import { isWaiting } from '../../../../shared/grocery/lists.js'
 import { keyOf } from '../../../../shared/grocery/names.js'
-import { describeUnitPrice } from '../../../../shared/grocery/wording.js'
 import { useStapleActions } from '../../../hooks/useGroceryActions.js'
 import { usePriceTrend } from '../../../hooks/useGroceryHistory.js'
-import { useGroceryStaples } from '../../../hooks/useGroceryPlan.js'
+import { useGroceryStaples } from '../../../hooks/useGroceryList.js'
 import { themedStyles } from '../../../styles/themedStyles.js'
 import { icons } from '../../../theme/icons.js'
 import { Chip, Column, IconButton, Row, Txt, goTo, showUndoBar } from '../../Common/index.js'
 import { PaidSheet } from '../Dialogs/PaidSheet.jsx'
 import { PriceChange } from '../Parts/PriceChange.jsx'
+import { describeLatest, describeLowest } from '../Parts/priceWords.js'
 import { QuantityStepper } from '../Parts/QuantityStepper.jsx'
 
 const useStyles = themedStyles(({ colors, radius, space }) => ({
@@ -19,51 +20,56 @@ const useStyles = themedStyles(({ colors, radius, space }) => ({
   chips: { rowGap: 0 }
 }))
 
-function Trend ({ trend: { latest, change, cheapest } }) {
+function Trend ({ trend }) {
   const styles = useStyles()
   return (
     <Column gap='xs' style={styles.trend}>
-      <Txt variant='small'>Last paid {describeUnitPrice(latest.unitPrice, latest.unit)} on {formatShortDay(latest.day)}.</Txt>
-      {cheapest && <Txt variant='small'>Cheapest at {cheapest.store}: {describeUnitPrice(cheapest.unitPrice, cheapest.unit)}.</Txt>}
-      <PriceChange change={change} unit={latest.unit} />
+      <Txt variant='small'>{describeLatest(trend)}</Txt>
+      {trend.lowest && <Txt variant='small'>{describeLowest(trend)}</Txt>}
+      <PriceChange change={trend.change} unit={trend.latest.unit} />
     </Column>
   )
 }
 
 function StapleChip ({ item }) {
-  const staples = useStapleActions()
-  const isStaple = useGroceryStaples().some(staple => keyOf(staple) === keyOf(item))
-  const toggle = () => isStaple
-    ? showUndoBar(`${item.name} is no longer a staple.`, staples.drop(item).undo)
-    : showUndoBar(`${item.name} will join each new list.`, staples.keep(item).undo)
-  return <Chip icon={isStaple ? mdiStar : mdiStarOutline} chosen={isStaple} onPress={toggle}>Staple</Chip>
+  const actions = useStapleActions()
+  const staple = useGroceryStaples().find(each => keyOf(each) === keyOf(item))
+  const { name } = item
+  const toggle = () => staple
+    ? showUndoBar(t`${name} is no longer a staple.`, actions.drop(staple).undo)
+    : showUndoBar(t`${name} will join each new list.`, actions.keep(item).undo)
+  return <Chip icon={staple ? mdiStar : mdiStarOutline} chosen={Boolean(staple)} onPress={toggle}>{t`Staple`}</Chip>
 }
 
-export function ItemDetail ({ item, finished, actions }) {
+export function ItemDetail ({ item, actions }) {
   const styles = useStyles()
-  const trend = usePriceTrend(item)
+  const { id: itemId, name, planId, tripId } = item
+  const trend = usePriceTrend(name)
   const [paying, setPaying] = useState(false)
-  const { id: itemId, name } = item
+
+  const remove = () => showUndoBar(t`Deleted ${name}.`, actions.remove(item).undo)
+  const moveOn = () => showUndoBar(t`Moved ${name} to the next list.`, actions.carryOver([item]).undo)
 
   return (
     <Column style={styles.detail}>
-      {!finished && (
+      {!tripId && (
         <Row gap='xs'>
           <QuantityStepper line={item} onStep={actions.step} />
-          <IconButton icon={icons.edit} label={`Edit ${name}`} onPress={() => goTo('GroceryItem', { itemId })} />
-          <IconButton icon={icons.delete} tone='danger' label={`Delete ${name}`} onPress={() => showUndoBar(`Deleted ${name}.`, actions.remove([item]).undo)} />
+          <IconButton icon={icons.edit} label={t`Edit ${name}`} onPress={() => goTo('GroceryItem', { itemId })} />
+          <IconButton icon={icons.delete} tone='danger' label={t`Delete ${name}`} onPress={remove} />
         </Row>
       )}
       {trend && <Trend trend={trend} />}
       <Row wrap style={styles.chips}>
-        {!finished && <Chip icon={mdiCashCheck} onPress={() => setPaying(true)}>Price paid</Chip>}
+        <Chip icon={mdiCashCheck} onPress={() => setPaying(true)}>{t`Price paid`}</Chip>
         <StapleChip item={item} />
-        {!item.bought && (
-          <Chip icon={mdiCalendarArrowRight} onPress={() => showUndoBar(`Moved ${name} to next time.`, actions.moveOn([item]).undo)}>Next time</Chip>
-        )}
-        {trend && <Chip icon={mdiChartLine} onPress={() => goTo('GroceryPriceHistory', { itemId })}>Price history</Chip>}
+        {isWaiting(item) && <Chip icon={mdiCalendarArrowRight} onPress={moveOn}>{t`Next list`}</Chip>}
+        {item.dropped && <Chip icon={mdiUndo} onPress={() => actions.drop([item], false)}>{t`Buy it after all`}</Chip>}
+        {trend && <Chip icon={mdiChartLine} onPress={() => goTo('GroceryPriceHistory', { name })}>{t`Price history`}</Chip>}
+        {tripId && <Chip icon={mdiReceiptTextOutline} onPress={() => goTo('GroceryFinish', { planId, tripId })}>{t`See the trip`}</Chip>}
+        {tripId && <Chip icon={icons.delete} label={t`Delete ${name}`} onPress={remove}>{t`Delete`}</Chip>}
       </Row>
-      {paying && <PaidSheet item={item} onSave={fields => actions.edit(item, fields)} onClose={() => setPaying(false)} />}
+      {paying && <PaidSheet item={item} onSave={details => actions.buy(item, details)} onClose={() => setPaying(false)} />}
     </Column>
   )
 }

@@ -1,77 +1,98 @@
-import { mdiBasketCheckOutline, mdiChartBar } from '@mdi/js'
+import { t } from '@lingui/core/macro'
+import { mdiReceiptTextClockOutline } from '@mdi/js'
 import { useCallback, useMemo, useState } from 'react'
+import { StyleSheet } from 'react-native'
 import { groupByCategory, rowsOf } from '../../../../shared/grocery/listing.js'
-import { planIdOf } from '../../../../shared/grocery/plans.js'
-import { costOf } from '../../../../shared/grocery/pricing.js'
-import { isLeftBehind } from '../../../../shared/grocery/totals.js'
-import { isDaily } from '../../../../shared/grocery/units.js'
+import { countedCostOf } from '../../../../shared/grocery/lists.js'
+import { openTripOf } from '../../../../shared/grocery/trips.js'
 import { useAfterPaint } from '../../../hooks/useAfterPaint.js'
 import { useGroceryActions } from '../../../hooks/useGroceryActions.js'
-import { useGroceryPlan } from '../../../hooks/useGroceryPlan.js'
-import { useLinkedChoice } from '../../../hooks/useLinkedChoice.js'
+import { useToday } from '../../../hooks/useToday.js'
+import { View } from '../../../platform/primitives'
 import { icons } from '../../../theme/icons.js'
-import { Button, Column, IconButton, List, Row, Screen, goTo } from '../../Common/index.js'
+import { space } from '../../../theme/sizes.js'
+import { AfterPaint, Button, Column, IconButton, List, PeriodStepper, Row, Screen, goTo } from '../../Common/index.js'
 import { ListMenu } from '../Dialogs/ListMenu.jsx'
 import { CategoryHeading } from '../Parts/CategoryHeading.jsx'
+import { BelowTheList } from './BelowTheList.jsx'
+import { CarryOverOffer } from './CarryOverOffer.jsx'
 import { EmptyList } from './EmptyList.jsx'
-import { FinishedNotice } from './FinishedNotice.jsx'
 import { ItemRow } from './ItemRow.jsx'
-import { PeriodChooser } from './PeriodChooser.jsx'
-import { OtherLists, PlanSummary } from './PlanSummary.jsx'
+import { ListSummary } from './ListSummary.jsx'
+import { useShownList } from './useShownList.js'
 
 const NO_ROWS = []
 
-const costAfterTrip = item => (isLeftBehind(item) ? 0 : costOf(item))
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: space.sm, paddingTop: 0 },
+  header: { paddingBottom: space.xs },
+  headerAlone: { paddingBottom: space.md },
+  gap: { height: 2 },
+  action: { paddingHorizontal: space.md }
+})
+
+const GAP = <View style={styles.gap} />
+const Gap = () => GAP
+
+function MainActions ({ list }) {
+  const planId = list.id
+  const openTrip = openTripOf(list, useToday())
+  const canShop = list.waiting.length > 0 || openTrip?.isEmpty === false
+  const go = screen => ({ grow: true, style: styles.action, onPress: () => goTo(screen, { planId }) })
+  return (
+    <Row wrap>
+      <Button kind={canShop ? 'secondary' : 'primary'} {...go('GroceryAdd')}>{t`Add items`}</Button>
+      <Button kind='secondary' {...go('GroceryBought')}>{t`Just bought`}</Button>
+      {canShop && <Button {...go('GroceryShop')}>{t`Shop`}</Button>}
+    </Row>
+  )
+}
 
 export default function Planner ({ route }) {
-  const [choice, choose] = useLinkedChoice(route.params)
-  const plan = useGroceryPlan(choice.planId)
-  const { id: planId, period, items, finished } = plan
+  const [list, show] = useShownList(route.params)
+  const { id: planId, period, items } = list
   const actions = useGroceryActions(period)
   const [menuOpen, setMenuOpen] = useState(false)
-  const rows = useMemo(() => rowsOf(groupByCategory(items, finished ? costAfterTrip : costOf)), [items, finished])
+  const rows = useMemo(() => rowsOf(groupByCategory(items, countedCostOf)), [items])
   // Another period's figure is drawn first, and its rows a moment later.
   const rowsAreDue = useAfterPaint(planId) === planId
-
-  const show = useCallback(shown => choose({ planId: planIdOf(shown) }), [choose])
+  const openTripId = openTripOf(list, useToday())?.id
 
   const renderItem = useCallback(({ item: row }) => row.heading
     ? <CategoryHeading category={row.heading} total={row.total} />
-    : <ItemRow item={row} finished={finished && !isDaily(row)} actions={actions} />, [finished, actions])
+    : <ItemRow item={row} isSettled={row.tripId !== undefined && row.tripId !== openTripId} actions={actions} />, [openTripId, actions])
 
   const header = (
-    <Column>
-      <PeriodChooser period={period} onShow={show} />
-      <PlanSummary plan={plan} />
-      {finished && <FinishedNotice plan={plan} />}
-      <OtherLists plan={plan} onShow={show} />
+    <Column gap='none'>
+      <PeriodStepper period={period} onChange={show} />
+      <Column gap='xs'>
+        <ListSummary list={list} />
+        <CarryOverOffer list={list} />
+      </Column>
     </Column>
-  )
-
-  const footer = !finished && (
-    <Row wrap>
-      <Button grow kind={items.length > 0 ? 'secondary' : 'primary'} icon={icons.add} onPress={() => goTo('GroceryAdd', { planId })}>Add items</Button>
-      {items.length > 0 && <Button grow icon={mdiBasketCheckOutline} onPress={() => goTo('GroceryShop', { planId })}>Shop</Button>}
-    </Row>
   )
 
   const headerActions = (
     <>
-      <IconButton icon={mdiChartBar} label='Spending and prices' onPress={() => goTo('GroceryInsights', { planId })} />
-      <IconButton icon={icons.more} label='List options' onPress={() => setMenuOpen(true)} />
+      <IconButton icon={mdiReceiptTextClockOutline} label={t`Past trips`} onPress={() => goTo('GroceryTrips')} />
+      <IconButton icon={icons.more} label={t`List options`} onPress={() => setMenuOpen(true)} />
     </>
   )
 
   return (
-    <Screen title='Grocery' scroll={false} actions={headerActions} footer={footer}>
+    <Screen title={t`Grocery`} scroll={false} actions={headerActions} footer={<MainActions list={list} />}>
       <List
         data={rowsAreDue ? rows : NO_ROWS}
         renderItem={renderItem}
-        initialNumToRender={4}
+        initialNumToRender={9}
+        contentContainerStyle={styles.list}
+        ItemSeparatorComponent={Gap}
         ListHeaderComponent={header}
-        ListEmptyComponent={finished || items.length > 0 ? null : <EmptyList plan={plan} />}
+        ListHeaderComponentStyle={items.length > 0 ? styles.header : styles.headerAlone}
+        ListEmptyComponent={items.length > 0 ? null : <EmptyList list={list} onShow={show} />}
+        ListFooterComponent={rowsAreDue ? <AfterPaint><BelowTheList list={list} onShow={show} /></AfterPaint> : null}
       />
-      {menuOpen && <ListMenu plan={plan} onClose={() => setMenuOpen(false)} />}
+      {menuOpen && <ListMenu list={list} onShow={show} onClose={() => setMenuOpen(false)} />}
     </Screen>
   )
 }

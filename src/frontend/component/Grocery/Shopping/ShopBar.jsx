@@ -1,12 +1,12 @@
+import { t } from '@lingui/core/macro'
 import { useState } from 'react'
-import { itemTotals } from '../../../../shared/grocery/totals.js'
 import { formatMoney } from '../../../../shared/money.js'
 import { View } from '../../../platform/primitives'
 import { textSize } from '../../../platform/textSize'
 import { themedStyles } from '../../../styles/themedStyles.js'
 import { navyTheme } from '../../../theme/themes.js'
 import { ThemeContext } from '../../../theme/useTheme.js'
-import { Button, Row, Touch, Txt, goTo } from '../../Common/index.js'
+import { Button, Row, Touch, Txt } from '../../Common/index.js'
 import { LimitSheet } from '../Dialogs/LimitSheet.jsx'
 
 // The bar is always on screen, so its text grows only so far, or it would leave no room for the list.
@@ -33,31 +33,31 @@ function Figure ({ label, value, tone = 'text', ...touch }) {
 }
 
 function leftFigure (left, hasLimit) {
-  if (left === undefined) return { label: 'Left', value: 'Set limit', tone: 'in' }
-  if (left < 0) return { label: hasLimit ? 'Over limit' : 'Shortfall', value: formatMoney(-left), tone: 'danger' }
-  return { label: hasLimit ? 'Left' : 'Room left', value: formatMoney(left), tone: 'in' }
+  if (left === undefined) return { label: t`Left`, value: t`Set limit`, tone: 'in' }
+  if (left < 0) return { label: hasLimit ? t`Over limit` : t`Shortfall`, value: formatMoney(-left), tone: 'danger' }
+  return { label: hasLimit ? t`Left` : t`Room left`, value: formatMoney(left), tone: 'in' }
 }
 
 /** `left` is what remains once the whole list is bought: of the limit, or without one, of the period's room. */
-export function ShopBar ({ plan, left }) {
+export function ShopBar ({ list, trip, left, onFinish }) {
   const styles = useStyles()
   const [editingLimit, setEditingLimit] = useState(false)
-  const { spent, toBuy } = plan.totals
-  const progress = `${itemTotals(plan.items).boughtCount} of ${plan.items.length} bought`
+  const ticked = trip?.items.length ?? 0
+  const listed = ticked + list.waiting.length
   return (
     <>
-      <Row wrap gap='none' role='group' aria-label='Totals' style={styles.bar}>
+      <Row wrap gap='none' role='group' aria-label={t`Totals`} style={styles.bar}>
         <ThemeContext value={navyTheme}>
-          <Figure label='Spent' value={formatMoney(spent)} tone='out' />
-          <Figure label='Still to buy' value={formatMoney(toBuy)} />
-          <Figure {...leftFigure(left, plan.limit !== undefined)} onPress={() => setEditingLimit(true)} />
+          <Figure label={t`This trip`} value={formatMoney(trip?.total ?? 0)} />
+          <Figure label={t`Still to buy`} value={formatMoney(list.waitingCost)} />
+          <Figure {...leftFigure(left, list.limit !== undefined)} onPress={() => setEditingLimit(true)} />
         </ThemeContext>
       </Row>
       <Row spread>
-        <Txt variant='label' tone='muted' grow>{progress}</Txt>
-        <Button onPress={() => goTo('GroceryFinish', { planId: plan.id })}>Finish trip</Button>
+        <Txt variant='label' tone='muted' grow>{t`${ticked} of ${listed} bought`}</Txt>
+        <Button onPress={onFinish}>{t`Finish trip`}</Button>
       </Row>
-      {editingLimit && <LimitSheet plan={plan} onClose={() => setEditingLimit(false)} />}
+      {editingLimit && <LimitSheet list={list} onClose={() => setEditingLimit(false)} />}
     </>
   )
 }

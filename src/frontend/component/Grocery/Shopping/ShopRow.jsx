@@ -1,5 +1,7 @@
+import { t } from '@lingui/core/macro'
 import { mdiCalendarArrowRight, mdiUndo } from '@mdi/js'
 import { memo } from 'react'
+import { changeSinceLastTime } from '../../../../shared/grocery/priceHistory.js'
 import { costOf, hasPricePaid, isPriced } from '../../../../shared/grocery/pricing.js'
 import { describeAmount, describePriceChange, describeLineBriefly } from '../../../../shared/grocery/wording.js'
 import { formatMoney } from '../../../../shared/money.js'
@@ -22,19 +24,22 @@ const useStyles = themedStyles(({ colors, radius, sizes, space }) => ({
 }))
 
 function captionOf (item) {
-  if (item.isMoved) return 'next time'
-  return hasPricePaid(item) ? 'paid' : 'enter price'
+  if (item.isMoved) return t`next list`
+  return hasPricePaid(item) ? t`paid` : t`enter price`
 }
 
-function EndSlot ({ item, isOver, change, handlers }) {
+function EndSlot ({ item, isOver, lists, handlers }) {
   const styles = useStyles()
-  if (item.isMoved) return <IconButton icon={mdiUndo} label={`Bring back ${item.name}`} onPress={() => handlers.bringBack(item)} />
+  const { name } = item
+  if (item.isMoved) return <IconButton icon={mdiUndo} label={t`Bring back ${name}`} onPress={() => handlers.bringBack(item)} />
   if (!item.bought) {
-    return <IconButton icon={mdiCalendarArrowRight} tone={isOver ? 'danger' : 'muted'} label={`Move ${item.name} to next time`} onPress={() => handlers.moveOn(item)} />
+    return <IconButton icon={mdiCalendarArrowRight} tone={isOver ? 'danger' : 'muted'} label={t`Move ${name} to the next list`} onPress={() => handlers.moveOn(item)} />
   }
+  const { change, unit } = changeSinceLastTime(item, lists) ?? {}
   if (!change) return <View style={styles.slot} />
+  const difference = describePriceChange(change, unit)
   return (
-    <View accessible role='img' aria-label={`${describePriceChange(change, item.unit)} since last time`} style={styles.slot}>
+    <View accessible role='img' aria-label={t`${difference} since last time`} style={styles.slot}>
       <Icon {...lookOfChange(change)} size={20} />
     </View>
   )
@@ -42,24 +47,23 @@ function EndSlot ({ item, isOver, change, handlers }) {
 
 export const ShopRow = memo(function ShopRow (props) {
   const { item, handlers } = props
-  const { isMoved } = item
+  const { name, isMoved } = item
   const styles = useStyles()
   const isSettled = item.bought || isMoved
   const cost = isPriced(item) ? formatMoney(costOf(item)) : '₱ –'
   const caption = captionOf(item)
   return (
     <Row gap='none' wrap style={[styles.row, isSettled && styles.settled]}>
-      <Checkbox label={`${item.name}, ${describeAmount(item)}`} checked={item.bought} disabled={isMoved} onChange={bought => handlers.tick(item, bought)} style={styles.tick}>
+      <Checkbox label={`${name}, ${describeAmount(item)}`} checked={item.bought} disabled={isMoved} onChange={bought => handlers.tick(item, bought)} style={styles.tick}>
         <View style={styles.words}>
-          <Txt variant='strong' tone={isSettled ? 'muted' : 'text'} style={item.bought && styles.struck}>{item.name}</Txt>
-          {/* The estimate stays, to keep the row's size, and is struck out once the price paid replaces it. */}
-          <Txt variant='small' tone='muted' style={hasPricePaid(item) && styles.struck}>{describeLineBriefly({ ...item, paid: undefined })}</Txt>
+          <Txt variant='strong' tone={isSettled ? 'muted' : 'text'} style={item.bought && styles.struck}>{name}</Txt>
+          <Txt variant='small' tone='muted'>{describeLineBriefly(item)}</Txt>
         </View>
       </Checkbox>
       <Row gap='none' style={styles.controls}>
-        <Touch label={`Price of ${item.name}: ${cost}, ${caption}`} disabled={isMoved} onPress={() => handlers.price(item)} style={styles.price}>
-          <Txt variant='strong' tone={item.bought ? 'out' : 'text'}>{cost}</Txt>
-          <Txt variant='caption' tone={caption === 'enter price' ? 'in' : 'muted'}>{caption}</Txt>
+        <Touch label={t`Price of ${name}: ${cost}, ${caption}`} disabled={isMoved} onPress={() => handlers.price(item)} style={styles.price}>
+          <Txt variant='strong'>{cost}</Txt>
+          <Txt variant='caption' tone={isMoved || hasPricePaid(item) ? 'muted' : 'in'}>{caption}</Txt>
         </Touch>
         <EndSlot {...props} />
       </Row>

@@ -1,38 +1,39 @@
-import { mdiBasketOutline } from '@mdi/js'
+import { plural, t } from '@lingui/core/macro'
+import { mdiBasketOutline, mdiStorefrontOutline } from '@mdi/js'
 import { useCallback, useEffect, useMemo, useState } from 'react'
 import { StyleSheet } from 'react-native'
-import { changeSinceLastTime, plansBefore } from '../../../../shared/grocery/priceHistory.js'
-import { countOf } from '../../../../shared/text.js'
 import { useGroceryActions } from '../../../hooks/useGroceryActions.js'
-import { usePlanBudget } from '../../../hooks/useGroceryBudget.js'
-import { useGroceryPlanSummaries } from '../../../hooks/useGroceryPlanSummaries.js'
-import { useGroceryPlan } from '../../../hooks/useGroceryPlan.js'
+import { useListBudget } from '../../../hooks/useGroceryBudget.js'
+import { useGroceryList, useGroceryLists } from '../../../hooks/useGroceryList.js'
+import { newId } from '../../../platform/ids'
 import { icons } from '../../../theme/icons.js'
 import { space } from '../../../theme/sizes.js'
-import { Button, EmptyState, FilterSheet, IconButton, List, Screen, goTo } from '../../Common/index.js'
+import { Button, EmptyState, FilterSheet, IconButton, List, Screen, goBack, goTo } from '../../Common/index.js'
 import { hideUndoBar } from '../../Common/UndoBar.jsx'
 import { PaidSheet } from '../Dialogs/PaidSheet.jsx'
+import { StoreSheet } from '../Dialogs/StoreSheet.jsx'
 import { CategoryHeading } from '../Parts/CategoryHeading.jsx'
-import { FinishedTrip } from '../Parts/ListDeadEnd.jsx'
 import { ShopBar } from './ShopBar.jsx'
 import { ShopRow } from './ShopRow.jsx'
 import { useShopRows } from './useShopRows.js'
+import { useShoppingTrip } from './useShoppingTrip.js'
 
 const styles = StyleSheet.create({ list: { padding: space.sm } })
 
 export default function Shopping ({ route }) {
-  const plan = useGroceryPlan(route.params?.planId)
-  const actions = useGroceryActions(plan.period)
-  const { room } = usePlanBudget(plan)
-  const summaries = useGroceryPlanSummaries()
+  const list = useGroceryList(route.params)
+  const [trip, switchTrip] = useShoppingTrip(list, route.params?.tripId)
+  const tripId = trip?.id
+  const actions = useGroceryActions(list.period)
+  const { room } = useListBudget(list)
   // Read once, so that a tick redraws one row.
-  const [earlierPlans] = useState(() => plansBefore(plan, summaries))
+  const [earlierLists] = useState(useGroceryLists())
   const [movedItems, setMovedItems] = useState([])
-  const view = useShopRows(plan.items, movedItems)
-  const [filtering, setFiltering] = useState(false)
+  const items = useMemo(() => [...list.waiting, ...(trip?.items ?? [])], [list, trip])
+  const view = useShopRows(items, movedItems)
+  const [sheet, setSheet] = useState(trip?.store || trip?.finishedAt ? undefined : 'store')
   const [pricingId, setPricingId] = useState()
-  // Where the last price was paid is most likely where the next one is.
-  const [lastStore, setLastStore] = useState()
+  const closeSheet = () => setSheet(undefined)
 
   // An Undo left over from the planner would lie on the rows, where a thumb could take the whole list back.
   useEffect(hideUndoBar, [])
@@ -40,54 +41,76 @@ export default function Shopping ({ route }) {
   const handlers = useMemo(() => {
     const forget = item => setMovedItems(moved => moved.filter(({ id }) => id !== item.id))
     return {
-      tick: (item, bought) => actions.edit(item, { bought }),
+      tick: (item, bought) => (bought ? actions.buy(item, { tripId }) : actions.unbuy(item)),
       price: item => setPricingId(item.id),
       moveOn (item) {
+        const { undo } = actions.carryOver([item])
         forget(item)
-        setMovedItems(moved => [...moved, { ...item, isMoved: true }])
-        actions.moveOn([item])
+        setMovedItems(moved => [...moved, { ...item, isMoved: true, undo }])
       },
       bringBack (item) {
-        actions.bringBack(item)
+        item.undo()
         forget(item)
       }
     }
-  }, [actions])
+  }, [actions, tripId])
 
-  const left = plan.limit === undefined ? room : plan.limit - plan.totals.total
+  const left = list.limit === undefined ? room : list.limit - list.total
   const isOver = left < 0
   const renderItem = useCallback(({ item: row }) => {
     if (row.heading) return <CategoryHeading category={row.heading} total={row.total} />
-    return <ShopRow item={row} isOver={isOver} change={changeSinceLastTime(row, earlierPlans)} handlers={handlers} />
-  }, [isOver, earlierPlans, handlers])
+    return <ShopRow item={row} isOver={isOver} lists={earlierLists} handlers={handlers} />
+  }, [isOver, earlierLists, handlers])
 
-  if (plan.finished) return <FinishedTrip screenTitle='Shopping' plan={plan} />
-
-  const pricing = plan.items.find(item => item.id === pricingId)
-
-  function savePaid (fields) {
-    actions.edit(pricing, fields)
-    if (fields.store !== pricing.store) setLastStore(fields.store)
+  function chooseStore (store) {
+    if (trip) actions.setTripStore(tripId, store)
+    else actions.startTrip({ store })
+    closeSheet()
   }
+
+  function resume ({ id }) {
+    switchTrip(id)
+    closeSheet()
+  }
+
+  function finish () {
+    // The trip's form is still open underneath, with whatever was typed in it.
+    if (route.params?.fromTrip) return goBack()
+    const id = tripId ?? newId()
+    if (!trip) actions.startTrip({ id })
+    goTo('GroceryFinish', { planId: list.id, tripId: id })
+  }
+
+  const pricing = items.find(item => item.id === pricingId)
+  const leftOpen = trip ? undefined : list.trips.findLast(({ finishedAt, isEmpty }) => !finishedAt && !isEmpty)
+  const { hiddenCount } = view
+  const showAll = plural(hiddenCount, { 1: '# item hidden · Show all', other: '# items hidden · Show all' })
 
   const headerActions = (
     <>
-      <IconButton icon={icons.filter} label='Filter by store' onPress={() => setFiltering(true)} />
-      <IconButton icon={icons.add} label='Add items' onPress={() => goTo('GroceryAdd', { planId: plan.id })} />
+      <IconButton icon={mdiStorefrontOutline} label={t`Change the store`} onPress={() => setSheet('store')} />
+      <IconButton icon={icons.filter} label={t`Filter`} onPress={() => setSheet('filter')} />
+      <IconButton icon={icons.add} label={t`Add items`} onPress={() => goTo('GroceryAdd', { planId: list.id })} />
     </>
   )
+  const bar = <ShopBar list={list} trip={trip} left={left} onFinish={finish} />
 
   return (
-    <Screen title={view.filter.store || 'Shopping'} scroll={false} actions={headerActions} footer={<ShopBar plan={plan} left={left} />}>
+    <Screen title={trip?.store ?? t`Shopping`} scroll={false} actions={headerActions} footer={bar}>
       <List
         data={view.rows}
         renderItem={renderItem}
         contentContainerStyle={styles.list}
-        ListHeaderComponent={view.hiddenCount > 0 && <Button kind='quiet' onPress={view.clearFilter}>{countOf(view.hiddenCount, 'item')} hidden · Show all</Button>}
-        ListEmptyComponent={<EmptyState icon={mdiBasketOutline} title='Nothing to buy here' message='Tap + to add an item.' />}
+        ListHeaderComponent={hiddenCount > 0 && <Button kind='quiet' onPress={view.clearFilter}>{showAll}</Button>}
+        ListEmptyComponent={<EmptyState icon={mdiBasketOutline} title={t`Nothing to buy here`} message={t`Tap + to add an item.`} />}
       />
-      {filtering && <FilterSheet title='Filter' groups={view.filterGroups()} values={view.filter} onChange={view.setFilter} onClose={() => setFiltering(false)} />}
-      {pricing && <PaidSheet item={pricing} usualStore={lastStore} onSave={savePaid} onClose={() => setPricingId(undefined)} />}
+      {sheet === 'store' && <StoreSheet trip={trip} leftOpen={leftOpen} onChoose={chooseStore} onResume={resume} onClose={closeSheet} />}
+      {sheet === 'filter' && (
+        <FilterSheet title={t`Filter`} groups={view.filterGroups()} values={view.filter} onChange={view.setFilter} onClose={closeSheet} />
+      )}
+      {pricing && (
+        <PaidSheet item={pricing} onSave={details => actions.buy(pricing, { ...details, tripId })} onClose={() => setPricingId(undefined)} />
+      )}
     </Screen>
   )
 }

@@ -1,14 +1,15 @@
+import { msg, t } from '@lingui/core/macro'
 import { useMemo, useState } from 'react'
 import { groupByCategory, itemsAt, rowsOf, storesOf } from '../../../../shared/grocery/listing.js'
 import { costOf } from '../../../../shared/grocery/pricing.js'
 
 const UNFILTERED = { store: undefined, show: 'all' }
-const SHOW_OPTIONS = [{ value: 'all', label: 'Everything' }, { value: 'toBuy', label: 'Still to buy' }]
+const SHOW_OPTIONS = [{ value: 'all', label: msg`Everything` }, { value: 'toBuy', label: msg`Still to buy` }]
 
 function filterGroupsFor (items) {
   const stores = storesOf(items).map(store => ({ value: store, label: store }))
-  const storeOptions = [{ value: undefined, label: 'All stores' }, ...stores, { value: '', label: 'No store set' }]
-  return [{ name: 'store', label: 'Store', options: storeOptions }, { name: 'show', label: 'Show', options: SHOW_OPTIONS }]
+  const storeOptions = [{ value: undefined, label: t`All stores` }, ...stores, { value: '', label: t`No store set` }]
+  return [{ name: 'store', label: t`Where to buy it`, options: storeOptions }, { name: 'show', label: t`Show`, options: SHOW_OPTIONS }]
 }
 
 function idsLeftOut (items, { store, show }) {
@@ -18,7 +19,7 @@ function idsLeftOut (items, { store, show }) {
 
 /**
  * The rows of shopping mode. None leaves while the borrower shops: a filter picks its items at the moment it is
- * chosen, and an item moved to next time keeps its place, marked `isMoved`.
+ * chosen, and an item moved to the next list keeps its place, marked `isMoved`.
  */
 export function useShopRows (items, movedItems) {
   const [{ filter, hiddenIds }, setView] = useState({ filter: UNFILTERED, hiddenIds: new Set() })
