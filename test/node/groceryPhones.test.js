@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { after, before, test } from 'node:test'
-import { copyItems, editPlan, itemRemoval, stapleChange } from '../../src/shared/grocery/listChanges.js'
-import { finishTrip, moveToNextTime } from '../../src/shared/grocery/tripChanges.js'
+import { carryOver, copyItems, itemChange, setLimit, stapleChange } from '../../src/shared/grocery/listChanges.js'
+import { deleteItem, matchTab, saveTrip } from '../../src/shared/grocery/tripChanges.js'
 import { nextPeriod, periodOf } from '../../src/shared/periods.js'
 import { shopperOn } from '../support/groceries.js'
 import { openTestPhones, syncAll } from '../support/phone.js'
@@ -15,12 +15,14 @@ let server
 before(async () => { server = await startTestServer() })
 after(() => server.stop())
 
-/** Two phones that both hold a list of ₱300, ₱200 and ₱20, and a store tab. */
-async function twoShoppers () {
+/** Two phones that both hold a list of ₱300, ₱200 and ₱20, and a store tab. `prepare` is done on the first. */
+async function twoShoppers (prepare) {
   const phones = await openTestPhones(server, {}, {})
   const shoppers = phones.map(phone => shopperOn(phone.store, TODAY))
+  shoppers[0].isPaid({ payFrequency: 'semimonthly' })
   shoppers[0].types(NOW, 'bigas ₱300\nmanok ₱200\nkamatis ₱20')
   shoppers[0].opensTab()
+  prepare?.(shoppers[0])
   await syncAll(phones)
   return { phones, shoppers }
 }
@@ -37,7 +39,7 @@ test('two phones ticking different items both keep theirs', async () => {
 
 test('a tick made while a call hangs outlives the older pull that then arrives, a lost answer and a restart', async () => {
   const { phones: [mine, theirs], shoppers: [me, them] } = await twoShoppers()
-  them.ticks(NOW, 'bigas', { bought: false, price: 25_000 })
+  them.store.commit([itemChange(them.item(NOW, 'bigas'), { price: 25_000 })])
   await theirs.sync()
 
   const hangUp = method => {
@@ -51,37 +53,94 @@ test('a tick made while a call hangs outlives the older pull that then arrives, 
   assert.deepEqual([reopened.names(NOW), ticked(reopened)], [['bigas', 'kamatis', 'manok'], ['bigas']])
 })
 
-test("two offline phones that start one plan get one plan, and the later start undoes none of the first one's work", async () => {
-  const { phones, shoppers: [first, second] } = await twoShoppers()
-  first.store.commit([stapleChange(first.item(NOW, 'bigas')), stapleChange(first.item(NOW, 'kamatis'))])
-  await syncAll(phones)
+test('a list copied from one store and shopped at another keeps the trip’s store through a restart', async () => {
+  const { phones: [phone], shoppers: [shopper] } = await twoShoppers()
+  shopper.goesTo(NOW, 'Palengke')
+  for (const name of ['bigas', 'manok']) shopper.ticks(NOW, name)
+  shopper.today = NEXT.start
+  shopper.does(copyItems, NEXT, shopper.items(NOW))
+  shopper.goesTo(NEXT, 'Puregold')
+  shopper.ticks(NEXT, 'bigas')
+  await phone.store.flush()
+  await phone.restart()
+
+  const reopened = shopperOn(phone.store, NEXT.start)
+  reopened.ticks(NEXT, 'manok')
+  assert.deepEqual(reopened.list(NEXT).trips.map(trip => trip.items.map(item => item.store)), [['Puregold', 'Puregold']])
+})
+
+test('two offline phones that start one list get one list, and the later start undoes none of the first one’s work', async () => {
+  const { phones, shoppers: [first, second] } = await twoShoppers(shopper =>
+    shopper.store.commit(['bigas', 'kamatis'].map(name => stapleChange(shopper.item(NOW, name)))))
 
   first.does(copyItems, NEXT, first.items(NOW))
-  first.does(editPlan, NEXT, { limit: 90_000 })
+  first.does(setLimit, NEXT, 90_000)
   first.ticks(NEXT, 'manok')
-  first.store.commit([itemRemoval(first.item(NEXT, 'kamatis'))])
+  first.does(deleteItem, NEXT, first.item(NEXT, 'kamatis'))
   second.does(copyItems, NEXT, second.items(NOW))
   await syncAll(phones)
 
   for (const shopper of [first, second]) {
     assert.deepEqual(shopper.items(NEXT).map(({ name, bought }) => [name, bought]), [['bigas', false], ['manok', true]])
-    assert.deepEqual(shopper.store.list('groceryPlans').map(plan => plan.limit).sort(), [90_000, undefined])
+    assert.equal(shopper.list(NEXT).limit, 90_000)
   }
 })
 
-test('two offline phones that put one trip on the tab add one purchase', async () => {
-  const { phones, shoppers } = await twoShoppers()
+test('two offline phones that tick one item on one trip and put it on the tab add one purchase', async () => {
+  const { phones, shoppers } = await twoShoppers(shopper => shopper.goesTo(NOW, 'Tindahan'))
   for (const shopper of shoppers) {
-    shopper.does(finishTrip, NOW, { shoppingDate: TODAY, receiptTotal: 48_000, carryOver: true, debt: shopper.debt() })
+    shopper.ticks(NOW, 'bigas')
+    shopper.finishes(NOW, { debt: shopper.debt() })
   }
   await syncAll(phones)
-  for (const shopper of shoppers) assert.deepEqual([shopper.debt().balance, shopper.line(NOW), shopper.line(NEXT)], [98_000, 0, 52_000])
+  for (const shopper of shoppers) assert.deepEqual([shopper.debt().balance, shopper.line(NOW)], [80_000, 22_000])
 })
 
-test('an item moved on by one phone and ticked on another counts once', async () => {
-  const { phones, shoppers: [mover, buyer] } = await twoShoppers()
-  mover.does(moveToNextTime, NOW, [mover.item(NOW, 'manok')])
-  buyer.ticks(NOW, 'manok')
+test('two people who each buy the same item on their own trips both count, and the second is marked', async () => {
+  const { phones, shoppers } = await twoShoppers()
+  for (const shopper of shoppers) shopper.ticks(NOW, 'kamatis')
   await syncAll(phones)
-  for (const shopper of [mover, buyer]) assert.equal(shopper.line(NOW) + shopper.line(NEXT), 52_000)
+  const rows = shoppers[0].items(NOW).filter(item => item.bought)
+  assert.deepEqual([shoppers[0].line(NOW), rows.length, rows.filter(row => row.isRepeat).length], [54_000, 2, 1])
+})
+
+for (const isBuyerFirst of [true, false]) {
+  test(`what one phone buys ${isBuyerFirst ? 'before' : 'after'} another carries it over stays bought, at its price`, async () => {
+    const { phones, shoppers: [mover, buyer] } = await twoShoppers(shopper => shopper.types(NEXT, 'manok ₱200'))
+    const steps = [
+      () => ['bigas', 'manok'].forEach(name => buyer.ticks(NOW, name, { paid: 25_000 })),
+      () => mover.does(carryOver, NOW, mover.list(NOW).waiting)
+    ]
+    for (const step of isBuyerFirst ? steps : steps.reverse()) step()
+    await syncAll(phones)
+    for (const shopper of [mover, buyer]) {
+      assert.deepEqual([ticked(shopper), shopper.line(NOW)], [['bigas', 'manok'], 50_000])
+      assert.deepEqual([shopper.names(NEXT), shopper.line(NEXT)], [['kamatis', 'manok'], 22_000])
+    }
+  })
+}
+
+test('when two phones add to one tab trip at once, no peso is lost, and one tap mends the tab', async () => {
+  const { phones, shoppers: [first, second] } = await twoShoppers(shopper => {
+    shopper.ticks(NOW, 'bigas')
+    shopper.finishes(NOW, { debt: shopper.debt() })
+  })
+  const tripId = first.lastTrip(NOW).id
+  first.ticks(NOW, 'manok', { tripId })
+  second.ticks(NOW, 'kamatis', { tripId })
+  await syncAll(phones)
+  assert.equal(first.debt().balance + first.line(NOW), 102_000)
+  first.does(matchTab, NOW, tripId)
+  assert.deepEqual([first.debt().balance, first.line(NOW)], [102_000, 0])
+})
+
+test('two phones that each first change a list from 1.0 keep both changes, and its one trip', async () => {
+  const { phones, shoppers: [first, second] } = await twoShoppers(shopper => shopper.store.commit([
+    itemChange(shopper.item(NOW, 'bigas'), { bought: true }),
+    { collection: 'groceryPlans', id: shopper.list(NOW).id, data: { finished: true, shoppingDate: NOW.start } }
+  ]))
+  first.does(saveTrip, NOW, first.lastTrip(NOW).id, { changed: { receiptTotal: 33_000 } })
+  second.types(NOW, 'asin ₱10')
+  await syncAll(phones)
+  for (const shopper of [first, second]) assert.deepEqual([shopper.list(NOW).trips.length, shopper.line(NOW)], [1, 34_000])
 })
