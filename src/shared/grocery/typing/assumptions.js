@@ -54,6 +54,12 @@ export function amountForPrice ({ per, basis }, usual, schoolDays) {
   return { quantity: ONE, unit: unit && priceUnitOf(unit), basis: 'unit' }
 }
 
+/** A piece of something that comes in cans or sachets is one of those. */
+function soldAs ({ unit }, usual) {
+  if (unit === 'piraso' && ['lata', 'sachet'].includes(usual.unit)) return usual.unit
+  return unit ?? (isMeasure(usual.unit) ? undefined : usual.unit)
+}
+
 /** How many times dearer or cheaper than a `likely` unit price a reading is. */
 function gapOf (reading, likely) {
   const ratio = unitPriceOf(reading) / likely
@@ -68,7 +74,7 @@ export function assumedBasis (line, price, usual) {
   if (price === 0 || line.quantity === quantityPerPrice(line.unit)) return { priceFor: 'unit' }
   const before = usual.last && priceLike(usual.last, line)
   const lastUnitPrice = before && unitPriceOf({ ...line, ...before })
-  const likely = lastUnitPrice || roughUnitPrice(usual, line.unit ?? (isMeasure(usual.unit) ? undefined : usual.unit))
+  const likely = lastUnitPrice || roughUnitPrice(usual, soldAs(line, usual))
   const isPortion = line.quantity < quantityPerPrice(line.unit)
   if (likely) {
     const gaps = PRICE_BASES.map(priceFor => gapOf({ ...line, price, priceFor }, likely))
@@ -80,7 +86,7 @@ export function assumedBasis (line, price, usual) {
   }
   // "diaper 30pcs 280" is one pack.
   if (line.unit === 'piraso' && usual.unit === 'pack') return { priceFor: 'line', doubtful: true }
-  if (!isMeasure(line.unit)) {
+  if (!isMeasure(line.unit) && !isPortion) {
     // ₱36.75 cannot be the total of two.
     return { priceFor: 'unit', doubtful: (price * ONE / line.quantity) % SMALLEST_COIN === 0 }
   }

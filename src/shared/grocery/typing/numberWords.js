@@ -18,11 +18,17 @@ const COUNTS = {
   14: 'labingapat katorse',
   15: 'labinlima labinlimang labinglima labinglimang fifteen',
   16: 'labinganim',
+  17: 'labimpito labimpitong',
   18: 'labingwalo labingwalong',
+  19: 'labinsiyam',
   20: 'dalawampu dalawampung twenty',
   30: 'tatlumpu tatlumpung thirty',
   40: 'apatnapu apatnapung forty',
-  50: 'limampu limampung fifty'
+  50: 'limampu limampung fifty',
+  60: 'animnapu animnapung sixty',
+  70: 'pitumpu pitumpung seventy',
+  80: 'walumpu walumpung eighty',
+  90: 'siyamnapu siyamnapung ninety'
 }
 const PESOS = {
   5: 'singko',
@@ -51,6 +57,23 @@ export const NUMBER_MEANINGS = [
   ...meaningsOf(PESOS, digits => ({ kind: 'M', digits, spoken: true })),
   ...meaningsOf(MULTIPLIERS, factor => ({ factor: Number(factor) }))
 ]
+
+const NUMBER_WORDS = new Set(NUMBER_MEANINGS.map(([word]) => word))
+
+/** "Tigsampu" and "tigsasampu" are both "tig sampu". */
+function withTigApart (word, rest) {
+  const number = [rest, rest.replace(/^(..?)\1/, '$1')].find(form => NUMBER_WORDS.has(form.toLowerCase()))
+  return number ? `tig ${number}` : word
+}
+
+/** Respells spoken numbers so that each is a word of its own: "dalawampu't lima", "trenta y singko", "isat kalahati". */
+export const withPlainNumbers = text => text
+  .replace(/(mpu|napu)['’]?t /gi, '$1 ')
+  .replace(/(nta|nte) y /gi, '$1 ')
+  .replace(/([dr]aan)['’]t /gi, '$1 ')
+  .replace(/\b(isa|dalawa|tatlo|lima|kilo)t(?= kalahati)/gi, '$1 at')
+  .replace(/\btig-?(?:pi)?piso\b/gi, 'tig ₱1')
+  .replace(/\btig-?([a-z]+)/gi, withTigApart)
 
 /** The number that two spoken neighbours make, if they do: "dalawang daan", "bente singko", "siyento bente". */
 export function spokenTogether (left, right) {

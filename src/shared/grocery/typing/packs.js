@@ -15,14 +15,18 @@ const isSize = (number, unit) => number.kind === 'N' && !number.spoken && unit?.
 /** The places in `tokens` of each number that a weight or volume follows. */
 export const sizesIn = tokens => tokens.flatMap((token, index) => (isSize(token, tokens[index + 1]) ? [index] : []))
 
+/** The same for each count of pieces: "3 pcs". */
+export const piecesIn = tokens => tokens.flatMap((token, index) => (token.kind === 'N' && tokens[index + 1]?.unit === 'piraso' ? [index] : []))
+
+export const isPricedByMeasure = tokens => tokens.some((token, index) => token.kind === 'R' && isMeasure(tokens[index + 1]?.unit))
+
 /**
  * Whether the line's size is a pack's, as `{ isPack, isSure }`. `usual` is what `findAlike` knows of the name.
  * "Sardines 155g @21.50" is one can, and "baboy 250g @320" is a quarter of a kilo.
  */
 export function judgeSize (tokens, usual) {
   const [at] = sizesIn(tokens)
-  const isPricedByMeasure = tokens.some((token, index) => token.kind === 'R' && isMeasure(tokens[index + 1]?.unit))
-  if (at === undefined || isPricedByMeasure) return { isPack: false, isSure: true }
+  if (at === undefined || isPricedByMeasure(tokens)) return { isPack: false, isSure: true }
 
   const { unit } = tokens[at + 1]
   const quantity = readQuantity(tokens[at].digits).value

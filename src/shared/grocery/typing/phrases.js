@@ -1,12 +1,12 @@
 // Finds the amount and the price in a line's tokens. What is left over is the item's name.
 import { isMeasure } from '../units.js'
-import { sizesIn } from './packs.js'
+import { withPlainNumbers } from './numberWords.js'
+import { piecesIn, sizesIn } from './packs.js'
 import { tokenize, touch } from './tokens.js'
 
 const TAKEN = '_'
 const COURTESIES = /^(?:(?:pa|paki)?bili(?:ng)?|buy) (?:(?:ka|mo|po|rin|din|ako|ng|mga) )*|(?: (?:po|lang|pls|please|rin|din))+$/gi
 const FOR_THE_SUM_OF = /\bsa (?=halagang )/gi
-const WITHOUT_APOSTROPHE = /\b(isa|dalawa|tatlo|lima|kilo)t(?= kalahati)/gi
 const NUMBER_BRANDS = ['555', '680', '888', '999']
 const DOT_LEADERS = /(?:\.{2,}|…) ?(?=[₱\d])/g
 const LOOSE_LINKERS = /^(?:ng|na|of) | (?:ng|na|of|mga)$/gi
@@ -16,11 +16,14 @@ const isSmallCount = ({ digits }) => /^[1-9]$/.test(digits)
 const isPortion = ({ digits }) => /[/¼-¾]/.test(digits)
 const hasCentavos = ({ digits }) => /\.\d\d$/.test(digits)
 
-/** Turns a brand's number, and the size of a pack, into plain words. */
-function withNameParts (tokens, isPack) {
-  const sizes = isPack ? sizesIn(tokens).flatMap(at => [at, at + 1]) : []
+// As a vendor calls it: "tatlo isandaan".
+const startsADeal = ({ text }) => ['dalawa', 'tatlo', 'apat', 'lima', 'anim'].includes(text)
+
+/** Turns a brand's number, the size of a pack, and the pieces in a weight into plain words. */
+function withNameParts (tokens, { isPack, isWeighed }) {
+  const places = [...(isPack ? sizesIn(tokens) : []), ...(isWeighed ? piecesIn(tokens) : [])].flatMap(at => [at, at + 1])
   const isBrand = (token, index) => token.kind === 'N' && NUMBER_BRANDS.includes(token.digits) && tokens[index + 1]?.kind === 'W'
-  return tokens.map((token, index) => (sizes.includes(index) || isBrand(token, index) ? { ...token, kind: 'W', digits: undefined } : token))
+  return tokens.map((token, index) => (places.includes(index) || isBrand(token, index) ? { ...token, kind: 'W', digits: undefined } : token))
 }
 
 /** Lets phrases be taken out of the tokens by shape. `take` gives their numbers, and their unit if they have one. */
@@ -42,7 +45,8 @@ function phraseFinder (tokens) {
 
 /** A price that says what it is for: "3 for 100", "52/kg", "@320", "8 each", "= 104", "20 worth". */
 function takeStatedPrice ({ take }) {
-  const deal = take(/NU?F[NM]/, ({ number }) => !isPortion(number)) ?? take(/NU?R[NM](?![RU])/) ?? take(/N[NM]$/, ({ number }) => number.spoken)
+  const deal = take(/NU?F[NM]/, ({ number }) => !isPortion(number)) ?? take(/NU?R[NM](?![RU])/) ??
+    take(/N[NM]$/, ({ number }) => number.spoken) ?? take(/N[NM](?=L?W)/, ({ number }) => startsADeal(number))
   if (deal) return { number: deal.second, basis: 'line', covers: deal }
   const each = take(/[AXT]?[NM]R+U/, ({ number }) => !isPortion(number)) ?? take(/[AXT]?[NM]R?E/) ?? take(/A[NM](?!L?U)/)
   const total = take(/[TF][NM](?!L?U)T?/) ?? take(/[NM]L?T$/) ?? take(/M/, ({ number }) => number.worth)
@@ -87,11 +91,12 @@ function nameWithout (line, taken) {
 /**
  * `{ name, amount?, price?, lone?, extraPrice, spareNumber }`.
  * An amount is `{ number, unit? }` and a price `{ number, basis?, per?, covers? }`.
- * `lone` is a last number that could be either: "itlog 12", "kamatis 20". With `isPack`, a size stays in the name.
+ * `lone` is a last number that could be either: "itlog 12", "kamatis 20".
+ * With `isPack` a size stays in the name, and with `isWeighed` a count of pieces does.
  */
-export function findPhrases (typed, { isPack } = {}) {
-  const line = typed.replace(COURTESIES, '').replace(FOR_THE_SUM_OF, '').replace(WITHOUT_APOSTROPHE, '$1 at').replace(DOT_LEADERS, ' ')
-  const finder = phraseFinder(withNameParts(tokenize(line), isPack))
+export function findPhrases (typed, nameHolds = {}) {
+  const line = withPlainNumbers(typed).replace(COURTESIES, '').replace(FOR_THE_SUM_OF, '').replace(DOT_LEADERS, ' ')
+  const finder = phraseFinder(withNameParts(tokenize(line), nameHolds))
   const { take, has } = finder
   let price = takeStatedPrice(finder)
   let amount = takeStatedAmount(finder, price !== undefined || has(/M/))
@@ -117,7 +122,7 @@ function numberIn (cell) {
 }
 
 /** The same phrases from a table's cells by column, or undefined if a cell does not hold what its column should. */
-export function findCellPhrases ({ name, size, quantity, unit: unitWord, price, unitPrice, total }) {
+export function findCellPhrases ({ name, brand, size, quantity, unit: unitWord, price, unitPrice, total }) {
   const priceCell = unitPrice ?? price ?? total
   const [amount, priced] = [quantity, priceCell].map(cell => cell && numberIn(cell))
   if (!name || (quantity && !amount) || (priceCell && !priced) || !(amount || priced)) return undefined
@@ -127,7 +132,7 @@ export function findCellPhrases ({ name, size, quantity, unit: unitWord, price, 
   const basis = isForOne ? 'unit' : price ? undefined : 'line'
   return {
     // A measure that is not known stays in the name.
-    name: [name, size, !unit && unitWord].filter(Boolean).join(' '),
+    name: [name, brand, size, !unit && unitWord].filter(Boolean).join(' '),
     amount: amount && { number: amount.number, unit: amount.unit ?? (unit || undefined) },
     price: priced && { number: priced.number, basis, per: priced.unit ?? (amount ? undefined : unit || undefined) }
   }

@@ -4,10 +4,10 @@ import { tidyText } from '../../text.js'
 import { findAlike, findKnown } from '../catalog.js'
 import { costOf, oversizeProblem, priceLike } from '../pricing.js'
 import { readQuantity } from '../quantity.js'
-import { ONE, isDaily, priceUnitOf, quantityPerPrice } from '../units.js'
+import { ONE, isDaily, isMeasure, priceUnitOf, quantityPerPrice } from '../units.js'
 import { amountForPrice, assumedBasis, assumedUnit, isCount, usualAmount, usualFor } from './assumptions.js'
 import { simplifyBaon } from './baon.js'
-import { judgeSize } from './packs.js'
+import { isPricedByMeasure, judgeSize, piecesIn, sizesIn } from './packs.js'
 import { findCellPhrases, findPhrases } from './phrases.js'
 import { tokenize } from './tokens.js'
 
@@ -92,12 +92,24 @@ function readBaon (typed, context) {
   return { ...reading, item: forAll(reading.item), other: forAll(reading.other), doubtful: reading.doubtful && !isDaySum }
 }
 
+/** "Bangus 2 pcs 1.2kg" is two fish that weigh that together, and "asukal 1kg 2 pcs" two bags. Either could be the other. */
+function readPiecesAndWeight (text, usual, context) {
+  const readings = [{ isWeighed: true }, { isPack: true }].map(nameHolds => readingOf(findPhrases(text, nameHolds), context))
+  const [likelier, other] = usual.category === 'food' ? readings : readings.reverse()
+  return { ...likelier, other: other.item, doubtful: costOf(likelier.item) !== costOf(other.item) }
+}
+
 function understand (text, context) {
   if (findKnown(text, context.memory)) return readingOf({ name: text }, context)
   const usual = usualFor(text, context.memory)
   if (isDaily(usual)) return readBaon(text, context)
 
-  const { isPack, isSure } = judgeSize(tokenize(text), usual)
+  const tokens = tokenize(text)
+  if (piecesIn(tokens).length > 0 && sizesIn(tokens).length > 0) {
+    if (isPricedByMeasure(tokens)) return readingOf(findPhrases(text, { isWeighed: true }), context)
+    if (isMeasure(usual.unit)) return readPiecesAndWeight(text, usual, context)
+  }
+  const { isPack, isSure } = judgeSize(tokens, usual)
   const reading = readingOf(findPhrases(text, { isPack }), context)
   if (isSure || reading.other) return reading
   const { item: weighed } = readingOf(findPhrases(text), context)
@@ -125,8 +137,19 @@ export function readLine (typed, context) {
   return orPlain(text, context.memory, () => understand(text, context))
 }
 
+// A sheet may round a row's total to the peso.
+const ROUNDING = 50
+
+/** A row whose total is not its quantity times its price, as after a discount, is read both ways. */
+function checkedByTotal (reading, cells, context) {
+  const phrases = cells.total && findCellPhrases({ ...cells, price: undefined, unitPrice: undefined })
+  const byTotal = phrases && readingOf(phrases, context)
+  if (!byTotal || Math.abs(costOf(byTotal.item) - costOf(reading.item)) <= ROUNDING) return reading
+  return { ...byTotal, other: reading.item, doubtful: true }
+}
+
 /** The Reading of a row of `findTable`, or undefined if its cells do not hold what their headings say. */
 export function readRow ({ line, cells }, context) {
   const phrases = findCellPhrases(cells)
-  return phrases && orPlain(line, context.memory, () => readingOf(phrases, context))
+  return phrases && orPlain(line, context.memory, () => checkedByTotal(readingOf(phrases, context), cells, context))
 }

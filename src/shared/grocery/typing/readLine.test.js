@@ -62,6 +62,13 @@ const SPELLINGS = {
   'baon ni Ana at Jun: 10 days at ₱100.00 a day': ['baon ni Ana at Jun 50 each x 10'],
   'baon ni Jun: 11 days for ₱500.00': ['baon ni Jun = 500', 'baon ni Jun 500 per cutoff'],
   'gatang bigas: 3 at ₱20.00 each': ['3 gatang bigas 20'],
+  'itlog: 6 piraso at ₱10.00 each': ['itlog 6 tigsasampu', 'anim na itlog tigsampu', '6 itlog tig-dyis'],
+  'luya: ₱35.00 worth': ["tatlumpu't limang pisong luya", 'trenta y singko na luya'],
+  'mais: 3 piraso for ₱100.00': ['tatlo isang daan mais', 'tatlo 100 na mais'],
+  'bigas: 1/2 sako for ₱700.00': ['kalahating sako bigas 700'],
+  'Milo 24g: 12 piraso for ₱108.00': ['Milo 24g 12 pcs 108'],
+  'bangus 2 pcs: 1.2 kg at ₱220.00 a kilo': ['bangus 2 pcs 1.2kg @220', 'bangus 2 pcs 1.2 kilo 220/kg'],
+  'asukal 1kg: 2 piraso at ₱85.00 each': ['asukal 1kg 2 pcs @85'],
   'gasul: 1 tangke at ₱1,000.00 a tangke': ['gasul ₱1k', 'gasul 1,000']
 }
 
@@ -101,7 +108,7 @@ test('a bare price offers its other reading, and one that says what it is for do
 })
 
 test('a line with two likely readings is marked, and so is a number that nothing explains', () => {
-  for (const line of ['danggit 250g @800', '3 toyo 30', 'diaper 30pcs 280']) assert.equal(read(line).doubtful, true, line)
+  for (const line of ['danggit 250g @800', '3 toyo 30', 'diaper 30pcs 280', 'tilapia 3pcs 1kg 140']) assert.equal(read(line).doubtful, true, line)
   assert.deepEqual([read('danggit 250g @800').item, read('danggit 250g @800').other].map(costOf), [80_000, 20_000])
   for (const line of ['2 kg bigas 52', '5 kilo dinorado 290', '2 toyo 18.75']) assert.ok(!read(line).doubtful, line)
   assert.match(say(read('100 pandesal').problem), /number was left in the name/)

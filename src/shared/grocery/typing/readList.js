@@ -1,7 +1,6 @@
 // Reads a list pasted from a chat or a note. No line is lost: each is an item, or is named as a heading.
 import { findProblems } from '../../records/fields.js'
 import { nameKey } from '../../text.js'
-import { say } from '../../words.js'
 import { findAlike, findKnown } from '../catalog.js'
 import { CATEGORIES, CATEGORY_LABELS } from '../categories.js'
 import { LONGEST_NAME, groceryLineSchema } from '../records.js'
@@ -22,7 +21,7 @@ const TOO_MANY = /* i18n */ {
 const CELLS_UNCLEAR = /* i18n */ { id: 'groceryLine.cellsUnclear', message: 'Its cells do not fit their headings. Check the quantity and price.' }
 
 // Not inside brackets, before a lone price ("at 52"), or in "2 at kalahati".
-const SEPARATOR = /((?:;\s*|,(?!\d)\s*|\s(?:at|and|saka|tsaka|&)\s(?![\d₱]+(?:\.\d+)?$)(?!(?<=(?:\d|isa|dalawa|tatlo|apat|lima|one|two|kilo|kg) \w+ )(?:kalahati|(?:a )?half|1\/2|½)))(?![^()]{0,80}\)))/i
+const SEPARATOR = /((?:;\s*|,(?!\d)\s*|\s(?:at|and|saka|tsaka|tapos|&)\s(?![\d₱]+(?:\.\d+)?$)(?!(?<=(?:\d|isa|dalawa|tatlo|apat|lima|one|two|kilo|kg) \w+ )(?:kalahati|(?:a )?half|1\/2|½)))(?![^()]{0,80}\)))/i
 // Whole words where it can. Half a name's length, since an emoji takes two places.
 const NAME_SIZED_PARTS = new RegExp(`\\S.{0,${LONGEST_NAME / 2 - 1}}(?= |$)|\\S{1,${LONGEST_NAME / 2}}`, 'gu')
 const LONGEST_WRITTEN_LINE = 300
@@ -34,13 +33,11 @@ const HEADINGS = new Map([
   ['gamitsabahay', 'household'], ['toiletries', 'personal_care'], ['baby', 'baby_kids']
 ])
 
-const COLUMN_TITLES = /^(?:items?|name)(?:[ ,;|]+(?:qty|quantity|unit|price|presyo|amount|total)){1,5}$/i
 // These add up or cap the other lines, and as items would count the list twice.
 const SUM = /^(?:sub[ -]?total|grand total|kabuuan|lahat|budget)[ :=-]*(?:₱|php|p)? ?[\d,.]+$/i
 
-/** By its name in the language in use, or by its code, which is its name in English. */
-const categoryCalled = words => CATEGORIES.find(category =>
-  [say(CATEGORY_LABELS[category]), category.replace('_', ' '), category.replace('_', ' and ')].map(nameKey).includes(nameKey(words)))
+const categoryCalled = words =>
+  CATEGORIES.find(category => [CATEGORY_LABELS[category], category.replace('_', ' ')].map(nameKey).includes(nameKey(words)))
 
 /** The category that a heading names. Without a colon, "baon" is an item, and so is any word typed alone. */
 function categoryNamedBy (line, isPaste, memory) {
@@ -99,7 +96,7 @@ function rowsOf (text) {
 }
 
 /** "Palengke:" heads what follows, and "bigas:" is an item with a stray colon. */
-const isOtherHeading = (line, memory) => isTitleOrTotal(line) || COLUMN_TITLES.test(line) || SUM.test(line) ||
+const isOtherHeading = (line, memory) => isTitleOrTotal(line) || SUM.test(line) ||
   (line.endsWith(':') && !/\d/.test(line) && !findKnown(line.slice(0, -1), memory))
 
 /** `{ readings, headings }`, each reading a Reading; or `{ problem }` for a paste past the limits. */

@@ -63,6 +63,27 @@ test('a table is read by its headings, whatever its order, separator, title or s
   for (const table of tables) assert.deepEqual(itemsIn(table), clean, table)
 })
 
+test('a heading may be a phrase and name a unit, and a chat may have turned the tabs into spaces', () => {
+  const clean = itemsIn('Kamatis 2 kg @80')
+  const tables = [
+    'Grocery item\tKilos\tPrice per kilo\nKamatis\t2\t80',
+    'Item #,Commodity,Weight (kg),Price/kg\n1,Kamatis,2,80',
+    'Bilihin|Amount|Unit cost\nKamatis|2 kg|80',
+    'Item Price Qty Unit Total\nKamatis 80 2 kg 160'
+  ]
+  for (const table of tables) assert.deepEqual(itemsIn(table), clean, table)
+  assert.deepEqual(namesIn('Item,Brand,Price\nSardinas,555,25\nSardinas,Ligo,24'), ['Sardinas 555', 'Sardinas Ligo'])
+})
+
+test('a row is marked when its total disagrees, or a number of it was not read', () => {
+  const rowOf = table => readList(table, CONTEXT).readings[0]
+  const { item, other, doubtful } = rowOf('Item,Qty,Price,Discount,Total\nSabon,3,30,10,80')
+  assert.deepEqual([costOf(item), costOf(other), doubtful], [8000, 9000, true])
+  for (const table of ['Item,Qty,Puregold\nItlog,12,9', 'Item,Qty,Old price,New price\nItlog,12,8,9']) {
+    assert.ok(rowOf(table).problem, table)
+  }
+})
+
 test('a word typed alone is an item, even one that could be a heading or a sum', () => {
   assert.deepEqual(['Food', 'total 300', 'budget 500'].flatMap(namesIn), ['Food', 'total 300', 'budget'])
 })
