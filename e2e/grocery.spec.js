@@ -205,6 +205,17 @@ test('unticking what an earlier trip bought asks first, and needing more keeps w
   await expect(summary(page)).toContainText('Planned₱560.00Spent₱280.00Left₱280.00')
 })
 
+test('3 of 10 kilos are bought, and the other 7 wait for the next trip', async ({ openPhone }) => {
+  const page = await openPlanner(openPhone)
+  await typeItems(page, '10 kg bigas @50')
+  await startTrip(page)
+  await priceButton(page, 'bigas').click()
+  await field(page, 'Quantity bought (kg)').fill('3')
+  await expect(text(page, 'The other 7 kg')).toBeVisible()
+  await button(page, 'Save').click()
+  await expect(shopTotals(page)).toContainText('This trip₱150.00Still to buy₱350.00')
+})
+
 test('left open over payday, the planner shows the new list and offers to carry over', async ({ openPhone }) => {
   const page = await openPlanner(openPhone, { now: '2027-01-29T22:00:00+08:00' })
   await pasteList(page, MARKET_LIST)

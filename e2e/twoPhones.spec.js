@@ -89,6 +89,7 @@ test('an item\'s price paid and its quantity both stay', async ({ openPhone, ser
   await syncUntil(phones, async () => {
     expect(await storedData(server, first, 'groceryItems')).toMatchObject([{ quantity: 3000 }])
     expect(await storedData(server, first, 'groceryPurchases')).toMatchObject([{ quantity: 2000, paid: expect.any(Number) }])
+    await expect(second.getByRole('button', { name: /^Planned/ })).toContainText('Spent₱56.00Left₱25.00', SOON)
   })
 })
 

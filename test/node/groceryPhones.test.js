@@ -120,6 +120,20 @@ for (const isBuyerFirst of [true, false]) {
   })
 }
 
+test('what one phone adds to an item while another buys it is still to buy', async () => {
+  const { phones, shoppers: [asker, buyer] } = await twoShoppers(shopper => shopper.types(NOW, '2 sardinas @25'))
+  asker.store.commit([itemChange(asker.item(NOW, 'sardinas'), { quantity: 3000 })])
+  buyer.ticks(NOW, 'sardinas', { paid: 2800 })
+  await syncAll(phones)
+  const sardinesOf = shopper => shopper.items(NOW).filter(({ name }) => name === 'sardinas').map(item => [item.quantity, item.bought]).sort()
+  for (const shopper of [asker, buyer]) assert.deepEqual([sardinesOf(shopper), shopper.line(NOW)], [[[1000, false], [2000, true]], 60_100])
+
+  asker.types(NOW, 'asin ₱10')
+  buyer.buysWaiting(NOW, 'sardinas')
+  await syncAll(phones)
+  for (const shopper of [asker, buyer]) assert.deepEqual([sardinesOf(shopper), shopper.line(NOW)], [[[1000, true], [2000, true]], 61_100])
+})
+
 test('when two phones add to one tab trip at once, no peso is lost, and one tap mends the tab', async () => {
   const { phones, shoppers: [first, second] } = await twoShoppers(shopper => {
     shopper.ticks(NOW, 'bigas')

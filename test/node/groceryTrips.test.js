@@ -127,6 +127,19 @@ test('an unplanned purchase needs only an amount; one with items ticks those tha
   assert.deepEqual(shopper.list(NOW).waiting.map(item => item.name), ['yelo'])
 })
 
+test('buying part of an item leaves the rest to buy, on a trip or unplanned', async () => {
+  const shopper = await openShopper(NOW.start)
+  shopper.types(NOW, '10 kg bigas = 500\n1 kg manok @200')
+  const waiting = () => shopper.list(NOW).waiting.map(({ name, quantity }) => `${quantity / 1000} ${name}`).sort()
+  shopper.ticks(NOW, 'bigas', { quantity: 3000, paid: 15_000, rest: 7000 })
+  assert.deepEqual([waiting(), shopper.line(NOW)], [['1 manok', '7 bigas'], 70_000])
+
+  shopper.does(buyUnplanned, NOW, { lines: linesIn('500 g bigas @50\n0.9 kg manok @200') })
+  assert.deepEqual([waiting(), shopper.line(NOW)], [['6.5 bigas'], 68_000])
+  shopper.does(buyUnplanned, NOW, { lines: linesIn('bigas ₱30') })
+  assert.deepEqual([waiting(), shopper.line(NOW)], [['6.5 bigas'], 71_000])
+})
+
 test('nothing done to an item changes what its trip came to', async () => {
   const shopper = await afterTabTrip()
   const item = { id: shopper.item(NOW, 'bigas').itemId }

@@ -6,8 +6,9 @@ import { lineOf, rememberItems } from './memory.js'
 import { linesMissingFrom, matchLines, mergedInto } from './merging.js'
 import { keyOf } from './names.js'
 import { newPlan, overlaps, planIdOf } from './plans.js'
-import { estimateOf, isPriced, oversizeProblem, priceLike, resized } from './pricing.js'
+import { costOf, estimateOf, isPriced, oversizeProblem, priceLike, resized } from './pricing.js'
 import { schoolDaysIn } from './quantity.js'
+import { amountsCompare, restOf, splitItem } from './remainders.js'
 import { recordTrip } from './tripChanges.js'
 import { MAX_QUANTITY, isDaily, priceUnitOf, quantityPerPrice } from './units.js'
 
@@ -116,11 +117,21 @@ export function addLines (context, period, lines) {
   return [...changes, ...trips]
 }
 
+/** ₱55 worth of rice is not the 10 kilos on the list. */
+const standsFor = (line, item) => amountsCompare(line, item) || !isPriced(line) || costOf(line) >= estimateOf(item) / 2
+
 /** Something bought without a plan. A line that is waiting on the list ticks that item, or it would count twice. */
 export function buyUnplanned (context, period, { lines, ...trip }) {
   const matches = matchLines(listFor(period, context.lists).waiting, lines)
-  const items = lines.map((line, index) => ({ ...line, id: matches[index]?.id ?? context.newId() }))
-  return recordTrip(context, period, { ...trip, items })
+  const splits = []
+  const items = lines.map((line, index) => {
+    const item = matches[index]
+    if (!item || !standsFor(line, item)) return { ...line, id: context.newId() }
+    const rest = restOf(item, line)
+    if (rest) splits.push(...splitItem(item, rest, context.newId()))
+    return { ...line, id: item.id }
+  })
+  return [...recordTrip(context, period, { ...trip, items }), ...splits]
 }
 
 /** The list that takes what is carried over: the next one, or today's if that is already past. */

@@ -6,6 +6,7 @@ import { compareText } from '../text.js'
 import { inTodaysForm, tripIdOfTab } from './formerLists.js'
 import { isPlanId, periodOfPlanId, planIdOf } from './plans.js'
 import { costOf } from './pricing.js'
+import { raisedSinceBought } from './remainders.js'
 import { deriveTrip, earlierTripFirst } from './trips.js'
 import { isDaily } from './units.js'
 
@@ -66,7 +67,7 @@ function boughtRowsOf (trips) {
  * @property {Item[]} baon Those counted by the day.
  * @property {Trip[]} trips Earliest first.
  * @property {number} total What it comes to: `spent` and `toBuy` together. Of `spent`, `onDebt` is on a tab or card.
- * @property {object[]} upgrade The changes that rewrite a list which version 1.0 stored.
+ * @property {object[]} upgrade Changes to commit before any other, which store what is so far only worked out.
  */
 function withTotals (list, items) {
   const waiting = items.filter(isWaiting)
@@ -84,10 +85,12 @@ function deriveList (period, stored) {
   const parts = stored.map(inTodaysForm)
   const trips = parts.flatMap(tripsOf).sort(earlierTripFirst)
   const bought = boughtRowsOf(trips)
-  const unbought = parts.flatMap(part => part.items).filter(item => !bought.has(item.id))
+  const storedItems = parts.flatMap(part => part.items)
+  const raised = raisedSinceBought(storedItems, bought)
+  const unbought = [...storedItems, ...raised.items].filter(item => !bought.has(item.id))
   const plans = parts.map(part => part.plan).filter(Boolean)
   const { limit } = plans.find(plan => plan.id === id) ?? plans[0] ?? {}
-  const upgrade = parts.flatMap(part => part.upgrade)
+  const upgrade = [...parts.flatMap(part => part.upgrade), ...raised.changes]
   return withTotals({ id, period, started: stored.length > 0, limit, trips, upgrade }, [...unbought, ...bought.values()])
 }
 

@@ -57,7 +57,9 @@ export const groceryTripSchema = shape({
 const groceryPurchaseSchema = groceryLineSchema.shape({
   planId,
   tripId: recordId().required(),
-  itemId: recordId().required()
+  itemId: recordId().required(),
+  // The item's quantity as its buyer saw it.
+  listedQuantity: wholeNumber(1, MAX_QUANTITY)
 })
 
 // A quantity means nothing without its unit, nor a price without its basis.

@@ -4,6 +4,7 @@ import { MAX_CENTAVOS } from '../money.js'
 import { say } from '../words.js'
 import { listFor } from './lists.js'
 import { lineOf } from './memory.js'
+import { splitItem } from './remainders.js'
 import { openTripOf, purchaseIdOf, purchaseOf, tripDayIn, tripTotalOf } from './trips.js'
 import { isDaily } from './units.js'
 
@@ -54,17 +55,18 @@ function tripToJoin (context, period, tripId) {
 
 /**
  * Ticks an item, or corrects one that is ticked. `details` are the fields that differ from the list's, such as what
- * was `paid`. With no `tripId` it joins today's open trip, or starts one.
+ * was `paid`. With no `tripId` it joins today's open trip, or starts one. `rest` is a quantity of it that stays to buy.
  */
-export function buyItem (context, period, item, { tripId, ...details } = {}) {
+export function buyItem (context, period, item, { tripId, rest, ...details } = {}) {
   if (isDaily(item)) return [{ collection: 'groceryItems', id: item.id, data: { ...details, bought: true } }]
 
   const { trip, started } = tripToJoin(context, period, item.tripId ?? tripId)
   const change = item.purchaseId
     ? { collection: 'groceryPurchases', id: item.purchaseId, data: details }
-    : purchaseCreation(item, trip, details)
+    : purchaseCreation(item, trip, { ...details, listedQuantity: item.quantity })
+  const split = rest ? splitItem(item, rest, context.newId()) : []
   const others = trip.items.filter(({ purchaseId }) => purchaseId !== change.id)
-  return [...started, change, ...tabFollowing(trip, [...others, { ...item, ...change.data, bought: true }])]
+  return [...started, change, ...split, ...tabFollowing(trip, [...others, { ...item, ...change.data, bought: true }])]
 }
 
 function purchaseRemoval (context, period, { tripId, purchaseId }) {

@@ -40,8 +40,9 @@ function NewItem ({ list, actions }) {
 }
 
 export default function ItemForm ({ route: { params: { itemId, planId } = {} } }) {
-  const item = useGroceryItem(itemId)
-  const list = useGroceryList({ planId: item?.planId ?? planId })
+  const stored = useGroceryItem(itemId)
+  const list = useGroceryList({ planId: stored?.planId ?? planId })
+  const item = stored ?? list.items.find(({ id }) => id === itemId)
   const actions = useGroceryActions(list.period)
 
   if (itemId && !item) {

@@ -55,7 +55,7 @@ export function ItemDetail ({ item, actions }) {
       {!tripId && (
         <Row gap='xs'>
           <QuantityStepper line={item} onStep={actions.step} />
-          <IconButton icon={icons.edit} label={t`Edit ${name}`} onPress={() => goTo('GroceryItem', { itemId })} />
+          <IconButton icon={icons.edit} label={t`Edit ${name}`} onPress={() => goTo('GroceryItem', { itemId, planId })} />
           <IconButton icon={icons.delete} tone='danger' label={t`Delete ${name}`} onPress={remove} />
         </Row>
       )}
