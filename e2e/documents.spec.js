@@ -59,6 +59,17 @@ test('a complaint is free, also offline, and a long one breaks across pages', as
   expect(words).toBe(lines.join(' '))
 })
 
+test("a complaint's blanks are asked as questions, and closing them keeps the answers", async ({ openPhone }) => {
+  const page = await startLetter(openPhone, 'Complaint')
+  await button(page, 'Fill in 8 blanks').click()
+  await field(page, 'What they did').fill('They texted my boss')
+  await button(page, 'Put in the letter').click()
+  await button(page, 'Fill in 7 blanks').click()
+  await field(page, 'Account or loan number').fill('A-17')
+  await page.keyboard.press('Escape')
+  await expect(field(page, 'Letter')).toHaveValue(/concerning account A-17\. They texted my boss\.\n/)
+})
+
 test('a video that twice fails to load grants the unlock, and a failed export does not spend it', async ({ openPhone }) => {
   const page = await startLetter(openPhone, 'Request', { serviceWorkers: 'block' })
   let loads = 0

@@ -2,6 +2,8 @@ import Clipboard from '@react-native-clipboard/clipboard'
 import { screen } from '@testing-library/react-native'
 import { printToFileAsync } from 'expo-print'
 import { shareAsync } from 'expo-sharing'
+import { questionsFor } from '../../src/frontend/component/Documents/questions.js'
+import { BLANKS } from '../../src/shared/letters/blanks.js'
 import { debtData } from '../support/debtData.js'
 import { open, press, renderApp, settle } from './support/app.jsx'
 
@@ -39,7 +41,16 @@ test('check 11: after the video the letter is printed, kept on the phone and off
   await settle(5000)
   expect(printToFileAsync.mock.calls[0][0].html).toMatch(/&#60;b&#62;A&#38;B&#60;\/b&#62;[\s\S]*₱5,000\.00/)
   expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/^documents\/letters\/borrower\/letter-.*\.pdf$/), expect.objectContaining({ mimeType: 'application/pdf' }))
+
+  await open('Documents')
+  expect(screen.getByText('PDFs saved on this phone')).toBeOnTheScreen()
+  await press(/^Share letter-/)
+  expect(shareAsync).toHaveBeenCalledTimes(2)
   expect(spend).toHaveBeenCalledTimes(1)
+})
+
+test('every blank that a letter can have has its question', () => {
+  expect(questionsFor(Object.keys(BLANKS)).filter(({ label }) => !label)).toEqual([])
 })
 
 test('copying a letter needs no unlock and no connection', async () => {

@@ -36,6 +36,24 @@ export const BLANKS = {
   signedAt: '[place of signing]'
 }
 
-const KNOWN_BLANKS = new Set(Object.values(BLANKS))
+const NAMES_BY_BLANK = new Map(Object.entries(BLANKS).map(([name, blank]) => [blank, name]))
+const bracketedIn = body => body.match(/\[[^[\]\n]+\]/g) ?? []
 
-export const countBlanks = body => (body.match(/\[[^[\]\n]+\]/g) ?? []).filter(words => KNOWN_BLANKS.has(words)).length
+/** The names of the blanks that a letter still has, each once, in the order in which they come. */
+export const blanksIn = body => [...new Set(bracketedIn(body).flatMap(words => NAMES_BY_BLANK.get(words) ?? []))]
+
+export const countBlanks = body => blanksIn(body).length
+
+// These stand as sentences of their own. The others are parts of one.
+const WHOLE_SENTENCES = ['contacts', 'story', 'conduct', 'threats', 'otherFacts']
+
+/** Puts `answers`, which are text, in place of the blanks of the same names, with one full stop and one "because". */
+export function fillBlanks (body, answers) {
+  return body.replace(/(because )?(\[[^[\]\n]+\])(\.?)/g, (whole, because = '', blank, stop) => {
+    const name = NAMES_BY_BLANK.get(blank)
+    if (!answers[name]) return whole
+    const answer = because ? answers[name].replace(/^because /i, '') : answers[name]
+    const endsSentence = stop !== '' || WHOLE_SENTENCES.includes(name)
+    return `${because}${answer}${endsSentence && !/[.!?]$/.test(answer) ? '.' : ''}`
+  })
+}

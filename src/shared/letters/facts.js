@@ -48,24 +48,24 @@ const SUPERVISOR_BY_TYPE = {
 
 /**
  * `debt` is a derived debt, if one was chosen, and `log` its calls and texts, newest first.
- * `answers` are what the borrower typed for the blanks of the same names.
+ * `firstPayments` are a payday plan's: `now`, and `next` on the day `nextOn`.
  */
-export function letterFacts ({ debt, log = [], profile, today, answers = {} }) {
+export function letterFacts ({ debt, log = [], profile, today, firstPayments = {} }) {
   // The borrower's private notes and promises are not for a lender or an office to read.
   const contacts = log.filter(({ kind }) => kind !== 'note' && kind !== 'promise').reverse()
   // A deduction that the app only assumes is nothing to put one's name to.
   const payments = debt?.payments.filter(({ record }) => record) ?? []
   return {
     date: formatLongDay(today),
-    name: answers.name || profile.fullName || BLANKS.name,
-    address: answers.address || profile.address || BLANKS.address,
-    contact: answers.contact || profile.contact || BLANKS.contact,
+    name: profile.fullName || BLANKS.name,
+    address: profile.address || BLANKS.address,
+    contact: profile.contact || BLANKS.contact,
     lender: debt?.lenderName ?? BLANKS.lender,
-    lenderAddress: answers.lenderAddress || BLANKS.lenderAddress,
-    account: answers.account || BLANKS.account,
+    lenderAddress: BLANKS.lenderAddress,
+    account: BLANKS.account,
     balance: debt ? formatMoney(debt.balance) : BLANKS.balance,
     dues: debt ? describeDues(debt) : `The present terms call for ${BLANKS.instalment}.`,
-    answers,
+    firstPayments,
     supervisor: SUPERVISOR_BY_TYPE[debt?.type] ?? BLANKS.anyOffice,
     payments: payments.length > 0 && listNewest(payments.map(describePayment), MOST_PAYMENTS_LISTED, 'payment'),
     contacts: contacts.length > 0

@@ -1,4 +1,5 @@
 import { say } from '../words.js'
+import { fillBlanks } from './blanks.js'
 import { letterFacts } from './facts.js'
 import { writeDispute, writeOtherLetter, writePaymentProposal, writeRequest } from './toLender.js'
 import { writeAffidavitStyle, writeComplaint, writeReport } from './toOffice.js'
@@ -51,7 +52,7 @@ export const templatesFor = debt => Object.keys(TEMPLATES).filter(key => !(TEMPL
 /** The data of a new draft. Its text is filled once and never follows the debt again. */
 export function fillTemplate (templateKey, context) {
   const { name, write } = TEMPLATES[templateKey]
-  const { debt } = context
+  const { debt, answers = {} } = context
   const title = debt ? `${say(name)}: ${debt.lenderName}` : say(name)
-  return { templateKey, debtId: debt?.id, title, body: write(letterFacts(context)) }
+  return { templateKey, debtId: debt?.id, title, body: fillBlanks(write(letterFacts(context)), answers) }
 }

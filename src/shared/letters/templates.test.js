@@ -3,7 +3,7 @@ import { test } from 'node:test'
 import { addDays } from '../calendar.js'
 import { deriveDebt } from '../debts/debt.js'
 import { findProblems } from '../records/fields.js'
-import { countBlanks } from './blanks.js'
+import { blanksIn, countBlanks, fillBlanks } from './blanks.js'
 import { letterHtml } from './letterHtml.js'
 import { TEMPLATE_KEYS, draftSchema } from './records.js'
 import { fillTemplate, templatesFor } from './templates.js'
@@ -40,12 +40,21 @@ test('a payment proposal says what is overdue, or else what falls due next', () 
 })
 
 test("a payment proposal with every answer has no blank, and holds the payday plan's figures", () => {
-  const offer = { now: 76_800, next: 120_000, nextOn: '2027-03-10', amount: 90_000, startOn: '2027-04-10' }
+  const firstPayments = { now: 76_800, next: 120_000, nextOn: '2027-03-10' }
+  const offer = { amount: '₱900.00', startOn: 'April 10, 2027' }
   const answers = { ...offer, reason: 'Because my hours were cut.', account: 'A-1', lenderAddress: 'help@example.com' }
-  const { body } = write('payment_proposal', { answers })
+  const { body } = write('payment_proposal', { firstPayments, answers })
   assert.equal(countBlanks(body), 0)
   assert.ok(body.includes("because my hours were cut. After my household's basic needs, I can pay ₱768.00 now and " +
     '₱1,200.00 on March 10, 2027, and then ₱900.00 every month, starting on April 10, 2027.'))
+})
+
+test("a complaint's blanks are filled as typed, and those with no answer stay", () => {
+  const { body } = write('complaint')
+  assert.deepEqual(blanksIn(body), ['account', 'conduct', 'raisedOn', 'answer', 'evidence'])
+  const filled = fillBlanks(body, { account: '$& 7', conduct: 'They texted my boss', answer: 'nobody replied.' })
+  assert.match(filled, /account \$& 7\. They texted my boss\.\n[\s\S]*and nobody replied\.\n/)
+  assert.deepEqual(blanksIn(filled), ['raisedOn', 'evidence'])
 })
 
 test('a quoted "[Lender]" in a complaint is not a blank', () => {

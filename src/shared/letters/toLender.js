@@ -8,15 +8,11 @@ const toLender = (facts, subject) => ({
   subject: `${subject}, account ${facts.account}`
 })
 
-/** `now` and `next` on `nextOn` come from the payday plan. `amount` is paid each month from `startOn`. */
-function describeOffer ({ reason, now, next, nextOn, amount, startOn }) {
-  const because = reason?.replace(/^because |[.\s]+$/gi, '') || BLANKS.reason
-  const monthly = amount ? formatMoney(amount) : BLANKS.amount
-  const start = startOn ? formatLongDay(startOn) : BLANKS.startOn
+function describeOffer ({ now, next, nextOn }) {
   const first = [now > 0 && `${formatMoney(now)} now`, next > 0 && `${formatMoney(next)} on ${formatLongDay(nextOn)}`]
   const soon = first.filter(Boolean).join(' and ')
-  return `I cannot pay as first agreed because ${because}. After my household's basic needs, I can pay ` +
-    `${soon && `${soon}, and then `}${monthly} every month, starting on ${start}.`
+  return `I cannot pay as first agreed because ${BLANKS.reason}. After my household's basic needs, I can pay ` +
+    `${soon && `${soon}, and then `}${BLANKS.amount} every month, starting on ${BLANKS.startOn}.`
 }
 
 export const writePaymentProposal = facts => businessLetter(
@@ -24,7 +20,7 @@ export const writePaymentProposal = facts => businessLetter(
   toLender(facts, 'Payment proposal'),
   `I am writing to propose a payment plan for my account with ${facts.lender}. By my own estimate, subject to your statement, the balance is ${facts.balance} as of ${facts.date}. ${facts.dues}`,
   facts.payments && `My records show these payments:\n${facts.payments}`,
-  describeOffer(facts.answers),
+  describeOffer(facts.firstPayments),
   `I ask that you:\n${numbered(
     'accept this plan and confirm it in writing;',
     'waive the penalties, and add no new ones while I keep to the plan;',

@@ -6,15 +6,25 @@ import { findProblems } from '../../../shared/records/fields.js'
 import { useDraft, useDraftActions, useDrafts } from '../../hooks/useDrafts.js'
 import { icons } from '../../theme/icons.js'
 import { Button, DeadEnd, IconButton, LeaveGuard, Notice, Screen, TextField, goBack, goBackSaying } from '../Common/index.js'
+import { BlanksSheet } from './BlanksSheet.jsx'
 import { ExportButtons } from './ExportButtons.jsx'
 
 // A phone's text box grows with its text. `fieldSizing` asks the same of a browser, so that only the page scrolls.
 const WHOLE_LETTER = { minHeight: 400, fieldSizing: 'content' }
 
-function describeBlanks (body) {
-  const blanks = countBlanks(body)
-  if (blanks === 0) return t`Letter`
-  return plural(blanks, { 1: 'Letter: fill in # blank in [square brackets]', other: 'Letter: fill in # blanks in [square brackets]' })
+function Blanks ({ body }) {
+  const [isAsking, setAsking] = useState(false)
+  const count = countBlanks(body.value)
+  return (
+    <>
+      {count > 0 && (
+        <Button kind='secondary' icon={icons.edit} onPress={() => setAsking(true)}>
+          {plural(count, { 1: 'Fill in # blank', other: 'Fill in # blanks' })}
+        </Button>
+      )}
+      {isAsking && <BlanksSheet body={body.value} onChange={body.onChange} onClose={() => setAsking(false)} />}
+    </>
+  )
 }
 
 /**
@@ -69,7 +79,8 @@ function Editor ({ draft, navigation }) {
     <Screen title={t`Edit letter`} actions={<IconButton icon={icons.delete} label={t`Delete draft`} onPress={remove} />} footer={footer}>
       <OtherText draftId={draft.id} navigation={navigation} />
       <TextField label={t`Title, for your list only`} hint={t`The letter is saved as you type.`} {...title} />
-      <TextField multiline label={describeBlanks(body.value)} aria-label={t`Letter`} inputStyle={WHOLE_LETTER} {...body} />
+      <Blanks body={body} />
+      <TextField multiline label={t`Letter`} inputStyle={WHOLE_LETTER} {...body} />
       <LeaveGuard form={{ edited: Boolean(body.error), settled }} />
     </Screen>
   )

@@ -2,7 +2,8 @@ import { t } from '@lingui/core/macro'
 import { useMemo, useState } from 'react'
 import { addMonths, dayInMonth, dayOfMonth, isDay, monthOf } from '../../../shared/calendar.js'
 import { mostToOffer } from '../../../shared/letters/affordable.js'
-import { TEMPLATES, templatesFor } from '../../../shared/letters/templates.js'
+import { blanksIn } from '../../../shared/letters/blanks.js'
+import { TEMPLATES, fillTemplate, templatesFor } from '../../../shared/letters/templates.js'
 import { formatMoney } from '../../../shared/money.js'
 import { nextPayday } from '../../../shared/periods.js'
 import { say } from '../../../shared/words.js'
@@ -18,6 +19,7 @@ import {
 } from '../Common/index.js'
 import { SponsorOffer } from '../Sponsor/SponsorOffer.jsx'
 import { findProposalProblems, proposalFields } from './proposalFields.js'
+import { inWriting } from './questions.js'
 
 const PROPOSAL = 'payment_proposal'
 
@@ -37,17 +39,18 @@ const firstPaymentsIn = ({ now, next, nextOn }) =>
 
 const monthAfter = day => dayInMonth(addMonths(monthOf(day), 1), dayOfMonth(day))
 
-function ProposalAnswers ({ debts, context, firstPayments, onAnswered }) {
-  const { debt, profile, today } = context
+function ProposalAnswers ({ debts, context, onAnswered }) {
+  const { debt, firstPayments, today } = context
+  const [blanks] = useState(() => blanksIn(fillTemplate(PROPOSAL, context).body))
   const { capacity, hasIncome, hasExpenses } = useMonthlyBudget()
   const payday = nextPayday(useCurrentPeriod())
   const most = hasIncome ? mostToOffer(debt, debts, capacity) : undefined
   const suggested = debt && hasExpenses && Math.min(most, debt.minPayment || most)
   const form = useForm({
-    fields: useMemo(() => proposalFields(profile, most), [profile, most]),
-    initial: { amount: suggested || undefined, startOn: firstPayments?.next > 0 ? monthAfter(firstPayments.nextOn) : payday },
+    fields: useMemo(() => proposalFields(blanks, most), [blanks, most]),
+    initial: { amount: suggested || undefined, startOn: firstPayments ? monthAfter(firstPayments.nextOn) : payday },
     check: answers => findProposalProblems(answers, most, today),
-    onSave: answers => onAnswered({ ...firstPayments, ...answers })
+    onSave: answers => onAnswered(inWriting(answers))
   })
   const intro = <Txt tone='muted'>{t`Answer what you can. What you leave empty stays as a blank in the letter.`}</Txt>
   return <RecordForm title={t`Payment proposal`} form={form} intro={intro} saveLabel={t`Write the letter`} />
@@ -62,8 +65,9 @@ export default function DocumentForm ({ navigation, route: { params = {} } }) {
   const [isAnswering, setAnswering] = useState(firstPayments !== undefined)
   const [problem, setProblem] = useState(null)
   const { profile } = useProfile()
-  const context = { debt: debts.find(({ id }) => id === debtId), log: useDebtLog(debtId), profile, today: useToday() }
-  const offered = templatesFor(context.debt)
+  const debt = debts.find(({ id }) => id === debtId)
+  const context = { debt, log: useDebtLog(debtId), profile, firstPayments, today: useToday() }
+  const offered = templatesFor(debt)
   const templateKey = offered.includes(picked) ? picked : 'request'
   const { startDraft } = useDraftActions()
   const { offer, busy, withUnlock } = useUnlock()
@@ -76,12 +80,12 @@ export default function DocumentForm ({ navigation, route: { params = {} } }) {
   function start () {
     setProblem(null)
     if (templateKey === PROPOSAL) setAnswering(true)
-    else if (TEMPLATES[templateKey].premium) withUnlock(templateKey, openDraft).catch(error => setProblem(error.message))
+    else if (TEMPLATES[templateKey].premium) withUnlock(templateKey, () => openDraft()).catch(error => setProblem(error.message))
     else openDraft()
   }
 
   if (isAnswering && templateKey === PROPOSAL) {
-    return <ProposalAnswers debts={debts} context={context} firstPayments={firstPayments} onAnswered={openDraft} />
+    return <ProposalAnswers debts={debts} context={context} onAnswered={openDraft} />
   }
 
   const footer = (
