@@ -91,6 +91,20 @@ test('a saved plan follows the payments as months pass, goes off track and recov
   await expect(page.getByRole('button', { name: /^Card By Mar 20/ })).toContainText('₱1,500.00')
 })
 
+test('with too little for every due, the date keeps to the limit and what they would need stands beside it', async ({ openPhone }) => {
+  const page = await openPhone({ now: JANUARY_6, records: [CARD] })
+  await openRoadmap(page)
+  await field(page, 'The most I can pay a month').fill('600')
+  await expect(figure(page)).toHaveText('Dec 2028')
+  await button(page, 'Save this plan').click()
+
+  await moveTo(page, '2027-02-01')
+  await expect(figure(page)).toHaveText('Feb 2029')
+  await expect(text(page, 'Paying every due on time would need ₱2,000.00 in Feb 2027.')).toBeVisible()
+  await expect(text(page, 'Part of ₱1,000.00 overdue')).toBeVisible()
+  await payAsPlanned(page, '600.00')
+})
+
 test('a paid debt leaves its minimum in the saved plan, and the date holds', async ({ openPhone }) => {
   const small = storedDebt('Small', { originalAmount: 100_000, monthlyRatePct: '0', minPayment: 100_000, dueDay: 10 })
   const page = await openPhone({ now: JANUARY_6, records: [CARD, small] })
@@ -158,7 +172,7 @@ test('with no date, the roadmap names the least sum that gives one, and the way 
   await expect(text(page, 'Paying every due on time would need ₱5,000.00 in Jan 2027.')).toBeVisible()
   await expect(button(page, 'Where to get help')).toBeVisible()
   await button(page, 'Try ₱3,100.00').click()
-  await expect(figure(page)).toHaveText('Aug 2036')
+  await expect(figure(page)).toHaveText('Sep 2036')
 })
 
 test("the borrower's own order and 13th-month pay are saved with the plan", async ({ openPhone }) => {
@@ -189,7 +203,7 @@ test('an offer is compared without touching the records, taken in one step and u
   await button(page, 'Compare').click()
 
   const pair = name => expect(page.getByRole('group', { name })).toBeVisible()
-  await pair('Total to pay on all your debts. Now: ₱12,065.58. With the offer: ₱11,500.00.')
+  await pair('Total to pay on your roadmap. Now: ₱12,065.58. With the offer: ₱11,500.00.')
   await pair('Debt-free date. Now: Dec 2027. With the offer: Jul 2027.')
   await pair('Feb 2027. Now: ₱1,000.00. With the offer: ₱2,300.00, ₱300.00 too much.')
   await expect(text(page, 'With it, 5 months ask for more than you can pay')).toBeVisible()
@@ -198,6 +212,19 @@ test('an offer is compared without touching the records, taken in one step and u
   await expect(figure(page)).toHaveText('Jul 2027')
   await button(page, 'Undo').click()
   await expect(figure(page)).toHaveText('Dec 2027')
+})
+
+test("new terms are checked from a debt's page, and Back keeps what was typed", async ({ openPhone }) => {
+  const page = await openPhone({ now: JANUARY_6, records: [CARD] })
+  await button(page, 'Payoff progress').click()
+  await page.getByRole('button', { name: /^Card .* Dec 2027$/ }).click()
+  await page.getByRole('button', { name: /^Check an offer/ }).click()
+  await fillForm(page, { 'Each payment': '3,000', 'How many payments': '2' }, ['Compare'])
+  await expect(page.getByRole('group', { name: 'Total to pay. Now: ₱12,065.58. With the offer: ₱6,000.00.' })).toBeVisible()
+
+  await fillForm(page, ['Back'], 'A new loan', { 'Who offers it': 'App', 'Money you get, after fees': '5,000' }, ['Compare'])
+  await expect(text(page, 'You get ₱5,000.00 now, and pay')).toBeVisible()
+  await expect(text(page, '13.07% a month')).toBeVisible()
 })
 
 test('with one debt paid and another archived, the amount still owed is named', async ({ openPhone }) => {

@@ -1,6 +1,7 @@
-import { useDeferredValue, useMemo } from 'react'
+import { useDeferredValue, useMemo, useState } from 'react'
 import { coursesFromPositions } from '../../shared/roadmap/formerPlan.js'
-import { compareOffer, offerChanges } from '../../shared/roadmap/offer.js'
+import { offerChanges } from '../../shared/roadmap/offer.js'
+import { compareOffer } from '../../shared/roadmap/offerComparison.js'
 import { newPlanChanges } from '../../shared/roadmap/plan.js'
 import { standingOf } from '../../shared/roadmap/standing.js'
 import { compareText } from '../../shared/text.js'
@@ -55,11 +56,18 @@ export function useSavePlan () {
 }
 
 /** The `comparison` of an offer with things as they are, which stores nothing, and `take()`, which returns `{ undo }`. */
-export function useOffer (offer, { debts, choice, today }) {
+export function useOffer (offer, standing) {
   const store = useStore()
-  const comparison = useMemo(
-    () => compareOffer(offer, debts, choice, { id: 'offer', today, now: store.now() }),
-    [offer, debts, choice, today, store]
-  )
-  return { comparison, take: () => store.commit(offerChanges(offer, debts, { id: newId(), today, now: store.now() })) }
+  const { debts, today } = standing
+  // Once taken, the offer is one of the debts, and would be compared with itself while its screen slides away.
+  const [takenFrom, setTakenFrom] = useState()
+  const from = takenFrom ?? standing
+  const comparison = useMemo(() => compareOffer(offer, from, { id: 'offer', now: store.now() }), [offer, from, store])
+
+  function take () {
+    setTakenFrom(standing)
+    return store.commit(offerChanges(offer, debts, { id: newId(), today, now: store.now() }))
+  }
+
+  return { comparison, take }
 }

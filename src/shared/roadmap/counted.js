@@ -3,26 +3,36 @@ import { cached } from '../cached.js'
 import { monthOf } from '../calendar.js'
 import { sumBy } from '../money.js'
 
-/** A payment entry as `{ day, dues, extra }` portions. What another loan or the payroll paid is in none. */
+/**
+ * @typedef {object} Paid
+ * @property {number} dues What the borrower handed over for dues and late charges.
+ * @property {number} deducted Dues that came out of pay.
+ * @property {number} extra
+ */
+export const NOTHING_PAID = { dues: 0, deducted: 0, extra: 0 }
+
+/** A payment entry as {@link Paid} portions, each with its `day`. What another loan paid is in none. */
 export function portionsOf ({ day, amount, covers, paidBy, fromPay }) {
   if (paidBy) return []
   const coming = covers.dues.filter(due => due.day > day)
-  const extra = { day: coming.at(-1)?.day ?? day, dues: 0, extra: covers.extra }
-  if (fromPay) return [extra]
-  const fallen = amount - covers.extra - sumBy(coming, due => due.amount)
-  return [{ day, dues: fallen, extra: 0 }, ...coming.map(due => ({ day: due.day, dues: due.amount, extra: 0 })), extra]
+  const fallen = { day, amount: amount - covers.extra - sumBy(coming, due => due.amount) }
+  const way = fromPay ? 'deducted' : 'dues'
+  return [
+    ...[fallen, ...coming].map(due => ({ ...NOTHING_PAID, day: due.day, [way]: due.amount })),
+    { ...NOTHING_PAID, day: coming.at(-1)?.day ?? day, extra: covers.extra }
+  ]
 }
 
-export const NOTHING_PAID = { dues: 0, extra: 0 }
-
-/** A Map from this month, and any later one that was paid ahead, to the `{ dues, extra }` that count in it. */
+/** A Map from this month, and any later one that was paid ahead, to what is {@link Paid} in it. */
 export const paidByMonth = cached(({ payments, today }) => {
   const firstDay = `${monthOf(today)}-01`
   const reachesThisMonth = ({ day, covers }) => day >= firstDay || covers.dues.at(-1)?.day >= firstDay
   const months = new Map()
-  for (const { day, dues, extra } of payments.filter(reachesThisMonth).flatMap(portionsOf)) {
-    const before = months.get(monthOf(day)) ?? NOTHING_PAID
-    if (day >= firstDay) months.set(monthOf(day), { dues: before.dues + dues, extra: before.extra + extra })
+  for (const portion of payments.filter(reachesThisMonth).flatMap(portionsOf)) {
+    if (portion.day < firstDay) continue
+    const paid = months.get(monthOf(portion.day)) ?? { ...NOTHING_PAID }
+    for (const part of Object.keys(paid)) paid[part] += portion[part]
+    months.set(monthOf(portion.day), paid)
   }
   return months
 })

@@ -1,76 +1,50 @@
-// What must hold of any roadmap, over households that mix every kind of debt.
+// What must hold of any roadmap. Each statement is tried on every kind of debt in turn, mixed with others.
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import fc from 'fast-check'
-import { borrowerWith } from '../../../test/support/borrower.js'
+import { budgetSources } from '../../../test/support/budgetSources.js'
 import { pesos } from '../../../test/support/debtBook.js'
-import { addDays, dayInMonth } from '../calendar.js'
-import { duesBetween, needUntil } from '../debts/dues.js'
-import { monthlyEquivalent } from '../debts/terms.js'
+import { KIND_NAMES, anyDebtOf, anyHouseholdWith, borrowerOf } from '../../../test/support/everyKindOfDebt.js'
+import { budgetFor } from '../budget/budget.js'
+import { minimumOf } from '../budget/debtsInBudget.js'
+import { addDays, dayInMonth, monthOf } from '../calendar.js'
+import { remainingDues } from '../debts/dues.js'
+import { instalmentOf } from '../debts/terms.js'
 import { sumBy } from '../money.js'
+import { nextDueRows } from '../payday/nextDues.js'
+import { paydayPlanFor } from '../payday/paydayPlan.js'
+import { duesToRemind } from '../reminders/duesToRemind.js'
 import { compareText } from '../text.js'
-import { reasonsForMore } from './roadmap.js'
+import { reasonsForMore, roadmapAlone } from './roadmap.js'
 
-const RUNS = Number(process.env.RUNS ?? 60)
-const every = (name, amount, more) => ({ minPayment: monthlyEquivalent(amount, name), schedule: { every: name, amount, ...more } })
-const part = (owed, count) => Math.ceil(owed / count)
+const SEED = Number(process.env.SEED ?? 1)
+const RUNS = Number(process.env.RUNS ?? 5)
 
-const KINDS = {
-  monthly: owed => ({ minPayment: part(owed, 6) }),
-  twiceAMonth: owed => every('halfMonth', part(owed, 9), { secondDay: 30 }),
-  everyTwoWeeks: owed => every('twoWeeks', part(owed, 8), { dueOn: '2027-01-15' }),
-  weekly: owed => every('week', part(owed, 17), { weekday: 3 }),
-  fiveSix: owed => ({ ...every('day', part(owed, 40), { skipSundays: true }), monthlyRatePct: '0', firstDueOn: '2027-01-07' }),
-  once: () => ({ minPayment: 0, schedule: { every: 'once', dueOn: '2027-02-10' } }),
-  list: owed => ({
-    minPayment: 0,
-    schedule: { every: 'list', list: [['2027-01-21', 2], ['2027-02-05', 4], ['2027-04-05', 4]].map(([day, count]) => ({ day, amount: part(owed, count) })) }
-  }),
-  card: owed => ({ type: 'bank_card', statementDay: 1, ...every('month', part(owed, 12), { percent: '15' }) }),
-  payLater: owed => ({ kind: 'payLater', type: 'online_app', statementDay: 1, minPayment: 0, schedule: { every: 'month', inFull: true }, bought: owed }),
-  tab: () => ({ type: 'store_credit', monthlyRatePct: '0', minPayment: 0, schedule: { every: 'halfMonth', inFull: true, secondDay: 30 } }),
-  promotion: (owed, dueDay) => {
-    const terms = { minPayment: part(owed, 7), dueDay }
-    return { ...terms, earlierTerms: [{ ...terms, monthlyRatePct: '0', replacedOn: '2027-03-01' }] }
-  },
-  payroll: owed => ({ minPayment: part(owed, 5), fromPay: true }),
-  behind: owed => ({ minPayment: part(owed, 6), behindSince: '2026-12-01', late: { fee: pesos(100), percentAMonth: '5' } }),
-  noDate: () => ({ minPayment: 0, monthlyRatePct: '0' }),
-  storedByFirstRelease: owed => ({ ...every('week', part(owed, 12), { weekday: 5 }), rules: undefined })
+function forEveryKind (statement, runs, propertyOf) {
+  test(statement, async t => {
+    for (const [index, kind] of KIND_NAMES.entries()) {
+      await t.test(kind, () => fc.assert(propertyOf(kind), { seed: SEED * 100 + index, numRuns: runs }))
+    }
+  })
 }
 
-const anyDebt = fc.record({
-  kind: fc.constantFrom(...Object.keys(KINDS)),
-  owed: fc.integer({ min: pesos(500), max: pesos(30_000) }),
-  monthlyRatePct: fc.constantFrom('0', '1.4583', '3'),
-  dueDay: fc.integer({ min: 1, max: 28 })
-})
-const anyHousehold = fc.array(anyDebt, { minLength: 1, maxLength: 4 })
+const hasLastDue = debt => ['once', 'list'].includes(debt.schedule?.every)
+
 const anySettings = fc.record({
   strategy: fc.constantFrom('snowball', 'avalanche', 'own'),
-  extraMonthly: fc.integer({ min: pesos(1500), max: pesos(5000) }),
-  lumpSums: fc.constantFrom([], [{ day: '2027-02-24', amount: pesos(6000) }])
+  extraMonthly: fc.oneof(fc.constant(0), fc.integer({ min: pesos(1000), max: pesos(5000) })),
+  lumpSums: fc.constantFrom([], [{ day: '2027-02-26', amount: pesos(6000) }])
 })
-const anyWait = fc.integer({ min: 0, max: 50 })
+const anyPlanWith = kind => fc.record({ household: anyHouseholdWith(kind), settings: anySettings, hasLimit: fc.boolean() })
 
-function householdOf (debts, wait, capacity) {
-  const borrower = borrowerWith({}, capacity)
-  debts.forEach(({ kind, owed, ...terms }, index) => {
-    const id = `${kind}-${index}`
-    const { bought, ...fields } = KINDS[kind](owed, terms.dueDay)
-    const purchase = { rules: 2, debtId: id, kind: 'purchase', amount: bought, months: 3, day: borrower.today }
-    borrower.add(id, { originalAmount: owed, ...terms, ...fields })
-    if (bought) borrower.commit([{ collection: 'adjustments', id: 'purchase', data: purchase }])
-  })
-  return borrower.on(addDays(borrower.today, wait))
-}
-
-/** A saved plan whose dues fit its ceiling, which is tight enough to hold some extras back. */
-function plannedHousehold (debts, wait, settings, hasLimit) {
-  const borrower = householdOf(debts, wait)
-  const order = borrower.debts.map(debt => debt.id).reverse()
-  const monthlyLimit = hasLimit ? Math.max(...borrower.roadmap.months.map(month => month.needed), 0) + pesos(2000) : undefined
-  return borrower.savePlan({ ...settings, monthlyLimit, order: settings.strategy === 'own' ? order : undefined })
+/** A saved plan with a date, whose dues fit its ceiling. That is tight enough to hold some extras back. */
+function plannedBorrower ({ household, settings, hasLimit }) {
+  const borrower = borrowerOf(household)
+  const order = settings.strategy === 'own' ? borrower.debts.map(debt => debt.id).reverse() : undefined
+  const busiest = Math.max(0, ...borrower.roadmap.months.map(month => month.needed))
+  const { roadmap } = borrower.savePlan({ ...settings, order, monthlyLimit: hasLimit ? busiest + pesos(2000) : undefined })
+  fc.pre(roadmap.freeOn !== null && !roadmap.months.some(month => month.isShort))
+  return borrower
 }
 
 /** Pays the next row on its day. An extra with no due is listed only once its month has begun. */
@@ -83,63 +57,105 @@ function followOneStep (borrower) {
   return true
 }
 
-test('the roadmap asks for each due that the other screens list, on its day', () => {
-  fc.assert(fc.property(anyDebt, anyWait, (drawn, wait) => {
-    const borrower = householdOf([drawn], wait)
-    const [debt] = borrower.debts
-    fc.pre(debt.balance > 0)
-    const [course] = borrower.roadmap.courses
-    const lastDay = dayInMonth(borrower.today.slice(0, 7), 31)
-    const asked = course.payments.filter(({ day }) => day <= lastDay).map(({ day, amount, extra }) => ({ day, left: amount - extra }))
-    const listed = duesBetween(debt, addDays(borrower.today, 1), lastDay).filter(due => due.left > 0 && !due.fromPay)
-    assert.deepEqual(asked.filter(({ day, left }) => day > borrower.today && left > 0), listed.map(({ day, left }) => ({ day, left })))
-    // Past a loan's last due the roadmap also asks for the interest since, which is in no due.
-    if (debt.nextDue?.day >= borrower.today) assert.equal(sumBy(asked, due => due.left), needUntil(debt, lastDay))
-  }), { seed: 1, numRuns: 300 })
-})
+forEveryKind("Home, a debt's page, Budget, reminders, the payday plan and the roadmap agree on every due", 4 * RUNS, kind =>
+  fc.property(anyDebtOf(kind), fc.nat(50), fc.nat(pesos(400)), (drawn, wait, paid) => {
+    const borrower = borrowerOf({ debts: [drawn], wait })
+    if (paid > 0 && paid < borrower.debts[0].balance) borrower.pay(borrower.debts[0].id, paid)
+    const { debts, debts: [debt], today } = borrower
+    const ahead = { start: addDays(today, 1), end: '2027-04-30' }
+    const isAhead = ({ day, left }) => day >= ahead.start && day <= ahead.end && left > 0
+    const listed = dues => dues.filter(isAhead).map(({ day, left }) => ({ day, left }))
 
-test('paying each amount as shown leaves nothing overdue and the date unchanged', () => {
-  fc.assert(fc.property(anyHousehold, anyWait, anySettings, fc.boolean(), (debts, wait, settings, hasLimit) => {
-    const borrower = plannedHousehold(debts, wait, settings, hasLimit)
-    fc.pre(borrower.roadmap.freeOn !== null && !borrower.roadmap.months.some(month => month.isShort))
+    const onItsPage = listed(remainingDues(debt).filter(due => !due.fromPay))
+    assert.deepEqual(listed(minimumOf(debt, ahead).dues), onItsPage, 'Budget')
+    const reminded = duesToRemind(ahead, budgetSources({ debts })).map(due => due.date)
+    assert.deepEqual(reminded, onItsPage.map(due => due.day), 'reminders')
+    const homeRows = nextDueRows(debts, 3)
+    const onHome = listed(homeRows.flatMap(row => row.dues))
+    assert.deepEqual(onHome, onItsPage.slice(0, onHome.length), 'Home')
+    assert.ok(homeRows.length > 0 || onItsPage.length === 0, 'Home')
+
+    const { courses: [{ payments }], months: [thisMonth] } = roadmapAlone(debt)
+    const asked = payments.map(({ day, amount }) => ({ day, left: amount }))
+    assert.deepEqual(listed(asked), onItsPage, 'the roadmap')
+
+    const period = { kind: 'month', start: dayInMonth(monthOf(today), 1), end: dayInMonth(monthOf(today), 31) }
+    const { need } = paydayPlanFor(budgetFor(period, budgetSources({ debts })), { debts, logs: new Map() })
+    const payableToday = sumBy(homeRows, row => (row.day <= today ? row.amount : 0))
+    assert.equal(need, payableToday + sumBy(onItsPage, due => (due.day <= period.end ? due.left : 0)), 'the payday plan')
+    // Past a loan's last due the roadmap also asks for the interest since, which is in no due.
+    const isPastLastDue = hasLastDue(debt) && onItsPage.length === 0
+    assert.equal(thisMonth.needed, isPastLastDue ? debt.balance : need)
+  }))
+
+forEveryKind('paying each amount as shown leaves nothing overdue and the date unchanged', RUNS, kind =>
+  fc.property(anyPlanWith(kind), plan => {
+    const borrower = plannedBorrower(plan)
     const savedOn = borrower.today
     // Clearing a debt today, arrears and all, spares interest that the plan counted on.
     for (const row of borrower.rows) if (row.overdue > 0 && row.amount > row.debt.balance) borrower.payRow(row)
     const freeOn = borrower.roadmap.freeOn ?? savedOn
     while (followOneStep(borrower)) {
-      assert.equal((borrower.roadmap.freeOn ?? borrower.today).slice(0, 7), freeOn.slice(0, 7))
-      if (borrower.today > savedOn) assert.equal(sumBy(borrower.debts, debt => debt.overdueAmount), 0)
-      if (borrower.today > savedOn) assert.notEqual(borrower.standing.comparison.status, 'offTrack')
+      const { roadmap, standing, debts, today } = borrower
+      assert.equal(monthOf(roadmap.freeOn ?? today), monthOf(freeOn))
+      if (today === savedOn) continue
+      assert.equal(sumBy(debts, debt => debt.overdueAmount), 0)
+      assert.notEqual(standing.comparison.status, 'offTrack')
     }
-    assert.equal(sumBy(borrower.on(addDays(freeOn, 31)).debts, debt => debt.balance), 0)
-  }), { seed: 2, numRuns: RUNS })
+    assert.equal(sumBy(borrower.on(dayInMonth(monthOf(freeOn), 31)).debts, debt => debt.balance), 0)
+  }))
+
+const anyFurther = fc.record({
+  after: fc.nat(8),
+  which: fc.nat(3),
+  amount: fc.integer({ min: 1, max: pesos(20_000) }),
+  extra: fc.boolean()
 })
 
-test('a further payment never makes the date later or the interest greater', () => {
-  const anyFurther = fc.record({ after: fc.nat(8), which: fc.nat(3), amount: fc.integer({ min: 1, max: pesos(20_000) }), extra: fc.boolean() })
-  fc.assert(fc.property(anyHousehold, anyWait, anySettings, fc.boolean(), anyFurther, (debts, wait, settings, hasLimit, further) => {
-    const borrower = plannedHousehold(debts, wait, settings, hasLimit)
-    fc.pre(borrower.roadmap.freeOn !== null && !borrower.roadmap.months.some(month => month.isShort))
+forEveryKind('a further payment never makes the date later or the interest greater', 3 * RUNS, kind =>
+  fc.property(anyPlanWith(kind), anyFurther, (plan, further) => {
+    const borrower = plannedBorrower(plan)
     for (let step = 0; step < further.after; step++) followOneStep(borrower)
     const before = borrower.roadmap
     const debt = before.courses[further.which % before.courses.length]?.debt
     fc.pre(debt !== undefined)
     // On a payroll loan, a payment for a due takes the deduction's place and is not a further one.
-    const after = borrower.pay(debt.id, Math.min(further.amount, debt.balance), { extra: further.extra || debt.fromPay }).roadmap
-    if (after.courses.length > 0) assert.ok(after.freeOn.slice(0, 7) <= before.freeOn.slice(0, 7), `${after.freeOn} after ${before.freeOn}`)
-    assert.ok(after.interest <= before.interest, `${after.interest} above ${before.interest}`)
-  }), { seed: 3, numRuns: 5 * RUNS })
-})
-
-test('no month asks for more than the ceiling, nor for more than the stated sum without a reason', () => {
-  const anyCapacity = fc.option(fc.integer({ min: -pesos(1000), max: pesos(20_000) }), { nil: undefined })
-  fc.assert(fc.property(anyHousehold, anyWait, anySettings, anyCapacity, (debts, wait, settings, capacity) => {
-    const { months, monthlySum } = householdOf(debts, wait, capacity).savePlan(settings).roadmap
-    for (const month of months) {
-      assert.ok(month.paid - month.lumpSum <= Math.max(0, capacity ?? Infinity))
-      if (month.paid > monthlySum) assert.notDeepEqual(reasonsForMore(month, monthlySum), [])
-      // Only dues and lump sums go beyond the sum: an extra does by no more than the small remainders that it settles.
-      assert.ok(month.extra - month.lumpSum <= monthlySum + sumBy(debts, debt => debt.owed) / 10)
+    const extra = further.extra || debt.fromPay
+    const after = borrower.pay(debt.id, Math.min(further.amount, debt.balance), { extra }).roadmap
+    if (after.courses.length > 0) {
+      assert.ok(monthOf(after.freeOn) <= monthOf(before.freeOn), `${after.freeOn} after ${before.freeOn}`)
     }
-  }), { seed: 4, numRuns: 200 })
-})
+    assert.ok(after.interest <= before.interest, `${after.interest} above ${before.interest}`)
+  }))
+
+/** What a month's dues ask beyond the debts' usual minimums, read from their own pages. */
+function unusualDuesIn (month, courses) {
+  return sumBy(courses, ({ debt, part }) => {
+    const dues = remainingDues(debt).filter(due => monthOf(due.day) === month && !due.fromPay)
+    return Math.max(0, sumBy(dues, due => due.left) - part.minimum)
+  })
+}
+
+const anyCapacity = fc.option(fc.integer({ min: -pesos(1000), max: pesos(40_000) }), { nil: undefined, freq: 2 })
+
+forEveryKind('no month asks for more than the stated sum, unless it says so and why', 2 * RUNS, kind =>
+  fc.property(anyHouseholdWith(kind), anySettings, anyCapacity, (household, settings, capacity) => {
+    const { months, monthlySum, courses } = borrowerOf(household, capacity).savePlan(settings).roadmap
+    const smallRemainders = sumBy(courses, ({ debt }) => (debt.dueInFull ? 0 : instalmentOf(debt) / 10))
+    const interestPastLastDues =
+      sumBy(courses, ({ debt, interest }) => (hasLastDue(debt) ? debt.totals.charges + interest : 0))
+    const endedDeductions = month =>
+      sumBy(courses, ({ debt, part, freeOn }) => (debt.fromPay && freeOn && monthOf(freeOn) <= month ? part.minimum : 0))
+    for (const row of months) {
+      assert.ok(row.paid - row.lumpSum <= Math.max(0, capacity ?? Infinity), 'the ceiling')
+      if (row.paid <= monthlySum) continue
+      const accountsFor = {
+        lumpSum: sumBy(settings.lumpSums, lump => (monthOf(lump.day) === row.month ? lump.amount : 0)),
+        arrears: row.arrears + row.charges,
+        dues: unusualDuesIn(row.month, courses) + smallRemainders + interestPastLastDues,
+        endedDeductions: endedDeductions(row.month)
+      }
+      const reasons = reasonsForMore(row, monthlySum)
+      assert.ok(row.paid - monthlySum <= sumBy(reasons, reason => accountsFor[reason]), `${row.month}: ${reasons}`)
+    }
+  }))

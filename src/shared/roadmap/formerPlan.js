@@ -14,8 +14,10 @@ function debtAt (position) {
   for (const early of paidEarly) dues.set(early.day, (dues.get(early.day) ?? 0) + early.amount)
 
   const firstDueOn = [...dues.keys()].sort()[0]
-  const record = { id: debtId, ...termsOf(position), originalAmount: openingBalance, openingBalance, trackedSince: day, firstDueOn }
-  const dueChanges = position.minPayment > 0 || position.schedule ? [...dues].map(([dueOn, amount]) => ({ id: dueOn, dueOn, amount })) : []
+  const opening = { originalAmount: openingBalance, openingBalance, trackedSince: day, firstDueOn }
+  const record = { id: debtId, ...termsOf(position), ...opening }
+  const hasDues = position.minPayment > 0 || position.schedule
+  const dueChanges = hasDues ? [...dues].map(([dueOn, amount]) => ({ id: dueOn, dueOn, amount })) : []
   const payments = paidEarly.map(early => ({ id: early.day, amount: early.amount, paidOn: day, dueOn: early.day }))
   return { ...deriveDebt(record, { dueChanges, payments }, day), payments: [] }
 }
@@ -24,8 +26,10 @@ function debtAt (position) {
 export function coursesFromPositions ({ strategy, extraMonthly }, positions) {
   const [{ day: today }] = positions
   const firstMonths = new Map(positions.map(({ debtId, firstDue }) => [debtId, monthOf(firstDue.day)]))
-  const lastDayOf = debt => index => dayInMonth(addMonths(firstMonths.get(debt.id), index), debt.hasPaymentSet ? 31 : debt.dueDay)
-  const parts = new Map(positions.map(({ debtId, minPayment }) => [debtId, { since: monthOf(today), sums: [], minimum: minPayment }]))
+  const lastDayOf = debt => index =>
+    dayInMonth(addMonths(firstMonths.get(debt.id), index), debt.hasPaymentSet ? 31 : debt.dueDay)
+  const parts = new Map(positions.map(({ debtId, minPayment }) =>
+    [debtId, { since: monthOf(today), sums: [], minimum: minPayment }]))
   const roadmap = buildRoadmap(positions.map(debtAt), { strategy, extraMonthly, parts, lastDayOf }, today)
   const courses = frozenCourses(roadmap)
 
@@ -33,6 +37,7 @@ export function coursesFromPositions ({ strategy, extraMonthly }, positions) {
     const onlyArrears = { debtId, day: today, place: -1, days: [], amounts: [], sums: [], minimum: minPayment }
     const course = courses.find(other => other.debtId === debtId) ?? onlyArrears
     const monthsWaited = Array(Math.max(0, monthsBetween(today, firstMonths.get(debtId)))).fill(0)
-    return { ...course, days: [today, ...course.days], amounts: [overdue, ...course.amounts], sums: [...monthsWaited, ...course.sums] }
+    const sums = [...monthsWaited, ...course.sums]
+    return { ...course, days: [today, ...course.days], amounts: [overdue, ...course.amounts], sums }
   })
 }

@@ -14,14 +14,15 @@ import { NOTHING_PAID } from './counted.js'
 
 /**
  * @typedef {object} Turn One debt's way through a month.
- * @property {import('./roadmap.js').Course} course
+ * @property {import('./course.js').Course} course
  * @property {string} lastDay
- * @property {{ dues: number, extra: number }} paid What recorded payments have already put into the month.
+ * @property {import('./counted.js').Paid} paid What recorded payments have already put into the month.
  * @property {object} state The engine's, after the payments so far.
  * @property {Payment[]} payments
  * @property {number} dues What those pay of dues, arrears and late charges.
  * @property {string} [lastDueDay]
  * @property {number} credit What is left of `paid.extra` to set against the extra that the month asks for.
+ * @property {number} used What its dues take of its part of the month's sum. `freed` is what goes down the order.
  */
 
 function payOn (turn, amount, extra) {
@@ -38,7 +39,8 @@ function payOn (turn, amount, extra) {
 }
 
 /** Once a loan's last due has fallen, so has whatever interest has added since. */
-const payableOn = ({ course, state }) => (course.hasLastDue && !nextDueDay(state) ? Math.max(0, state.balance) : payableNow(state))
+const payableOn = ({ course, state }) =>
+  (course.hasLastDue && !nextDueDay(state) ? Math.max(0, state.balance) : payableNow(state))
 
 function payWhatIsPayable (turn, most) {
   const amount = Math.min(payableOn(turn), most)
@@ -54,7 +56,8 @@ function moveTo (turn, day) {
 function takeTurn (course, { name, index, lastDay: monthEnd }, allowance = Infinity) {
   const lastDay = course.lastDayOf?.(index) ?? monthEnd
   const paid = course.paid.get(name) ?? NOTHING_PAID
-  const turn = { course, lastDay, paid, state: course.state, payments: [], dues: 0, lastDueDay: undefined, credit: paid.extra }
+  const { state } = course
+  const turn = { course, lastDay, paid, state, payments: [], dues: 0, lastDueDay: undefined, credit: paid.extra }
   if (index === 0) {
     if (turn.state.lastDue?.day === turn.state.day) turn.lastDueDay = turn.state.day
     payWhatIsPayable(turn, allowance)
@@ -85,14 +88,18 @@ function takeShortTurns (turns, month, room) {
   const paidAlready = sumBy(turns, turn => turn.paid.dues)
   const shares = splitAmong(room + paidAlready, turns, turn => turn.dues + turn.paid.dues)
   const allowances = splitAmong(room, turns, (turn, index) => Math.max(0, shares[index] - turn.paid.dues))
-  return turns.map((turn, index) => (allowances[index] < turn.dues ? takeTurn(turn.course, month, allowances[index]) : turn))
+  return turns.map((turn, index) =>
+    (allowances[index] < turn.dues ? takeTurn(turn.course, month, allowances[index]) : turn))
 }
 
+const usedBy = ({ course, state, dues, paid }) =>
+  paid.dues + dues + paid.deducted + (state.deducted - course.state.deducted)
+
 /** What a debt no longer asks of its part of the sum, as it has ended or its percentage minimum has fallen. */
-function freedBy ({ course, state, dues, paid }, month) {
-  const endedByPayroll = course.debt.fromPay && course.state.balance > 0
-  const asksLess = state.balance <= 0 ? !endedByPayroll : dues + paid.dues > 0 && state.terms.schedule?.percent
-  return asksLess ? Math.max(0, course.partIn(month.name) - dues - paid.dues) : 0
+function freedBy ({ course, state, used, lastDueDay }, month) {
+  const hadADue = used > 0 || lastDueDay !== undefined
+  const asksLess = state.balance <= 0 || (hadADue && state.terms.schedule?.percent)
+  return asksLess ? Math.max(0, course.partIn(month.name) - used) : 0
 }
 
 /** Sends `amount` down the order, each extra with the debt's last due of the month. Returns what was asked in all. */
@@ -113,9 +120,9 @@ function sendDown (turns, amount, { notBefore, roomBeyond }) {
     const { balance, terms } = turn.state
     const extra = Math.min(left, balance)
     const rest = balance - extra
-    const settles = rest <= roomBeyond && isSmallRemainder(rest, instalmentOf(terms))
-    if (settles) remainders += rest
-    payOn(turn, settles ? balance : extra, settles ? balance : extra)
+    const remainder = remainders + rest <= roomBeyond && isSmallRemainder(rest, instalmentOf(terms)) ? rest : 0
+    payOn(turn, extra + remainder, extra + remainder)
+    remainders += remainder
     left -= extra
   }
   return amount - left + remainders
@@ -142,7 +149,7 @@ function spendLumpSums (turns, { lumpSums }, room) {
 
 /**
  * Takes `courses`, which are in the plan's order, through a `month`: `{ name, index, lastDay, extra, room, lumpSums }`.
- * `room` is what the ceiling leaves after the dues that are already paid. Each turn gains the `freed` of its debt.
+ * `room` is what the ceiling leaves after the dues that are already paid.
  */
 export function runMonth (courses, month) {
   const room = Math.max(0, month.room)
@@ -153,6 +160,7 @@ export function runMonth (courses, month) {
 
   let wanted = month.extra
   for (const turn of turns) {
+    turn.used = usedBy(turn)
     turn.freed = freedBy(turn, month)
     wanted += turn.freed
   }

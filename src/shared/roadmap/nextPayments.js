@@ -3,6 +3,7 @@ import { daysBetween, monthOf } from '../calendar.js'
 import { NEAR_DUE_DAYS } from '../debts/forecast.js'
 import { sumBy } from '../money.js'
 import { compareText } from '../text.js'
+import { inFirstMonth } from './course.js'
 
 /**
  * @typedef {object} NextPayment
@@ -27,8 +28,8 @@ function nextPaymentOf ({ debt, payments }, { today, months }) {
   const { day } = parts.at(-1)
   const amount = sumBy(parts, part => part.amount)
   const extra = sumBy(parts, part => part.extra)
-  const inThatMonth = sumBy(payments.slice(0, 33), payment => (monthOf(payment.day) === monthOf(day) ? payment.amount : 0))
-  return { debt, amount, overdue, extra, day, dueOn: amount > overdue + extra ? day : undefined, later: inThatMonth - amount }
+  const later = sumBy(inFirstMonth(payments), payment => payment.amount) - amount
+  return { debt, amount, overdue, extra, day, dueOn: amount > overdue + extra ? day : undefined, later }
 }
 
 const overdueFirst = ({ overdue, day }) => (overdue > 0 ? '' : day)

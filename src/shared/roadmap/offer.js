@@ -1,16 +1,12 @@
-// An offer of a new loan, new terms or one loan in place of several, set beside things as they are.
-import { addDays, addMonths, dayInMonth, dayOfMonth, monthOf, weekdayOf } from '../calendar.js'
-import { debtAfter, deriveDebt, openDebts } from '../debts/debt.js'
-import { needUntil, remainingDues } from '../debts/dues.js'
-import { effectiveMonthlyPct } from '../debts/instalments.js'
+// An offer of a new loan, new terms or one loan in place of several, and the records that taking it makes.
+import { dayOfMonth, weekdayOf } from '../calendar.js'
+import { openDebts } from '../debts/debt.js'
+import { DEBT_KINDS, kindOf } from '../debts/kinds.js'
 import { paymentChanges } from '../debts/paying.js'
 import { CURRENT_RULES, MOST_LISTED_DUES } from '../debts/records.js'
 import { monthlyEquivalent } from '../debts/terms.js'
-import { MAX_CENTAVOS, sumBy } from '../money.js'
+import { MAX_CENTAVOS } from '../money.js'
 import { centavos, day, listOf, oneOf, recordId, shape, text, wholeNumber } from '../records/fields.js'
-import { buildRoadmap } from './roadmap.js'
-
-const MOST_MONTHS_LISTED = 60
 
 /**
  * @typedef {object} Offer
@@ -36,7 +32,8 @@ export const offerSchema = shape({
 const TOO_LARGE = /* i18n */ { id: 'offer.tooLarge', message: 'These payments come to more than Ahon can hold.' }
 const NOT_AHEAD = /* i18n */ { id: 'offer.notAhead', message: 'Choose a day after today.' }
 const LESS_THAN_RECEIVED = /* i18n */ {
-  id: 'offer.lessThanReceived', message: 'These payments come to less than you would get. Check the amount and how many there are.'
+  id: 'offer.lessThanReceived',
+  message: 'These payments come to less than you would get. Check the amount and how many there are.'
 }
 
 /** New terms on a debt may forgive some of it. A new loan never does. */
@@ -59,14 +56,24 @@ function termsOfOffer ({ instalment: amount, count, every, firstDueOn }) {
   return { minPayment: monthlyEquivalent(amount, every), dueDay, schedule: { every, amount, ...days[every] } }
 }
 
+// On fixed payments, a debt that took purchases becomes a plain loan.
+const KIND_ON_NEW_TERMS = { card: 'loan', payLater: 'app', tab: 'other' }
+
+/** New terms from the same lender leave the rest as it was: what backs the debt, and what paying late costs. */
+function carriedOver ({ lenderName }, replaced) {
+  const former = replaced.find(debt => debt.lenderName === lenderName)
+  const formerKind = former ? kindOf(former) : 'other'
+  const kind = KIND_ON_NEW_TERMS[formerKind] ?? formerKind
+  return { kind, type: DEBT_KINDS[kind].type, mustKeepUp: former?.mustKeepUp, late: former?.late }
+}
+
 /** The offer as a debt whose balance is all that it asks for, interest included. */
 function debtDataOf (offer, replaced, today) {
   const total = offer.instalment * offer.count
   return {
     rules: CURRENT_RULES,
     lenderName: offer.lenderName,
-    type: 'other',
-    kind: 'other',
+    ...carriedOver(offer, replaced),
     originalAmount: total,
     openingBalance: total,
     monthlyRatePct: '0',
@@ -96,55 +103,4 @@ export function offerChanges (offer, debts, { id, today, now }) {
   const payments = payouts.flatMap(({ debt, amount }, index) =>
     paymentChanges(debt, { id: `${id}:${index}`, amount, paidOn: today, paidBy: id }, now))
   return [{ collection: 'debts', id, data: debtDataOf(offer, payouts.map(payout => payout.debt), today) }, ...payments]
-}
-
-/** What a month's dues come to, for each month from this one on. This month's hold what is overdue. */
-function duesByMonth (debts, today) {
-  const lastMonth = addMonths(monthOf(today), MOST_MONTHS_LISTED - 1)
-  const sums = new Map([[monthOf(today), sumBy(debts, debt => needUntil(debt, dayInMonth(monthOf(today), 31)))]])
-  for (const { day, left, fromPay } of debts.flatMap(remainingDues)) {
-    const month = monthOf(day)
-    if (!fromPay && month > monthOf(today) && month <= lastMonth) sums.set(month, (sums.get(month) ?? 0) + left)
-  }
-  return sums
-}
-
-/** The monthly rate at which the dues of these debts repay `received` today. Undefined if they never end. */
-function monthlyCostOf (debts, received, today) {
-  const tomorrow = addDays(today, 1)
-  const payments = debts.flatMap(debt => [
-    { day: tomorrow, amount: debt.overdueAmount },
-    ...remainingDues(debt).map(due => ({ day: due.day > today ? due.day : tomorrow, amount: due.left }))
-  ])
-  if (debts.length === 0 || debts.some(debt => !debt.hasPaymentSet || debt.rateUnknown)) return undefined
-  return sumBy(payments, payment => payment.amount) <= received ? 0 : Number(effectiveMonthlyPct(received, today, payments))
-}
-
-/**
- * `{ before, after, months, inHand, leftOwing }`. Each side has its `roadmap` under the same `choice`, and the
- * `monthlyCost` of what the offer replaces or of the offer. `months` are `{ month, before, after }`, dues alone.
- */
-export function compareOffer (offer, debts, choice, { id, today, now }) {
-  const [added, ...payments] = offerChanges(offer, debts, { id, today, now })
-  const loan = deriveDebt({ id, ...added.data }, {}, today)
-  const paidDown = debts.map(debt => {
-    const own = payments.filter(({ data }) => data.debtId === debt.id)
-    return own.length > 0 ? debtAfter(debt, own) : debt
-  })
-  const replaced = openDebts(debts).filter(debt => offer.replaces.includes(debt.id))
-  const owed = sumBy(replaced, debt => debt.balance)
-  const [duesBefore, duesAfter] = [debts, [...paidDown, loan]].map(all => duesByMonth(openDebts(all), today))
-  const parts = choice.parts && new Map([...choice.parts].filter(([debtId]) => !paidDown.find(debt => debt.id === debtId).wasMoved))
-
-  return {
-    before: { roadmap: buildRoadmap(debts, choice, today), monthlyCost: monthlyCostOf(replaced, owed, today) },
-    after: {
-      roadmap: buildRoadmap([...paidDown, loan], { ...choice, parts }, today),
-      monthlyCost: monthlyCostOf([loan], offer.received, today)
-    },
-    months: [...new Set([...duesBefore.keys(), ...duesAfter.keys()])].sort()
-      .map(month => ({ month, before: duesBefore.get(month) ?? 0, after: duesAfter.get(month) ?? 0 })),
-    inHand: Math.max(0, offer.received - owed),
-    leftOwing: Math.max(0, owed - offer.received)
-  }
 }

@@ -63,6 +63,11 @@ test('a windfall to another debt does not come off the extra', () => {
   assert.equal(borrower.row('small').amount, pesos(2000))
 })
 
+test('clearing a payroll loan ahead of the plan frees its deductions sooner too', () => {
+  const borrower = borrowerWith({ sss: { fromPay: true }, card: CARD }).savePlan()
+  assert.equal(borrower.pay('sss', pesos(10_000), { extra: true }).roadmap.months[1].paid, pesos(2000))
+})
+
 test('a finished plan leaves no extra for a new debt', () => {
   const borrower = withExtra({ old: {} }).pay('old', pesos(10_000)).on('2027-03-01').add('new', {})
   assert.deepEqual([borrower.standing.isFollowed, borrower.roadmap.monthlySum, borrower.row('new').extra], [false, pesos(1000), 0])

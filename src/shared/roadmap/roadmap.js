@@ -1,15 +1,12 @@
 // A roadmap is each debt's ledger run forward, a calendar month at a time, with the payments that a choice gives it.
-import { addMonths, dayInMonth, monthOf, monthsBetween } from '../calendar.js'
-import { LONGEST_FORECAST_MONTHS, comingDues, nextDueDay } from '../debts/forecast.js'
-import { percentOf } from '../debts/rate.js'
-import { frequencyOf } from '../debts/terms.js'
-import { MAX_CENTAVOS, sumBy } from '../money.js'
+import { addMonths, dayInMonth, monthOf } from '../calendar.js'
+import { LONGEST_FORECAST_MONTHS } from '../debts/forecast.js'
+import { sumBy } from '../money.js'
 import { compareText } from '../text.js'
 import { paidByMonth } from './counted.js'
+import { finishCourse, startCourse } from './course.js'
 import { runMonth } from './month.js'
 import { inOrder } from './order.js'
-
-const HUNDRED_PESOS = 10_000
 
 /**
  * @typedef {object} Choice
@@ -18,33 +15,15 @@ const HUNDRED_PESOS = 10_000
  * @property {number} extraMonthly
  * @property {number} [ceiling] The most that a month may ask for, lump sums apart.
  * @property {{ day: string, amount: number }[]} [lumpSums]
- * @property {Map<string, Part>} [parts] By debt id, from a saved plan.
+ * @property {Map<string, import('./course.js').Part>} [parts] By debt id, from a saved plan.
  * @property {Function} [lastDayOf] Gives a debt months of its own: see formerPlan.js.
- */
-
-/**
- * @typedef {object} Part What one debt brings to each month's sum, whether its dues take it or it is freed.
- * @property {string} since The first month of `sums`.
- * @property {number[]} sums
- * @property {number} minimum For every month after those.
- */
-
-/**
- * @typedef {object} Course One debt's way through a roadmap.
- * @property {object} debt
- * @property {import('./month.js').Payment[]} payments
- * @property {Part} part
- * @property {string | null} freeOn
- * @property {number} interest Still to come, with `lateCharges` apart.
- * @property {number} lateCharges
- * @property {boolean} neverAtThisAmount
  */
 
 /**
  * @typedef {object} Roadmap
  * @property {Choice} choice
  * @property {string} today
- * @property {Course[]} courses Of the debts with something owed, in the order in which they get the extra.
+ * @property {import('./course.js').Course[]} courses Of the debts with something owed, in the order of the extra.
  * @property {Month[]} months From this one to the last payment, or as far as was worked out.
  * @property {number} minimums The usual ones of a month, those freed included.
  * @property {number} monthlySum The extra and those, or the ceiling if that is less.
@@ -61,6 +40,7 @@ const HUNDRED_PESOS = 10_000
  * @property {number} extra
  * @property {number} arrears What was overdue when it began.
  * @property {number} lumpSum
+ * @property {number} endedDeductions What payroll loans that end on the way no longer take out of pay.
  * @property {number} needed What paying its dues and arrears in full would take.
  * @property {boolean} isShort That is more than the ceiling.
  * @property {boolean} isHeld The ceiling kept some extra back.
@@ -70,46 +50,12 @@ const HUNDRED_PESOS = 10_000
 
 export const MINIMUMS_ONLY = { strategy: 'snowball', extraMonthly: 0 }
 
-/** What a debt usually asks for in a month, and so frees when it ends. */
-function minimumOf (debt) {
-  const { schedule, minPayment } = debt
-  if (debt.dueInFull) return 0
-  if (schedule?.percent) return Math.max(minPayment, comingDues(debt.state).next().value?.instalment ?? 0)
-  if (schedule?.every !== 'list') return minPayment
-  const months = new Set(schedule.list.map(due => monthOf(due.day)))
-  return months.size > 1 ? Math.min(...schedule.list.map(due => due.amount)) : 0
-}
-
-/** A debt frees nothing before the first month whose dues are all still to come. */
-function partOf (debt) {
-  const since = monthOf(debt.today)
-  const isDueToday = debt.unpaidDues.at(-1)?.day === debt.today
-  const firstDueDay = isDueToday ? debt.today : nextDueDay(debt.state) ?? debt.today
-  const wait = Math.max(monthsBetween(since, firstDueDay), frequencyOf(debt) === 'month' ? 0 : 1)
-  return { since, sums: Array(wait).fill(0), minimum: minimumOf(debt) }
-}
-
-function startCourse (debt, { parts, lastDayOf }) {
-  const { since, sums, minimum } = parts?.get(debt.id) ?? partOf(debt)
-  return {
-    debt,
-    state: debt.state,
-    paid: paidByMonth(debt),
-    hasLastDue: ['once', 'list'].includes(frequencyOf(debt)),
-    lastDayOf: lastDayOf?.(debt),
-    partIn: month => (debt.dueInFull ? 0 : sums[monthsBetween(since, month)] ?? minimum),
-    waitingMonths: sums.length,
-    payments: [],
-    part: { since: monthOf(debt.today), sums: [], minimum },
-    freeOn: null
-  }
-}
+const isStillDeducted = debt => debt.fromPay && debt.balance > 0
 
 /** Moves the courses on to the end of a month, and sums it up. */
 function closeMonth ({ name, index, lumpSums }, { turns, needed, isShort, isHeld }) {
-  const lumpSum = sumBy(lumpSums, lump => lump.amount)
-  const row = { month: name, paid: 0, extra: 0, arrears: 0, lumpSum, needed, isShort, isHeld, charges: 0, balance: 0 }
-  for (const { course, state, payments, dues, paid, freed } of turns) {
+  const row = { paid: 0, extra: 0, arrears: 0, endedDeductions: 0, charges: 0, balance: 0 }
+  for (const { course, state, payments, used, freed } of turns) {
     const before = course.state
     for (const payment of payments) {
       course.payments.push(payment)
@@ -117,13 +63,14 @@ function closeMonth ({ name, index, lumpSums }, { turns, needed, isShort, isHeld
       row.extra += payment.extra
     }
     row.arrears += index === 0 ? course.debt.overdueAmount : before.arrears + before.lateCharges
+    if (isStillDeducted(course.debt)) row.endedDeductions += freed
     row.charges += state.interestCharged - before.interestCharged + state.lateCharged - before.lateCharged
     row.balance += Math.max(0, state.balance)
-    if (before.balance > 0 || index < course.waitingMonths) course.part.sums.push(dues + paid.dues + freed)
+    if (before.balance > 0 || index < course.waitingMonths) course.part.sums.push(used + freed)
     if (before.balance > 0 && state.balance <= 0) course.freeOn = state.day
     course.state = state
   }
-  return row
+  return Object.assign(row, { month: name, lumpSum: sumBy(lumpSums, lump => lump.amount), needed, isShort, isHeld })
 }
 
 /** For a second year running the ceiling has not reached the dues and the total has not fallen: it never will. */
@@ -131,21 +78,8 @@ function isSinking (months, lumpSums) {
   if (months.length < 24 || months.length % 12 > 0) return false
   const [yearAgo, ...year] = months.slice(-13)
   const { month, balance } = year.at(-1)
-  return balance >= yearAgo.balance && year.every(row => row.isShort) && lumpSums.every(({ day }) => monthOf(day) <= month)
-}
-
-function neverShrinks ({ debt, payments }) {
-  const minimum = minimumOf(debt)
-  if (minimum === 0 || frequencyOf(debt) === 'list') return false
-  const firstExtra = sumBy(payments.slice(0, 31), ({ day, extra }) => (monthOf(day) === monthOf(payments[0].day) ? extra : 0))
-  return minimum + firstExtra <= percentOf(debt.balance, debt.monthlyRatePct)
-}
-
-function finishCourse (course) {
-  const { debt, state, payments, part, freeOn } = course
-  const interest = state.interestCharged - debt.state.interestCharged
-  const lateCharges = state.lateCharged - debt.state.lateCharged
-  return { debt, payments, part, freeOn, interest, lateCharges, neverAtThisAmount: neverShrinks(course) }
+  const isLumpSumAhead = lumpSums.some(({ day }) => monthOf(day) > month)
+  return balance >= yearAgo.balance && year.every(row => row.isShort) && !isLumpSumAhead
 }
 
 /**
@@ -176,7 +110,7 @@ export function buildRoadmap (debts, choice, today) {
   }
 
   const courses = running.filter(({ debt }) => debt.balance > 0).map(finishCourse)
-  const minimums = sumBy(running, ({ debt, part }) => (debt.fromPay && debt.balance > 0 ? 0 : part.minimum))
+  const minimums = sumBy(running, ({ debt, part }) => (isStillDeducted(debt) ? 0 : part.minimum))
   const interest = sumBy(courses, course => course.interest)
   const lateCharges = sumBy(courses, course => course.lateCharges)
   return {
@@ -199,45 +133,10 @@ export function roadmapAlone (debt, more) {
   return buildRoadmap([debt], { ...MINIMUMS_ONLY, ...more, parts }, debt.today)
 }
 
-/** Why a {@link Month} asks for more than the monthly sum: some of 'lumpSum', 'arrears' and 'dues'. */
-export function reasonsForMore ({ paid, lumpSum, arrears }, monthlySum) {
-  if (paid <= monthlySum) return []
-  return [lumpSum > 0 && 'lumpSum', arrears > 0 && 'arrears', paid - lumpSum - arrears > monthlySum && 'dues'].filter(Boolean)
-}
-
-/** The choice that pays `sum` every month. */
-export const payingMonthly = ({ choice, minimums }, sum) =>
-  ({ ...choice, ceiling: sum, extraMonthly: Math.max(0, sum - minimums) })
-
-/** For a roadmap with no date: `{ sum, freeOn }` for the least monthly sum, in hundreds of pesos, that gives one. */
-export function leastSumForADate (debts, roadmap) {
-  const freeOnWith = hundreds => buildRoadmap(debts, payingMonthly(roadmap, hundreds * HUNDRED_PESOS), roadmap.today).freeOn
-  let tooFew = Math.floor(roadmap.monthlySum / HUNDRED_PESOS)
-  let enough = tooFew + 1
-  let freeOn
-  while (!(freeOn = freeOnWith(enough))) {
-    if (enough * 2 * HUNDRED_PESOS > MAX_CENTAVOS) return undefined
-    tooFew = enough
-    enough *= 2
-  }
-  while (enough - tooFew > 1) {
-    const middle = Math.floor((tooFew + enough) / 2)
-    const day = freeOnWith(middle)
-    if (day) [enough, freeOn] = [middle, day]
-    else tooFew = middle
-  }
-  return { sum: enough * HUNDRED_PESOS, freeOn }
-}
-
-/** What `better` saves over `base`, both roadmaps or both courses. Null unless both come to an end. */
-export function savingOver (base, better) {
-  if (base.freeOn === null || better.freeOn === null) return null
-  const charges = base.interest + base.lateCharges - better.interest - better.lateCharges
-  return { months: monthsBetween(better.freeOn, base.freeOn), charges }
-}
-
-/** The next December 24, by which 13th-month pay is in. */
-export function thirteenthPayDay (today) {
-  const thisYears = `${today.slice(0, 4)}-12-24`
-  return today <= thisYears ? thisYears : dayInMonth(addMonths(monthOf(thisYears), 12), 24)
+/** Why a {@link Month} asks for more than the monthly sum. What its other parts do not explain is its 'dues'. */
+export function reasonsForMore (month, monthlySum) {
+  if (month.paid <= monthlySum) return []
+  const reasons = ['lumpSum', 'arrears', 'endedDeductions'].filter(part => month[part] > 0)
+  const explained = sumBy(reasons, part => month[part])
+  return month.paid > monthlySum + explained ? [...reasons, 'dues'] : reasons
 }

@@ -3,7 +3,8 @@ import { readFileSync } from 'node:fs'
 import { test } from 'node:test'
 import { borrowerWith } from '../../../test/support/borrower.js'
 import { pesos } from '../../../test/support/debtBook.js'
-import { MINIMUMS_ONLY, buildRoadmap, leastSumForADate, payingMonthly, reasonsForMore, roadmapAlone } from './roadmap.js'
+import { MINIMUMS_ONLY, buildRoadmap, reasonsForMore, roadmapAlone } from './roadmap.js'
+import { leastSumForADate, payingMonthly } from './whatIf.js'
 
 const WORKED_CASES = JSON.parse(readFileSync(new URL('../../../test/cases/payoff.json', import.meta.url)))
 const CARD = { originalAmount: pesos(20_000), monthlyRatePct: '3', minPayment: pesos(1000) }
@@ -106,6 +107,7 @@ test('a debt due once frees nothing, and a payroll loan takes nothing of the lim
   const roadmap = borrowerWith({ once, card: CARD, sss: { fromPay: true, minPayment: pesos(2000) } }, pesos(4000)).roadmap
   assert.deepEqual(paidEachMonth(roadmap, 7), [4000, 1000, 1000, 1000, 1000, 3000, 3000])
   assert.equal(courseOf(roadmap, 'sss').freeOn, '2027-05-20')
+  assert.deepEqual(reasonsForMore(roadmap.months[5], roadmap.monthlySum), ['endedDeductions'])
 })
 
 test("a falling minimum is freed on the roadmap, and falls on the card's own page", () => {

@@ -2,11 +2,11 @@
 import { addDays } from '../calendar.js'
 import { percentOf } from '../debts/rate.js'
 import { sumBy } from '../money.js'
-import { buildRoadmap, savingOver } from './roadmap.js'
+import { buildRoadmap } from './roadmap.js'
+import { HUNDRED_PESOS, savingOver } from './whatIf.js'
 
 const MOST_TIPS = 4
 const SMALL_EXTRA = 50_000
-const HUNDRED_PESOS = 10_000
 
 const interestOf = debt => percentOf(debt.balance, debt.monthlyRatePct)
 const roundedDown = amount => Math.floor(amount / HUNDRED_PESOS) * HUNDRED_PESOS
@@ -14,7 +14,8 @@ const debtsOf = courses => courses.map(course => course.debt)
 
 /** `{ debt, amount }` for the debt with the largest amount above zero. */
 function largest (courses, amountOf) {
-  const [top] = courses.map(({ debt }) => ({ debt, amount: amountOf(debt) })).sort((left, right) => right.amount - left.amount)
+  const amounts = courses.map(({ debt }) => ({ debt, amount: amountOf(debt) }))
+  const [top] = amounts.sort((left, right) => right.amount - left.amount)
   return top?.amount > 0 ? top : undefined
 }
 
@@ -53,7 +54,8 @@ const TIPS = {
   askForSmallerPayments: ({ roadmap }) => isStretched(roadmap) && {},
   outpaceInterest: ({ roadmap }) => largest(roadmap.courses.filter(course => course.neverAtThisAmount), interestOf),
   closeTheGap,
-  setAnAmount: ({ roadmap }) => largest(roadmap.courses.filter(({ debt, freeOn }) => !debt.hasPaymentSet && !freeOn), debt => debt.balance),
+  setAnAmount: ({ roadmap }) =>
+    largest(roadmap.courses.filter(({ debt, freeOn }) => !debt.hasPaymentSet && !freeOn), debt => debt.balance),
   switchStrategy,
   payALittleMore,
   avoidPenalties: ({ roadmap: { courses, today } }) =>

@@ -7,12 +7,16 @@ function NotDownloaded () {
 }
 
 // One download for all three, because what two lazy modules share would move into the first download.
-const lazyMarks = name => lazy(() => import('./drawing/index.js').then(
-  drawing => ({ default: drawing[name] }),
+const lazyMarks = pick => lazy(() => import('./drawing/index.js').then(
+  drawing => ({ default: pick(drawing) }),
   () => ({ default: NotDownloaded })
 ))
 
-const MARKS = { lines: lazyMarks('Lines'), bars: lazyMarks('Bars'), ring: lazyMarks('Ring') }
+const MARKS = {
+  lines: lazyMarks(drawing => drawing.Lines),
+  bars: lazyMarks(drawing => drawing.Bars),
+  ring: lazyMarks(drawing => drawing.Ring)
+}
 
 /** A chart's lines, bars or ring. The chart library is large, so it loads only after the screen has been drawn. */
 export function Marks ({ kind, ...props }) {

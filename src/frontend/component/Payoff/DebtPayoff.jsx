@@ -10,6 +10,7 @@ import { useStanding } from '../../hooks/useRoadmap.js'
 import { AfterPaint, Card, Column, Fact, Notice, Section, Txt } from '../Common/index.js'
 import { BalanceChart } from './BalanceChart.jsx'
 import { MonthTable } from './MonthTable.jsx'
+import { OfferRow } from './OfferRow.jsx'
 import { WhatIf } from './WhatIf.jsx'
 import { describeAssumption, describeDate, formatMonthOf } from './wording.js'
 
@@ -83,6 +84,7 @@ function Outlook ({ debt }) {
         {!debt.dueInFull && <MonthTable roadmap={roadmap} />}
       </Section>
       {!debt.dueInFull && <WhatIf course={course} />}
+      <OfferRow debtId={debt.id} />
     </Column>
   )
 }

@@ -1,24 +1,16 @@
 import { t } from '@lingui/core/macro'
 import { memo, useMemo } from 'react'
-import { formatMonth } from '../../../shared/calendar.js'
 import { formatMoney } from '../../../shared/money.js'
-import { buildRoadmap, leastSumForADate } from '../../../shared/roadmap/roadmap.js'
+import { buildRoadmap } from '../../../shared/roadmap/roadmap.js'
+import { leastSumForADate } from '../../../shared/roadmap/whatIf.js'
 import { useAfterPaint } from '../../hooks/useAfterPaint.js'
 import { Button, Notice, goTo } from '../Common/index.js'
-import { formatMonthOf } from './wording.js'
+import { describeNeed, formatMonthOf } from './wording.js'
 
 function describeLeast ({ sum, freeOn }) {
   const amount = formatMoney(sum)
   const date = formatMonthOf(freeOn)
   return t`The least that gives you one is about ${amount} a month, ending in ${date}.`
-}
-
-function describeNeed (roadmap) {
-  const short = roadmap.months.find(month => month.isShort)
-  if (!short) return undefined
-  const amount = formatMoney(short.needed)
-  const month = formatMonth(short.month)
-  return t`Paying every due on time would need ${amount} in ${month}.`
 }
 
 function NoDate ({ debts, roadmap, onTry }) {
@@ -39,8 +31,13 @@ function NoDate ({ debts, roadmap, onTry }) {
 function SomeLate ({ debts, roadmap }) {
   const onTime = useMemo(() => buildRoadmap(debts, { ...roadmap.choice, ceiling: undefined }, roadmap.today), [debts, roadmap])
   const date = onTime.freeOn && formatMonthOf(onTime.freeOn)
-  const sentences = [describeNeed(roadmap), date && t`With no limit on what you pay, you would finish in ${date}.`]
-  return <Notice tone='warning' title={t`Some dues will have to wait`}>{sentences.filter(Boolean).join(' ')}</Notice>
+  const isShortNow = roadmap.months[0].isShort
+  const sentences = [
+    date && t`If you could pay them all, you would finish in ${date}.`,
+    isShortNow && t`The roadmap shares out a whole month. The payday plan splits the money that you have now.`
+  ]
+  const action = isShortNow && <Button kind='quiet' onPress={() => goTo('PaydayPlan')}>{t`Open the payday plan`}</Button>
+  return <Notice tone='warning' title={t`Some dues will have to wait`} actions={action}>{sentences.filter(Boolean).join(' ')}</Notice>
 }
 
 /** What stands beside a date that the ceiling holds back, or in place of none. `onTry(sum)` takes up a monthly sum. */

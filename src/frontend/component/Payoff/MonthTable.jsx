@@ -18,6 +18,7 @@ const useStyles = themedStyles(({ colors, space }) => ({
 const REASONS = {
   lumpSum: msg`It includes your lump sum.`,
   arrears: msg`It includes what is overdue.`,
+  endedDeductions: msg`It includes what is no longer deducted from your pay.`,
   dues: msg`More than usual falls due, or a small last amount is settled.`
 }
 

@@ -5,10 +5,11 @@ import { Button } from '../Common/index.js'
 /** Draws `items` a page at a time, with a button for the next. `children` draws one item. */
 export function Paged ({ items, pageSize = 8, children }) {
   const [count, setCount] = useState(pageSize)
-  const hidden = items.length - count
+  // A button that hid one item would take the room of that item.
+  const hidden = items.length - count > 1 ? items.length - count : 0
   return (
     <>
-      {items.slice(0, count).map(children)}
+      {items.slice(0, items.length - hidden).map(children)}
       {hidden > 0 && <Button kind='quiet' onPress={() => setCount(count + pageSize)}>{t`Show more (${hidden})`}</Button>}
     </>
   )

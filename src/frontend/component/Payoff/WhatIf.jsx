@@ -1,6 +1,7 @@
 import { msg, t } from '@lingui/core/macro'
 import { memo, useState } from 'react'
-import { roadmapAlone, savingOver, thirteenthPayDay } from '../../../shared/roadmap/roadmap.js'
+import { roadmapAlone } from '../../../shared/roadmap/roadmap.js'
+import { savingOver, thirteenthPayDay } from '../../../shared/roadmap/whatIf.js'
 import { say } from '../../../shared/words.js'
 import { View } from '../../platform/primitives'
 import { Card, Notice, Section, Segments, Txt } from '../Common/index.js'

@@ -1,6 +1,6 @@
 import { msg, plural, t } from '@lingui/core/macro'
 import { dayOfMonth, daysBetween, formatMonth, monthOf, monthsBetween } from '../../../shared/calendar.js'
-import { formatMoney } from '../../../shared/money.js'
+import { formatMoney, sumBy } from '../../../shared/money.js'
 
 export const STRATEGY_NAMES = { snowball: msg`Smallest balance first`, avalanche: msg`Highest rate first`, own: msg`My own order` }
 
@@ -32,12 +32,21 @@ export function describeAssumption ({ choice, monthlySum, months }, isPlan) {
   const amount = formatMoney(monthlySum)
   if (months.some(month => month.isShort)) {
     const limit = formatMoney(choice.ceiling)
-    return t`If you pay up to ${limit} a month. Some dues are paid late.`
+    return t`If you pay up to ${limit} a month, with some dues paid late.`
   }
   if (monthlySum === 0) return t`If you pay each due on time.`
   return isPlan
     ? t`If you keep to your plan of about ${amount} a month.`
     : t`If you keep paying about ${amount} a month, even as minimums fall or end.`
+}
+
+/** What the first month that the ceiling cuts short would need, if there is one. */
+export function describeNeed (roadmap) {
+  const short = roadmap.months.find(month => month.isShort)
+  if (!short) return undefined
+  const amount = formatMoney(short.needed)
+  const month = formatMonth(short.month)
+  return t`Paying every due on time would need ${amount} in ${month}.`
 }
 
 /** For a saving of months, pesos or both. */
@@ -57,7 +66,7 @@ export function describeStanding ({ status, planned, actual }) {
 
 /** Names what archived debts still hold, or is undefined when they hold nothing. */
 export function describeSetAside (debts) {
-  const owed = debts.reduce((sum, debt) => sum + (debt.status === 'archived' ? debt.balance : 0), 0)
+  const owed = sumBy(debts, debt => (debt.status === 'archived' ? debt.balance : 0))
   const amount = formatMoney(owed)
   return owed > 0 ? t`${amount} is still owed on debts that you archived. It is not counted here.` : undefined
 }

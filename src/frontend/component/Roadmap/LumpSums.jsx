@@ -4,7 +4,7 @@ import { memo, useState } from 'react'
 import { formatDay } from '../../../shared/calendar.js'
 import { formatMoney } from '../../../shared/money.js'
 import { MOST_LUMP_SUMS, lumpSumSchema } from '../../../shared/roadmap/records.js'
-import { thirteenthPayDay } from '../../../shared/roadmap/roadmap.js'
+import { thirteenthPayDay } from '../../../shared/roadmap/whatIf.js'
 import { icons } from '../../theme/icons.js'
 import { Button, Card, Column, FormFields, IconButton, ListRow, SaveBar, Sheet, useForm } from '../Common/index.js'
 

@@ -1,18 +1,18 @@
 import { t } from '@lingui/core/macro'
-import { mdiScaleBalance, mdiSortVariant } from '@mdi/js'
+import { mdiSortVariant } from '@mdi/js'
 import { memo } from 'react'
 import { formatAmount, formatMoney } from '../../../shared/money.js'
-import { payingMonthly } from '../../../shared/roadmap/roadmap.js'
+import { payingMonthly } from '../../../shared/roadmap/whatIf.js'
 import { useStanding } from '../../hooks/useRoadmap.js'
-import { icons } from '../../theme/icons.js'
 import { LivingCostsNotice } from '../Budget/LivingCostsNotice.jsx'
-import { AfterPaint, Button, Card, ListRow, MoneyField, Screen, Section, Term, Txt, goTo } from '../Common/index.js'
+import { AfterPaint, Button, MoneyField, Screen, Section, Term, Txt, goTo } from '../Common/index.js'
 import { MODULES } from '../Main/modules.js'
 import { DebtFreeBand } from '../Payoff/DebtFreeBand.jsx'
 import { ExtraAmountField } from '../Payoff/ExtraAmountField.jsx'
 import { LimitNotice } from '../Payoff/LimitNotice.jsx'
 import { MonthTable } from '../Payoff/MonthTable.jsx'
 import { NothingOwed } from '../Payoff/NothingOwed.jsx'
+import { OfferRow } from '../Payoff/OfferRow.jsx'
 import { PayoffDates } from '../Payoff/PayoffDates.jsx'
 import { LumpSums } from './LumpSums.jsx'
 import { OwnOrder } from './OwnOrder.jsx'
@@ -50,26 +50,14 @@ function LimitField ({ limit, budget: { capacity, hasIncome } }) {
   )
 }
 
-const OfferRow = () => (
-  <Card flush>
-    <ListRow
-      icon={mdiScaleBalance}
-      title={t`Check an offer`}
-      subtitle={t`A new loan, new terms, or one loan in place of several`}
-      endIcon={icons.next}
-      onPress={() => goTo('OfferCheck')}
-    />
-  </Card>
-)
-
 const Details = memo(function Details ({ standing, roadmap, roadmaps }) {
   return (
     <>
       <Tips standing={standing} roadmap={roadmap} roadmaps={roadmaps} />
+      <OfferRow />
       <PayoffDates roadmap={roadmap} />
       <MonthTable explains roadmap={roadmap} />
       <PlanVersusActual standing={standing} />
-      <OfferRow />
       <Txt variant='small' tone='muted' centered>{t`These are estimates for planning. Your lender’s own figures come first.`}</Txt>
     </>
   )

@@ -4,14 +4,20 @@ import { formatMonth, formatNearDay } from '../../../shared/calendar.js'
 import { formatMoney } from '../../../shared/money.js'
 import { nextPayments, paymentFor } from '../../../shared/roadmap/nextPayments.js'
 import { icons } from '../../theme/icons.js'
-import { Button, Card, ListRow, Notice, Section, Txt, goTo } from '../Common/index.js'
+import { Card, ListRow, Section, Txt, goTo } from '../Common/index.js'
 import { describeMonth } from '../Payoff/MonthTable.jsx'
 import { Paged } from '../Payoff/Paged.jsx'
+
+function describeOverdue (payment) {
+  const overdue = formatMoney(payment.debt.overdueAmount)
+  if (payment.overdue < payment.debt.overdueAmount) return t`Part of ${overdue} overdue`
+  return payment.overdue === payment.amount ? t`Overdue` : t`Includes ${overdue} overdue`
+}
 
 function LenderRow ({ payment }) {
   const { debt, amount } = payment
   const day = formatNearDay(payment.day, debt.today)
-  const [overdue, extra, later, balance] = [payment.overdue, payment.extra, payment.later, debt.balance].map(formatMoney)
+  const [extra, later, balance] = [payment.extra, payment.later, debt.balance].map(formatMoney)
   return (
     <ListRow
       dense
@@ -21,7 +27,7 @@ function LenderRow ({ payment }) {
       endIcon={icons.next}
       onPress={() => goTo('PaymentForm', paymentFor(payment))}
     >
-      {payment.overdue > 0 && <Txt variant='small' tone='danger'>{t`Includes ${overdue} overdue`}</Txt>}
+      {payment.overdue > 0 && <Txt variant='small' tone='danger'>{describeOverdue(payment)}</Txt>}
       {payment.extra > 0 && <Txt variant='small' tone='in'>{t`Includes ${extra} extra`}</Txt>}
       {payment.later > 0 && <Txt variant='small' tone='muted'>{t`Then ${later} more that month`}</Txt>}
       {amount > debt.balance && <Txt variant='small' tone='good'>{t`Or ${balance} clears it today`}</Txt>}
@@ -44,11 +50,6 @@ export const WhatToPay = memo(function WhatToPay ({ roadmap }) {
       <Txt variant='small' tone='muted'>{describeThisMonth(roadmap)}</Txt>
       {payments.length > 0 && (
         <Card flush><Paged items={payments}>{payment => <LenderRow key={payment.debt.id} payment={payment} />}</Paged></Card>
-      )}
-      {roadmap.months[0].isShort && (
-        <Notice actions={<Button kind='quiet' onPress={() => goTo('PaydayPlan')}>{t`Open the payday plan`}</Button>}>
-          {t`These are shares of the whole month. The payday plan splits the money that you have now, and writes to each lender.`}
-        </Notice>
       )}
     </Section>
   )
