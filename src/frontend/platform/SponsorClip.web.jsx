@@ -7,6 +7,8 @@ export function SponsorClip ({ ref, style }) {
 
   useImperativeHandle(ref, () => {
     const outcomeOf = (start, event) => new Promise(resolve => {
+      // The borrower stopped watching while it loaded.
+      if (!video.current) return resolve('failed')
       video.current.addEventListener(event, () => resolve('completed'), { once: true })
       video.current.addEventListener('error', () => resolve('failed'), { once: true })
       start().catch(() => resolve('failed'))
