@@ -10,8 +10,7 @@ import { Paged } from '../Payoff/Paged.jsx'
 
 function describeOverdue (payment) {
   const overdue = formatMoney(payment.debt.overdueAmount)
-  if (payment.overdue < payment.debt.overdueAmount) return t`Part of ${overdue} overdue`
-  return payment.overdue === payment.amount ? t`Overdue` : t`Includes ${overdue} overdue`
+  return payment.overdue < payment.debt.overdueAmount ? t`Part of ${overdue} overdue` : t`Includes ${overdue} overdue`
 }
 
 function LenderRow ({ payment }) {
