@@ -17,7 +17,10 @@ test('the migrations hold every change to the schema', async () => {
 })
 
 test('every column that can hold a user\'s id lets go of it when they are erased', () => {
-  const notUserIds = ['users.id', 'users.sync_epoch', 'unlocks.id', 'erased_accounts.id']
+  const notUserIds = [
+    'users.id', 'users.sync_epoch', 'unlocks.id', 'erased_accounts.id', 'households.id', 'households.sync_epoch', 'household_members.id',
+    'household_members.household_id', 'household_records.household_id', 'household_sync_marks.household_id'
+  ]
   const kept = Object.values(schema.tables).flatMap(({ name, columns, foreignKeys }) => {
     const released = Object.values(foreignKeys)
       .filter(key => key.tableTo === 'users' && ['cascade', 'set null'].includes(key.onDelete))

@@ -9,7 +9,7 @@ import { checked } from './input.js'
 const pullSchema = shape({ since: text(200), seen: text(200), bytes: text(9).matches(/^[1-9]\d*$/, 'Give a whole number of bytes.') })
 const pushSchema = shape({ seen: text(200) })
 
-const withServerTime = answer => ({ ...answer, serverTime: new Date().toISOString() })
+export const withServerTime = answer => ({ ...answer, serverTime: new Date().toISOString() })
 
 export function readPull (req) {
   const { since, seen, bytes } = checked(pullSchema, req.query)
@@ -24,7 +24,8 @@ export function readPush (req) {
 }
 
 export async function pull (req, res) {
-  res.json(withServerTime(await pullRecords(req.app.locals.db, PERSONAL, req.user, readPull(req))))
+  const page = await pullRecords(req.app.locals.db, PERSONAL, req.user, readPull(req))
+  res.json(withServerTime({ ...page, householdStamp: req.user.householdStamp ?? undefined }))
 }
 
 export async function push (req, res) {

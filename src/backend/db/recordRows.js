@@ -74,6 +74,8 @@ export function recordRowsOf (db, table, ownerId) {
         where ${isOwned} and collection = wanted.collection and id = wanted.id limit 1
       ) as found`)).map(toRow),
 
+    findAll: async () => (await run(sql`select ${COLUMNS}, ${BYTES} as bytes from ${table} where ${isOwned} order by position`)).map(toRow),
+
     findChildren: async parentKeys => (await run(sql`
       select ${COLUMNS}, ${BYTES} as bytes from ${table} where ${and(isOwned, inArray(table.parentKey, parentKeys))}`)).map(toRow),
 

@@ -2,6 +2,7 @@
 import { accountRoutes } from './account.routes.js'
 import { signInRoutes, tokenRoutes } from './auth.routes.js'
 import { healthRoutes } from './health.routes.js'
+import { householdRoutes } from './household.routes.js'
 import { lenderRoutes } from './lenders.routes.js'
 import { memberRoutes } from './members.routes.js'
 import { moderationRoutes } from './moderation.routes.js'
@@ -15,6 +16,7 @@ export const OPEN_ROUTES = [healthRoutes, signInRoutes]
 
 export const SIGNED_IN_ROUTES = [
   syncRoutes,
+  householdRoutes,
   threadRoutes,
   replyRoutes,
   memberRoutes,

@@ -1,7 +1,8 @@
-import { eq, lte, sql } from 'drizzle-orm'
+import { and, eq, lte, sql } from 'drizzle-orm'
 import { erasedAccounts } from '../db/schema/accountEndings.js'
 import { forumProfiles } from '../db/schema/forum.js'
 import { users } from '../db/schema/users.js'
+import { leaveHousehold } from './household/endings.js'
 import { A_YEAR_FROM_NOW, keepSuspension } from './lastingSuspensions.js'
 
 // Erasure is promised within 30 days. The last day is slack for a server that was down.
@@ -33,10 +34,16 @@ async function erase (tx, tokenSecret, { id, googleSubject, suspendedUntil }) {
   await tx.delete(users).where(eq(users.id, id))
 }
 
-export const eraseDueAccounts = (db, tokenSecret) => db.transaction(async tx => {
+export async function eraseDueAccounts (db, tokenSecret) {
   const isDue = lte(users.deletionRequestedAt, sql`now() - make_interval(days => ${DAYS_TO_CANCEL})`)
-  const due = await tx.select().from(users).where(isDue).orderBy(users.id).for('update')
-  for (const user of due) await erase(tx, tokenSecret, user)
-})
+  for (const { id } of await db.select({ id: users.id }).from(users).where(isDue)) {
+    // Apart from the rest, since a household's lock is always taken before a user's.
+    await leaveHousehold(db, id)
+    await db.transaction(async tx => {
+      const [user] = await tx.select().from(users).where(and(eq(users.id, id), isDue)).for('update')
+      if (user) await erase(tx, tokenSecret, user)
+    })
+  }
+}
 
 export const wasErased = async (db, userId) => await db.$count(erasedAccounts, eq(erasedAccounts.id, userId)) > 0

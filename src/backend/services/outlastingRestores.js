@@ -1,6 +1,7 @@
 // A restore takes the database back in time, but must not bring back what someone has taken down or ended since.
 // What outlasts it waits in temporary tables, so that none of it passes through this process's memory.
 import { sql } from 'drizzle-orm'
+import { endStaysAgain } from './household/endings.js'
 import { A_YEAR_FROM_NOW } from './lastingSuspensions.js'
 
 const SET_ASIDE = [
@@ -11,6 +12,7 @@ const SET_ASIDE = [
   sql`create temp table kept_posts on commit drop as
     select id, thread_seq, status, hidden_reason from forum_posts where status in ('deleted', 'removed')`,
   sql`create temp table kept_lenders on commit drop as select id, source, removed_at from lenders where removed_at is not null`,
+  sql`create temp table kept_departures on commit drop as select id from household_members where status = 'ended'`,
   sql`create temp table kept_sign_outs on commit drop as table ended_sign_ins`,
   sql`create temp table kept_erasures on commit drop as table erased_accounts`,
   sql`create temp table kept_suspensions on commit drop as table lasting_suspensions`
@@ -74,4 +76,5 @@ export async function keepingWhatWasTakenDown (tx, goBackInTime) {
   for (const statement of SET_ASIDE) await tx.execute(statement)
   await goBackInTime()
   for (const statement of [...ERASURES, ...ACCOUNTS, ...SUSPENSIONS, ...POSTS, ...LENDERS]) await tx.execute(statement)
+  await endStaysAgain(tx, sql`(select id from kept_departures)`)
 }

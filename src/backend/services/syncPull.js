@@ -1,12 +1,14 @@
 import { MAX_RECORDS_A_PAGE } from '../../shared/records/limits.js'
 import { recordRowsOf } from '../db/recordRows.js'
 import { afterCheckingHistory, readCursor, startNewEpochIn, writeCursor } from './syncHistory.js'
-import { PERSONAL } from './syncScopes.js'
+import { HOUSEHOLD, PERSONAL } from './syncScopes.js'
 
 const MAX_BYTES_A_PAGE = 1_000_000
 
 /** Makes every phone push everything again, as after a restore. */
-export const startNewEpoch = db => startNewEpochIn(db, PERSONAL)
+export async function startNewEpoch (db) {
+  for (const scope of [PERSONAL, HOUSEHOLD]) await startNewEpochIn(db, scope)
+}
 
 /** Small records fill a page first, so that a payment never waits behind letters. */
 async function readPage (stored, from, upTo, mostBytes) {

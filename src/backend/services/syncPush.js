@@ -36,12 +36,20 @@ async function saveBatch (tx, scope, owner, { changedRows, recordCount, recordBy
 
 const idOf = candidate => (typeof candidate?.id === 'string' ? candidate.id : null)
 
+function checkRecordFor (scope, candidate) {
+  const check = checkRecord(candidate)
+  return check.record && !scope.holds(check.record) ? { problem: 'This kind of record does not belong at this address.' } : check
+}
+
+const refusingNone = () => () => undefined
+
 /**
  * Stores a push in one transaction. Resolves to `{ results, epoch, latest, caughtUp }`, with a result for each
  * candidate in its order. `caughtUp` says that since the cursor `seen` nothing has changed but what the results tell.
+ * `prepareRefusals(validRecords)` resolves to a function that gives the result for a record which the caller may not write.
  */
-export function pushRecords (db, scope, ownerId, { records: candidates, seen }) {
-  const checks = candidates.map(checkRecord)
+export function pushRecords (db, scope, ownerId, { records: candidates, seen }, prepareRefusals = refusingNone) {
+  const checks = candidates.map(candidate => checkRecordFor(scope, candidate))
   const valid = checks.map(check => check.record).filter(Boolean)
 
   return db.transaction(async tx => {
@@ -53,8 +61,9 @@ export function pushRecords (db, scope, ownerId, { records: candidates, seen }) 
       recordBytes: owner.recordBytes ?? await stored.countBytes(),
       now: Date.now()
     })
+    const refusalOf = await prepareRefusals(valid)
     const results = checks.map(({ record, problem }, index) =>
-      ({ id: idOf(candidates[index]), ...(record ? batch.merge(record) : rejection(problem)) }))
+      ({ id: idOf(candidates[index]), ...(record ? refusalOf(record) ?? batch.merge(record) : rejection(problem)) }))
     if (batch.textCopies.length > 0) batch.keepTextCopies(await stored.find(batch.textCopies))
     await deleteDescendants(stored, batch)
 

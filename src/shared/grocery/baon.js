@@ -39,7 +39,7 @@ export function baonIn (range, lists) {
   for (const list of lists.filter(({ baon, period }) => baon.length > 0 && overlaps(period, range)).sort(shorterFirst)) {
     for (const share of listSharesOf(list)) {
       // An unpriced line must not hide a priced one.
-      if (!periodHolds(range, share.day) || share.amount === 0) continue
+      if (!periodHolds(range, share.day) || share.day < list.countsFrom || share.amount === 0) continue
       const slot = `${share.day} ${share.key}`
       if (!owners.has(slot)) owners.set(slot, list)
       if (owners.get(slot) === list) counted.push({ ...share, list })

@@ -4,7 +4,8 @@ import { nearestDay } from './plans.js'
 
 /**
  * @typedef {object} GroceryLine What groceries come to in a range of days. A trip counts on its own day, baon on each
- * school day, and what is still to buy on today or on its list's nearest day.
+ * school day, and what is still to buy on today or on its list's nearest day. A household's list may have a day
+ * `countsFrom`, before which neither of the last two counts.
  * @property {number} amount What comes out of room.
  * @property {number} onDebt What went on a tab or card, and reaches room only through that debt.
  * @property {number} spent What is already bought, in cash and on a tab alike.
@@ -22,7 +23,8 @@ export function groceryLineFor (range, lists, today) {
       line.spent += trip.spent
       counted.add(list)
     }
-    if (list.waiting.length > 0 && periodHolds(range, nearestDay(list.period, today))) {
+    const hasWaiting = list.waiting.length > 0 && list.period.end >= (list.countsFrom ?? '')
+    if (hasWaiting && periodHolds(range, nearestDay(list.period, today))) {
       line.amount += list.waitingCost
       counted.add(list)
     }

@@ -20,6 +20,7 @@ const SOURCES = ['plan', 'items', 'trips', 'purchases', 'tabs']
  * @property {number} quantity In thousandths of `unit`. pricing.js describes `price`, `priceFor`, `paid` and `paidFor`.
  * @property {boolean} bought
  * @property {boolean} [dropped] It will not be bought, and counts nowhere.
+ * @property {{ name?: string }} [otherMember] Who bought it, or else added it, if that was someone else in the household.
  * @property {string} [purchaseId] With `tripId`, `itemId`, `day` and the trip's `store`, when it was bought on a trip.
  */
 

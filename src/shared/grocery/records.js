@@ -41,7 +41,9 @@ const groceryItemSchema = groceryLineSchema.shape({
   // Baon is ticked here. Anything else is bought while a purchase names it.
   bought: flag().required(),
   carriedOver: flag(),
-  dropped: flag()
+  dropped: flag(),
+  // The household's list on whose days it goes on counting, once its member has left. See household/counting.js.
+  keptFrom: shape({ membershipId: recordId().required(), planId, start: day().required(), end: day().required(), countsFrom: day() })
 })
 
 export const groceryTripSchema = shape({
@@ -50,7 +52,9 @@ export const groceryTripSchema = shape({
   store: text(LONGEST_STORE),
   receiptTotal: centavos(),
   startedAt: instant(),
-  finishedAt: instant()
+  finishedAt: instant(),
+  // The stay in a household from which it was kept.
+  membershipId: recordId()
 })
 
 // A purchase holds its own copy of the line, so that nothing done to the item can change what a trip came to.

@@ -39,6 +39,7 @@ const boughtItemOf = (purchase, { day, store }) =>
  * @property {object} [tab] The purchase that it made on a tab or card: a debt's adjustment.
  * @property {number} onDebt That purchase's amount.
  * @property {number} spent The larger of `total` and `onDebt`, since a purchase can be raised on the debt's screen.
+ * @property {{ name?: string }} [otherMember] Who made it, if that was someone else in the household.
  * @property {boolean} isEmpty It was started, and holds nothing yet.
  */
 export function deriveTrip (record, purchases, tabs) {
@@ -57,7 +58,7 @@ export const tripDayIn = ({ end }, today) => (today > end ? end : today)
 
 /** The trip that a tick joins. One left open on another day is not it: its cash could end up on today's tab. */
 export const openTripOf = ({ trips, period }, today) =>
-  trips.filter(trip => !trip.finishedAt && trip.day === tripDayIn(period, today)).at(-1)
+  trips.filter(trip => !trip.finishedAt && !trip.otherMember && trip.day === tripDayIn(period, today)).at(-1)
 
 /** Why a trip cannot have this date, if it cannot. */
 export const tripDayProblem = (day, today) =>

@@ -1,13 +1,14 @@
 import { budgetCollections } from '../budget/records.js'
 import { debtCollections } from '../debts/records.js'
 import { groceryCollections } from '../grocery/records.js'
+import { householdCollections } from '../household/records.js'
 import { letterCollections } from '../letters/records.js'
 import { paydayCollections } from '../payday/records.js'
 import { profileCollections } from '../profile/records.js'
 import { roadmapCollections } from '../roadmap/records.js'
 
 /**
- * Every kind of personal record, by name. The store, sync and the server know nothing else about them.
+ * Every kind of record, by name. The store, sync and the server know nothing else about them.
  * - `schema`: the yup schema of a record's data.
  * - `deleteIsFinal`: no later edit brings a deleted record back.
  * - `parent`: `{ collection, field }` of the record whose deletion takes this one with it.
@@ -22,5 +23,6 @@ export const COLLECTIONS = {
   ...budgetCollections,
   ...paydayCollections,
   ...groceryCollections,
+  ...householdCollections,
   ...letterCollections
 }

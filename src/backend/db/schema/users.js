@@ -13,6 +13,8 @@ export const users = pgTable('users', {
   suspendedUntil: instant('suspended_until'),
   // Tokens carry this number, so raising it ends every sign-in.
   signInVersion: integer('sign_in_version').notNull().default(0),
+  // Changes whenever what this user is told of a household does. Each sync carries it, which spares phones from asking.
+  householdStamp: text('household_stamp'),
   ...syncColumns()
 })
 

@@ -46,11 +46,15 @@ export function createAudience () {
   function select (to) {
     if (to.everyone) return [...clients]
     if (to.moderators) return [...clients].filter(client => client.user.isModerator)
+    if (to.householdOf) return to.householdOf.flatMap(userId => [...byUser.get(userId) ?? []])
     if (to.userId) return [...byUser.get(to.userId) ?? []].filter(client => !client.watched.has(to.unlessWatching))
     return [...byThread.get(to.watching) ?? []]
   }
 
-  return { join, leave, watch, unwatch, select }
+  /** A socket hears of either the forum or its user's household. */
+  const listenersOf = to => select(to).filter(client => client.user.hearsHousehold === Boolean(to.householdOf))
+
+  return { join, leave, watch, unwatch, select, listenersOf }
 }
 
 /** A socket that has stopped reading is dropped, so that it cannot fill the server's memory. */

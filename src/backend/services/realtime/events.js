@@ -1,4 +1,5 @@
 // Events go through the database, so that they reach every process and are sent only if their transaction commits.
+import { sql as drizzleSql } from 'drizzle-orm'
 import { run, sql } from '../../db/statements.js'
 
 export const CHANNEL = 'forum_events'
@@ -20,3 +21,9 @@ export const followersAnnouncement = reply => sql`(
 
 /** Has every process check this user's sockets again, after a change of sign-in, role or suspension. */
 export const announceAccountChange = (db, userId) => announce(db, { userId, recheck: true })
+
+/** Tells these users' household sockets to sync. It says nothing of what changed. `tx` is a Drizzle transaction. */
+export async function announceHouseholdChange (tx, userIds) {
+  const payload = JSON.stringify({ to: { householdOf: userIds }, message: { event: 'household.changed' } })
+  await tx.execute(drizzleSql`select pg_notify(${CHANNEL}, ${payload})`)
+}

@@ -5,11 +5,13 @@ import { findMembership } from '../forum/members.js'
 /** `{ user }` for a request that may open a socket, else `{ status }`. */
 export async function admit ({ db, signIns }, request) {
   const [path, query] = request.url.split('?')
-  if (path !== '/ws') return { status: 404 }
+  // A household has a socket of its own, which a suspension from the forum does not close.
+  const hearsHousehold = path === '/ws/household'
+  if (path !== '/ws' && !hearsHousehold) return { status: 404 }
   const { user, signInId } = await signIns.signInOfSocketToken(new URLSearchParams(query).get('token'))
   if (!user) return { status: 401 }
-  if ((await findMembership(db, user)).suspension) return { status: 403 }
-  return { user: { id: user.id, signInId, signInVersion: user.signInVersion, isModerator: user.isModerator } }
+  if (!hearsHousehold && (await findMembership(db, user)).suspension) return { status: 403 }
+  return { user: { id: user.id, signInId, signInVersion: user.signInVersion, isModerator: user.isModerator, hearsHousehold } }
 }
 
 /** Closes the sockets whose owner may no longer have one, and brings the others' roles up to date. */
@@ -25,7 +27,7 @@ export async function recheck (db, clients) {
     const account = accounts.get(user.id)
     const hasEnded = account?.sign_in_version !== user.signInVersion || account.ended_sign_in_ids.includes(user.signInId)
     if (hasEnded) socket.close(CLOSE_CODES.signInEnded)
-    else if (account.suspension_reason) socket.close(CLOSE_CODES.suspended)
+    else if (account.suspension_reason && !user.hearsHousehold) socket.close(CLOSE_CODES.suspended)
     else user.isModerator = account.is_moderator
   }
 }

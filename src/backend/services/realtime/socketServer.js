@@ -72,11 +72,12 @@ export async function startRealtime (server, { db, signIns, heartbeatMs = HEARTB
     onMessage (payload) {
       const { to, message } = JSON.parse(payload)
       if (to.recheck) recheckAll(to)
-      else sendTo(audience.select(to), message)
+      else sendTo(audience.listenersOf(to), message)
     },
     async onResume () {
       await recheckAll(EVERYONE)
-      sendTo(audience.select(EVERYONE), { event: 'forum.changed' })
+      sendTo(audience.listenersOf(EVERYONE), { event: 'forum.changed' })
+      sendTo(audience.select(EVERYONE).filter(client => client.user.hearsHousehold), { event: 'household.changed' })
     }
   })
   const heartbeat = setInterval(beat, heartbeatMs)

@@ -1,0 +1,53 @@
+// A push to a household is a push like any other, with rules on who may write what.
+import { NOT_YOUR_TRIP, hasMaker, isSharedField, tripIdIn } from '../../../shared/household/records.js'
+import { isLive, recordKey } from '../../../shared/records/merge.js'
+import { recordRowsOf } from '../../db/recordRows.js'
+import { installation } from '../../db/schema/installation.js'
+import { announceHouseholdChange } from '../realtime/events.js'
+import { rejection } from '../syncBatch.js'
+import { writeCursor } from '../syncHistory.js'
+import { pushRecords } from '../syncPush.js'
+import { HOUSEHOLD } from '../syncScopes.js'
+import { asMember, isActive } from './roster.js'
+
+const UNKNOWN_FIELD = 'A shared record can hold only the fields of its kind.'
+
+const holdsUnknownField = ({ collection, data, versions }) => Boolean(versions?.textEdits) ||
+  Object.keys({ ...data, ...versions?.fields }).some(name => !isSharedField(collection, name))
+
+function tripsNamedBy ({ collection, id, data }) {
+  if (collection !== 'householdPurchases') return []
+  const ids = [tripIdIn(id), data.tripId].filter(tripId => tripId?.isWellFormed() && !tripId.includes('\0'))
+  return ids.map(tripId => ({ collection: 'householdTrips', id: tripId }))
+}
+
+/** Resolves to a function that gives the result for each of `records` that `member` may not write, and else nothing. */
+async function prepareRefusals (tx, { member, stays }, records) {
+  const wanted = records.filter(hasMaker).flatMap(record => [record, ...tripsNamedBy(record)])
+  const rows = await recordRowsOf(tx, HOUSEHOLD.records, member.householdId).find(wanted)
+  const stored = new Map(rows.map(({ record }) => [recordKey(record), record]))
+  const [{ restoredAt }] = await tx.select().from(installation)
+
+  // A restore can lose trips whose maker has left, which then only the other members' phones can send again.
+  const isLostTrip = ({ updatedAt, data }) =>
+    restoredAt !== null && new Date(updatedAt) <= restoredAt && !isActive(stays.find(stay => stay.id === data.madeBy))
+
+  function mayWrite (record) {
+    const touched = [record, ...[record, ...tripsNamedBy(record)].map(each => stored.get(recordKey(each)))].filter(isLive)
+    if (touched.every(({ data }) => data.madeBy === member.id)) return true
+    return [record, ...touched].every(isLostTrip)
+  }
+
+  return record => {
+    if (holdsUnknownField(record)) return rejection(UNKNOWN_FIELD)
+    if (!hasMaker(record) || mayWrite(record)) return undefined
+    const current = stored.get(recordKey(record))
+    return current ? { outcome: 'stale', record: current } : rejection(NOT_YOUR_TRIP)
+  }
+}
+
+export const pushToHousehold = (db, member, push) => asMember(db, member, async (tx, { household, stays }) => {
+  const answer = await pushRecords(tx, HOUSEHOLD, household.id, push, records => prepareRefusals(tx, { member, stays }, records))
+  if (answer.latest !== writeCursor(household)) await announceHouseholdChange(tx, stays.filter(isActive).map(stay => stay.userId))
+  return answer
+})
