@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
-import { PLANNING_KIND } from '../../src/frontend/helpers/groceries.js'
+import { ownBookOf } from '../../src/frontend/helpers/groceryBooks.js'
 import { addLine, carryOver, copyItems, dropItems, setLimit, stapleChange } from '../../src/shared/grocery/listChanges.js'
 import { listToCarryFrom } from '../../src/shared/grocery/lists.js'
 import { lineContextFor, rememberItems } from '../../src/shared/grocery/memory.js'
@@ -141,7 +141,7 @@ test('with a week’s list inside a cutoff’s, baon counts once a day and stapl
   shopper.types(WEEK, 'kamatis ₱20')
   assert.deepEqual([shopper.names(WEEK), shopper.line(NOW)], [['kamatis'], 55_000 + 25_000 + 2000])
 
-  shopper.store.setValue(PLANNING_KIND, 'week')
+  ownBookOf(shopper.store).chooseKind('week')
   shopper.types(nextPeriod(WEEK), 'asin ₱10')
   assert.deepEqual(shopper.names(nextPeriod(WEEK)), ['asin'])
 

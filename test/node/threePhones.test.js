@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict'
-import { after, mock, test } from 'node:test'
+import { after, test } from 'node:test'
 import fc from 'fast-check'
 import { MAX_CLOCK_LEAD_MS } from '../../src/shared/records/limits.js'
 import { recordKey } from '../../src/shared/records/merge.js'
@@ -8,6 +8,7 @@ import { openTestPhones, syncAll } from '../support/phone.js'
 import { preparePowerCut } from '../support/powerCut.js'
 import { debtRecord, paymentRecord, pullAll } from '../support/records.js'
 import { startTestServer } from '../support/server.js'
+import { SYNCS_AND_MISHAPS, pick } from '../support/syncMishaps.js'
 
 const DAY_MS = 86_400_000
 const COLLECTIONS_USED = ['debts', 'payments', 'drafts', 'profile']
@@ -15,16 +16,6 @@ const LETTER = { collection: 'drafts', id: 'letter', data: { templateKey: 'dispu
 
 const server = await startTestServer()
 after(server.stop)
-
-const pick = (choices, number) => choices[number % choices.length]
-
-const GARBLINGS = [
-  () => '',
-  () => '{"ok":true}',
-  text => text.slice(0, text.length >> 1),
-  text => text.replace(/"results":\[/, '"results":[{"id":"other","outcome":"saved"},'),
-  text => text.replaceAll('"data"', '"dat"').replace('"latest"', '"late"')
-]
 
 function setField ({ store }, log, { collection, id }, field, value) {
   const replaced = store.get(collection, id)?.[field]
@@ -66,24 +57,8 @@ const STEPS = {
     await phone.sync({ whileUndoable: true })
     deletion?.undo()
   },
-  sync: phone => phone.sync(),
-  syncInSmallPages: phone => phone.sync({ pageSize: 2 }),
-  loseAnswer: phone => phone.syncLosingAnswer(),
-  async garbleAnswer (phone, { number }) {
-    const realFetch = fetch
-    const garbled = async (...request) => new Response(pick(GARBLINGS, number >> 1)(await (await realFetch(...request)).text()))
-    const { mock: fetching } = mock.method(globalThis, 'fetch')
-    fetching.mockImplementationOnce(garbled, number % 2)
-    await phone.sync().catch(error => assert.ok(error.unreachable, error)).finally(() => fetching.restore())
-  },
+  ...SYNCS_AND_MISHAPS,
   editDuringPush: (phone, step) => phone.sync({ afterAnswer: method => method === 'post' && step.editOnce?.() }),
-  async closeMidSync (phone, { number }) {
-    phone.disk.writesLeft = number % 4
-    await phone.sync()
-    await phone.restart()
-    phone.disk.writesLeft = Infinity
-  },
-  restart: phone => phone.restart(),
   serverReachesDisk: async (_, { log, member }) => log.powerCuts.push(await preparePowerCut(server, member)),
   powerCut: (_, { log }) => log.powerCuts.at(-1)()
 }

@@ -67,8 +67,8 @@ export async function waitUntil (isDone, what) {
 }
 
 /** An open socket that watches the thread, if one is given. `events` holds all it has heard. */
-export async function listen (server, member, thread, options) {
-  const socket = new WebSocket(`${server.url.replace('http', 'ws')}/ws?token=${member.token}`, options)
+export async function listen (server, member, thread, { address = '/ws', ...options } = {}) {
+  const socket = new WebSocket(`${server.url.replace('http', 'ws')}${address}?token=${member.token}`, options)
   const events = []
   let pongs = 0
   socket.on('message', data => {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { ApiError, createApiClient } from '../../src/frontend/helpers/apiClient.js'
 import { openRecordStore } from '../../src/frontend/helpers/store/recordStore.js'
 import { createPageSizes } from '../../src/frontend/helpers/sync/pageSize.js'
-import { syncOnce } from '../../src/frontend/helpers/sync/syncOnce.js'
+import { syncAccount } from '../../src/frontend/helpers/sync/syncAccount.js'
 
 /** A stand-in for a phone's storage. While `disk.writesLeft` is 0 it refuses, as a full or closed phone does. */
 export function createDisk (rows = []) {
@@ -59,7 +59,7 @@ export async function openTestPhone (server, member, { disk = createDisk(), cloc
         await afterAnswer?.(method, answer)
         return answer
       }
-      return syncOnce({ store: phone.store, api: { get: delayed('get'), post: delayed('post') }, pageSizes, mostRecords: pageSize })
+      return syncAccount({ store: phone.store, api: { ...api, get: delayed('get'), post: delayed('post') }, pageSizes, mostRecords: pageSize })
     },
 
     /** A sync whose push reaches the server, but whose answer never comes back. */

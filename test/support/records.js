@@ -4,7 +4,7 @@ import { debtData } from './debtData.js'
 
 export const stampAt = offsetMs => new Date(Date.now() + offsetMs).toISOString()
 
-const record = (collection, id, data, envelope) =>
+export const record = (collection, id, data, envelope) =>
   ({ collection, id, updatedAt: stampAt(0), writeId: randomUUID(), deleted: false, data, ...envelope })
 
 const DEBT = debtData({ lenderName: 'Aling Nena', type: 'store_credit', monthlyRatePct: '3', dueDay: 15 })

@@ -4,7 +4,8 @@ import express from 'express'
 import { users } from '../../src/backend/db/schema/users.js'
 import { OPEN_ROUTES, SIGNED_IN_ROUTES } from '../../src/backend/routes/index.js'
 import { newMember, replyTarget, signInModerator } from './forum.js'
-import { debtRecord } from './records.js'
+import { PAID_10_AND_25, TODAY, askToJoin, inviteTo, join, leave, requestWith, startHousehold } from './household.js'
+import { debtRecord, record } from './records.js'
 
 function listRoutes (routeGroups) {
   const app = express()
@@ -51,6 +52,12 @@ export async function makeExamples (server, neighbour, member) {
     'GET /sync': { since: '' },
     'POST /sync': { records: [debtRecord('debt')] },
     'POST /unlocks': { feature: 'pdf' },
+    'POST /household': { name: 'Nanay', counts: 'all', payCycles: PAID_10_AND_25 },
+    'PUT /household/paydays': { payCycles: PAID_10_AND_25 },
+    'PATCH /household/membership': { counts: 'own' },
+    'POST /household/requests/:id/approval': { today: TODAY },
+    'GET /household/members/:id/sync': { since: '' },
+    'POST /household/members/:id/sync': { records: [record('householdSettings', 'lists', { periodKind: 'week' })] },
     'PUT /forum/profile': { pseudonym: member.pseudonym, avatarKey: undefined },
     'GET /forum/notices': page,
     'GET /forum/blocks': page,
@@ -79,8 +86,28 @@ export async function makeExamples (server, neighbour, member) {
 
 export const makeModerator = (db, member) => db.update(users).set({ isModerator: true }).where(eq(users.id, member.user.id))
 
-// What must exist before a route can act. Each resolves to the thing that its address names.
+/** A set-up in which the member has just started a household, and `admit(starter, neighbour)` may follow. */
+const asStarter = admit => async ({ member, neighbour }) => {
+  await leave(member)
+  const membership = await startHousehold(member)
+  return admit ? admit(member, neighbour) : membership
+}
+
+// What must exist before a route can act. Each resolves to the thing that its address names, or to its `input`.
 const SET_UPS = {
+  '/household': ({ member }) => leave(member),
+  async '/household/requests' ({ member, neighbour }) {
+    await leave(member)
+    await startHousehold(neighbour)
+    return { input: requestWith(await inviteTo(neighbour)) }
+  },
+  '/household/requests/:id': asStarter(askToJoin),
+  '/household/requests/:id/approval': asStarter(askToJoin),
+  '/household/invitation': asStarter(),
+  '/household/paydays': asStarter(),
+  '/household/membership': asStarter(),
+  '/household/members/:id': asStarter(join),
+  '/household/members/:id/sync': asStarter(),
   '/reports/resolution': ({ member, target }) => member.report(target),
   '/threads/:id/helped': ({ neighbour }) => neighbour.ask(),
   '/replies/:id/helped': ({ target }) => ({ id: target.targetId }),
@@ -98,7 +125,7 @@ const SET_UPS = {
 /** The `{ input, id }` with which the route succeeds for the member of `examples`, who must be a moderator. */
 export async function exampleFor (server, route, examples) {
   const named = await SET_UPS[route.path]?.(examples, server)
-  return { input: examples.inputs[nameOfRoute(route)], id: named?.id ?? examples.idByResource[route.path.split('/')[1]] }
+  return { input: named?.input ?? examples.inputs[nameOfRoute(route)], id: named?.id ?? examples.idByResource[route.path.split('/')[1]] }
 }
 
 export const encode = value => encodeURIComponent((typeof value === 'string' ? value : JSON.stringify(value)).toWellFormed())

@@ -34,6 +34,12 @@ const isResultFor = (sent, { id, outcome, message, record }) => id === sent.id &
 const pushed = (answer, { records }) => pushAnswer(answer) &&
   answer.results.length === records.length && records.every((sent, index) => isResultFor(sent, answer.results[index]))
 
+const people = arrayOf(object({ id: text, name: text }))
+const stay = object({ id: text, name: text, status: text, counts: text })
+const approvedStay = object({ payCycles: arrayOf(object({ every: text })), members: people, formerMembers: people, requests: people })
+const membership = value => value === null || (stay(value) && (value.status !== 'active' || approvedStay(value)))
+const household = object({ membership, handedOverIds: arrayOf(text) })
+
 const author = object({ pseudonym: text })
 const summary = object({ id: text, author, title: text })
 const thread = object({ id: text, author, title: text, body: text })
@@ -58,6 +64,17 @@ const SHAPES = {
   'GET /unlocks': list(object({ id: text, feature: text })),
   'POST /unlocks': withId,
   'POST /unlocks/:id/use': withId,
+
+  'GET|POST /household': household,
+  'POST|DELETE /household/invitation': household,
+  'POST /household/requests': household,
+  'POST /household/requests/:id/approval': household,
+  'DELETE /household/requests/:id': household,
+  'PUT /household/paydays': household,
+  'PATCH|DELETE /household/membership': household,
+  'DELETE /household/members/:id': household,
+  'GET /household/members/:id/sync': pulled,
+  'POST /household/members/:id/sync': pushed,
 
   'GET /forum/profile': object({ profile: value => value === null || author(value) }),
   'PUT /forum/profile': author,

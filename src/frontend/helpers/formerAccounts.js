@@ -3,6 +3,7 @@
 import { moveSavedPdfs } from '../platform/letterPdf'
 import { readSecret, writeSecret } from '../platform/secrets'
 import { eraseLock, eraseRecordsFromPhone, hasLock, keyOnThisServer, moveLock, withStoreOnPhone } from './account.js'
+import { endMembership } from './household/leaving.js'
 
 const lastIdKey = user => keyOnThisServer('userId', user.googleSubject)
 const formerIdsKey = user => keyOnThisServer('formerIds', user.googleSubject)
@@ -40,7 +41,11 @@ export async function eraseFormerRecords (user) {
 /** Adds the former records to `store` as changes to send. Their old copy goes only once the new one is stored. */
 export async function carryFormerRecordsOver (user, store) {
   for (const id of await readFormerIds(user)) {
-    await withStoreOnPhone(id, store.absorb)
+    await withStoreOnPhone(id, async former => {
+      // Its household's records must not reach whichever household this account is in.
+      await endMembership(former, { isHandedOver: false })
+      await store.absorb(former)
+    })
     await moveSavedPdfs(id, user.id)
   }
   await eraseFormerRecords(user)

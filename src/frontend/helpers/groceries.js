@@ -1,51 +1,81 @@
 // Joins the grocery rules to the record store.
+import { groceryLineFor } from '../../shared/grocery/budgetLine.js'
 import { deriveLists, listFor } from '../../shared/grocery/lists.js'
+import { listsAsCounted, withKeptItemsApart } from '../../shared/household/counting.js'
 import { cycleOn, kindOfCycle } from '../../shared/periods.js'
-import { PROFILE_ID, payCyclesOf } from '../../shared/profile/records.js'
+import { compareText } from '../../shared/text.js'
+import { openBookOf, ownBookOf, sharedBookOf } from './groceryBooks.js'
+import { readActiveMembership } from './household/membership.js'
 import { sharedReading } from './store/sharedReading.js'
 
-export const PLANNING_KIND = 'grocery.periodKind'
+/** The pay cycles that the open book's lists follow. */
+export const readListCycles = store => openBookOf(store).payCycles()
 
-/** The pay cycles that lists follow. */
-export const readListCycles = store => payCyclesOf(store.get('profile', PROFILE_ID))
+const planningKindIn = (book, today) => book.chosenKind() ?? kindOfCycle(cycleOn(book.payCycles(), today))
 
-/** Whether this phone plans by week, cutoff or month. Until that is chosen it follows the paydays. */
-export const readPlanningKind = (store, today) =>
-  store.getValue(PLANNING_KIND) ?? kindOfCycle(cycleOn(readListCycles(store), today))
+/** Whether the open book is planned by week, cutoff or month. Until that is chosen it follows the paydays. */
+export const readPlanningKind = (store, today) => planningKindIn(openBookOf(store), today)
 
-export const readGroceryLists = sharedReading(
-  store => ({
-    payCycles: readListCycles(store),
-    plans: store.list('groceryPlans'),
-    itemsByPlan: store.groups('groceryItems', 'planId'),
-    tripsByPlan: store.groups('groceryTrips', 'planId'),
-    purchasesByPlan: store.groups('groceryPurchases', 'planId'),
-    tabsByPlan: store.groups('adjustments', 'groceryPlanId')
+export const readListsIn = sharedReading(
+  book => ({
+    payCycles: book.payCycles(),
+    plans: book.list('groceryPlans'),
+    itemsByPlan: book.byPlan('groceryItems'),
+    tripsByPlan: book.byPlan('groceryTrips'),
+    purchasesByPlan: book.byPlan('groceryPurchases'),
+    tabsByPlan: book.tabsByPlan()
   }),
   deriveLists
 )
 
+export const readGroceryLists = store => readListsIn(openBookOf(store))
+
+function readBothBooks (store) {
+  const membership = readActiveMembership(store)
+  return { own: readListsIn(ownBookOf(store)), shared: membership && readListsIn(sharedBookOf(store)), membership }
+}
+
+/** The lists of both books, oldest first: all that this account knows of prices. */
+export const readKnownLists = sharedReading(readBothBooks, ({ own, shared }) =>
+  (shared ? [...own, ...shared].sort((left, right) => compareText(left.period.start, right.period.start)) : own))
+
+/** `read(store, today)` gives the function from any `{ start, end }` to its grocery line. It lasts until groceries change. */
+export const readGroceryLineOf = sharedReading(
+  (store, today) => ({ ...readBothBooks(store), store, today }),
+  ({ own, shared, membership, store, today }) => {
+    const isOwnTrip = id => store.get('groceryTrips', id) !== undefined || store.wasDeleted('groceryTrips', id)
+    const counted = [...own.flatMap(withKeptItemsApart), ...(shared ? listsAsCounted(shared, membership, isOwnTrip) : [])]
+    return period => {
+      const line = groceryLineFor(period, counted, today)
+      return { ...line, plans: [...new Set(line.plans.map(part => part.partOf ?? part))] }
+    }
+  }
+)
+
 /** An action on one list may also carry items into a list that has not ended. */
-function upgradeLists (store, period, today) {
-  const lists = readGroceryLists(store)
+function upgradeLists (book, period, today) {
+  const lists = readListsIn(book)
   const reachable = new Set([listFor(period, lists), ...lists.filter(list => list.period.end >= today)])
   const changes = [...reachable].flatMap(list => list.upgrade)
   // An automatic write would lose to an earlier delete, and the tick that it stands for would be lost.
-  store.commit(changes.map(change => (store.wasDeleted(change.collection, change.id) ? { ...change, automatic: false } : change)))
+  book.commit(changes.map(change => (book.wasDeleted(change.collection, change.id) ? { ...change, automatic: false } : change)))
 }
 
-/** Commits `changesFor(context, period, ...details)`, and returns `{ undo }`. */
-export function changeGroceries ({ store, today, newId }, changesFor, period, ...details) {
-  upgradeLists(store, period, today)
-  const context = {
-    lists: readGroceryLists(store),
-    staples: store.list('groceryStaples'),
-    planningKind: readPlanningKind(store, today),
-    today,
-    now: store.now(),
-    newId,
-    isStored: (collection, id) => store.get(collection, id) !== undefined,
-    wasDeleted: store.wasDeleted
-  }
-  return store.commit(changesFor(context, period, ...details))
+/** @returns {import('../../shared/grocery/listChanges.js').GroceryContext} */
+export const contextOf = (book, { store, today, newId }) => ({
+  lists: readListsIn(book),
+  staples: book.list('groceryStaples'),
+  planningKind: planningKindIn(book, today),
+  today,
+  now: store.now(),
+  newId,
+  isStored: (collection, id) => book.get(collection, id) !== undefined,
+  wasDeleted: book.wasDeleted
+})
+
+/** Commits `changesFor(context, period, ...details)` to the open book, and returns `{ undo }`. */
+export function changeGroceries (phone, changesFor, period, ...details) {
+  const book = openBookOf(phone.store)
+  upgradeLists(book, period, phone.today)
+  return book.commit(changesFor(contextOf(book, phone), period, ...details))
 }

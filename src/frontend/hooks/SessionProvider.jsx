@@ -5,6 +5,7 @@ import { createSession } from '../helpers/session.js'
 import { sendSignOuts } from '../helpers/signOuts.js'
 import { watchAppState } from '../platform/appState.js'
 import { isOnline, watchOnline } from '../platform/connectivity'
+import { useHouseholdLive } from './useHouseholdLive.js'
 import { useObservable } from './useObservable.js'
 import { AccountContext, SessionContext } from './useSession.js'
 
@@ -57,6 +58,7 @@ function useSendingSignOuts () {
 function AccountProvider ({ session, account, children }) {
   const [queryClient] = useState(createQueryClient)
   useCatchingUp(session, account)
+  useHouseholdLive(account)
   return (
     <AccountContext value={account}>
       <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>

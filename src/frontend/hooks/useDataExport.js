@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro'
 import { COLLECTIONS } from '../../shared/records/collections.js'
+import { readKnownHousehold } from '../helpers/household/membership.js'
 import { saveFile } from '../platform/saveFile'
 import { useAction } from './useAction.js'
 import { useAccount, useSession } from './useSession.js'
@@ -24,6 +25,7 @@ export function useDataExport (onSaved) {
       about: t`Everything Ahon keeps for this account. Amounts are in centavos: 150050 is ₱1,500.50.`,
       exportedAt: new Date(store.now()).toISOString(),
       account: user,
+      household: readKnownHousehold(store).membership,
       records: Object.fromEntries(Object.keys(COLLECTIONS).map(collection => [collection, store.list(collection)])),
       recordsOfNewerVersions: store.setAside(),
       ...serverPart

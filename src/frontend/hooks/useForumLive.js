@@ -1,12 +1,10 @@
 import { useQueryClient } from '@tanstack/react-query'
-import { useEffect, useSyncExternalStore } from 'react'
-import { AppState } from 'react-native'
+import { useEffect } from 'react'
 import { createEventHandler } from '../helpers/forumEvents.js'
 import { openForumSocket } from '../helpers/forumSocket.js'
-import { watchAppState } from '../platform/appState.js'
 import { useApi } from './useApi.js'
+import { useCanListen } from './useCanListen.js'
 import { useForumProfile } from './useForumProfile.js'
-import { useOnline } from './useOnline.js'
 
 // One socket an account, shared by the screens that hold it.
 const connections = new WeakMap()
@@ -30,9 +28,7 @@ function holdSocket (client, api) {
 export function useForumSocket ({ isWanted, threadId }) {
   const api = useApi()
   const client = useQueryClient()
-  const isOnline = useOnline()
-  const isInFront = useSyncExternalStore(watchAppState, () => AppState.currentState !== 'background')
-  const shouldConnect = isOnline && isInFront && isWanted
+  const shouldConnect = useCanListen() && isWanted
 
   useEffect(() => {
     if (!shouldConnect) return

@@ -9,6 +9,7 @@ import {
   buyItem, deleteItem, deleteTrip, matchTab, saveTrip, setTripStore, startTrip, unbuyItem
 } from '../../shared/grocery/tripChanges.js'
 import { changeGroceries } from '../helpers/groceries.js'
+import { openBookOf } from '../helpers/groceryBooks.js'
 import { newId } from '../platform/ids'
 import { shareText } from '../platform/shareText'
 import { usePlanningKind } from './useGroceryList.js'
@@ -57,8 +58,8 @@ export function useUnplannedPurchase () {
 export function useStapleActions () {
   const store = useStore()
   return useMemo(() => ({
-    keep: item => store.commit([stapleChange(item)]),
-    drop: staple => store.commit([stapleRemoval(staple)]),
-    step: (staple, direction) => store.commit(resize('groceryStaples', staple, stepQuantity(staple, direction)))
+    keep: item => openBookOf(store).commit([stapleChange(item)]),
+    drop: staple => openBookOf(store).commit([stapleRemoval(staple)]),
+    step: (staple, direction) => openBookOf(store).commit(resize('groceryStaples', staple, stepQuantity(staple, direction)))
   }), [store])
 }

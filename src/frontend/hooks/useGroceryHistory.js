@@ -2,9 +2,9 @@ import { useMemo, useState } from 'react'
 import { storesOf } from '../../shared/grocery/listing.js'
 import { lineContextFor, rememberItems } from '../../shared/grocery/memory.js'
 import { priceTrend } from '../../shared/grocery/priceHistory.js'
-import { readGroceryLists } from '../helpers/groceries.js'
+import { readKnownLists } from '../helpers/groceries.js'
 import { useAfterPaint } from './useAfterPaint.js'
-import { useGroceryLists } from './useGroceryList.js'
+import { useKnownLists } from './useGroceryList.js'
 import { useStore } from './useRecords.js'
 
 const MOST_STORES = 6
@@ -14,7 +14,7 @@ const FIRST_STORES = ['Palengke', 'Sari-sari store', 'Supermarket'].map(store =>
 
 /** What the line reader needs for a list: `{ memory, schoolDays }`. */
 export function useLineContext (latestList) {
-  const latestLists = useGroceryLists()
+  const latestLists = useKnownLists()
   // Ranking every remembered name again can wait until the item just added shows.
   const lists = useAfterPaint(latestLists, latestLists)
   const list = useAfterPaint(latestList, latestList)
@@ -22,7 +22,7 @@ export function useLineContext (latestList) {
 }
 
 export function usePriceTrend (name) {
-  const lists = useGroceryLists()
+  const lists = useKnownLists()
   return useMemo(() => name && priceTrend({ name }, lists), [name, lists])
 }
 
@@ -30,7 +30,7 @@ export function usePriceTrend (name) {
 export function useUsualStores () {
   const store = useStore()
   const [stores] = useState(() => {
-    const recent = readGroceryLists(store).slice(-RECENT_LISTS).flatMap(list => [...list.trips, ...list.items])
+    const recent = readKnownLists(store).slice(-RECENT_LISTS).flatMap(list => [...list.trips, ...list.items])
     return storesOf([...recent, ...FIRST_STORES]).slice(0, MOST_STORES)
   })
   return stores

@@ -2,20 +2,30 @@ import { useCallback, useMemo } from 'react'
 import { emptyList, periodOfList } from '../../shared/grocery/lists.js'
 import { isPlanId, listPeriodOf, planIdOf } from '../../shared/grocery/plans.js'
 import { isDay } from '../../shared/calendar.js'
-import { PLANNING_KIND, readGroceryLists, readListCycles, readPlanningKind } from '../helpers/groceries.js'
-import { useRecord, useRecords, useStore, useStoreReading } from './useRecords.js'
+import { readGroceryLists, readKnownLists, readListCycles, readPlanningKind } from '../helpers/groceries.js'
+import { chooseBook, openBookOf } from '../helpers/groceryBooks.js'
+import { useStore, useStoreReading } from './useRecords.js'
 import { useToday } from './useToday.js'
 
-/** Every stored list, oldest first. */
+/** Every list of the open book, oldest first. */
 export const useGroceryLists = () => useStoreReading(readGroceryLists)
 
-/** `{ kind, choose(kind), periodHolding(day, kind?) }` for the kind of list that this phone plans by. */
+/** One's own lists and the household's together, for what they tell of prices. */
+export const useKnownLists = () => useStoreReading(readKnownLists)
+
+/** `{ isShared, choose(isShared) }`: whether Grocery shows the household's lists or the member's own. */
+export function useOpenBook () {
+  const store = useStore()
+  return { isShared: useStoreReading(() => openBookOf(store).isShared), choose: isShared => chooseBook(store, { isShared }) }
+}
+
+/** `{ kind, choose(kind), periodHolding(day, kind?) }` for the kind of list that the open book is planned by. */
 export function usePlanningKind () {
   const store = useStore()
   const today = useToday()
   const kind = useStoreReading(() => readPlanningKind(store, today))
   const cycles = useStoreReading(readListCycles)
-  const choose = useCallback(chosen => store.setValue(PLANNING_KIND, chosen), [store])
+  const choose = useCallback(chosen => openBookOf(store).chooseKind(chosen), [store])
   return { kind, choose, periodHolding: (day, ofKind = kind) => listPeriodOf(cycles, ofKind, day) }
 }
 
@@ -29,5 +39,5 @@ export function useGroceryList ({ planId, day } = {}) {
   return useMemo(() => stored ?? emptyList(period), [stored, period])
 }
 
-export const useGroceryItem = id => useRecord('groceryItems', id)
-export const useGroceryStaples = () => useRecords('groceryStaples')
+export const useGroceryItem = id => useStoreReading(store => openBookOf(store).get('groceryItems', id))
+export const useGroceryStaples = () => useStoreReading(store => openBookOf(store).list('groceryStaples'))

@@ -1,3 +1,4 @@
+import { groupBy } from '../../../shared/groups.js'
 import { recordKey } from '../../../shared/records/merge.js'
 import { isSameCopy } from '../../../shared/records/versions.js'
 import { createEntityTable } from './entityTable.js'
@@ -58,11 +59,10 @@ export function createMemory () {
     return repeats
   }
 
-  function forget (key) {
-    const entry = entries.get(key)
-    if (!entry) return
-    for (const map of [entries, unsent, parked, setAside]) map.delete(key)
-    table(entry.collection).update(new Map([[entry.id, undefined]]))
+  function forget (gone) {
+    for (const map of [entries, unsent, parked, setAside]) gone.forEach(entry => map.delete(recordKey(entry)))
+    groupBy(gone, entry => entry.collection)
+      .forEach((members, collection) => table(collection).update(new Map(members.map(({ id }) => [id, undefined]))))
   }
 
   return { entries, unsent, parked, setAside, table, put, fill, forget, find: target => entries.get(recordKey(target)) }

@@ -1,6 +1,6 @@
 // The side of the store that faces the server: what waits to be sent, and what the answers do.
 import { entriesFromPull, entriesFromPush } from './incoming.js'
-import { asUnsent, withoutMarks } from './rows.js'
+import { asResent, withoutMarks } from './rows.js'
 
 /** How long a deletion waits to be sent: a little longer than Undo is offered. */
 export const UNDO_MS = 10_000
@@ -48,6 +48,6 @@ export function createOutbox ({ memory, clock, keep, keepFromServer }) {
     acceptPush: (pushed, results) => keepFromServer(entriesFromPush(memory, pushed, results)),
 
     /** Marks the entries that `isChosen` picks, or all, to be sent again. */
-    resend: (isChosen = everyEntry) => keep([...memory.entries.values()].filter(isChosen).map(asUnsent))
+    resend: (isChosen = everyEntry) => keep([...memory.entries.values()].filter(isChosen).map(asResent))
   }
 }

@@ -6,7 +6,7 @@ import { entriesTakenOver, orphansAfter } from './incoming.js'
 import { createMemory } from './memory.js'
 import { copyIdOf, reconcile } from './otherTabs.js'
 import { UNDO_MS, createOutbox } from './outbox.js'
-import { isValueRow, readRow, rowKey } from './rows.js'
+import { isValueRow, readRow } from './rows.js'
 import { planUndo, takeBackDeletions } from './undo.js'
 import { SYNC_VALUES, isCursor, isSeenValue, isSyncValue } from './values.js'
 import { createWriteQueue } from './writeQueue.js'
@@ -84,7 +84,7 @@ export async function openRecordStore ({ storage, newId, clock = Date.now }) {
       const row = readRow(text)
       const held = memory.entries.get(key)
       if (!row) {
-        if (held && copyIdOf(held) === replacedCopyId) forgetAndPullAgain(key)
+        if (held && copyIdOf(held) === replacedCopyId) forgetAndPullAgain(held)
       } else if (!isValueRow(row)) {
         entries.push(reconcile(held, row, replacedCopyId))
       } else if (!isSyncValue(row.name) || isSeenValue(row.name)) {
@@ -98,24 +98,37 @@ export async function openRecordStore ({ storage, newId, clock = Date.now }) {
 
   const pullAgain = () => [...values.keys()].filter(isCursor).forEach(name => setValue(name, undefined))
 
-  function forgetAndPullAgain (key) {
-    memory.forget(key)
+  function forgetAndPullAgain (entry) {
+    memory.forget([entry])
     pullAgain()
   }
 
   function discard (entry) {
     queue.remove(entry)
-    forgetAndPullAgain(rowKey(entry))
+    forgetAndPullAgain(entry)
     announce()
   }
 
-  /** Takes in all that `former` holds, to be sent as this account's own. It resolves only once that is stored. */
-  async function absorb (former) {
-    const held = former.contents()
-    keepOwn(entriesTakenOver(memory, held.entries))
-    for (const [name, value] of held.values) if (!isSyncValue(name) && !values.has(name)) setValue(name, value)
+  /** Removes the entries that `isChosen` picks from this phone alone, leaving no tombstone. */
+  function forget (isChosen) {
+    const entries = [...memory.entries.values()].filter(isChosen)
+    entries.forEach(queue.remove)
+    memory.forget(entries)
+    announce()
+  }
+
+  /** Merges in records from elsewhere, to be sent as this account's own. It resolves only once they are stored. */
+  async function takeOver (records) {
+    keepOwn(entriesTakenOver(memory, records))
     await queue.flush()
     if (status.get().storageRefused) throw new Error(say(NO_ROOM))
+  }
+
+  /** Takes over all that `former`, another store, holds. */
+  function absorb (former) {
+    const held = former.contents()
+    for (const [name, value] of held.values) if (!isSyncValue(name) && !values.has(name)) setValue(name, value)
+    return takeOver(held.entries)
   }
 
   async function load () {
@@ -150,6 +163,8 @@ export async function openRecordStore ({ storage, newId, clock = Date.now }) {
     now,
     commit,
     absorb,
+    takeOver,
+    forget,
     getValue: name => values.get(name),
     valueNames: () => [...values.keys()],
     setValue,

@@ -1,6 +1,6 @@
 import { createObservable } from '../observable.js'
 import { createPageSizes } from './pageSize.js'
-import { PERSONAL, syncOnce } from './syncOnce.js'
+import { syncAccount } from './syncAccount.js'
 
 const AFTER_CHANGE_MS = 300
 const WHILE_IDLE_MS = 60_000
@@ -11,9 +11,9 @@ const retryDelay = failures => Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LO
 
 /**
  * Runs one sync at a time: at once, after each change, every minute and, after a failure, with backoff.
- * `exclusively(task)` keeps other tabs from syncing meanwhile. `scopes()` lists what each sync goes through.
+ * `exclusively(task)` keeps other tabs from syncing meanwhile.
  */
-export function startSyncLoop ({ store, api, exclusively, scopes = () => [PERSONAL] }) {
+export function startSyncLoop ({ store, api, exclusively }) {
   const status = createObservable({ failing: false, problem: null })
   const pageSizes = createPageSizes()
   let failures = 0
@@ -27,17 +27,13 @@ export function startSyncLoop ({ store, api, exclusively, scopes = () => [PERSON
     if (!isStopped) timer = setTimeout(syncNow, delay)
   }
 
-  async function syncEachScope () {
-    for (const scope of scopes()) await syncOnce({ store, api, scope, pageSizes })
-  }
-
   async function attempt () {
     queued = null
     if (isStopped) return false
     clearTimeout(timer)
     store.flush()
     try {
-      await exclusively(syncEachScope)
+      await exclusively(() => syncAccount({ store, api, pageSizes }))
       failures = 0
       status.update({ failing: false, problem: null })
       schedule(Math.min(store.outbox.msUntilDue() + AFTER_CHANGE_MS, WHILE_IDLE_MS))

@@ -3,16 +3,7 @@ import { recordKey } from '../../../shared/records/merge.js'
 import { SYNC_VALUES } from '../store/values.js'
 import { nextPage } from './nextPage.js'
 import { createPageSizes } from './pageSize.js'
-
-/**
- * @typedef {object} Scope One owner's records on the server, and this phone's place in them.
- * @property {string} path The route that pulls and pushes them.
- * @property {object} values From `syncValuesOf`.
- * @property {(entry: object) => boolean} holds Whether an entry of the store belongs to it.
- */
-
-/** @type {Scope} */
-export const PERSONAL = { path: '/sync', values: SYNC_VALUES, holds: () => true }
+import { PERSONAL } from './scopes.js'
 
 const PATIENT = { timeoutMs: 45_000 }
 const TOO_LARGE = 413
@@ -31,7 +22,7 @@ function correctClock (store, serverTime, askedAt) {
 /** A new epoch is a server that went back in time. Marking everything keeps its older copies from replacing ours. */
 function followEpoch ({ store, scope }, epoch) {
   if (epoch === store.getValue(scope.values.epoch)) return
-  store.outbox.resend(scope.holds)
+  store.outbox.resend(scope.resends)
   store.setValue(scope.values.cursor, undefined)
   store.setValue(scope.values.epoch, epoch)
 }
@@ -45,6 +36,7 @@ async function pullPage (link) {
   const askedAt = store.now()
   const page = await pageSizes.pull.learnFrom(() => api.get(path, query, PATIENT), ({ more }) => more)
   correctClock(store, page.serverTime, askedAt)
+  link.lastPage = page
   // The cursor was cleared meanwhile, to fetch a record again.
   if (store.getValue(values.cursor) !== since) return true
 
@@ -81,7 +73,7 @@ function giveWay ({ store, pageSizes }, { entries, bytes }) {
   store.outbox.acceptPush(store.outbox.offer(entries), [{ outcome: 'rejected', code: SEND_REFUSED.id, message: SEND_REFUSED.message }])
 }
 
-/** Sends what is waiting in one scope and fetches what is new. It throws if a call fails. */
+/** Sends what is waiting in one scope and fetches what is new. It resolves to the last page fetched, and throws if a call fails. */
 export async function syncOnce ({ store, api, scope = PERSONAL, pageSizes = createPageSizes(), mostRecords = MAX_RECORDS_A_PAGE }) {
   const link = { store, api, scope, pageSizes }
   // A record that is edited while it travels waits for the next sync, so that this one ends.
@@ -107,7 +99,8 @@ export async function syncOnce ({ store, api, scope = PERSONAL, pageSizes = crea
       hasMoreToPull = await pullPage(link)
       isBehind = false
     } else {
-      return store.flush()
+      await store.flush()
+      return link.lastPage
     }
   }
 }
