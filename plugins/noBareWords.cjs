@@ -4,7 +4,7 @@ const SENTENCE = /(?:^|[\s(“"])(?:[A-Z][a-z’']+(?![A-Za-z\d_/-])|[a-z’']{2
 const ANY_WORD = /[A-Za-z]{2}/
 const SHOWN_PROPS = /^(?:aria-label|accessibilityLabel|title|subtitle|message|hint|placeholder|caption|label|\w+Label)$/
 const MACROS = ['t', 'msg', 'plural', 'select', 'selectOrdinal']
-const TAKE_NO_WORDS = ['goTo', 'navigate', 'replace', 'open', 'require', 'logFault', 'SetupError', 'RegExp', 'sql', 'format', 'get', 'set', 'setHeader']
+const TAKE_NO_WORDS = ['goTo', 'navigate', 'popTo', 'replace', 'open', 'require', 'logFault', 'SetupError', 'RegExp', 'sql', 'format', 'get', 'set', 'setHeader']
 const NAME_PROPS = ['name', 'screen', 'initialRouteName', 'key', 'testID', 'id']
 const BRAND = /^(?:Ahon|Google|GCash|Maya)$/
 

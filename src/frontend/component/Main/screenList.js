@@ -7,6 +7,7 @@ import { groceryScreens } from '../Grocery/screens.js'
 import { habitScreens } from '../Habits/screens.js'
 import { helpScreens } from '../Help/screens.js'
 import { homeScreens } from '../Home/screens.js'
+import { householdScreens } from '../Household/screens.js'
 import { lenderScreens } from '../Lenders/screens.js'
 import { moderationScreens } from '../Moderation/screens.js'
 import { paydayScreens } from '../Payday/screens.js'
@@ -15,7 +16,7 @@ import { settingsScreens } from '../Settings/screens.js'
 
 // A screen is `{ name, path, getComponent, getId? }`. Metro inlines imports, so its code first runs when it is opened.
 const SCREENS = [
-  homeScreens, debtScreens, paydayScreens, roadmapScreens, groceryScreens, budgetScreens, habitScreens,
+  homeScreens, debtScreens, paydayScreens, roadmapScreens, groceryScreens, householdScreens, budgetScreens, habitScreens,
   forumScreens, moderationScreens, lenderScreens, documentScreens, helpScreens, settingsScreens
 ].flat()
 

@@ -14,7 +14,7 @@ const KIND_BY_COLLECTION = {
 }
 
 // Collections are named after their area.
-const KIND_BY_AREA = { budget: msg`Budget`, grocery: msg`Grocery`, roadmap: msg`Payoff plan` }
+const KIND_BY_AREA = { budget: msg`Budget`, grocery: msg`Grocery`, household: msg`Shared groceries`, roadmap: msg`Payoff plan` }
 
 function kindOf ({ collection, data }) {
   const area = Object.keys(KIND_BY_AREA).find(name => collection.startsWith(name))

@@ -1,5 +1,5 @@
 import { plural, t } from '@lingui/core/macro'
-import { mdiChartBar, mdiShareVariantOutline, mdiStarCogOutline, mdiStorefrontOutline, mdiTagOutline } from '@mdi/js'
+import { mdiAccountMultipleOutline, mdiChartBar, mdiShareVariantOutline, mdiStarCogOutline, mdiStorefrontOutline, mdiTagOutline } from '@mdi/js'
 import { useGroceryActions } from '../../../hooks/useGroceryActions.js'
 import { icons } from '../../../theme/icons.js'
 import { Card, FieldFrame, ListRow, Sheet, goTo, showUndoBar } from '../../Common/index.js'
@@ -39,6 +39,12 @@ export function ListMenu ({ list, onShow, onClose }) {
     link(mdiTagOutline, t`Prices you paid`, 'GroceryPrices'),
     link(mdiChartBar, t`Grocery spending`, 'GroceryInsights'),
     link(mdiStarCogOutline, t`Staples`, 'GroceryStaples'),
+    {
+      icon: mdiAccountMultipleOutline,
+      title: t`Your household`,
+      subtitle: t`One list with your family`,
+      onPress: closingFirst(() => goTo('Household'))
+    },
     items.length > 0 &&
       { icon: mdiShareVariantOutline, title: t`Share as text`, subtitle: t`Items and prices, nothing about debts`, onPress: share },
     unbought.length > 0 && { icon: icons.delete, title: t`Remove what is not bought`, onPress: closingFirst(clear) }

@@ -3,7 +3,7 @@ import { mdiTagOutline } from '@mdi/js'
 import { memo, useMemo } from 'react'
 import { priceTrends, searchTrends } from '../../../../shared/grocery/priceHistory.js'
 import { useAfterPaint } from '../../../hooks/useAfterPaint.js'
-import { useGroceryLists } from '../../../hooks/useGroceryList.js'
+import { useKnownLists } from '../../../hooks/useGroceryList.js'
 import { icons } from '../../../theme/icons.js'
 import { Card, EmptyState, List, ListRow, Screen, Txt, goTo, useHeaderSearch } from '../../Common/index.js'
 import { describeLatest, describeLowest } from '../Parts/priceWords.js'
@@ -24,7 +24,7 @@ const keyOfTrend = trend => trend.key
 
 export default function Prices () {
   // Going through years of lists can wait until the page shows.
-  const lists = useAfterPaint(useGroceryLists())
+  const lists = useAfterPaint(useKnownLists())
   const trends = useMemo(() => priceTrends(lists ?? []), [lists])
   const search = useHeaderSearch(t`Search items`)
   const found = useMemo(() => searchTrends(trends, search.text), [trends, search.text])

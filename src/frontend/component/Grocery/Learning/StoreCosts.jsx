@@ -5,7 +5,7 @@ import { costByStore } from '../../../../shared/grocery/storeCosts.js'
 import { describeAmount } from '../../../../shared/grocery/wording.js'
 import { formatMoney } from '../../../../shared/money.js'
 import { useAfterPaint } from '../../../hooks/useAfterPaint.js'
-import { useGroceryList, useGroceryLists } from '../../../hooks/useGroceryList.js'
+import { useGroceryList, useKnownLists } from '../../../hooks/useGroceryList.js'
 import { Band, Column, EmptyState, Fact, Screen, Txt, UnfoldingRow } from '../../Common/index.js'
 
 function StoreRow ({ cost: { store, total, quotes }, count }) {
@@ -21,7 +21,7 @@ function StoreRow ({ cost: { store, total, quotes }, count }) {
 export default function StoreCosts ({ route }) {
   const { waiting, waitingCost } = useGroceryList(route.params)
   // Going through years of lists can wait until the page shows.
-  const lists = useAfterPaint(useGroceryLists())
+  const lists = useAfterPaint(useKnownLists())
   const costs = useMemo(() => lists && costByStore(waiting, lists), [waiting, lists])
 
   return (

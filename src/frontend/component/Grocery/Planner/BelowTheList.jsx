@@ -3,6 +3,7 @@ import { mdiFormatListChecks, mdiStorefrontOutline } from '@mdi/js'
 import { formatMoney } from '../../../../shared/money.js'
 import { formatPeriod } from '../../../../shared/periods.js'
 import { useListBudget } from '../../../hooks/useGroceryBudget.js'
+import { useGroceryLists } from '../../../hooks/useGroceryList.js'
 import { icons } from '../../../theme/icons.js'
 import { Card, Column, ListRow, Section, goTo } from '../../Common/index.js'
 import { TripRow } from '../Trips/TripRow.jsx'
@@ -12,7 +13,8 @@ const KIND_NAMES = { week: msg`A week’s list`, cutoff: msg`A cutoff’s list`,
 
 /** Lists of another kind that share this one's grocery line, which would otherwise count out of sight. */
 function OtherLists ({ list, onShow }) {
-  const others = useListBudget(list).line.plans.filter(({ period }) => period.kind !== list.period.kind)
+  const inOpenBook = useGroceryLists()
+  const others = useListBudget(list).line.plans.filter(other => other.period.kind !== list.period.kind && inOpenBook.includes(other))
   return others.length > 0 && (
     <Section title={t`Also in this budget`}>
       <Card flush>

@@ -44,6 +44,7 @@ function StapleChip ({ item }) {
 export function ItemDetail ({ item, actions }) {
   const styles = useStyles()
   const { id: itemId, name, planId, tripId } = item
+  const isOthersPurchase = Boolean(tripId && item.otherMember)
   const trend = usePriceTrend(name)
   const [paying, setPaying] = useState(false)
 
@@ -61,15 +62,15 @@ export function ItemDetail ({ item, actions }) {
       )}
       {trend && <Trend trend={trend} />}
       <Row wrap style={styles.chips}>
-        <Chip icon={mdiCashCheck} onPress={() => setPaying(true)}>{t`Price paid`}</Chip>
+        {!isOthersPurchase && <Chip icon={mdiCashCheck} onPress={() => setPaying(true)}>{t`Price paid`}</Chip>}
         <StapleChip item={item} />
         {isWaiting(item) && <Chip icon={mdiCalendarArrowRight} onPress={moveOn}>{t`Next list`}</Chip>}
         {item.dropped && <Chip icon={mdiUndo} onPress={() => actions.drop([item], false)}>{t`Buy it after all`}</Chip>}
         {trend && <Chip icon={mdiChartLine} onPress={() => goTo('GroceryPriceHistory', { name })}>{t`Price history`}</Chip>}
         {tripId && <Chip icon={mdiReceiptTextOutline} onPress={() => goTo('GroceryFinish', { planId, tripId })}>{t`See the trip`}</Chip>}
-        {tripId && <Chip icon={icons.delete} label={t`Delete ${name}`} onPress={remove}>{t`Delete`}</Chip>}
+        {tripId && !isOthersPurchase && <Chip icon={icons.delete} label={t`Delete ${name}`} onPress={remove}>{t`Delete`}</Chip>}
       </Row>
-      {paying && <PaidSheet item={item} onSave={details => actions.buy(item, details)} onClose={() => setPaying(false)} />}
+      {paying && !isOthersPurchase && <PaidSheet item={item} onSave={details => actions.buy(item, details)} onClose={() => setPaying(false)} />}
     </Column>
   )
 }

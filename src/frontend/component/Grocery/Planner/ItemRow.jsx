@@ -7,6 +7,7 @@ import { formatMoney } from '../../../../shared/money.js'
 import { View } from '../../../platform/primitives'
 import { themedStyles } from '../../../styles/themedStyles.js'
 import { Card, Checkbox, Row, Touch, Txt } from '../../Common/index.js'
+import { describeWhoDidIt } from '../../Household/memberWords.js'
 import { UntickDialog } from '../Dialogs/UntickDialog.jsx'
 import { wordsColumn } from '../Parts/wordsColumn.js'
 import { ItemDetail } from './ItemDetail.jsx'
@@ -34,6 +35,7 @@ function subtitleOf (item, isSettled) {
     item.isRepeat && t`Bought twice`,
     describeLineBriefly(item),
     item.store ?? (isSettled && formatShortDay(item.day)),
+    describeWhoDidIt(item),
     item.carriedOver && !item.dropped && t`carried over`
   ].filter(Boolean).join(' · ')
 }

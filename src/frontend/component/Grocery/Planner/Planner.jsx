@@ -12,6 +12,7 @@ import { View } from '../../../platform/primitives'
 import { icons } from '../../../theme/icons.js'
 import { space } from '../../../theme/sizes.js'
 import { AfterPaint, Button, Column, IconButton, List, PeriodStepper, Row, Screen, goTo } from '../../Common/index.js'
+import { AboveTheList } from '../../Household/AboveTheList.jsx'
 import { ListMenu } from '../Dialogs/ListMenu.jsx'
 import { CategoryHeading } from '../Parts/CategoryHeading.jsx'
 import { BelowTheList } from './BelowTheList.jsx'
@@ -64,6 +65,7 @@ export default function Planner ({ route }) {
 
   const header = (
     <Column gap='none'>
+      <AboveTheList />
       <PeriodStepper period={period} onChange={show} />
       <Column gap='xs'>
         <ListSummary list={list} />

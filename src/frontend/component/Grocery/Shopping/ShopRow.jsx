@@ -8,6 +8,7 @@ import { formatMoney } from '../../../../shared/money.js'
 import { View } from '../../../platform/primitives'
 import { themedStyles } from '../../../styles/themedStyles.js'
 import { Checkbox, Icon, IconButton, Row, Touch, Txt } from '../../Common/index.js'
+import { describeWhoDidIt } from '../../Household/memberWords.js'
 import { lookOfChange } from '../Parts/PriceChange.jsx'
 import { wordsColumn } from '../Parts/wordsColumn.js'
 
@@ -25,6 +26,7 @@ const useStyles = themedStyles(({ colors, radius, sizes, space }) => ({
 
 function captionOf (item) {
   if (item.isMoved) return t`next list`
+  if (item.bought && item.otherMember) return t`paid`
   return hasPricePaid(item) ? t`paid` : t`enter price`
 }
 
@@ -50,18 +52,20 @@ export const ShopRow = memo(function ShopRow (props) {
   const { name, isMoved } = item
   const styles = useStyles()
   const isSettled = item.bought || isMoved
+  const isLocked = isMoved || (item.bought && Boolean(item.otherMember))
+  const details = [describeWhoDidIt(item), describeLineBriefly(item)].filter(Boolean).join(' · ')
   const cost = isPriced(item) ? formatMoney(costOf(item)) : '₱ –'
   const caption = captionOf(item)
   return (
     <Row gap='none' wrap style={[styles.row, isSettled && styles.settled]}>
-      <Checkbox label={`${name}, ${describeAmount(item)}`} checked={item.bought} disabled={isMoved} onChange={bought => handlers.tick(item, bought)} style={styles.tick}>
+      <Checkbox label={`${name}, ${describeAmount(item)}`} checked={item.bought} disabled={isLocked} onChange={bought => handlers.tick(item, bought)} style={styles.tick}>
         <View style={styles.words}>
           <Txt variant='strong' tone={isSettled ? 'muted' : 'text'} style={item.bought && styles.struck}>{name}</Txt>
-          <Txt variant='small' tone='muted'>{describeLineBriefly(item)}</Txt>
+          <Txt variant='small' tone='muted'>{details}</Txt>
         </View>
       </Checkbox>
       <Row gap='none' style={styles.controls}>
-        <Touch label={t`Price of ${name}: ${cost}, ${caption}`} disabled={isMoved} onPress={() => handlers.price(item)} style={styles.price}>
+        <Touch label={t`Price of ${name}: ${cost}, ${caption}`} disabled={isLocked} onPress={() => handlers.price(item)} style={styles.price}>
           <Txt variant='strong'>{cost}</Txt>
           <Txt variant='caption' tone={isMoved || hasPricePaid(item) ? 'muted' : 'in'}>{caption}</Txt>
         </Touch>

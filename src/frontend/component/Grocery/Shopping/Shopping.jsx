@@ -4,7 +4,8 @@ import { useCallback, useEffect, useMemo, useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { useGroceryActions } from '../../../hooks/useGroceryActions.js'
 import { useListBudget } from '../../../hooks/useGroceryBudget.js'
-import { useGroceryList, useGroceryLists } from '../../../hooks/useGroceryList.js'
+import { useGroceryList, useKnownLists } from '../../../hooks/useGroceryList.js'
+import { currentDay } from '../../../hooks/useToday.js'
 import { newId } from '../../../platform/ids'
 import { icons } from '../../../theme/icons.js'
 import { space } from '../../../theme/sizes.js'
@@ -20,6 +21,12 @@ import { useShoppingTrip } from './useShoppingTrip.js'
 
 const styles = StyleSheet.create({ list: { padding: space.sm } })
 
+/** What another member ticks meanwhile stays in its place, so that the shopper sees who has it. */
+function boughtByOthersToday (list, trip) {
+  const ownIds = new Set(trip?.items.map(item => item.id))
+  return list.items.filter(item => item.otherMember && item.day === currentDay() && !ownIds.has(item.id))
+}
+
 export default function Shopping ({ route }) {
   const list = useGroceryList(route.params)
   const [trip, switchTrip] = useShoppingTrip(list, route.params?.tripId)
@@ -27,9 +34,9 @@ export default function Shopping ({ route }) {
   const actions = useGroceryActions(list.period)
   const { room } = useListBudget(list)
   // Read once, so that a tick redraws one row.
-  const [earlierLists] = useState(useGroceryLists())
+  const [earlierLists] = useState(useKnownLists())
   const [movedItems, setMovedItems] = useState([])
-  const items = useMemo(() => [...list.waiting, ...(trip?.items ?? [])], [list, trip])
+  const items = useMemo(() => [...list.waiting, ...(trip?.items ?? []), ...boughtByOthersToday(list, trip)], [list, trip])
   const view = useShopRows(items, movedItems)
   const [sheet, setSheet] = useState(trip?.store || trip?.finishedAt ? undefined : 'store')
   const [pricingId, setPricingId] = useState()
@@ -82,7 +89,7 @@ export default function Shopping ({ route }) {
   }
 
   const pricing = items.find(item => item.id === pricingId)
-  const leftOpen = trip ? undefined : list.trips.findLast(({ finishedAt, isEmpty }) => !finishedAt && !isEmpty)
+  const leftOpen = trip ? undefined : list.trips.findLast(({ finishedAt, isEmpty, otherMember }) => !finishedAt && !isEmpty && !otherMember)
   const { hiddenCount } = view
   const showAll = plural(hiddenCount, { 1: '# item hidden · Show all', other: '# items hidden · Show all' })
 

@@ -10,6 +10,7 @@ import { useGroceryList } from '../../../hooks/useGroceryList.js'
 import { currentDay } from '../../../hooks/useToday.js'
 import { icons } from '../../../theme/icons.js'
 import { Band, Button, ConfirmDialog, RecordForm, Txt, goBack, goTo, showUndoBar, useForm } from '../../Common/index.js'
+import { OthersTrip } from '../../Household/OthersTrip.jsx'
 import { paidWithProblem } from '../fields.js'
 import { ListDeadEnd } from '../Parts/ListDeadEnd.jsx'
 import { asksWhatItCovered, coveredItems, tripFields } from './tripFields.js'
@@ -121,6 +122,7 @@ export default function TripForm ({ route }) {
   const list = useGroceryList(route.params)
   const [tripId] = useState(() => route.params?.tripId ?? openTripOf(list, currentDay())?.id)
   const trip = list.trips.find(({ id }) => id === tripId)
+  if (trip?.otherMember) return <OthersTrip trip={trip} />
   if (trip) return <Form list={list} trip={trip} />
   return <ListDeadEnd screenTitle={t`Trip`} planId={list.id} title={t`There is no trip here`} message={t`To start one, tap Shop on your list.`} />
 }

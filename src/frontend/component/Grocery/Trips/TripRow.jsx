@@ -6,10 +6,13 @@ import { useRecord } from '../../../hooks/useRecords.js'
 import { currentDay } from '../../../hooks/useToday.js'
 import { icons } from '../../../theme/icons.js'
 import { Card, ListRow, goTo } from '../../Common/index.js'
+import { describeWhoDidIt } from '../../Household/memberWords.js'
 
 function describePaying (trip, debt) {
+  if (trip.otherMember) return describeWhoDidIt(trip)
   if (!trip.finishedAt) return t`Not finished`
-  if (!debt) return t`Cash`
+  // Of a trip kept from a household, we may not know how it was paid.
+  if (!debt) return trip.membershipId ? t`From the shared list` : t`Cash`
   const { lenderName } = debt
   return t`Put on ${lenderName}`
 }

@@ -1,0 +1,146 @@
+import { AxeBuilder } from '@axe-core/playwright'
+import { PAID_10_AND_25, inviteTo } from '../test/support/household.js'
+import { debtRecord } from '../test/support/records.js'
+import { inDialog, row, storedText } from './support/account.js'
+import { budgetGroceries, itemRow, startTrip, tickBox, typeItems } from './support/grocery.js'
+import { boughtBox, openCouple, openHousehold } from './support/household.js'
+import { button, choice, expect, field, figure, keptOffline, openTab, signIn, test, text } from './support/test.js'
+
+const TAB = debtRecord('tab', { monthlyRatePct: '0' })
+
+test.describe.configure({ timeout: 180_000 })
+
+test('household: two accounts shop one list, one offline for a while, and each ends with the right budget and tab', async ({ openPhone }) => {
+  const nanay = await openPhone({ profile: { payCycles: PAID_10_AND_25 }, records: [TAB] })
+  const tatay = await openPhone({ profile: { payFrequency: 'weekly' } })
+  await openTab(nanay, 'Grocery')
+  await typeItems(nanay, 'bigas ₱500', 'manok ₱200', 'itlog ₱90', 'sabon ₱30', 'regalo ₱1000')
+  await boughtBox(nanay, 'regalo').click()
+
+  await openHousehold(nanay)
+  await button(nanay, 'Start a household').click()
+  await expect(text(nanay, 'How you paid: cash, card or store tab')).toBeVisible()
+  await field(nanay, 'Your name in the household').fill('Nanay')
+  await button(nanay, 'Start sharing').click()
+  await button(nanay, 'Invite someone').click()
+  const code = await text(nanay, /^[0-9A-Z]{4}-[0-9A-Z]{4}$/).textContent()
+
+  await openTab(tatay, 'Grocery')
+  await openHousehold(tatay)
+  await button(tatay, 'I have a code').click()
+  await field(tatay, 'Invitation code').fill('0000-0000')
+  await field(tatay, 'Your name in the household').fill('Tatay')
+  await button(tatay, 'Ask to join').click()
+  await expect(text(tatay, 'This code is wrong or has expired.')).toBeVisible()
+  await field(tatay, 'Invitation code').fill(code.toLowerCase())
+  await button(tatay, 'Ask to join').click()
+  await expect(text(tatay, 'Waiting for approval')).toBeVisible()
+  await button(nanay, 'Approve Tatay').waitFor()
+  expect((await new AxeBuilder({ page: nanay }).withTags(['wcag2a', 'wcag2aa']).analyze()).violations).toEqual([])
+  await button(nanay, 'Approve Tatay').click()
+  await inDialog(nanay, 'Approve').click()
+  for (const page of [nanay, tatay]) await button(page, 'Open the shared list').click()
+  await expect(itemRow(tatay, 'bigas')).toContainText('Added by Nanay')
+
+  await startTrip(nanay, 'Sari-sari store')
+  await startTrip(tatay, 'Palengke')
+  await tickBox(tatay, 'manok').click()
+  await expect(tickBox(nanay, 'manok')).toContainText('Bought by Tatay')
+  await expect(tickBox(nanay, 'manok')).toBeDisabled()
+
+  await keptOffline(tatay)
+  await tatay.context().setOffline(true)
+  await tickBox(tatay, 'itlog').click()
+  await button(tatay, 'Finish trip').click()
+  await field(tatay, 'Receipt total (optional)').fill('300')
+  await button(tatay, 'Finish').click()
+  await typeItems(tatay, 'kape ₱80')
+  await tatay.reload()
+  await tickBox(nanay, 'bigas').click()
+  await button(nanay, 'Finish trip').click()
+  await choice(nanay, 'Aling Nena').click()
+  await button(nanay, 'Finish').click()
+  await tatay.context().setOffline(false)
+
+  for (const page of [nanay, tatay]) {
+    await expect(row(page, 'Planned')).toContainText('₱910.00Spent₱800.00Left₱110.00')
+    for (const name of ['bigas', 'manok', 'itlog']) await expect(boughtBox(page, name)).toBeChecked()
+    for (const name of ['sabon', 'kape']) await expect(boughtBox(page, name)).not.toBeChecked()
+  }
+  await button(tatay, 'Past trips').click()
+  await row(tatay, 'Sari-sari store').click()
+  await expect(text(tatay, 'Only the member who made this trip can change it.')).toBeVisible()
+  expect(await storedText(tatay)).not.toMatch(/Aling Nena|regalo|debtId/)
+
+  // Hers: the earlier gift, his trip and what is still to buy. Her own trip is on the tab.
+  await expect(await budgetGroceries(nanay)).toContainText('₱1,410.00')
+  await openTab(nanay, 'Debts')
+  await expect(figure(nanay)).toHaveText('₱10,500.00')
+  await tatay.goto('/debts')
+  await expect(text(tatay, '₱')).toHaveCount(0)
+  await expect(await budgetGroceries(tatay)).toContainText('₱300.00')
+  await tatay.goto('/grocery/household')
+  await tatay.getByRole('radio', { name: /^All our groceries/ }).click()
+  await button(tatay, 'Open the shared list').click()
+  await expect(await budgetGroceries(tatay)).toContainText('₱910.00')
+})
+
+test('household: a member removed while offline keeps their changes as their own', async ({ openPhone, server }) => {
+  const [nanay, tatay] = await openCouple(server, openPhone)
+  await typeItems(nanay, 'bigas ₱500', 'manok ₱200', 'itlog ₱90')
+  await boughtBox(tatay, 'itlog').click()
+  await expect(itemRow(nanay, 'itlog')).toContainText('Bought by Tatay')
+  await tatay.context().setOffline(true)
+  await boughtBox(tatay, 'manok').click()
+
+  await button(nanay, 'Members').click()
+  await button(nanay, 'Remove Tatay').click()
+  await inDialog(nanay, 'Remove').click()
+  await button(nanay, 'Open the shared list').click()
+  await tatay.context().setOffline(false)
+
+  await expect(text(tatay, 'You are no longer in the household')).toBeVisible()
+  await expect(await budgetGroceries(tatay)).toContainText('₱290.00')
+  await expect.poll(() => storedText(tatay)).not.toMatch(/bigas|Nanay/)
+  await expect(boughtBox(nanay, 'manok')).not.toBeChecked()
+  await expect(await budgetGroceries(nanay)).toContainText('₱790.00')
+})
+
+test('household: a link leads a newcomer through sign-in to a request, which can be rejected', async ({ openPhone, server }) => {
+  const [nanay] = await openCouple(server, openPhone)
+  const newcomer = await openPhone({ signedIn: false })
+  await button(newcomer, 'Continue with Google').waitFor()
+  await newcomer.goto(`/grocery/household/join?invite=${await inviteTo(nanay.account)}`)
+  await signIn(newcomer, newcomer.accountName)
+  await button(newcomer, 'Skip').click()
+  await field(newcomer, 'Your name in the household').fill('Kapitbahay')
+  await button(newcomer, 'Ask to join').click()
+  await expect(text(newcomer, 'Waiting for approval')).toBeVisible()
+
+  await button(nanay, 'Kapitbahay wants to join').click()
+  await button(nanay, 'Reject Kapitbahay').click()
+  await inDialog(nanay, 'Reject').click()
+  await expect(text(newcomer, 'Your request to join the household was not approved')).toBeVisible()
+})
+
+test('household: a member keeps a list to themselves, and can leave only with a signal', async ({ openPhone, server }) => {
+  const [nanay, tatay] = await openCouple(server, openPhone)
+  await choice(tatay, 'Just mine').click()
+  await typeItems(tatay, 'regalo ₱1000')
+  await choice(tatay, 'Shared').click()
+  await typeItems(tatay, 'kape ₱80')
+  await expect(itemRow(nanay, 'kape')).toContainText('Added by Tatay')
+  expect(await storedText(nanay)).not.toContain('regalo')
+
+  await button(tatay, 'Members').click()
+  await tatay.context().setOffline(true)
+  await button(tatay, 'Leave the household').click()
+  await inDialog(tatay, 'Leave').click()
+  await expect(tatay.getByRole('dialog')).toContainText('Needs internet.')
+  await tatay.context().setOffline(false)
+  await inDialog(tatay, 'Leave').click()
+  await expect(text(tatay, 'You left the household.')).toBeVisible()
+  await button(tatay, 'Back').click()
+  await expect(figure(tatay)).toHaveText('₱1,000.00')
+  await expect(text(tatay, /Just mine|no longer in the household/)).toHaveCount(0)
+})
