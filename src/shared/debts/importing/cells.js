@@ -5,6 +5,7 @@ import { wordsOf } from './headings.js'
 
 const WORKED_OUT = /^(\d+\.\d\d)(\d)\d+$/
 const LAST_DAY = 31
+const PAID = /^(?:(?:fully )?paid(?: off| in full| na)?|settled|closed|done|(?:bayad|tapos)(?: na)?)$/
 
 const KINDS = [
   ['payLater', /pay ?later|bnpl/],
@@ -46,6 +47,8 @@ export function readAmount (text) {
 }
 
 export const kindIn = text => firstMatch(KINDS, text)
+
+export const saysPaid = text => PAID.test(wordsOf(text))
 
 export function readFrequency (text) {
   const value = firstMatch(FREQUENCIES, text)

@@ -7,7 +7,8 @@ export const wordsOf = text =>
 
 // The first match wins, so "Interest paid" is passed over before "interest" can claim it.
 const COLUMNS = [
-  [undefined, /\b(?:notes?|remarks?|status|contact|phone|limit|penalty|penalties|multa|fees?|id|ref|no|number|terms?)\b/],
+  ['status', /\b(?:status|estado|kalagayan)\b/],
+  [undefined, /\b(?:notes?|remarks?|contact|phone|limit|penalty|penalties|multa|fees?|id|ref|no|number|terms?)\b/],
   [undefined, /\b(?:last|huling|payoff|maturity|end|days|extra|overdue|past due)\b|^(?:total interest|interest (?:paid|amount))/],
   [undefined, /\b(?:months|payments|installments|instalments) (?:left|remaining|paid)|remaining (?:months|payments)|date paid/],
   ['borrowedOn', /\b(?:date (?:borrowed|released|of loan)|(?:loan|start|release) date|(?:petsa|kailan) .*(?:utang|hiram|hiniram))/],

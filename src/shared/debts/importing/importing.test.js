@@ -62,6 +62,35 @@ test('a cell that could mean two things marks its row, and nothing is guessed', 
   assert.match(say(rowsOf('Lender,Balance\nTita,5,000')[0].problems.balance), /more cells/)
 })
 
+test("a sheet's next due is not charged the interest since the date borrowed", () => {
+  for (const due of ['2027-01-10', '2027-02-10']) {
+    const [row] = rowsOf(`Lender,Balance,Interest,Payment,Due date,Date borrowed\nA,8000,2.5,1650,${due},2026-06-10`)
+    const { day, interest } = openDebt(recordOf(row)).debt.nextDue
+    assert.deepEqual([day, interest], [due, pesos(200)])
+  }
+})
+
+test('a missing balance is asked for, and a debt that the sheet marks as paid starts unticked', () => {
+  for (const blank of ['', '-', 'n/a']) {
+    assert.match(say(rowsOf(`Lender,Loan amount,Balance\nTita,5000,${blank}`)[0].problems.balance), /no balance/)
+  }
+  const leftOut = text => rowsOf(text).map(row => row.leftOut)
+  assert.deepEqual(leftOut('Name,Amount,Status\nTita,500,Bayad na\nKuya,700,Not paid'), ['markedPaid', undefined])
+  assert.deepEqual(leftOut('Name,Balance,Status\nBPI,9000,Paid'), [undefined])
+})
+
+test("the payments' heading says how often, and a row that disagrees with it is marked", () => {
+  const rowOf = (heading, due) => rowsOf(`Lender,Balance,${heading},Due\nA,5000,500,${due}`)[0]
+  assert.deepEqual([rowOf('Weekly payment', '2027-01-08').values.every, rowOf('Daily hulog', '').values.every], ['week', 'day'])
+  assert.match(say(rowOf('Monthly payment', '15/30').problems.instalment), /"Monthly payment" does not fit/)
+  assert.deepEqual(rowOf('Monthly payment', '15').problems, {})
+})
+
+test('a name that lost a letter to another encoding is marked', () => {
+  const [row] = rowsOf(Buffer.from('Lender,Balance\nAling Niña,500', 'latin1').toString())
+  assert.match(say(row.problems.lenderName), /could not be read/)
+})
+
 test('a second import adds no doubles, also after a rename, but a second loan from one lender is new', () => {
   const first = 'Lender,Balance\nGCash,1000\nTita,500'
   const debts = rowsOf(first).map(row => openDebt({ ...recordOf(row), lenderName: `My ${row.line}` }).debt)

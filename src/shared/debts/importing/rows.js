@@ -1,16 +1,22 @@
 // Turns the rows of a DebtTable into the debt form's values, so that an imported debt passes the rules of a typed one.
-import { dayOfMonth, dayReaderFor, weekdayOf } from '../../calendar.js'
+import { addMonths, dayInMonth, dayOfMonth, dayReaderFor, monthOf, weekdayOf } from '../../calendar.js'
 import { nameKey } from '../../text.js'
 import { findDebtProblems } from '../debtForm.js'
+import { repeats } from '../debtQuestions.js'
 import { readRate, scaleRate } from '../typedRate.js'
-import { kindIn, readAmount, readDue, readFrequency } from './cells.js'
+import { kindIn, readAmount, readDue, readFrequency, saysPaid } from './cells.js'
 import { ratePeriodIn } from './headings.js'
 
 const LONGEST_KEY = 80
 const FRACTION = /^0?[.,]\d+$/
+// What is left of an ñ in a file that was not saved as UTF-8.
+const LOST_LETTER = '\ufffd'
 
 const TOO_MANY_CELLS = /* i18n */ { id: 'debts.import.tooManyCells', message: 'This row has more cells than the headings, perhaps from a comma in an amount. Check every figure.' }
 const PAID_TOO_MUCH = /* i18n */ { id: 'debts.import.paidTooMuch', message: 'The sheet shows more paid than was borrowed. Enter what you owe now.' }
+const NO_BALANCE = /* i18n */ { id: 'debts.import.noBalance', message: 'The sheet has no balance for this one. Enter what you owe now.' }
+const BROKEN_NAME = /* i18n */ { id: 'debts.import.brokenName', message: 'A letter of this name could not be read. Type it again.' }
+const otherFrequency = heading => (/* i18n */ { id: 'debts.import.otherFrequency', message: 'The heading "{heading}" does not fit how often you pay this one. Enter what you pay each time.', values: { heading } })
 
 /**
  * What only the borrower can say about the sheet's rates: `{ example, per, mayBeFractions }`, or nothing if every
@@ -45,8 +51,21 @@ function scheduleOf ({ due = {}, every, instalment, kind }, today) {
   return { every: every ?? 'month', ...due, inFull, instalment: inFull ? undefined : instalment ?? 0 }
 }
 
-function readRow ({ cells, overflows }, { today, readDay, answers }) {
+/**
+ * A sheet gives the next due, seldom the loan's first. Taken for the first, it would be charged all the interest since
+ * the date borrowed. So it is dropped where it comes next anyway, and otherwise the date borrowed is.
+ */
+function withoutFirstPeriod (values, today) {
+  const { every, firstDueOn, dueDay, borrowedOn, ratePct } = values
+  if (every !== 'month' || !firstDueOn || !borrowedOn) return values
+  const comesNext = dayInMonth(addMonths(monthOf(firstDueOn), -1), dueDay) < today
+  if (comesNext) return { ...values, firstDueOn: undefined }
+  return Number(ratePct) === 0 ? values : { ...values, borrowedOn: undefined }
+}
+
+function readRow ({ cells, overflows }, { today, readDay, answers, headings }) {
   const problems = overflows ? { balance: TOO_MANY_CELLS } : {}
+  if (cells.lender.includes(LOST_LETTER)) problems.lenderName = BROKEN_NAME
   function read (column, field, reader) {
     const { value, problem } = cells[column] ? reader(cells[column]) : {}
     if (problem) problems[field] ??= problem
@@ -58,11 +77,14 @@ function readRow ({ cells, overflows }, { today, readDay, answers }) {
   let balance = read('balance', 'balance', readAmount)
   if (!cells.balance && originalAmount !== undefined) balance = originalAmount - (read('paid', 'balance', readAmount) ?? 0)
   if (balance < 0) problems.balance = PAID_TOO_MUCH
+  // A blank or a dash among the balances means "all paid" as often as "nothing paid yet".
+  if (cells.balance === '' && !cells.paid) problems.balance ??= NO_BALANCE
 
-  const every = read('every', 'every', readFrequency)
+  const headed = readFrequency(headings.instalment ?? '').value
+  const every = read('every', 'every', readFrequency) ?? (cells.instalment && headed !== 'month' ? headed : undefined)
   const due = read('due', 'every', text => readDue(text, { every, readDay }))
   const instalment = read('instalment', 'instalment', readAmount)
-  const values = {
+  const values = withoutFirstPeriod({
     kind,
     lenderName: cells.lender || undefined,
     lateBy: 'unknown',
@@ -72,7 +94,8 @@ function readRow ({ cells, overflows }, { today, readDay, answers }) {
     borrowedOn: read('borrowedOn', 'borrowedOn', readDay),
     ...(read('rate', 'ratePct', text => readRateCell(text, answers)) ?? { interest: problems.ratePct ? answers.ratePer ?? 'month' : 'unknown' }),
     ...scheduleOf({ due, every, instalment, kind }, today)
-  }
+  }, today)
+  if (headed && instalment > 0 && repeats(values) && values.every !== headed) problems.instalment = otherFrequency(headings.instalment)
   // A cell that could not be read also leaves a gap, which need not be named as well.
   return { values, problems: Object.keys(problems).length > 0 ? problems : { ...findDebtProblems(values, today) } }
 }
@@ -103,7 +126,7 @@ function findDoubles (rows, debts) {
  * @property {string} key Stored as the debt's `importedAs`, so that it is known again after a change of name.
  * @property {object} values The debt form's values.
  * @property {object} problems Messages by the form's field. A row with any must be mended before it is added.
- * @property {'kept'|'repeated'|'paid'} [leftOut] Why it starts unticked.
+ * @property {'kept'|'repeated'|'paid'|'markedPaid'} [leftOut] Why it starts unticked.
  */
 
 /** The ImportRows of a table. `answers` is `{ ratePer, ratesAreFractions }`, and `debts` are those already kept. */
@@ -112,7 +135,7 @@ export function importRows (table, { answers, debts, today }) {
   const rows = table.rows.map(row => ({
     line: row.line,
     key: nameKey(row.cells.lender).slice(0, LONGEST_KEY),
-    ...readRow(row, { today, readDay, answers })
+    ...readRow(row, { today, readDay, answers, headings: table.headings })
   }))
   const doubles = findDoubles(rows, debts)
   const texts = table.rows.map(({ cells }) => JSON.stringify(cells))
@@ -120,6 +143,9 @@ export function importRows (table, { answers, debts, today }) {
   function whyLeftOut (row, index) {
     if (doubles.has(row)) return 'kept'
     if (texts.indexOf(texts[index]) < index) return 'repeated'
+    // Beside a balance, "Paid" may mean only this month's due.
+    const { status = '', balance } = table.rows[index].cells
+    if (!balance && saysPaid(status)) return 'markedPaid'
     return row.values.balance === 0 ? 'paid' : undefined
   }
   return rows.map((row, index) => ({ ...row, leftOut: whyLeftOut(row, index) }))

@@ -10,6 +10,7 @@ const MOST_ROWS = 500
 const MOST_TITLE_ROWS = 30
 const SEPARATORS = ['\t', ',', ';', '|']
 const AMOUNT_COLUMNS = ['balance', 'original']
+const WORD_COLUMNS = ['lender', 'status']
 const TOTAL_LABEL = /^(?:(?:grand|sub|overall) ?)?(?:totals?|sum|kabuuang?|lahat)(?: (?:ng|na|of|all|lahat|utang|debts?|loans?|owed|balance|amount|due|\d+))*$/
 const NOTHING = /^(?:[-–—]+|n\/?a|none|null|wala|\?+|tbd)$/i
 
@@ -52,7 +53,7 @@ function headerProblem ({ rows, errors, headings, columns }) {
   if (errors.length > 0) return brokenQuote(errors[0].row + 1)
   if (rows.length === MOST_ROWS * 4) return TOO_LARGE
   // Of two columns of names, such as "Bank" and "Account name", the first is used. A guess between figures could be wrong.
-  const repeated = columns.findIndex((column, index) => column && column !== 'lender' && columns.indexOf(column) !== index)
+  const repeated = columns.findIndex((column, index) => column && !WORD_COLUMNS.includes(column) && columns.indexOf(column) !== index)
   return repeated >= 0 && sameColumn(headings[columns.indexOf(columns[repeated])], headings[repeated])
 }
 

@@ -7,7 +7,12 @@ import { Badge, Card, Checkbox, ListRow, Txt } from '../../Common/index.js'
 import { labelOfField } from '../Forms/debtFields.js'
 import { describeRate, describeSchedule } from '../termWords.js'
 
-const LEFT_OUT = { kept: msg`Already in your debts`, repeated: msg`Same as a row above`, paid: msg`Nothing is owed` }
+const LEFT_OUT = {
+  kept: msg`Already in your debts`,
+  repeated: msg`Same as a row above`,
+  paid: msg`Nothing is owed`,
+  markedPaid: msg`Your sheet says it is paid`
+}
 
 export const needsMending = row => Object.keys(row.problems).length > 0
 
