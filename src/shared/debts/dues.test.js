@@ -171,3 +171,31 @@ test('a payment recorded for a deducted due replaces the assumed one', () => {
     assert.deepEqual([debt.balance, debt.payments.length, debt.payments[0].fromPay, debt.nextDue.day], [pesos(9000), 1, true, '2027-02-20'])
   }
 })
+
+test('a deduction that is noted days later was not late, and a statement since then holds it', () => {
+  const payroll = () => openDebt({ fromPay: true, late: { fee: pesos(200) } })
+  const figuresOf = ({ debt }) => [debt.balance, debt.overdueAmount, debt.payments.map(payment => payment.onTime)]
+  assert.deepEqual(figuresOf(payroll().on('2027-01-24').pay({ amount: pesos(1000) })), [pesos(9000), 0, [true]])
+  for (const day of ['2027-01-20', '2027-01-22']) {
+    const book = payroll().on(day).match(pesos(9000)).on('2027-01-24').pay({ amount: pesos(1000) })
+    assert.deepEqual(figuresOf(book), [pesos(9000), 0, [true]], day)
+  }
+})
+
+test('an extension moves only what a payment from before the debt was added left of its due', () => {
+  const book = openDebt().pay({ amount: pesos(400), paidOn: '2027-01-04' })
+  book.extend({ dueOn: '2027-01-20', movedTo: '2027-01-27' })
+  assert.deepEqual([book.debt.nextDue.day, book.debt.nextDue.left], ['2027-01-27', pesos(600)])
+})
+
+test('a forgotten payment, recorded with its earlier date, moves the later ones on by a due', () => {
+  for (const monthlyRatePct of ['0', '3']) {
+    const book = openDebt({ monthlyRatePct })
+    const payNext = (today, paidOn = today) => book.on(today).pay({ dues: [book.debt.nextDue], paidOn })
+    payNext('2027-01-15')
+    payNext('2027-02-15')
+    payNext('2027-02-16', '2027-01-10')
+    assert.deepEqual(book.debt.payments.map(({ dueOn }) => dueOn), ['2027-01-20', '2027-02-20', '2027-03-20'])
+    assert.equal(book.debt.nextDue.day, '2027-04-20')
+  }
+})

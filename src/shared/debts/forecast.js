@@ -83,11 +83,15 @@ function usualLastDue (state, paidOn) {
   return next && (state.arrears === 0 || daysBetween(paidOn, next) <= NEAR_DUE_DAYS) ? next : undefined
 }
 
-/** Shares `amount` among the coming dues in order. All that is left at `lastDue` goes with that one. */
-function shareAmongComing (state, amount, lastDue) {
+/**
+ * Shares `amount` among the coming dues in order. All that is left at `lastDue` goes with that one. The dues that it
+ * was moved past, from `movedFrom`, take nothing.
+ */
+function shareAmongComing (state, amount, lastDue, movedFrom) {
   const shares = []
   let rest = amount
   for (const { day, left } of comingDues(state, lastDue)) {
+    if (day >= movedFrom && day < lastDue) continue
     const share = day === lastDue ? rest : Math.min(rest, left)
     if (share > 0) shares.push({ day, share, left })
     rest -= share
@@ -98,15 +102,16 @@ function shareAmongComing (state, amount, lastDue) {
 
 /**
  * A payment on the state's day, as the step takes it. `dueOn` is the last due that it may cover, and `extra` says that
- * it covers no coming one. `paidOn` is its own date, if that is earlier.
+ * it covers no coming one. `paidOn` is its own date, if that is earlier. `movedFrom` is the day that `dueOn` had before
+ * an extension.
  */
-export function paymentEvent (state, amount, extra, dueOn, paidOn) {
+export function paymentEvent (state, amount, extra, dueOn, paidOn, movedFrom) {
   const rest = amount - payableNow(state)
   let lastFallen = state.day
   if (dueOn < state.day) lastFallen = dueOn > paidOn ? dueOn : paidOn
 
   const lastDue = extra || rest <= 0 ? undefined : dueOn ?? usualLastDue(state, paidOn)
-  const withComing = lastDue > state.day ? shareAmongComing(state, rest, lastDue) : undefined
+  const withComing = lastDue > state.day ? shareAmongComing(state, rest, lastDue, movedFrom) : undefined
   return { kind: 'payment', amount, dueOn, lastFallen, withComing, movesBalance: true, bearsInterest: true }
 }
 

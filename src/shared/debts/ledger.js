@@ -6,6 +6,7 @@ import { openingState } from './state.js'
 import { stepInPlace } from './step.js'
 import { frequencyOf } from './terms.js'
 import { postingOrder } from './timeline.js'
+import { openTurns } from './turns.js'
 
 /**
  * @typedef {object} Entry A line of a debt's history.
@@ -125,6 +126,8 @@ export function runLedger (record, sources, today) {
   const { trackedSince, openingBalance } = record
   const run = openingState(scheduleOf(record, sources))
   const { entries, dues, noteScheduled, notePosted } = openHistory(run)
+  const postings = postingOrder(record, sources, today)
+  const turns = openTurns(postings)
   const payable = [{ postedOn: '', amount: 0 }]
 
   function endDay () {
@@ -145,13 +148,14 @@ export function runLedger (record, sources, today) {
 
   function post (posting) {
     if (posting.postedOn > run.day && posting.postedOn >= trackedSince) runTo(posting.postedOn)
-    const event = eventOf(run, posting)
+    const turn = posting.kind === 'payment' ? turns.turnOf(posting.record) : undefined
+    const event = eventOf(run, posting, turn)
     const before = run.balance
     stepInPlace(run, event)
+    if (turn) turns.noteCovers(turn, run.outcome)
     notePosted(posting, event, run.balance - before)
   }
 
-  const postings = postingOrder(record, sources, today)
   const firstSinceAdded = postings.findIndex(({ postedOn }) => postedOn >= trackedSince)
   postings.splice(0, firstSinceAdded < 0 ? postings.length : firstSinceAdded).forEach(post)
   const amounts = { amount: openingBalance, change: openingBalance, balance: openingBalance }

@@ -44,23 +44,34 @@ function isForDuesCoveredBy ({ covers }, { amount, dueOn, extra }, debt) {
 }
 
 /**
- * The assumed deduction that a payment records: one of the last week, if the payment is of the same amount or by salary.
- * Any other payment around payday is money on top.
+ * The assumed deduction that a payment records: the one that it names, or one of the last week, if the payment is of the
+ * same amount or by salary. Any other payment around payday is money on top.
  */
-function deductionMeantBy ({ amount, paidOn, method, extra, paidBy }, debt) {
-  if (extra || paidBy || amount === debt.balance || payableNow(debt.state) > 0) return undefined
+function deductionMeantBy ({ amount, paidOn, dueOn, method, extra, paidBy }, debt) {
+  if (extra || paidBy) return undefined
+  if (dueOn) return debt.payments.find(({ assumed, day }) => assumed && day === dueOn && day <= paidOn)
+  if (amount === debt.balance || payableNow(debt.state) > 0) return undefined
   const deduction = debt.payments.findLast(({ assumed, day }) => assumed && day <= paidOn)
   const isRecent = deduction && daysBetween(deduction.day, paidOn) <= DAYS_TO_NOTE_DEDUCTION
   return isRecent && (deduction.amount === amount || method === 'salary') ? deduction : undefined
 }
 
+/** A deduction was made on its due's day, however much later it is noted, and a statement of that day came after it. */
+function asDeduction (debt, payment, { day }) {
+  const isInStatement = debt.sources.statements.some(statement => statement.day === day)
+  return { ...payment, paidOn: day, dueOn: day, alreadyCounted: payment.alreadyCounted ?? (isInStatement || undefined) }
+}
+
 /** A new payment with what the borrower left unsaid filled in. */
 function withDefaults (debt, payment) {
+  const deduction = deductionMeantBy(payment, debt)
+  if (deduction) return asDeduction(debt, payment, deduction)
+
   const holder = balanceThatMayHold(debt, payment.paidOn)
   const isInTodays = holder?.day === payment.paidOn && isForDuesCoveredBy(holder, payment, debt)
   return {
     ...payment,
-    dueOn: payment.extra ? undefined : payment.dueOn ?? deductionMeantBy(payment, debt)?.day,
+    dueOn: payment.extra ? undefined : payment.dueOn,
     alreadyCounted: holder && (payment.alreadyCounted ?? (isInTodays || undefined))
   }
 }

@@ -97,6 +97,8 @@ function correctionsIn (overrides) {
  * @property {(kind: string, day: string, isMonthly?: boolean) => object|undefined} correctionOf
  * @property {string} eve The day before its first.
  * @property {Set<string>} recordedDues The payroll dues whose deduction the borrower recorded.
+ * @property {boolean} interestFollowsArrears A payment under the former rules names no due, so whether it was made
+ *   ahead, and still bears interest, depends on which dues were unpaid.
  * @returns {Schedule}
  */
 export function scheduleOf (record, sources) {
@@ -125,5 +127,8 @@ export function scheduleOf (record, sources) {
   const isEverFromPay = history.some(({ fromPay }) => fromPay)
   const recordedDues = new Set(isEverFromPay ? sources.payments.map(({ dueOn, extra }) => !extra && dueOn) : [])
   const eve = addDays(slots.firstDay, -1)
-  return { record, slots, eve, eventAt, correctionOf: correctionsIn(sources.interestOverrides), recordedDues }
+  const namesNoDue = payment => !payment.dueOn && !followsCurrentRules(payment) && payment.paidOn >= record.trackedSince
+  const interestFollowsArrears = !followsCurrentRules(record) && history.some(bearsInterest) && sources.payments.some(namesNoDue)
+  const correctionOf = correctionsIn(sources.interestOverrides)
+  return { record, slots, eve, eventAt, correctionOf, recordedDues, interestFollowsArrears }
 }

@@ -1,6 +1,6 @@
 // The days on which a debt's dues fall, and what each is to ask for. Nothing here knows of payments or balances.
 import { remembered } from '../cached.js'
-import { addDays, addMonths, daysBetween, monthOf } from '../calendar.js'
+import { addMonths, daysBetween, monthOf } from '../calendar.js'
 import { groupBy } from '../groups.js'
 import { compareText } from '../text.js'
 import { followsCurrentRules } from './records.js'
@@ -129,7 +129,9 @@ export function slotsOf (record, { adjustments, statements, dueChanges }) {
   const repeating = history.filter(repeats)
   const firstPayable = firstPayableDay(record)
   const firstDay = record.behindSince < record.trackedSince ? record.behindSince : record.trackedSince
-  const listed = groupBy(listedSlots(history, firstDay), slot => monthOf(slot.day))
+  const allListed = listedSlots(history, firstDay)
+  const lastListed = allListed.at(-1)
+  const listed = groupBy(allListed, slot => monthOf(slot.day))
 
   function agreedIn (month) {
     const slots = repeatingSlotsIn(month, repeating, firstPayable)
@@ -198,12 +200,17 @@ export function slotsOf (record, { adjustments, statements, dueChanges }) {
     if (inMonth(monthOf(day)).some(slot => slot.day === day && stays(slot))) return day
     const { to } = follow(changes.get(day)?.day ?? day)
     const near = inMonth(monthOf(to)).filter(stays)
-    const slot = near.find(slot => slot.day >= to) ?? near.at(-1) ?? from(addDays(to, 1)).next().value
-    return slot && follow(slot.day).to
+    const slot = near.find(slot => slot.day >= to) ?? near.at(-1)
+    return slot?.day ?? firstStayingFrom(to) ?? (lastListed && follow(lastListed.day).to)
+  }
+
+  /** The day of the first due from `day` on that no extension has moved away. */
+  function firstStayingFrom (day) {
+    for (const slot of from(day)) if (stays(slot)) return slot.day
   }
 
   /** The day of the due for which a statement gives the minimum. */
   const dayOfMinimum = statement => changes.get(minimums.find(({ id }) => id === statement.id)?.dueOn)?.day
 
-  return { firstDay, lastFixedDay, lastDay, inMonth, from, dayNamed, dayOfMinimum, follow }
+  return { firstDay, lastFixedDay, lastDay, inMonth, from, firstStayingFrom, dayNamed, dayOfMinimum, follow }
 }

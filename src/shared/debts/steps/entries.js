@@ -46,17 +46,19 @@ function payAhead (state, shares, bearsInterest, covers) {
   }
 }
 
-/** It covers the fallen dues up to `lastFallen`, if that is given, and `withComing` shares what they leave. */
-export function pay (state, { amount, lastFallen, withComing, movesBalance = true, bearsInterest = true }) {
-  state.outcome = lastFallen ? coverFallen(state, amount, lastFallen) : { lateCharges: 0, dues: [], extra: amount }
+/** With `forFallen` of it, it covers the fallen dues up to `lastFallen`. `withComing` shares what they leave. */
+export function pay (state, { amount, forFallen = amount, lastFallen, withComing, movesBalance = true, bearsInterest = true }) {
+  state.outcome = coverFallen(state, forFallen, lastFallen)
+  state.outcome.extra += amount - forFallen
   if (withComing) payAhead(state, withComing, bearsInterest, state.outcome)
   if (movesBalance) state.balance -= amount
   keepDuesWithinBalance(state)
 }
 
 /** `minimumDueOn` is the due whose amount the statement gives. The payments that it holds do not cover that. */
-export function matchStatement (state, { balance, minimum, minimumDueOn }) {
-  state.outcome = coverFallen(state, Math.max(0, state.balance - balance), state.day)
+export function matchStatement (state, { balance, minimum, minimumDueOn, coversDues }) {
+  const lowerBy = Math.max(0, state.balance - balance)
+  state.outcome = coverFallen(state, coversDues ? lowerBy : 0, state.day)
   state.balance = balance
   if (minimumDueOn > state.day) state.ahead = state.ahead.filter(({ day }) => day !== minimumDueOn)
   if (minimumDueOn === state.day) {

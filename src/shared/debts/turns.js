@@ -1,0 +1,42 @@
+// Payments that reach a debt in another order than that of the dues which they name. Each must still cover a due.
+import { followsCurrentRules } from './records.js'
+import { byRecording } from './timeline.js'
+
+const namesFormerly = ({ kind, record }) => kind === 'payment' && record.dueOn && !followsCurrentRules(record)
+
+/** For each payment under the former rules that went out of turn, the older dues that later payments name. */
+function olderDuesPaidLater (postings) {
+  const payments = postings.filter(namesFormerly).map(({ record }) => record)
+  const older = new Map()
+  let earliest
+  for (let index = payments.length - 1; index >= 0; index--) {
+    const { dueOn } = payments[index]
+    if (earliest < dueOn) older.set(payments[index], payments.slice(index).map(later => later.dueOn).filter(day => day < dueOn))
+    else earliest = dueOn
+  }
+  return older
+}
+
+/**
+ * @typedef {object} Turn
+ * @property {boolean} wasOvertaken A payment recorded after this one, but dated before it, has covered its due.
+ * @property {object} mover That payment, or else this one. Passing it on moves a whole run of payments up by a due.
+ * @property {string[]} [paidLater] The older dues that have payments of their own to come.
+ */
+
+/** Follows the payments of a ledger as they are posted. */
+export function openTurns (postings) {
+  const paidLater = olderDuesPaidLater(postings)
+  const moverOf = new Map()
+  return {
+    /** @returns {Turn} */
+    turnOf (payment) {
+      const other = moverOf.get(payment.dueOn)
+      const wasOvertaken = other !== undefined && followsCurrentRules(other) && byRecording(payment, other) < 0
+      return { wasOvertaken, mover: wasOvertaken ? other : payment, paidLater: paidLater.get(payment) }
+    },
+    noteCovers ({ mover }, { dues }) {
+      for (const { day } of dues) moverOf.set(day, mover)
+    }
+  }
+}
