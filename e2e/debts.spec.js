@@ -81,7 +81,7 @@ test('interest is corrected, a statement matched, and a payment dated before it 
   await historyRow(page, 'Interest').click()
   await saveForm(page, { 'Interest charged': '280' })
   await expect(figure(page)).toHaveText('₱10,280.00')
-  await button(page, 'Match their balance').click()
+  await button(page, 'Update balance').click()
   await saveForm(page, { "The lender's balance": '9,300' })
 
   await button(page, 'Record payment').click()
@@ -113,13 +113,15 @@ test("an extension's mistyped fee is corrected or deleted together with its paym
 
 test('four whole debts show on a small phone, each with its five facts', async ({ openPhone }) => {
   const lenders = ['Home Credit', 'BPI Blue Mastercard', 'Cashalo', 'SSS salary loan', 'Aling Nena']
-  const debts = lenders.map((lender, index) => currentDebt(lender, { originalAmount: 2_500_000, dueDay: 18 + index * 3, late: { fee: 50_000 } }))
+  // Months behind, with five-digit amounts, a card has the most to say.
+  const terms = { originalAmount: 9_500_000, minPayment: 1_000_000, behindSince: '2026-09-01', late: { fee: 50_000 } }
+  const debts = lenders.map((lender, index) => currentDebt(lender, { ...terms, dueDay: 18 + index * 3 }))
   const page = await openDebts(openPhone, debts)
   const addButton = await button(page, 'Add debt').boundingBox()
   for (const [index, lender] of lenders.slice(0, 4).entries()) {
     const card = page.getByTestId('debt').nth(index)
     await expect(card).toBeInViewport({ ratio: 1 })
-    await expect(card).toContainText(new RegExp(`${lender}Due Jan \\d+.*Balance₱25,[05]00.00Minimum ₱1,000.00`))
+    await expect(card).toContainText(new RegExp(`${lender}Due Sep \\d+.*Balance₱95,[05]00.00Minimum ₱10,000.00Overdue ₱`))
     await expect(card.getByRole('progressbar')).toBeVisible()
     const { y, height } = await card.boundingBox()
     expect(y + height, `${lender} is clear of the add button`).toBeLessThanOrEqual(addButton.y)

@@ -64,7 +64,7 @@ async function addEveryKind (page) {
   await addDebt(page, often('Every two weeks'),
     { 'Lender name': 'Coop', 'Current balance': '10000', 'Minimum payment': '1000', 'Next due date': '2027-01-20', 'Monthly interest rate (%)': '2' })
   await addDebt(page, { 'Lender name': 'Promo', 'Current balance': '10000', 'Minimum payment': '1000', 'Due day': '28', 'Monthly interest rate (%)': '0' },
-    ['More'], { 'A promo rate: the usual rate starts on': '2027-03-01', 'Rate after the promo (%)': '3' })
+    ['More'], { 'End of a promo rate (optional)': '2027-03-01', 'Rate after the promo (%)': '3' })
   await addDebt(page, 'By the year',
     { 'Lender name': 'Grace', 'Current balance': '20000', 'Minimum payment': '2000', 'Due day': '15', 'Yearly interest rate (%)': '12' },
     ['More'], { 'Date borrowed (optional)': '2027-01-06', 'First due date (optional)': '2027-03-15' })

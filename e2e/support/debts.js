@@ -4,7 +4,7 @@ import { button, choice, field, openTab } from './phone.js'
 
 async function pick (page, label, option) {
   if (!option) return button(page, label).click()
-  await page.getByRole('button', { name: `${label}: ` }).click()
+  await page.getByRole('button', { name: new RegExp(`^${label}: `) }).click()
   await choice(page, option).click()
 }
 

@@ -64,11 +64,11 @@ test('a loan is added by its payments, paid ahead, and one of its dues is change
   await press(/^Home Credit/)
   await press('History and details')
   await settle()
-  fireEvent.press(screen.getAllByRole('button', { name: /^Due .*₱1,650.00/ })[0])
+  fireEvent.press(screen.getAllByRole('button', { name: '₱1,650.00' })[0])
   await settle()
   type('Amount due', '1000')
   await press('Save')
-  expect(screen.getByRole('button', { name: /^Due .*₱1,000.00/ })).toBeOnTheScreen()
+  expect(screen.getByRole('button', { name: '₱1,000.00' })).toHaveTextContent(/^Due /)
 })
 
 test('cells pasted from a spreadsheet become debts', async () => {

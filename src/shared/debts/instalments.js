@@ -45,7 +45,7 @@ function agreedCounts (debt) {
 /** `{ paid, total }` for an instalment loan, else null. A penalty never takes back a paid instalment. */
 export const instalmentCount = cached(debt => {
   const isLoan = debt.interestIncluded || debt.type === 'bank_loan' || frequencyOf(debt) === 'list'
-  if (!isLoan || debt.statementDay || !hasInstalments(debt)) return null
+  if (!isLoan || debt.statementDay || debt.kind === 'payLater' || !hasInstalments(debt)) return null
   const { total, beforeAdded } = agreedCounts(debt)
   if (total < 2 || total === Infinity) return null
   if (debt.balance === 0) return debt.wasMoved ? null : { paid: total, total }

@@ -74,3 +74,8 @@ test("a small app loan names the ceilings that it passes, and a large or long on
   const exempt = [{ amountReceived: pesos(10_001) }, { schedule: { every: 'once', dueOn: '2027-05-07' } }, { type: 'bank_loan' }]
   assert.deepEqual(exempt.flatMap(fields => capsOn('2027-01-06', { ...dear, ...fields })), [])
 })
+
+test('a pay-later account has no count of instalments, with or without a statement day', () => {
+  const { debt } = openDebt({ type: 'online_app', kind: 'payLater', interestIncluded: true })
+  assert.equal(instalmentCount(debt), null)
+})

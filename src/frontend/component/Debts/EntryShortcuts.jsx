@@ -14,7 +14,7 @@ const SHORTCUTS = {
   discount: debt => debt.balance > 0 && { label: ENTRY_LABELS.discount, icon: mdiTagOutline },
   extension: debt => debt.nextDue && { label: ENTRY_LABELS.extension, icon: mdiCalendarArrowRight },
   renewal: debt => debt.balance > 0 && { label: msg`Renew`, icon: mdiAutorenew },
-  statement: debt => ({ label: hasStatements(kindOf(debt)) ? msg`Match my statement` : msg`Match their balance`, icon: mdiFileCheckOutline })
+  statement: debt => ({ label: hasStatements(kindOf(debt)) ? msg`Match my statement` : msg`Update balance`, icon: mdiFileCheckOutline })
 }
 
 function open (debt, kind) {

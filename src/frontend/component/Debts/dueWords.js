@@ -2,12 +2,16 @@
 import { plural, t } from '@lingui/core/macro'
 import { addDays, daysBetween, formatNearDay } from '../../../shared/calendar.js'
 
+/** The count of days tells the year, which would not fit on a debt's card. */
+function describeOverdue (day, today) {
+  const date = formatNearDay(day, day)
+  const days = daysBetween(day, today)
+  return plural(days, { 1: `Due ${date} · # day overdue`, other: `Due ${date} · # days overdue` })
+}
+
 export function describeDue ({ day, fromPay }, today) {
+  if (day < today) return { words: describeOverdue(day, today), tone: 'danger' }
   const date = formatNearDay(day, today)
-  if (day < today) {
-    const days = daysBetween(day, today)
-    return { words: plural(days, { 1: `Due ${date} · # day overdue`, other: `Due ${date} · # days overdue` }), tone: 'danger' }
-  }
   if (fromPay) return { words: t`From your pay on ${date}`, tone: 'muted' }
   if (day === today) return { words: t`Due today`, tone: 'warning' }
   return { words: day === addDays(today, 1) ? t`Due tomorrow` : t`Due ${date}`, tone: 'muted' }

@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro'
+import { formatNearDay } from '../../../../shared/calendar.js'
 import { formatMoney } from '../../../../shared/money.js'
 import { Badge, Card, Fact, Hero, Notice, Section } from '../../Common/index.js'
 import { DebtProgress } from '../DebtProgress.jsx'
@@ -7,15 +8,16 @@ import { Celebration } from './Celebration.jsx'
 import { describeChange } from './describeChange.js'
 
 /** The lines that add up, from the original amount, to what is left. */
-export function DebtSums ({ debt: { originalAmount, balance, totals } }) {
+export function DebtSums ({ debt: { originalAmount, balance, totals, trackedSince, today } }) {
+  const date = formatNearDay(trackedSince, today)
   const lines = [
-    { label: t`Before you added it`, change: totals.beforeAdded },
+    { label: totals.beforeAdded < 0 ? t`Paid before ${date}` : t`Charged before ${date}`, change: totals.beforeAdded },
     { label: t`Payments recorded`, change: -totals.paid, always: true },
     { label: t`Moved to another loan`, change: -totals.moved },
     { label: t`Interest and fees`, change: totals.charges, always: true },
     { label: t`Bought or borrowed since`, change: totals.purchases },
     { label: t`Discounts`, change: -totals.discounts },
-    { label: t`Statement corrections`, change: totals.corrections }
+    { label: t`Changed to match the lender`, change: totals.corrections }
   ]
   return (
     <Section title={t`How it adds up`}>
@@ -49,7 +51,7 @@ export function DebtStanding ({ debt }) {
         </Notice>
       )}
       {debt.rateUnknown && debt.status === 'active' && (
-        <Notice>{t`No interest is added, as the rate is not known. Match the lender's balance now and then to keep it true.`}</Notice>
+        <Notice>{t`No interest is added, as the rate is not known. Ask your lender for the balance now and then, and update it here.`}</Notice>
       )}
     </>
   )

@@ -39,7 +39,7 @@ function detailsOf (entry, today) {
     say(METHOD_LABELS[method]),
     reference && t`Ref ${reference}`,
     months > 1 && t`Over ${months} months`,
-    record.alreadyCounted && t`Already in a later balance`,
+    record.alreadyCounted && t`Already counted in the balance`,
     to && t`Due moved from ${from} to ${to}`,
     kind === 'statement' && change !== 0 && describeCorrection(change),
     minimum && t`Minimum ${minimum}`,

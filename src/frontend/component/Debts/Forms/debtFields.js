@@ -35,8 +35,8 @@ const LATE_OPTIONS = optionsFrom({
 const LATE_BASE_OPTIONS = optionsFrom({ dues: msg`The unpaid dues`, balance: msg`The whole balance` })
 const TERMS_FROM_OPTIONS = optionsFrom({ today: msg`From today`, start: msg`From the start` })
 const INTEREST_HINTS = {
-  included: msg`The amounts here already hold the interest, so none is added.`,
-  unknown: msg`No interest is added. Match the lender's balance now and then to keep it true.`
+  included: msg`The amounts here already include the interest, so none is added.`,
+  unknown: msg`No interest is added. Ask your lender for the balance now and then, and update it here.`
 }
 const USUAL_PAYDAYS = [15, 30]
 const PERCENT = { kind: 'text', inputMode: 'decimal', selectTextOnFocus: true, read: readBareRate }
@@ -72,7 +72,7 @@ function startOfKind (kind, values, context) {
 }
 
 function balanceHint ({ every, interest, kind }, debt) {
-  if (debt) return isJustAdded(debt) ? undefined : t`A change here is kept in the history as today's statement.`
+  if (debt) return isJustAdded(debt) ? undefined : t`A change here counts from today, and shows in the history.`
   if (every === 'list') return t`Leave it empty if it is the sum of the payments.`
   return interest === 'included' && !hasStatements(kind) ? t`All that is left to repay, with the interest in it.` : t`What you owe today.`
 }
@@ -83,7 +83,7 @@ function instalmentLabel (values) {
 }
 
 function instalmentHint (values) {
-  if (values.kind === 'payLater') return t`Each bill for what you owe today. Purchases that you add go on top.`
+  if (values.kind === 'payLater') return t`Your usual bill now. Purchases that you add later go on top of it.`
   return isCounted(values) || isShareOfBill(values) ? undefined : t`What you must pay each time. Enter 0 if there is none.`
 }
 
@@ -120,10 +120,11 @@ const dateFields = [
   })
 ]
 
-const usuallyHasRate = ({ kind }) => kind === 'card' || kind === 'loan' || kind === 'other'
+const variesInInterest = ({ kind }) => kind === 'loan' || kind === 'other'
+const usuallyHasRate = values => values.kind === 'card' || variesInInterest(values)
 
 const interestFields = [
-  ...upFrontIf(usuallyHasRate, {
+  ...upFrontIf(variesInInterest, {
     name: 'interest', kind: 'choice', label: msg`Interest`, options: INTEREST_OPTIONS, hint: ({ interest }) => INTEREST_HINTS[interest]
   }),
   ...upFrontIf(usuallyHasRate, {
@@ -132,7 +133,14 @@ const interestFields = [
     label: ({ interest }) => (interest === 'year' ? t`Yearly interest rate (%)` : t`Monthly interest rate (%)`),
     follow: rate => ({ rateTyped: rate !== undefined })
   }),
-  { name: 'laterRateFrom', kind: 'date', label: msg`A promo rate: the usual rate starts on`, optional: true, more: true },
+  {
+    name: 'laterRateFrom',
+    kind: 'date',
+    label: msg`End of a promo rate (optional)`,
+    hint: msg`The first day of the usual rate.`,
+    optional: true,
+    more: true
+  },
   { name: 'laterRatePct', ...PERCENT, label: msg`Rate after the promo (%)`, more: true }
 ]
 
@@ -147,7 +155,7 @@ const lateFields = today => [
     name: 'behindSince',
     kind: 'date',
     label: msg`Oldest missed due`,
-    hint: msg`Every due since then counts as overdue. Charges so far belong in the balance.`,
+    hint: msg`Every due since then counts as overdue. Include the charges so far in the balance above.`,
     when: ({ behind }) => behind
   },
   ...[
@@ -220,7 +228,14 @@ export function debtFields ({ today, payCycle, debt, opened }) {
   return [
     payCycle ? { ...kind, kind: 'choice', follow: (chosen, values) => startOfKind(chosen, values, context) } : { ...kind, kind: 'select' },
     { name: 'lenderName', kind: 'text', label: msg`Lender name`, autoCapitalize: 'words' },
-    { name: 'every', kind: 'select', label: msg`How often you pay`, options: FREQUENCY_OPTIONS, follow: (every, values) => startOfSchedule(every, values, context) },
+    // A card or a pay-later account is nearly always monthly.
+    ...upFrontIf(values => !payCycle || !hasStatements(values.kind), {
+      name: 'every',
+      kind: 'select',
+      label: msg`How often you pay`,
+      options: FREQUENCY_OPTIONS,
+      follow: (every, values) => startOfSchedule(every, values, context)
+    }),
     ...amountFields(debt),
     ...dateFields,
     ...interestFields,

@@ -28,11 +28,17 @@ const DATE = { name: 'day', kind: 'date', label: msg`Date` }
 const NOTE = { name: 'note', kind: 'text', label: msg`Note (optional)` }
 const amountField = (label, entry, name = 'amount') => ({ name, kind: 'money', label, autoFocus: !entry })
 
+function titleOfNew (kind, debt) {
+  if (kind === 'purchase') return isRevolving(debt) ? t`Add a purchase` : t`Borrowed more`
+  return { penalty: t`Add a penalty`, fee: t`Add a fee`, discount: t`Add a discount` }[kind]
+}
+
 function charge (debt, entry, kind) {
   const debtKind = kindOf(debt)
   const options = CHARGE_KINDS
     .filter(value => value === kind || DEBT_KINDS[debtKind].takes.includes(value))
     .map(value => ({ value, label: value === 'purchase' && !isRevolving(debt) ? msg`Borrowed more` : ENTRY_LABELS[value] }))
+  const kindField = { name: 'kind', kind: 'choice', label: msg`What it is`, options, when: () => entry !== undefined }
   const months = {
     name: 'months',
     kind: 'wholeNumber',
@@ -41,11 +47,11 @@ function charge (debt, entry, kind) {
     when: values => values.kind === 'purchase' && (hasStatements(debtKind) || entry?.record.months > 0)
   }
   return {
-    title: entry ? t`Edit entry` : t`Add to the history`,
+    title: entry ? t`Edit entry` : titleOfNew(kind, debt),
     collection: 'adjustments',
     mayBeHeld: true,
     schema: adjustmentSchema,
-    fields: [amountField(msg`Amount`, entry), { name: 'kind', kind: 'choice', label: msg`What it is`, options }, months, DATE, NOTE],
+    fields: [amountField(msg`Amount`, entry), kindField, months, DATE, NOTE],
     initial: entry?.record ?? { kind, day: debt.today, months: debtKind === 'payLater' ? 1 : undefined },
     changes: (typed, now) => [entryChange(debt, 'adjustments', typed, now)],
     check (values, changes) {
@@ -70,7 +76,7 @@ function extension (debt, entry) {
       { ...amountField(msg`Extension fee`, entry), hint: msg`Enter 0 if there is none.` },
       { name: 'feePaid', kind: 'switch', label: msg`I paid this fee already`, when: ({ amount }) => amount > 0 },
       { name: 'movedTo', kind: 'date', label: msg`New due date` },
-      DATE,
+      { ...DATE, label: msg`Date you agreed on it` },
       NOTE
     ],
     initial: entry ? { ...entry.record, feePaid: Boolean(feePaymentOf(debt, entry.record.id)) } : { kind: 'extension', day: debt.today, dueOn },
@@ -83,12 +89,12 @@ function statement (debt, entry) {
   const added = formatNearDay(debt.trackedSince, debt.today)
   const isBilled = hasStatements(kindOf(debt)) || entry?.record.minimum !== undefined
   const minimumFields = [
-    { name: 'minimum', kind: 'money', label: msg`Minimum on the statement (optional)`, hint: msg`Leave out any past due amount. That is asked for by itself.` },
+    { name: 'minimum', kind: 'money', label: msg`Minimum on the statement (optional)`, hint: msg`Leave out any past due amount. It is counted separately.` },
     { name: 'minimumDueOn', kind: 'date', label: msg`Its due date (optional)`, optional: true, when: ({ minimum }) => minimum !== undefined }
   ]
   return {
-    title: isBilled ? t`Match my statement` : t`Match their balance`,
-    about: t`Enter all that the lender says you owe. It replaces the figure here, and takes in everything dated before it.`,
+    title: isBilled ? t`Match my statement` : t`Update balance`,
+    about: t`Enter the total that your lender says you owe. It becomes your balance on that date.`,
     collection: 'statements',
     schema: statementSchema,
     fields: [

@@ -21,14 +21,13 @@ function NotRead ({ table, onStartOver }) {
   return (
     <Column>
       {columns ? <Txt variant='small' tone='muted'>{t`Columns not used: ${columns}`}</Txt> : null}
-      {rows ? <Txt variant='small' tone='muted'>{t`Rows passed over: ${rows}`}</Txt> : null}
+      {rows ? <Txt variant='small' tone='muted'>{t`Rows skipped: ${rows}`}</Txt> : null}
       <Button kind='quiet' onPress={onStartOver}>{t`Start over`}</Button>
     </Column>
   )
 }
 
-function whyNotYet (answered, chosen) {
-  if (!answered) return t`First answer the question about the rates, at the top.`
+function whyNotYet (chosen) {
   const count = chosen.filter(needsMending).length
   return count > 0 && plural(count, { 1: '# row needs a fix. Tap it, or untick it.', other: '# rows need a fix. Tap each, or untick it.' })
 }
@@ -49,7 +48,7 @@ export function ImportPreview ({ table, onStartOver }) {
   const rows = read.map(row => ({ ...row, ticked: !row.leftOut, ...edits[row.line] }))
   const chosen = rows.filter(row => row.ticked)
   const answered = isAnswered(question, answers)
-  const obstacle = whyNotYet(answered, chosen)
+  const obstacle = whyNotYet(chosen)
   const edit = ({ line }, change) => setEdits(current => ({ ...current, [line]: { ...current[line], ...change } }))
 
   function addChosen () {
@@ -77,7 +76,7 @@ export function ImportPreview ({ table, onStartOver }) {
     </Column>
   )
   return (
-    <Screen title={t`From a spreadsheet`} scroll={false} footer={footer}>
+    <Screen title={t`From a spreadsheet`} scroll={false} footer={answered && footer}>
       <List
         data={answered ? rows : []}
         keyExtractor={keyOf}

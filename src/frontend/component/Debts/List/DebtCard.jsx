@@ -22,19 +22,22 @@ const useStyles = themedStyles(({ colors, radius, space }) => ({
   detail: { gap: space.sm, margin: space.sm, marginTop: 0, padding: space.md, borderRadius: radius.small, backgroundColor: colors.panel }
 }))
 
-function describeMinimum ({ nextDue }) {
+function describeMinimum (nextDue, { brief }) {
   if (!nextDue) return t`No payment set`
   const amount = formatMoney(nextDue.left)
-  return nextDue.paid > 0 ? t`Minimum: ${amount} left` : t`Minimum ${amount}`
+  return nextDue.paid > 0 && !brief ? t`Minimum: ${amount} left` : t`Minimum ${amount}`
 }
 
 function Amounts ({ debt }) {
   const styles = useStyles()
-  const overdue = formatMoney(debt.overdueAmount)
+  const { nextDue, overdueAmount } = debt
+  // The line above already says that the minimum is overdue.
+  const isMoreOverdue = overdueAmount > 0 && (!debt.overdueSince || overdueAmount !== nextDue.left)
+  const overdue = formatMoney(overdueAmount)
   return (
     <Row wrap style={styles.amounts}>
-      <Txt variant='caption'>{describeMinimum(debt)}</Txt>
-      {debt.overdueAmount > 0 && <Txt variant='caption' tone='danger'>{t`Overdue ${overdue}`}</Txt>}
+      <Txt variant='caption'>{describeMinimum(nextDue, { brief: isMoreOverdue })}</Txt>
+      {isMoreOverdue && <Txt variant='caption' tone='danger'>{t`Overdue ${overdue}`}</Txt>}
     </Row>
   )
 }
