@@ -10,6 +10,7 @@ const BODY = `
   <ul>
     <li>Your Google account’s id and name, to sign you in. Not your e-mail address or photo.</li>
     <li>What you enter: debts, payments, budgets, grocery lists, letters, notes and your profile. This lets you open them on another phone.</li>
+    <li>If you are in a household: the name you chose there, and its shared groceries.</li>
     <li>Your forum name, posts, saves, blocks and reports, to run the forum.</li>
     <li>Which sponsor videos earned you an unlock.</li>
   </ul>
@@ -17,7 +18,12 @@ const BODY = `
 
   <h2>Who can see it</h2>
   <ul>
-    <li>Other members and moderators see your posts, forum name and avatar. They never see your Google name, debts or budget.</li>
+    <li>Forum members and moderators see your posts, forum name and avatar. They never see your Google name, debts or budget.</li>
+    <li>
+      Your household, if you join one, sees the name you chose there and the shared lists, staples, trips and prices. If you
+      started it, its lists begin on your paydays. It never sees your debts, your budget, how you paid, your earlier trips,
+      your Google name or your forum name. Someone who leaves keeps a copy of the groceries that their budget counted.
+    </li>
     <li>Whoever runs the server can read its database. Your records are not end-to-end encrypted.</li>
     <li>Google learns that you signed in to Ahon.</li>
     <li>If the phone app was built with crash reports, Bugsnag gets the kind of error, the app’s version and the phone’s model. It gets nothing that you entered.</li>
