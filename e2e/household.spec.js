@@ -1,7 +1,8 @@
+import { readFile } from 'node:fs/promises'
 import { AxeBuilder } from '@axe-core/playwright'
 import { PAID_10_AND_25, inviteTo } from '../test/support/household.js'
 import { debtRecord } from '../test/support/records.js'
-import { inDialog, row, storedText } from './support/account.js'
+import { inDialog, openSettings, row, storedText } from './support/account.js'
 import { budgetGroceries, itemRow, startTrip, tickBox, typeItems } from './support/grocery.js'
 import { boughtBox, openCouple, openHousehold } from './support/household.js'
 import { button, choice, expect, field, figure, keptOffline, openTab, signIn, test, text } from './support/test.js'
@@ -46,7 +47,9 @@ test('household: two accounts shop one list, one offline for a while, and each e
   await startTrip(tatay, 'Palengke')
   await tickBox(tatay, 'manok').click()
   await expect(tickBox(nanay, 'manok')).toContainText('Bought by Tatay')
-  await expect(tickBox(nanay, 'manok')).toBeDisabled()
+  await tickBox(nanay, 'manok').click()
+  await expect(nanay.getByRole('dialog')).toContainText('Only the member who made this trip can change it.')
+  await inDialog(nanay, 'Cancel').click()
 
   await keptOffline(tatay)
   await tatay.context().setOffline(true)
@@ -77,7 +80,7 @@ test('household: two accounts shop one list, one offline for a while, and each e
   await openTab(nanay, 'Debts')
   await expect(figure(nanay)).toHaveText('₱10,500.00')
   await tatay.goto('/debts')
-  await expect(figure(tatay)).toHaveText('₱0.00')
+  await expect(text(tatay, 'No debts yet.')).toBeVisible()
   await expect(await budgetGroceries(tatay)).toContainText('₱300.00')
   await tatay.goto('/grocery/household')
   await tatay.getByRole('radio', { name: /^All our groceries/ }).click()
@@ -143,4 +146,22 @@ test('household: a member keeps a list to themselves, and can leave only with a 
   await button(tatay, 'Back').click()
   await expect(figure(tatay)).toHaveText('₱1,000.00')
   await expect(text(tatay, /Just mine|no longer in the household/)).toHaveCount(0)
+})
+
+test('household: something just bought can be kept private, and the export holds both kinds', async ({ openPhone, server }) => {
+  const [nanay] = await openCouple(server, openPhone)
+  await typeItems(nanay, 'bigas ₱500')
+  await button(nanay, 'Just bought').click()
+  await choice(nanay, 'Just mine').click()
+  await nanay.getByRole('textbox').first().fill('120')
+  await button(nanay, 'Save').click()
+  await expect(text(nanay, 'Saved ₱120.00')).toBeVisible()
+
+  await openSettings(nanay)
+  const download = nanay.waitForEvent('download')
+  await row(nanay, 'Export all my data').click()
+  expect(JSON.parse(await readFile(await (await download).path(), 'utf8'))).toMatchObject({
+    household: { members: [{ name: 'Nanay' }, { name: 'Tatay' }] },
+    records: { householdItems: [{ name: 'bigas' }], householdTrips: [], groceryTrips: [{ receiptTotal: 12_000 }] }
+  })
 })

@@ -9,6 +9,7 @@ import { readAllTables } from '../../src/backend/db/wholeDatabase.js'
 import { eraseDueAccounts } from '../../src/backend/services/erasure.js'
 import { forgetServedSuspensions } from '../../src/backend/services/lastingSuspensions.js'
 import { asMember, newMembers, replyTarget, signInModerator, threadTarget } from '../support/forum.js'
+import { join, startHousehold } from '../support/household.js'
 import { debtRecord, pullAll, push } from '../support/records.js'
 import { callerAt, startTestServer } from '../support/server.js'
 
@@ -25,6 +26,8 @@ const tablesHolding = (db, needles) => db.transaction(async tx => {
 /** Leaves a trace of `leaver` in every table that can hold one, and resolves to their thread. */
 async function useEverything (server, leaver, neighbour) {
   await push(leaver, debtRecord('debt', { lenderName: 'Private Lender' }))
+  await startHousehold(neighbour)
+  await join(neighbour, leaver, { name: 'Private Nickname' })
   await leaver.ok('POST', '/unlocks', { feature: 'pdf' })
   const thread = await leaver.ask({ body: 'This post stays.' })
   const answer = replyTarget(await neighbour.reply(thread))
@@ -48,10 +51,12 @@ test('the sweep at start erases an account before day 30, leaving only its anony
   t.after(() => server.stop())
   const [leaver, undecided, neighbour] = await newMembers(server, 3)
   const thread = await useEverything(server, leaver, neighbour)
-  const traces = [leaver.user.id, leaver.user.displayName, leaver.pseudonym, 'Private Lender', 'Private reason', 'Private suspension']
+  const traces = [
+    leaver.user.id, leaver.user.displayName, leaver.pseudonym, 'Private Lender', 'Private reason', 'Private suspension', 'Private Nickname'
+  ]
   assert.deepEqual((await tablesHolding(server.db, traces)).sort(), [
     'forum_blocks', 'forum_follows', 'forum_helped', 'forum_posts', 'forum_profiles', 'forum_reports',
-    'moderation_actions', 'records', 'unlocks', 'users'
+    'household_code_tries', 'household_members', 'moderation_actions', 'records', 'sync_marks', 'unlocks', 'users'
   ])
 
   const askedDaysAgo = async (member, days) => {

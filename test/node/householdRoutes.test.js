@@ -4,7 +4,10 @@ import { run, sql } from '../../src/backend/db/statements.js'
 import { MOST_TRIES_AN_HOUR } from '../../src/backend/services/household/invitations.js'
 import { CODE_ALPHABET, CODE_LENGTH, readCode } from '../../src/shared/household/membership.js'
 import { newMembers } from '../support/forum.js'
-import { TODAY, askToJoin, inviteTo, join, leave, membershipOf, requestWith, startHousehold } from '../support/household.js'
+import {
+  TODAY, askToJoin, inviteTo, join, leave, membershipOf, openMemberPhone, requestWith, startHousehold
+} from '../support/household.js'
+import { syncAll } from '../support/phone.js'
 import { startTestServer } from '../support/server.js'
 
 const server = await startTestServer()
@@ -96,4 +99,19 @@ test('when the last member leaves, whoever was waiting is free again', async () 
   await askToJoin(ana, ben)
   await leave(ana)
   assert.equal((await startHousehold(ben)).status, 'active')
+})
+
+test('a sync with nothing new is one call with no household, also after leaving one, and two with one', async () => {
+  const phone = await openMemberPhone(server)
+  async function countCalls () {
+    await syncAll([phone])
+    let calls = 0
+    await phone.sync({ afterAnswer: () => calls++ })
+    return calls
+  }
+  assert.equal(await countCalls(), 1)
+  await startHousehold(phone.account)
+  assert.equal(await countCalls(), 2)
+  await leave(phone.account)
+  assert.equal(await countCalls(), 1)
 })

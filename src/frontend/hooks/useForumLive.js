@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query'
 import { useEffect } from 'react'
 import { createEventHandler } from '../helpers/forumEvents.js'
-import { openForumSocket } from '../helpers/forumSocket.js'
+import { openLiveSocket } from '../helpers/liveSocket.js'
 import { useApi } from './useApi.js'
 import { useCanListen } from './useCanListen.js'
 import { useForumProfile } from './useForumProfile.js'
@@ -12,7 +12,7 @@ const connections = new WeakMap()
 function holdSocket (client, api) {
   if (!connections.has(client)) {
     const getUrl = async () => `${api.socketUrl}?token=${(await api.post('/auth/socket-token')).token}`
-    connections.set(client, { holders: 0, socket: openForumSocket({ getUrl, onEvent: createEventHandler(client, api) }) })
+    connections.set(client, { holders: 0, socket: openLiveSocket({ getUrl, onEvent: createEventHandler(client, api) }) })
   }
   const connection = connections.get(client)
   connection.holders++

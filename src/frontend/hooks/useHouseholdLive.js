@@ -1,5 +1,5 @@
 import { useEffect, useSyncExternalStore } from 'react'
-import { openForumSocket } from '../helpers/forumSocket.js'
+import { openLiveSocket } from '../helpers/liveSocket.js'
 import { readKnownHousehold } from '../helpers/household/membership.js'
 import { useCanListen } from './useCanListen.js'
 
@@ -11,6 +11,6 @@ export function useHouseholdLive ({ store, api, sync }) {
   useEffect(() => {
     if (!shouldConnect) return
     const getUrl = async () => `${api.socketUrl}/household?token=${(await api.post('/auth/socket-token')).token}`
-    return openForumSocket({ getUrl, onEvent: sync.syncNow }).close
+    return openLiveSocket({ getUrl, onEvent: sync.syncNow }).close
   }, [api, sync, shouldConnect])
 }

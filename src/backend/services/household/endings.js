@@ -12,6 +12,7 @@ import {
   asMember, findOwnStay, isActive, isOpen, isWaiting, lockHousehold, restampUsers, starterOf, tellOfChange, updateStay
 } from './roster.js'
 
+/** Resolves to whether the member's account had room for every copy. */
 async function handOver (tx, household, { id, userId, counts, countsFrom }) {
   const membership = { id, counts, countsFrom: countsFrom ?? undefined, payCycles: household.payCycles }
   const shared = (await recordRowsOf(tx, HOUSEHOLD.records, household.id).findAll()).map(row => row.record)
@@ -19,7 +20,8 @@ async function handOver (tx, household, { id, userId, counts, countsFrom }) {
   const ownRows = await recordRowsOf(tx, PERSONAL.records, userId).find(places)
   const own = new Map(ownRows.map(({ record }) => [recordKey(record), record]))
   const records = recordsToKeep(shared, { membership, findOwn: place => own.get(recordKey(place)) })
-  await pushRecords(tx, PERSONAL, userId, { records })
+  const { results } = await pushRecords(tx, PERSONAL, userId, { records })
+  return results.every(({ outcome }) => outcome !== 'rejected')
 }
 
 /** Deletes a household that has nobody left, with its records, and lets go of whoever was waiting to join. */
@@ -34,11 +36,11 @@ async function dissolve (tx, { household, stays }) {
 async function endStay (tx, { household, stays }, id, { isUpToDate = true } = {}) {
   const stay = stays.find(each => each.id === id)
   if (!isOpen(stay)) return
-  await updateStay(tx, stay, { status: 'ended', isHandedOver: isActive(stay) && isUpToDate })
+  const hasEveryCopy = isActive(stay) && await handOver(tx, household, stay)
+  await updateStay(tx, stay, { status: 'ended', isHandedOver: hasEveryCopy && isUpToDate })
   if (isWaiting(stay)) return tellOfChange(tx, [stay, starterOf(stays)])
 
   const members = stays.filter(isActive)
-  await handOver(tx, household, stay)
   await tellOfChange(tx, members)
   if (members.length === 1) await dissolve(tx, { household, stays })
 }

@@ -1,31 +1,23 @@
-import { msg, t } from '@lingui/core/macro'
+import { t } from '@lingui/core/macro'
 import { mdiAccountClockOutline, mdiAccountMultipleOutline } from '@mdi/js'
 import { StyleSheet } from 'react-native'
-import { useOpenBook } from '../../hooks/useGroceryList.js'
 import { useHousehold } from '../../hooks/useHousehold.js'
 import { icons } from '../../theme/icons.js'
 import { space } from '../../theme/sizes.js'
-import { Card, Column, IconButton, ListRow, Row, Segments, goTo } from '../Common/index.js'
+import { Card, Column, IconButton, ListRow, Row, goTo } from '../Common/index.js'
+import { BookChoice } from './BookChoice.jsx'
 import { EndedNotice } from './EndedNotice.jsx'
-
-const BOOKS = [{ value: true, label: msg`Shared` }, { value: false, label: msg`Just mine` }]
 
 const styles = StyleSheet.create({ top: { paddingTop: space.sm } })
 
 const openHousehold = () => goTo('Household')
+// The two books' lists may start on different days, so the other opens on today's.
+const showTodaysList = () => goTo('Grocery')
 
 function BookSwitch () {
-  const { isShared, choose } = useOpenBook()
-
-  function show (shared) {
-    choose(shared)
-    // The two books' lists may start on different days, so the other opens on today's.
-    goTo('Grocery')
-  }
-
   return (
     <Row gap='xs'>
-      <Column grow><Segments label={t`Whose list`} options={BOOKS} value={isShared} onChange={show} /></Column>
+      <Column grow><BookChoice onChosen={showTodaysList} /></Column>
       <IconButton icon={mdiAccountMultipleOutline} label={t`Members`} onPress={openHousehold} />
     </Row>
   )

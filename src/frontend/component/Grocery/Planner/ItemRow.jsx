@@ -34,7 +34,7 @@ function subtitleOf (item, isSettled) {
     item.dropped && t`Not bought`,
     item.isRepeat && t`Bought twice`,
     describeLineBriefly(item),
-    item.store ?? (isSettled && formatShortDay(item.day)),
+    !(item.bought && item.otherMember) && (item.store ?? (isSettled && formatShortDay(item.day))),
     describeWhoDidIt(item),
     item.carriedOver && !item.dropped && t`carried over`
   ].filter(Boolean).join(' · ')

@@ -52,20 +52,22 @@ export const ShopRow = memo(function ShopRow (props) {
   const { name, isMoved } = item
   const styles = useStyles()
   const isSettled = item.bought || isMoved
-  const isLocked = isMoved || (item.bought && Boolean(item.otherMember))
-  const details = [describeWhoDidIt(item), describeLineBriefly(item)].filter(Boolean).join(' · ')
+  const isOthers = item.bought && Boolean(item.otherMember)
+  const details = [!isOthers && describeLineBriefly(item), describeWhoDidIt(item)].filter(Boolean).join(' · ')
+  const tick = bought => (isOthers ? handlers.showBuyer(item) : handlers.tick(item, bought))
+  const price = () => (isOthers ? handlers.showBuyer(item) : handlers.price(item))
   const cost = isPriced(item) ? formatMoney(costOf(item)) : '₱ –'
   const caption = captionOf(item)
   return (
     <Row gap='none' wrap style={[styles.row, isSettled && styles.settled]}>
-      <Checkbox label={`${name}, ${describeAmount(item)}`} checked={item.bought} disabled={isLocked} onChange={bought => handlers.tick(item, bought)} style={styles.tick}>
+      <Checkbox label={`${name}, ${describeAmount(item)}`} checked={item.bought} disabled={isMoved} onChange={tick} style={styles.tick}>
         <View style={styles.words}>
           <Txt variant='strong' tone={isSettled ? 'muted' : 'text'} style={item.bought && styles.struck}>{name}</Txt>
           <Txt variant='small' tone='muted'>{details}</Txt>
         </View>
       </Checkbox>
       <Row gap='none' style={styles.controls}>
-        <Touch label={t`Price of ${name}: ${cost}, ${caption}`} disabled={isLocked} onPress={() => handlers.price(item)} style={styles.price}>
+        <Touch label={t`Price of ${name}: ${cost}, ${caption}`} disabled={isMoved} onPress={price} style={styles.price}>
           <Txt variant='strong'>{cost}</Txt>
           <Txt variant='caption' tone={isMoved || hasPricePaid(item) ? 'muted' : 'in'}>{caption}</Txt>
         </Touch>

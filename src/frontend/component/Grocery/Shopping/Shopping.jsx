@@ -13,6 +13,7 @@ import { Button, EmptyState, FilterSheet, IconButton, List, Screen, goBack, goTo
 import { hideUndoBar } from '../../Common/UndoBar.jsx'
 import { PaidSheet } from '../Dialogs/PaidSheet.jsx'
 import { StoreSheet } from '../Dialogs/StoreSheet.jsx'
+import { UntickDialog } from '../Dialogs/UntickDialog.jsx'
 import { CategoryHeading } from '../Parts/CategoryHeading.jsx'
 import { ShopBar } from './ShopBar.jsx'
 import { ShopRow } from './ShopRow.jsx'
@@ -40,6 +41,7 @@ export default function Shopping ({ route }) {
   const view = useShopRows(items, movedItems)
   const [sheet, setSheet] = useState(trip?.store || trip?.finishedAt ? undefined : 'store')
   const [pricingId, setPricingId] = useState()
+  const [othersItem, setOthersItem] = useState()
   const closeSheet = () => setSheet(undefined)
 
   // An Undo left over from the planner would lie on the rows, where a thumb could take the whole list back.
@@ -49,6 +51,7 @@ export default function Shopping ({ route }) {
     const forget = item => setMovedItems(moved => moved.filter(({ id }) => id !== item.id))
     return {
       tick: (item, bought) => (bought ? actions.buy(item, { tripId }) : actions.unbuy(item)),
+      showBuyer: setOthersItem,
       price: item => setPricingId(item.id),
       moveOn (item) {
         const { undo } = actions.carryOver([item])
@@ -118,6 +121,7 @@ export default function Shopping ({ route }) {
       {pricing && (
         <PaidSheet item={pricing} onSave={details => actions.buy(pricing, { ...details, tripId })} onClose={() => setPricingId(undefined)} />
       )}
+      {othersItem && <UntickDialog item={othersItem} actions={actions} onClose={() => setOthersItem(undefined)} />}
     </Screen>
   )
 }

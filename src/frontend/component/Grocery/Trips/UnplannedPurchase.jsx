@@ -9,6 +9,7 @@ import { useDebts } from '../../../hooks/useDebts.js'
 import { useUnplannedPurchase } from '../../../hooks/useGroceryActions.js'
 import { currentDay } from '../../../hooks/useToday.js'
 import { RecordForm, goBackSaying, useForm } from '../../Common/index.js'
+import { BookChoice } from '../../Household/BookChoice.jsx'
 import { ReadRow } from '../Adding/ReadRow.jsx'
 import { useReadLines } from '../Adding/useReadLines.js'
 import { paidWithField, paidWithProblem, storeField, tripDayField } from '../fields.js'
@@ -61,5 +62,5 @@ export default function UnplannedPurchase () {
   const { rows, lines, problem, choose } = useReadLines(form.values.typedItems ?? '', AS_TYPED)
 
   const after = { typedItems: rows.map(row => <ReadRow key={row.id} {...row} onChoose={choose} />) }
-  return <RecordForm title={t`Just bought`} form={form} after={after} />
+  return <RecordForm title={t`Just bought`} form={form} intro={<BookChoice />} after={after} />
 }

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
-import { openForumSocket } from './forumSocket.js'
+import { openLiveSocket } from './liveSocket.js'
 
 /** A stand-in socket under a fake clock. The browser tests use the real one. */
 async function setUp (context) {
@@ -25,7 +25,7 @@ async function setUp (context) {
     await new Promise(resolve => setImmediate(resolve))
   }
   const getUrl = async () => `token-${sockets.length}`
-  const forum = openForumSocket({ getUrl, onEvent: ({ event }) => events.push(event), Socket, random: () => 1 })
+  const forum = openLiveSocket({ getUrl, onEvent: ({ event }) => events.push(event), Socket, random: () => 1 })
   await pass(0)
   return { forum, sockets, events, pass }
 }

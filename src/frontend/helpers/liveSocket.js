@@ -6,11 +6,11 @@ const FIRST_RETRY_MS = 1000
 const LONGEST_RETRY_MS = 30_000
 
 /**
- * Keeps the forum's WebSocket open until `close()`. `onEvent` gets the server's events, and two of our own:
+ * Keeps the forum's or a household's WebSocket open until `close()`. `onEvent` gets the server's events, and two of our own:
  * `connected`, after which whatever was missed must be fetched, and `suspended`.
  * `getUrl` is asked before every attempt, because the address holds a token that lasts a minute.
  */
-export function openForumSocket ({ getUrl, onEvent, Socket = globalThis.WebSocket, random = Math.random }) {
+export function openLiveSocket ({ getUrl, onEvent, Socket = globalThis.WebSocket, random = Math.random }) {
   const watchers = new Map()
   let socket = null
   let timer = null
