@@ -40,10 +40,10 @@ test('a line is shown as it was read, a suggestion completes it, and the keyboar
   const preview = page.getByRole('status', { name: 'Read as' })
 
   await entry.fill('1/2 kilo lie 180')
-  await expect(preview).toContainText('1/2 kg at ₱180.00 a kilo')
-  await page.getByRole('button', { name: /^Make it 1\/2 kg for ₱180.00/ }).click()
+  await expect(preview).toContainText('1/2 kg for ₱180.00 · Food')
+  await page.getByRole('button', { name: /^Make it 1\/2 kg at ₱180.00 a kilo/ }).click()
   await button(page, 'Add Liempo').click()
-  await expect(itemRow(page, 'Liempo')).toContainText('1/2 kg for ₱180.00')
+  await expect(itemRow(page, 'Liempo')).toContainText('1/2 kg × ₱180.00')
   await expect(entry).toBeFocused()
 
   await button(page, 'Add Bigas').click()

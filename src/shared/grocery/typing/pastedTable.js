@@ -78,7 +78,7 @@ export function findTable (text) {
     const read = texts.filter((cell, index) => cell && (isHeading || !row.cells.name || columns[index]?.kind !== 'ignored'))
     return { ...row, line: read.join(' '), isHeading }
   })
-  // With nothing under it, it was no header: "paper products, unit".
-  if (rows.length < 2) return undefined
+  // Two words with nothing under them are a typed line: "paper products, pack".
+  if (rows.length < 2 && columns.length < 3) return undefined
   return { above: lines.slice(0, headerAt).map(line => split([line])[0]?.join(' ') ?? '').join('\n'), rows }
 }
