@@ -2,7 +2,7 @@
 import { findAlike } from '../catalog.js'
 import { PRICE_BASES, priceLike, unitPriceOf } from '../pricing.js'
 import { readQuantity } from '../quantity.js'
-import { ONE, isMeasure, priceUnitOf, quantityPerPrice } from '../units.js'
+import { ONE, isDaily, isMeasure, priceUnitOf, quantityPerPrice } from '../units.js'
 import { roughUnitPrice } from './priceScale.js'
 
 const CONTAINERS = ['bote', 'lata', 'pack', 'sachet', 'kahon', 'tangke']
@@ -76,6 +76,8 @@ export function assumedBasis (line, price, usual) {
   const lastUnitPrice = before && unitPriceOf({ ...line, ...before })
   const likely = lastUnitPrice || roughUnitPrice(usual, soldAs(line, usual))
   const isPortion = line.quantity < quantityPerPrice(line.unit)
+  // Less than a usual day's baon is never meant for all the days.
+  if (isDaily(line) && price <= likely) return { priceFor: 'unit' }
   if (likely) {
     const gaps = PRICE_BASES.map(priceFor => gapOf({ ...line, price, priceFor }, likely))
     const [asUnit, asLine] = gaps

@@ -16,6 +16,7 @@ const CHILDREN = new RegExp(`(?:(?:[x×*]|\\b(?:for|ng|para sa)) ?)?(\\d|\\b[a-z
 const EACH_CHILD = new RegExp(`${PER}(?:${CHILD}|isa\\b)|\\b(?:each|ea)\\b|\\bti?a?g[- ]?(?=[₱p]?\\d)`, 'i')
 const THIRD_FACTOR = /(\d ?(?:days?|araw)? ?[x×*] ?[₱p]?[\d.]+ ?(?:days?|araw)?) ?[x×*] ?(\d+)(?! ?(?:days?|araw))\b/i
 const FIRST_OF_THREE = /(?:[x×*] ?)?\b(\d) ?[x×*] ?(?=[₱p]?[\d.]+ ?[x×*] ?\d)|[x×*] ?(\d) ?(?=[x×*] ?\d+ ?(?:days?|araw))/i
+const TIMES = /[×*@]|(?<![a-z])x(?![a-z])|\btig/i
 const TWO_NAMED = /\bkambal\b|\btwins\b|\b[a-zñ]+ (?:at|and|&) [a-zñ]+/i
 
 const numberIn = word => Number(tokenize(word)[0]?.digits)
@@ -23,7 +24,8 @@ const numberIn = word => Number(tokenize(word)[0]?.digits)
 function withoutChildren (text) {
   const counted = CHILDREN.exec(text)
   if (counted && numberIn(counted[1]) >= 1) {
-    return { text: text.replace(CHILDREN, ' ').replace(EACH_CHILD, ' '), children: numberIn(counted[1]) }
+    const mayBeShared = !EACH_CHILD.test(text) && !TIMES.test(text)
+    return { text: text.replace(CHILDREN, ' ').replace(EACH_CHILD, ' '), children: numberIn(counted[1]), mayBeShared }
   }
   const first = FIRST_OF_THREE.exec(text)
   if (first) return { text: text.replace(FIRST_OF_THREE, ' '), children: Number(first[1] ?? first[2]) }
@@ -41,10 +43,11 @@ function weeksAsDays (text) {
 /**
  * `{ text, children, daysPaidFor, isByTheDay }`: the line without those words, how many children each get its price,
  * and how many school days that price covers. "baon 250 per week x 2 kids" is "baon 250/day", 2 and 5.
+ * With `mayBeShared`, nothing says that the price is for each child.
  */
 export function simplifyBaon (typed) {
   const daysPaidFor = (EACH_WEEK.test(typed) && SCHOOL_DAYS_A_WEEK) || (EACH_MONTH.test(typed) && SCHOOL_DAYS_A_MONTH) || 1
   const span = [EACH_DAY, EACH_WEEK, EACH_MONTH].find(words => words.test(typed))
-  const { text, children } = withoutChildren(weeksAsDays(typed.replace(span ?? WHOLE_PERIOD, span ? ' ' : ' total')))
-  return { text: tidyText(text), children, daysPaidFor, isByTheDay: span !== undefined }
+  const { text, children, mayBeShared } = withoutChildren(weeksAsDays(typed.replace(span ?? WHOLE_PERIOD, span ? ' ' : ' total')))
+  return { text: tidyText(text), children, mayBeShared, daysPaidFor, isByTheDay: span !== undefined }
 }

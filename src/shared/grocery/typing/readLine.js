@@ -82,12 +82,16 @@ function readingOf (phrases, { memory, schoolDays }) {
 }
 
 function readBaon (typed, context) {
-  const { text, children, daysPaidFor, isByTheDay } = simplifyBaon(typed)
+  const { text, children, mayBeShared, daysPaidFor, isByTheDay } = simplifyBaon(typed)
   const phrases = findPhrases(text)
   if (isByTheDay && phrases.lone) Object.assign(phrases, { price: phrases.lone, lone: undefined })
   if (isByTheDay && phrases.price) phrases.price.basis = 'unit'
   const reading = readingOf(phrases, context)
-  const forAll = item => (item?.price === undefined ? item : { ...item, price: scaleMoney(item.price, children, daysPaidFor) })
+  const forAll = (item, shares = children) =>
+    (item?.price === undefined ? item : { ...item, price: scaleMoney(item.price, shares, daysPaidFor) })
+  if (mayBeShared && children > 1 && reading.item.price !== undefined) {
+    return { ...reading, item: forAll(reading.item), other: forAll(reading.item, 1), doubtful: true }
+  }
   const isDaySum = reading.item.priceFor === 'unit' && phrases.amount
   return { ...reading, item: forAll(reading.item), other: forAll(reading.other), doubtful: reading.doubtful && !isDaySum }
 }

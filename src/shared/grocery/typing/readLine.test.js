@@ -110,8 +110,13 @@ test('a bare price offers its other reading, and one that says what it is for do
 test('a line with two likely readings is marked, and so is a number that nothing explains', () => {
   for (const line of ['danggit 250g @800', '3 toyo 30', 'diaper 30pcs 280', 'tilapia 3pcs 1kg 140']) assert.equal(read(line).doubtful, true, line)
   assert.deepEqual([read('danggit 250g @800').item, read('danggit 250g @800').other].map(costOf), [80_000, 20_000])
-  for (const line of ['2 kg bigas 52', '5 kilo dinorado 290', '2 toyo 18.75']) assert.ok(!read(line).doubtful, line)
+  for (const line of ['2 kg bigas 52', '5 kilo dinorado 290', '2 toyo 18.75', 'baon 50', 'baon 2 anak tig-50']) assert.ok(!read(line).doubtful, line)
   assert.match(say(read('100 pandesal').problem), /number was left in the name/)
+})
+
+test('baon for two children may be for each or for both', () => {
+  const { item, other, doubtful } = read('baon ng 2 anak 50')
+  assert.deepEqual([item.price, other.price, doubtful], [10_000, 5000, true])
 })
 
 test('the telling word of a name files it', () => {

@@ -17,8 +17,8 @@ function InTheBudget ({ list }) {
       <Txt variant='label' tone='primary'>{t`Your budget for ${dates}`}</Txt>
       <Fact label={t`Groceries`} value={formatMoney(line.amount)} />
       {line.onDebt > 0 && <Fact label={t`Also on a tab or card`} value={formatMoney(line.onDebt)} />}
-      {room >= 0 && <Fact label={t`Room, after all bills and groceries`} value={formatMoney(room)} />}
-      {room < 0 && <Fact label={t`Shortfall: the money you lack`} value={formatMoney(-room)} tone='danger' />}
+      {room >= 0 && <Fact label={t`Room (money left)`} value={formatMoney(room)} />}
+      {room < 0 && <Fact label={t`Shortfall (money short)`} value={formatMoney(-room)} tone='danger' />}
     </Card>
   )
 }

@@ -34,6 +34,7 @@ function subtitleOf (item, isSettled) {
     item.dropped && t`Not bought`,
     item.isRepeat && t`Bought twice`,
     describeLineBriefly(item),
+    !isPriced(item) && t`no price`,
     !(item.bought && item.otherMember) && (item.store ?? (isSettled && formatShortDay(item.day))),
     describeWhoDidIt(item),
     item.carriedOver && !item.dropped && t`carried over`

@@ -27,7 +27,7 @@ function notesOf (list, { planned, spent, left, aDay, daysLeft, overLimit }, { l
     note(aDay, amount => t`${amount} a day for ${daysLeft} days`),
     note(overLimit, amount => t`${amount} over your limit`, 'danger'),
     room < 0 && note(-room, amount => t`Shortfall ${amount}`, 'danger'),
-    lineIsNews && note(line.amount, amount => t`In budget ${amount}`),
+    lineIsNews && note(line.amount, amount => t`Budget counts ${amount}`),
     unpriced > 0 && { words: t`${unpriced} with no price` }
   ].filter(Boolean)
 }

@@ -1,6 +1,6 @@
 import { msg, t } from '@lingui/core/macro'
 import { useMemo } from 'react'
-import { costOf } from '../../../../shared/grocery/pricing.js'
+import { costOf, isPriced } from '../../../../shared/grocery/pricing.js'
 import { groceryTripSchema } from '../../../../shared/grocery/records.js'
 import { tripDayProblem } from '../../../../shared/grocery/trips.js'
 import { ONE, isDaily } from '../../../../shared/grocery/units.js'
@@ -41,12 +41,18 @@ export default function UnplannedPurchase () {
 
   const totalOf = ({ receiptTotal }) => receiptTotal ?? sumBy(lines, costOf)
 
+  function amountProblem (values) {
+    if (totalOf(values) === 0) return t`Enter what it cost.`
+    const name = values.receiptTotal === undefined && lines.find(line => !isPriced(line))?.name
+    return name && t`${name} has no price. Give it one with ₱, or enter the whole amount here.`
+  }
+
   const form = useForm({
     fields,
     initial: { day: currentDay() },
     schema: SCHEMA,
     check: values => ({
-      receiptTotal: totalOf(values) === 0 && t`Enter what it cost.`,
+      receiptTotal: amountProblem(values),
       debtId: paidWithProblem(values.debtId, debts),
       typedItems: problem ?? (lines.some(isDaily) && t`Baon goes on the list itself. Take that line out here.`),
       day: tripDayProblem(values.day, currentDay())
