@@ -117,6 +117,8 @@ test('after a failed first sync Home says that records are missing, and a choice
   await signIn(page, first.accountName)
   await button(page, 'Continue without them').click()
   await expect(text(page, 'Some of your records are missing')).toBeVisible()
+  await expect(text(page, 'Not known yet')).toBeVisible()
+  await expect(text(page, /sample household|Add your first debt/)).toHaveCount(0)
 
   await openSettings(page)
   await row(page, 'Pay frequency').click()

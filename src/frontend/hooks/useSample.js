@@ -4,6 +4,7 @@ import { newId } from '../platform/ids'
 import { useProfile } from './useProfile.js'
 import { useStore, useStoreReading } from './useRecords.js'
 import { useSession } from './useSession.js'
+import { useHasPulledOnce } from './useSync.js'
 import { currentDay } from './useToday.js'
 
 const holdsSample = cached(records => records.some(isSample))
@@ -15,11 +16,12 @@ export function useSample () {
   const { payCycles } = useProfile()
   const isPresent = useStoreReading(({ list }) => SAMPLE_COLLECTIONS.some(collection => holdsSample(list(collection))))
   const hasDebts = useStoreReading(({ list }) => list('debts').length > 0)
+  const hasPulledOnce = useHasPulledOnce()
   const isLocalMode = user?.googleSubject.startsWith('local:')
 
   return {
     isPresent,
-    isOffered: isLocalMode && !isPresent && !hasDebts,
+    isOffered: isLocalMode && hasPulledOnce && !isPresent && !hasDebts,
     add: () => store.commit(buildSampleHousehold({ today: currentDay(), payCycles, batch: newId() })),
     remove: () => store.commit(removeSampleHousehold(store.list))
   }

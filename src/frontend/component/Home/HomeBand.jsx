@@ -3,6 +3,7 @@ import { openDebts, totalOwed } from '../../../shared/debts/debt.js'
 import { formatMoney } from '../../../shared/money.js'
 import { useDebts } from '../../hooks/useDebts.js'
 import { usePaydayPlan } from '../../hooks/usePaydayPlan.js'
+import { useHasPulledOnce } from '../../hooks/useSync.js'
 import { icons } from '../../theme/icons.js'
 import { space } from '../../theme/sizes.js'
 import { Band, Button, Column, Txt, goTo } from '../Common/index.js'
@@ -18,9 +19,21 @@ function PlanInShort () {
   )
 }
 
+/** An empty phone does not mean that nothing is owed, and a debt that is typed again would count twice. */
+function UnknownTotal () {
+  return (
+    <Band label={t`Total debt`} figure={t`Not known yet`}>
+      <Txt variant='small'>{t`Debts that you saved before will show here when they reach this phone. Do not add them again.`}</Txt>
+    </Band>
+  )
+}
+
 /** The total owed, and beside it what this payday needs. */
 export function HomeBand () {
   const debts = useDebts()
+  const hasPulledOnce = useHasPulledOnce()
+  if (debts.length === 0 && !hasPulledOnce) return <UnknownTotal />
+
   const open = openDebts(debts).length
   const archivedWithBalance = debts.some(({ status, balance }) => status === 'archived' && balance > 0)
   const facts = open > 0 ? [{ label: t`Debts to go`, value: String(open) }] : []

@@ -10,7 +10,7 @@ export default function FirstSyncScreen ({ onGoAhead }) {
   const { problem, syncNow } = useSync()
   const isSlow = useHasLasted(true, SLOW_AFTER_MS)
   const [isRetrying, setIsRetrying] = useState(false)
-  const goAhead = <Button kind='quiet' onPress={onGoAhead}>{t`Continue without them`}</Button>
+  const goAhead = <Button kind='secondary' onPress={onGoAhead}>{t`Continue without them`}</Button>
 
   function retry () {
     setIsRetrying(true)
@@ -21,15 +21,12 @@ export default function FirstSyncScreen ({ onGoAhead }) {
     return <PlainScreen footer={isSlow && <>{goAhead}<WayOut /></>}><Loading label={t`Getting your records`} /></PlainScreen>
   }
   return (
-    <PlainScreen footer={<WayOut />}>
+    <PlainScreen footer={<><Button busy={isRetrying} onPress={retry}>{t`Retry`}</Button>{goAhead}<WayOut /></>}>
       <EmptyState
         icon={problem.unreachable ? icons.offline : icons.alert}
         title={problem.message}
         message={t`Your saved records have not reached this phone yet. Ahon will keep trying.`}
-      >
-        <Button busy={isRetrying} onPress={retry}>{t`Retry`}</Button>
-        {goAhead}
-      </EmptyState>
+      />
     </PlainScreen>
   )
 }
