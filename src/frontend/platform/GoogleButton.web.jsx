@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react'
+import { languageInUse } from '../../shared/words.js'
 
 const WIDEST_BUTTON = 400
 
@@ -25,7 +26,8 @@ export function GoogleButton ({ clientId, onToken, onError, children }) {
     if (!loaded) return
     const { id } = window.google.accounts
     id.initialize({ client_id: clientId, callback: answer => handleCredential(answer) })
-    id.renderButton(holder.current, { text: 'continue_with', shape: 'pill', size: 'large', width: Math.min(holder.current.clientWidth, WIDEST_BUTTON) })
+    const width = Math.min(holder.current.clientWidth, WIDEST_BUTTON)
+    id.renderButton(holder.current, { text: 'continue_with', shape: 'pill', size: 'large', locale: languageInUse(), width })
   }, [loaded, clientId])
 
   if (!loaded) return children(() => setAttempt(attempt + 1))

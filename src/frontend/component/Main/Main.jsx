@@ -2,6 +2,7 @@ import { createDrawerNavigator } from '@react-navigation/drawer'
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native'
 import { useEffect, useMemo } from 'react'
 import { useLeavingOnBackWhileLocked } from '../../hooks/useLock.js'
+import { useAccount } from '../../hooks/useSession.js'
 import { createStack, createTabs } from '../../platform/navigators'
 import { useTheme } from '../../theme/useTheme.js'
 import { ErrorBoundary } from '../Common/ErrorBoundary.jsx'
@@ -29,6 +30,9 @@ const DRAWER_OPTIONS = { ...OWN_HEADER, drawerType: 'front', swipeEdgeWidth: 0, 
 const PLAIN_TITLE = { enabled: false }
 
 const SCREEN_EXTRAS = { status: <SyncLine />, TabAction: TutorialButton }
+
+// A change of language draws the app afresh, and it reopens where this sign-in last was.
+const placeByAccount = new WeakMap()
 
 const WAY_OUT = <WayOut />
 
@@ -65,6 +69,7 @@ function TabsWithMenu () {
 
 /** The signed-in app: a stack whose first page is the five tabs and their menu. */
 export function Main () {
+  const account = useAccount()
   const { dark, colors } = useTheme()
   const theme = useMemo(() => ({ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: colors.background, card: colors.background } }), [dark, colors])
 
@@ -73,7 +78,14 @@ export function Main () {
   useLeavingOnBackWhileLocked()
 
   return (
-    <NavigationContainer ref={navigationRef} linking={LINKING} theme={theme} documentTitle={PLAIN_TITLE}>
+    <NavigationContainer
+      ref={navigationRef}
+      linking={LINKING}
+      theme={theme}
+      documentTitle={PLAIN_TITLE}
+      initialState={placeByAccount.get(account)}
+      onStateChange={place => placeByAccount.set(account, place)}
+    >
       <ScreenExtras value={SCREEN_EXTRAS}>
         <Stack.Navigator screenOptions={OWN_HEADER} screenLayout={guardScreen}>
           <Stack.Screen name='TabsWithMenu' component={TabsWithMenu} layout={unguarded} />
