@@ -45,10 +45,9 @@ function remembering (ask) {
 
 /** `fits(value, parent)`. A rule that looks at another field must say so with `when`. */
 export function quickCheckOf (schema) {
-  const askYup = (value, parent) => schema.isValidSync(value, { ...AS_IT_STANDS, parent })
-  if (schema.deps.length > 0) return askYup
+  if (schema.deps.length > 0) return (value, parent) => schema.resolve({ value, parent }).isValidSync(value, AS_IT_STANDS)
 
-  const fitsSlowly = remembering(askYup)
+  const fitsSlowly = remembering(value => schema.isValidSync(value, AS_IT_STANDS))
   const { type, tests, oneOf, notOneOf } = schema.describe()
   const shortcuts = [TYPE_CHECKS[type], ...tests.map(test => shortcutFor(type, test))]
   if (shortcuts.includes(undefined) || oneOf.length > 0 || notOneOf.length > 0) return fitsSlowly

@@ -3,6 +3,7 @@ import { MOST_TEXT_EDITORS } from './bothTexts.js'
 import { COLLECTIONS } from './collections.js'
 import { findProblems } from './fields.js'
 import { MAX_BYTES_A_RECORD, byteLength } from './limits.js'
+import { RECORD_PROBLEMS } from './problems.js'
 import { quickCheckOf } from './quickCheck.js'
 import { buildRecord, isNew, latestVersion, readVersions, versionOf, writeOf } from './versions.js'
 
@@ -14,8 +15,6 @@ const ISO_INSTANT = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(?:\.\d+)?(?:Z|[+-]\d\d:\d\d
 const LAST_INSTANT_MS = Date.UTC(9999, 0)
 // No control character or half of a pair, which a database would refuse or alter in a key.
 const IDENTIFIER = /^[^\p{Cc}\p{Cs}]{1,200}$/u
-
-const TOO_LARGE = /* i18n */ { id: 'records.tooLarge', message: 'The record is too large. The most is 128 kB.' }
 
 const QUICK_CHECKS = new Map(Object.entries(COLLECTIONS).map(([name, { schema }]) => [name, quickCheckOf(schema)]))
 
@@ -54,38 +53,38 @@ function withoutNullFields (collection, data) {
 }
 
 function findDataProblem (collection, data) {
-  if (!isObject(data)) return 'The record has no data.'
-  if (nestsDeeperThan(MAX_DATA_DEPTH, data)) return 'The record is nested too deeply.'
-  if (byteLength(JSON.stringify(data)) > MAX_BYTES_A_RECORD) return TOO_LARGE
+  if (!isObject(data)) return RECORD_PROBLEMS.noData
+  if (nestsDeeperThan(MAX_DATA_DEPTH, data)) return RECORD_PROBLEMS.tooDeep
+  if (byteLength(JSON.stringify(data)) > MAX_BYTES_A_RECORD) return RECORD_PROBLEMS.tooLarge
   if (QUICK_CHECKS.get(collection)(data)) return null
   const problems = findProblems(COLLECTIONS[collection].schema, data)
   return problems && Object.entries(problems).map(([field, message]) => (field ? `${field}: ${message}` : message)).join(' ')
 }
 
 function checkVersions (whole, versions) {
-  if (!areVersions(versions)) return { problem: 'versions must give each field an updatedAt and a writeId.' }
+  if (!areVersions(versions)) return { problem: RECORD_PROBLEMS.badVersions }
   if (isNew({ versions })) return { record: { ...whole, versions } }
 
   const fieldVersions = readVersions({ ...whole, versions })
   const latest = latestVersion(fieldVersions)
-  if (latest > versionOf(whole)) return { problem: 'No field can be later than updatedAt.' }
+  if (latest > versionOf(whole)) return { problem: RECORD_PROBLEMS.fieldTooLate }
   // A program that knows nothing of versions has pulled the record, changed it and stamped it anew.
   if (latest < versionOf(whole)) return { record: whole }
 
   const record = buildRecord(whole, whole.data, fieldVersions)
-  return byteLength(JSON.stringify([record.data, record.versions])) > MAX_BYTES_A_RECORD ? { problem: TOO_LARGE } : { record }
+  return byteLength(JSON.stringify([record.data, record.versions])) > MAX_BYTES_A_RECORD ? { problem: RECORD_PROBLEMS.tooLarge } : { record }
 }
 
 /** Reads anything as `{ record }`, with only a record's own fields and in one spelling, or says why not as `{ problem }`. */
 export function checkRecord (candidate) {
-  if (!isObject(candidate)) return { problem: 'This is not a record.' }
+  if (!isObject(candidate)) return { problem: RECORD_PROBLEMS.notARecord }
   const { collection, id, writeId, deleted = false, versions } = candidate
   const updatedAt = readStamp(candidate.updatedAt)
-  if (typeof collection !== 'string' || !Object.hasOwn(COLLECTIONS, collection)) return { problem: 'This kind of record is not known.' }
-  if (!isIdentifier(id)) return { problem: 'The record needs an id of 1 to 200 characters.' }
-  if (!isIdentifier(writeId)) return { problem: 'The record needs a writeId of 1 to 200 characters.' }
-  if (!updatedAt) return { problem: 'updatedAt must be a date and time in ISO form.' }
-  if (typeof deleted !== 'boolean') return { problem: 'deleted must be true or false.' }
+  if (typeof collection !== 'string' || !Object.hasOwn(COLLECTIONS, collection)) return { problem: RECORD_PROBLEMS.unknownKind }
+  if (!isIdentifier(id)) return { problem: RECORD_PROBLEMS.badId }
+  if (!isIdentifier(writeId)) return { problem: RECORD_PROBLEMS.badWriteId }
+  if (!updatedAt) return { problem: RECORD_PROBLEMS.badStamp }
+  if (typeof deleted !== 'boolean') return { problem: RECORD_PROBLEMS.badDeleted }
 
   const data = deleted ? {} : withoutNullFields(collection, candidate.data)
   const problem = deleted ? null : findDataProblem(collection, data)
