@@ -27,10 +27,14 @@ export async function saveFullName (page, name) {
 
 /** Everything in the browser's databases and local storage, as one text. */
 export const storedText = page => page.evaluate(async () => {
-  const resultOf = request => new Promise(resolve => { request.onsuccess = () => resolve(request.result) })
+  const resultOf = request => new Promise(resolve => { request.onsuccess = request.onerror = () => resolve(request.result) })
   const found = [{ ...localStorage }]
   for (const { name } of await indexedDB.databases()) {
-    const database = await resultOf(indexedDB.open(name))
+    const opening = indexedDB.open(name)
+    // The app may have just deleted it. Opening must not make it again, with none of its stores.
+    opening.onupgradeneeded = () => opening.transaction.abort()
+    const database = await resultOf(opening)
+    if (!database) continue
     for (const store of database.objectStoreNames) found.push(await resultOf(database.transaction(store).objectStore(store).getAll()))
     database.close()
   }

@@ -23,5 +23,5 @@ test('a sheet\'s field takes the focus only once the sheet\'s window is there', 
 
 test('a switch is named by the one prop that the phone\'s own switch reads', async () => {
   await show(<SwitchField label='Remind me' onChange={ignore} />)
-  expect(screen.getByRole('switch').props.accessibilityLabel).toBe('Remind me')
+  expect(screen.getByLabelText('Remind me').props).toMatchObject({ accessibilityRole: 'switch', accessibilityLabel: 'Remind me' })
 })

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { render, screen } from '@testing-library/react-native'
+import { act, fireEvent, render, screen } from '@testing-library/react-native'
 import { paths } from 'expo-file-system'
 import { secrets } from 'expo-secure-store'
 import { shareAsync } from 'expo-sharing'
@@ -8,7 +8,7 @@ import App from '../../App.jsx'
 import { keyOnThisServer } from '../../src/frontend/helpers/account.js'
 import { savePdf } from '../../src/frontend/platform/letterPdf'
 import { readSecret, writeSecret } from '../../src/frontend/platform/secrets'
-import { open, press, renderApp, settle } from './support/app.jsx'
+import { open, press, renderApp, settle, type } from './support/app.jsx'
 
 const SIGN_IN = keyOnThisServer('signIn')
 
@@ -50,6 +50,37 @@ test('a phone whose storage will not open can still sign out', async () => {
   await press('Sign out')
   expect(screen.getByText('Continue with Google')).toBeOnTheScreen()
   expect(await readSecret(SIGN_IN)).toBeNull()
+})
+
+async function signOutRemovingRecords () {
+  await press(/^Signed in as/)
+  await press('Also remove my records from this phone', 'checkbox')
+  fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1))
+  await settle(1000)
+}
+
+test('records are said to be off the phone only when they are', async () => {
+  await renderApp()
+  await open('Settings')
+  AsyncStorage.getAllKeys.mockRejectedValueOnce(new Error('Disk I/O error'))
+  await signOutRemovingRecords()
+  expect(screen.getByText(/your records could not be removed/)).toBeOnTheScreen()
+
+  screen.unmount()
+  await renderApp()
+  await open('Settings')
+  await signOutRemovingRecords()
+  expect(screen.getByText(/your records are off this phone/)).toBeOnTheScreen()
+  expect(await AsyncStorage.getAllKeys()).toEqual(['installed'])
+})
+
+test('a letter is kept when the app is killed in the background just after typing', async () => {
+  await renderApp({ records: [{ collection: 'drafts', id: 'letter', data: { templateKey: 'dispute', title: 'Letter', body: 'Dear' } }] })
+  await open('DocumentEditor', { draftId: 'letter' })
+  type('Letter', 'Dear Aling Nena')
+  // No timer runs in the background, so only what is already under way can finish.
+  await act(() => new Promise(resolve => jest.requireActual('node:timers').setImmediate(resolve)))
+  expect(JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))).toContain('Dear Aling Nena')
 })
 
 test('a PDF whose share was cancelled is listed, and is shared again with no unlock or connection', async () => {

@@ -93,7 +93,7 @@ test('closing the app keeps its reminders, and signing out clears them', async (
 
   await start([dueTomorrow])
   await open('Settings')
-  await press(/^Sign out/)
+  await press(/^Signed in as/)
   fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1))
   await settle(1000)
   expect(pending()).toEqual([])

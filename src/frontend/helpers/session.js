@@ -12,6 +12,7 @@ import { queueSignOut, sendSignOuts } from './signOuts.js'
 
 const SIGN_IN_KEY = keyOnThisServer('signIn')
 const AWAITS_ERASURE = 'server.awaitsErasure'
+const NOTICE_IF_NOT_REMOVED = { removed: 'notRemoved', deletionRequested: 'awaitsErasure' }
 
 const MORE_UNSENT = /* i18n */ {
   id: 'session.moreUnsent',
@@ -48,7 +49,8 @@ const readCredentials = () => readSecret(SIGN_IN_KEY).then(withUser).catch(() =>
 
 /**
  * Who is signed in on this phone. Only the server ends a sign-in: a token that lapses offline locks nobody out.
- * The state's `notice` says why nobody is: 'ended', 'endedEverywhere', 'removed', 'deletionRequested' or 'awaitsErasure'.
+ * The state's `notice` says why nobody is: 'ended', 'endedEverywhere', 'removed', 'notRemoved', 'deletionRequested'
+ * or 'awaitsErasure'.
  */
 export function createSession () {
   const state = createObservable({ status: 'loading', user: null, account: null, hasFormerRecords: false, notice: null, cannotOpen: false })
@@ -83,9 +85,11 @@ export function createSession () {
     await Promise.all([follow(next, notice), writeSecret(SIGN_IN_KEY, next)])
   }
 
+  /** Someone may hand the phone over on reading `notice`, so it is shown only once the records are gone. */
   async function leaveAndRemove (user, notice) {
-    await keep(null, notice)
-    await removeUserFromPhone(user)
+    await keep(null)
+    const isRemoved = await removeUserFromPhone(user).then(() => true, () => false)
+    state.update({ notice: isRemoved ? notice : NOTICE_IF_NOT_REMOVED[notice] })
   }
 
   /** A rejected token erases nothing, unless it shows that this phone's own request for deletion arrived. */

@@ -8,7 +8,7 @@ jest.mock('@react-native-clipboard/clipboard', () => require('@react-native-clip
 jest.mock('@bugsnag/expo', () => ({ start: jest.fn(), notify: jest.fn(), isStarted: () => false }))
 jest.mock('expo-file-system', () => require('./fileSystem.js'))
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn(async () => ({ uri: 'cache/printed.pdf' })) }))
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }))
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }))
 jest.mock('expo-video', () => ({}))
 jest.mock('expo-crypto', () => ({ ...jest.requireActual('expo-crypto'), randomUUID: require('node:crypto').randomUUID }))
 

@@ -18,7 +18,8 @@ const NOTICES = {
   ended: msg`Your sign-in has ended. Your records are still on this phone. Sign in again to open them.`,
   endedEverywhere: msg`You are signed out everywhere. Your records are still on this phone.`,
   removed: msg`You are signed out, and your records are off this phone.`,
-  deletionRequested: msg`Your account will be deleted, and its records are off this phone. To change your mind, sign in again soon.`,
+  notRemoved: msg`You are signed out, but your records could not be removed from this phone. Sign in and try again.`,
+  deletionRequested: msg`Your account will be deleted, and its records are off this phone. To change your mind, sign in within four weeks.`,
   awaitsErasure: msg`Your account will be deleted. Its records are still on this phone. Sign in to cancel that, or to remove them.`
 }
 
@@ -59,7 +60,7 @@ export default function SignInScreen () {
 
   return (
     <PlainScreen>
-      {notice && <Notice>{NOTICES[notice]}</Notice>}
+      {notice && <Notice tone={notice === 'notRemoved' ? 'danger' : undefined}>{NOTICES[notice]}</Notice>}
       <Introduction />
       <LanguageChoice />
       <Column gap='md' style={{ marginTop: 'auto' }}>
@@ -72,7 +73,7 @@ export default function SignInScreen () {
           ? <GoogleButton clientId={method.googleWebClientId} onToken={signInWithGoogle} onError={reportGoogleFailure}>{button}</GoogleButton>
           : button(submitLocally)}
         {isLocal && (
-          <TextField label={t`Name`} placeholder='borrower' hint={t`Optional. Each one is its own account; try "moderator".`} value={name} onChange={setName} {...typedPlainly} />
+          <TextField label={t`Name`} placeholder='borrower' hint={t`Optional. Each name is its own account. Try “moderator”.`} value={name} onChange={setName} {...typedPlainly} />
         )}
         <DisclaimerSummary />
       </Column>

@@ -26,7 +26,7 @@ export default function Settings () {
       <Card flush>
         <LinkRow name='Profile' icon={mdiCardAccountDetailsOutline} title={t`Profile`} subtitle={profile.fullName ?? t`Your name and address, for letters`} />
         <PayCycleRow />
-        <LinkRow name='AppLock' icon={mdiLockOutline} title={t`App lock`} subtitle={lock ? t`On for this phone` : t`Off. For a shared phone.`} />
+        <LinkRow name='AppLock' icon={mdiLockOutline} title={t`App lock`} subtitle={lock ? t`On for this phone` : t`Off. Set a PIN if you share this phone.`} />
       </Card>
       <ChoiceField label={t`Theme`} options={THEME_OPTIONS} value={theme} onChange={setTheme} />
       <LanguageChoice />

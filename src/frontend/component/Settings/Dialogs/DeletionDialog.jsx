@@ -19,7 +19,7 @@ export function DeletionDialog ({ onClose }) {
       danger
       icon={mdiAccountRemoveOutline}
       title={t`Delete your account?`}
-      message={t`This phone is cleared now, and your records are erased from the server within 30 days. Forum posts stay, as "deleted user". Until then, you can sign in and cancel.`}
+      message={t`Your Ahon records will be erased from this phone now, and from the server within 30 days. Until then, you can sign in and cancel. Your forum posts stay, signed “deleted user”.`}
       cancelLabel={mayHaveArrived ? t`Close` : t`Keep account`}
       confirmLabel={t`Request deletion`}
       busy={busy}

@@ -13,8 +13,8 @@ function WaitingNotice () {
   return count > 0 && (
     <Notice tone='warning' title={plural(count, { 1: '# change waiting', other: '# changes waiting' })}>
       {storageRefused
-        ? t`This phone could not store the latest, so signing out now loses them.`
-        : t`Nothing is lost: they are sent when you next sign in on this phone.`}
+        ? t`This phone could not store your latest changes, so signing out now loses them.`
+        : t`Nothing is lost. Your changes are sent when you next sign in on this phone.`}
     </Notice>
   )
 }
@@ -29,7 +29,7 @@ export function SignOutDialog ({ withoutRemoval, onClose }) {
       icon={mdiLogout}
       title={t`Sign out?`}
       message={removeRecords
-        ? t`Your records and saved PDFs leave this phone. The records on the server come back when you sign in again.`
+        ? t`Your records and saved PDFs will be removed from this phone. The records on the server come back when you sign in again.`
         : t`Your records stay on this phone, hidden from other accounts. You need internet to sign in again.`}
       confirmLabel={t`Sign out`}
       onConfirm={() => signOut({ removeRecords })}

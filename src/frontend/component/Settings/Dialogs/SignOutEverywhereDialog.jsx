@@ -11,7 +11,7 @@ export function SignOutEverywhereDialog ({ onClose }) {
     <ConfirmDialog
       icon={mdiCellphoneRemove}
       title={t`Sign out everywhere?`}
-      message={t`This phone is signed out now, and each other phone when it next has internet. No record is erased. If someone else can use your Google account, change its password too.`}
+      message={t`This signs you out here, and on your other phones as soon as they have internet. No record is erased. If someone else can use your Google account, change its password too.`}
       confirmLabel={t`Sign out everywhere`}
       busy={busy}
       onConfirm={run}
