@@ -3,7 +3,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native'
 import { paths } from 'expo-file-system'
 import { secrets } from 'expo-secure-store'
 import { shareAsync } from 'expo-sharing'
-import { Linking, Platform } from 'react-native'
+import { Linking, Platform, Share } from 'react-native'
 import App from '../../App.jsx'
 import { keyOnThisServer } from '../../src/frontend/helpers/account.js'
 import { savePdf } from '../../src/frontend/platform/letterPdf'
@@ -81,6 +81,24 @@ test('a letter is kept when the app is killed in the background just after typin
   // No timer runs in the background, so only what is already under way can finish.
   await act(() => new Promise(resolve => jest.requireActual('node:timers').setImmediate(resolve)))
   expect(JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))).toContain('Dear Aling Nena')
+})
+
+test('a list\'s menu stays open under the share sheet, which iOS would otherwise close with it', async () => {
+  let closeShareSheet
+  jest.spyOn(Share, 'share').mockReturnValueOnce(new Promise(resolve => { closeShareSheet = resolve }))
+  await renderApp()
+  await open('Grocery')
+  await press('Add items')
+  type('Item to add', '2 kg bigas 52')
+  await press('Add to list')
+  await press('Done')
+  await press('List options')
+  await press(/^Share as text/)
+  expect(Share.share).toHaveBeenCalledWith({ message: expect.stringContaining('bigas') })
+  expect(screen.getByText('Share as text')).toBeOnTheScreen()
+
+  await act(async () => closeShareSheet({ action: Share.dismissedAction }))
+  expect(screen.queryByText('Share as text')).toBeNull()
 })
 
 test('a PDF whose share was cancelled is listed, and is shared again with no unlock or connection', async () => {
