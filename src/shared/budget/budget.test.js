@@ -164,6 +164,18 @@ describe('a month’s budget', () => {
     }
   })
 
+  test('holds a monthly due of any day once, and the arrears that the budget holds', () => {
+    const books = [1, 15, 27, 28, 29, 30, 31].map(dueDay =>
+      openDebt({ originalAmount: pesos(90_000), minPayment: pesos(1000), dueDay, trackedSince: '2026-11-01' }))
+    for (const today of [...daysFrom('2027-01-25', '2027-05-05'), ...daysFrom('2028-01-25', '2028-03-05')]) {
+      const debts = books.map(book => book.on(today).debt)
+      for (const cycle of Object.values(PAY_CYCLES)) {
+        const { minimums, dues } = budgetOf(periodOf([cycle], today), { debts })
+        assert.deepEqual(monthlyDuesOn(today, { payCycles: [cycle], debts }), { dues: pesos(7000), arrears: minimums - dues }, today)
+      }
+    }
+  })
+
   test('holds each payday’s list once, and expects the next to cost what the last one did', () => {
     const paydays = ['2026-12-30', '2027-01-15', '2027-01-30', '2027-02-15', '2027-02-28', '2027-03-15']
     for (const today of daysFrom('2027-01-15', '2027-03-29')) {

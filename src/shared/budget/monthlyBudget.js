@@ -1,15 +1,15 @@
 // A month's figures, for the roadmap and the habit estimate. The month is counted from the latest payday,
 // because the calendar month in which someone starts holds only part of their pay.
 import { addDays, addMonths, dayInMonth, dayOfMonth, monthOf } from '../calendar.js'
+import { frequencyOf } from '../debts/terms.js'
 import { groupBy } from '../groups.js'
 import { scaleMoney, sumBy } from '../money.js'
 import { cycleOn, nextPeriod, periodHolds, periodOf, periodsUpTo } from '../periods.js'
 import { totalsOf } from './budget.js'
-import { arrearsByDebt, minimumsByDebt } from './debtsInBudget.js'
+import { arrearsByDebt, minimumOf } from './debtsInBudget.js'
 import { occurrencesIn } from './occurrences.js'
 
 const LONGEST_MONTH = 31
-const SHORTEST_MONTH = 28
 
 // How many times a month holds each thing. Four weeks fall short of it, so they count as 52 ÷ 12.
 const TIMES_A_MONTH = { day: 30, week: 4, twoWeeks: 2, cutoff: 2, halfMonth: 2, month: 1 }
@@ -53,11 +53,20 @@ export function monthlyBudgetOn (today, { payCycles, book, groceryLineOf, noLivi
   return { ...totals, hasExpenses: totals.expenses > 0 || Boolean(noLivingCosts) }
 }
 
-/** A month's `dues`, and the `arrears` that it began with. */
+/** January 30 to February 27 holds no 28th, so a debt that is due on the 28th counts February's last day too. */
+function monthOfDues (debt, month) {
+  const { dues, amount } = minimumOf(debt, month)
+  const dayAfter = addDays(month.end, 1)
+  const isCutShort = dayOfMonth(dayAfter) < dayOfMonth(month.start)
+  const lacksADue = isCutShort && dues.length < TIMES_A_MONTH[frequencyOf(debt)]
+  return lacksADue ? minimumOf(debt, { ...month, end: dayAfter }).amount : amount
+}
+
+/** A month's `dues` from the latest payday, and the `arrears` that the present period's budget holds. */
 export function monthlyDuesOn (today, { payCycles, debts }) {
-  const { start } = periodOf(payCycles, today)
-  // From the 28th or earlier, a month holds each day of the month exactly once, also in February.
-  const month = monthFrom(dayInMonth(monthOf(start), Math.min(dayOfMonth(start), SHORTEST_MONTH)))
-  const totalOf = rows => sumBy(rows, ({ amount }) => amount)
-  return { dues: totalOf(minimumsByDebt(month, debts)), arrears: totalOf(arrearsByDebt(month.start, debts)) }
+  const month = monthFrom(periodOf(payCycles, today).start)
+  return {
+    dues: sumBy(debts, debt => monthOfDues(debt, month)),
+    arrears: sumBy(arrearsByDebt(month.start, debts), ({ amount }) => amount)
+  }
 }
