@@ -1,5 +1,6 @@
 import { useMemo } from 'react'
-import { affordableNextPayday, paydayPlanFor } from '../../shared/payday/paydayPlan.js'
+import { affordableNextPayday } from '../../shared/payday/nextPayday.js'
+import { paydayPlanFor } from '../../shared/payday/paydayPlan.js'
 import { nextPeriod } from '../../shared/periods.js'
 import { budgetOf, useBudgetSources, useCurrentPeriod } from './useBudget.js'
 import { useDebtLogs } from './usePromises.js'
@@ -18,10 +19,10 @@ export function usePaydayPlan () {
 export function useAffordableNextPayday (row, plan) {
   const sources = useBudgetSources()
   const logs = useDebtLogs()
-  return useMemo(
-    () => affordableNextPayday(row, plan, budgetOf(nextPeriod(plan.period), sources), { debts: sources.debts, logs }),
-    [row, plan, sources, logs]
-  )
+  return useMemo(() => {
+    const [budget, nextBudget] = [plan.period, nextPeriod(plan.period)].map(period => budgetOf(period, sources))
+    return affordableNextPayday(row, plan, { budget, nextBudget, debts: sources.debts, logs })
+  }, [row, plan, sources, logs])
 }
 
 /** Commits changes made by shared/payday/planChanges.js, and returns `{ undo }`. */

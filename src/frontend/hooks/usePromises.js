@@ -27,8 +27,9 @@ export function usePromiseActions () {
   function add (debt, { amount, day: promisedFor, payingNow }) {
     askToRemind()
     const made = { debtId: debt.id, kind: 'promise', day: debt.today, time: clockTimeOf(Date.now()) }
+    const log = store.groups('debtLog', 'debtId').get(debt.id) ?? []
     // Saying the same again, or correcting its amount, is still one promise.
-    const same = store.groups('debtLog', 'debtId').get(debt.id)?.find(entry => entry.promisedFor === promisedFor)
+    const same = promisesOf(debt, log).find(promise => promise.state === 'open' && promise.promisedFor === promisedFor)
     const data = { ...made, amount, promisedFor, onTopOf: paidBeforePromise(debt, payingNow) }
     return store.commit([{ collection: 'debtLog', id: same?.id ?? newId(), data }])
   }

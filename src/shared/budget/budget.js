@@ -45,6 +45,7 @@ export const hasPayFrom = (day, book) => firstPayFrom(day, book) !== undefined
 /**
  * @typedef {object} Budget A period's totals, as `totalsOf` gives them, and what they are made of.
  * @property {object} period
+ * @property {string} today
  * @property {boolean} isPresent Whether the period holds today.
  * @property {object[]} occurrences
  * @property {object} groceryLine
@@ -68,6 +69,7 @@ export function budgetFor (period, { book, debts, groceryLineOf, today }) {
   const wasPaidIn = debt => debt.payments.some(({ day }) => periodHolds(period, day))
   return {
     period,
+    today,
     isPresent,
     occurrences,
     groceryLine,

@@ -1,14 +1,9 @@
 // Whom to pay with the money that there is until the next payday.
 import { cashFlowOf, paidIn } from '../budget/cashFlow.js'
-import { cached, remembered } from '../cached.js'
-import { openDebts } from '../debts/debt.js'
-import { needUntil, upcomingDues } from '../debts/dues.js'
+import { upcomingDues } from '../debts/dues.js'
 import { sumBy } from '../money.js'
 import { nextPayday } from '../periods.js'
-import { compareNames, compareText } from '../text.js'
-import { promisesOwedBy, totalPromised } from './promises.js'
-import { splitCash } from './shares.js'
-import { waitingCostOf } from './waitingCost.js'
+import { promisedPartOf, rowsFor, split } from './needs.js'
 
 /**
  * @typedef {object} PlanRow A debt with something to pay before payday.
@@ -35,46 +30,11 @@ import { waitingCostOf } from './waitingCost.js'
  * @property {number} spare What is left when every need is met.
  * @property {number} unshared The cash less the shares. Negative when typed shares are more than the cash.
  * @property {number} livingGap What the period's income lacks for savings and expenses alone.
- * @property {number} paid So far in this period, to all lenders.
+ * @property {string} today
+ * @property {number} paidToday To all lenders.
  * @property {'fairShares'|'fewestCharges'} method
  * @property {boolean} byHand
  */
-
-const knownNeedsOf = cached(() => new Map())
-const duesUntil = (debt, lastDay) => remembered(knownNeedsOf(debt), lastDay, () => needUntil(debt, lastDay))
-
-function rowOf (debt, period, logs) {
-  const promises = promisesOwedBy(period.end, debt, logs.get(debt.id))
-  const dues = duesUntil(debt, period.end)
-  const days = [dues > 0 && (debt.overdueSince ?? debt.nextDue?.day), promises[0]?.promisedFor].filter(Boolean)
-  return {
-    debt,
-    need: Math.max(dues, Math.min(totalPromised(promises), debt.balance)),
-    dueOn: days.sort()[0] ?? debt.today,
-    promises,
-    paid: paidIn(debt, period)
-  }
-}
-
-const byUrgency = (left, right) =>
-  Number(Boolean(right.debt.mustKeepUp)) - Number(Boolean(left.debt.mustKeepUp)) ||
-  compareText(left.dueOn, right.dueOn) ||
-  compareNames(left.debt.lenderName, right.debt.lenderName)
-
-const rowsFor = (period, { debts, logs }) =>
-  openDebts(debts).map(debt => rowOf(debt, period, logs)).filter(({ need }) => need > 0).sort(byUrgency)
-
-/** Splits `cash` among the rows, each asking for `amountOf(row, index)`. */
-function split (cash, rows, { method, payday }, amountOf = row => row.need) {
-  const needs = rows.map((row, index) => {
-    const amount = amountOf(row, index)
-    const wholeCost = method === 'fewestCharges' ? waitingCostOf(row.debt, payday) : undefined
-    // Asking for part of its need, a debt keeps its cost for each peso.
-    const waitingCost = wholeCost === undefined ? undefined : wholeCost * (amount / row.need)
-    return { amount, dueOn: row.dueOn, mustKeepUp: row.debt.mustKeepUp, waitingCost }
-  })
-  return splitCash(cash, needs, method)
-}
 
 /**
  * Splitting afresh after each payment would offer a lender who has had their share another one. So saved shares
@@ -93,11 +53,11 @@ function sharesOf (cash, rows, saved, setting) {
 
 /** The {@link PaydayPlan} of the present `budget`. `logs` are the debts' logs by id, and `saved` its `paydayPlans` record. */
 export function paydayPlanFor (budget, { debts, logs, saved = {} }) {
-  const { period } = budget
+  const { period, today } = budget
   const setting = { method: saved.method ?? 'fairShares', payday: nextPayday(period) }
-  const { paid, left } = cashFlowOf(budget, debts)
+  const paidSince = start => sumBy(debts, debt => paidIn(debt, { start, end: period.end }))
   const isCashTyped = saved.cash !== undefined
-  const cash = Math.max(0, isCashTyped ? saved.cash - paid : left)
+  const cash = Math.max(0, isCashTyped ? saved.cash - paidSince(saved.cashOn ?? period.start) : cashFlowOf(budget, debts).left)
 
   const rows = rowsFor(period, { debts, logs })
   const need = sumBy(rows, row => row.need)
@@ -121,7 +81,8 @@ export function paydayPlanFor (budget, { debts, logs, saved = {} }) {
     spare: Math.max(0, cash - need),
     unshared: isCashKnown ? cash - sumBy(shares, share => share) : 0,
     livingGap: budget.hasIncome ? Math.max(0, -budget.capacity) : 0,
-    paid,
+    today,
+    paidToday: paidSince(today),
     byHand: Boolean(saved.byHand)
   }
 }
@@ -133,13 +94,18 @@ export function paydayPlanFor (budget, { debts, logs, saved = {} }) {
 export const paymentOf = ({ debt }, amount, { period }) =>
   ({ amount: Math.min(amount, debt.balance), dueOn: [...upcomingDues(debt, period.end)].at(-1)?.day })
 
-/**
- * What the next payday could give a row towards the part of its need that has to wait. It is that debt's share of the
- * next period's capacity, so that promises made to every lender still fit in it together.
- */
-export function affordableNextPayday (row, plan, nextBudget, sources) {
-  const payingNow = debt => plan.rows.find(other => other.debt.id === debt.id)?.share ?? 0
-  const rows = rowsFor(nextBudget.period, sources).map(next => ({ ...next, need: Math.max(0, next.need - payingNow(next.debt)) }))
-  const shares = split(Math.max(0, nextBudget.capacity), rows, { method: 'fairShares' })
-  return Math.min(row.need - row.share, shares[rows.findIndex(({ debt }) => debt.id === row.debt.id)] ?? 0)
+/** The shares with promises met before the rest, which give way. Debts that must be kept up still come first. */
+export function sharesWithPromisesFirst (plan) {
+  const { cash, rows } = plan
+  const first = split(cash, rows, plan, row => (row.debt.mustKeepUp ? row.need : promisedPartOf(row)))
+  const others = split(cash - sumBy(first, share => share), rows, plan, (row, index) => Math.max(0, row.share - first[index]))
+  return first.map((share, index) => share + others[index])
+}
+
+/** Whether the plan would break a promise that its cash could keep. */
+export function couldKeepMorePromises (plan) {
+  const isBrokenBy = (row, share) => share < promisedPartOf(row)
+  if (plan.byHand || !plan.rows.some(row => isBrokenBy(row, row.share))) return false
+  const shares = sharesWithPromisesFirst(plan)
+  return plan.rows.some((row, index) => isBrokenBy(row, row.share) && !isBrokenBy(row, shares[index]))
 }

@@ -11,8 +11,9 @@ import { sumBy } from '../money.js'
 import { nextPeriod, periodOf } from '../periods.js'
 import { duesToRemind } from '../reminders/duesToRemind.js'
 import { nextDueRows } from './nextDues.js'
-import { affordableNextPayday, paydayPlanFor, paymentOf } from './paydayPlan.js'
-import { keepShares, setCash, setShare, splitAgain } from './planChanges.js'
+import { affordableNextPayday } from './nextPayday.js'
+import { couldKeepMorePromises, paydayPlanFor, paymentOf } from './paydayPlan.js'
+import { keepShares, putPromisesFirst, setCash, setShare, splitAgain } from './planChanges.js'
 import { paidBeforePromise, promisesOf } from './promises.js'
 import { SPLIT_METHODS } from './shares.js'
 
@@ -31,13 +32,20 @@ function borrower (capacity, books) {
     lines: [each('income', 10_000 + capacity), each('household', 10_000)],
     logs: new Map(),
     debts: () => books.map(book => book.debt),
-    budgetOf: period => budgetFor(period, budgetSources({ lines: ana.lines, debts: ana.debts() })),
+    budgetOf: period => budgetFor(period, budgetSources({ lines: ana.lines, trips: ana.trips, debts: ana.debts() })),
     plan () {
       const period = periodOf(CYCLES, books[0].debt.today)
       const saved = records.list('paydayPlans').find(({ id }) => id === period.start)
       return paydayPlanFor(ana.budgetOf(period), { debts: ana.debts(), logs: ana.logs, saved })
     },
     shares: () => Object.fromEntries(ana.plan().rows.map(({ debt, share }) => [debt.id, share / 100])),
+    /** What each lender may be promised for the next payday. */
+    affordable () {
+      const plan = ana.plan()
+      const [budget, nextBudget] = [plan.period, nextPeriod(plan.period)].map(ana.budgetOf)
+      const sources = { budget, nextBudget, debts: ana.debts(), logs: ana.logs }
+      return Object.fromEntries(plan.rows.map(row => [row.debt.id, affordableNextPayday(row, plan, sources) / 100]))
+    },
     choose: (change, ...values) => records.commit(change(ana.plan(), ...values)),
     pay (id, amount) {
       ana.choose(keepShares)
@@ -123,11 +131,27 @@ describe('a payday that does not reach', () => {
 
   test('what is promised to every lender for next payday fits in it together', () => {
     const ana = borrower(3000, fiveDebts())
-    const plan = ana.plan()
-    const next = ana.budgetOf(nextPeriod(plan.period))
-    const promised = plan.rows.map(row => affordableNextPayday(row, plan, next, { debts: ana.debts(), logs: ana.logs }))
-    assert.equal(sumBy(promised, amount => amount), pesos(3000))
-    assert.equal(promised[0], 0)
+    // ₱3,000 over ₱6,232, ₱3,205 and its ₱850 fee, ₱1,692 and ₱1,291, each down to ₱10.
+    assert.deepEqual(ana.affordable(), { motor: 0, app: 1400, card: 910, later: 380, tab: 290 })
+  })
+
+  test('a promise leaves money for the next payday’s groceries, also before they have a list', () => {
+    const ana = borrower(3000, [debtOf('app', 7000)])
+    ana.trips = [[PAYDAY, pesos(1000)]]
+    assert.deepEqual(ana.affordable(), { app: 2000 })
+    ana.trips.push(['2027-02-25', pesos(400)])
+    assert.deepEqual(ana.affordable(), { app: 2600 })
+  })
+
+  test('a payment from before the cash was typed does not come off it, however late it is recorded', () => {
+    const books = fiveDebts()
+    const ana = borrower(3000, books)
+    ana.on('2027-02-13')
+    ana.choose(setCash, pesos(2000))
+    books[1].pay({ amount: pesos(700), paidOn: '2027-02-11' })
+    assert.equal(ana.plan().cash, pesos(2000))
+    ana.choose(setCash, undefined)
+    assert.equal(ana.plan().cash, pesos(2300))
   })
 })
 
@@ -166,6 +190,17 @@ test('paying each share as shown, in turn, spends the smaller of the cash and th
       ana.pay(debt.id, share)
     }
     if (rows.every(({ debt, share }) => share <= debt.balance)) assert.ok(ana.plan().rows.every(({ share }) => share === 0))
+  })
+})
+
+test('once the shares are paid, the next payday’s plan gives each lender at least what a message promised', () => {
+  forAnyBorrower((ana, method) => {
+    ana.choose(splitAgain, method)
+    const { rows, payday } = ana.plan()
+    const promised = ana.affordable()
+    for (const { debt, share } of rows) if (share > 0) ana.pay(debt.id, share)
+    ana.on(payday)
+    for (const [id, amount] of Object.entries(promised)) assert.ok((ana.shares()[id] ?? 0) >= amount, `${id}: ${ana.shares()[id]} of ${amount}`)
   })
 })
 
@@ -220,6 +255,31 @@ describe('promises', () => {
     log.push(promise(book, 400, '2027-03-10'))
     book.on('2027-03-10').pay({ amount: pesos(400) })
     assert.deepEqual(states(book, log), [['kept', 0], ['replaced', 400], ['kept', 0]])
+  })
+
+  test('a promise that is put off on its own day gives way to the new one, unless it is paid that day', () => {
+    for (const [paid, first] of [[400, ['replaced', 600]], [1000, ['kept', 0]]]) {
+      const book = debtOf('app', 7000)
+      const log = [promise(book, 1000, '2027-02-25')]
+      log.push(promise(book.on('2027-02-25'), 2000, '2027-03-10', paid))
+      assert.deepEqual(states(book, log), [['open', 1000], ['open', 2000]])
+      book.pay({ amount: pesos(paid) })
+      book.on('2027-03-10').pay({ amount: pesos(2000) })
+      assert.deepEqual(states(book, log), [first, ['kept', 0]])
+    }
+  })
+
+  test('one that the split would break can be put first, after the debts that must be kept up', () => {
+    const books = fiveDebts()
+    const ana = borrower(3000, books)
+    ana.logs.set('tab', [promise(books[4], 1000, '2027-02-20')])
+    assert.deepEqual([ana.shares(), couldKeepMorePromises(ana.plan())], [FAIR, true])
+    ana.choose(putPromisesFirst)
+    assert.deepEqual(ana.shares(), { motor: 1470, tab: 1000, app: 297, card: 153, later: 80 })
+    assert.equal(couldKeepMorePromises(ana.plan()), false)
+
+    ana.choose(setCash, pesos(2000))
+    assert.equal(couldKeepMorePromises(ana.plan()), false, 'the cash cannot keep it')
   })
 
   test('it has a reminder until it is kept, also on a debt whose own reminders are off', () => {

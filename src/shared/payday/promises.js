@@ -1,4 +1,5 @@
 // A promise is an entry of a debt's log with an amount and a day. Whether it was kept follows from the payments.
+import { addDays } from '../calendar.js'
 import { cashPaidIn } from '../debts/dues.js'
 import { sumBy } from '../money.js'
 import { compareText } from '../text.js'
@@ -39,6 +40,16 @@ function stateOf ({ promisedFor }, keptOn, replacedOn, today) {
   return promisedFor < today ? 'missed' : 'open'
 }
 
+/** The day from which a later promise stands in for this one. One made on this one's own day leaves that day to it. */
+function replacementDay (promise, promises, today) {
+  const dayAfter = addDays(promise.promisedFor, 1)
+  const [first] = promises
+    .filter(({ day, promisedFor }) => day > promise.day && day >= promise.promisedFor && promisedFor >= dayAfter)
+    .map(({ day }) => (day > dayAfter ? day : dayAfter))
+    .sort()
+  return first <= today ? first : undefined
+}
+
 /** The {@link Promise}s in a debt's `log`, soonest first. */
 export function promisesOf (debt, log) {
   const promises = log.filter(isPromise).sort((left, right) => compareText(left.promisedFor, right.promisedFor))
@@ -46,7 +57,7 @@ export function promisesOf (debt, log) {
   const payments = debt.payments.map(({ day, amount }) => ({ day, amount, unused: amount }))
 
   return promises.map(promise => {
-    const replacedOn = promises.filter(({ day }) => day > promise.promisedFor).map(({ day }) => day).sort()[0]
+    const replacedOn = replacementDay(promise, promises, debt.today)
     const filled = fill(promise, payments.filter(({ day }) => day >= promise.day && !(day >= replacedOn)))
     const keptOn = filled.keptOn ?? (replacedOn ? undefined : debt.paidOffOn)
     return { ...promise, left: keptOn ? 0 : filled.left, state: stateOf(promise, keptOn, replacedOn, debt.today) }
