@@ -144,7 +144,9 @@ test('what was missed last cutoff counts in this one, and cash flow shows what w
   await expect(text(page, 'Minimums due: ₱3,000.00')).toBeVisible()
   await expect(row(page, 'App').first()).toContainText('Overdue from before Dec 30 · paid')
   await button(page, 'Cash flow').click()
-  await expect(page.getByText(/Paid to lenders₱5,000\.00Left after paying lenders₱1,000\.00/)).toBeVisible()
+  await expect(page.getByText(/Due to lenders₱3,000\.00Paid to lenders₱5,000\.00Left after what you paid₱1,000\.00/)).toBeVisible()
+  await button(page, 'What "Room" means').click()
+  await expect(page.getByRole('dialog')).toContainText('Payment capacityThe most you can pay on debts')
 })
 
 test('a cutoff with no payday in it says when the pay comes, and does not ask for it again', async ({ openPhone }) => {
@@ -161,6 +163,7 @@ test('a cutoff with no payday in it says when the pay comes, and does not ask fo
 test('the grocery line of a later period opens that period’s list', async ({ openPhone }) => {
   const page = await openBudget(openPhone, 'semimonthly')
   await button(page, 'Later cutoff').click()
+  await expect(row(page, 'Sweldo')).toContainText('Jan 15')
   await row(page, 'Groceries').click()
   await typeItems(page, 'bigas ₱300')
   await expect(await budgetGroceries(page)).toContainText('₱300.00')

@@ -1,13 +1,9 @@
 import { t } from '@lingui/core/macro'
 import { formatShortDay } from '../../../shared/calendar.js'
-import { formatMoney } from '../../../shared/money.js'
 import { useBudget } from '../../hooks/useBudget.js'
-import { space } from '../../theme/sizes.js'
-import { Band, Button, Column, Notice, Row, Term, Txt, goTo } from '../Common/index.js'
+import { Button, Notice, goTo } from '../Common/index.js'
 import { LivingCostsNotice } from './LivingCostsNotice.jsx'
-
-// The info button's target is larger than its icon, and may reach into the band's padding.
-const TIGHT = { marginVertical: -space.sm, marginRight: -space.md }
+import { RoomBand } from './RoomBand.jsx'
 
 function NoIncomeNotice ({ nextPay, shown: { day, periodKind, byMonth, showByMonth } }) {
   if (!nextPay) {
@@ -27,26 +23,11 @@ function NoIncomeNotice ({ nextPay, shown: { day, periodKind, byMonth, showByMon
 }
 
 export function BudgetSummary ({ shown }) {
-  const { room, capacity, minimums, hasIncome, nextPay, minimumsExceedCapacity } = useBudget(shown.period)
-  const isShort = room < 0
-  const amount = formatMoney(minimums)
+  const budget = useBudget(shown.period)
   return (
     <>
-      <Band
-        alert={isShort}
-        label={isShort ? t`Shortfall` : t`Room`}
-        figure={formatMoney(Math.abs(room))}
-        facts={[{ label: t`Payment capacity`, value: formatMoney(capacity) }]}
-      >
-        <Row gap='none'>
-          <Column grow gap='none'>
-            {minimumsExceedCapacity && <Txt variant='label' tone='danger'>{t`Your minimums exceed capacity.`}</Txt>}
-            <Txt variant='small'>{t`Minimums due: ${amount}`}</Txt>
-          </Column>
-          <Term name={isShort ? 'shortfall' : 'room'} style={TIGHT} />
-        </Row>
-      </Band>
-      {hasIncome ? <LivingCostsNotice /> : <NoIncomeNotice nextPay={nextPay} shown={shown} />}
+      <RoomBand budget={budget} />
+      {budget.hasIncome ? <LivingCostsNotice /> : <NoIncomeNotice nextPay={budget.nextPay} shown={shown} />}
     </>
   )
 }

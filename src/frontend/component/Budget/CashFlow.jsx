@@ -9,57 +9,56 @@ import { useDebts } from '../../hooks/useDebts.js'
 import { useTheme } from '../../theme/useTheme.js'
 import { LineChart } from '../Charts/LineChart.jsx'
 import {
-  AfterPaint, Band, Button, Card, Column, EmptyState, Fact, PeriodStepper, ProgressBar, Screen, Section, Txt, goTo
+  AfterPaint, Button, Card, Column, EmptyState, Fact, PeriodStepper, ProgressBar, Screen, Section, Txt, goTo
 } from '../Common/index.js'
 import { MODULES } from '../Main/modules.js'
 import { LivingCostsNotice } from './LivingCostsNotice.jsx'
 import { MonthSwitch, useShownPeriod } from './PeriodPicker.jsx'
 import { PERIOD_WORDS } from './periodWords.js'
+import { RoomBand } from './RoomBand.jsx'
 
 const PERIODS_CHARTED = 6
 
 const roomFlow = room => (room < 0 ? { name: t`Shortfall`, amount: -room, tone: 'danger' } : { name: t`Room`, amount: room, tone: 'good' })
 
-function flowsOf ({ income, savings, expenses, minimums, room }, { paid, countedAsPaid }) {
-  return [
+/** Bars on their sides, so that each keeps its whole name and figure on a narrow phone. */
+function Bars ({ flows }) {
+  const largest = Math.max(1, ...flows.map(({ amount }) => amount))
+  return flows.map(({ name, amount, tone }) => (
+    <Column key={name} gap='xs'>
+      <Fact label={name} value={formatMoney(amount)} />
+      <ProgressBar label={t`${name}, beside the largest figure`} percent={amount * 100 / largest} tone={tone} />
+    </Column>
+  ))
+}
+
+function InAndOut ({ budget: { income, savings, expenses, minimums, room } }) {
+  const flows = [
     { name: t`Income`, amount: income, tone: 'inFill' },
     { name: t`Savings`, amount: savings, tone: 'primary' },
     { name: t`Expenses`, amount: expenses, tone: 'outFill' },
     { name: t`Minimums due`, amount: minimums, tone: 'outFill' },
-    roomFlow(room),
-    { name: t`Paid to lenders`, amount: paid, tone: 'outFill' },
-    ...(countedAsPaid > 0 ? [{ name: t`Paid before you added the debt`, amount: countedAsPaid, tone: 'outFill' }] : [])
+    roomFlow(room)
   ]
+  return <Section title={t`In and out`}><Card><Bars flows={flows} /></Card></Section>
 }
 
-/** Bars on their sides, so that each keeps its whole name and figure on a narrow phone. */
-function Breakdown ({ budget, cashFlow }) {
-  const flows = flowsOf(budget, cashFlow)
-  const largest = Math.max(1, ...flows.map(({ amount }) => amount))
-  return (
-    <Card>
-      {flows.map(({ name, amount, tone }) => (
-        <Column key={name} gap='xs'>
-          <Fact label={name} value={formatMoney(amount)} />
-          <ProgressBar label={t`${name}, beside the largest figure`} percent={amount * 100 / largest} tone={tone} />
-        </Column>
-      ))}
-      <Fact strong label={t`Left after paying lenders`} value={formatMoney(cashFlow.left)} tone={cashFlow.left < 0 ? 'danger' : 'text'} />
-      <Txt variant='small' tone='muted'>{t`Room counts every minimum, paid or not. What is left counts only what you paid.`}</Txt>
-    </Card>
-  )
-}
-
-function InAndOut ({ budget }) {
+function ReallyPaid ({ budget }) {
   const debts = useDebts()
-  const cashFlow = useMemo(() => cashFlowOf(budget, debts), [budget, debts])
-  const { name, amount } = roomFlow(budget.room)
-  return (
-    <>
-      <Band alert={budget.room < 0} label={name} figure={formatMoney(amount)} facts={[{ label: t`Payment capacity`, value: formatMoney(budget.capacity) }]} />
-      <LivingCostsNotice />
-      <Section title={t`In and out`}><Breakdown budget={budget} cashFlow={cashFlow} /></Section>
-    </>
+  const { paid, countedAsPaid, left } = useMemo(() => cashFlowOf(budget, debts), [budget, debts])
+  const flows = [
+    { name: t`Due to lenders`, amount: budget.minimums, tone: 'outFill' },
+    { name: t`Paid to lenders`, amount: paid, tone: 'good' },
+    ...(countedAsPaid > 0 ? [{ name: t`Paid before you added the debt`, amount: countedAsPaid, tone: 'good' }] : [])
+  ]
+  return budget.minimums + paid > 0 && (
+    <Section title={t`What you really paid`}>
+      <Card>
+        <Bars flows={flows} />
+        <Fact strong label={t`Left after what you paid`} value={formatMoney(left)} tone={left < 0 ? 'danger' : 'text'} />
+        <Txt variant='small' tone='muted'>{t`Room counts every minimum, paid or not. What is left counts only what you paid.`}</Txt>
+      </Card>
+    </Section>
   )
 }
 
@@ -92,7 +91,14 @@ export default function CashFlow ({ route }) {
   return (
     <Screen title={t`Cash flow`} actions={<MonthSwitch shown={shown} />}>
       <PeriodStepper period={period} onChange={showPeriod} />
-      {budget.hasData && <InAndOut budget={budget} />}
+      {budget.hasData && (
+        <>
+          <RoomBand budget={budget} />
+          <LivingCostsNotice />
+          <InAndOut budget={budget} />
+          <ReallyPaid budget={budget} />
+        </>
+      )}
       {!budget.hasData && (
         <EmptyState
           icon={MODULES.CashFlow.icon}

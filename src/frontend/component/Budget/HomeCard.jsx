@@ -17,7 +17,7 @@ import { PERIOD_WORDS } from './periodWords.js'
 function describeRoom ({ period, nextPay, occurrences, newLateCharges }, lacksLivingCosts) {
   if (lacksLivingCosts) return t`Before rent, food and fares`
   const amount = formatMoney(newLateCharges)
-  if (newLateCharges > 0) return t`Before ${amount} in new late charges`
+  if (newLateCharges > 0) return t`Not counting ${amount} in new late charges`
   if (occurrences.some(({ assumed }) => assumed)) return t`Some days’ takings are assumed`
   if (!nextPay) return formatPeriod(period)
   const day = formatShortDay(nextPay.date)

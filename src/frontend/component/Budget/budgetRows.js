@@ -18,7 +18,7 @@ const minimumRows = ({ period, debtMinimums }, isAhead) =>
 
 function lateChargesNote ({ newLateCharges }) {
   const amount = formatMoney(newLateCharges)
-  return newLateCharges > 0 ? { note: t`Before ${amount} in new late charges` } : {}
+  return newLateCharges > 0 ? { note: t`Not counting ${amount} in new late charges` } : {}
 }
 
 // A due just after payday needs money set aside before it, so the next period's minimums are named too.
