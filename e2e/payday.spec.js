@@ -96,6 +96,48 @@ test('a promise made from a message is in the next plan, and is kept once it is 
   await expect(text(page, /^Kept$/)).toBeVisible()
 })
 
+test('a broken promise stays in the plan, and one tap puts it before the other shares', async ({ openPhone }) => {
+  const made = { debtId: 'Tindahan', kind: 'promise', day: '2027-02-02', time: '09:00', amount: 100_000, promisedFor: '2027-02-08' }
+  const records = [...SHORT.records, { collection: 'debtLog', data: made }]
+  const page = await openPhone({ ...SHORT, records, viewport: { width: 360, height: 1400 } })
+  await button(page, 'Payday plan').click()
+  await expect(planRow(page, 'Tindahan')).toContainText('₱1,000.00 unpaid of your Feb 8 promise')
+  await expect(button(page, 'Pay ₱159.00 to Tindahan')).toBeVisible()
+
+  await button(page, 'Put my promises first').click()
+  await expect(button(page, 'Put my promises first')).toHaveCount(0)
+  await button(page, 'Pay ₱1,000.00 to Tindahan').click()
+  await button(page, 'Save').click()
+  await expect(planRow(page, 'Tindahan')).toContainText('Paid ₱1,000.00, still needs ₱450.00')
+  await expect(planRow(page, 'Tindahan')).not.toContainText('promise')
+  for (const share of ['₱1,470.00 to Motor', '₱297.00 to App']) await expect(button(page, `Pay ${share}`)).toBeVisible()
+
+  await button(page, 'Undo').click()
+  await expect(button(page, 'Pay ₱1,000.00 to Tindahan')).toBeVisible()
+})
+
+test('a vendor’s plan follows each day’s takings, and says how much of a daily loan is due now', async ({ openPhone }) => {
+  const page = await openPhone({
+    now: '2027-02-11T18:00:00+08:00',
+    profile: { payFrequency: 'weekly', payCycles: [{ every: 'week', weekday: 1, varies: true }] },
+    records: [
+      storedLine('Benta', 'income', 60_000, '2027-02-08', 'day'),
+      storedLine('Pagkain', 'household', 45_000, '2027-02-08', 'day'),
+      debt('Bombay', 6000, { trackedSince: '2027-02-11', borrowedOn: '2027-02-10', schedule: { every: 'day', amount: 20_000 } })
+    ]
+  })
+  await expectFigures(page, '₱800.00', '₱1,050.00', '₱250.00')
+  await expect(text(page, 'You expect')).toBeVisible()
+  await row(page, 'Today’s takings').click()
+  await save(page, 'Amount', '150')
+  await expect(row(page, 'Shortfall this week')).toContainText('₱200.00')
+
+  await button(page, 'Payday plan').click()
+  await expectFigures(page, '₱800.00', '₱600.00', '₱200.00')
+  await expect(text(page, 'This counts on ₱3,600.00 of takings that you have not recorded.')).toBeVisible()
+  await expect(planRow(page, 'Bombay')).toContainText('₱200.00 of it is due now')
+})
+
 test('someone paid by the day is asked for living costs, and records takings in two taps and an amount', async ({ openPhone }) => {
   const page = await openPhone({ signedIn: false, now: '2027-01-06T10:00:00+08:00' })
   await signIn(page, page.accountName)

@@ -13,7 +13,7 @@ import { PAY_CYCLE_FIELDS } from './payCycleFields.js'
 const startField = ({ startDaysOf }) => ({
   name: 'startsOn',
   kind: 'choice',
-  label: msg`First payday on these days`,
+  label: msg`When do these paydays start?`,
   hint: msg`Your budget and lists before that day stay as they are.`,
   options: answers => Object.entries(startDaysOf(cycleFrom(answers))).map(([value, day]) => ({ value, label: formatShortDay(day) })),
   when: answers => !findPayProblems(answers)

@@ -1,6 +1,8 @@
 import { t } from '@lingui/core/macro'
 import { formatNearDay } from '../../../shared/calendar.js'
+import { payableNow } from '../../../shared/debts/forecast.js'
 import { formatMoney } from '../../../shared/money.js'
+import { promisedPartOf } from '../../../shared/payday/needs.js'
 import { paymentOf } from '../../../shared/payday/paydayPlan.js'
 import { keepShares } from '../../../shared/payday/planChanges.js'
 import { totalPromised } from '../../../shared/payday/promises.js'
@@ -10,7 +12,17 @@ import { space } from '../../theme/sizes.js'
 import { Badge, Button, Card, Column, ListRow, Row, Txt, goTo } from '../Common/index.js'
 import { DueBadge } from './DueBadge.jsx'
 
-const ACTIONS = { paddingHorizontal: space.sm, paddingBottom: space.sm }
+const CARD = { paddingTop: space.xs }
+const ACTIONS = { padding: space.xs, paddingRight: space.sm, paddingBottom: space.sm }
+
+/** A row's date is that of its first due, so a need of several dues says how much of it comes first. */
+function describeFirstPart ({ debt, need }) {
+  const dueByToday = payableNow(debt.state)
+  const first = dueByToday || debt.nextDue?.left
+  if (!(first < need)) return undefined
+  const amount = formatMoney(first)
+  return dueByToday > 0 ? t`${amount} of it is due now` : t`${amount} of it is due first`
+}
 
 function describeWaiting (debt, payday) {
   const cost = waitingCostOf(debt, payday)
@@ -20,11 +32,16 @@ function describeWaiting (debt, payday) {
   return cost === 0 ? t`Waiting until ${day} adds no charge` : t`Waiting until ${day} adds about ${amount}`
 }
 
-function PromiseBadge ({ row: { debt, promises, share } }) {
-  const promised = totalPromised(promises)
-  const amount = formatMoney(promised)
-  const day = formatNearDay(promises.at(-1).promisedFor, debt.today)
-  return <Badge tone={share < promised ? 'warning' : 'in'}>{t`You promised ${amount} by ${day}`}</Badge>
+function describePromises (promises, today) {
+  const { promisedFor } = promises.at(-1)
+  const amount = formatMoney(totalPromised(promises))
+  const day = formatNearDay(promisedFor, today)
+  const isAsMade = promisedFor >= today && promises.every(promise => promise.left === promise.amount)
+  return isAsMade ? t`You promised ${amount} by ${day}` : t`${amount} unpaid of your ${day} promise`
+}
+
+function PromiseBadge ({ row }) {
+  return <Badge tone={row.share < promisedPartOf(row) ? 'warning' : 'in'}>{describePromises(row.promises, row.debt.today)}</Badge>
 }
 
 /** One debt of the plan: what it needs, what waiting costs, and its share, ready to record. */
@@ -33,15 +50,24 @@ export function PlanRow ({ row, plan, open }) {
   const { debt, need, paid, promises, share } = row
   const lender = debt.lenderName
   const [amount, needed, paidSoFar] = [Math.min(share, debt.balance), need, paid].map(formatMoney)
-  const opening = sheet => () => open({ sheet, debtId: debt.id })
+  const firstPart = describeFirstPart(row)
+  const openSheet = sheet => open({ sheet, debtId: debt.id })
+
+  // Once a lender has been paid or told their share, paying another must not change it.
+  const holdShares = () => plan.gap > 0 && change(keepShares(plan))
 
   function pay () {
-    if (plan.gap > 0) change(keepShares(plan))
+    holdShares()
     goTo('PaymentForm', { debtId: debt.id, ...paymentOf(row, share, plan) })
   }
 
+  function writeMessage () {
+    holdShares()
+    openSheet('message')
+  }
+
   return (
-    <Card flush testID={`plan-row-${debt.id}`}>
+    <Card flush style={CARD} testID={`plan-row-${debt.id}`}>
       <ListRow dense title={lender} onPress={() => goTo('DebtDetail', { debtId: debt.id })}>
         <Column gap='xs'>
           <Row wrap gap='xs' style={{ columnGap: space.sm }}>
@@ -50,13 +76,14 @@ export function PlanRow ({ row, plan, open }) {
             {debt.mustKeepUp && <Badge tone='in'>{t`Must keep up`}</Badge>}
             {promises.length > 0 && <PromiseBadge row={row} />}
           </Row>
+          {firstPart && <Txt variant='small' tone='muted'>{firstPart}</Txt>}
           {(plan.gap > 0 || share < need) && <Txt variant='small' tone='muted'>{describeWaiting(debt, plan.payday)}</Txt>}
         </Column>
       </ListRow>
       <Row wrap spread gap='none' style={ACTIONS}>
         <Row wrap gap='none' style={{ maxWidth: '100%' }}>
-          <Button kind='quiet' label={t`Change the plan for ${lender}`} onPress={opening('share')}>{t`Change`}</Button>
-          {share < need && <Button kind='quiet' label={t`Message ${lender}`} onPress={opening('message')}>{t`Message`}</Button>}
+          <Button kind='quiet' label={t`Change the plan for ${lender}`} onPress={() => openSheet('share')}>{t`Change`}</Button>
+          {share < need && <Button kind='quiet' label={t`Message ${lender}`} onPress={writeMessage}>{t`Message`}</Button>}
         </Row>
         {share > 0
           ? <Button label={t`Pay ${amount} to ${lender}`} onPress={pay}>{t`Pay ${amount}`}</Button>

@@ -1,8 +1,9 @@
 import { msg, t } from '@lingui/core/macro'
 import { formatShortDay } from '../../../shared/calendar.js'
 import { formatMoney } from '../../../shared/money.js'
-import { splitAgain } from '../../../shared/payday/planChanges.js'
-import { nextPeriod } from '../../../shared/periods.js'
+import { couldKeepMorePromises } from '../../../shared/payday/paydayPlan.js'
+import { putPromisesFirst, splitAgain } from '../../../shared/payday/planChanges.js'
+import { cycleOn, nextPeriod } from '../../../shared/periods.js'
 import { useBudget, useLacksLivingCosts } from '../../hooks/useBudget.js'
 import { useChangePlan } from '../../hooks/usePaydayPlan.js'
 import { icons } from '../../theme/icons.js'
@@ -32,6 +33,14 @@ function Split ({ plan }) {
   )
 }
 
+function PromisesFirst ({ plan }) {
+  const change = useChangePlan()
+  const keepThem = <Button kind='quiet' onPress={() => change(putPromisesFirst(plan))}>{t`Put my promises first`}</Button>
+  return couldKeepMorePromises(plan) && (
+    <Notice tone='warning' actions={keepThem}>{t`This split gives a lender less than you promised.`}</Notice>
+  )
+}
+
 function Spare ({ plan }) {
   const next = useBudget(nextPeriod(plan.period))
   const amount = formatMoney(plan.spare)
@@ -48,6 +57,7 @@ function Spare ({ plan }) {
 export function PlanSummary ({ plan, onChangeCash }) {
   const lacksLivingCosts = useLacksLivingCosts() && !plan.isCashTyped
   const payday = formatShortDay(plan.payday)
+  const { varies } = cycleOn(plan.period.cycles, plan.payday)
   const livingGap = formatMoney(plan.livingGap)
   const assumed = formatMoney(plan.assumedIncome)
   return (
@@ -55,7 +65,7 @@ export function PlanSummary ({ plan, onChangeCash }) {
       <Card style={{ gap: 0, paddingBottom: 0 }}>
         <PlanFigures plan={plan} />
         <Row spread wrap gap='none'>
-          <Txt variant='small' tone='muted'>{t`Next payday: ${payday}`}</Txt>
+          <Txt variant='small' tone='muted'>{varies ? t`Next week starts ${payday}` : t`Next payday: ${payday}`}</Txt>
           <Button kind='quiet' icon={icons.edit} onPress={onChangeCash}>{t`My cash`}</Button>
         </Row>
       </Card>
@@ -75,6 +85,7 @@ export function PlanSummary ({ plan, onChangeCash }) {
       {lacksLivingCosts && <LivingCostsNotice />}
       {!lacksLivingCosts && plan.spare > 0 && <Spare plan={plan} />}
       <Split plan={plan} />
+      <PromisesFirst plan={plan} />
     </Column>
   )
 }

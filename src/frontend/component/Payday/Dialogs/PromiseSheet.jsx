@@ -5,6 +5,7 @@ import { centavos, day, shape } from '../../../../shared/records/fields.js'
 import { useAffordableNextPayday } from '../../../hooks/usePaydayPlan.js'
 import { usePromiseActions } from '../../../hooks/usePromises.js'
 import { FormFields, Notice, SaveBar, Sheet, showUndoBar, useForm } from '../../Common/index.js'
+import { DebtPromises } from '../DebtPromises.jsx'
 
 const FIELDS = [
   { name: 'amount', kind: 'money', label: msg`Amount promised` },
@@ -40,6 +41,7 @@ export function PromiseSheet ({ row, plan, onClose }) {
     <Sheet title={t`Promise to ${lender}`} onClose={onClose} footer={<SaveBar form={form} />}>
       <FormFields form={form} />
       {isTooMuch && <Notice tone='warning'>{t`Your budget for ${payday} can give this lender only about ${amount} of what is waiting.`}</Notice>}
+      <DebtPromises debt={debt} />
     </Sheet>
   )
 }
