@@ -182,8 +182,12 @@ test('Home leads to the present period, whichever was last stepped to, and also 
   await expect(text(page, 'Jan 15 – Jan 29')).toBeVisible()
 })
 
-test('cash flow breaks a period down and leaves periods with no data blank', async ({ openPhone }) => {
-  const page = await openBudget(openPhone)
+test('cash flow breaks a period down and leaves periods with no budget blank', async ({ openPhone }) => {
+  const paidBefore = [
+    debtRecord('old', { originalAmount: 50_000, openingBalance: 50_000, trackedSince: '2026-10-01' }),
+    paymentRecord('all', 'old', { amount: 50_000, paidOn: '2026-10-02' })
+  ]
+  const page = await openPhone({ now: NOW, records: [...HOUSEHOLD, ...paidBefore] })
   await button(page, 'Cash flow').click()
   await expect(page.getByText(/Income₱20,000\.00Savings₱0\.00Expenses₱4,000\.00Minimums due₱1,000\.00Room₱15,000\.00/)).toBeVisible()
   await expect(page.getByLabel(/^Room over 6 months/)).toHaveAccessibleName(/Oct 2026: Room no data. Nov 2026: Room ₱20,000.00. Dec 2026: Room ₱16,000.00/)

@@ -62,6 +62,9 @@ function ReallyPaid ({ budget }) {
   )
 }
 
+// A due missed before the budget began has no income beside it, and would draw a shortfall that nobody knows of.
+const hasLines = ({ occurrences }) => occurrences.length > 0
+
 const RoomLine = memo(function RoomLine ({ period }) {
   const { colors } = useTheme()
   const periods = useMemo(() => periodsUpTo(period, PERIODS_CHARTED), [period])
@@ -69,15 +72,15 @@ const RoomLine = memo(function RoomLine ({ period }) {
   const chart = useMemo(() => ({
     labels: periods.map(formatShortPeriod),
     captions: periods.map(formatPeriod),
-    series: [{ name: t`Room`, color: colors.inFill, values: budgets.map(({ hasData, room }) => (hasData ? room : null)) }]
+    series: [{ name: t`Room`, color: colors.inFill, values: budgets.map(budget => (hasLines(budget) ? budget.room : null)) }]
   }), [periods, budgets, colors])
 
   const title = say(PERIOD_WORDS[period.kind].roomChart)
-  return budgets.some(({ hasData }) => hasData) && (
+  return budgets.some(hasLines) && (
     <Section title={title}>
       <Card>
         <LineChart title={title} initialIndex={PERIODS_CHARTED - 1} {...chart} />
-        <Txt variant='small' tone='muted'>{t`Below zero is a shortfall. Days with nothing recorded are left blank.`}</Txt>
+        <Txt variant='small' tone='muted'>{t`Below zero is a shortfall. Days with no budget are left blank.`}</Txt>
       </Card>
     </Section>
   )
