@@ -96,6 +96,14 @@ test('a promise made from a message is in the next plan, and is kept once it is 
   await expect(text(page, /^Kept$/)).toBeVisible()
 })
 
+test('a message promises nothing from a pay whose living costs are not counted', async ({ openPhone }) => {
+  const page = await openPhone({ ...SHORT, records: [SHORT.records[0], debt('App', 20_000)] })
+  await button(page, 'Payday plan').click()
+  await button(page, 'Message App').click()
+  await expect(text(page, 'I will write again by February 25, 2027')).toBeVisible()
+  await expect(row(page, 'Save this promise')).toHaveCount(0)
+})
+
 test('a broken promise stays in the plan, and one tap puts it before the other shares', async ({ openPhone }) => {
   const made = { debtId: 'Tindahan', kind: 'promise', day: '2027-02-02', time: '09:00', amount: 100_000, promisedFor: '2027-02-08' }
   const records = [...SHORT.records, { collection: 'debtLog', data: made }]

@@ -9,14 +9,15 @@ import { splitCash } from './shares.js'
 import { waitingCostOf } from './waitingCost.js'
 
 const knownNeedsOf = cached(() => new Map())
-const unpaidUntil = (debt, lastDay) => remembered(knownNeedsOf(debt), lastDay, () => needUntil(debt, lastDay))
+const unpaidUntil = (debt, lastDay) => remembered(knownNeedsOf(debt), lastDay, () =>
+  ({ amount: needUntil(debt, lastDay), dueOn: debt.overdueSince ?? debt.nextDue?.day }))
 
 function rowOf (debt, period, log, dues) {
   const promises = promisesOwedBy(period.end, debt, log)
-  const days = [dues > 0 && (debt.overdueSince ?? debt.nextDue?.day), promises[0]?.promisedFor].filter(Boolean)
+  const days = [dues.amount > 0 && dues.dueOn, promises[0]?.promisedFor].filter(Boolean)
   return {
     debt,
-    need: Math.max(dues, Math.min(totalPromised(promises), debt.balance)),
+    need: Math.max(dues.amount, Math.min(totalPromised(promises), debt.balance)),
     dueOn: days.sort()[0] ?? debt.today,
     promises,
     paid: paidIn(debt, period)
@@ -28,7 +29,10 @@ const byUrgency = (left, right) =>
   compareText(left.dueOn, right.dueOn) ||
   compareNames(left.debt.lenderName, right.debt.lenderName)
 
-/** A period's plan rows, with no shares yet. `duesUntil(debt, lastDay)` is what a debt's terms ask for by then. */
+/**
+ * A period's plan rows, with no shares yet. `duesUntil(debt, lastDay)` gives the `amount` that a debt asks for by
+ * then, and `dueOn`, the day of the oldest part of it.
+ */
 export function rowsFor (period, { debts, logs }, duesUntil = unpaidUntil) {
   return openDebts(debts)
     .map(debt => rowOf(debt, period, logs.get(debt.id), duesUntil(debt, period.end)))

@@ -1,6 +1,6 @@
 // What may be promised to a lender for the next payday.
 import { needUntil } from '../debts/dues.js'
-import { advance, pay } from '../debts/forecast.js'
+import { advance, nextUncoveredDue, pay } from '../debts/forecast.js'
 import { rowsFor, split } from './needs.js'
 import { paymentOf } from './paydayPlan.js'
 
@@ -22,7 +22,10 @@ const cashExpected = (budget, nextBudget) => Math.max(0, nextBudget.capacity - (
  * that day's cash, so that promises made to every lender still fit in it together.
  */
 export function affordableNextPayday (row, plan, { budget, nextBudget, ...sources }) {
-  const rows = rowsFor(nextBudget.period, sources, (debt, lastDay) => needUntil({ state: stateOnPayday(debt, plan) }, lastDay))
+  const rows = rowsFor(nextBudget.period, sources, (debt, lastDay) => {
+    const state = stateOnPayday(debt, plan)
+    return { amount: needUntil({ state }, lastDay), dueOn: (state.unpaid[0] ?? nextUncoveredDue(state))?.day }
+  })
   const shares = split(cashExpected(budget, nextBudget), rows, { method: 'fairShares' })
   const share = shares[rows.findIndex(({ debt }) => debt.id === row.debt.id)] ?? 0
   const waiting = row.need - row.share

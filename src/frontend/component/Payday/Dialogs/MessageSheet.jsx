@@ -12,7 +12,7 @@ export function MessageSheet ({ row, plan, onClose }) {
       now={share}
       rest={need - share}
       restOn={plan.payday}
-      restAffordable={useAffordableNextPayday(row, plan)}
+      restAffordable={useAffordableNextPayday(row, plan) ?? 0}
       onPromise={promise => promises.add(debt, { ...promise, payingNow: share })}
       onClose={onClose}
     />

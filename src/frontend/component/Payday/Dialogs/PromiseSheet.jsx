@@ -34,7 +34,7 @@ export function PromiseSheet ({ row, plan, onClose }) {
     onSave: save
   })
 
-  const amount = formatMoney(affordable)
+  const amount = formatMoney(affordable ?? 0)
   const payday = formatNearDay(plan.payday, debt.today)
   const isTooMuch = row.share < row.need && form.values.day === plan.payday && form.values.amount > affordable
   return (
