@@ -34,6 +34,8 @@ test('check 2: ₱10,000 at 3% paying ₱1,000 is paid off within 12 months', as
   await fillForm(page, typed)
   await button(page, 'Save').click()
 
+  await openTab(page, 'Home')
+  await expect(text(page, 'If you keep paying about ₱1,000.00 a month')).toBeVisible()
   await openRoadmap(page)
   await expect(figure(page)).toHaveText('Dec 2027')
   await expect(text(page, 'That is in 12 months. ₱2,065.58 of interest is still to come.')).toBeVisible()

@@ -23,7 +23,8 @@ test('a new loan stands beside things as they are, month by month', () => {
 test('a month that is still catching up has no room for a new loan', () => {
   const once = { minPayment: 0, schedule: { every: 'once', dueOn: '2027-01-12' } }
   const { months } = compare(borrowerWith({ once }, pesos(4000)), LOAN)
-  assert.deepEqual(months.map(month => [month.before / 100, month.after / 100]), [[10_000, 10_000], [6000, 9000], [2000, 8000]])
+  assert.deepEqual(months.map(month => month.before / 100), [10_000, 6000, 2000, 0])
+  assert.deepEqual(months.map(month => month.after / 100), [10_000, 9000, 8000, 4000])
 })
 
 test('every frequency gives the payments that were offered', () => {

@@ -27,6 +27,8 @@ import { liveRoadmapOf, standingOf } from './standing.js'
  * @property {number} [monthlyCost] The true cost in percent. Undefined when a rate is not known.
  */
 
+const monthsWithArrears = standing => liveRoadmapOf(standing).months.filter(month => month.arrears > 0)
+
 function duesByMonth (standing, lastDay) {
   const { open, today } = standing
   const sums = new Map([[monthOf(today), sumBy(open, debt => needUntil(debt, dayInMonth(monthOf(today), 31)))]])
@@ -37,9 +39,7 @@ function duesByMonth (standing, lastDay) {
     }
   }
   // What one month cannot pay is asked for again in the next, or an offer would seem to fit where nothing is spare.
-  for (const { month, arrears, needed } of liveRoadmapOf(standing).months) {
-    if (arrears > 0 && month <= monthOf(lastDay)) sums.set(month, needed)
-  }
+  for (const { month, needed } of monthsWithArrears(standing)) sums.set(month, needed)
   return sums
 }
 
@@ -66,7 +66,7 @@ function costOf (debts, received, today) {
   }
 }
 
-/** The {@link OfferComparison} from a Standing. Its months run for as long as the offer does. */
+/** The {@link OfferComparison} from a Standing. Its months run until the offer ends and nothing is behind. */
 export function compareOffer (offer, standing, { id, now }) {
   const { debts, open, saved, budget, today } = standing
   const [added, ...payments] = offerChanges(offer, debts, { id, today, now })
@@ -79,7 +79,9 @@ export function compareOffer (offer, standing, { id, now }) {
 
   const replaced = open.filter(debt => offer.replaces.includes(debt.id))
   const owed = sumBy(replaced, debt => debt.balance)
-  const lastDay = dayInMonth(monthOf(remainingDues(loan).at(-1)?.day ?? today), 31)
+  const lastOfOffer = monthOf(remainingDues(loan).at(-1)?.day ?? today)
+  const monthsBehind = [standing, taken].flatMap(monthsWithArrears).map(({ month }) => month)
+  const lastDay = dayInMonth([lastOfOffer, ...monthsBehind].sort().at(-1), 31)
   const [duesBefore, duesAfter] = [standing, taken].map(side => duesByMonth(side, lastDay))
   return {
     before: { roadmap: liveRoadmapOf(standing), ...costOf(replaced, owed, today) },

@@ -17,8 +17,9 @@ function describeTotal ({ before, after, inHand }) {
   if (!after.roadmap.freeOn) return t`With it, you have no debt-free date.`
   const more = after.roadmap.totalToPay - before.roadmap.totalToPay
   const [amount, cash] = [Math.abs(more), inHand].map(formatMoney)
-  if (more < 0) return t`You pay ${amount} less in all.`
-  return inHand > 0 ? t`You get ${cash} now, and pay ${amount} more in all.` : t`You pay ${amount} more in all.`
+  if (more < 0) return t`On your roadmap, you pay ${amount} less in all.`
+  if (inHand > 0) return t`You get ${cash} now, and pay ${amount} more in all on your roadmap.`
+  return t`On your roadmap, you pay ${amount} more in all.`
 }
 
 /** Whether the offer fits under the `ceiling`, and what it does to the total. */
@@ -27,11 +28,11 @@ export function Verdict ({ comparison, ceiling }) {
   const [before, after] = [tightMonths('before'), tightMonths('after')]
   const owing = formatMoney(comparison.leftOwing)
   const sentences = [
-    before > 0 && plural(before, { 1: 'Without it, # month asks too much.', other: 'Without it, # months ask too much.' }),
     describeTotal(comparison),
     comparison.leftOwing > 0 && t`It leaves ${owing} of the chosen debts unpaid.`,
     comparison.lacksLateCharges && t`Paying it late may bring penalties, which are not counted here.`,
-    comparison.endsDeduction && t`A deduction from your pay would end, which is not counted here.`
+    comparison.endsDeduction && t`A deduction from your pay would end, which is not counted here.`,
+    before > 0 && plural(before, { 1: 'Without it, # month asks too much.', other: 'Without it, # months ask too much.' })
   ]
   return (
     <Notice tone={after > 0 ? 'warning' : 'in'} title={describeFit(after, ceiling)}>
