@@ -4,11 +4,13 @@ import {
   ASKING, CHARGED_BY_OTHERS, GOODS, HEARSAY, INVITATION, OFFER, OWN_STORY, PAYMENT, PITCHES, PUBLIC_LENDER, SELLER,
   SERVICE, TO_THE_READER, WARNING
 } from './offerPhrases.js'
+import { isWordedLikeOffer } from './offerWording.js'
 import { toPlainText } from './plainText.js'
 
 const LOOK_ALIKES = { 0: 'o', 1: 'i', 3: 'e', 4: 'a', '@': 'a' }
 const QUOTED = /["“][^"“”]{1,400}["”]|(?<![a-z])['‘][^'‘’]{1,400}['’](?![a-z])/g
-const SENTENCE_END = /[!?\n]|\.(?!\d)/
+const SENTENCE_END = /[!?\n]|(?<!\b(?:mrs?|ms|dr|atty))\.(?!\d)/
+const SPACED_LETTERS = /\b[a-z](?:[ .*_-][a-z]\b){3,}/g
 const SIGNS_OF_AN_ADVERTISEMENT = 3
 
 const wordsOf = sentence => sentence
@@ -30,7 +32,7 @@ const isStory = sentence => OWN_STORY.test(sentence) && !TO_THE_READER.test(sent
 
 /** Whether a post offers a loan or a paid fix, as opposed to warning or asking about one. */
 export function soundsLikeOffer (text) {
-  const { plain } = toPlainText(text)
+  const plain = toPlainText(text).plain.replace(SPACED_LETTERS, letters => letters.replace(/[^a-z]/g, ''))
   const whole = wordsOf(plain)
   const isCommentary = [HEARSAY, WARNING, ASKING].some(cue => cue.test(whole))
   const ownSentences = (isCommentary ? withoutWhatWasSaid(plain) : plain)
@@ -46,6 +48,7 @@ export function soundsLikeOffer (text) {
   const asksPayment = anyHolds(statements.filter(sentence => !CHARGED_BY_OTHERS.test(sentence)), PAYMENT)
   if (isServing && asksPayment) return true
   if (!isInviting && !isServing && PUBLIC_LENDER.test(whole)) return false
+  if (isWordedLikeOffer(statements.join(' ')) && isWordedLikeOffer(whole)) return true
 
   const isForward = isInviting || isSelling || isServing
   if (isCommentary && !isForward) return false

@@ -19,7 +19,8 @@ const after = (label, fillers) => new RegExp(`\\b(?:${label})\\W{0,3}(?:${either
 
 const REFERENCES = either('ref refno reference rrn reg transaction txn trace tracking confirmation invoice receipt resibo tin sss philhealth')
 // "Loan no." names a reference, but "Need a loan?" comes before a phone number.
-const NUMBERED_THINGS = either('loan order case ticket contract policy trans account acct acc card customer client member mid soa billing')
+const NUMBERED_THINGS = either('loan order case ticket contract policy trans account acct acc card customer client member mid soa billing ' +
+  'agreement application docket control complaint claim serial statement voucher cheque check payment borrower employee')
 const NUMBERED = `${NUMBERED_THINGS}\\.? ?(?:no|num|number|id|#)`
 const CALL_WORDS = either('tel telepono telephone phone cellphone cell cp mobile landline hotline number numero call tawag tumawag tumatawag ' +
   'tawagan text txt viber contact kontak gcash maya paymaya')

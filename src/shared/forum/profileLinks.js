@@ -17,7 +17,7 @@ const LINK = new RegExp(`(?<![a-z0-9-]|[a-z]['’])(?:${SITE}${SLASH}|${APP_LINK
 const NOBODYS_PAGE = /^(?:(?:help|hacked|safety|support|policies|privacy|legal|terms|settings|search|faq)(?:[/?#]|$)|[a-z]{1,20}\.com$)/
 const GROUP_OR_VIDEO = /^(?:groups|watch|reel|reels|p|events|hashtag)[/?]/
 
-const APP = '(?:fb|facebook|messenger|ig|insta|instagram|tiktok|telegram|tg|viber|whatsapp|twitter|discord)'
+const APP = '(?:fb|facebook|messenger|ig|insta|instagram|tiktok|telegram|tg|viber|whatsapp|twitter|discord|gmail|yahoo|e-?mail)'
 const LABEL_WORD = '(?:ko|po|ay|is|name|account|acct|username|handle|id)'
 const HANDLE = '[a-z][\\w.]{1,30}\\w'
 const NAMED_HANDLE = new RegExp(`\\b${APP}((?: ${LABEL_WORD}){0,4})( ?[:=] ?| )(@?${HANDLE}(?: [a-z]{2,20})?)`, 'g')
