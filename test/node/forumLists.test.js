@@ -85,9 +85,16 @@ test('search finds a name however it is spaced, but not a word that two others h
   const spaced = await writer.ask({ title: 'Sabay ang singil ng Home Credit', body: 'Mr. Cash at G Cash din, bago pa ang due date. Ito na ko lang.' })
   const joined = await writer.ask({ title: 'Tungkol sa Home-Credit', body: 'Kulang sa bayad.' })
   for (const q of ['HomeCredit', 'Home-Credit', 'homecredit', 'home credit']) assert.deepEqual(await found(q), [joined.id, spaced.id], q)
-  for (const q of ['duedate', 'MrCash', 'gcash', 'sabay', 'singil due-date']) assert.deepEqual(await found(q), [spaced.id], q)
+  for (const q of ['duedate', 'MrCash', 'mrcash', 'gcash', 'sabay', 'singil due-date']) assert.deepEqual(await found(q), [spaced.id], q)
   assert.deepEqual(await found('ola'), [])
   assert.match((await reader.get('/threads', { q: 'duedate' })).items[0].match.excerpt, /^….*due date/)
+})
+
+test('search finds the singular of an English word, and leaves a Filipino word whole', async () => {
+  const [writer] = await newMembers(server, 1)
+  const thread = await writer.ask({ title: 'Ang guarantor sa Zentra', body: 'Subukan mo.' })
+  for (const q of ['guarantors', 'Zentra’s guarantors?']) assert.deepEqual(await found(q), [thread.id], q)
+  assert.deepEqual(await found('zentra bukas'), [])
 })
 
 test('search pages through every match once, however old, and skips what is hidden', async () => {

@@ -3,6 +3,10 @@ import { foldText } from '../../../shared/text.js'
 const MOST_TERMS = 8
 const SHORTEST_PART = 3
 const LONGEST_COMPOUND = 16
+const TWO_LETTER_WORD = /^(?:sa|na|ng|ko|ka|mo|pa|ba|po|ni|si|at|ay|di|to|in|on|of|my|me|is|it|an|as|be|we) /
+
+// An English plural or possessive. A Filipino word's "s" follows a vowel and stays, or "bukas" would find "subukan".
+const ENGLISH_ENDING = /(?:(?<=[a-z]{3})['’]|(?<=[a-z]{3}[b-hj-np-rtv-z]))s(?=[?!.,]*$)/i
 
 // nag-loan and nagloan, 'di and di, 10,000 and 10000 are each one word.
 const JOINERS = /(?<=\p{L})[-‐‑'’](?=\p{L})|(?<=\d),(?=\d{3})|\p{Cf}/gu
@@ -21,14 +25,15 @@ export const searchableWords = text => ` ${plainWords(text)}`
 
 /**
  * The ways in which one typed word may have been written as several: where its hyphens or capitals say (Mr-Cash, MrCash),
- * and at any one place (duedate, gcash). Two letters are left alone, or "sabay" would find "sa bayad".
+ * and at any one place (duedate, gcash). A two-letter word is not split off, or "sabay" would find "sa bayad".
  */
 function spacedSpellings (typed, word) {
   const asMarked = plainWords(typed.replace(/[-‐‑]|(?<=\p{Ll})(?=\p{Lu})/gu, ' '))
-  const places = /^[a-z]+$/.test(word) && word.length <= LONGEST_COMPOUND ? [...word].map((_, place) => place) : []
+  const places = /^\d*[a-z]+$/.test(word) && word.length <= LONGEST_COMPOUND ? [...word].map((_, place) => place) : []
   const split = places
-    .filter(place => (place === 1 || place >= SHORTEST_PART) && word.length - place >= SHORTEST_PART)
+    .filter(place => place > 0 && word.length - place >= SHORTEST_PART)
     .map(place => `${word.slice(0, place)} ${word.slice(place)}`)
+    .filter(spelling => !TWO_LETTER_WORD.test(spelling))
   return [...new Set([asMarked, ...split])].filter(spelling => spelling !== word).map(spelling => ` ${spelling}`)
 }
 
@@ -38,7 +43,8 @@ function spacedSpellings (typed, word) {
  * A short one would match nearly everything that way, so it must start a word.
  */
 export function searchTerms (query) {
-  const typedByWord = new Map(query.split(/\s+/).map(typed => [plainWords(typed), typed]))
+  const stems = query.split(/\s+/).map(typed => typed.replace(ENGLISH_ENDING, ''))
+  const typedByWord = new Map(stems.map(typed => [plainWords(typed), typed]))
   const words = [...typedByWord.keys()].filter(Boolean).sort((left, right) => right.length - left.length)
   return words.slice(0, MOST_TERMS).map(word => [
     word.split(' ')[0].length < SHORTEST_PART ? ` ${word}` : word,
