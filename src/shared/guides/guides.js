@@ -41,7 +41,7 @@ export const GUIDES = [
     paragraphs: [
       /* i18n */ {
         id: 'guide.collectors.1',
-        message: 'To collect your loan, a lender may contact only a guarantor who agreed to be one. Your other contacts are off limits (NPC Circulars 20-01 and 2022-02).'
+        message: 'To collect your loan, a lender may contact only a guarantor who agreed to be one. It may not collect from your other contacts (NPC Circulars 20-01 and 2022-02).'
       },
       /* i18n */ {
         id: 'guide.collectors.2',
@@ -99,7 +99,7 @@ export const GUIDES = [
       },
       /* i18n */ {
         id: 'guide.cannot-pay.2',
-        message: 'Next, keep up the debts that would cost you most to miss: one backed by your home, your means of work, a cheque or a guarantor. Goods bought on instalments can be taken back after two missed payments (Civil Code, Article 1484).'
+        message: 'Next, keep up the debts that would cost you most to miss: one backed by your home, your means of work, a cheque or a guarantor. Goods bought on instalments under a mortgage, such as a motorcycle, can be taken back after two missed payments (Civil Code, Article 1484).'
       },
       /* i18n */ {
         id: 'guide.cannot-pay.3',
@@ -107,7 +107,7 @@ export const GUIDES = [
       },
       /* i18n */ {
         id: 'guide.cannot-pay.4',
-        message: 'If you owe ₱100,000 or more on cards from two or more banks, ask about the Interbank Debt Relief Program. SSS has also offered to cancel penalties on late loans before, so ask whether it does now.'
+        message: 'If you owe ₱100,000 or more on cards from two or more banks, ask about the Interbank Debt Relief Program. Each card must be six months old and owe at least ₱10,000. SSS has also offered to cancel penalties on late loans before, so ask whether it does now.'
       }
     ],
     sources: [SOURCES.whichDebtsFirst, SOURCES.fairShares, SOURCES.cardRelief, SOURCES.sssPenalties],
