@@ -46,6 +46,16 @@ test('a newcomer reads first, finds guides even offline, and has one under her q
   await expect(text(page, GUIDE_OFFER)).toHaveCount(0)
 })
 
+test('the crisis line stays under a thread written in distress, for its writer alone', async ({ openPhone, server }) => {
+  const [writer, reader] = [await joinForum(server), await joinForum(server)]
+  const thread = await writer.ask({ body: 'Ayoko na mabuhay.' })
+  const [writing, reading] = [await openPhone({ name: writer.name }), await openPhone({ name: reader.name })]
+  await Promise.all([openThread(writing, thread), openThread(reading, thread)])
+  await text(writing, 'someone will listen').click()
+  await expect(button(writing, '1553')).toBeVisible()
+  await expect(text(reading, 'someone will listen')).toHaveCount(0)
+})
+
 test('a new account’s offer waits, the moderator sees the count at once, and a kept link names its site', async ({ openPhone, server }) => {
   const [asker, seller] = [await joinForum(server), await joinForum(server)]
   const thread = await asker.ask()
@@ -57,6 +67,7 @@ test('a new account’s offer waits, the moderator sees the count at once, and a
   await seller.reply(thread, 'Kaya mo yan')
   await expect(post(asking, 'Kaya mo yan')).toBeVisible()
   await expect(post(asking, 'Pautangin kita')).toHaveCount(0)
+  await expect(text(asking, 'Never send money to a member.')).toBeVisible()
 
   await expect(moderating.getByRole('tab', { name: /^Forum,.* 1 to review/ })).toBeVisible()
   await button(moderating, 'Menu').click()

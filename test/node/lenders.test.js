@@ -3,6 +3,7 @@ import { writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { after, before, test } from 'node:test'
 import { importLendersCommand } from '../../src/backend/commands/importLenders.js'
+import { run, sql } from '../../src/backend/db/statements.js'
 import { STARTING_ENTRIES } from '../../src/backend/services/lenders/startingEntries.js'
 import { lenderEntrySchema, standingOf } from '../../src/shared/lenders/entry.js'
 import { findProblems } from '../../src/shared/records/fields.js'
@@ -100,11 +101,14 @@ test('an import says what it changes, can be run twice, and never overrules a wa
   await assert.rejects(importCsv(t, Buffer.from('Name\nPi\xf1a', 'latin1')), /not UTF-8/)
 })
 
-test('a moderator\'s edit or removal of a starting entry survives a restart', async () => {
+test('a restart adds the starting entries that a server lacks, and keeps a moderator\'s edit or removal', async () => {
+  await run(server.db, sql`delete from lenders where name like 'CIMB%'`)
+  assert.deepEqual(await namesFor('CIMB'), [])
   await moderator.ok('PUT', `/lenders/${(await entryFor('PesoBee')).id}`, { name: 'Peso Bee App', signal: 'caution' })
   await moderator.ok('DELETE', `/lenders/${(await entryFor('SkyMart')).id}`)
   await server.stop()
   await start({ dataDir: server.dataDir })
   assert.deepEqual((await search('pesobee')).items.map(({ name, signal }) => [name, signal]), [['Peso Bee App', 'caution']])
   assert.deepEqual(await namesFor('SkyMart'), [])
+  assert.deepEqual(await namesFor('CIMB'), ['CIMB Bank Philippines Inc.'])
 })

@@ -7,7 +7,7 @@ export const OFFICIAL_LISTS = [
     url: `${SEC_LENDERS}/list-of-recorded-online-lending-platforms/`
   },
   {
-    title: /* i18n */ { id: 'lender.revokedList', message: 'SEC: Revoked and suspended lenders' },
+    title: /* i18n */ { id: 'lender.revokedList', message: 'SEC: Revoked or suspended' },
     url: `${SEC_LENDERS}/list-of-revoked-and-suspended-lending-companies/`
   },
   {

@@ -85,8 +85,8 @@ function Threads () {
 
   const header = (
     <>
-      <Notices />
       {search.field}
+      <Notices />
       <Row gap='none'>
         <Column grow>
           <Choices scroll label={t`Category`} options={CATEGORY_FILTERS} value={category} onChange={category => setFilters({ ...filters, category })} />

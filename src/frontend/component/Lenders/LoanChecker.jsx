@@ -10,7 +10,7 @@ import { icons } from '../../theme/icons.js'
 import { Button, Card, EmptyState, ErrorState, IconButton, ListRow, Notice, Screen, SearchField, goTo } from '../Common/index.js'
 import { PagedList } from '../Forum/PagedList.jsx'
 import { LenderRow, openLender } from './LenderRow.jsx'
-import { OfficialLists } from './OfficialLists.jsx'
+import { FoldedOfficialLists, OfficialLists } from './OfficialLists.jsx'
 
 const renderLender = ({ item }) => <LenderRow lender={item} />
 
@@ -38,7 +38,7 @@ function Results ({ typed, onType }) {
   const header = (
     <>
       <SearchField label={t`Lender or loan app`} value={typed} onChange={onType} maxLength={LONGEST_LENDER_NAME} />
-      {!isSearching && <OfficialLists />}
+      {!isSearching && <FoldedOfficialLists />}
       {isSearching && lenders.length > 0 && !hasExactName && (
         <Notice>{t`These names contain what you typed. Make sure that one is your lender before you rely on it.`}</Notice>
       )}

@@ -1,7 +1,7 @@
-// Both parts are drawn in place, never in a dialog: the composer may be a sheet, and iOS shows no modal over another.
+// These parts are drawn in place, never in a dialog: the composer may be a sheet, and iOS shows no modal over another.
 import { t } from '@lingui/core/macro'
 import { mdiHandHeartOutline } from '@mdi/js'
-import { useDeferredValue, useMemo } from 'react'
+import { useDeferredValue, useMemo, useState } from 'react'
 import { LIMITS } from '../../../../shared/forum/constants.js'
 import { soundsDistressed } from '../../../../shared/forum/distress.js'
 import { CRISIS_LINE } from '../../../../shared/philippines.js'
@@ -33,14 +33,22 @@ export function CrisisNote ({ text, onOpen }) {
   )
 }
 
-export function CrisisContacts ({ onClose }) {
+export function CrisisContacts ({ isPosted, onClose }) {
   const styles = useStyles()
   return (
     <Column aria-live='polite' style={styles.box}>
       <Txt variant='heading' tone='primary' centered>{t`You matter more than any debt`}</Txt>
       <OfficeList offices={[CRISIS_LINE]} />
-      <Txt variant='small' centered>{t`Only you see this, and you can still post.`}</Txt>
+      <Txt variant='small' centered>{isPosted ? t`Only you see this.` : t`Only you see this, and you can still post.`}</Txt>
       <Button onPress={onClose}>{t`Back to my post`}</Button>
     </Column>
   )
+}
+
+/** Keeps the crisis line under my own post, since the wait for an answer may be the hardest part. */
+export function CrisisAfterPosting ({ text }) {
+  const [showsContacts, setShowsContacts] = useState(false)
+  return showsContacts
+    ? <CrisisContacts isPosted onClose={() => setShowsContacts(false)} />
+    : <CrisisNote text={text} onOpen={() => setShowsContacts(true)} />
 }

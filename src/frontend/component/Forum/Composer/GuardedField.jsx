@@ -24,8 +24,10 @@ function Finding ({ tone, advice, text, spans, onRemove }) {
   const styles = useStyles()
   const [{ start, end }] = spans
   const count = spans.length
-  const before = `${start > CONTEXT ? '…' : ''}${onOneLine(text.slice(Math.max(0, start - CONTEXT), start))}`
-  const after = `${onOneLine(text.slice(end, end + CONTEXT))}${end + CONTEXT < text.length ? '…' : ''}`
+  const lead = onOneLine(text.slice(Math.max(0, start - CONTEXT), start))
+  const tail = onOneLine(text.slice(end, end + CONTEXT))
+  const before = start > CONTEXT ? lead.replace(/^\S*/, '…') : lead
+  const after = end + CONTEXT < text.length ? tail.replace(/\S*$/, '…') : tail
   return (
     <Column gap='xs' aria-live='polite' style={[styles.box, styles[tone]]}>
       <Txt variant='label' tone={tone}>{advice}</Txt>

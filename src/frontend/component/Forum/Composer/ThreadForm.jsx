@@ -39,6 +39,7 @@ function ThreadComposer ({ title, sendLabel, isNew, ...options }) {
       </FieldFrame>
       <GuardedField
         label={t`Title`}
+        placeholder={t`Say it in one line`}
         longest={LIMITS.title.max}
         readOnly={isSending}
         value={draft.title}

@@ -1,6 +1,7 @@
 import { mdiBankOutline } from '@mdi/js'
 import { memo } from 'react'
 import { Badge, Chip, Column, Row, Txt, goTo } from '../../Common/index.js'
+import { CrisisAfterPosting } from '../Composer/CrisisLine.jsx'
 import { categoryOf } from '../forumChoices.js'
 import { PostLinks } from '../OutsideLink.jsx'
 import { ThreadBadges } from '../ThreadBadges.jsx'
@@ -20,14 +21,16 @@ export function ThreadTitle ({ thread }) {
 
 export const OpeningPost = memo(function OpeningPost ({ thread, onMenu }) {
   const { body, lenderEntryId, lenderName } = thread
+  const text = `${thread.title}\n${body}`
   return (
     <>
       <ThreadTitle thread={thread} />
       <PostCard post={thread} onMenu={onMenu}>
         {body ? <Txt selectable>{body}</Txt> : null}
-        <PostLinks text={`${thread.title}\n${body}`} />
+        <PostLinks text={text} />
         {lenderName ? <Row><Chip icon={mdiBankOutline} onPress={() => goTo('Lender', { lenderId: lenderEntryId })}>{lenderName}</Chip></Row> : null}
       </PostCard>
+      {thread.isMine && <CrisisAfterPosting text={text} />}
     </>
   )
 })

@@ -35,6 +35,8 @@ export const ReplyList = memo(function ReplyList ({ ref, thread, reading, onPull
 
   const isAnswerNearby = !replies.isLoaded || replies.items.slice(0, 3).some(({ id }) => id === acceptedReply?.id)
   const isUnanswered = replies.isLoaded && replyCount <= replies.items.length && replies.items.every(reply => reply.isAsker || reply.hidden)
+  // Screening misses some offers, and whoever asked for help is the one they aim at.
+  const mayBeTargeted = thread.isMine && replies.items.some(reply => reply.authorStanding === 'new' && !reply.isMine)
   const encouragement = thread.isMine ? t`Replies will show here as they come.` : t`A few kind words can help a lot.`
   const header = (
     <>
@@ -45,6 +47,9 @@ export const ReplyList = memo(function ReplyList ({ ref, thread, reading, onPull
         <Txt variant='heading' tone='primary' role='heading' aria-level={2}>{repliesLine(replyCount)}</Txt>
         {replies.hasMore && <Button kind='quiet' onPress={jumpToLatest}>{t`Jump to latest`}</Button>}
       </Row>
+      {mayBeTargeted && (
+        <Txt variant='small' tone='muted'>{t`Never send money to a member. Report any offer of a loan or paid help.`}</Txt>
+      )}
       {replies.hasEarlier && <Button kind='secondary' busy={replies.isFetching} onPress={replies.loadEarlier}>{t`Show earlier replies`}</Button>}
     </>
   )
