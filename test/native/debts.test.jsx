@@ -1,9 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native'
+import { dayOf, formatShortDay } from '../../src/shared/calendar.js'
 import { debtData } from '../support/debtData.js'
 import { open, press, renderApp, settle, type } from './support/app.jsx'
 
-async function addDebt () {
-  await renderApp()
+async function addDebt (phone) {
+  await renderApp(phone)
   await open('Debts')
   await press('Add debt')
   type('Lender name', 'Bangko')
@@ -92,4 +93,14 @@ test('a reminder that is tapped while a payment is being typed keeps what was ty
   expect(screen.getByText('You owe Kuya')).toBeOnTheScreen()
   await press('Back')
   expect(screen.getByLabelText('Amount')).toHaveDisplayValue('123')
+})
+
+test("a debt added on a phone whose date is a year out starts on the server's date", async () => {
+  const serverTime = new Date(Date.now() + 400 * 86_400_000).toISOString()
+  await addDebt({ answers: { 'GET /sync': { records: [], cursor: 'epoch:0', epoch: 'epoch', more: false, serverTime } } })
+  await press(/^Bangko/)
+  await press('History and details')
+  expect(screen.queryByText(/overdue/i)).toBeNull()
+  await press('Opening balance')
+  expect(screen.getByText(`What you owed on ${formatShortDay(dayOf(serverTime))},`, { exact: false })).toBeOnTheScreen()
 })

@@ -1,6 +1,7 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query'
 import { useEffect, useState } from 'react'
 import { rememberLinkCodes } from '../helpers/localCode.js'
+import { followServerClock } from '../helpers/clock.js'
 import { createSession } from '../helpers/session.js'
 import { sendSignOuts } from '../helpers/signOuts.js'
 import { watchAppState } from '../platform/appState.js'
@@ -69,6 +70,7 @@ function AccountProvider ({ session, account, children }) {
 /** Provides the session and, while someone is signed in, that account's records and a query cache of its own. */
 export function SessionProvider ({ children }) {
   const [session] = useState(createSession)
+  useEffect(() => followServerClock(session.state), [session])
   const { account } = useObservable(session.state)
 
   useEffect(rememberLinkCodes, [])

@@ -1,6 +1,7 @@
 import { useEffect, useRef } from 'react'
 import { duesToRemind } from '../../shared/reminders/duesToRemind.js'
 import { planReminders } from '../../shared/reminders/planReminders.js'
+import { clockOffset, currentTime } from '../helpers/clock.js'
 import { watchAppState } from '../platform/appState.js'
 import { reportCrash } from '../platform/crashReports'
 import { clearReminders, listenForTaps, replaceReminders } from '../platform/notifications'
@@ -30,7 +31,9 @@ export function useScheduledReminders () {
 
     function rebuild () {
       const duesIn = range => duesToRemind(range, { debts, book, logs })
-      const reminders = permission === 'granted' ? planReminders({ duesIn, reminderTime, now: Date.now() }) : []
+      const planned = permission === 'granted' ? planReminders({ duesIn, reminderTime, now: currentTime() }) : []
+      // The phone rings them by its own clock, right or wrong.
+      const reminders = planned.map(reminder => ({ ...reminder, at: reminder.at - clockOffset() }))
       const plan = JSON.stringify(reminders)
       if (plan === scheduledPlan.current) return
       scheduledPlan.current = plan

@@ -1,5 +1,6 @@
 import { useSyncExternalStore } from 'react'
 import { dayOf } from '../../shared/calendar.js'
+import { currentTime, watchClock } from '../helpers/clock.js'
 import { watchAppState } from '../platform/appState.js'
 
 const CHECK_EVERY_MS = 30_000
@@ -7,13 +8,15 @@ const CHECK_EVERY_MS = 30_000
 function subscribe (check) {
   const timer = setInterval(check, CHECK_EVERY_MS)
   const stopWatchingApp = watchAppState(check)
+  const stopWatchingClock = watchClock(check)
   return () => {
     clearInterval(timer)
     stopWatchingApp()
+    stopWatchingClock()
   }
 }
 
-export const currentDay = () => dayOf(Date.now())
+export const currentDay = () => dayOf(currentTime())
 
 /** Today where the phone is. It moves on at midnight, also in an app that was left open. */
 export const useToday = () => useSyncExternalStore(subscribe, currentDay)

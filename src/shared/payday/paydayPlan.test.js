@@ -212,6 +212,12 @@ test('the plan’s gap, or what it leaves over, is the budget’s room less the 
   })
 })
 
+test('paid on the 5th and 20th, ₱1,000 due on January 17 is needed before payday on January 7', () => {
+  const debts = [debtOf('app', 1000, { dueDay: 17, trackedSince: '2027-01-07' }).debt]
+  const period = periodOf([{ every: 'halfMonth', days: [5, 20] }], '2027-01-07')
+  assert.equal(paydayPlanFor(budgetFor(period, budgetSources({ debts })), { debts, logs: new Map() }).need, pesos(1000))
+})
+
 test('Home lists all that a debt has overdue in one row, a daily debt once, and nothing that comes out of pay', () => {
   const books = [
     debtOf('behind', 1000, { late: { fee: pesos(100) } }),
