@@ -38,7 +38,7 @@ function charge (debt, entry, kind) {
   const options = CHARGE_KINDS
     .filter(value => value === kind || DEBT_KINDS[debtKind].takes.includes(value))
     .map(value => ({ value, label: value === 'purchase' && !isRevolving(debt) ? msg`Borrowed more` : ENTRY_LABELS[value] }))
-  const kindField = { name: 'kind', kind: 'choice', label: msg`What it is`, options, when: () => entry !== undefined }
+  const kindField = { name: 'kind', kind: 'choice', label: msg`What it is`, options }
   const months = {
     name: 'months',
     kind: 'wholeNumber',
@@ -51,7 +51,7 @@ function charge (debt, entry, kind) {
     collection: 'adjustments',
     mayBeHeld: true,
     schema: adjustmentSchema,
-    fields: [amountField(msg`Amount`, entry), kindField, months, DATE, NOTE],
+    fields: [amountField(msg`Amount`, entry), ...(entry ? [kindField] : []), months, DATE, NOTE],
     initial: entry?.record ?? { kind, day: debt.today, months: debtKind === 'payLater' ? 1 : undefined },
     changes: (typed, now) => [entryChange(debt, 'adjustments', typed, now)],
     check (values, changes) {
