@@ -1,23 +1,16 @@
-import { msg, plural, t } from '@lingui/core/macro'
+import { plural, t } from '@lingui/core/macro'
 import { mdiClipboardTextOutline, mdiFormTextbox } from '@mdi/js'
 import { memo, useCallback, useState } from 'react'
 import { keyOf } from '../../../../shared/grocery/names.js'
 import { formatMoney } from '../../../../shared/money.js'
+import { say } from '../../../../shared/words.js'
 import { useGroceryActions } from '../../../hooks/useGroceryActions.js'
 import { useGroceryList } from '../../../hooks/useGroceryList.js'
 import { Button, Card, Chip, Column, Fact, List, Row, Screen, Txt, goBack, goTo } from '../../Common/index.js'
 import { ItemRow } from '../Planner/ItemRow.jsx'
 import { Composer } from './Composer.jsx'
+import { EXAMPLES } from './examples.js'
 import PasteList from './PasteList.jsx'
-
-const EXAMPLES = [
-  ['2 kg bigas 52', msg`₱52 a kilo`],
-  ['1/2 kilo baboy @320', msg`₱320 a kilo`],
-  ['itlog x12 ₱8.50', msg`₱8.50 each`],
-  ['kamatis ₱20', msg`₱20 worth`],
-  ['mansanas 3 for 100', msg`₱100 in all`],
-  ['baon 50 x 10 days', msg`₱50 a day`]
-]
 
 const Tips = memo(function Tips ({ planId }) {
   return (
@@ -28,8 +21,11 @@ const Tips = memo(function Tips ({ planId }) {
       </Row>
       <Card>
         <Txt variant='label' tone='primary'>{t`Type it as you would say it`}</Txt>
-        {EXAMPLES.map(([typed, meaning]) => (
-          <Row key={typed} spread wrap><Txt variant='label'>{typed}</Txt><Txt variant='small' tone='muted'>{meaning}</Txt></Row>
+        {EXAMPLES.map(({ typed, meaning }) => (
+          <Row key={typed.id} spread wrap>
+            <Txt variant='label'>{say(typed)}</Txt>
+            <Txt variant='small' tone='muted'>{say(meaning)}</Txt>
+          </Row>
         ))}
       </Card>
     </Column>

@@ -7,11 +7,13 @@ import { readLine } from '../../../../shared/grocery/typing/readLine.js'
 import { readList } from '../../../../shared/grocery/typing/readList.js'
 import { describeLineBriefly } from '../../../../shared/grocery/wording.js'
 import { tidyText } from '../../../../shared/text.js'
+import { say } from '../../../../shared/words.js'
 import { useLineContext } from '../../../hooks/useGroceryHistory.js'
 import { listenForPastedLines } from '../../../platform/paste'
 import { icons } from '../../../theme/icons.js'
 import { space } from '../../../theme/sizes.js'
 import { Card, Chip, Column, IconButton, LeaveGuard, Row, TextField, Txt } from '../../Common/index.js'
+import { EXAMPLES } from './examples.js'
 import { Reading, SwapReading, needsALook, swapped } from './Reading.jsx'
 import { useTypedText } from './useTypedText.js'
 
@@ -108,7 +110,7 @@ export function Composer ({ list, onAdd, onPasteList }) {
             ref={input}
             hideLabel
             label={t`Item to add`}
-            placeholder='2 kg bigas 52'
+            placeholder={say(EXAMPLES[0].typed)}
             value={text}
             error={problem}
             onChange={type}

@@ -4,16 +4,16 @@ import { StyleSheet } from 'react-native'
 import { matchLines } from '../../../../shared/grocery/merging.js'
 import { costOf } from '../../../../shared/grocery/pricing.js'
 import { formatMoney, sumBy } from '../../../../shared/money.js'
+import { say } from '../../../../shared/words.js'
 import { useGroceryActions } from '../../../hooks/useGroceryActions.js'
 import { useLineContext } from '../../../hooks/useGroceryHistory.js'
 import { useGroceryList } from '../../../hooks/useGroceryList.js'
 import { Button, Column, LeaveGuard, List, Notice, Screen, TextField, Txt, goTo, showUndoBar } from '../../Common/index.js'
+import { EXAMPLES } from './examples.js'
 import { needsALook } from './Reading.jsx'
 import { ReadRow } from './ReadRow.jsx'
 import { useReadLines } from './useReadLines.js'
 import { useTypedText } from './useTypedText.js'
-
-const EXAMPLE = ['2 kg bigas 52', 'itlog x12', 'kamatis ₱20'].join('\n')
 
 const styles = StyleSheet.create({ text: { height: 150 } })
 
@@ -56,8 +56,8 @@ export default function PasteList ({ route, pasted }) {
         multiline
         autoFocus
         label={t`Your list`}
-        placeholder={EXAMPLE}
-        hint={t`One item a line. Bullets and numbering are fine.`}
+        placeholder={EXAMPLES.slice(0, 4).map(({ typed }) => say(typed)).join('\n')}
+        hint={t`One item a line. From a spreadsheet, copy the headings too.`}
         value={text}
         error={problem}
         onChange={setText}
