@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native'
+import { fireEvent, screen } from '@testing-library/react-native'
 import { Share } from 'react-native'
 import { record } from '../support/records.js'
 import { open, press, renderApp, settle, type } from './support/app.jsx'
@@ -65,7 +65,7 @@ test('a household is started, its link goes to the share sheet, and a new member
   await settle()
   await press('Approve Tatay')
   await settle(1000)
-  await press('Approve')
+  fireEvent.press(screen.getAllByRole('button', { name: 'Approve' }).at(-1))
   await settle(1000)
   await press('Open the shared list')
 

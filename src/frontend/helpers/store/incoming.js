@@ -1,4 +1,5 @@
 // What records from elsewhere do to the phone's entries. Each function returns the entries to keep.
+import { NOT_YOUR_TRIP } from '../../../shared/household/records.js'
 import { copyOfLosingText } from '../../../shared/records/bothTexts.js'
 import { isFinalTombstone, mergeRecords } from '../../../shared/records/merge.js'
 import { isSameCopy } from '../../../shared/records/versions.js'
@@ -29,7 +30,9 @@ export const entriesFromPush = (memory, pushed, results) => pushed.flatMap((sent
   const held = memory.find(sent)
   if (!held) return []
   if (!isSameCopy(held, sent)) return result.record ? entriesFromPull(memory, [result.record]) : []
-  if (result.outcome === 'rejected') return { ...sent, setAside: held.setAside, parked: say(refusalIn(result)) }
+  // After a restore, another member's trip is for their own phone to send again.
+  const isRefused = result.outcome === 'rejected' && !(held.resent && result.code === NOT_YOUR_TRIP.id)
+  if (isRefused) return { ...sent, setAside: held.setAside, parked: say(refusalIn(result)) }
   return result.record || held.setAside ? setAsideIfForeign(result.record ?? sent) : sent
 })
 

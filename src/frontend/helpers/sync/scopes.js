@@ -6,21 +6,11 @@ import { SYNC_VALUES, syncValuesOf } from '../store/values.js'
  * @property {string} path The route that pulls and pushes them.
  * @property {object} values From `syncValuesOf`.
  * @property {(entry: object) => boolean} holds Whether an entry of the store belongs to it.
- * @property {(entry: object) => boolean} resends Whether this phone sends it again to a server that went back in time.
  */
 
-const isPersonal = entry => !isShared(entry)
-
 /** @type {Scope} */
-export const PERSONAL = { path: '/sync', values: SYNC_VALUES, holds: isPersonal, resends: isPersonal }
+export const PERSONAL = { path: '/sync', values: SYNC_VALUES, holds: entry => !isShared(entry) }
 
 /** @returns {Scope} */
-export function householdScopeOf ({ id, members }) {
-  const isAnotherMembers = ({ data }) => data.madeBy !== id && members.some(member => member.id === data.madeBy)
-  return {
-    path: `/household/members/${id}/sync`,
-    values: syncValuesOf(`household.${id}`),
-    holds: isShared,
-    resends: entry => isShared(entry) && !isAnotherMembers(entry)
-  }
-}
+export const householdScopeOf = ({ id }) =>
+  ({ path: `/household/members/${id}/sync`, values: syncValuesOf(`household.${id}`), holds: isShared })

@@ -1,4 +1,4 @@
-// One whole sync: the account's own records, then its place in a household, then that household's records.
+// One whole sync: the account's own records, its household's, and its place in that household.
 import { dayOf } from '../../../shared/calendar.js'
 import { cyclesFollowing } from '../../../shared/household/paydays.js'
 import { PROFILE_ID, payCyclesOf } from '../../../shared/profile/records.js'
@@ -29,21 +29,25 @@ async function passOnPaydays (link, { countsFrom, payCycles: followed }) {
   await fetchMembership(link)
 }
 
+const syncHousehold = (link, membership) => membership && syncOnce({ ...link, scope: householdScopeOf(membership) })
+
 /** Takes what `syncOnce` does. With nothing new it makes one call, and one more for a member of a household. */
 export async function syncAccount (link) {
   const { store } = link
-  const { householdStamp } = await syncOnce(link)
+  const synced = readActiveMembership(store)
+  // Side by side, so that on a slow link a tick does not wait behind a payment, nor a payment behind a list.
+  const [own, shared] = await Promise.allSettled([syncOnce(link), syncHousehold(link, synced)])
+  if (own.reason) throw own.reason
   await finishLeaving(store)
+
+  const { householdStamp } = own.value
   const known = readKnownHousehold(store)
-  if (householdStamp !== known.stamp || (known.membership && !householdStamp)) await fetchMembership(link, householdStamp)
+  const wasTurnedAway = shared.reason?.code === 'household.notAMember'
+  const isOutdated = wasTurnedAway || householdStamp !== known.stamp || (known.membership && !householdStamp)
+  if (isOutdated) await fetchMembership(link, householdStamp)
+  if (shared.reason && !wasTurnedAway) throw shared.reason
 
   const membership = readActiveMembership(store)
-  if (!membership) return
-  try {
-    await syncOnce({ ...link, scope: householdScopeOf(membership) })
-    await passOnPaydays(link, membership)
-  } catch (error) {
-    if (error.code !== 'household.notAMember') throw error
-    await fetchMembership(link)
-  }
+  if (membership?.id !== synced?.id) await syncHousehold(link, membership)
+  if (membership) await passOnPaydays(link, membership)
 }

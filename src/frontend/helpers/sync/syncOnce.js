@@ -22,7 +22,7 @@ function correctClock (store, serverTime, askedAt) {
 /** A new epoch is a server that went back in time. Marking everything keeps its older copies from replacing ours. */
 function followEpoch ({ store, scope }, epoch) {
   if (epoch === store.getValue(scope.values.epoch)) return
-  store.outbox.resend(scope.resends)
+  store.outbox.resend(scope.holds)
   store.setValue(scope.values.cursor, undefined)
   store.setValue(scope.values.epoch, epoch)
 }
