@@ -3,19 +3,19 @@ import { ConfirmDialog, TextField, useForm } from '../../src/frontend/component/
 import { open, press, renderApp, type } from './support/app.jsx'
 
 test('an error goes when another field fills in or hides its field, and the others stay', async () => {
-  await renderApp()
-  await open('DebtForm')
-  await press('Save')
-  expect(screen.getByText(/Enter the monthly rate/)).toBeOnTheScreen()
+  const fields = [
+    { name: 'type', kind: 'text', follow: () => ({ rate: '3' }) },
+    { name: 'rate', kind: 'text' },
+    { name: 'minimum', kind: 'text', when: ({ type }) => type !== 'card' },
+    { name: 'balance', kind: 'text' }
+  ]
+  const problems = { rate: 'No rate.', minimum: 'No minimum.', balance: 'No balance.' }
+  const { result } = renderHook(() => useForm({ fields, check: () => problems }))
+  await act(() => result.current.submit())
+  expect(result.current.errors).toEqual(problems)
 
-  await press('Credit card', 'radio')
-  expect(screen.queryByText(/Enter the monthly rate/)).toBeNull()
-  expect(screen.getByText('Enter what you owe now.')).toBeOnTheScreen()
-
-  type('Lender name', 'Bangko')
-  type('Current balance', '500')
-  await press('Once', 'radio')
-  expect(screen.queryByText(/Enter the minimum/)).toBeNull()
+  act(() => result.current.setEntry('type', 'card'))
+  expect(result.current.errors).toEqual({ balance: 'No balance.' })
 })
 
 test('what is typed during a slow save still counts as unsaved', async () => {
