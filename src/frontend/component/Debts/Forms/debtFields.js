@@ -52,9 +52,9 @@ const upFrontIf = (isUpFront, field) => [
 function startOfSchedule (every, values, { today, payCycle }) {
   const [dueDay, secondDay] = payCycle?.every === 'halfMonth' ? payCycle.days : USUAL_PAYDAYS
   const tomorrow = addDays(today, 1)
-  if (every === 'day' && !values.addedOn && !values.behind) return { firstDueOn: values.firstDueOn ?? tomorrow, offersTomorrow: true }
+  if (every === 'day' && !values.addedOn && !values.behind) return { firstDueOn: values.firstDueOn ?? tomorrow, offersFirstDue: true }
   return {
-    ...(values.offersTomorrow && { firstDueOn: undefined, offersTomorrow: false }),
+    ...(values.offersFirstDue && { firstDueOn: undefined, offersFirstDue: false }),
     ...(every === 'halfMonth' && { dueDay, secondDay })
   }
 }
@@ -103,11 +103,22 @@ const amountFields = debt => [
   }
 ]
 
-const dateFields = [
+/** Dues every two weeks run back from any one of them, so a next due that far off must also be the first. */
+function startAtNextDue (dueOn, { every, addedOn, behind, firstDueOn, offersFirstDue }, today) {
+  if (every !== 'twoWeeks' || addedOn || behind || (firstDueOn && !offersFirstDue)) return {}
+  return { firstDueOn: dueOn >= addDays(today, 14) ? dueOn : undefined, offersFirstDue: true }
+}
+
+const dateFields = today => [
   { name: 'dueDay', kind: 'wholeNumber', label: msg`Due day`, hint: msg`The day of the month. 31 means its last day.` },
   { name: 'secondDay', kind: 'wholeNumber', label: msg`Second due day` },
   { name: 'weekday', kind: 'select', label: msg`Day of the week`, options: weekdayOptions },
-  { name: 'dueOn', kind: 'date', label: ({ every }) => (every === 'once' ? t`Due date` : t`Next due date`) },
+  {
+    name: 'dueOn',
+    kind: 'date',
+    label: ({ every }) => (every === 'once' ? t`Due date` : t`Next due date`),
+    follow: (dueOn, values) => startAtNextDue(dueOn, values, today)
+  },
   { name: 'skipSundays', kind: 'switch', label: msg`No payment on Sundays` },
   {
     name: 'statementDay',
@@ -116,7 +127,7 @@ const dateFields = [
     hint: msg`The day of the month when the bill is made. What you buy after it waits for the next bill.`
   },
   ...upFrontIf(({ every, addedOn }) => every === 'day' && !addedOn, {
-    name: 'firstDueOn', kind: 'date', label: msg`First due date (optional)`, optional: true, follow: () => ({ offersTomorrow: false })
+    name: 'firstDueOn', kind: 'date', label: msg`First due date (optional)`, optional: true, follow: () => ({ offersFirstDue: false })
   })
 ]
 
@@ -237,7 +248,7 @@ export function debtFields ({ today, payCycle, debt, opened }) {
       follow: (every, values) => startOfSchedule(every, values, context)
     }),
     ...amountFields(debt),
-    ...dateFields,
+    ...dateFields(today),
     ...interestFields,
     ...lateFields(today),
     ...factFields(debt),
