@@ -6,7 +6,7 @@ import { openingState } from './state.js'
 import { stepInPlace } from './step.js'
 import { frequencyOf } from './terms.js'
 import { postingOrder } from './timeline.js'
-import { openTurns } from './turns.js'
+import { IN_TURN, openTurns } from './turns.js'
 
 /**
  * @typedef {object} Entry A line of a debt's history.
@@ -148,8 +148,8 @@ export function runLedger (record, sources, today) {
 
   function post (posting) {
     if (posting.postedOn > run.day && posting.postedOn >= trackedSince) runTo(posting.postedOn)
-    const turn = posting.kind === 'payment' ? turns.turnOf(posting.record) : undefined
-    const event = eventOf(run, posting, turn)
+    const turn = posting.kind === 'payment' ? turns?.turnOf(posting.record) : undefined
+    const event = eventOf(run, posting, turn ?? IN_TURN)
     const before = run.balance
     stepInPlace(run, event)
     if (turn) turns.noteCovers(turn, run.outcome)

@@ -1,6 +1,6 @@
 // Payments that reach a debt in another order than that of the dues which they name. Each must still cover a due.
 import { followsCurrentRules } from './records.js'
-import { byRecording } from './timeline.js'
+import { byRecording, recordedAtOf } from './timeline.js'
 
 const namesFormerly = ({ kind, record }) => kind === 'payment' && record.dueOn && !followsCurrentRules(record)
 
@@ -24,8 +24,26 @@ function olderDuesPaidLater (postings) {
  * @property {string[]} [paidLater] The older dues that have payments of their own to come.
  */
 
-/** Follows the payments of a ledger as they are posted. */
+/** Nearly every payment's turn. */
+export const IN_TURN = { wasOvertaken: false }
+
+function areInTurn (postings) {
+  let lastRecordedAt = ''
+  let lastDueOn = ''
+  return postings.every(({ kind, record }) => {
+    if (kind !== 'payment') return true
+    const { dueOn = lastDueOn } = record
+    const recordedAt = recordedAtOf(record)
+    const follows = recordedAt >= lastRecordedAt && dueOn >= lastDueOn
+    lastRecordedAt = recordedAt
+    lastDueOn = dueOn
+    return follows
+  })
+}
+
+/** Follows the payments of a ledger as they are posted. There is nothing to follow when all are in turn. */
 export function openTurns (postings) {
+  if (areInTurn(postings)) return undefined
   const paidLater = olderDuesPaidLater(postings)
   const moverOf = new Map()
   return {
