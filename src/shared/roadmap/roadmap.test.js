@@ -79,10 +79,10 @@ test('the ceiling is never a target, and holds an extra back', () => {
   assert.deepEqual([paidEachMonth(held, 2), held.months[0].isHeld], [[1500, 1500], true])
 })
 
-test('with no date, the least monthly sum gives one and a hundred pesos less does not', () => {
+test('with no date, the least monthly sum gives one and a hundred pesos less does not', async () => {
   const borrower = borrowerWith({ card: { ...CARD, originalAmount: pesos(100_000), minPayment: pesos(5000) } }, pesos(2000))
   const { roadmap } = borrower
-  const least = leastSumForADate(borrower.debts, roadmap)
+  const least = await leastSumForADate(borrower.debts, roadmap)
   const freeOnAt = sum => roadmapOf(borrower, payingMonthly(roadmap, sum)).freeOn
   assert.deepEqual([roadmap.freeOn, least.sum], [null, pesos(3100)])
   assert.deepEqual([freeOnAt(least.sum), freeOnAt(least.sum - pesos(100))], [least.freeOn, null])

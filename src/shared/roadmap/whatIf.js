@@ -9,21 +9,28 @@ export const HUNDRED_PESOS = 10_000
 export const payingMonthly = ({ choice, minimums }, sum) =>
   ({ ...choice, ceiling: sum, extraMonthly: Math.max(0, sum - minimums) })
 
-/** For a roadmap with no date: `{ sum, freeOn }` for the least monthly sum, in hundreds of pesos, that gives one. */
-export function leastSumForADate (debts, roadmap) {
-  const freeOnWith = hundreds =>
-    buildRoadmap(debts, payingMonthly(roadmap, hundreds * HUNDRED_PESOS), roadmap.today).freeOn
+/**
+ * For a roadmap with no date, resolves to `{ sum, freeOn }`: the least monthly sum, in hundreds of pesos, that gives one.
+ * The search takes a dozen long forecasts, so it waits for `pause()` before each.
+ */
+export async function leastSumForADate (debts, roadmap, pause) {
+  async function freeOnWith (hundreds) {
+    await pause?.()
+    return buildRoadmap(debts, payingMonthly(roadmap, hundreds * HUNDRED_PESOS), roadmap.today).freeOn
+  }
+
   let tooFew = Math.floor(roadmap.monthlySum / HUNDRED_PESOS)
   let enough = tooFew + 1
-  let freeOn
-  while (!(freeOn = freeOnWith(enough))) {
+  let freeOn = await freeOnWith(enough)
+  while (!freeOn) {
     if (enough * 2 * HUNDRED_PESOS > MAX_CENTAVOS) return undefined
     tooFew = enough
     enough *= 2
+    freeOn = await freeOnWith(enough)
   }
   while (enough - tooFew > 1) {
     const middle = Math.floor((tooFew + enough) / 2)
-    const day = freeOnWith(middle)
+    const day = await freeOnWith(middle)
     if (day) [enough, freeOn] = [middle, day]
     else tooFew = middle
   }

@@ -39,6 +39,7 @@ export function Plot ({ kind, title, labels, captions = labels, series: given, i
   const [touched, setTouched] = useState()
   const series = useMemo(() => given.map((one, index) => ({ ...one, color: one.color ?? colors.series[index] })), [given, colors])
   const scale = useMemo(() => scaleOf(given), [given])
+  const spoken = useMemo(() => describeChart(title, captions, series), [title, captions, series])
   if (labels.length === 0) return null
 
   const chosen = Math.max(0, Math.min(touched ?? initialIndex, labels.length - 1))
@@ -48,7 +49,7 @@ export function Plot ({ kind, title, labels, captions = labels, series: given, i
 
   return (
     <Column>
-      <View accessible role='img' aria-label={describeChart(title, captions, series)} style={styles.plot} onLayout={event => setWidth(event.nativeEvent.layout.width)}>
+      <View accessible role='img' aria-label={spoken} style={styles.plot} onLayout={event => setWidth(event.nativeEvent.layout.width)}>
         {width > 0 && (
           <View aria-hidden inert style={styles.inside}>
             <View style={[styles.cursor, { left: column * (chosen + 0.5) - cursorWidth / 2, width: cursorWidth }]} />

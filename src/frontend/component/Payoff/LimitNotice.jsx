@@ -2,9 +2,8 @@ import { t } from '@lingui/core/macro'
 import { memo, useMemo } from 'react'
 import { formatMoney } from '../../../shared/money.js'
 import { buildRoadmap } from '../../../shared/roadmap/roadmap.js'
-import { leastSumForADate } from '../../../shared/roadmap/whatIf.js'
-import { useAfterPaint } from '../../hooks/useAfterPaint.js'
 import { Button, Notice, goTo } from '../Common/index.js'
+import { useLeastSum } from './useLeastSum.js'
 import { describeNeed, formatMonthOf } from './wording.js'
 
 function describeLeast ({ sum, freeOn }) {
@@ -14,9 +13,7 @@ function describeLeast ({ sum, freeOn }) {
 }
 
 function NoDate ({ debts, roadmap, onTry }) {
-  // The search takes a dozen forecasts, so the rest is drawn first.
-  const isDrawn = useAfterPaint(roadmap) === roadmap
-  const least = useMemo(() => isDrawn && leastSumForADate(debts, roadmap), [isDrawn, debts, roadmap])
+  const least = useLeastSum(debts, roadmap)
   const amount = least && formatMoney(least.sum)
   const actions = (
     <>
@@ -29,7 +26,8 @@ function NoDate ({ debts, roadmap, onTry }) {
 }
 
 function SomeLate ({ debts, roadmap }) {
-  const onTime = useMemo(() => buildRoadmap(debts, { ...roadmap.choice, ceiling: undefined }, roadmap.today), [debts, roadmap])
+  const { choice, today } = roadmap
+  const onTime = useMemo(() => buildRoadmap(debts, { ...choice, ceiling: undefined }, today), [debts, choice, today])
   const date = onTime.freeOn && formatMonthOf(onTime.freeOn)
   const isShortNow = roadmap.months[0].isShort
   const sentences = [

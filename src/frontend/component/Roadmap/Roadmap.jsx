@@ -1,7 +1,8 @@
 import { t } from '@lingui/core/macro'
 import { mdiSortVariant } from '@mdi/js'
-import { memo } from 'react'
+import { memo, useMemo } from 'react'
 import { formatAmount, formatMoney } from '../../../shared/money.js'
+import { STRATEGIES } from '../../../shared/roadmap/order.js'
 import { payingMonthly } from '../../../shared/roadmap/whatIf.js'
 import { useStanding } from '../../hooks/useRoadmap.js'
 import { LivingCostsNotice } from '../Budget/LivingCostsNotice.jsx'
@@ -63,8 +64,8 @@ const Details = memo(function Details ({ standing, roadmap, roadmaps }) {
   )
 })
 
-function Choices ({ standing, draft }) {
-  const { choice, extra, limit, roadmap, roadmaps } = draft
+function Choices ({ standing, draft, roadmaps }) {
+  const { choice, extra, limit, roadmap } = draft
   const term = <Term name={choice.strategy === 'avalanche' ? 'avalanche' : 'snowball'} />
   const takeOverOrder = () => draft.setOrder(roadmap.courses.map(course => course.debt.id))
   return (
@@ -86,10 +87,26 @@ function Choices ({ standing, draft }) {
   )
 }
 
+/** The part of the screen that needs a forecast for every strategy. */
+function ChoicesAndDetails ({ standing, draft }) {
+  const { hasOwnOrder, roadmap, roadmapUnder } = draft
+  const roadmaps = useMemo(() => {
+    const offered = STRATEGIES.filter(strategy => strategy !== 'own' || hasOwnOrder)
+    return Object.fromEntries(offered.map(strategy => [strategy, roadmapUnder(strategy)]))
+  }, [hasOwnOrder, roadmapUnder])
+
+  return (
+    <>
+      <Choices standing={standing} draft={draft} roadmaps={roadmaps} />
+      <Details standing={standing} roadmap={roadmap} roadmaps={roadmaps} />
+    </>
+  )
+}
+
 function Builder ({ standing }) {
   const { debts, isFollowed, comparison } = standing
   const draft = usePlanDraft(standing)
-  const { choice, extra, limit, roadmap, roadmaps } = draft
+  const { choice, extra, limit, roadmap } = draft
   const isSaved = isFollowed && !draft.isChanged
 
   function trySum (sum) {
@@ -108,8 +125,7 @@ function Builder ({ standing }) {
       <WhatToPay roadmap={roadmap} />
       <AfterPaint>
         {roadmap.freeOn && <LimitNotice debts={debts} roadmap={roadmap} />}
-        <Choices standing={standing} draft={draft} />
-        <Details standing={standing} roadmap={roadmap} roadmaps={roadmaps} />
+        <ChoicesAndDetails standing={standing} draft={draft} />
         {isSaved && saveButton}
       </AfterPaint>
     </Screen>

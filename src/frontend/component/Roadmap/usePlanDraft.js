@@ -1,4 +1,5 @@
 import { useCallback, useMemo, useState } from 'react'
+import { remembered } from '../../../shared/cached.js'
 import { startingAfresh, withCeiling } from '../../../shared/roadmap/plan.js'
 import { buildRoadmap } from '../../../shared/roadmap/roadmap.js'
 import { liveRoadmapOf } from '../../../shared/roadmap/standing.js'
@@ -8,8 +9,8 @@ const fingerprintOf = ({ strategy, order, extraMonthly, monthlyLimit, lumpSums }
   JSON.stringify([strategy, strategy === 'own' && order, extraMonthly, monthlyLimit, lumpSums])
 
 /**
- * The choices on the Roadmap screen, starting from the saved plan's, with the `roadmaps` that they give under each
- * strategy. While nothing `isChanged`, `roadmap` is the one that every other screen shows.
+ * The choices on the Roadmap screen, starting from the saved plan's. While nothing `isChanged`, `roadmap` is the one
+ * that every other screen shows. `roadmapUnder(strategy)` forecasts another strategy when it is first asked for.
  */
 export function usePlanDraft (standing) {
   const { debts, budget, today } = standing
@@ -24,12 +25,14 @@ export function usePlanDraft (standing) {
   )
 
   const [extraMonthly, monthlyLimit] = [extra.settled, limit.settled]
-  const hasOwn = strategy === 'own' || order !== undefined
-  const roadmaps = useMemo(() => Object.fromEntries(['snowball', 'avalanche', ...(hasOwn ? ['own'] : [])].map(strategy => {
-    const choice = choiceOf({ strategy, extraMonthly, monthlyLimit })
-    const isAsSaved = fingerprintOf(choice) === fingerprintOf(saved)
-    return [strategy, isAsSaved ? liveRoadmapOf(standing) : buildRoadmap(debts, choice, today)]
-  })), [hasOwn, choiceOf, extraMonthly, monthlyLimit, saved, standing, debts, today])
+  const roadmapUnder = useMemo(() => {
+    const built = new Map()
+    return strategy => remembered(built, strategy, () => {
+      const choice = choiceOf({ strategy, extraMonthly, monthlyLimit })
+      const isAsSaved = fingerprintOf(choice) === fingerprintOf(saved)
+      return isAsSaved ? liveRoadmapOf(standing) : buildRoadmap(debts, choice, today)
+    })
+  }, [choiceOf, extraMonthly, monthlyLimit, saved, standing, debts, today])
 
   const choice = choiceOf({ strategy, extraMonthly: extra.amount, monthlyLimit: limit.amount })
   return {
@@ -37,8 +40,9 @@ export function usePlanDraft (standing) {
     extra,
     limit,
     lumpSums,
-    roadmaps,
-    roadmap: roadmaps[strategy],
+    roadmapUnder,
+    roadmap: roadmapUnder(strategy),
+    hasOwnOrder: strategy === 'own' || order !== undefined,
     isChanged: fingerprintOf(choice) !== fingerprintOf(saved),
     setStrategy: useCallback(strategy => setPicked(now => ({ ...now, strategy })), []),
     setOrder: useCallback(order => setPicked(now => ({ ...now, strategy: 'own', order })), []),
