@@ -83,7 +83,9 @@ export const useThreadActions = defineActions((api, client) => {
   }
 
   async function change (thread, after, request) {
-    await optimistically({ show: fields => patchThread(client, thread.id, fields), before: thread, after, request })
+    // Only these fields go back: the rest may have changed meanwhile, as when an answer is hidden.
+    const before = Object.fromEntries(Object.keys(after).map(field => [field, thread[field]]))
+    await optimistically({ show: fields => patchThread(client, thread.id, fields), before, after, request })
     expireLists(client)
   }
 
