@@ -48,6 +48,9 @@ export function addMonths (month, count) {
   return `${Math.floor(index / 12)}-${twoDigits((index % 12) + 1)}`
 }
 
+/** The same day of the next month, or its last day when it has fewer. */
+export const aMonthAfter = day => dayInMonth(addMonths(monthOf(day), 1), dayOfMonth(day))
+
 export const monthsBetween = (from, to) => (yearOf(to) - yearOf(from)) * 12 + monthIndexOf(to) - monthIndexOf(from)
 
 const SHORT_MONTHS = /* i18n */ { id: 'calendar.months', message: 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec' }

@@ -5,7 +5,7 @@ import { after, before, test } from 'node:test'
 import { importLendersCommand } from '../../src/backend/commands/importLenders.js'
 import { run, sql } from '../../src/backend/db/statements.js'
 import { STARTING_ENTRIES } from '../../src/backend/services/lenders/startingEntries.js'
-import { lenderEntrySchema, standingOf } from '../../src/shared/lenders/entry.js'
+import { lenderEntrySchema, warningOf } from '../../src/shared/lenders/entry.js'
 import { findProblems } from '../../src/shared/records/fields.js'
 import { idsOf, newMember, readOn, signInModerator } from '../support/forum.js'
 import { scratchFolder } from '../support/scratch.js'
@@ -54,8 +54,8 @@ test('words such as "app" and "loan" do not spoil a search', async () => {
 })
 
 test('a lender that people use, with no act against it, does not read as a warning', async () => {
-  for (const q of ['Home Credit', 'GLoan', 'SPayLater', 'tala', 'Mocasa', 'Maya Credit']) assert.equal(standingOf(await entryFor(q)), 'none', q)
-  assert.equal(standingOf(await entryFor('Moca Moca')), 'high')
+  for (const q of ['Home Credit', 'GLoan', 'SPayLater', 'tala', 'Mocasa', 'Maya Credit']) assert.equal(warningOf(await entryFor(q)), 'none', q)
+  assert.equal(warningOf(await entryFor('Moca Moca')), 'high')
   assert.match((await entryFor('JuanHand')).redFlags[0], /lifted.*dismissed/)
 })
 

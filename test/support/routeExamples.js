@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm'
 import express from 'express'
 import { users } from '../../src/backend/db/schema/users.js'
 import { OPEN_ROUTES, SIGNED_IN_ROUTES } from '../../src/backend/routes/index.js'
+import { BLANK_ENTRY } from '../../src/shared/lenders/entry.js'
 import { newMember, replyTarget, signInModerator } from './forum.js'
 import { PAID_10_AND_25, TODAY, askToJoin, inviteTo, join, leave, requestWith, startHousehold } from './household.js'
 import { debtRecord, record } from './records.js'
@@ -27,16 +28,7 @@ export const forumRoutes = signedInRoutes
   .map(nameOfRoute)
   .sort()
 
-const exampleLender = () => ({
-  name: `Lender ${randomUUID()}`,
-  aliases: [],
-  registrationStatus: 'unknown',
-  registrationNote: '',
-  links: [],
-  redFlags: [],
-  signal: 'caution',
-  checkedOn: '2027-01-06'
-})
+const exampleLender = () => ({ ...BLANK_ENTRY, name: `Lender ${randomUUID()}`, checkedOn: '2027-01-06' })
 
 /** New posts of a member, and for each route that reads a query or a body, one that it accepts. */
 export async function makeExamples (server, neighbour, member) {

@@ -60,8 +60,10 @@ export function readChoice (value, choices, name) {
 }
 
 /** A new post's id becomes part of an address, where "similar" and ".." mean something else. */
-export function checkNewId ({ id }) {
-  if (id !== undefined && (!/^[\w-][\w.:-]*$/.test(id) || id.toLowerCase() === 'similar')) {
-    throw new Refusal(400, UNFIT_ID, 'id')
-  }
+const isFitId = id => /^[\w-][\w.:-]*$/.test(id) && id.toLowerCase() !== 'similar'
+
+export function readNewPost (schema, req) {
+  const fields = readBody(schema, req)
+  if (fields.id !== undefined && !isFitId(fields.id)) throw new Refusal(400, UNFIT_ID, 'id')
+  return fields
 }

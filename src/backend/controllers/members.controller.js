@@ -1,5 +1,5 @@
 import { tidyPseudonym } from '../../shared/forum/pseudonyms.js'
-import { forumProfileSchema, reportSchema } from '../../shared/forum/schemas.js'
+import { forumProfileSchema, targetSchema } from '../../shared/forum/schemas.js'
 import { blockAuthor, listBlocks, unblock } from '../services/forum/blocks.js'
 import { countUnreadThreads } from '../services/forum/follows.js'
 import { findMembership, saveProfile } from '../services/forum/members.js'
@@ -7,8 +7,6 @@ import { exportOwnWriting } from '../services/forum/ownWriting.js'
 import { countNotices, dismissNotice, listNotices } from '../services/moderation/log.js'
 import { countQueue } from '../services/moderation/queue.js'
 import { readBody, readNumber, readQuery } from './forumInput.js'
-
-const targetSchema = reportSchema.pick(['targetType', 'targetId'])
 
 export async function showMembership (req, res) {
   res.json(await findMembership(req.app.locals.db, req.user))

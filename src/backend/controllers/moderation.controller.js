@@ -1,5 +1,5 @@
 import { LIMITS } from '../../shared/forum/constants.js'
-import { reportSchema } from '../../shared/forum/schemas.js'
+import { targetSchema } from '../../shared/forum/schemas.js'
 import { flag, oneOf, text } from '../../shared/records/fields.js'
 import { ACTIONS, RESOLUTIONS, moderate } from '../services/moderation/actions.js'
 import { listLog } from '../services/moderation/log.js'
@@ -8,8 +8,7 @@ import { readBody, readNumber, readQuery } from './forumInput.js'
 
 /** A handler that carries out the entry of `acts` that the body names in `field`. */
 function handlerFor (field, acts) {
-  const schema = reportSchema.pick(['targetType', 'targetId'])
-    .shape({ [field]: oneOf(Object.keys(acts)).required(), reason: text(LIMITS.reason).nullable(), hidePosts: flag() })
+  const schema = targetSchema.shape({ [field]: oneOf(Object.keys(acts)).required(), reason: text(LIMITS.reason).nullable(), hidePosts: flag() })
   return async (req, res) => {
     const fields = readBody(schema, req)
     res.json({ actionId: await moderate(req.app.locals.db, req.user, acts[fields[field]], fields) })

@@ -2,7 +2,7 @@ import { replyEditSchema, replySchema } from '../../shared/forum/schemas.js'
 import { Refusal } from '../errors.js'
 import { createReply, editReply } from '../services/forum/replies.js'
 import { listReplies, readReply } from '../services/forum/replyLists.js'
-import { checkNewId, readBody, readId, readNumber, readQuery } from './forumInput.js'
+import { readBody, readId, readNewPost, readNumber, readQuery } from './forumInput.js'
 
 export async function showReplies (req, res) {
   const { threadId, cursor, from = '1' } = readQuery(req)
@@ -15,9 +15,7 @@ export async function showReply (req, res) {
 }
 
 export async function postReply (req, res) {
-  const fields = readBody(replySchema, req)
-  checkNewId(fields)
-  res.json(await createReply(req.app.locals.db, req.user, fields))
+  res.json(await createReply(req.app.locals.db, req.user, readNewPost(replySchema, req)))
 }
 
 export async function changeReply (req, res) {

@@ -8,7 +8,7 @@ import { VIEWS, listThreads } from '../services/forum/threadLists.js'
 import { readThread, viewThread } from '../services/forum/threadViews.js'
 import { acceptAnswer, createThread, editThread } from '../services/forum/threads.js'
 import { LARGEST_POSITION } from '../services/paging.js'
-import { checkNewId, readBody, readChoice, readId, readNumber, readQuery } from './forumInput.js'
+import { readBody, readChoice, readId, readNewPost, readNumber, readQuery } from './forumInput.js'
 
 const readMarkSchema = shape({ number: wholeNumber(0, LARGEST_POSITION).required() })
 const answerSchema = shape({ replyId: recordId().nullable().defined() })
@@ -34,9 +34,7 @@ export async function showThreadView (req, res) {
 }
 
 export async function postThread (req, res) {
-  const fields = readBody(threadSchema, req)
-  checkNewId(fields)
-  res.json(await createThread(req.app.locals.db, req.user, fields))
+  res.json(await createThread(req.app.locals.db, req.user, readNewPost(threadSchema, req)))
 }
 
 export async function changeThread (req, res) {

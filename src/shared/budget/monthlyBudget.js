@@ -1,6 +1,6 @@
 // A month's figures, for the roadmap and the habit estimate. The month is counted from the latest payday,
 // because the calendar month in which someone starts holds only part of their pay.
-import { addDays, addMonths, dayInMonth, dayOfMonth, monthOf } from '../calendar.js'
+import { aMonthAfter, addDays, dayOfMonth } from '../calendar.js'
 import { frequencyOf } from '../debts/terms.js'
 import { groupBy } from '../groups.js'
 import { scaleMoney, sumBy } from '../money.js'
@@ -15,7 +15,7 @@ const LONGEST_MONTH = 31
 const TIMES_A_MONTH = { day: 30, week: 4, twoWeeks: 2, cutoff: 2, halfMonth: 2, month: 1 }
 const atItsAverage = (amount, pace) => (pace === 'week' || pace === 'twoWeeks' ? scaleMoney(amount, 13, 12) : amount)
 
-const monthFrom = start => ({ start, end: addDays(dayInMonth(addMonths(monthOf(start), 1), dayOfMonth(start)), -1) })
+const monthFrom = start => ({ start, end: addDays(aMonthAfter(start), -1) })
 
 /** A month of each line. One that held two kinds of paydays would hold too much pay, so it starts with the new kind. */
 function monthOfLines (period, book) {

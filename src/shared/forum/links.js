@@ -57,7 +57,7 @@ export function findLinks (text) {
 const pageKey = address => withoutScheme(address).replace(/^www\./, '').replace(/\/$/, '')
 
 /** A government site, or one of the very pages that Help links to. */
-export function isTrustedLink (address) {
+function isTrustedLink (address) {
   const isGovernment = /^(?:[a-z0-9-]+\.)*gov\.ph$/.test(siteOf(address))
   return isGovernment || HELP_LINKS.some(link => pageKey(link) === pageKey(address))
 }

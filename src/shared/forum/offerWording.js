@@ -1,5 +1,5 @@
 // No list of phrases foresees every offer, so this weighs a text's words by how often offers and other talk use them
-// (naive Bayes).
+// (naive Bayes). The weights are learnt as the module loads, and only the server imports it.
 import { OFFERS, TALK } from './offerExamples.js'
 
 // Added to every count, so that a word seen on one side alone does not settle the matter.

@@ -56,8 +56,12 @@ export const replySchema = shape({
 
 export const replyEditSchema = replySchema.pick(['body', 'helpCard'])
 
-export const reportSchema = shape({
+/** Names a post, and through it a member. */
+export const targetSchema = shape({
   targetType: oneOf(['thread', 'reply']).required(),
-  targetId: id().required(),
+  targetId: id().required()
+})
+
+export const reportSchema = targetSchema.shape({
   reason: text(LIMITS.reason).defined().test('said', NO_REASON, value => typeof value !== 'string' || !isBlank(value))
 })

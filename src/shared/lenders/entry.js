@@ -14,10 +14,10 @@ export const SIGNAL_LABELS = {
   high: /* i18n */ { id: 'lender.high', message: 'High warning' }
 }
 
-export const STANDING_LABELS = { none: /* i18n */ { id: 'lender.none', message: 'No warning on record' }, ...SIGNAL_LABELS }
+export const WARNING_LABELS = { none: /* i18n */ { id: 'lender.none', message: 'No warning on record' }, ...SIGNAL_LABELS }
 
 /** An entry's signal, or 'none' when it holds nothing that an office did against the lender. */
-export function standingOf ({ signal, redFlags, registrationStatus }) {
+export function warningOf ({ signal, redFlags, registrationStatus }) {
   const hasKnownAct = redFlags.length > 0 || ['revoked', 'not_found'].includes(registrationStatus)
   return hasKnownAct || signal === 'high' ? signal : 'none'
 }

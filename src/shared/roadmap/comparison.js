@@ -51,7 +51,20 @@ function statusOf (followed, planned, actual) {
   return actual * 10 < planned * 9 ? 'offTrack' : 'onTrack'
 }
 
-/** Null when none of the plan's debts is left. `paidAhead` was paid for dues still to come, and is not in `actual`. */
+/**
+ * @typedef {object} Comparison
+ * @property {'notDueYet' | 'onTrack' | 'offTrack' | 'done'} status Off track is under 90% of what was planned.
+ * @property {string} startedOn
+ * @property {number} planned So far, and `actual` is what was paid by the same days.
+ * @property {number} actual
+ * @property {number} paidAhead For dues still to come. It is not in `actual`.
+ * @property {{ day: string, amount: number }[]} scheduled Every payment of the plan.
+ * @property {{ day: string, amount: number }[]} paid Those made since, each on the day that it counts.
+ * @property {object[]} leftOut Open debts that are not in the plan.
+ * @property {number} dropped How many of its debts were deleted, archived or moved.
+ */
+
+/** The {@link Comparison}, or null when none of the plan's debts is left. */
 export function compareWithPlan (plan, debts, today) {
   const followed = followedCourses(plan, debts)
   if (followed.length === 0) return null

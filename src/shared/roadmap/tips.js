@@ -34,12 +34,14 @@ function closeTheGap ({ roadmap, comparison }) {
 
 function payALittleMore ({ debts, roadmap, knowsLivingCosts }) {
   const { choice, months, monthlySum, today } = roadmap
-  if (isStretched(roadmap) || months[0].arrears > 0 || (choice.ceiling !== undefined && !knowsLivingCosts)) return undefined
+  const mayOnlyLookSpare = choice.ceiling !== undefined && !knowsLivingCosts
+  if (isStretched(roadmap) || months[0].arrears > 0 || mayOnlyLookSpare) return undefined
   // Half of what is spare, so that the rest stays for surprises.
   const busiest = Math.max(monthlySum, ...months.slice(0, 2).map(month => month.needed))
   const amount = choice.ceiling === undefined ? SMALL_EXTRA : roundedDown((choice.ceiling - busiest) / 2)
   if (amount <= 0) return undefined
-  const saving = savingOver(roadmap, buildRoadmap(debts, { ...choice, extraMonthly: choice.extraMonthly + amount }, today))
+  const faster = buildRoadmap(debts, { ...choice, extraMonthly: choice.extraMonthly + amount }, today)
+  const saving = savingOver(roadmap, faster)
   return (saving?.months > 0 || saving?.charges > 0) && { amount, saving }
 }
 

@@ -23,17 +23,20 @@ function keyWordsOf (title) {
   return [...words].sort((left, right) => right.length - left.length).slice(0, MOST_KEY_WORDS)
 }
 
+const pairsOf = words => words.flatMap((word, index) => words.slice(index + 1).map(other => [word, other]))
+const titleHolds = words => lookUp(sql`p.title_words`, words.map(word => [word]))
+
 /** Recent threads whose title shares a key word with this one, and older ones that share two. Most shared first. */
 export async function findSimilarThreads (db, viewer, title) {
   const words = keyWordsOf(title)
   if (words.length === 0) return EMPTY_PAGE
-  const pairs = words.length === 1 ? [words] : words.flatMap((word, index) => words.slice(index + 1).map(other => [word, other]))
+  const pairs = words.length === 1 ? [words] : pairsOf(words)
   const shared = joinSql(words.map(word => sql`(${scanFor(sql`title_words`, [[word]])})::int`), sql`+`)
 
   const rows = await readSummaries(db, viewer, sql`
     with older as materialized (
       select p.thread_seq as seq, p.title_words from forum_posts p
-      where p.number = 0 and ${shownTo(sql`p`, viewer)} and (${joinSql(pairs.map(pair => lookUp(sql`p.title_words`, pair.map(word => [word]))), sql`or`)})
+      where p.number = 0 and ${shownTo(sql`p`, viewer)} and (${joinSql(pairs.map(titleHolds), sql`or`)})
     ), closest as (
       select seq, ${shared} + similarity(title_words, ${searchableWords(title)}) as position
       from (

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro'
 import { useMemo, useState } from 'react'
-import { addMonths, dayInMonth, dayOfMonth, isDay, monthOf } from '../../../shared/calendar.js'
+import { aMonthAfter, isDay } from '../../../shared/calendar.js'
 import { mostToOffer } from '../../../shared/letters/affordable.js'
 import { blanksIn } from '../../../shared/letters/blanks.js'
 import { TEMPLATES, fillTemplate, templatesFor } from '../../../shared/letters/templates.js'
@@ -37,8 +37,6 @@ function templateOption (value) {
 const firstPaymentsIn = ({ now, next, nextOn }) =>
   (isDay(nextOn) ? { now: Math.round(now), next: Math.round(next), nextOn } : undefined)
 
-const monthAfter = day => dayInMonth(addMonths(monthOf(day), 1), dayOfMonth(day))
-
 function ProposalAnswers ({ debts, context, onAnswered }) {
   const { debt, firstPayments, today } = context
   const [blanks] = useState(() => blanksIn(fillTemplate(PROPOSAL, context).body))
@@ -48,7 +46,7 @@ function ProposalAnswers ({ debts, context, onAnswered }) {
   const suggested = debt && hasExpenses && Math.min(most, debt.minPayment || most)
   const form = useForm({
     fields: useMemo(() => proposalFields(blanks, most), [blanks, most]),
-    initial: { amount: suggested || undefined, startOn: firstPayments ? monthAfter(firstPayments.nextOn) : payday },
+    initial: { amount: suggested || undefined, startOn: firstPayments ? aMonthAfter(firstPayments.nextOn) : payday },
     check: answers => findProposalProblems(answers, most, today),
     onSave: answers => onAnswered(inWriting(answers))
   })

@@ -1,9 +1,9 @@
 import { t } from '@lingui/core/macro'
 import { mdiOpenInNew } from '@mdi/js'
 import { useMemo, useState } from 'react'
-import { Linking } from 'react-native'
 import { findLinks, siteOf } from '../../../shared/forum/links.js'
-import { Chip, ConfirmDialog, Row, Txt, showUndoBar } from '../Common/index.js'
+import { Chip, ConfirmDialog, Row, Txt } from '../Common/index.js'
+import { openLink } from '../Help/openLink.js'
 
 const MOST_SHOWN = 5
 
@@ -14,7 +14,7 @@ export function OutsideLink ({ href, label }) {
 
   function open () {
     setIsAsking(false)
-    Linking.openURL(href).catch(() => showUndoBar(t`No app on this phone can open that.`))
+    openLink(href)
   }
 
   return (

@@ -1,15 +1,14 @@
 import { t } from '@lingui/core/macro'
 import { formatMonth } from '../../../shared/calendar.js'
 import { GUIDES } from '../../../shared/guides/index.js'
-import { FACTS_CHECKED, OFFICES } from '../../../shared/philippines.js'
+import { CRISIS_LINE, FACTS_CHECKED, OFFICES } from '../../../shared/philippines.js'
 import { useOperatorContact } from '../../hooks/useOperatorContact.js'
 import { AfterPaint, Button, Screen, Section, Txt, goTo } from '../Common/index.js'
 import { GuideLinks } from './GuideLinks.jsx'
 import { OfficeList } from './OfficeList.jsx'
 
-// The emergency number and the crisis line.
-const URGENT_OFFICES = OFFICES.slice(0, 2)
-const OTHER_OFFICES = OFFICES.slice(2)
+const URGENT_OFFICES = OFFICES.filter(({ key }) => key === 'emergency' || key === CRISIS_LINE.key)
+const OTHER_OFFICES = OFFICES.filter(office => !URGENT_OFFICES.includes(office))
 
 function OperatorContact () {
   const contact = useOperatorContact()

@@ -1,15 +1,13 @@
-import { t } from '@lingui/core/macro'
 import { mdiEmailOutline, mdiOpenInNew, mdiPhoneOutline } from '@mdi/js'
-import { Linking } from 'react-native'
 import { OFFICES } from '../../../shared/philippines.js'
-import { Card, Chip, Column, Row, Txt, showUndoBar } from '../Common/index.js'
+import { Card, Chip, Column, Row, Txt } from '../Common/index.js'
+import { openLink } from './openLink.js'
 
 const ICON_BY_SCHEME = { tel: mdiPhoneOutline, mailto: mdiEmailOutline, https: mdiOpenInNew }
 
 /** A phone number, e-mail address or web page, opened in the app that handles it. */
 export function ContactLink ({ label, href }) {
-  const open = () => Linking.openURL(href).catch(() => showUndoBar(t`No app on this phone can open that.`))
-  return <Chip icon={ICON_BY_SCHEME[href.split(':')[0]]} onPress={open}>{label}</Chip>
+  return <Chip icon={ICON_BY_SCHEME[href.split(':')[0]]} onPress={() => openLink(href)}>{label}</Chip>
 }
 
 export function OfficeList ({ offices = OFFICES }) {

@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro'
-import { STANDING_LABELS, standingOf } from '../../../shared/lenders/entry.js'
+import { WARNING_LABELS, warningOf } from '../../../shared/lenders/entry.js'
 import { useLender } from '../../hooks/useLenders.js'
 import { useSession } from '../../hooks/useSession.js'
 import { useThreads } from '../../hooks/useThreads.js'
@@ -17,7 +17,7 @@ function LenderPage ({ lender, onPull }) {
   const ask = <Button onPress={() => goTo('ThreadForm', { category: 'lender_talk', lenderEntryId: lender.id })}>{t`Ask about this lender`}</Button>
   const header = (
     <>
-      <Hero label={lender.name} figure={STANDING_LABELS[standingOf(lender)]} caption={otherNamesOf(lender)} alert={lender.signal === 'high'} />
+      <Hero label={lender.name} figure={WARNING_LABELS[warningOf(lender)]} caption={otherNamesOf(lender)} alert={lender.signal === 'high'} />
       <Card><LenderFacts lender={lender} /></Card>
       <Section title={t`Forum threads`} />
     </>

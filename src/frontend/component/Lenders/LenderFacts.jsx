@@ -1,19 +1,18 @@
 import { t } from '@lingui/core/macro'
 import { mdiFlagOutline } from '@mdi/js'
 import { formatDay } from '../../../shared/calendar.js'
-import { REGISTRATION_LABELS, STANDING_LABELS, standingOf } from '../../../shared/lenders/entry.js'
+import { siteOf } from '../../../shared/forum/links.js'
+import { REGISTRATION_LABELS, WARNING_LABELS, warningOf } from '../../../shared/lenders/entry.js'
 import { icons } from '../../theme/icons.js'
 import { Badge, Column, Fact, Icon, Row, Txt } from '../Common/index.js'
 import { ContactLink } from '../Help/OfficeList.jsx'
 
-const STANDING_LOOKS = {
+const WARNING_LOOKS = {
   none: { tone: 'muted', icon: icons.info },
   low: { tone: 'in', icon: icons.info },
   caution: { tone: 'warning', icon: icons.alert },
   high: { tone: 'danger', icon: mdiFlagOutline }
 }
-
-const siteOf = url => url.split('/')[2].replace(/^www\./, '')
 
 export function otherNamesOf ({ aliases }) {
   const names = aliases.join(', ')
@@ -21,8 +20,8 @@ export function otherNamesOf ({ aliases }) {
 }
 
 export function SignalBadge ({ lender }) {
-  const standing = standingOf(lender)
-  return <Badge {...STANDING_LOOKS[standing]}>{STANDING_LABELS[standing]}</Badge>
+  const warning = warningOf(lender)
+  return <Badge {...WARNING_LOOKS[warning]}>{WARNING_LABELS[warning]}</Badge>
 }
 
 /** All that an entry says, for the inside of a Card. */
@@ -33,7 +32,7 @@ export function LenderFacts ({ lender }) {
       <Fact label={t`Registration`} value={REGISTRATION_LABELS[registrationStatus]} />
       {registrationNote ? <Txt variant='small'>{registrationNote}</Txt> : null}
       <Fact label={t`Red flags`} value={redFlags.length > 0 ? String(redFlags.length) : t`None recorded`} />
-      {standingOf(lender) === 'none' && (
+      {warningOf(lender) === 'none' && (
         <Txt variant='small'>{t`We know of no action by an office against this lender. That is not a promise that it is safe.`}</Txt>
       )}
       {redFlags.map((flag, index) => (

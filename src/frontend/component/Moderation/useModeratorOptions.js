@@ -11,11 +11,15 @@ export function useModeratorOptions (post) {
   const target = targetOf(post)
   const atOnce = (action, title, icon) => ({ title, icon, run: () => act(target, action).catch(sayFailure) })
   const afterAsking = (Dialog, title, icon) => ({ title, icon, Dialog, props: { target, author: post.author } })
+  const pinning = post.pinned
+    ? atOnce('unpin', t`Unpin`, mdiPinOutline)
+    : atOnce('pin', t({ message: 'Pin', context: 'keep a thread at the top' }), mdiPinOutline)
+  const locking = post.locked ? atOnce('unlock', t`Unlock`, mdiLockOutline) : atOnce('lock', t`Lock`, mdiLockOutline)
   const isAnotherMember = !post.isMine && post.author.avatarKey
   return [
     post.hidden ? atOnce('restore', t`Restore`, mdiEyeOutline) : afterAsking(HideSheet, t`Hide`, mdiEyeOffOutline),
-    !isReply(post) && !post.hidden && (post.pinned ? atOnce('unpin', t`Unpin`, mdiPinOutline) : atOnce('pin', t({ message: 'Pin', context: 'keep a thread at the top' }), mdiPinOutline)),
-    !isReply(post) && (post.locked ? atOnce('unlock', t`Unlock`, mdiLockOutline) : atOnce('lock', t`Lock`, mdiLockOutline)),
+    !isReply(post) && !post.hidden && pinning,
+    !isReply(post) && locking,
     isAnotherMember && afterAsking(SuspendSheet, t`Suspend the author`, mdiAccountLockOutline),
     isAnotherMember && atOnce('unsuspend', t`Lift the author’s suspension`, mdiAccountCheckOutline)
   ]

@@ -5,7 +5,8 @@ import { savingOver, thirteenthPayDay } from '../../../shared/roadmap/whatIf.js'
 import { say } from '../../../shared/words.js'
 import { View } from '../../platform/primitives'
 import { Card, Notice, Section, Segments, Txt } from '../Common/index.js'
-import { ExtraAmountField, useTypedAmount } from './ExtraAmountField.jsx'
+import { ExtraAmountField } from './ExtraAmountField.jsx'
+import { useTypedAmount } from './useTypedAmount.js'
 import { describeSaving, describeWait, formatMonthOf } from './wording.js'
 
 const WAYS = {

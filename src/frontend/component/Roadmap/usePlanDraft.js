@@ -3,7 +3,7 @@ import { remembered } from '../../../shared/cached.js'
 import { startingAfresh, withCeiling } from '../../../shared/roadmap/plan.js'
 import { buildRoadmap } from '../../../shared/roadmap/roadmap.js'
 import { liveRoadmapOf } from '../../../shared/roadmap/standing.js'
-import { useTypedAmount } from '../Payoff/ExtraAmountField.jsx'
+import { useTypedAmount } from '../Payoff/useTypedAmount.js'
 
 const fingerprintOf = ({ strategy, order, extraMonthly, monthlyLimit, lumpSums }) =>
   JSON.stringify([strategy, strategy === 'own' && order, extraMonthly, monthlyLimit, lumpSums])

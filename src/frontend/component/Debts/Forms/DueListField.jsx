@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro'
 import { StyleSheet } from 'react-native'
-import { addDays, addMonths, dayInMonth, dayOfMonth, daysBetween, monthOf } from '../../../../shared/calendar.js'
+import { aMonthAfter, addDays, daysBetween } from '../../../../shared/calendar.js'
 import { MOST_LISTED_DUES } from '../../../../shared/debts/records.js'
 import { formatAmount, readMoney } from '../../../../shared/money.js'
 import { icons } from '../../../theme/icons.js'
@@ -15,7 +15,7 @@ function dueAfter (dues) {
   const { day, amount } = dues.at(-1)
   if (!day) return { amount }
   const gap = dues.at(-2)?.day ? daysBetween(dues.at(-2).day, day) : 0
-  const next = gap > 0 && gap < SHORTEST_MONTH ? addDays(day, gap) : dayInMonth(addMonths(monthOf(day), 1), dayOfMonth(day))
+  const next = gap > 0 && gap < SHORTEST_MONTH ? addDays(day, gap) : aMonthAfter(day)
   return { day: next, amount }
 }
 

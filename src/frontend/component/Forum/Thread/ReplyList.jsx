@@ -34,7 +34,8 @@ export const ReplyList = memo(function ReplyList ({ ref, thread, reading, onPull
   )
 
   const isAnswerNearby = !replies.isLoaded || replies.items.slice(0, 3).some(({ id }) => id === acceptedReply?.id)
-  const isUnanswered = replies.isLoaded && replyCount <= replies.items.length && replies.items.every(reply => reply.isAsker || reply.hidden)
+  const hasEveryReply = replies.isLoaded && replyCount <= replies.items.length
+  const isUnanswered = hasEveryReply && replies.items.every(reply => reply.isAsker || reply.hidden)
   // Screening misses some offers, and whoever asked for help is the one they aim at.
   const mayBeTargeted = thread.isMine && replies.items.some(reply => reply.authorStanding === 'new' && !reply.isMine)
   const encouragement = thread.isMine ? t`Replies will show here as they come.` : t`A few kind words can help a lot.`

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro'
 import { useMemo, useState } from 'react'
-import { addMonths, dayInMonth, dayOfMonth, monthOf } from '../../../../shared/calendar.js'
+import { aMonthAfter } from '../../../../shared/calendar.js'
 import { findProblems } from '../../../../shared/records/fields.js'
 import { findOfferProblems, offerSchema } from '../../../../shared/roadmap/offer.js'
 import { useStanding } from '../../../hooks/useRoadmap.js'
@@ -28,7 +28,7 @@ export default function OfferCheck ({ route }) {
   const standing = useStanding()
   const { today } = standing
   const { debtId } = route.params ?? {}
-  const firstDueOn = dayInMonth(addMonths(monthOf(today), 1), dayOfMonth(today))
+  const firstDueOn = aMonthAfter(today)
   const [{ offer, values }, setAsked] = useState({ values: { kind: debtId ? 'restructuring' : 'loan', debtId, every: 'month', firstDueOn } })
   if (offer) return <OfferResult standing={standing} offer={offer} onChange={() => setAsked({ values })} />
   return <OfferForm standing={standing} initial={values} onCompare={(offer, values) => setAsked({ offer, values })} />
