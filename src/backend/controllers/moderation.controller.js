@@ -8,7 +8,11 @@ import { readBody, readNumber, readQuery } from './forumInput.js'
 
 /** A handler that carries out the entry of `acts` that the body names in `field`. */
 function handlerFor (field, acts) {
-  const schema = targetSchema.shape({ [field]: oneOf(Object.keys(acts)).required(), reason: text(LIMITS.reason).nullable(), hidePosts: flag() })
+  const schema = targetSchema.shape({
+    [field]: oneOf(Object.keys(acts)).required(),
+    reason: text(LIMITS.reason).nullable(),
+    hidePosts: flag()
+  })
   return async (req, res) => {
     const fields = readBody(schema, req)
     res.json({ actionId: await moderate(req.app.locals.db, req.user, acts[fields[field]], fields) })

@@ -15,7 +15,12 @@ const answerSchema = shape({ replyId: recordId().nullable().defined() })
 
 export async function showThreads (req, res) {
   const { q, cursor, category, lenderEntryId, view = 'latest' } = readQuery(req)
-  const filters = { cursor, lenderEntryId, category: readChoice(category, CATEGORY_KEYS, 'category'), view: readChoice(view, VIEWS, 'view') }
+  const filters = {
+    cursor,
+    lenderEntryId,
+    category: readChoice(category, CATEGORY_KEYS, 'category'),
+    view: readChoice(view, VIEWS, 'view')
+  }
   const { db } = req.app.locals
   res.json(await (q?.trim() ? searchThreads(db, req.user, { q, ...filters }) : listThreads(db, req.user, filters)))
 }

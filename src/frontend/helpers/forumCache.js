@@ -39,12 +39,14 @@ export const editItems = (client, queryKey, edit) => editCached(client, queryKey
   pages: data.pages.map((page, index, pages) => ({ ...page, items: edit(page.items, page, index, pages) }))
 }))
 
-export const dropItems = (client, queryKey, isDropped) => editItems(client, queryKey, items => items.filter(item => !isDropped(item)))
+export const dropItems = (client, queryKey, isDropped) =>
+  editItems(client, queryKey, items => items.filter(item => !isDropped(item)))
 
 export const cachedItems = (client, queryKey) =>
   client.getQueriesData({ queryKey }).flatMap(([, data]) => data?.pages.flatMap(page => page.items) ?? [])
 
-export const patchThread = (client, threadId, fields) => editCached(client, KEYS.thread(threadId), thread => ({ ...thread, ...fields }))
+export const patchThread = (client, threadId, fields) =>
+  editCached(client, KEYS.thread(threadId), thread => ({ ...thread, ...fields }))
 
 /** Brings a thread's row up to date where it stands, in every list. */
 export function patchRows (client, { id, replyCount, unreadCount, lastActivityAt, hidden, status }) {
@@ -66,8 +68,10 @@ export function placeReply (client, reply) {
 
 /** Takes a reply's words off every screen: the reply, quotes of it, the accepted answer and search results. */
 export function dropReply (client, threadId, replyId) {
-  const withoutQuote = reply => (reply.quote?.id === replyId ? { ...reply, quote: { ...reply.quote, author: null, excerpt: null } } : reply)
+  const emptied = quote => ({ ...quote, author: null, excerpt: null })
+  const withoutQuote = reply => (reply.quote?.id === replyId ? { ...reply, quote: emptied(reply.quote) } : reply)
   editItems(client, KEYS.replies(threadId), items => items.filter(({ id }) => id !== replyId).map(withoutQuote))
-  editCached(client, KEYS.thread(threadId), thread => (thread.acceptedReply?.id === replyId ? { ...thread, acceptedReply: null } : thread))
+  editCached(client, KEYS.thread(threadId), thread =>
+    (thread.acceptedReply?.id === replyId ? { ...thread, acceptedReply: null } : thread))
   dropItems(client, KEYS.lists, thread => thread.match?.replyId === replyId)
 }

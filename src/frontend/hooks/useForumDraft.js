@@ -84,7 +84,8 @@ export function useForumDraft ({ name, blank, schema, toFields, send, onSent, on
   const request = useMutation({
     mutationFn: ({ fields, retry }) => send(fields, retry),
     // Words typed while the answer was on its way stay, as a draft of their own.
-    onSuccess: (_, { fields }) => setStored(current => current && (haveSameWords(current, fields) ? undefined : detached(current))),
+    onSuccess: (_, { fields }) =>
+      setStored(current => current && (haveSameWords(current, fields) ? undefined : detached(current))),
     // A refusal settles this try, but not an earlier one that went unanswered, unless that post is gone.
     onError: (error, { retry }) => {
       const isSettled = isRefusal(error) && (!retry || error.status === 404)
@@ -116,7 +117,9 @@ export function useForumDraft ({ name, blank, schema, toFields, send, onSent, on
     setProblems(found ?? NO_PROBLEMS)
     if (found) return
     isSending.current = true
-    const retry = draft.isUnconfirmed ? { isSameSitting: firstSentHere.current === draft.id, renewId: beginPost } : undefined
+    const retry = draft.isUnconfirmed
+      ? { isSameSitting: firstSentHere.current === draft.id, renewId: beginPost }
+      : undefined
     request.mutate({ fields: { ...written, id: retry ? draft.id : beginPost() }, retry }, { onSuccess: onSent })
   }
 

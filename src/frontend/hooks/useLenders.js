@@ -7,7 +7,15 @@ import { defineActions } from './useForumActions.js'
 import { usePagedList } from './usePagedList.js'
 
 const SEARCHES = ['lenders', 'search']
-const STILL_TYPING = { lenders: [], similar: [], isLoading: true, isLoaded: false, isError: false, error: null, hasMore: false }
+const STILL_TYPING = {
+  lenders: [],
+  similar: [],
+  isLoading: true,
+  isLoaded: false,
+  isError: false,
+  error: null,
+  hasMore: false
+}
 const entryKey = lenderId => ['lenders', 'entry', lenderId]
 const lenderPath = lenderId => `/lenders/${encodeURIComponent(lenderId)}`
 
@@ -16,7 +24,12 @@ export function useLenderSearch (typed, { listsAll = false } = {}) {
   const text = typed.trim().slice(0, LONGEST_LENDER_NAME)
   const q = useDebounced(text)
   const enabled = listsAll || q !== ''
-  const { items, firstPage, ...list } = usePagedList({ queryKey: [...SEARCHES, q], path: '/lenders', params: { q }, enabled })
+  const { items, firstPage, ...list } = usePagedList({
+    queryKey: [...SEARCHES, q],
+    path: '/lenders',
+    params: { q },
+    enabled
+  })
   // What was found for an earlier name must not pass for this one's.
   if (q !== text) return { ...list, ...STILL_TYPING }
   return { ...list, lenders: items, similar: firstPage?.similar ?? [], isLoading: enabled && list.isLoading }
@@ -26,7 +39,12 @@ export function useLender (lenderId) {
   const api = useApi()
   const client = useQueryClient()
   const listed = () => cachedItems(client, SEARCHES).find(({ id }) => id === lenderId)
-  return useQuery({ queryKey: entryKey(lenderId), queryFn: () => api.get(lenderPath(lenderId)), placeholderData: listed, enabled: Boolean(lenderId) })
+  return useQuery({
+    queryKey: entryKey(lenderId),
+    queryFn: () => api.get(lenderPath(lenderId)),
+    placeholderData: listed,
+    enabled: Boolean(lenderId)
+  })
 }
 
 /** For moderators. */

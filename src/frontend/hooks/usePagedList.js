@@ -8,7 +8,8 @@ const ownId = item => item.id
 export function usePagedList ({ path, params, fetchFirstPage, idOf = ownId, ...options }) {
   const api = useApi()
   const query = useInfiniteQuery({
-    queryFn: ({ pageParam: cursor }) => (fetchFirstPage && !cursor ? fetchFirstPage() : api.get(path, { ...params, cursor })),
+    queryFn: ({ pageParam: cursor }) =>
+      (fetchFirstPage && !cursor ? fetchFirstPage() : api.get(path, { ...params, cursor })),
     initialPageParam: '',
     getNextPageParam: page => page.nextCursor,
     getPreviousPageParam: page => page.previousCursor,
@@ -17,7 +18,10 @@ export function usePagedList ({ path, params, fetchFirstPage, idOf = ownId, ...o
   const { data, error, isError, isFetching, refetch, hasNextPage, hasPreviousPage } = query
 
   // Pages can overlap after a live insert, so each item is kept once.
-  const items = useMemo(() => [...new Map(data?.pages.flatMap(page => page.items.map(item => [idOf(item), item]))).values()], [data, idOf])
+  const items = useMemo(() => {
+    const loaded = data?.pages.flatMap(page => page.items) ?? []
+    return [...new Map(loaded.map(item => [idOf(item), item])).values()]
+  }, [data, idOf])
 
   return {
     items,

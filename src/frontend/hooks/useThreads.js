@@ -54,7 +54,8 @@ export function useThread (threadId, fetchView) {
   const [summary] = useState(() => cachedItems(client, KEYS.lists).find(({ id }) => id === threadId))
   const query = useQuery({
     queryKey: KEYS.thread(threadId),
-    queryFn: async ({ queryKey }) => (fetchView && !client.getQueryData(queryKey) ? (await fetchView()).thread : api.get(threadPath(threadId))),
+    queryFn: async ({ queryKey }) =>
+      (fetchView && !client.getQueryData(queryKey) ? (await fetchView()).thread : api.get(threadPath(threadId))),
     gcTime: 0
   })
   return { query, summary, thread: query.error?.status === 404 ? undefined : query.data }
@@ -100,11 +101,13 @@ export const useThreadActions = defineActions((api, client) => {
     },
 
     toggleSaved: thread =>
-      change(thread, { saved: !thread.saved }, () => api[thread.saved ? 'delete' : 'put'](`${threadPath(thread.id)}/saved`)),
+      change(thread, { saved: !thread.saved }, () =>
+        api[thread.saved ? 'delete' : 'put'](`${threadPath(thread.id)}/saved`)),
 
     /** `reply` is null to take the choice back. */
     acceptAnswer: (thread, reply) =>
-      change(thread, { acceptedReply: reply, solved: Boolean(reply) }, () => api.put(`${threadPath(thread.id)}/answer`, { replyId: reply?.id ?? null })),
+      change(thread, { acceptedReply: reply, solved: Boolean(reply) }, () =>
+        api.put(`${threadPath(thread.id)}/answer`, { replyId: reply?.id ?? null })),
 
     recountUnread: () => refresh(client, KEYS.unread),
 

@@ -19,7 +19,10 @@ export const REPORT_REASONS = [
 
 /** Never a reporter's own words, which could tell the author who they are. */
 export const DEFAULT_REASON = /* i18n */ { id: 'forum.reason.default', message: 'This broke the forum rules.' }
-export const EARLIER_ACCOUNT_REASON = /* i18n */ { id: 'forum.reason.earlierAccount', message: 'An earlier account of yours was suspended.' }
+export const EARLIER_ACCOUNT_REASON = /* i18n */ {
+  id: 'forum.reason.earlierAccount',
+  message: 'An earlier account of yours was suspended.'
+}
 
 export const LIMITS = {
   pseudonym: { min: 3, max: 20 },

@@ -46,7 +46,9 @@ const UNMISTAKABLE = [WORDLESS_DOMAIN, SPELT_DOMAIN, BROKEN_DOMAIN, PROVIDER_DOM
 /** A dot alone proves little, since people leave out the space after a sentence: "Nagtext sila.Pati sa gmail". */
 function shapesAfterOddWord ({ word, mailbox, before }) {
   const isMailbox = /[\d_]/.test(mailbox) || mailbox.split('.').some(isPersonName) || MENTIONS_MAIL.test(before)
-  if (word === 'sa') return isMailbox ? { sure: [PROVIDER_DOMAIN, PROVIDER_ALONE] } : { sure: [PROVIDER_DOMAIN], likely: [PROVIDER_ALONE] }
+  if (word === 'sa') {
+    return isMailbox ? { sure: [PROVIDER_DOMAIN, PROVIDER_ALONE] } : { sure: [PROVIDER_DOMAIN], likely: [PROVIDER_ALONE] }
+  }
   return isMailbox ? { sure: ANY_SHAPE } : { sure: UNMISTAKABLE, likely: [KNOWN_DOMAIN] }
 }
 
@@ -89,7 +91,13 @@ export function findEmailAddresses (plain) {
     const tail = plain.slice(domainStart, domainStart + 128)
     const { sure, likely = [] } = domainShapes(at, { mailbox: mailbox[0], before: head.slice(0, mailbox.index), tail })
     const shape = [...sure, ...likely].find(shape => shape.test(tail))
-    if (shape) ranges.push({ start: at.index - mailbox[0].length, end: domainStart + shape.exec(tail)[0].length, isSure: sure.includes(shape) })
+    if (shape) {
+      ranges.push({
+        start: at.index - mailbox[0].length,
+        end: domainStart + shape.exec(tail)[0].length,
+        isSure: sure.includes(shape)
+      })
+    }
   }
   return ranges
 }

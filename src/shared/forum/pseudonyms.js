@@ -6,9 +6,15 @@ const ALLOWED_CHARACTERS = /^[A-Za-zÑñ0-9_]*$/
 
 const { min, max } = LIMITS.pseudonym
 const WRONG_LENGTH = /* i18n */ { id: 'forum.name.length', message: 'Use {min} to {max} characters.', values: { min, max } }
-const WRONG_CHARACTERS = /* i18n */ { id: 'forum.name.characters', message: 'Use only letters, digits and underscores, with no spaces.' }
+const WRONG_CHARACTERS = /* i18n */ {
+  id: 'forum.name.characters',
+  message: 'Use only letters, digits and underscores, with no spaces.'
+}
 const ONLY_UNDERSCORES = /* i18n */ { id: 'forum.name.underscores', message: 'Use at least one letter or digit.' }
-const LIKE_STAFF = /* i18n */ { id: 'forum.name.staff', message: 'Choose a name that does not look like staff or an office.' }
+const LIKE_STAFF = /* i18n */ {
+  id: 'forum.name.staff',
+  message: 'Choose a name that does not look like staff or an office.'
+}
 
 /** A pseudonym as it is stored. */
 export const tidyPseudonym = typed => typed.normalize('NFC').replace(/^ +| +$/g, '')
@@ -25,8 +31,14 @@ export function findPseudonymProblem (typed) {
   return null
 }
 
-const TRAITS = ['Masipag', 'Matatag', 'Masaya', 'Mabait', 'Matipid', 'Tahimik', 'Magiting', 'Malaya', 'Payapa', 'Masigla', 'Matiyaga', 'Maliksi']
-const THINGS = ['Maya', 'Narra', 'Palay', 'Alon', 'Ulap', 'Kawayan', 'Bituin', 'Mangga', 'Parol', 'Bangka', 'Pawikan', 'Agila', 'Buko', 'Batis']
+const TRAITS = [
+  'Masipag', 'Matatag', 'Masaya', 'Mabait', 'Matipid', 'Tahimik', 'Magiting', 'Malaya', 'Payapa', 'Masigla',
+  'Matiyaga', 'Maliksi'
+]
+const THINGS = [
+  'Maya', 'Narra', 'Palay', 'Alon', 'Ulap', 'Kawayan', 'Bituin', 'Mangga', 'Parol', 'Bangka', 'Pawikan', 'Agila',
+  'Buko', 'Batis'
+]
 
 /** A name that says nothing about its owner, such as MatatagNarra42. `random` works like Math.random. */
 export function offerPseudonym (random) {

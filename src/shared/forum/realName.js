@@ -1,7 +1,9 @@
 import { toPlainText } from './plainText.js'
 
 // Parts of names that identify nobody, or that are everyday words too.
-const COMMON_WORDS = new Set(['del', 'dela', 'delos', 'los', 'san', 'sta', 'santa', 'van', 'the', 'iii', 'may', 'ang', 'ate', 'kuya'])
+const COMMON_WORDS = new Set([
+  'del', 'dela', 'delos', 'los', 'san', 'sta', 'santa', 'van', 'the', 'iii', 'may', 'ang', 'ate', 'kuya'
+])
 const WORD = /[a-z]{3,}/g
 
 const wordsOf = name => toPlainText(name).plain.match(WORD)?.filter(word => !COMMON_WORDS.has(word)) ?? []

@@ -20,7 +20,9 @@ const checkedBy = findProblem => yup.string().test('forum', (value, { createErro
 })
 
 const publicText = ({ min = 1, max: longest, whenShort }) => checkedBy(value => {
-  if (value.length > longest) return /* i18n */ { id: 'field.tooLong', message: 'Use at most {longest} characters.', values: { longest } }
+  if (value.length > longest) {
+    return /* i18n */ { id: 'field.tooLong', message: 'Use at most {longest} characters.', values: { longest } }
+  }
   if (hasContactDetails(value)) return CONTACT_MESSAGE
   if (min > 0 && (isBlank(value) || value.trim().length < min)) return whenShort
   return null

@@ -31,7 +31,11 @@ const NOT_A_LINK = /* i18n */ { id: 'lender.notALink', message: 'Write each link
 const lenderName = () => text(LONGEST_LENDER_NAME).required()
   .test('letters', NEEDS_LETTERS, value => !value || lenderKey(value) !== '')
 const link = () => text(500).required().matches(WEB_ADDRESS, { message: NOT_A_LINK })
-const upTo = (most, item) => listOf(item).max(most, /* i18n */ { id: 'lender.tooMany', message: 'Use at most {most}.', values: { most } })
+const upTo = (most, item) => listOf(item).max(most, /* i18n */ {
+  id: 'lender.tooMany',
+  message: 'Use at most {most}.',
+  values: { most }
+})
 
 export const lenderEntrySchema = shape({
   name: lenderName(),

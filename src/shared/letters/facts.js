@@ -26,7 +26,8 @@ function listNewest (lines, most, noun) {
 }
 
 function describePayment ({ day, amount, record: { method, reference } }) {
-  const details = [method && method !== 'other' && english(METHOD_LABELS[method]), reference && `reference ${reference}`].filter(Boolean)
+  const way = method && method !== 'other' && english(METHOD_LABELS[method])
+  const details = [way, reference && `reference ${reference}`].filter(Boolean)
   return `${formatLongDay(day)}: ${formatMoney(amount)}${details.length > 0 ? ` (${details.join(', ')})` : ''}`
 }
 

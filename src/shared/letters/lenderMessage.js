@@ -11,7 +11,8 @@ const WORDS = {
     short: due => `I cannot pay the full ${due} on time.`,
     now: amount => `I can pay ${amount} now.`,
     allTheRest: (amount, day) => `I can pay the remaining ${amount} on ${day}, my next payday.`,
-    partOfTheRest: (amount, day) => `I can pay ${amount} on ${day}, my next payday, and will tell you then what I can do about the rest.`,
+    partOfTheRest: (amount, day) =>
+      `I can pay ${amount} on ${day}, my next payday, and will tell you then what I can do about the rest.`,
     noneOfTheRest: day => `I will write again by ${day}, my next payday, to say what I can pay.`,
     request: 'Please hold any late charges meanwhile, and confirm in writing. Thank you.'
   },
@@ -23,7 +24,8 @@ const WORDS = {
     allTheRest: (amount, day) => `Mababayaran ko po ang natitirang ${amount} sa ${day}, sa susunod kong sweldo.`,
     partOfTheRest: (amount, day) =>
       `Makakapagbayad po ako ng ${amount} sa ${day}, sa susunod kong sweldo, at ipapaalam ko po noon ang kaya ko para sa natitira.`,
-    noneOfTheRest: day => `Magme-message po ako ulit pagdating ng ${day}, sa susunod kong sweldo, para sabihin kung magkano ang kaya ko.`,
+    noneOfTheRest: day =>
+      `Magme-message po ako ulit pagdating ng ${day}, sa susunod kong sweldo, para sabihin kung magkano ang kaya ko.`,
     request: 'Sana po ay huwag munang patawan ng penalty, at paki-confirm po sa text o e-mail. Maraming salamat po.'
   }
 }

@@ -1,6 +1,8 @@
 import { oneOf, recordId, shape, text } from '../records/fields.js'
 
-export const TEMPLATE_KEYS = ['payment_proposal', 'dispute', 'complaint', 'request', 'report', 'affidavit_style', 'other_letter']
+export const TEMPLATE_KEYS = [
+  'payment_proposal', 'dispute', 'complaint', 'request', 'report', 'affidavit_style', 'other_letter'
+]
 
 export const draftSchema = shape({
   templateKey: oneOf(TEMPLATE_KEYS).required(),

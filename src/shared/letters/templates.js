@@ -47,7 +47,8 @@ export const TEMPLATES = {
 }
 
 /** The keys of the templates that suit a debt, or none. */
-export const templatesFor = debt => Object.keys(TEMPLATES).filter(key => !(TEMPLATES[key].needsBalance && debt?.balance === 0))
+export const templatesFor = debt =>
+  Object.keys(TEMPLATES).filter(key => !(TEMPLATES[key].needsBalance && debt?.balance === 0))
 
 /** The data of a new draft. Its text is filled once and never follows the debt again. */
 export function fillTemplate (templateKey, context) {

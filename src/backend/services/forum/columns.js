@@ -20,13 +20,15 @@ export const joinFollow = viewer =>
 
 const headColumns = viewer => sql`
   p.id, p.status, ${isoTime(sql`p.created_at`)} as created_at,
-  author.pseudonym, author.avatar_key, ${standingOf(sql`p.author_id`)} as standing, (p.author_id = ${viewer.id}) is true as is_mine`
+  author.pseudonym, author.avatar_key, ${standingOf(sql`p.author_id`)} as standing,
+    (p.author_id = ${viewer.id}) is true as is_mine`
 
 export const helpedColumns = viewer => sql`
   (select count(*)::int from forum_helped where post_id = p.id) as helped_count,
   (select true from forum_helped where post_id = p.id and user_id = ${viewer.id}) is true as helped_me`
 
-export const bodyColumns = viewer => sql`p.body, ${isoTime(sql`p.edited_at`)} as edited_at, p.hidden_reason, p.flagged_for, ${helpedColumns(viewer)}`
+export const bodyColumns = viewer =>
+  sql`p.body, ${isoTime(sql`p.edited_at`)} as edited_at, p.hidden_reason, p.flagged_for, ${helpedColumns(viewer)}`
 
 /** Needs joinAuthor and joinFollow. */
 export const summaryColumns = viewer => sql`
@@ -35,7 +37,8 @@ export const summaryColumns = viewer => sql`
   t.reply_count - ${blockedReplyCount(viewer)} as reply_count,
   t.category, t.pinned, t.locked, t.lender_id, f.saved is true as saved,
   (select name from lenders where t.lender_id is not null and id = t.lender_id and removed_at is null) as lender_name,
-  (select status = 'visible' from forum_posts where t.accepted_reply_id is not null and id = t.accepted_reply_id) is true as solved,
+  (select status = 'visible' from forum_posts
+    where t.accepted_reply_id is not null and id = t.accepted_reply_id) is true as solved,
   (select count(*)::int ${unreadReplies(viewer)}) as unread_count`
 
 /** Needs joinAuthor, and the thread's opening post as `opening`. */
@@ -43,6 +46,7 @@ export const replyColumns = viewer => sql`
   ${headColumns(viewer)}, ${bodyColumns(viewer)}, p.thread_id, p.number, p.help_card,
   (p.author_id = opening.author_id) is true as is_asker, (p.id = t.accepted_reply_id) is true as is_accepted,
   (select json_build_object('id', q.id, 'number', q.number, 'shown', case when ${shownTo(sql`q`, viewer)} then
-      json_build_object('pseudonym', quoted.pseudonym, 'avatar_key', quoted.avatar_key, 'body', ${startOf(sql`q.body`)}) end)
+      json_build_object('pseudonym', quoted.pseudonym, 'avatar_key', quoted.avatar_key,
+        'body', ${startOf(sql`q.body`)}) end)
     from forum_posts q left join forum_profiles quoted on quoted.user_id = q.author_id
     where p.quote_id is not null and q.id = p.quote_id) as quote`

@@ -16,12 +16,15 @@ export async function saveThread (db, user, threadId) {
 }
 
 export const unsaveThread = (db, user, threadId) => run(db, sql`
-  with forgotten as (delete from forum_follows where user_id = ${user.id} and thread_seq = ${threadSeqOf(threadId)} and not posted)
+  with forgotten as (
+    delete from forum_follows where user_id = ${user.id} and thread_seq = ${threadSeqOf(threadId)} and not posted
+  )
   update forum_follows set saved = false where user_id = ${user.id} and thread_seq = ${threadSeqOf(threadId)} and posted`)
 
 export const markRead = (db, user, threadId, number) => run(db, sql`
   update forum_follows f set last_read = least(${number}, t.last_number) from forum_threads t
-  where f.user_id = ${user.id} and f.thread_seq = ${threadSeqOf(threadId)} and t.seq = f.thread_seq and f.last_read < ${number}`)
+  where f.user_id = ${user.id} and f.thread_seq = ${threadSeqOf(threadId)} and t.seq = f.thread_seq
+    and f.last_read < ${number}`)
 
 export async function countUnreadThreads (db, user) {
   const { count } = await rowOf(db, sql`

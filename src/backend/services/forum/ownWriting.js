@@ -11,10 +11,12 @@ export async function exportOwnWriting (db, user) {
     select p.id, p.number, r.reason, r.created_at from forum_reports r join forum_posts p on p.id = r.post_id
     where r.reporter_id = ${user.id} order by r.created_at`)
   const written = post => ({ id: post.id, body: post.body, status: post.status, createdAt: post.created_at })
+  const asThread = post => ({ ...written(post), category: post.category, title: post.title })
+  const asReply = post => ({ ...written(post), threadId: post.thread_id })
   return {
     profile: (await findMembership(db, user)).profile,
-    threads: posts.filter(post => post.number === 0).map(post => ({ ...written(post), category: post.category, title: post.title })),
-    replies: posts.filter(post => post.number > 0).map(post => ({ ...written(post), threadId: post.thread_id })),
+    threads: posts.filter(post => post.number === 0).map(asThread),
+    replies: posts.filter(post => post.number > 0).map(asReply),
     reports: reports.map(report => ({ ...targetOf(report), reason: report.reason, createdAt: report.created_at }))
   }
 }

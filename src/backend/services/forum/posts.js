@@ -90,7 +90,8 @@ async function rewrite (tx, user, post, { title, body }) {
   const { titleWords, words } = wordsOfPost({ title, body })
   await run(tx, sql`
     update forum_posts
-    set title = ${title}, body = ${body}, title_words = ${titleWords}, words = ${words}, edited_at = now(), revision = revision + 1
+    set title = ${title}, body = ${body}, title_words = ${titleWords}, words = ${words}, edited_at = now(),
+      revision = revision + 1
     where id = ${post.id}`)
   const screening = await screenPost(tx, user, { title, body })
   if (!screening.concern) await withdrawFlag(tx, post)

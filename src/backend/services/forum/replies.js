@@ -12,7 +12,8 @@ const replyTarget = targetId => ({ targetType: 'reply', targetId })
 async function checkReply (tx, user, { threadId, quoteId }) {
   const thread = await rowOf(tx, sql`
     select thread_seq as seq,
-      (select count(*)::int from forum_posts where author_id = ${user.id} and number > 0 and created_at > now() - interval '1 hour') as this_hour,
+      (select count(*)::int from forum_posts
+        where author_id = ${user.id} and number > 0 and created_at > now() - interval '1 hour') as this_hour,
       (select thread_id = opening.id and number > 0 from forum_posts where id = ${quoteId}) as has_quoted
     from forum_posts opening where id = ${threadId} and number = 0 and status = 'visible'`)
   if (!thread) throw notAvailable('thread')
@@ -39,12 +40,15 @@ export async function createReply (db, user, { id = randomUUID(), threadId, body
         update forum_threads set last_number = last_number + 1 ${when(!screening.isHeld, MOVES_THREAD_UP)}
         where seq = ${seq} and not locked returning *
       ), reply as (
-        insert into forum_posts (id, seq, thread_id, thread_seq, number, created_at, author_id, body, words, quote_id, help_card, status)
-        select ${id}, activity_seq, ${threadId}, seq, last_number, ${screening.isHeld ? sql`clock_timestamp()` : sql`last_activity_at`},
+        insert into forum_posts
+          (id, seq, thread_id, thread_seq, number, created_at, author_id, body, words, quote_id, help_card, status)
+        select ${id}, activity_seq, ${threadId}, seq, last_number,
+          ${screening.isHeld ? sql`clock_timestamp()` : sql`last_activity_at`},
           ${user.id}, ${body}, ${words}, ${quoteId}, ${helpCard}, ${screening.status}
         from thread
       ), follow as (
-        insert into forum_follows (user_id, thread_seq, posted, last_read) select ${user.id}, seq, true, last_number from thread
+        insert into forum_follows (user_id, thread_seq, posted, last_read)
+        select ${user.id}, seq, true, last_number from thread
         on conflict (user_id, thread_seq) do update set posted = true where not forum_follows.posted
       )
       select ${when(!screening.isHeld, sql`${announcements},`)} last_number from thread`)

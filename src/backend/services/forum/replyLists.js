@@ -16,7 +16,8 @@ const readable = viewer => sql`
 export async function findReply (db, viewer, id) {
   const row = await rowOf(db, sql`
     select ${replyColumns(viewer)}
-    from forum_posts p join forum_posts opening on opening.id = p.thread_id join forum_threads t on t.seq = p.thread_seq ${joinAuthor}
+    from forum_posts p join forum_posts opening on opening.id = p.thread_id
+      join forum_threads t on t.seq = p.thread_seq ${joinAuthor}
     where p.id = ${id} and ${readable(viewer)} and ${openTo(sql`opening`, viewer)}`)
   return row ? describeReply(row) : null
 }

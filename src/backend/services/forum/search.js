@@ -43,16 +43,20 @@ const ranksFor = (viewer, terms) => [
     threads: sql`true`
   },
   {
-    matches: sql`not (${scanFor(sql`recent.title_words`, terms)}) and (select true from (${firstMatch(viewer, terms, sql`recent.seq`)}) found)`,
+    matches: sql`not (${scanFor(sql`recent.title_words`, terms)})
+      and (select true from (${firstMatch(viewer, terms, sql`recent.seq`)}) found)`,
     posts: sql`${lookUp(sql`hit.words`, terms)} and ${shownTo(sql`hit`, viewer)}`,
     threads: sql`not (${scanFor(sql`p.title_words`, terms)})`
   }
 ]
 
 const searchRecent = (db, threads, rank, { before, wanted }) => rowOf(db, sql`
-  with recent as (select t.seq, p.title_words ${threads} and t.seq < ${before} order by t.seq desc limit ${literal(RECENT_THREADS)})
+  with recent as (
+    select t.seq, p.title_words ${threads} and t.seq < ${before} order by t.seq desc limit ${literal(RECENT_THREADS)}
+  )
   select count(*)::int as searched, min(seq) as oldest,
-    array(select seq from (select * from recent order by seq desc offset 0) recent where ${rank.matches} limit ${wanted}) as found
+    array(select seq from (select * from recent order by seq desc offset 0) recent
+      where ${rank.matches} limit ${wanted}) as found
   from recent`, { replan: true })
 
 const searchIndex = (db, threads, rank, { before, wanted }) => rowsOf(db, sql`

@@ -46,6 +46,7 @@ export async function findSimilarThreads (db, viewer, title) {
       where ${shared} > 0
       order by position desc, seq desc limit ${MOST_SHOWN}
     )
-    select ${LISTED_COLUMNS}, closest.position from closest join forum_threads t on t.seq = closest.seq ${joinOpening}`, { replan: true })
+    select ${LISTED_COLUMNS}, closest.position
+    from closest join forum_threads t on t.seq = closest.seq ${joinOpening}`, { replan: true })
   return pageOf(rows, describeSummary)
 }

@@ -11,8 +11,11 @@ const MOST_MOVED_THREADS = literal(2000)
 
 /** The threads `t`, with opening posts `p`, that the filters leave. More conditions can follow with "and". */
 export function filteredThreads (viewer, { view, category, lenderEntryId }, { ownHidden = false } = {}) {
-  const followed = how => sql`and t.seq = any(array(select thread_seq from forum_follows where user_id = ${viewer.id} and ${how}))`
-  const visible = ownHidden ? sql`${openTo(sql`p`, { id: viewer.id })} and ${notBlocked(sql`p`, viewer)}` : shownTo(sql`p`, viewer)
+  const followed = how =>
+    sql`and t.seq = any(array(select thread_seq from forum_follows where user_id = ${viewer.id} and ${how}))`
+  const visible = ownHidden
+    ? sql`${openTo(sql`p`, { id: viewer.id })} and ${notBlocked(sql`p`, viewer)}`
+    : shownTo(sql`p`, viewer)
   return sql`
     from forum_threads t ${joinOpening}
     where ${visible}
@@ -33,7 +36,8 @@ export const readSummaries = (db, viewer, chosen, options) => rowsOf(db, sql`
     cross join lateral (select t.*) p ${joinAuthor} ${joinFollow(viewer)}
   order by t.position desc, t.seq desc`, options)
 
-const topBy = (key, threads) => sql`(select ${LISTED_COLUMNS}, ${key} as position ${threads} order by ${key} desc limit ${PAGE_AND_ONE})`
+const topBy = (key, threads) =>
+  sql`(select ${LISTED_COLUMNS}, ${key} as position ${threads} order by ${key} desc limit ${PAGE_AND_ONE})`
 
 async function listByAge (db, viewer, threads, cursor) {
   const [before = LARGEST_POSITION] = readCursor(cursor, isPosition)
@@ -44,8 +48,10 @@ async function listByAge (db, viewer, threads, cursor) {
 /** Threads that got a reply after `asOf`, each at the position that it had then. */
 const movedSince = (threads, asOf, before) => sql`
   select moved.*, earlier.seq as position
-  from (select ${LISTED_COLUMNS} ${threads} and t.activity_seq > ${asOf} and t.seq < ${before} order by t.activity_seq limit ${MOST_MOVED_THREADS}) moved,
-    lateral (select seq from forum_posts where thread_seq = moved.seq and seq <= ${asOf} order by number desc limit 1) earlier
+  from (select ${LISTED_COLUMNS} ${threads} and t.activity_seq > ${asOf} and t.seq < ${before}
+    order by t.activity_seq limit ${MOST_MOVED_THREADS}) moved,
+    lateral (select seq from forum_posts where thread_seq = moved.seq and seq <= ${asOf}
+      order by number desc limit 1) earlier
   where earlier.seq < ${before}`
 
 /** The cursor carries the newest activity that the first page saw, and later pages keep the order of that moment. */

@@ -11,7 +11,8 @@ const NEAR_THE_START = literal(6)
 const selectThread = (viewer, id) => sql`
   select ${summaryColumns(viewer)}, ${bodyColumns(viewer)}, t.accepted_reply_id,
     (select min(unread.number) ${unreadReplies(viewer)}) as first_unread,
-    (select number from forum_posts reply where thread_seq = t.seq and ${shownTo(sql`reply`, viewer)} order by number desc limit 1) as last_shown
+    (select number from forum_posts reply where thread_seq = t.seq and ${shownTo(sql`reply`, viewer)}
+      order by number desc limit 1) as last_shown
   from forum_posts p join forum_threads t on t.seq = p.thread_seq ${joinAuthor} ${joinFollow(viewer)}
   where p.id = ${id} and p.number = 0 and ${openTo(sql`p`, viewer)} limit 1`
 

@@ -18,7 +18,8 @@ export async function createThread (db, user, { id = randomUUID(), category, tit
   const { titleWords, words } = wordsOfPost({ title, body })
   await postOnce(db, user, { id, threadId: id }, async tx => {
     const { today } = await rowOf(tx, sql`
-      select count(*)::int as today from forum_posts where author_id = ${user.id} and number = 0 and created_at >= ${MANILA_MIDNIGHT}`)
+      select count(*)::int as today from forum_posts
+      where author_id = ${user.id} and number = 0 and created_at >= ${MANILA_MIDNIGHT}`)
     if (today >= LIMITS.threadsPerDay) throw tooManyThreads()
     await checkLender(tx, lenderEntryId)
     const screening = await screenPost(tx, user, { title, body })
@@ -30,7 +31,8 @@ export async function createThread (db, user, { id = randomUUID(), category, tit
         insert into forum_follows (user_id, thread_seq, posted, last_read) select ${user.id}, seq, true, 0 from thread
       )
       insert into forum_posts (id, seq, thread_id, thread_seq, number, author_id, title, body, title_words, words, status)
-      select ${id}, seq, ${id}, seq, 0, ${user.id}, ${title}, ${body}, ${titleWords}, ${words}, ${screening.status} from thread`)
+      select ${id}, seq, ${id}, seq, 0, ${user.id}, ${title}, ${body}, ${titleWords}, ${words}, ${screening.status}
+      from thread`)
     await applyScreening(tx, { id, number: 0, author_id: user.id }, screening)
   })
   return readThread(db, user, id)

@@ -17,7 +17,8 @@ export function openTo (post, viewer) {
 export const blockedReplyCount = viewer => sql`
   case when exists (select from forum_blocks where user_id = ${viewer.id}) then (
     select count(*)::int from forum_posts reply
-    where reply.thread_seq = t.seq and reply.number > 0 and reply.status = 'visible' and not ${notBlocked(sql`reply`, viewer)}
+    where reply.thread_seq = t.seq and reply.number > 0 and reply.status = 'visible'
+      and not ${notBlocked(sql`reply`, viewer)}
   ) else 0 end`
 
 /** The replies of thread `t` that the viewer, following it as `f`, has not read. */

@@ -7,11 +7,21 @@ import { Refusal } from '../../errors.js'
 import { logAction } from '../moderation/log.js'
 
 const GONE = /* i18n */ { id: 'lender.gone', message: 'This lender entry no longer exists.' }
-const NAME_TAKEN = /* i18n */ { id: 'lender.nameTaken', message: 'Another entry has this name, or had it before it was removed.' }
-const ALREADY_LISTED = /* i18n */ { id: 'lender.alreadyListed', message: 'There is already an entry with this name. Edit that one.' }
+const NAME_TAKEN = /* i18n */ {
+  id: 'lender.nameTaken',
+  message: 'Another entry has this name, or had it before it was removed.'
+}
+const ALREADY_LISTED = /* i18n */ {
+  id: 'lender.alreadyListed',
+  message: 'There is already an entry with this name. Edit that one.'
+}
 const CHECKED_AHEAD = /* i18n */ { id: 'lender.checkedAhead', message: 'The day it was checked cannot be in the future.' }
 const nameHeldBy = other =>
-  (/* i18n */ { id: 'lender.nameHeld', message: 'The entry for {other} already has one of these names.', values: { other } })
+  (/* i18n */ {
+    id: 'lender.nameHeld',
+    message: 'The entry for {other} already has one of these names.',
+    values: { other }
+  })
 
 export const fieldsOf = row => ({
   name: row.name,
@@ -38,16 +48,22 @@ export async function readLender (db, id) {
 
 /** Adds the entry, or replaces the one with this id. */
 export const writeLender = (tx, id, entry, source) => rowOf(tx, sql`
-  insert into lenders (id, name, company_key, search_keys, aliases, registration_status, registration_note, links, red_flags, signal, checked_on, source)
-  values (${id}, ${entry.name}, ${companyKey(entry.name)}, ${searchKeysOf(entry)}, ${entry.aliases}, ${entry.registrationStatus},
-    ${entry.registrationNote}, ${entry.links}, ${entry.redFlags}, ${entry.signal}, ${entry.checkedOn}, ${source})
-  on conflict (id) do update set name = excluded.name, company_key = excluded.company_key, search_keys = excluded.search_keys,
-    aliases = excluded.aliases, registration_status = excluded.registration_status, registration_note = excluded.registration_note,
-    links = excluded.links, red_flags = excluded.red_flags, signal = excluded.signal, checked_on = excluded.checked_on,
-    source = excluded.source, updated_at = now(), removed_at = null
+  insert into lenders (id, name, company_key, search_keys, aliases,
+    registration_status, registration_note, links, red_flags,
+    signal, checked_on, source)
+  values (${id}, ${entry.name}, ${companyKey(entry.name)}, ${searchKeysOf(entry)}, ${entry.aliases},
+    ${entry.registrationStatus}, ${entry.registrationNote}, ${entry.links}, ${entry.redFlags},
+    ${entry.signal}, ${entry.checkedOn}, ${source})
+  on conflict (id) do update set
+    name = excluded.name, company_key = excluded.company_key, search_keys = excluded.search_keys,
+    aliases = excluded.aliases, registration_status = excluded.registration_status,
+    registration_note = excluded.registration_note, links = excluded.links, red_flags = excluded.red_flags,
+    signal = excluded.signal, checked_on = excluded.checked_on, source = excluded.source,
+    updated_at = now(), removed_at = null
   returning *`)
 
-const logChange = (tx, moderator, action, { id, name }) => logAction(tx, moderator, { action, subject: `lender:${id}`, reason: name })
+const logChange = (tx, moderator, action, { id, name }) =>
+  logAction(tx, moderator, { action, subject: `lender:${id}`, reason: name })
 
 /** One name must not lead to two entries, or one lender's warning could pass for another's. */
 async function refuseNewNamesOfOthers (tx, id, entry) {

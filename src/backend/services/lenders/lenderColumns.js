@@ -17,7 +17,9 @@ const listIn = separator => cell => cell.split(separator).filter(hasValue).map(t
 
 function numberIn (cell) {
   const number = tidyText(cell).replace(KEPT_AS_TEXT, '')
-  if (ROUNDED_NUMBER.test(number)) throw new CsvProblem(`A spreadsheet rounded the registration number to ${number}. Format that column as text and fill it in again.`)
+  if (ROUNDED_NUMBER.test(number)) {
+    throw new CsvProblem(`A spreadsheet rounded the registration number to ${number}. Format that column as text and fill it in again.`)
+  }
   return number
 }
 
@@ -35,7 +37,10 @@ const choiceIn = labels => cell => {
 
 // Headings are compared as lender keys. A comma separates links only, since an app's name can hold one.
 const COLUMNS = {
-  name: { headings: /^(name|company|lender|(company|lender|corporate|registered)name|nameof(company|lender))$/, read: tidyText },
+  name: {
+    headings: /^(name|company|lender|(company|lender|corporate|registered)name|nameof(company|lender))$/,
+    read: tidyText
+  },
   number: { headings: /^(sec)?(registration|reg)(no|number)$/, read: numberIn },
   aliases: { headings: /^(alias(es)?|apps?|(app|other|trade)names?|onlinelendingplatforms?)$/, read: listIn(/[;\n]/) },
   registrationStatus: { headings: /^(registration)?status$/, read: choiceIn(REGISTRATION_LABELS) },

@@ -17,11 +17,19 @@ const knownIn = ({ fields }) => fields.filter(Boolean).length
 function findTable (text) {
   const tables = SEPARATORS.flatMap(delimiter => {
     const { data: rows, errors } = Papa.parse(text, { delimiter })
-    return rows.slice(0, MOST_TITLE_ROWS).map((headings, headerAt) => ({ rows, errors, headerAt, headings, fields: headings.map(fieldOf) }))
+    return rows.slice(0, MOST_TITLE_ROWS).map((headings, headerAt) => ({
+      rows,
+      errors,
+      headerAt,
+      headings,
+      fields: headings.map(fieldOf)
+    }))
   })
   const [table] = tables.filter(({ fields }) => fields.includes('name')).sort((left, right) => knownIn(right) - knownIn(left))
   if (!table) throw new CsvProblem('No column is headed "Name" or "Company Name".')
-  if (table.errors.length > 0) throw new CsvProblem(`Row ${table.errors[0].row + 1}: a quotation mark is out of place or never closed.`)
+  if (table.errors.length > 0) {
+    throw new CsvProblem(`Row ${table.errors[0].row + 1}: a quotation mark is out of place or never closed.`)
+  }
   const repeated = table.fields.findIndex((field, index) => field && table.fields.indexOf(field) !== index)
   if (repeated >= 0) throw new CsvProblem(`The column "${table.headings[repeated]}" repeats an earlier one.`)
   return table
@@ -34,7 +42,9 @@ function readRow (row, { headings, fields }, { defaults, readDay }) {
   const cells = Object.fromEntries(fields.flatMap((field, index) => (field ? [[field, row[index] ?? '']] : [])))
   const { number, ...entry } = { ...defaults, ...readCells(cells, readDay) }
   if (!entry.name) throw new CsvProblem('It has no name.')
-  if (number) entry.registrationNote = `SEC registration no. ${number}, as given in an imported list. ${entry.registrationNote ?? ''}`.trim()
+  if (number) {
+    entry.registrationNote = `SEC registration no. ${number}, as given in an imported list. ${entry.registrationNote ?? ''}`.trim()
+  }
 
   // "A Corp. doing business under the name of B" is also found as plain "A Corp."
   const [company] = entry.name.split(TRADE_NAMES_START)
@@ -82,5 +92,9 @@ export function readLenderCsv (text, defaults = {}) {
       throw error instanceof CsvProblem ? new CsvProblem(`Row ${index + 1}: ${error.message}`) : error
     }
   })
-  return { entries: [...entries.values()], footnotes, unusedHeadings: headings.filter((heading, index) => isFilled(heading) && !fields[index]) }
+  return {
+    entries: [...entries.values()],
+    footnotes,
+    unusedHeadings: headings.filter((heading, index) => isFilled(heading) && !fields[index])
+  }
 }

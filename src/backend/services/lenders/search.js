@@ -13,7 +13,8 @@ const holds = key => sql`exists (select from unnest(search_keys) known where str
 /** Names only. A warning belongs to one company, and a name that is merely spelled alike may be another's. */
 const findSimilar = (db, key) => rowsOf(db, sql`
   select id, name from lenders,
-    lateral (select max(greatest(similarity(known, ${key}), word_similarity(${key}, known) - 0.1)) as likeness from unnest(search_keys) known) best
+    lateral (select max(greatest(similarity(known, ${key}), word_similarity(${key}, known) - 0.1)) as likeness
+      from unnest(search_keys) known) best
   where removed_at is null and not ${holds(key)} and likeness >= ${LEAST_LIKENESS}
   order by likeness desc, company_key limit ${MOST_SIMILAR}`)
 

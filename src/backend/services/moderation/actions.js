@@ -1,7 +1,9 @@
 import { DEFAULT_REASON } from '../../../shared/forum/constants.js'
 import { inTransaction, run, sql } from '../../db/statements.js'
 import { announcePost, lockPost } from '../forum/posts.js'
-import { alreadyDone, alreadyReviewed, hiddenFromPinning, notAvailable, threadsOnly, tooManyPinned } from '../forum/refusals.js'
+import {
+  alreadyDone, alreadyReviewed, hiddenFromPinning, notAvailable, threadsOnly, tooManyPinned
+} from '../forum/refusals.js'
 import { decide, statesOf } from './decisions.js'
 import { logAction } from './log.js'
 import { hasRoomToPin } from './pins.js'
@@ -13,7 +15,8 @@ const decision = (action, { remove, isDue }) => async (tx, moderator, target, de
   const post = await lockPost(tx, target)
   if (!isDue(post)) throw alreadyReviewed()
   const reason = remove ? details.reason : null
-  const actionId = await logAction(tx, moderator, { action, subject: `post:${post.id}`, post, reason, before: { posts: statesOf([post]) } })
+  const before = { posts: statesOf([post]) }
+  const actionId = await logAction(tx, moderator, { action, subject: `post:${post.id}`, post, reason, before })
   await decide(tx, actionId, [post], { remove, reason })
   return actionId
 }
@@ -55,4 +58,5 @@ export const ACTIONS = {
 
 /** Carries out one of ACTIONS or RESOLUTIONS, and resolves to its id in the log. */
 export const moderate = (db, moderator, act, { targetType, targetId, reason, hidePosts }) =>
-  inTransaction(db, tx => act(tx, moderator, { targetType, targetId }, { reason: reason || DEFAULT_REASON.message, hidePosts }))
+  inTransaction(db, tx =>
+    act(tx, moderator, { targetType, targetId }, { reason: reason || DEFAULT_REASON.message, hidePosts }))

@@ -14,13 +14,15 @@ const IS_AUTOMATIC = sql`a.action in ('hold', 'review')`
 export const STILL_STANDS = sql`(a.undone_at is null and not exists (
   select from moderation_actions later where later.subject = a.subject and later.id > a.id and later.undone_at is null))`
 
-const waitingNotices = user => sql`a.member_id = ${user.id} and a.action = any(${TOLD}::text[]) and not a.notice_dismissed and ${STILL_STANDS}`
+const waitingNotices = user =>
+  sql`a.member_id = ${user.id} and a.action = any(${TOLD}::text[]) and not a.notice_dismissed and ${STILL_STANDS}`
 
 /** Resolves to the action's id. `before` is what undoing it needs. */
 export async function logAction (tx, moderator, { action, subject, post, reason, before }) {
   const { id } = await rowOf(tx, sql`
     insert into moderation_actions (action, subject, moderator_id, member_id, post_id, reason, before)
-    values (${action}, ${subject}, ${moderator?.id}, ${post?.author_id}, ${post?.id}, ${reason}, ${JSON.stringify(before)}::text::jsonb)
+    values (${action}, ${subject}, ${moderator?.id}, ${post?.author_id}, ${post?.id}, ${reason},
+      ${JSON.stringify(before)}::text::jsonb)
     returning id`)
   if (post?.author_id) await announceNotices(tx, post.author_id, TOLD.includes(action) ? 'created' : 'changed')
   return id
@@ -35,7 +37,8 @@ export const tellOfReview = (tx, action, post) => logAction(tx, null, { action, 
 export async function closeReviewNotices (tx, postIds) {
   const closed = await rowsOf(tx, sql`
     update moderation_actions a set notice_dismissed = true
-    where a.subject = any(${postIds.map(id => `post:${id}`)}::text[]) and ${IS_AUTOMATIC} and not a.notice_dismissed and a.member_id is not null
+    where a.subject = any(${postIds.map(id => `post:${id}`)}::text[]) and ${IS_AUTOMATIC} and not a.notice_dismissed
+      and a.member_id is not null
     returning a.member_id`)
   for (const notice of closed) await announceNotices(tx, notice.member_id)
 }
@@ -61,7 +64,8 @@ const describeAction = row => ({
 async function listActions (db, condition, cursor, describe) {
   const [before = LARGEST_POSITION] = readCursor(cursor, isPosition)
   const rows = await rowsOf(db, sql`
-    select a.id, a.action, a.reason, a.post_id, a.created_at, a.undone_at, a.before is not null and ${STILL_STANDS} as can_undo,
+    select a.id, a.action, a.reason, a.post_id, a.created_at, a.undone_at,
+      a.before is not null and ${STILL_STANDS} as can_undo,
       p.number, p.thread_id, ${startOf(sql`coalesce(p.title, p.body)`)} as opening,
       moderator.pseudonym as moderator_name, moderator.avatar_key as moderator_avatar,
       member.pseudonym as member_name, member.avatar_key as member_avatar

@@ -21,7 +21,8 @@ const isHeeded = reporterId => sql`(
   select not (dismissed >= ${LIMITS.dismissalsToDistrust} and upheld < dismissed)
     and not (hidden_today >= ${LIMITS.hidesPerDayWhileNew} and ${standingOf(reporterId)} = 'new')
   from (
-    select count(*) filter (where past.status = 'dismissed') as dismissed, count(*) filter (where past.status = 'upheld') as upheld,
+    select count(*) filter (where past.status = 'dismissed') as dismissed,
+      count(*) filter (where past.status = 'upheld') as upheld,
       count(distinct past.post_id) filter (where past.helped_hide_at >= ${MANILA_MIDNIGHT}) as hidden_today
     from forum_reports past where past.reporter_id = ${reporterId}
   ) record)`
@@ -64,7 +65,8 @@ export const reportPost = (db, user, target, reason) => inTransaction(db, async 
   const discount = await findDiscount(tx, user, post)
   await run(tx, sql`
     insert into forum_reports (post_id, revision, reporter_id, author_id, reason, title, body, uncounted_for)
-    values (${post.id}, ${post.revision}, ${user.id}, ${post.author_id}, ${reason}, ${post.title}, ${post.body}, ${discount})`)
+    values (${post.id}, ${post.revision}, ${user.id}, ${post.author_id}, ${reason}, ${post.title}, ${post.body},
+      ${discount})`)
   await run(tx, sql`update forum_posts set reported_at = now() where id = ${post.id} and reported_at is null`)
   if (!discount) await hideIfReportedEnough(tx, post)
   await announceQueue(tx, post, 'opened')

@@ -36,7 +36,9 @@ export async function withdrawFlag (tx, post) {
   await run(tx, sql`
     update forum_posts p
     set flagged_for = null,
-      reported_at = case when exists (select from forum_reports where post_id = p.id and status = 'open') then reported_at end
+      reported_at = case
+        when exists (select from forum_reports where post_id = p.id and status = 'open') then reported_at
+      end
     where id = ${post.id}`)
   await announceQueue(tx, post, 'resolved')
 }

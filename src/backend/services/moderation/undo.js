@@ -9,7 +9,8 @@ import { lockMemberAndThreads, setSuspension } from './suspensions.js'
 
 export const undoAction = (db, moderator, actionId) => inTransaction(db, async tx => {
   const action = await rowOf(tx, sql`
-    select a.before, a.member_id, p.id, p.number from moderation_actions a join forum_posts p on p.id = a.post_id where a.id = ${actionId}`)
+    select a.before, a.member_id, p.id, p.number from moderation_actions a join forum_posts p on p.id = a.post_id
+    where a.id = ${actionId}`)
   if (!action?.before) throw noSuchAction()
   const { before } = action
   const changedSuspension = 'suspension' in before
@@ -18,7 +19,8 @@ export const undoAction = (db, moderator, actionId) => inTransaction(db, async t
   const post = await lockPost(tx, targetOf(action))
 
   const undone = await rowOf(tx, sql`
-    update moderation_actions a set undone_at = now(), undone_by = ${moderator.id} where a.id = ${actionId} and ${STILL_STANDS} returning id`)
+    update moderation_actions a set undone_at = now(), undone_by = ${moderator.id}
+    where a.id = ${actionId} and ${STILL_STANDS} returning id`)
   if (!undone) throw alreadyUndone()
 
   if (changedSuspension) await setSuspension(tx, action.member_id, before.suspension)

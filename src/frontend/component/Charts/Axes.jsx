@@ -28,10 +28,18 @@ export const Axes = memo(function Axes ({ scale, labels, width }) {
         <View key={tick} style={[styles.rule, tick === 0 && styles.zero, { top: scale.yOf(tick) }]} />
       ))}
       {scale.ticks.map(tick => (
-        <Text key={tick} allowFontScaling={false} style={[styles.word, styles.tick, { top: scale.yOf(tick) - 7 }]}>{formatTick(tick)}</Text>
+        <Text key={tick} allowFontScaling={false} style={[styles.word, styles.tick, { top: scale.yOf(tick) - 7 }]}>
+          {formatTick(tick)}
+        </Text>
       ))}
       {shown.filter(index => leftOf(index) + room <= width + 18).map(index => (
-        <Text key={index} allowFontScaling={false} style={[styles.word, styles.label, { left: leftOf(index), width: room }]}>{labels[index]}</Text>
+        <Text
+          key={index}
+          allowFontScaling={false}
+          style={[styles.word, styles.label, { left: leftOf(index), width: room }]}
+        >
+          {labels[index]}
+        </Text>
       ))}
     </>
   )

@@ -15,7 +15,13 @@ const FADED = '40'
 const useStyles = themedStyles(({ colors, radius, space }) => ({
   ring: { width: SIZE, height: SIZE, alignSelf: 'center' },
   marks: { pointerEvents: 'none' },
-  middle: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center', padding: THICKNESS + 6, pointerEvents: 'none' },
+  middle: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: THICKNESS + 6,
+    pointerEvents: 'none'
+  },
   name: { fontSize: 12, color: colors.muted, textAlign: 'center' },
   amount: { fontSize: 16, fontWeight: '700', color: colors.text },
   key: { paddingVertical: space.xs, paddingHorizontal: space.sm, borderRadius: radius.small },
@@ -65,7 +71,9 @@ export const DonutChart = memo(function DonutChart ({ title, slices: given, tota
   return (
     <Column>
       <View accessible role='img' aria-label={`${title}. ${totalLabel} ${formatMoney(total)}`} style={styles.ring}>
-        <View aria-hidden inert style={styles.marks}><Marks kind='ring' slices={lit} size={SIZE} thickness={THICKNESS} ground={colors.card} /></View>
+        <View aria-hidden inert style={styles.marks}>
+          <Marks kind='ring' slices={lit} size={SIZE} thickness={THICKNESS} ground={colors.card} />
+        </View>
         <View style={styles.middle}>
           <Text allowFontScaling={false} numberOfLines={2} style={styles.name}>{chosen?.label ?? totalLabel}</Text>
           <Text allowFontScaling={false} style={styles.amount}>{formatMoney(chosen?.value ?? total)}</Text>

@@ -13,7 +13,12 @@ function Dots ({ series, scale, column, chosen }) {
     if (value == null || !(index === chosen || standsAlone || values.length <= MOST_DOTTED_POINTS)) return null
     const radius = index === chosen ? 5.5 : 3.5
     const place = { position: 'absolute', left: column * (index + 0.5) - radius, top: scale.yOf(value) - radius }
-    return <View key={`${name}-${index}`} style={[place, { width: radius * 2, height: radius * 2, borderRadius: radius, backgroundColor: color }]} />
+    return (
+      <View
+        key={`${name}-${index}`}
+        style={[place, { width: radius * 2, height: radius * 2, borderRadius: radius, backgroundColor: color }]}
+      />
+    )
   }))
 }
 

@@ -17,7 +17,14 @@ const useStyles = themedStyles(({ colors, radius, space }) => ({
   plot: { height: PLOT_HEIGHT + 22, marginTop: space.sm, marginLeft: AXIS_WIDTH },
   inside: { flex: 1, pointerEvents: 'none' },
   marks: { position: 'absolute', top: 0, left: 0, right: 0 },
-  cursor: { position: 'absolute', top: 0, height: PLOT_HEIGHT, borderRadius: 4, opacity: 0.12, backgroundColor: colors.primary },
+  cursor: {
+    position: 'absolute',
+    top: 0,
+    height: PLOT_HEIGHT,
+    borderRadius: 4,
+    opacity: 0.12,
+    backgroundColor: colors.primary
+  },
   touch: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
   readout: { padding: space.sm, borderRadius: radius.small, backgroundColor: colors.panel },
   value: { marginLeft: 'auto' }
@@ -32,7 +39,9 @@ function describeChart (title, captions, series) {
 }
 
 /** What line and bar charts share: peso axes, the column last touched with its values in words, and a spoken equivalent. */
-export function Plot ({ kind, title, labels, captions = labels, series: given, initialIndex = labels.length - 1, lookOf, Overlay }) {
+export function Plot ({
+  kind, title, labels, captions = labels, series: given, initialIndex = labels.length - 1, lookOf, Overlay
+}) {
   const styles = useStyles()
   const { colors } = useTheme()
   const [width, setWidth] = useState(0)
@@ -49,7 +58,13 @@ export function Plot ({ kind, title, labels, captions = labels, series: given, i
 
   return (
     <Column>
-      <View accessible role='img' aria-label={spoken} style={styles.plot} onLayout={event => setWidth(event.nativeEvent.layout.width)}>
+      <View
+        accessible
+        role='img'
+        aria-label={spoken}
+        style={styles.plot}
+        onLayout={event => setWidth(event.nativeEvent.layout.width)}
+      >
         {width > 0 && (
           <View aria-hidden inert style={styles.inside}>
             <View style={[styles.cursor, { left: column * (chosen + 0.5) - cursorWidth / 2, width: cursorWidth }]} />
@@ -58,7 +73,12 @@ export function Plot ({ kind, title, labels, captions = labels, series: given, i
             {Overlay && <Overlay series={series} scale={scale} column={column} chosen={chosen} />}
           </View>
         )}
-        <View style={styles.touch} onStartShouldSetResponder={() => width > 0} onResponderGrant={choose} onResponderMove={choose} />
+        <View
+          style={styles.touch}
+          onStartShouldSetResponder={() => width > 0}
+          onResponderGrant={choose}
+          onResponderMove={choose}
+        />
       </View>
       <Column gap='xs' style={styles.readout}>
         <Txt variant='caption' tone='muted'>{captions[chosen]}</Txt>

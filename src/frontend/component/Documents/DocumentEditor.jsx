@@ -5,7 +5,9 @@ import { draftSchema } from '../../../shared/letters/records.js'
 import { findProblems } from '../../../shared/records/fields.js'
 import { useDraft, useDraftActions, useDrafts } from '../../hooks/useDrafts.js'
 import { icons } from '../../theme/icons.js'
-import { Button, DeadEnd, IconButton, LeaveGuard, Notice, Screen, TextField, goBack, goBackSaying } from '../Common/index.js'
+import {
+  Button, DeadEnd, IconButton, LeaveGuard, Notice, Screen, TextField, goBack, goBackSaying
+} from '../Common/index.js'
 import { BlanksSheet } from './BlanksSheet.jsx'
 import { ExportButtons } from './ExportButtons.jsx'
 
@@ -76,7 +78,11 @@ function Editor ({ draft, navigation }) {
     </>
   )
   return (
-    <Screen title={t`Edit letter`} actions={<IconButton icon={icons.delete} label={t`Delete draft`} onPress={remove} />} footer={footer}>
+    <Screen
+      title={t`Edit letter`}
+      actions={<IconButton icon={icons.delete} label={t`Delete draft`} onPress={remove} />}
+      footer={footer}
+    >
       <OtherText draftId={draft.id} navigation={navigation} />
       <TextField label={t`Title, for your list only`} hint={t`The letter is saved as you type.`} {...title} />
       <Blanks body={body} />

@@ -30,7 +30,14 @@ const debtOptions = debts => [
 
 function templateOption (value) {
   const { name, purpose, premium } = TEMPLATES[value]
-  return { value, title: say(name), subtitle: say(purpose), children: premium && <Badge tone='in'>{t`Unlocks with a short video`}</Badge> }
+  return {
+    value,
+    title: say(name),
+    subtitle: say(purpose),
+    children: premium && (
+      <Badge tone='in'>{t`Unlocks with a short video`}</Badge>
+    )
+  }
 }
 
 /** The payday plan's amounts. They arrive as text when the page is opened by its address. */
@@ -94,9 +101,16 @@ export default function DocumentForm ({ navigation, route: { params = {} } }) {
   )
   return (
     <Screen title={t`Write a letter`} footer={footer}>
-      {debts.length > 0 && <SelectField label={t`About which debt`} options={debtOptions(debts)} value={debtId} onChange={setDebtId} />}
+      {debts.length > 0 && (
+        <SelectField label={t`About which debt`} options={debtOptions(debts)} value={debtId} onChange={setDebtId} />
+      )}
       <FieldFrame label={t`Kind of letter`} hint={t`Letters are written in English.`}>
-        <RadioList label={t`Kind of letter`} options={offered.map(templateOption)} value={templateKey} onChange={setPicked} />
+        <RadioList
+          label={t`Kind of letter`}
+          options={offered.map(templateOption)}
+          value={templateKey}
+          onChange={setPicked}
+        />
       </FieldFrame>
       {!profile.fullName && (
         <Notice actions={<Button kind='quiet' onPress={() => goTo('Profile')}>{t`Open profile`}</Button>}>

@@ -13,7 +13,12 @@ function renderDraft ({ item: { id, title, updatedAt, copyOf } }) {
   const day = formatDay(dayOf(updatedAt))
   return (
     <Card flush>
-      <ListRow title={title} subtitle={t`Saved ${day}`} endIcon={icons.next} onPress={() => goTo('DocumentEditor', { draftId: id })}>
+      <ListRow
+        title={title}
+        subtitle={t`Saved ${day}`}
+        endIcon={icons.next}
+        onPress={() => goTo('DocumentEditor', { draftId: id })}
+      >
         {copyOf && <Badge tone='in'>{t`The other text, from two phones`}</Badge>}
       </ListRow>
     </Card>

@@ -38,10 +38,19 @@ export function ExportButtons ({ draft, children }) {
         {children}
       </Row>
       {asking && (
-        <ConfirmDialog title={t`Review it first`} message={say(DISCLAIMER)} confirmLabel={t`I understand`} onConfirm={accept} onClose={() => setAsking(null)}>
+        <ConfirmDialog
+          title={t`Review it first`}
+          message={say(DISCLAIMER)}
+          confirmLabel={t`I understand`}
+          onConfirm={accept}
+          onClose={() => setAsking(null)}
+        >
           {blanks > 0 && (
             <Notice tone='warning'>
-              {plural(blanks, { 1: 'It still has # blank in [square brackets].', other: 'It still has # blanks in [square brackets].' })}
+              {plural(blanks, {
+                1: 'It still has # blank in [square brackets].',
+                other: 'It still has # blanks in [square brackets].'
+              })}
             </Notice>
           )}
         </ConfirmDialog>

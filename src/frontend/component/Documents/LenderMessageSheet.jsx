@@ -54,7 +54,9 @@ export function LenderMessageSheet ({ debt, onPromise, onClose, ...figures }) {
     <Sheet title={t`What to tell ${lender}`} onClose={onClose} footer={footer}>
       <Segments label={t`Language of the message`} options={MESSAGE_LANGUAGES} value={language} onChange={setLanguage} />
       <Card><Txt selectable>{message}</Txt></Card>
-      <Txt variant='small' tone='muted'>{t`Read it before you send it. It is not legal advice, and the lender may say no.`}</Txt>
+      <Txt variant='small' tone='muted'>
+        {t`Read it before you send it. It is not legal advice, and the lender may say no.`}
+      </Txt>
       <Card flush>
         {onPromise && later > 0 && (
           <ListRow

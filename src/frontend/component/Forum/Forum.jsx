@@ -59,7 +59,9 @@ function Shortcuts ({ view, onLeaveView }) {
       <Chip key='join' icon={mdiAccountCircleOutline} onPress={() => goTo('ForumProfile')}>{t`Join to ask or reply`}</Chip>
     ),
     view !== DEFAULT_VIEW && (
-      <Chip key='view' icon={icons.close} label={t`Stop showing ${shown}`} onPress={onLeaveView}>{t`Showing ${shown}`}</Chip>
+      <Chip key='view' icon={icons.close} label={t`Stop showing ${shown}`} onPress={onLeaveView}>
+        {t`Showing ${shown}`}
+      </Chip>
     )
   ].filter(Boolean)
   return chips.length > 0 && <Row wrap gap='xs'>{chips}</Row>
@@ -89,7 +91,13 @@ function Threads () {
       <Notices />
       <Row gap='none'>
         <Column grow>
-          <Choices scroll label={t`Category`} options={CATEGORY_FILTERS} value={category} onChange={category => setFilters({ ...filters, category })} />
+          <Choices
+            scroll
+            label={t`Category`}
+            options={CATEGORY_FILTERS}
+            value={category}
+            onChange={category => setFilters({ ...filters, category })}
+          />
         </Column>
         <IconButton icon={mdiRefresh} label={t`Refresh`} disabled={threads.isFetching} onPress={refresh} />
       </Row>
@@ -124,7 +132,9 @@ function Threads () {
         onPull={recountUnread}
         empty={<NoThreads words={q ? NOTHING_FOUND : view.empty} />}
       />
-      {isFiltering && <FilterSheet groups={FILTER_GROUPS} values={filters} onChange={setFilters} onClose={() => setIsFiltering(false)} />}
+      {isFiltering && (
+        <FilterSheet groups={FILTER_GROUPS} values={filters} onChange={setFilters} onClose={() => setIsFiltering(false)} />
+      )}
     </Screen>
   )
 }

@@ -55,7 +55,9 @@ export function PagedList ({ list, header, footer, meanwhile, empty, onPull, ...
         onEndReached={list.loadMore}
         onEndReachedThreshold={1}
         ListHeaderComponent={header && <Column>{header}</Column>}
-        ListEmptyComponent={<Column grow={!ending}>{list.isLoaded ? !list.hasMore && empty : <QueryState query={list} />}</Column>}
+        ListEmptyComponent={
+          <Column grow={!ending}>{list.isLoaded ? !list.hasMore && empty : <QueryState query={list} />}</Column>
+        }
         ListFooterComponent={list.hasMore ? showMore : ending}
         {...props}
       />

@@ -21,7 +21,9 @@ const ThreadRow = memo(function ThreadRow ({ thread }) {
       </Row>
       <Column gap='xs'>
         <Txt variant='heading'>{title}</Txt>
-        {excerpt ? <Txt variant='small' tone='muted' numberOfLines={2}>{match?.replyId ? t`In a reply: ${excerpt}` : excerpt}</Txt> : null}
+        {excerpt
+          ? <Txt variant='small' tone='muted' numberOfLines={2}>{match?.replyId ? t`In a reply: ${excerpt}` : excerpt}</Txt>
+          : null}
       </Column>
       <Row wrap>
         <Row gap='xs'>

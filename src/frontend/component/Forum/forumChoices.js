@@ -21,7 +21,11 @@ export const VIEWS = [
     label: msg`Unanswered`,
     empty: [msg`Nobody is waiting for a reply.`, msg`New questions show here until someone answers.`]
   },
-  { value: 'mine', label: msg`Mine`, empty: [msg`You have not posted here yet.`, msg`Threads that you write or answer are kept here.`] },
+  {
+    value: 'mine',
+    label: msg`Mine`,
+    empty: [msg`You have not posted here yet.`, msg`Threads that you write or answer are kept here.`]
+  },
   {
     value: 'saved',
     label: msg({ message: 'Saved', context: 'forum threads that were bookmarked' }),

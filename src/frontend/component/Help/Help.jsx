@@ -12,7 +12,9 @@ const OTHER_OFFICES = OFFICES.filter(office => !URGENT_OFFICES.includes(office))
 
 function OperatorContact () {
   const contact = useOperatorContact()
-  return contact ? <Txt variant='small' tone='muted' selectable>{t`For questions about Ahon or your data: ${contact}`}</Txt> : null
+  return contact
+    ? <Txt variant='small' tone='muted' selectable>{t`For questions about Ahon or your data: ${contact}`}</Txt>
+    : null
 }
 
 export default function Help () {

@@ -13,7 +13,9 @@ function Tutorial ({ steps, onClose }) {
   const isLast = step === count
   const actions = (
     <>
-      <Button grow kind='secondary' onPress={index === 0 ? onClose : () => setIndex(index - 1)}>{index === 0 ? t`Close` : t`Previous`}</Button>
+      <Button grow kind='secondary' onPress={index === 0 ? onClose : () => setIndex(index - 1)}>
+        {index === 0 ? t`Close` : t`Previous`}
+      </Button>
       <Button grow onPress={isLast ? onClose : () => setIndex(index + 1)}>{isLast ? t`Got it` : t`Next`}</Button>
     </>
   )

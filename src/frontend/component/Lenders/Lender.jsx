@@ -13,19 +13,39 @@ import { OfficialLists } from './OfficialLists.jsx'
 function LenderPage ({ lender, onPull }) {
   const { user } = useSession()
   const threads = useThreads({ lenderEntryId: lender.id })
-  const edit = user?.isModerator && <IconButton icon={icons.edit} label={t`Edit entry`} onPress={() => goTo('LenderForm', { lenderId: lender.id })} />
-  const ask = <Button onPress={() => goTo('ThreadForm', { category: 'lender_talk', lenderEntryId: lender.id })}>{t`Ask about this lender`}</Button>
+  const edit = user?.isModerator && (
+    <IconButton icon={icons.edit} label={t`Edit entry`} onPress={() => goTo('LenderForm', { lenderId: lender.id })} />
+  )
+  const ask = (
+    <Button onPress={() => goTo('ThreadForm', { category: 'lender_talk', lenderEntryId: lender.id })}>
+      {t`Ask about this lender`}
+    </Button>
+  )
   const header = (
     <>
-      <Hero label={lender.name} figure={WARNING_LABELS[warningOf(lender)]} caption={otherNamesOf(lender)} alert={lender.signal === 'high'} />
+      <Hero
+        label={lender.name}
+        figure={WARNING_LABELS[warningOf(lender)]}
+        caption={otherNamesOf(lender)}
+        alert={lender.signal === 'high'}
+      />
       <Card><LenderFacts lender={lender} /></Card>
       <Section title={t`Forum threads`} />
     </>
   )
-  const noThreads = <Txt tone='muted'>{t`Nobody has written about this lender yet. Ask, or share what happened to you.`}</Txt>
+  const noThreads = (
+    <Txt tone='muted'>{t`Nobody has written about this lender yet. Ask, or share what happened to you.`}</Txt>
+  )
   return (
     <Screen title={t`Lender`} scroll={false} actions={edit} footer={ask}>
-      <PagedList list={threads} header={header} footer={<OfficialLists />} renderItem={renderThread} empty={noThreads} onPull={onPull} />
+      <PagedList
+        list={threads}
+        header={header}
+        footer={<OfficialLists />}
+        renderItem={renderThread}
+        empty={noThreads}
+        onPull={onPull}
+      />
     </Screen>
   )
 }

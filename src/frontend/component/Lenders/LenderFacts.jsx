@@ -33,7 +33,9 @@ export function LenderFacts ({ lender }) {
       {registrationNote ? <Txt variant='small'>{registrationNote}</Txt> : null}
       <Fact label={t`Red flags`} value={redFlags.length > 0 ? String(redFlags.length) : t`None recorded`} />
       {warningOf(lender) === 'none' && (
-        <Txt variant='small'>{t`We know of no action by an office against this lender. That is not a promise that it is safe.`}</Txt>
+        <Txt variant='small'>
+          {t`We know of no action by an office against this lender. That is not a promise that it is safe.`}
+        </Txt>
       )}
       {redFlags.map((flag, index) => (
         <Row top key={index}>

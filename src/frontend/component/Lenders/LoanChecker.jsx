@@ -7,7 +7,9 @@ import { useLenderSearch } from '../../hooks/useLenders.js'
 import { useOnline } from '../../hooks/useOnline.js'
 import { useSession } from '../../hooks/useSession.js'
 import { icons } from '../../theme/icons.js'
-import { Button, Card, EmptyState, ErrorState, IconButton, ListRow, Notice, Screen, SearchField, goTo } from '../Common/index.js'
+import {
+  Button, Card, EmptyState, ErrorState, IconButton, ListRow, Notice, Screen, SearchField, goTo
+} from '../Common/index.js'
 import { PagedList } from '../Forum/PagedList.jsx'
 import { LenderRow, openLender } from './LenderRow.jsx'
 import { FoldedOfficialLists, OfficialLists } from './OfficialLists.jsx'
@@ -24,7 +26,13 @@ function SimilarNames ({ names }) {
   return names.length > 0 && (
     <Card flush>
       {names.map(lender => (
-        <ListRow key={lender.id} title={lender.name} subtitle={t`Similar name. It may be another lender.`} endIcon={icons.next} onPress={() => openLender(lender)} />
+        <ListRow
+          key={lender.id}
+          title={lender.name}
+          subtitle={t`Similar name. It may be another lender.`}
+          endIcon={icons.next}
+          onPress={() => openLender(lender)}
+        />
       ))}
     </Card>
   )
@@ -45,17 +53,29 @@ function Results ({ typed, onType }) {
     </>
   )
   const footer = isSearching && <>{!hasExactName && <SimilarNames names={similar} />}<OfficialLists /></>
-  return <PagedList list={{ ...search, items: lenders }} header={header} footer={footer} renderItem={renderLender} empty={<NoEntry />} />
+  return (
+    <PagedList
+      list={{ ...search, items: lenders }}
+      header={header}
+      footer={footer}
+      renderItem={renderLender}
+      empty={<NoEntry />}
+    />
+  )
 }
 
 export default function LoanChecker ({ route }) {
   const isOnline = useOnline()
   const { user } = useSession()
   const [typed, setTyped] = useState(route.params?.q ?? '')
-  const add = user?.isModerator && <IconButton icon={icons.add} label={t`Add an entry`} onPress={() => goTo('LenderForm')} />
+  const add = user?.isModerator && (
+    <IconButton icon={icons.add} label={t`Add an entry`} onPress={() => goTo('LenderForm')} />
+  )
   return (
     <Screen title={t`Loan checker`} scroll={!isOnline} actions={add}>
-      {isOnline ? <Results typed={typed} onType={setTyped} /> : <ErrorState error={{ message: NEEDS_INTERNET, unreachable: true }} />}
+      {isOnline
+        ? <Results typed={typed} onType={setTyped} />
+        : <ErrorState error={{ message: NEEDS_INTERNET, unreachable: true }} />}
     </Screen>
   )
 }

@@ -22,9 +22,20 @@ const linesField = (name, label, hint, props) => ({
 export const LENDER_FIELDS = [
   { name: 'name', kind: 'text', label: msg`Name` },
   linesField('aliases', msg`Other names`, msg`Its apps and trade names, one a line.`),
-  { name: 'signal', kind: 'choice', label: msg`Warning signal`, hint: msg`Low and Caution show only when there is a red flag.`, options: optionsFrom(SIGNAL_LABELS) },
+  {
+    name: 'signal',
+    kind: 'choice',
+    label: msg`Warning signal`,
+    hint: msg`Low and Caution show only when there is a red flag.`,
+    options: optionsFrom(SIGNAL_LABELS)
+  },
   { name: 'registrationStatus', kind: 'choice', label: msg`Registration`, options: optionsFrom(REGISTRATION_LABELS) },
-  { name: 'registrationNote', kind: 'longText', label: msg`About its registration`, hint: msg`What an office said, and when.` },
+  {
+    name: 'registrationNote',
+    kind: 'longText',
+    label: msg`About its registration`,
+    hint: msg`What an office said, and when.`
+  },
   linesField('redFlags', msg`Red flags`, msg`One a line, each with its date. Write only what a source shows.`),
   linesField('links', msg`Sources`, msg`One link a line.`, { autoCapitalize: 'none', autoCorrect: false }),
   { name: 'checkedOn', kind: 'date', label: msg`Checked on`, optional: true }

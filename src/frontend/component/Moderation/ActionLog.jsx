@@ -10,7 +10,9 @@ import { PostAction } from '../Forum/Thread/PostCard.jsx'
 import { Quote } from '../Forum/Thread/Quote.jsx'
 import { ACTION_WORDS } from './actionWords.js'
 
-const LogEntry = memo(function LogEntry ({ entry: { id, action, reason, moderator, member, threadId, excerpt, createdAt, undoneAt, canUndo } }) {
+const LogEntry = memo(function LogEntry ({
+  entry: { id, action, reason, moderator, member, threadId, excerpt, createdAt, undoneAt, canUndo }
+}) {
   const { undo } = useModeratorActions()
   const name = moderator?.pseudonym
   return (
@@ -24,7 +26,9 @@ const LogEntry = memo(function LogEntry ({ entry: { id, action, reason, moderato
       {(member || Boolean(excerpt)) && <Quote author={member} excerpt={excerpt ?? ''} />}
       {(canUndo || Boolean(threadId)) && (
         <Row wrap spread>
-          {threadId && <PostAction icon={mdiForumOutline} onPress={() => goTo('Thread', { threadId })}>{t`Open thread`}</PostAction>}
+          {threadId && (
+            <PostAction icon={mdiForumOutline} onPress={() => goTo('Thread', { threadId })}>{t`Open thread`}</PostAction>
+          )}
           {canUndo && <PostAction icon={mdiUndo} onPress={() => sayUndone(undo(id))}>{t`Undo this`}</PostAction>}
         </Row>
       )}
@@ -39,7 +43,9 @@ export function ActionLog ({ switcher }) {
       list={log}
       header={switcher}
       renderItem={({ item }) => <LogEntry entry={item} />}
-      empty={<EmptyState icon={mdiHistory} title={t`Nothing logged yet.`} message={t`Every moderator’s action is kept here.`} />}
+      empty={
+        <EmptyState icon={mdiHistory} title={t`Nothing logged yet.`} message={t`Every moderator’s action is kept here.`} />
+      }
     />
   )
 }

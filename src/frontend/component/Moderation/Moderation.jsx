@@ -20,7 +20,9 @@ export default function Moderation () {
   const isModerator = useSession().user?.isModerator
   return (
     <Screen title={t`Moderation`} scroll={false}>
-      {isModerator ? <ModeratorViews /> : <EmptyState icon={mdiGavel} title={t`This is for moderators.`} message={t`To flag a post, open its menu and choose Report.`} />}
+      {isModerator
+        ? <ModeratorViews />
+        : <EmptyState icon={mdiGavel} title={t`This is for moderators.`} message={t`To flag a post, open its menu and choose Report.`} />}
     </Screen>
   )
 }

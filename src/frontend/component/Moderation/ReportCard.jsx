@@ -22,7 +22,13 @@ function describeRecord (record) {
 function ReportedWords ({ card: { targetType, threadTitle, context, title, body, reportedTexts } }) {
   return (
     <>
-      {targetType === 'reply' && <Quote heading={threadTitle ? t`Reply in “${threadTitle}”` : t`Reply in a deleted thread`} excerpt={context ?? ''} lines={2} />}
+      {targetType === 'reply' && (
+        <Quote
+          heading={threadTitle ? t`Reply in “${threadTitle}”` : t`Reply in a deleted thread`}
+          excerpt={context ?? ''}
+          lines={2}
+        />
+      )}
       {title ? <Txt variant='heading'>{title}</Txt> : null}
       {body ? <Txt selectable>{body}</Txt> : null}
       {reportedTexts.map((text, index) => (
@@ -60,7 +66,9 @@ export const ReportCard = memo(function ReportCard ({ card, isResting, onResolve
       <ReportedWords card={card} />
       <Row wrap spread>
         {card.threadTitle !== null && <PostAction icon={mdiForumOutline} onPress={openThread}>{t`Open thread`}</PostAction>}
-        {authorRecord && !authorRecord.suspended && <PostAction icon={mdiAccountLockOutline} onPress={() => onSuspend(card)}>{t`Suspend`}</PostAction>}
+        {authorRecord && !authorRecord.suspended && (
+          <PostAction icon={mdiAccountLockOutline} onPress={() => onSuspend(card)}>{t`Suspend`}</PostAction>
+        )}
       </Row>
       {alsoHiddenCount > 0 && (
         <PostAction icon={mdiRestore} tone='primary' onPress={() => onRestoreAll(card)}>

@@ -55,13 +55,25 @@ export function ReportQueue ({ switcher }) {
         initialNumToRender={1}
         header={<>{switcher}{queue.items.length > 0 && band}</>}
         renderItem={({ item }) => (
-          <ReportCard card={item} isResting={isResting} onResolve={judge} onSuspend={setSuspect} onRestoreAll={setRestored} />
+          <ReportCard
+            card={item}
+            isResting={isResting}
+            onResolve={judge}
+            onSuspend={setSuspect}
+            onRestoreAll={setRestored}
+          />
         )}
-        empty={<EmptyState icon={mdiCheckAll} title={t`Nothing to review.`} message={t`New reports show here as they come.`} />}
+        empty={
+          <EmptyState icon={mdiCheckAll} title={t`Nothing to review.`} message={t`New reports show here as they come.`} />
+        }
       />
       {suspect && <SuspendSheet target={targetOfCard(suspect)} author={suspect.author} onClose={() => setSuspect(null)} />}
       {restored && (
-        <RestoreAllDialog target={targetOfCard(restored)} alsoHiddenCount={restored.alsoHiddenCount} onClose={() => setRestored(null)} />
+        <RestoreAllDialog
+          target={targetOfCard(restored)}
+          alsoHiddenCount={restored.alsoHiddenCount}
+          onClose={() => setRestored(null)}
+        />
       )}
     </>
   )

@@ -1,5 +1,7 @@
 import { t } from '@lingui/core/macro'
-import { mdiAccountCheckOutline, mdiAccountLockOutline, mdiEyeOffOutline, mdiEyeOutline, mdiLockOutline, mdiPinOutline } from '@mdi/js'
+import {
+  mdiAccountCheckOutline, mdiAccountLockOutline, mdiEyeOffOutline, mdiEyeOutline, mdiLockOutline, mdiPinOutline
+} from '@mdi/js'
 import { isReply, targetOf } from '../../hooks/usePosts.js'
 import { sayFailure } from '../Forum/feedback.js'
 import { HideSheet, SuspendSheet } from './Dialogs/ActionSheets.jsx'

@@ -12,13 +12,18 @@ export const BalanceChart = memo(function BalanceChart ({ title, name, debts, ro
   const chart = useMemo(() => {
     const points = balanceLine(debts, rows, today)
     const axis = pointLabels(points)
-    return { ...axis, series: [{ name, values: points.map(point => point.balance), color: colors.inFill, dashedFrom: axis.initialIndex }] }
+    return {
+      ...axis,
+      series: [{ name, values: points.map(point => point.balance), color: colors.inFill, dashedFrom: axis.initialIndex }]
+    }
   }, [debts, rows, today, name, colors])
 
   return (
     <>
       <LineChart title={title} {...chart} />
-      {rows.length > 0 && <Txt variant='small' tone='muted'>{t`The dashed line is an estimate. Touch the chart to read a month.`}</Txt>}
+      {rows.length > 0 && (
+        <Txt variant='small' tone='muted'>{t`The dashed line is an estimate. Touch the chart to read a month.`}</Txt>
+      )}
     </>
   )
 })

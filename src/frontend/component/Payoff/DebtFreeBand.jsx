@@ -5,7 +5,11 @@ import { describeAssumption, describeDate, describeNeed, describeSetAside, descr
 
 /** A roadmap's debt-free date, with what it counts on. */
 export const DebtFreeBand = memo(function DebtFreeBand ({ roadmap, debts, isPlan, children }) {
-  const notes = [roadmap.freeOn && describeAssumption(roadmap, isPlan), roadmap.freeOn && describeWait(roadmap), describeSetAside(debts)]
+  const notes = [
+    roadmap.freeOn && describeAssumption(roadmap, isPlan),
+    roadmap.freeOn && describeWait(roadmap),
+    describeSetAside(debts)
+  ]
   const need = roadmap.freeOn && describeNeed(roadmap)
   return (
     <Band label={t`Debt-free date`} figure={describeDate(roadmap)}>

@@ -35,7 +35,11 @@ function NoEnd ({ course }) {
     return <Notice tone='muted' title={t`This debt has no payment set`}>{t`Try an amount below to give it a date.`}</Notice>
   }
   const title = course.neverAtThisAmount ? t`This debt never pays off at this amount` : t`This debt takes over 30 years`
-  return <Notice tone='warning' title={title}>{t`Interest takes all or nearly all of each payment. Try a larger one below.`}</Notice>
+  return (
+    <Notice tone='warning' title={title}>
+      {t`Interest takes all or nearly all of each payment. Try a larger one below.`}
+    </Notice>
+  )
 }
 
 function describeDues (debt) {
@@ -76,8 +80,12 @@ function Outlook ({ debt }) {
       <Section title={t`Payoff`}>
         <Card>
           {course.freeOn ? <End course={course} /> : <NoEnd course={course} />}
-          {debt.overdueAmount > 0 && <Txt variant='small' tone='muted'>{t`This counts on paying the overdue ${overdue} now.`}</Txt>}
-          {debt.rateUnknown && <Txt variant='small' tone='muted'>{t`The rate is not known, so no interest is counted.`}</Txt>}
+          {debt.overdueAmount > 0 && (
+            <Txt variant='small' tone='muted'>{t`This counts on paying the overdue ${overdue} now.`}</Txt>
+          )}
+          {debt.rateUnknown && (
+            <Txt variant='small' tone='muted'>{t`The rate is not known, so no interest is counted.`}</Txt>
+          )}
           <AfterPaint><OnTheRoadmap course={course} /></AfterPaint>
           <BalanceChart title={t`Balance over time`} name={t`Balance`} debts={debts} rows={rows} today={debt.today} />
         </Card>
@@ -93,7 +101,9 @@ function PastOnly ({ debt }) {
   const debts = useMemo(() => [debt], [debt])
   return (
     <Section title={t`Balance over time`}>
-      <Card><BalanceChart title={t`Balance over time`} name={t`Balance`} debts={debts} rows={NO_ROWS} today={debt.today} /></Card>
+      <Card>
+        <BalanceChart title={t`Balance over time`} name={t`Balance`} debts={debts} rows={NO_ROWS} today={debt.today} />
+      </Card>
     </Section>
   )
 }

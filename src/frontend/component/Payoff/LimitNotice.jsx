@@ -21,8 +21,16 @@ function NoDate ({ debts, roadmap, onTry }) {
       <Button kind='quiet' onPress={() => goTo('Help')}>{t`Where to get help`}</Button>
     </>
   )
-  const sentences = [least && describeLeast(least), describeNeed(roadmap), t`Many people get here. A lender may agree to lower payments or stop the interest.`]
-  return <Notice title={t`These amounts give no debt-free date yet`} actions={actions}>{sentences.filter(Boolean).join(' ')}</Notice>
+  const sentences = [
+    least && describeLeast(least),
+    describeNeed(roadmap),
+    t`Many people get here. A lender may agree to lower payments or stop the interest.`
+  ]
+  return (
+    <Notice title={t`These amounts give no debt-free date yet`} actions={actions}>
+      {sentences.filter(Boolean).join(' ')}
+    </Notice>
+  )
 }
 
 function SomeLate ({ debts, roadmap }) {
@@ -35,7 +43,11 @@ function SomeLate ({ debts, roadmap }) {
     isShortNow && t`The roadmap shares out a whole month. The payday plan splits the money that you have now.`
   ]
   const action = isShortNow && <Button kind='quiet' onPress={() => goTo('PaydayPlan')}>{t`Open the payday plan`}</Button>
-  return <Notice tone='warning' title={t`Some dues will have to wait`} actions={action}>{sentences.filter(Boolean).join(' ')}</Notice>
+  return (
+    <Notice tone='warning' title={t`Some dues will have to wait`} actions={action}>
+      {sentences.filter(Boolean).join(' ')}
+    </Notice>
+  )
 }
 
 /** What stands beside a date that the ceiling holds back, or in place of none. `onTry(sum)` takes up a monthly sum. */

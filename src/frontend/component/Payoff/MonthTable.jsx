@@ -53,7 +53,11 @@ export const MonthTable = memo(function MonthTable ({ roadmap, explains }) {
   const months = monthsToShow(roadmap).filter(({ paid, charges }) => paid > 0 || charges > 0)
   if (months.length === 0) return null
   return (
-    <UnfoldingRow icon={mdiTableLarge} title={t`Month by month`} subtitle={roadmap.freeOn ? t`Until the last payment` : t`The next two years`}>
+    <UnfoldingRow
+      icon={mdiTableLarge}
+      title={t`Month by month`}
+      subtitle={roadmap.freeOn ? t`Until the last payment` : t`The next two years`}
+    >
       <Paged items={months} pageSize={12}>
         {month => <MonthRow key={month.month} month={month} note={explains && describeMonth(month, roadmap.monthlySum)} />}
       </Paged>

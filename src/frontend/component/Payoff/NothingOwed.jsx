@@ -16,13 +16,21 @@ export function NothingOwed ({ icon, debts }) {
   }
   if (debts.length > 0) {
     return (
-      <EmptyState icon={mdiFlagCheckered} title={t`Nothing left to pay off.`} message={t`What went to lenders each month can now go to savings.`}>
+      <EmptyState
+        icon={mdiFlagCheckered}
+        title={t`Nothing left to pay off.`}
+        message={t`What went to lenders each month can now go to savings.`}
+      >
         <Button kind='secondary' onPress={() => goTo('Budget')}>{t`Open the budget`}</Button>
       </EmptyState>
     )
   }
   return (
-    <EmptyState icon={icon} title={t`No debts yet.`} message={t`Add a debt to see the month in which it ends, and how to get there sooner.`}>
+    <EmptyState
+      icon={icon}
+      title={t`No debts yet.`}
+      message={t`Add a debt to see the month in which it ends, and how to get there sooner.`}
+    >
       <Button icon={icons.add} onPress={() => goTo('DebtForm')}>{t`Add a debt`}</Button>
     </EmptyState>
   )

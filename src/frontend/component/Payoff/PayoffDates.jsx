@@ -22,9 +22,13 @@ function PayoffRow ({ course }) {
     >
       {!freeOn && <Txt variant='label' tone='warning'>{describeEnd(course)}</Txt>}
       {freeOn && neverAtThisAmount && (
-        <Txt variant='small' tone='warning'>{t`It never pays off at this amount. Money freed by other debts clears it.`}</Txt>
+        <Txt variant='small' tone='warning'>
+          {t`It never pays off at this amount. Money freed by other debts clears it.`}
+        </Txt>
       )}
-      {freeOn && !debt.hasPaymentSet && <Txt variant='small' tone='muted'>{t`It has no payment set. Extra money clears it.`}</Txt>}
+      {freeOn && !debt.hasPaymentSet && (
+        <Txt variant='small' tone='muted'>{t`It has no payment set. Extra money clears it.`}</Txt>
+      )}
     </ListRow>
   )
 }
@@ -34,7 +38,9 @@ export const PayoffDates = memo(function PayoffDates ({ roadmap }) {
   return (
     <Section title={t`When each debt ends`}>
       <Card flush>
-        <Paged items={[...roadmap.courses].sort(soonestFirst)}>{course => <PayoffRow key={course.debt.id} course={course} />}</Paged>
+        <Paged items={[...roadmap.courses].sort(soonestFirst)}>
+          {course => <PayoffRow key={course.debt.id} course={course} />}
+        </Paged>
       </Card>
     </Section>
   )

@@ -79,7 +79,11 @@ function AllPaid ({ standing: { debts, today }, counted }) {
   const setAside = describeSetAside(debts)
   return (
     <>
-      <Hero label={t`Payoff progress`} figure={setAside ? t`No open debts` : t`Debt-free`} caption={setAside ?? t`You paid off every debt that you recorded.`}>
+      <Hero
+        label={t`Payoff progress`}
+        figure={setAside ? t`No open debts` : t`Debt-free`}
+        caption={setAside ?? t`You paid off every debt that you recorded.`}
+      >
         {!setAside && <PaidOffBar debts={counted} />}
       </Hero>
       <TotalOverTime debts={counted} rows={NO_ROWS} today={today} />
@@ -92,7 +96,9 @@ export default function PayoffProgress () {
   const standing = useStanding()
   const counted = useMemo(() => countedDebts(standing.debts), [standing.debts])
   const title = t`Payoff progress`
-  if (counted.length === 0) return <Screen title={title}><NothingOwed icon={MODULES.PayoffProgress.icon} debts={standing.debts} /></Screen>
+  if (counted.length === 0) {
+    return <Screen title={title}><NothingOwed icon={MODULES.PayoffProgress.icon} debts={standing.debts} /></Screen>
+  }
   if (standing.open.length === 0) return <Screen title={title}><AllPaid standing={standing} counted={counted} /></Screen>
 
   const footer = (

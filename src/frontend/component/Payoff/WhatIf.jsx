@@ -12,18 +12,27 @@ import { describeSaving, describeWait, formatMonthOf } from './wording.js'
 const WAYS = {
   monthly: { label: msg`Each month`, more: amount => ({ extraMonthly: amount }) },
   once: { label: msg`Once`, more: (amount, today) => ({ lumpSums: [{ amount, day: today }] }) },
-  thirteenth: { label: msg`13th month`, more: (amount, today) => ({ lumpSums: [{ amount, day: thirteenthPayDay(today) }] }) }
+  thirteenth: {
+    label: msg`13th month`,
+    more: (amount, today) => ({ lumpSums: [{ amount, day: thirteenthPayDay(today) }] })
+  }
 }
 
 const Outcome = memo(function Outcome ({ course, way, amount }) {
   const faster = roadmapAlone(course.debt, WAYS[way].more(amount, course.debt.today))
   if (!faster.freeOn) {
-    return <Notice tone='warning' title={t`Not enough yet`}>{t`It still has no end within 30 years. Try a larger amount.`}</Notice>
+    return (
+      <Notice tone='warning' title={t`Not enough yet`}>
+        {t`It still has no end within 30 years. Try a larger amount.`}
+      </Notice>
+    )
   }
   const date = formatMonthOf(faster.freeOn)
   const saving = savingOver(course, faster)
   const gain = saving ? describeSaving(saving) : describeWait(faster)
-  if (!gain) return <Notice tone='muted' title={t`Still paid off in ${date}`}>{t`The month and the interest stay the same.`}</Notice>
+  if (!gain) {
+    return <Notice tone='muted' title={t`Still paid off in ${date}`}>{t`The month and the interest stay the same.`}</Notice>
+  }
   return <Notice tone='good' title={t`Paid off in ${date}`}>{gain}</Notice>
 })
 

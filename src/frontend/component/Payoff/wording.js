@@ -2,7 +2,11 @@ import { msg, plural, t } from '@lingui/core/macro'
 import { dayOfMonth, daysBetween, formatMonth, monthOf, monthsBetween } from '../../../shared/calendar.js'
 import { formatMoney, sumBy } from '../../../shared/money.js'
 
-export const STRATEGY_NAMES = { snowball: msg`Smallest balance first`, avalanche: msg`Highest rate first`, own: msg`My own order` }
+export const STRATEGY_NAMES = {
+  snowball: msg`Smallest balance first`,
+  avalanche: msg`Highest rate first`,
+  own: msg`My own order`
+}
 
 export const formatMonthOf = day => formatMonth(monthOf(day))
 

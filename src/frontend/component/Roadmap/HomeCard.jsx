@@ -54,5 +54,7 @@ export function RoadmapHomeCard () {
   if (debts.length === 0) return <Summary title={t`Your debt-free date`} caption={t`It shows here once you add a debt.`} />
   const setAside = describeSetAside(debts)
   if (setAside) return <Summary title={t`No open debts`} caption={setAside} isDone />
-  return <Summary title={t`You are debt-free`} caption={t`See how far you came.`} isDone><PaidOffBar debts={debts} /></Summary>
+  return (
+    <Summary title={t`You are debt-free`} caption={t`See how far you came.`} isDone><PaidOffBar debts={debts} /></Summary>
+  )
 }

@@ -9,7 +9,13 @@ import { icons } from '../../theme/icons.js'
 import { Button, Card, Column, FormFields, IconButton, ListRow, SaveBar, Sheet, useForm } from '../Common/index.js'
 
 const FIELDS = [
-  { name: 'amount', kind: 'money', label: msg`Amount for debts`, hint: msg`Only the part that you will give to lenders.`, autoFocus: true },
+  {
+    name: 'amount',
+    kind: 'money',
+    label: msg`Amount for debts`,
+    hint: msg`Only the part that you will give to lenders.`,
+    autoFocus: true
+  },
   { name: 'day', kind: 'date', label: msg`When you get it`, hint: msg`13th-month pay comes by December 24.` }
 ]
 
@@ -24,7 +30,11 @@ function LumpSumSheet ({ today, onAdd, onClose }) {
       onClose()
     }
   })
-  return <Sheet title={t`Add a lump sum`} onClose={onClose} footer={<SaveBar form={form} label={t`Add`} />}><FormFields form={form} /></Sheet>
+  return (
+    <Sheet title={t`Add a lump sum`} onClose={onClose} footer={<SaveBar form={form} label={t`Add`} />}>
+      <FormFields form={form} />
+    </Sheet>
+  )
 }
 
 /** Money that comes once, such as 13th-month pay. */
@@ -34,7 +44,16 @@ export const LumpSums = memo(function LumpSums ({ lumpSums, today, onChange }) {
     const amount = formatMoney(lumpSum.amount)
     const remove = () => onChange(lumpSums.filter(other => other !== lumpSum))
     const button = <IconButton icon={icons.close} label={t`Remove the lump sum of ${amount}`} onPress={remove} />
-    return <ListRow dense key={index} icon={mdiGiftOutline} title={t`Lump sum of ${amount}`} subtitle={formatDay(lumpSum.day)} trailing={button} />
+    return (
+      <ListRow
+        dense
+        key={index}
+        icon={mdiGiftOutline}
+        title={t`Lump sum of ${amount}`}
+        subtitle={formatDay(lumpSum.day)}
+        trailing={button}
+      />
+    )
   })
   return (
     <Column>
@@ -42,7 +61,9 @@ export const LumpSums = memo(function LumpSums ({ lumpSums, today, onChange }) {
       {rows.length < MOST_LUMP_SUMS && (
         <Button kind='quiet' icon={icons.add} onPress={() => setAdding(true)}>{t`Add 13th-month pay or a lump sum`}</Button>
       )}
-      {isAdding && <LumpSumSheet today={today} onAdd={added => onChange([...lumpSums, added])} onClose={() => setAdding(false)} />}
+      {isAdding && (
+        <LumpSumSheet today={today} onAdd={added => onChange([...lumpSums, added])} onClose={() => setAdding(false)} />
+      )}
     </Column>
   )
 })

@@ -20,8 +20,18 @@ export const OwnOrder = memo(function OwnOrder ({ roadmap, onChange }) {
         const owed = formatMoney(balance)
         const arrows = (
           <Row gap='none'>
-            <IconButton icon={mdiArrowUp} label={t`Move ${lender} up`} disabled={index === 0} onPress={() => swapWithNext(index - 1)} />
-            <IconButton icon={mdiArrowDown} label={t`Move ${lender} down`} disabled={index === debts.length - 1} onPress={() => swapWithNext(index)} />
+            <IconButton
+              icon={mdiArrowUp}
+              label={t`Move ${lender} up`}
+              disabled={index === 0}
+              onPress={() => swapWithNext(index - 1)}
+            />
+            <IconButton
+              icon={mdiArrowDown}
+              label={t`Move ${lender} down`}
+              disabled={index === debts.length - 1}
+              onPress={() => swapWithNext(index)}
+            />
           </Row>
         )
         return <ListRow dense key={id} title={`${index + 1}. ${lender}`} subtitle={t`${owed} left`} trailing={arrows} />

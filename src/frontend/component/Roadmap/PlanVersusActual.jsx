@@ -13,7 +13,10 @@ import { PlanBadge } from './PlanBadge.jsx'
 function describeChanges ({ leftOut, dropped }) {
   const added = leftOut.length
   return [
-    added > 0 && plural(added, { 1: '# debt that you owe now is not in it.', other: '# debts that you owe now are not in it.' }),
+    added > 0 && plural(added, {
+      1: '# debt that you owe now is not in it.',
+      other: '# debts that you owe now are not in it.'
+    }),
     dropped > 0 && plural(dropped, {
       1: '# debt in it was deleted, archived or moved to another loan.',
       other: '# debts in it were deleted, archived or moved to another loan.'
@@ -48,7 +51,9 @@ function Comparison ({ plan, comparison, today }) {
         <Txt variant='small' tone='muted'>{describePlan(plan, comparison)}</Txt>
         <LineChart title={t`Total planned and total paid`} {...chart} />
       </Card>
-      {changes !== '' && <Notice title={t`Your debts have changed since this plan`}>{changes} {t`Save a new plan to follow them all.`}</Notice>}
+      {changes !== '' && (
+        <Notice title={t`Your debts have changed since this plan`}>{changes} {t`Save a new plan to follow them all.`}</Notice>
+      )}
     </Section>
   )
 }
@@ -57,7 +62,9 @@ export const PlanVersusActual = memo(function PlanVersusActual ({ standing }) {
   if (standing.plan) return <Comparison {...standing} />
   return (
     <Section title={t`Planned versus actual`}>
-      <Card><Txt tone='muted'>{t`Save this plan, and a chart here compares it with the payments that you record.`}</Txt></Card>
+      <Card>
+        <Txt tone='muted'>{t`Save this plan, and a chart here compares it with the payments that you record.`}</Txt>
+      </Card>
     </Section>
   )
 })

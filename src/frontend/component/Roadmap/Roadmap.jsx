@@ -59,7 +59,9 @@ const Details = memo(function Details ({ standing, roadmap, roadmaps }) {
       <PayoffDates roadmap={roadmap} />
       <MonthTable explains roadmap={roadmap} />
       <PlanVersusActual standing={standing} />
-      <Txt variant='small' tone='muted' centered>{t`These are estimates for planning. Your lender’s own figures come first.`}</Txt>
+      <Txt variant='small' tone='muted' centered>
+        {t`These are estimates for planning. Your lender’s own figures come first.`}
+      </Txt>
     </>
   )
 })
@@ -115,7 +117,9 @@ function Builder ({ standing }) {
   }
 
   const disabled = Boolean(extra.problem || limit.problem)
-  const saveButton = <SavePlanButton standing={standing} choice={choice} isSaved={isSaved} disabled={disabled} onSaved={draft.reset} />
+  const saveButton = (
+    <SavePlanButton standing={standing} choice={choice} isSaved={isSaved} disabled={disabled} onSaved={draft.reset} />
+  )
   return (
     <Screen title={t`Roadmap`} footer={!isSaved && saveButton}>
       <DebtFreeBand roadmap={roadmap} debts={debts} isPlan={isFollowed || choice.extraMonthly > 0}>

@@ -9,14 +9,23 @@ export function SampleCard () {
   if (isPresent) {
     const removeIt = () => showUndoBar(t`Sample household removed.`, remove().undo)
     return (
-      <Notice tone='warning' icon={mdiAccountGroupOutline} title={t`Sample household`} actions={<Button kind='secondary' onPress={removeIt}>{t`Remove sample`}</Button>}>
+      <Notice
+        tone='warning'
+        icon={mdiAccountGroupOutline}
+        title={t`Sample household`}
+        actions={<Button kind='secondary' onPress={removeIt}>{t`Remove sample`}</Button>}
+      >
         {t`These figures include made-up debts, budget lines and groceries. Removing them keeps your own.`}
       </Notice>
     )
   }
   if (!isOffered) return null
   return (
-    <Notice icon={mdiAccountGroupOutline} title={t`Just looking?`} actions={<Button kind='secondary' onPress={add}>{t`Try a sample household`}</Button>}>
+    <Notice
+      icon={mdiAccountGroupOutline}
+      title={t`Just looking?`}
+      actions={<Button kind='secondary' onPress={add}>{t`Try a sample household`}</Button>}
+    >
       {t`Look around with a made-up family’s debts, budget and groceries. One tap removes them.`}
     </Notice>
   )

@@ -18,7 +18,11 @@ export function SavePlanButton ({ standing: { isFollowed, comparison }, choice, 
 
   return (
     <>
-      <Button kind={isSaved ? 'secondary' : 'primary'} disabled={disabled} onPress={hasBegun ? () => setAsking(true) : save}>
+      <Button
+        kind={isSaved ? 'secondary' : 'primary'}
+        disabled={disabled}
+        onPress={hasBegun ? () => setAsking(true) : save}
+      >
         {isSaved ? t`Restart plan from today` : t`Save this plan`}
       </Button>
       {asking && (

@@ -12,7 +12,14 @@ const NARROWEST_CARD = 132
 
 const useStyles = themedStyles(({ colors, space }) => ({
   cards: { alignItems: 'stretch' },
-  card: { flexGrow: 1, flexBasis: 0, justifyContent: 'flex-start', padding: space.md, borderWidth: 2, borderColor: colors.card },
+  card: {
+    flexGrow: 1,
+    flexBasis: 0,
+    justifyContent: 'flex-start',
+    padding: space.md,
+    borderWidth: 2,
+    borderColor: colors.card
+  },
   chosen: { borderColor: colors.primary }
 }))
 
@@ -27,14 +34,24 @@ export const StrategyCards = memo(function StrategyCards ({ roadmaps, value, onC
         const chosen = strategy === value
         const cost = formatMoney(roadmap.interest + roadmap.lateCharges)
         return (
-          <Card key={strategy} role='radio' aria-checked={chosen} onPress={() => onChange(strategy)} style={[styles.card, { minWidth }, chosen && styles.chosen]}>
+          <Card
+            key={strategy}
+            role='radio'
+            aria-checked={chosen}
+            onPress={() => onChange(strategy)}
+            style={[styles.card, { minWidth }, chosen && styles.chosen]}
+          >
             <Row top>
               <Icon icon={chosen ? mdiRadioboxMarked : mdiRadioboxBlank} size={20} />
               <Txt variant='label' tone='primary' grow>{STRATEGY_NAMES[strategy]}</Txt>
             </Row>
             <Column gap='none'>
               <Txt variant={roadmap.freeOn ? 'title' : 'small'}>{describeDate(roadmap)}</Txt>
-              {roadmap.freeOn && <Txt variant='small' tone='muted'>{roadmap.lateCharges > 0 ? t`${cost} in charges` : t`${cost} interest`}</Txt>}
+              {roadmap.freeOn && (
+                <Txt variant='small' tone='muted'>
+                  {roadmap.lateCharges > 0 ? t`${cost} in charges` : t`${cost} interest`}
+                </Txt>
+              )}
             </Column>
           </Card>
         )

@@ -48,7 +48,9 @@ export const WhatToPay = memo(function WhatToPay ({ roadmap }) {
     <Section title={t`What to pay`}>
       <Txt variant='small' tone='muted'>{describeThisMonth(roadmap)}</Txt>
       {payments.length > 0 && (
-        <Card flush><Paged items={payments}>{payment => <LenderRow key={payment.debt.id} payment={payment} />}</Paged></Card>
+        <Card flush>
+          <Paged items={payments}>{payment => <LenderRow key={payment.debt.id} payment={payment} />}</Paged>
+        </Card>
       )}
     </Section>
   )

@@ -20,7 +20,14 @@ export function AvatarField ({ label, error, value, onChange }) {
     <FieldFrame label={label} error={error}>
       <View role='radiogroup' aria-label={label} style={styles.grid}>
         {AVATAR_KEYS.map(key => (
-          <Touch key={key} role='radio' aria-checked={key === value} label={DRAWINGS[key].label} onPress={() => onChange(key)} style={styles.cell}>
+          <Touch
+            key={key}
+            role='radio'
+            aria-checked={key === value}
+            label={DRAWINGS[key].label}
+            onPress={() => onChange(key)}
+            style={styles.cell}
+          >
             <View style={[styles.ring, key === value && styles.chosen]}>
               <Avatar avatarKey={key} size={56} />
               {key === value && <View style={styles.tick}><Icon icon={icons.check} size={16} tone='onPrimary' /></View>}

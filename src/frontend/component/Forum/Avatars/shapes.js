@@ -3,12 +3,21 @@
 export const INK = '#2B2D3C'
 export const CREAM = '#FFFAF0'
 
-const ellipse = (x, y, width, height) => `M${x - width} ${y}a${width} ${height} 0 1 0 ${2 * width} 0a${width} ${height} 0 1 0 ${-2 * width} 0`
+const ellipse = (x, y, width, height) =>
+  `M${x - width} ${y}a${width} ${height} 0 1 0 ${2 * width} 0a${width} ${height} 0 1 0 ${-2 * width} 0`
 
 export const area = (fill, d) => ({ fill, d })
-export const line = (stroke, strokeWidth, d) => ({ fill: 'none', stroke, strokeWidth, strokeLinecap: 'round', strokeLinejoin: 'round', d })
+export const line = (stroke, strokeWidth, d) => ({
+  fill: 'none',
+  stroke,
+  strokeWidth,
+  strokeLinecap: 'round',
+  strokeLinejoin: 'round',
+  d
+})
 export const oval = (fill, x, y, width, height = width) => area(fill, ellipse(x, y, width, height))
-export const dots = (fill, radius, ...centres) => area(fill, centres.map(([x, y]) => ellipse(x, y, radius, radius)).join(''))
+export const dots = (fill, radius, ...centres) =>
+  area(fill, centres.map(([x, y]) => ellipse(x, y, radius, radius)).join(''))
 
 /** `count` points spread evenly on a circle, the first at the top. */
 export const ring = (x, y, radius, count, turn = 0) => Array.from({ length: count }, (_, index) => {

@@ -27,7 +27,9 @@ export function CrisisNote ({ text, onOpen }) {
   return isShown && (
     <Touch aria-live='polite' onPress={onOpen} style={[styles.box, styles.line]}>
       <Icon icon={mdiHandHeartOutline} tone='in' />
-      <Txt variant='small' grow maxFontSizeMultiplier={1.4}>{t`If it feels like too much, someone will listen at any hour: ${number}`}</Txt>
+      <Txt variant='small' grow maxFontSizeMultiplier={1.4}>
+        {t`If it feels like too much, someone will listen at any hour: ${number}`}
+      </Txt>
       <Icon icon={icons.next} size={20} tone='in' />
     </Touch>
   )

@@ -50,7 +50,14 @@ function useThreadOfDraft (threadId) {
 function ReplyDraft ({ name, aboutId: threadId }) {
   const { title, note } = useThreadOfDraft(threadId)
   const open = () => goTo('Thread', { threadId, write: 'reply' })
-  return <DraftCard name={name} label={title ? t`Reply to “${title}”` : t`Reply to a thread`} note={note} onContinue={!note && open} />
+  return (
+    <DraftCard
+      name={name}
+      label={title ? t`Reply to “${title}”` : t`Reply to a thread`}
+      note={note}
+      onContinue={!note && open}
+    />
+  )
 }
 
 function ThreadEditDraft ({ name, aboutId: threadId }) {
@@ -63,7 +70,12 @@ function ReplyEditDraft ({ name, aboutId: id, onEditReply }) {
   return <DraftCard name={name} label={t`Unsaved changes to your reply`} onContinue={() => onEditReply({ id, body: '' })} />
 }
 
-const CARD_BY_KIND = { thread: ThreadDraft, reply: ReplyDraft, 'edit.thread': ThreadEditDraft, 'edit.reply': ReplyEditDraft }
+const CARD_BY_KIND = {
+  thread: ThreadDraft,
+  reply: ReplyDraft,
+  'edit.thread': ThreadEditDraft,
+  'edit.reply': ReplyEditDraft
+}
 
 export default function Drafts () {
   const drafts = useDraftList()
@@ -76,7 +88,11 @@ export default function Drafts () {
         return <KindOfDraft key={name} name={name} aboutId={aboutId} onEditReply={setEdited} />
       })}
       {drafts.length === 0 && (
-        <EmptyState icon={mdiFileEditOutline} title={t`No drafts.`} message={t`What you write and do not post is kept here, on this phone.`} />
+        <EmptyState
+          icon={mdiFileEditOutline}
+          title={t`No drafts.`}
+          message={t`What you write and do not post is kept here, on this phone.`}
+        />
       )}
       {edited && <EditReplySheet post={edited} onClose={() => setEdited(null)} />}
     </Screen>

@@ -31,7 +31,11 @@ function Finding ({ tone, advice, text, spans, onRemove }) {
   return (
     <Column gap='xs' aria-live='polite' style={[styles.box, styles[tone]]}>
       <Txt variant='label' tone={tone}>{advice}</Txt>
-      <Txt variant='small' numberOfLines={4}>{before}<Text testID='match' style={styles.match}>{text.slice(start, end)}</Text>{after}</Txt>
+      <Txt variant='small' numberOfLines={4}>
+        {before}
+        <Text testID='match' style={styles.match}>{text.slice(start, end)}</Text>
+        {after}
+      </Txt>
       <Row><Button kind='quiet' onPress={onRemove}>{count > 1 ? t`Remove all ${count}` : t`Remove it`}</Button></Row>
     </Column>
   )
@@ -56,7 +60,9 @@ export function GuardedField ({ value, onChange, error, longest, ...field }) {
 
   const { length } = value
   const count = length > longest * SHOW_COUNT_FROM && t`${length} of ${longest} characters`
-  const liveError = length > longest ? t`Too long: ${length} of ${longest} characters.` : exposure?.tone === 'danger' && CONTACT_MESSAGE
+  const liveError = length > longest
+    ? t`Too long: ${length} of ${longest} characters.`
+    : exposure?.tone === 'danger' && CONTACT_MESSAGE
   const removeExposure = () => onChange(removeSpans(value, findExposure(value, realNames)?.spans ?? []))
 
   return (

@@ -10,10 +10,14 @@ function LenderResults ({ text, onChoose }) {
   if (text.trim() === '') return <Txt tone='muted'>{t`Type the name of the lender or its app.`}</Txt>
   if (error) return <ErrorState error={error} onRetry={refetch} />
   if (isLoading) return <Loading />
-  if (lenders.length === 0) return <Txt tone='muted'>{t`No entry has that name. You can write it in your post instead.`}</Txt>
+  if (lenders.length === 0) {
+    return <Txt tone='muted'>{t`No entry has that name. You can write it in your post instead.`}</Txt>
+  }
   return (
     <Card flush>
-      {lenders.map(({ id, name, aliases }) => <ListRow key={id} title={name} subtitle={aliases.join(', ')} onPress={() => onChoose(id)} />)}
+      {lenders.map(({ id, name, aliases }) => (
+        <ListRow key={id} title={name} subtitle={aliases.join(', ')} onPress={() => onChoose(id)} />
+      ))}
     </Card>
   )
 }
@@ -43,7 +47,10 @@ export function LenderField ({ value, onChange }) {
   }
 
   return (
-    <FieldFrame label={t`Lender (optional)`} hint={t`The thread then also shows in the loan checker. Leave it out if it could point to you.`}>
+    <FieldFrame
+      label={t`Lender (optional)`}
+      hint={t`The thread then also shows in the loan checker. Leave it out if it could point to you.`}
+    >
       <Row>
         {value
           ? <ChosenLender lenderId={value} onRemove={() => onChange(null)} />

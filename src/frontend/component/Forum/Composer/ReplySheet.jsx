@@ -52,7 +52,11 @@ function ReplyComposer ({ title, sendLabel, isEdit, replies, onClose, ...options
         value={draft.helpCard}
         onChange={helpCard => change({ helpCard })}
       />
-      {composer.isStored && <Row><Button kind='quiet' icon={icons.delete} disabled={isSending} onPress={discard}>{t`Discard draft`}</Button></Row>}
+      {composer.isStored && (
+        <Row>
+          <Button kind='quiet' icon={icons.delete} disabled={isSending} onPress={discard}>{t`Discard draft`}</Button>
+        </Row>
+      )}
     </Sheet>
   )
 }

@@ -16,7 +16,11 @@ function SendStatus ({ composer: { draft, problems, error, isSending }, isEdit }
     return <Notice tone='danger' title={error?.message ?? NEEDS_INTERNET}>{t`Your words are kept on this phone.`}</Notice>
   }
   if (!draft.isUnconfirmed || isEdit) return null
-  return <Notice>{t`This may have been posted already. The same words are never posted twice, and new words make a new post.`}</Notice>
+  return (
+    <Notice>
+      {t`This may have been posted already. The same words are never posted twice, and new words make a new post.`}
+    </Notice>
+  )
 }
 
 /** The button that sends a `useForumDraft`, under whatever stands in its way, and the crisis line beside it. */
@@ -36,7 +40,9 @@ export function SendBar ({ composer, label, isEdit }) {
       <SendStatus composer={composer} isEdit={isEdit} />
       <Row wrap>
         <Button kind='quiet' icon={mdiHandHeartOutline} onPress={showContacts}>{t`Crisis line`}</Button>
-        <Button grow icon={mdiSendOutline} busy={isSending} onPress={submit}>{draft.isUnconfirmed && !isSending ? t`Retry` : label}</Button>
+        <Button grow icon={mdiSendOutline} busy={isSending} onPress={submit}>
+          {draft.isUnconfirmed && !isSending ? t`Retry` : label}
+        </Button>
       </Row>
     </>
   )

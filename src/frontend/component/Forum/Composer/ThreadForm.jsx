@@ -19,7 +19,12 @@ import { LenderField } from './LenderField.jsx'
 import { LeftOverEdit } from './LeftOverEdit.jsx'
 import { SendBar } from './SendBar.jsx'
 
-const toFields = ({ category, title, body, lenderEntryId }) => ({ category, title: tidyText(title), body: body.trim(), lenderEntryId })
+const toFields = ({ category, title, body, lenderEntryId }) => ({
+  category,
+  title: tidyText(title),
+  body: body.trim(),
+  lenderEntryId
+})
 
 const SimilarThreads = ({ title }) => <ThreadLinks label={t`Others have asked`} threads={useSimilarThreads(title)} />
 
@@ -27,15 +32,30 @@ function ThreadComposer ({ title, sendLabel, isNew, ...options }) {
   const composer = useForumDraft({ schema: threadSchema, toFields, onLateAnswer: sayLateAnswer, ...options })
   const { draft, problems, change, isSending } = composer
   const { member, suspension } = useForumProfile()
-  const discard = <IconButton icon={icons.delete} label={t`Discard draft`} onPress={() => showUndoBar(t`Draft discarded.`, composer.discard())} />
-  const footer = suspension ? <SuspensionNotice suspension={suspension} /> : <SendBar composer={composer} label={sendLabel} isEdit={!isNew} />
+  const discard = (
+    <IconButton
+      icon={icons.delete}
+      label={t`Discard draft`}
+      onPress={() => showUndoBar(t`Draft discarded.`, composer.discard())}
+    />
+  )
+  const footer = suspension
+    ? <SuspensionNotice suspension={suspension} />
+    : <SendBar composer={composer} label={sendLabel} isEdit={!isNew} />
 
   return (
     <Screen title={title} actions={composer.isStored && !isSending && discard} footer={footer}>
-      <Row><Byline author={member} detail={composer.isStored ? t`Draft kept on this phone` : t`Members see only this name`} /></Row>
+      <Row>
+        <Byline author={member} detail={composer.isStored ? t`Draft kept on this phone` : t`Members see only this name`} />
+      </Row>
       {!isNew && <LeftOverEdit composer={composer} />}
       <FieldFrame label={t`Category`} hint={categoryOf(draft.category)?.hint} error={problems.category}>
-        <Segments label={t`Category`} options={CATEGORIES} value={draft.category} onChange={category => change({ category })} />
+        <Segments
+          label={t`Category`}
+          options={CATEGORIES}
+          value={draft.category}
+          onChange={category => change({ category })}
+        />
       </FieldFrame>
       <GuardedField
         label={t`Title`}

@@ -11,7 +11,8 @@ import { RequestDialog } from './RequestDialog.jsx'
 
 export function ReportSheet ({ post, onClose }) {
   const { report } = usePostActions()
-  const request = reason => report({ ...targetOf(post), reason }).then(() => showUndoBar(t`Reported. A moderator will look at it.`))
+  const request = reason =>
+    report({ ...targetOf(post), reason }).then(() => showUndoBar(t`Reported. A moderator will look at it.`))
   return (
     <ReasonSheet
       title={t`Report this post`}

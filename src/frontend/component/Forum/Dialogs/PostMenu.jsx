@@ -21,7 +21,9 @@ function useMemberOptions (post, thread) {
   const isAccepted = isReply(post) && thread.acceptedReply?.id === post.id
   const canChoose = thread.isMine && isReply(post) && !post.hidden && !suspension
   const canEdit = post.isMine && !post.hidden && !thread.hidden && !thread.locked && !suspension
-  const report = member ? { title: t`Report`, Dialog: ReportSheet } : { title: t`Join the forum to report`, run: () => goTo('ForumProfile') }
+  const report = member
+    ? { title: t`Report`, Dialog: ReportSheet }
+    : { title: t`Join the forum to report`, run: () => goTo('ForumProfile') }
   const edit = isReply(post) ? { Dialog: EditReplySheet } : { run: () => goTo('ThreadForm', { threadId: post.id }) }
   return [
     canChoose && !isAccepted && { title: t`Accept as the answer`, icon: icons.done, run: accept(post) },
@@ -49,7 +51,9 @@ export function PostMenu ({ post, thread, onClose }) {
 
   const draw = options => (
     <Card flush>
-      {options.filter(Boolean).map(option => <ListRow key={option.title} icon={option.icon} title={option.title} onPress={() => choose(option)} />)}
+      {options.filter(Boolean).map(option => (
+        <ListRow key={option.title} icon={option.icon} title={option.title} onPress={() => choose(option)} />
+      ))}
     </Card>
   )
 

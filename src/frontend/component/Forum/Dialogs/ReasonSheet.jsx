@@ -5,9 +5,14 @@ import { FieldFrame, FormFields, RadioList, SaveBar, Sheet, Txt, useForm } from 
 
 const OTHER = 'other'
 
-const PRESETS = [...REPORT_REASONS.map(title => ({ value: title.message, title })), { value: OTHER, title: msg`Something else` }]
+const PRESETS = [
+  ...REPORT_REASONS.map(title => ({ value: title.message, title })),
+  { value: OTHER, title: msg`Something else` }
+]
 
-const PresetField = ({ error, ...field }) => <FieldFrame error={error}><RadioList {...field} options={PRESETS} /></FieldFrame>
+const PresetField = ({ error, ...field }) => (
+  <FieldFrame error={error}><RadioList {...field} options={PRESETS} /></FieldFrame>
+)
 
 const FIELDS = [
   { name: 'preset', Input: PresetField, label: msg`Reason` },
@@ -18,9 +23,18 @@ const toData = ({ preset, reason }) => ({ reason: (preset === OTHER ? reason : p
 
 /** Asks why, from the preset reasons or in a few words, then waits for `request(reason)`. */
 export function ReasonSheet ({ title, message, sendLabel, request, onClose, children }) {
-  const form = useForm({ fields: FIELDS, schema: reasonSchema, toData, onSave: ({ reason }) => request(reason).then(onClose) })
+  const form = useForm({
+    fields: FIELDS,
+    schema: reasonSchema,
+    toData,
+    onSave: ({ reason }) => request(reason).then(onClose)
+  })
   return (
-    <Sheet title={title} onClose={onClose} footer={<SaveBar form={form} label={sendLabel} disabled={!form.values.preset} />}>
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={<SaveBar form={form} label={sendLabel} disabled={!form.values.preset} />}
+    >
       <Txt variant='small' tone='muted'>{message}</Txt>
       {children}
       <FormFields form={form} />

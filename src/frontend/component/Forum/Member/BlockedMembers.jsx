@@ -27,7 +27,13 @@ export default function BlockedMembers () {
       <PagedList
         list={blocks}
         renderItem={({ item }) => <BlockRow block={item} />}
-        empty={<EmptyState icon={mdiAccountCancelOutline} title={t`You have blocked nobody.`} message={t`To block a member, open the menu on one of their posts. They are not told.`} />}
+        empty={
+          <EmptyState
+            icon={mdiAccountCancelOutline}
+            title={t`You have blocked nobody.`}
+            message={t`To block a member, open the menu on one of their posts. They are not told.`}
+          />
+        }
       />
     </Screen>
   )

@@ -20,10 +20,17 @@ function ProfileEditor () {
     <Screen title={t`My forum profile`} footer={form.edited && <SaveBar form={form} />}>
       <Card flush>
         <ListRow icon={mdiFileEditOutline} title={t`Drafts`} endIcon={icons.next} onPress={() => goTo('ForumDrafts')} />
-        <ListRow icon={mdiAccountCancelOutline} title={t`Blocked members`} endIcon={icons.next} onPress={() => goTo('BlockedMembers')} />
+        <ListRow
+          icon={mdiAccountCancelOutline}
+          title={t`Blocked members`}
+          endIcon={icons.next}
+          onPress={() => goTo('BlockedMembers')}
+        />
       </Card>
       <ProfileFields form={form} />
-      <Notice>{t`A new name or avatar also shows on your earlier posts. Nobody else can take your old name for ${days} days.`}</Notice>
+      <Notice>
+        {t`A new name or avatar also shows on your earlier posts. Nobody else can take your old name for ${days} days.`}
+      </Notice>
       <HouseRules />
       <LeaveGuard form={form} />
     </Screen>

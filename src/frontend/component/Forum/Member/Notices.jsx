@@ -17,8 +17,12 @@ export function SuspensionNotice ({ suspension }) {
 /** A notice's title, and the line that says why. */
 function describe ({ action, targetType, reason }) {
   if (action === 'suspend') return [t`A moderator suspended you from posting.`, reasonLine(reason)]
-  if (action === 'hold') return [WAITING[targetType], t`A moderator reads a new member’s links and offers before they show.`]
-  if (action === 'review') return [WAITING[targetType], t`Members reported it, so it is hidden until a moderator has read it.`]
+  if (action === 'hold') {
+    return [WAITING[targetType], t`A moderator reads a new member’s links and offers before they show.`]
+  }
+  if (action === 'review') {
+    return [WAITING[targetType], t`Members reported it, so it is hidden until a moderator has read it.`]
+  }
   return [REMOVED[targetType], reasonLine(reason)]
 }
 

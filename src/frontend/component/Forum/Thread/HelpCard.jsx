@@ -17,10 +17,18 @@ export function HelpCard () {
   const month = formatMonth(FACTS_CHECKED)
   return (
     <Card flush style={styles.card}>
-      <ListRow icon={mdiLifebuoy} title={t`Help card`} subtitle={t`Offices and hotlines`} endIcon={icons.next} onPress={() => setIsOpen(true)} />
+      <ListRow
+        icon={mdiLifebuoy}
+        title={t`Help card`}
+        subtitle={t`Offices and hotlines`}
+        endIcon={icons.next}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
         <Sheet title={t`Offices and hotlines`} onClose={() => setIsOpen(false)}>
-          <Txt variant='small' tone='muted'>{t`This list is built into the app, as of ${month}. Members cannot change it.`}</Txt>
+          <Txt variant='small' tone='muted'>
+            {t`This list is built into the app, as of ${month}. Members cannot change it.`}
+          </Txt>
           <OfficeList />
         </Sheet>
       )}

@@ -28,7 +28,9 @@ export const OpeningPost = memo(function OpeningPost ({ thread, onMenu }) {
       <PostCard post={thread} onMenu={onMenu}>
         {body ? <Txt selectable>{body}</Txt> : null}
         <PostLinks text={text} />
-        {lenderName ? <Row><Chip icon={mdiBankOutline} onPress={() => goTo('Lender', { lenderId: lenderEntryId })}>{lenderName}</Chip></Row> : null}
+        {lenderName
+          ? <Row><Chip icon={mdiBankOutline} onPress={() => goTo('Lender', { lenderId: lenderEntryId })}>{lenderName}</Chip></Row>
+          : null}
       </PostCard>
       {thread.isMine && <CrisisAfterPosting text={text} />}
     </>

@@ -68,7 +68,13 @@ export function PostCard ({ post, isMarked, actions, onMenu, children }) {
           {post.isAsker && <Badge tone='in'>{t`Asker`}</Badge>}
           {isMine && <Badge>{t`You`}</Badge>}
         </Byline>
-        <IconButton icon={icons.more} label={t`Options for ${name}’s post`} tone='muted' onPress={() => onMenu(post)} style={styles.menu} />
+        <IconButton
+          icon={icons.more}
+          label={t`Options for ${name}’s post`}
+          tone='muted'
+          onPress={() => onMenu(post)}
+          style={styles.menu}
+        />
       </Row>
       {hidden && <HiddenNote post={post} />}
       {children}

@@ -14,7 +14,11 @@ export const ReplyCard = memo(function ReplyCard ({ reply, isAccepted, onMenu, o
   const actions = (onQuote || canAccept) && (
     <>
       {onQuote && <PostAction icon={mdiFormatQuoteClose} onPress={() => onQuote(reply)}>{t`Quote`}</PostAction>}
-      {canAccept && <PostAction icon={icons.done} label={t`Accept as the answer`} onPress={() => onAccept(reply)}>{t`Accept`}</PostAction>}
+      {canAccept && (
+        <PostAction icon={icons.done} label={t`Accept as the answer`} onPress={() => onAccept(reply)}>
+          {t`Accept`}
+        </PostAction>
+      )}
     </>
   )
   return (

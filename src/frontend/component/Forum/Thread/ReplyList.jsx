@@ -51,7 +51,9 @@ export const ReplyList = memo(function ReplyList ({ ref, thread, reading, onPull
       {mayBeTargeted && (
         <Txt variant='small' tone='muted'>{t`Never send money to a member. Report any offer of a loan or paid help.`}</Txt>
       )}
-      {replies.hasEarlier && <Button kind='secondary' busy={replies.isFetching} onPress={replies.loadEarlier}>{t`Show earlier replies`}</Button>}
+      {replies.hasEarlier && (
+        <Button kind='secondary' busy={replies.isFetching} onPress={replies.loadEarlier}>{t`Show earlier replies`}</Button>
+      )}
     </>
   )
 

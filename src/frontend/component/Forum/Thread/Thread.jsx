@@ -45,12 +45,30 @@ function OpenThread ({ thread, reading, startsWriting, onPull }) {
       onPress={() => toggleSaved(thread).catch(sayFailure)}
     />
   )
-  const footer = <ReplyButton thread={thread} replies={items} profile={profile} isWriting={isWriting} onPress={() => setIsWriting(true)} />
+  const footer = (
+    <ReplyButton
+      thread={thread}
+      replies={items}
+      profile={profile}
+      isWriting={isWriting}
+      onPress={() => setIsWriting(true)}
+    />
+  )
 
   return (
     <Screen title={t`Thread`} scroll={false} actions={save} footer={footer}>
-      <ReplyList ref={list} thread={thread} reading={reading} onPull={onPull} onMenu={setMenuPost} onQuote={canReply && quote} onAccept={canAccept && accept} />
-      {isWriting && <NewReplySheet threadId={thread.id} replies={items} onPosted={showPosted} onClose={() => setIsWriting(false)} />}
+      <ReplyList
+        ref={list}
+        thread={thread}
+        reading={reading}
+        onPull={onPull}
+        onMenu={setMenuPost}
+        onQuote={canReply && quote}
+        onAccept={canAccept && accept}
+      />
+      {isWriting && (
+        <NewReplySheet threadId={thread.id} replies={items} onPosted={showPosted} onClose={() => setIsWriting(false)} />
+      )}
       {menuPost && <PostMenu post={menuPost} thread={thread} onClose={() => setMenuPost(null)} />}
     </Screen>
   )
@@ -83,5 +101,7 @@ function LiveThread ({ threadId, askedFor, startsWriting }) {
 
 /** Params: `threadId`, the number of a `reply` to open at, and `write` to open its composer. */
 export default function Thread ({ route: { params: { threadId, reply, write } } }) {
-  return <LiveThread key={threadId} threadId={threadId} askedFor={Number(reply) || undefined} startsWriting={Boolean(write)} />
+  return (
+    <LiveThread key={threadId} threadId={threadId} askedFor={Number(reply) || undefined} startsWriting={Boolean(write)} />
+  )
 }

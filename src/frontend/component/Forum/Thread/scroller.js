@@ -16,7 +16,8 @@ export function createScroller () {
   }
 
   return {
-    toRow: index => start(() => index < list.props.data.length && list.scrollToIndex({ index, viewOffset: 8, animated: false })),
+    toRow: index =>
+      start(() => index < list.props.data.length && list.scrollToIndex({ index, viewOffset: 8, animated: false })),
     toEnd: () => start(() => list.scrollToOffset({ offset: height, animated: false })),
     listProps: {
       ref (flatList) { list = flatList },

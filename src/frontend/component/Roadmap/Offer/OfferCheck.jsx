@@ -28,8 +28,8 @@ export default function OfferCheck ({ route }) {
   const standing = useStanding()
   const { today } = standing
   const { debtId } = route.params ?? {}
-  const firstDueOn = aMonthAfter(today)
-  const [{ offer, values }, setAsked] = useState({ values: { kind: debtId ? 'restructuring' : 'loan', debtId, every: 'month', firstDueOn } })
+  const blank = { kind: debtId ? 'restructuring' : 'loan', debtId, every: 'month', firstDueOn: aMonthAfter(today) }
+  const [{ offer, values }, setAsked] = useState({ values: blank })
   if (offer) return <OfferResult standing={standing} offer={offer} onChange={() => setAsked({ values })} />
   return <OfferForm standing={standing} initial={values} onCompare={(offer, values) => setAsked({ offer, values })} />
 }

@@ -37,7 +37,9 @@ function TheOffer ({ offer: { count, instalment, replaces }, comparison }) {
         {measures.map(([label, describe]) => (replaces.length > 0
           ? <Pair key={label} label={label} {...both(comparison, describe)} />
           : <Fact key={label} label={label} value={describe(comparison.after)} />))}
-        {replaces.length > 0 && <Txt variant='small' tone='muted'>{t`Only the debts that you chose, with each due paid on time.`}</Txt>}
+        {replaces.length > 0 && (
+          <Txt variant='small' tone='muted'>{t`Only the debts that you chose, with each due paid on time.`}</Txt>
+        )}
       </Card>
     </Section>
   )
@@ -48,13 +50,20 @@ function DuesEachMonth ({ months, ceiling }) {
   return (
     <Section title={t`Dues each month`}>
       {ceiling !== undefined && (
-        <Txt variant='small' tone='muted'>{t`You can pay up to ${limit} a month. What does not fit moves to the next month.`}</Txt>
+        <Txt variant='small' tone='muted'>
+          {t`You can pay up to ${limit} a month. What does not fit moves to the next month.`}
+        </Txt>
       )}
       <Card>
         <Heads />
         <Paged items={months} pageSize={12}>
           {({ month, before, after }) => (
-            <Pair key={month} label={formatMonth(month)} before={againstLimit(before, ceiling)} after={againstLimit(after, ceiling)} />
+            <Pair
+              key={month}
+              label={formatMonth(month)}
+              before={againstLimit(before, ceiling)}
+              after={againstLimit(after, ceiling)}
+            />
           )}
         </Paged>
       </Card>

@@ -26,7 +26,12 @@ function Sides ({ before, after }) {
 export function Pair ({ label, before, after }) {
   const [now, offered] = [before, after].map(({ text, note }) => [text, note].filter(Boolean).join(', '))
   return (
-    <View accessible role='group' aria-label={t`${label}. Now: ${now}. With the offer: ${offered}.`} style={useStyles().pair}>
+    <View
+      accessible
+      role='group'
+      aria-label={t`${label}. Now: ${now}. With the offer: ${offered}.`}
+      style={useStyles().pair}
+    >
       <Txt variant='small' tone='muted'>{label}</Txt>
       <Sides before={before} after={after} />
     </View>
