@@ -1,7 +1,9 @@
 import importX, { createNodeResolver } from 'eslint-plugin-import-x'
+import lingui from 'eslint-plugin-lingui'
 import reactHooks from 'eslint-plugin-react-hooks'
 import globals from 'globals'
 import neostandard from 'neostandard'
+import noBareWords from './plugins/noBareWords.cjs'
 
 const FRONTEND_LAYERS = ['component', 'hooks', 'helpers', 'platform']
 const BACKEND_LAYERS = ['routes', 'controllers', 'services', 'db']
@@ -46,6 +48,15 @@ const ITERATOR_HELPER = {
   message: `${notOnHermes('iterator helpers')} Spread it into an array first.`
 }
 
+// Words that are the same in every language: those that readers look for in typed text, names, and what lenders,
+// offices and other programs are sent in English.
+const NOT_TRANSLATED = [
+  'src/shared/forum/{digitRuns,distress,links,misleadingNames,offerPhrases,personNames,phoneNumbers}.js',
+  'src/shared/grocery/{catalogItems.js,typing/**}',
+  'src/shared/letters/{blanks,facts,layout,lenderMessage,letterHtml,toLender,toOffice}.js',
+  'src/shared/{debts/historyCsv,philippines,records/validate}.js'
+]
+
 export default [
   ...neostandard({ ignores: ['dist/', 'android/', 'ios/', '.expo/', '.data/', 'test-results/'] }),
   {
@@ -74,6 +85,12 @@ export default [
     files: ['App.jsx', 'src/{frontend,shared,locales}/**/*.{js,jsx}'],
     ignores: [...TESTS, '**/*.web.{js,jsx}'],
     rules: { 'no-restricted-properties': ['error', ...MISSING_ON_HERMES], 'no-restricted-syntax': ['error', ITERATOR_HELPER] }
+  },
+  {
+    files: ['App.jsx', 'src/{frontend,shared}/**/*.{js,jsx}'],
+    ignores: [...TESTS, ...NOT_TRANSLATED],
+    plugins: { lingui, ahon: { rules: { 'no-bare-words': noBareWords } } },
+    rules: { 'ahon/no-bare-words': 'error', 'lingui/t-call-in-function': 'error', 'lingui/no-expression-in-message': 'error' }
   },
   { files: ['public/*.js'], languageOptions: { globals: globals.serviceworker } },
   { files: ['test/native/**'], languageOptions: { globals: globals.jest } },

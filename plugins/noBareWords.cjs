@@ -6,7 +6,7 @@ const SHOWN_PROPS = /^(?:aria-label|accessibilityLabel|title|subtitle|message|hi
 const MACROS = ['t', 'msg', 'plural', 'select', 'selectOrdinal']
 const TAKE_NO_WORDS = ['goTo', 'navigate', 'popTo', 'replace', 'open', 'require', 'logFault', 'SetupError', 'RegExp', 'sql', 'format', 'get', 'set', 'setHeader']
 const NAME_PROPS = ['name', 'screen', 'initialRouteName', 'key', 'testID', 'id']
-const BRAND = /^(?:Ahon|Google|GCash|Maya)$/
+const NAME = /^(?:Ahon|Google|GCash|Maya|Backspace|System|Roboto(?:\.ttf)?|Bearer 0)$/
 
 const nameOf = node => node?.name ?? node?.property?.name ?? node?.value
 const hasId = object => object.properties.some(property => nameOf(property.key) === 'id')
@@ -44,7 +44,7 @@ module.exports = {
       const text = rawText.trim()
       const holder = holderOf(node)
       const isShown = node.type === 'JSXText' || SHOWN_PROPS.test(holder)
-      if (!(isShown ? ANY_WORD : SENTENCE).test(text) || BRAND.test(text)) return
+      if (!(isShown ? ANY_WORD : SENTENCE).test(text) || NAME.test(text)) return
       const isOneWord = !text.includes(' ')
       const isCode = NAME_PROPS.includes(holder) || ['BinaryExpression', 'ArrayExpression', 'SwitchCase'].includes(node.parent.type)
       if ((isOneWord && isCode) || isInExemptPlace(node)) return

@@ -1,5 +1,10 @@
+import { i18n } from '@lingui/core'
+import { compileMessage } from '@lingui/message-utils/compileMessage'
 import { say } from '../shared/words.js'
 import { logLine } from './logLine.js'
+
+// The server has no catalogue, and fills in each Message's own English. In production Lingui does that only when told to.
+i18n.setMessagesCompiler(compileMessage)
 
 /**
  * A request that the server turns down with a Message. Its answer has the English, and the `code` and `values`

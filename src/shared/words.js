@@ -1,5 +1,4 @@
 import { i18n } from '@lingui/core'
-import { compileMessage } from '@lingui/message-utils/compileMessage'
 
 /**
  * @typedef {object} Message A whole sentence that is not yet in any language.
@@ -11,7 +10,6 @@ import { compileMessage } from '@lingui/message-utils/compileMessage'
 
 // The server and the tests speak English, and the app loads its catalogue before it draws.
 i18n.loadAndActivate({ locale: 'en', messages: {} })
-i18n.setMessagesCompiler(compileMessage)
 
 const isMessage = value => typeof value?.id === 'string'
 

@@ -22,3 +22,11 @@ test('lint refuses what Hermes lacks, wherever a phone would run it', async () =
 test('lint refuses an import circle', async () => {
   assert.match(await problemsIn('src/backend/logLine.js', "export { logFault } from './errors.js'"), /cycle/)
 })
+
+test('lint refuses a bare string in a screen, and lets one from the catalogue pass', async () => {
+  const screen = body => problemsIn('src/frontend/component/Home/New.jsx', `export const New = ({ Txt, t }) => t && ${body}`)
+  for (const bare of ['<Txt>Total</Txt>', "<Txt label='owed' />", "<Txt words='Pay this first' />"]) {
+    assert.match(await screen(bare), /in the catalogues/)
+  }
+  assert.equal(await screen('<Txt>{t`Pay this first`}</Txt>'), '')
+})
