@@ -15,9 +15,9 @@ async function pushRecords (server, name, records) {
   await pushAll(await server.signIn(name), whole)
 }
 
-export async function signIn (page, name) {
-  await field(page, 'Name').fill(name)
-  await button(page, 'Continue with Google').click()
+export async function signIn (page, name, say = english => english) {
+  await field(page, say('Name')).fill(name)
+  await button(page, say('Continue with Google')).click()
 }
 
 /**
