@@ -37,7 +37,7 @@ async function faultsEverywhere ({ openPhone, server }, { language, ...options }
   const newcomer = await openPhone({ signedIn: false, ...phoneOptions })
   await button(newcomer, say('Continue with Google')).waitFor()
   await look(newcomer, 'Sign-in')
-  await signIn(newcomer, newcomer.accountName, say)
+  await signIn(newcomer, newcomer.accountName)
   await button(newcomer, say('Skip')).waitFor()
   await look(newcomer, 'Onboarding')
   await button(newcomer, say('Skip')).click()

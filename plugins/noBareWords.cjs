@@ -6,7 +6,7 @@ const SHOWN_PROPS = /^(?:aria-label|accessibilityLabel|title|subtitle|message|hi
 const MACROS = ['t', 'msg', 'plural', 'select', 'selectOrdinal']
 const TAKE_NO_WORDS = ['goTo', 'navigate', 'popTo', 'replace', 'open', 'require', 'logFault', 'SetupError', 'RegExp', 'sql', 'format', 'get', 'set', 'setHeader']
 const NAME_PROPS = ['name', 'screen', 'initialRouteName', 'key', 'testID', 'id']
-const NAME = /^(?:Ahon|Google|GCash|Maya|Backspace|System|Roboto(?:\.ttf)?|Bearer 0)$/
+const NAME = /^(?:Ahon|Google|GCash|Maya|Backspace|System|Roboto(?:\.ttf)?|Bearer 0|borrower)$/
 
 const nameOf = node => node?.name ?? node?.property?.name ?? node?.value
 const hasId = object => object.properties.some(property => nameOf(property.key) === 'id')

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto'
 import { PROFILE_ID } from '../../src/shared/profile/records.js'
 import { manilaDayOf } from '../../test/support/manila.js'
 import { pushAll } from '../../test/support/records.js'
+import { speaking } from './words.js'
 
 const PHONE = { viewport: { width: 360, height: 740 }, hasTouch: true, isMobile: true, locale: 'en-PH', timezoneId: 'Asia/Manila' }
 
@@ -15,7 +16,8 @@ async function pushRecords (server, name, records) {
   await pushAll(await server.signIn(name), whole)
 }
 
-export async function signIn (page, name, say = english => english) {
+export async function signIn (page, name) {
+  const say = speaking(await page.locator('html:has(input)').getAttribute('lang'))
   await field(page, say('Name')).fill(name)
   await button(page, say('Continue with Google')).click()
 }

@@ -4,15 +4,15 @@ import lingui from '../../lingui.config.cjs'
 
 export const LOCALES = { en: 'en-PH', fil: 'fil-PH' }
 
-const catalogueOf = language => lingui.format.parse(readFileSync(`src/locales/${language}.po`, 'utf8'))
+const read = language => lingui.format.parse(readFileSync(new URL(`../../src/locales/${language}.po`, import.meta.url), 'utf8'))
+const catalogues = { en: read('en'), fil: read('fil') }
+const idByEnglish = new Map(Object.entries(catalogues.en).map(([id, { translation }]) => [translation, id]))
 
 /** Gives `say(english, values)`: what the app says for an English message when it speaks `language`. */
 export function speaking (language) {
-  const idByEnglish = new Map(Object.entries(catalogueOf('en')).map(([id, { translation }]) => [translation, id]))
-  const catalogue = catalogueOf(language)
   const i18n = setupI18n({ locale: language, messages: { [language]: {} } })
   return (english, values) => {
     if (!idByEnglish.has(english)) throw new Error(`The app has no message "${english}".`)
-    return i18n._({ id: english, message: catalogue[idByEnglish.get(english)].translation, values })
+    return i18n._({ id: english, message: catalogues[language][idByEnglish.get(english)].translation, values })
   }
 }
