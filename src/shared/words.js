@@ -8,8 +8,10 @@ import { i18n } from '@lingui/core'
  * @property {string} [fallback] Finished text, for when the catalogue lacks this id.
  */
 
+export const activateCatalogue = (locale, messages) => i18n.loadAndActivate({ locale, messages })
+
 // The server and the tests speak English, and the app loads its catalogue before it draws.
-i18n.loadAndActivate({ locale: 'en', messages: {} })
+activateCatalogue('en', {})
 
 const isMessage = value => typeof value?.id === 'string'
 

@@ -1,5 +1,5 @@
-import { i18n } from '@lingui/core'
 import { LANGUAGES, SOURCE_LANGUAGE } from '../../locales/languages.js'
+import { activateCatalogue } from '../../shared/words.js'
 import { createObservable } from '../helpers/observable.js'
 import { announceLanguage, phoneLanguageCodes } from '../platform/language'
 import { keepAppOffline } from '../platform/offlineApp'
@@ -17,7 +17,7 @@ function languageOfPhone () {
 
 async function speak (language) {
   const { messages } = await LANGUAGES[language].load()
-  i18n.loadAndActivate({ locale: language, messages })
+  activateCatalogue(language, messages)
   announceLanguage(language)
   keepAppOffline(language)
   state.update({ language })
