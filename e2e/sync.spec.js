@@ -110,15 +110,19 @@ test('a refused change is parked in view, and can be discarded', async ({ openPh
   await expect(row(page, 'Profile')).toContainText('Accepted Name')
 })
 
-test('after a failed first sync Home says that records are missing, and a choice made meanwhile wipes nothing', async ({ openPhone, server }) => {
+test('after a failed first sync no figure is given as nothing, and a choice made meanwhile wipes nothing', async ({ openPhone, server }) => {
   const first = await openPhone({ profile: { fullName: 'Ana Reyes' }, records: [debtRecord('debt')] })
   const page = await openPhone({ signedIn: false })
   await page.route('**/sync*', route => route.abort())
   await signIn(page, first.accountName)
   await button(page, 'Continue without them').click()
   await expect(text(page, 'Some of your records are missing')).toBeVisible()
-  await expect(text(page, 'Not known yet')).toBeVisible()
   await expect(text(page, /sample household|Add your first debt/)).toHaveCount(0)
+  for (const tab of ['Debts', 'Budget', 'Home']) {
+    await openTab(page, tab)
+    await expect(figure(page)).toHaveText('Not known yet')
+    await expect(text(page, /₱0\.00|Add your income|No debts yet/)).toHaveCount(0)
+  }
 
   await openSettings(page)
   await row(page, 'Pay frequency').click()

@@ -17,6 +17,9 @@ export function useSync () {
 /** Whether this phone has ever fetched all of the account's records. Until then its totals may be short. */
 export const useHasPulledOnce = () => useStoreReading(store => Boolean(store.getValue(SYNC_VALUES.pulledOnce)))
 
+/** Whether a budget may lack an income only because it has not arrived. Asking for it again would count it twice. */
+export const useAwaitsIncome = budget => !useHasPulledOnce() && !budget.hasIncome && !budget.nextPay
+
 /** Whether changes were already waiting to be sent when the caller first appeared. */
 export function useHadChangesWaiting () {
   const { store } = useAccount()

@@ -3,6 +3,7 @@ import { formatMoney } from '../../../shared/money.js'
 import { nextPeriod } from '../../../shared/periods.js'
 import { useAfterPaint } from '../../hooks/useAfterPaint.js'
 import { budgetOf, useBudgetSources } from '../../hooks/useBudget.js'
+import { useHasPulledOnce } from '../../hooks/useSync.js'
 import { icons } from '../../theme/icons.js'
 import { sizes, space } from '../../theme/sizes.js'
 import { Column, IconButton, List, Row, Txt, goTo } from '../Common/index.js'
@@ -47,13 +48,18 @@ function renderRow ({ item: { type, ...row } }) {
   return <BudgetRow {...row} />
 }
 
-const rowsFor = ({ sources, period, day }) =>
-  budgetRows(budgetOf(period, sources), budgetOf(nextPeriod(period), sources), day)
+function rowsFor ({ sources, period, day }, hasPulledOnce) {
+  const budget = budgetOf(period, sources)
+  // Before the first sync, headings of ₱0.00 would say that there is nothing.
+  if (!hasPulledOnce && !budget.hasData) return NO_ROWS
+  return budgetRows(budget, budgetOf(nextPeriod(period), sources), day)
+}
 
 /** The rows are worked out and drawn a frame after the `header`, which holds the figure. */
 export function BudgetList ({ shown: { period, day }, header }) {
   const sources = useBudgetSources()
+  const hasPulledOnce = useHasPulledOnce()
   const painted = useAfterPaint(useMemo(() => ({ sources, period, day }), [sources, period, day]))
-  const rows = useMemo(() => (painted ? rowsFor(painted) : NO_ROWS), [painted])
+  const rows = useMemo(() => (painted ? rowsFor(painted, hasPulledOnce) : NO_ROWS), [painted, hasPulledOnce])
   return <List initialNumToRender={9} data={rows} renderItem={renderRow} ListHeaderComponent={header} />
 }

@@ -1,7 +1,8 @@
 import { t } from '@lingui/core/macro'
 import { formatShortDay } from '../../../shared/calendar.js'
 import { useBudget } from '../../hooks/useBudget.js'
-import { Button, Notice, goTo } from '../Common/index.js'
+import { useAwaitsIncome } from '../../hooks/useSync.js'
+import { Button, Notice, UnknownBand, goTo } from '../Common/index.js'
 import { LivingCostsNotice } from './LivingCostsNotice.jsx'
 import { RoomBand } from './RoomBand.jsx'
 
@@ -24,6 +25,7 @@ function NoIncomeNotice ({ nextPay, shown: { day, periodKind, byMonth, showByMon
 
 export function BudgetSummary ({ shown }) {
   const budget = useBudget(shown.period)
+  if (useAwaitsIncome(budget)) return <UnknownBand label={t`Room`} />
   return (
     <>
       <RoomBand budget={budget} />

@@ -6,10 +6,11 @@ import { formatPeriod, formatShortPeriod, periodsUpTo } from '../../../shared/pe
 import { say } from '../../../shared/words.js'
 import { useBudget, useBudgets } from '../../hooks/useBudget.js'
 import { useDebts } from '../../hooks/useDebts.js'
+import { useAwaitsIncome } from '../../hooks/useSync.js'
 import { useTheme } from '../../theme/useTheme.js'
 import { LineChart } from '../Charts/LineChart.jsx'
 import {
-  AfterPaint, Button, Card, Column, EmptyState, Fact, PeriodStepper, ProgressBar, Screen, Section, Txt, goTo
+  AfterPaint, Button, Card, Column, EmptyState, Fact, PeriodStepper, ProgressBar, Screen, Section, Txt, UnknownBand, goTo
 } from '../Common/index.js'
 import { MODULES } from '../Main/modules.js'
 import { LivingCostsNotice } from './LivingCostsNotice.jsx'
@@ -86,6 +87,29 @@ const RoomLine = memo(function RoomLine ({ period }) {
   )
 })
 
+function Flows ({ budget, day }) {
+  if (useAwaitsIncome(budget)) return <UnknownBand label={t`Room`} />
+  if (!budget.hasData) {
+    return (
+      <EmptyState
+        icon={MODULES.CashFlow.icon}
+        title={t`Nothing is recorded for these days.`}
+        message={t`Add your income and expenses to see where the money goes.`}
+      >
+        <Button onPress={() => goTo('BudgetLineForm', { category: 'income', day })}>{t`Add your income`}</Button>
+      </EmptyState>
+    )
+  }
+  return (
+    <>
+      <RoomBand budget={budget} />
+      <LivingCostsNotice />
+      <InAndOut budget={budget} />
+      <ReallyPaid budget={budget} />
+    </>
+  )
+}
+
 export default function CashFlow ({ route }) {
   const shown = useShownPeriod(route.params)
   const { period, day, showPeriod } = shown
@@ -94,23 +118,7 @@ export default function CashFlow ({ route }) {
   return (
     <Screen title={t`Cash flow`} actions={<MonthSwitch shown={shown} />}>
       <PeriodStepper period={period} onChange={showPeriod} />
-      {budget.hasData && (
-        <>
-          <RoomBand budget={budget} />
-          <LivingCostsNotice />
-          <InAndOut budget={budget} />
-          <ReallyPaid budget={budget} />
-        </>
-      )}
-      {!budget.hasData && (
-        <EmptyState
-          icon={MODULES.CashFlow.icon}
-          title={t`Nothing is recorded for these days.`}
-          message={t`Add your income and expenses to see where the money goes.`}
-        >
-          <Button onPress={() => goTo('BudgetLineForm', { category: 'income', day })}>{t`Add your income`}</Button>
-        </EmptyState>
-      )}
+      <Flows budget={budget} day={day} />
       <AfterPaint><RoomLine period={chartedPeriod} /></AfterPaint>
     </Screen>
   )

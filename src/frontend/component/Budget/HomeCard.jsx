@@ -6,6 +6,7 @@ import { formatShortDay } from '../../../shared/calendar.js'
 import { formatMoney } from '../../../shared/money.js'
 import { formatPeriod } from '../../../shared/periods.js'
 import { useBudget, useCurrentPeriod, useLacksLivingCosts } from '../../hooks/useBudget.js'
+import { useAwaitsIncome } from '../../hooks/useSync.js'
 import { useToday } from '../../hooks/useToday.js'
 import { icons } from '../../theme/icons.js'
 import { Card, ListRow, goTo } from '../Common/index.js'
@@ -24,7 +25,8 @@ function describeRoom ({ period, nextPay, occurrences, newLateCharges }, lacksLi
   return t`No pay until ${day}`
 }
 
-function rowFor (budget, lacksLivingCosts) {
+function rowFor (budget, { lacksLivingCosts, awaitsIncome }) {
+  if (awaitsIncome) return { title: t`Room`, subtitle: t`Not known yet`, onPress: () => goTo('Budget') }
   const { period, room, hasIncome, hasData, nextPay } = budget
   if (!hasIncome && !nextPay) {
     return {
@@ -69,13 +71,13 @@ function TakingsRow ({ takings, isOneOfSeveral }) {
 /** Room or shortfall, and today's takings when income varies. `children` are more rows of the same card. */
 export function BudgetHomeCard ({ children }) {
   const budget = useBudget(useCurrentPeriod())
-  const lacksLivingCosts = useLacksLivingCosts()
+  const roomRow = rowFor(budget, { lacksLivingCosts: useLacksLivingCosts(), awaitsIncome: useAwaitsIncome(budget) })
   const today = useToday()
   const takingsToday = budget.occurrences.filter(({ terms, date }) => date === today && isTakings(terms))
   return (
     <>
       <Card flush>
-        <ListRow dense icon={MODULES.Budget.icon} endIcon={icons.next} {...rowFor(budget, lacksLivingCosts)} />
+        <ListRow dense icon={MODULES.Budget.icon} endIcon={icons.next} {...roomRow} />
         {takingsToday.map(takings => <TakingsRow key={takings.key} takings={takings} isOneOfSeveral={takingsToday.length > 1} />)}
         {children}
       </Card>

@@ -7,6 +7,7 @@ import { useHasPulledOnce } from '../../hooks/useSync.js'
 import { icons } from '../../theme/icons.js'
 import { space } from '../../theme/sizes.js'
 import { Band, Button, Column, Txt, goTo } from '../Common/index.js'
+import { UnknownDebts } from '../Debts/List/UnknownDebts.jsx'
 import { PlanFigures } from '../Payday/PlanFigures.jsx'
 
 function PlanInShort () {
@@ -19,20 +20,11 @@ function PlanInShort () {
   )
 }
 
-/** An empty phone does not mean that nothing is owed, and a debt that is typed again would count twice. */
-function UnknownTotal () {
-  return (
-    <Band label={t`Total debt`} figure={t`Not known yet`}>
-      <Txt variant='small'>{t`Debts that you saved before will show here when they reach this phone. Do not add them again.`}</Txt>
-    </Band>
-  )
-}
-
 /** The total owed, and beside it what this payday needs. */
 export function HomeBand () {
   const debts = useDebts()
   const hasPulledOnce = useHasPulledOnce()
-  if (debts.length === 0 && !hasPulledOnce) return <UnknownTotal />
+  if (debts.length === 0 && !hasPulledOnce) return <UnknownDebts label={t`Total debt`} />
 
   const open = openDebts(debts).length
   const archivedWithBalance = debts.some(({ status, balance }) => status === 'archived' && balance > 0)

@@ -4,12 +4,14 @@ import { useMemo, useState } from 'react'
 import { listDebts } from '../../../../shared/debts/listing.js'
 import { useAccountValue } from '../../../hooks/useAccountValue.js'
 import { useDebts } from '../../../hooks/useDebts.js'
+import { useHasPulledOnce } from '../../../hooks/useSync.js'
 import { icons } from '../../../theme/icons.js'
 import { Button, Chip, Column, EmptyState, FilterSheet, IconButton, List, Row, Screen, goTo, useHeaderSearch } from '../../Common/index.js'
 import { DebtCard } from './DebtCard.jsx'
 import { DebtsLinks } from './DebtsLinks.jsx'
 import { DebtsSummary } from './DebtsSummary.jsx'
 import { USUAL_VIEW, VIEW_GROUPS, describeFilters } from './listOptions.js'
+import { UnknownDebts } from './UnknownDebts.jsx'
 
 const renderCard = ({ item }) => <DebtCard debt={item} />
 const addDebt = () => goTo('DebtForm')
@@ -33,6 +35,7 @@ function NoneListed ({ narrowed, onShowAll, onShowArchive }) {
 
 export default function Debts () {
   const debts = useDebts()
+  const hasPulledOnce = useHasPulledOnce()
   const search = useHeaderSearch(t`Search lenders`)
   // The order is remembered. A filter is not, so that no debt stays out of sight.
   const [order, setOrder] = useAccountValue('debtOrder', USUAL_VIEW.order)
@@ -51,6 +54,10 @@ export default function Debts () {
     search.clear()
   }
 
+  const add = { label: t`Add debt`, onPress: addDebt }
+  if (debts.length === 0 && !hasPulledOnce) {
+    return <Screen title={t`Debts`} add={add}><UnknownDebts label={t`Total owed`} /></Screen>
+  }
   if (debts.length === 0) {
     return <Screen title={t`Debts`}><DebtsSummary debts={debts} /><NoDebts /></Screen>
   }
@@ -64,7 +71,7 @@ export default function Debts () {
   )
   const showArchive = () => setFilters({ ...USUAL_VIEW, show: 'archived' })
   return (
-    <Screen title={t`Debts`} scroll={false} actions={actions} add={{ label: t`Add debt`, onPress: addDebt }}>
+    <Screen title={t`Debts`} scroll={false} actions={actions} add={add}>
       <List
         data={listed}
         renderItem={renderCard}
