@@ -19,14 +19,20 @@ function dayInUtc (time) {
 export const isDay = value =>
   typeof value === 'string' && DAY_SHAPE.test(value) && dayOfMonth(value) <= daysInMonth(value)
 
-/** The day that a moment (a Date, milliseconds or ISO text) falls on where the phone is. */
-export const dayOf = time => moment(time).format('YYYY-MM-DD')
+/** The day that a moment (a Date, milliseconds or ISO text with its zone) falls on where the phone is. */
+export function dayOf (time) {
+  const date = new Date(time)
+  return `${date.getFullYear()}-${twoDigits(date.getMonth() + 1)}-${twoDigits(date.getDate())}`
+}
 
 /** The 'HH:mm' of a moment where the phone is. */
 export const clockTimeOf = time => moment(time).format('HH:mm')
 
 /** The Date at which a day reaches an 'HH:mm' where the phone is. */
-export const dateAt = (day, clockTime = '00:00') => moment(`${day}T${clockTime}`).toDate()
+export function dateAt (day, clockTime = '00:00') {
+  const [hours, minutes] = clockTime.split(':').map(Number)
+  return new Date(yearOf(day), monthIndexOf(day), dayOfMonth(day), hours, minutes)
+}
 
 export const monthOf = day => day.slice(0, 7)
 export const dayOfMonth = day => Number(day.slice(8, 10))

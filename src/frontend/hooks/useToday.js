@@ -5,7 +5,7 @@ import { watchAppState } from '../platform/appState.js'
 
 const CHECK_EVERY_MS = 30_000
 
-function subscribe (check) {
+function watchTime (check) {
   const timer = setInterval(check, CHECK_EVERY_MS)
   const stopWatchingApp = watchAppState(check)
   const stopWatchingClock = watchClock(check)
@@ -13,6 +13,19 @@ function subscribe (check) {
     clearInterval(timer)
     stopWatchingApp()
     stopWatchingClock()
+  }
+}
+
+// Dozens of parts of a screen ask for the day, so they share one timer and one listener on the phone.
+const checks = new Set()
+let stopWatching
+
+function subscribe (check) {
+  if (checks.size === 0) stopWatching = watchTime(() => checks.forEach(each => each()))
+  checks.add(check)
+  return () => {
+    checks.delete(check)
+    if (checks.size === 0) stopWatching()
   }
 }
 

@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro'
-import { useState } from 'react'
+import { memo, useState } from 'react'
 import { formatMoney } from '../../../shared/money.js'
 import { usePaydayPlan } from '../../hooks/usePaydayPlan.js'
 import { icons } from '../../theme/icons.js'
@@ -12,6 +12,9 @@ import { PlanRow } from './PlanRow.jsx'
 import { PlanSummary } from './PlanSummary.jsx'
 
 const SHEETS = { share: ShareSheet, message: MessageSheet, promise: PromiseSheet }
+
+// Under the summary, a phone has room for no more than these.
+const ROWS_IN_VIEW = 3
 
 const keyOf = row => row.debt.id
 
@@ -34,14 +37,8 @@ function Settled ({ settled }) {
   )
 }
 
-export default function PaydayPlan () {
-  const plan = usePaydayPlan()
-  // `{ sheet: 'cash' }`, or one of SHEETS with the `debtId` of its row.
-  const [opened, open] = useState(null)
-  const close = () => open(null)
-  const RowSheet = SHEETS[opened?.sheet]
-  const openedRow = plan.rows.find(({ debt }) => debt.id === opened?.debtId)
-
+// Memoised, so that opening or closing a sheet redraws no row.
+const PlanList = memo(function PlanList ({ plan, open }) {
   const footer = (
     <Column gap='md'>
       <Settled settled={plan.settled} />
@@ -52,15 +49,29 @@ export default function PaydayPlan () {
     <EmptyState icon={icons.done} title={t`Nothing is due before your next payday.`} message={t`Dues show here as their dates come near.`} />
   )
   return (
+    <List
+      data={plan.rows}
+      keyExtractor={keyOf}
+      initialNumToRender={ROWS_IN_VIEW}
+      renderItem={({ item }) => <PlanRow row={item} plan={plan} open={open} />}
+      ListHeaderComponent={<PlanSummary plan={plan} onChangeCash={() => open({ sheet: 'cash' })} />}
+      ListEmptyComponent={empty}
+      ListFooterComponent={footer}
+    />
+  )
+})
+
+export default function PaydayPlan () {
+  const plan = usePaydayPlan()
+  // `{ sheet: 'cash' }`, or one of SHEETS with the `debtId` of its row.
+  const [opened, open] = useState(null)
+  const close = () => open(null)
+  const RowSheet = SHEETS[opened?.sheet]
+  const openedRow = plan.rows.find(({ debt }) => debt.id === opened?.debtId)
+
+  return (
     <Screen title={t`Payday plan`} scroll={false}>
-      <List
-        data={plan.rows}
-        keyExtractor={keyOf}
-        renderItem={({ item }) => <PlanRow row={item} plan={plan} open={open} />}
-        ListHeaderComponent={<PlanSummary plan={plan} onChangeCash={() => open({ sheet: 'cash' })} />}
-        ListEmptyComponent={empty}
-        ListFooterComponent={footer}
-      />
+      <PlanList plan={plan} open={open} />
       {opened?.sheet === 'cash' && <CashSheet plan={plan} onClose={close} />}
       {RowSheet && openedRow && <RowSheet row={openedRow} plan={plan} open={open} onClose={close} />}
     </Screen>
