@@ -9,3 +9,9 @@ export function cached (compute) {
   const results = new WeakMap()
   return subject => remembered(results, subject, compute)
 }
+
+/** Like `cached`, for `compute(subject, detail)`. `keyOf(detail)` says which details are the same. */
+export function cachedByDetail (compute, keyOf = detail => detail) {
+  const resultsOf = cached(() => new Map())
+  return (subject, detail) => remembered(resultsOf(subject), keyOf(detail), () => compute(subject, detail))
+}

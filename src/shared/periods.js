@@ -1,5 +1,5 @@
 // Periods run payday to payday. They are worked out from the borrower's pay cycles, and never stored.
-import { cached, remembered } from './cached.js'
+import { cachedByDetail } from './cached.js'
 import {
   addDays, addMonths, dayInMonth, dayOfMonth, daysBetween, formatMonth, formatShortDay, formatShortMonth, monthOf, weekdayOf
 } from './calendar.js'
@@ -71,16 +71,13 @@ export function periodOf (cyclesOrKind, day) {
   }
 }
 
-const knownKindsOf = cached(() => new Map())
-
 /** The cycles that lists of one kind follow: the borrower's own of that kind, and before those the usual days. */
-export function cyclesOfKind (cycles, kind) {
-  return remembered(knownKindsOf(cycles), kind, () => {
-    const own = cycles.filter(cycle => kindOfCycle(cycle) === kind)
-    return own[0] === cycles[0] ? own : [...USUAL_CYCLES[kind], ...own]
-  })
-}
+export const cyclesOfKind = cachedByDetail((cycles, kind) => {
+  const own = cycles.filter(cycle => kindOfCycle(cycle) === kind)
+  return own[0] === cycles[0] ? own : [...USUAL_CYCLES[kind], ...own]
+})
 
+export const rangeKey = ({ start, end }) => `${start}/${end}`
 export const nextPayday = ({ end }) => addDays(end, 1)
 export const nextPeriod = period => periodOf(period.cycles, nextPayday(period))
 export const previousPeriod = ({ cycles, start }) => periodOf(cycles, addDays(start, -1))

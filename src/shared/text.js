@@ -16,9 +16,6 @@ export const compareText = (left, right) => (left < right ? -1 : left > right ? 
 /** Orders names as a person expects: asin, Bigas, Ñame, Zonrox. */
 export const compareNames = (left, right) => compareText(foldText(left), foldText(right))
 
-/** "1 change", "3 changes". */
-export const countOf = (count, one, many = `${one}s`) => `${count} ${count === 1 ? one : many}`
-
 /** A file name made from a borrower's text, with nothing that a file system reads as a path. */
 export const safeFileName = name => foldText(name).replace(/[^a-z0-9.]+/g, '-').replace(/^[-.]+|-(?=\.)/g, '')
 

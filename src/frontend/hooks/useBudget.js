@@ -51,7 +51,7 @@ export function useBudgets (periods) {
 }
 
 /** A month's `income`, `savings`, `expenses` and `capacity`, with `hasIncome` and `hasExpenses`. */
-export const readMonthlyBudget = sharedReading(
+const readMonthlyBudget = sharedReading(
   (store, today) => ({
     today,
     payCycles: readPayCycles(store),

@@ -1,11 +1,10 @@
-import { cached, remembered } from '../cached.js'
+import { cachedByDetail } from '../cached.js'
 import { cashPaidIn } from '../debts/dues.js'
 import { sumBy } from '../money.js'
-
-const knownPaidOf = cached(() => new Map())
+import { rangeKey } from '../periods.js'
 
 /** What was handed to one lender in a period. It is kept with the derived debt, whose payments may run to thousands. */
-export const paidIn = (debt, period) => remembered(knownPaidOf(debt), `${period.start}/${period.end}`, () => cashPaidIn(debt, period))
+export const paidIn = cachedByDetail(cashPaidIn, rangeKey)
 
 /**
  * What really went to lenders in a budget's period: `paid` as recorded, `countedAsPaid` for dues from before their debt
@@ -16,8 +15,8 @@ export function cashFlowOf ({ period, capacity, debtMinimums }, debts) {
   const countedAsPaid = sumBy(debtMinimums, ({ debt, beforeAdded }) => {
     if (beforeAdded === 0) return 0
     // Such a due may have had its payment recorded afterwards, and must not count twice.
-    const recorded = sumBy(debt.payments, ({ day, amount }) => (day >= period.start && day < debt.trackedSince ? amount : 0))
-    return Math.max(0, beforeAdded - recorded)
+    const recorded = debt.payments.filter(({ day }) => day >= period.start && day < debt.trackedSince)
+    return Math.max(0, beforeAdded - sumBy(recorded, ({ amount }) => amount))
   })
   return { paid, countedAsPaid, left: capacity - paid - countedAsPaid }
 }

@@ -1,9 +1,10 @@
 // What debts ask of a period's money. Pay is take-home, so dues deducted from it are left out, as are those that
 // another loan paid.
-import { cached, remembered } from '../cached.js'
-import { openDebts, overdueOn } from '../debts/debt.js'
+import { cached, cachedByDetail } from '../cached.js'
+import { countedDebts, openDebts, overdueOn } from '../debts/debt.js'
 import { minimumsIn } from '../debts/dues.js'
 import { sumBy } from '../money.js'
+import { rangeKey } from '../periods.js'
 import { compareNames, compareText } from '../text.js'
 
 const amountOf = ({ amount }) => amount
@@ -11,27 +12,23 @@ const amountOf = ({ amount }) => amount
 /** The parts of dues that another loan paid, as `{ day, amount }`. */
 const movedDuesOf = cached(debt => debt.payments.filter(({ paidBy }) => paidBy).flatMap(({ covers }) => covers.dues))
 
-const knownMinimumsOf = cached(() => new Map())
-
 /**
  * A debt's dues in a period, paid or not, as `{ debt, dues, amount, left, beforeAdded }`. `beforeAdded` is the part
  * that fell before the debt was added and is taken as paid.
  * It is kept with the derived debt, so that a change to a line or a grocery list walks no debt's dues again.
  */
-export function minimumOf (debt, period) {
-  return remembered(knownMinimumsOf(debt), `${period.start}/${period.end}`, () => {
-    const dues = minimumsIn(debt, period).filter(({ fromPay }) => !fromPay)
-    const moved = movedDuesOf(debt).filter(({ day }) => dues.some(due => due.day === day))
-    const wasTakenAsPaid = ({ day }) => day < debt.trackedSince && !(day >= debt.behindSince)
-    return {
-      debt,
-      dues,
-      amount: sumBy(dues, amountOf) - sumBy(moved, amountOf),
-      left: sumBy(dues, due => due.left),
-      beforeAdded: sumBy(dues.filter(wasTakenAsPaid), amountOf)
-    }
-  })
-}
+export const minimumOf = cachedByDetail((debt, period) => {
+  const dues = minimumsIn(debt, period).filter(({ fromPay }) => !fromPay)
+  const moved = movedDuesOf(debt).filter(({ day }) => dues.some(due => due.day === day))
+  const wasTakenAsPaid = ({ day }) => day < debt.trackedSince && !(day >= debt.behindSince)
+  return {
+    debt,
+    dues,
+    amount: sumBy(dues, amountOf) - sumBy(moved, amountOf),
+    left: sumBy(dues, due => due.left),
+    beforeAdded: sumBy(dues.filter(wasTakenAsPaid), amountOf)
+  }
+}, rangeKey)
 
 const byLender = (left, right) => compareNames(left.debt.lenderName, right.debt.lenderName)
 
@@ -55,14 +52,14 @@ export function lateChargesSince (start, debts) {
 
 function arrearsOf (debt, start) {
   const movedSince = debt.payments.filter(({ paidBy, day }) => paidBy && day >= start)
-  const moved = sumBy(movedSince, ({ covers }) => covers.lateCharges + sumBy(covers.dues.filter(({ day }) => day < start), amountOf))
+  const arrearsIn = ({ dues, lateCharges }) => lateCharges + sumBy(dues.filter(({ day }) => day < start), amountOf)
+  const moved = sumBy(movedSince, ({ covers }) => arrearsIn(covers))
   return { debt, amount: overdueOn(debt, start) - moved, isPaid: !(debt.overdueSince < start) }
 }
 
 /** Each debt that had something overdue when the day `start` began, as `{ debt, amount, isPaid }`. */
 export function arrearsByDebt (start, debts) {
-  return debts
-    .filter(({ status, balance }) => status !== 'archived' || balance === 0)
+  return countedDebts(debts)
     .map(debt => arrearsOf(debt, start))
     .filter(({ amount }) => amount > 0)
     .sort(byLender)

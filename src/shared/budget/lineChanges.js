@@ -28,7 +28,7 @@ const exceptionChange = (line, on, fields) =>
 export const changeOnce = (occurrence, history, fields) => [exceptionChange(history.line, occurrence.on, fields)]
 
 /** Writes `stages`, each `{ on, terms }` or an end with no terms, in place of the `replaced` revisions. */
-export function replaceRevisions (line, replaced, stages) {
+function replaceRevisions (line, replaced, stages) {
   const byDay = new Map(stages.map(({ on, terms }) => [on, { lineId: line.id, on, terms: terms && everyTerm(terms) }]))
   return [
     ...replaced.filter(({ on }) => !byDay.has(on)).map(removal('budgetRevisions')),
@@ -44,7 +44,8 @@ function keepsTheDaysOf (terms, later) {
 
 /** The day nearest to `day` on which `terms` fall again after their first time. */
 function nearestDay (terms, day) {
-  const days = daysOf(terms, { start: addDays(terms.date, 1), end: addDays(day > terms.date ? day : terms.date, TWO_MONTHS) })
+  const later = day > terms.date ? day : terms.date
+  const days = daysOf(terms, { start: addDays(terms.date, 1), end: addDays(later, TWO_MONTHS) })
   const distance = other => Math.abs(daysBetween(day, other))
   return days.reduce((nearest, other) => (distance(other) < distance(nearest) ? other : nearest))
 }

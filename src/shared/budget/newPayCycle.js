@@ -28,7 +28,8 @@ function hasSamePaydays (cycle, other) {
 /** A line's terms on `day`, or its first ones if it starts later. Undefined once it has ended. */
 function termsOn ({ line, revisions }, day) {
   const started = revisions.filter(({ on }) => on <= day)
-  return started.length === 0 ? line : started.reduce((latest, revision) => (revision.on > latest.on ? revision : latest)).terms
+  if (started.length === 0) return line
+  return started.reduce((latest, revision) => (revision.on > latest.on ? revision : latest)).terms
 }
 
 /** Pay that falls on the former paydays, and whatever comes once a cutoff. A bill keeps its own due dates. */
@@ -59,6 +60,10 @@ function moveOf (history, former, cycle) {
   }
 }
 
+/** Whether a revision with these terms is one that starting `cycle` made. */
+const isMovedTo = (terms, cycle) =>
+  !terms.isBill && terms.date === cycle.from && terms.repeat === repeatOnPaydays(cycle, terms.category)
+
 /**
  * What starting `cycle` on its `from` would do. A change that has not started yet is called off by this one.
  * - `toConfirm`: the lines whose new amount is only a suggestion, as `{ lineId, before, after }`.
@@ -71,9 +76,10 @@ export function planPayCycle (cycle, { payCycles, book, today }) {
   const former = cycleOn(kept, cycle.from)
   const isNew = !hasSamePaydays(cycle, former)
 
+  const isUndone = ({ on, terms }) => terms && calledOffDays.includes(on) && isMovedTo(terms, cycleOn(payCycles, on))
   const lines = book.lines.filter(({ repeat }) => repeat !== 'once').map(line => {
     const revisions = book.revisions.get(line.id) ?? []
-    const undone = revisions.filter(({ on, terms }) => terms && calledOffDays.includes(on) && isMovedTo(terms, cycleOn(payCycles, on)))
+    const undone = revisions.filter(isUndone)
     const history = { line, revisions: revisions.filter(revision => !undone.includes(revision)) }
     return { lineId: line.id, history, undone, ...(isNew && moveOf(history, former, cycle)) }
   })
@@ -85,11 +91,9 @@ export function planPayCycle (cycle, { payCycles, book, today }) {
     return [...removed.map(({ id }) => ({ collection: 'budgetRevisions', id, deleted: true })), ...moved]
   }
 
+  const profileChange = profileChangeFor(isNew ? [...kept, cycle] : kept)
   return {
     toConfirm: lines.filter(({ after, follows }) => after && !follows),
-    changes: (amounts = {}) => [profileChangeFor(isNew ? [...kept, cycle] : kept), ...lines.flatMap(line => changesOf(line, amounts))]
+    changes: (amounts = {}) => [profileChange, ...lines.flatMap(line => changesOf(line, amounts))]
   }
 }
-
-const isMovedTo = (terms, cycle) =>
-  !terms.isBill && terms.date === cycle.from && terms.repeat === repeatOnPaydays(cycle, terms.category)

@@ -1,6 +1,6 @@
 // What each debt needs before a payday.
 import { paidIn } from '../budget/cashFlow.js'
-import { cached, remembered } from '../cached.js'
+import { cachedByDetail } from '../cached.js'
 import { openDebts } from '../debts/debt.js'
 import { needUntil } from '../debts/dues.js'
 import { compareNames, compareText } from '../text.js'
@@ -8,8 +8,7 @@ import { promisesOwedBy, totalPromised } from './promises.js'
 import { splitCash } from './shares.js'
 import { waitingCostOf } from './waitingCost.js'
 
-const knownNeedsOf = cached(() => new Map())
-const unpaidUntil = (debt, lastDay) => remembered(knownNeedsOf(debt), lastDay, () =>
+const unpaidUntil = cachedByDetail((debt, lastDay) =>
   ({ amount: needUntil(debt, lastDay), dueOn: debt.overdueSince ?? debt.nextDue?.day }))
 
 function rowOf (debt, period, log, dues) {

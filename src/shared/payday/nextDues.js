@@ -19,9 +19,11 @@ function rowOf (debt, dues, lateCharges = 0) {
   return { key: `${debt.id}:${day}`, debt, day, dues, lateCharges, amount: lateCharges + sumBy(dues, ({ left }) => left) }
 }
 
+const asksByToday = debt => debt.unpaidDues.length > 0 || debt.lateCharges > 0
+
 /** A daily debt has one row, or it would fill the list. */
 function rowsOf (debt, count) {
-  const rows = debt.unpaidDues.length > 0 || debt.lateCharges > 0 ? [rowOf(debt, debt.unpaidDues, debt.lateCharges)] : []
+  const rows = asksByToday(debt) ? [rowOf(debt, debt.unpaidDues, debt.lateCharges)] : []
   const wanted = frequencyOf(debt) === 'day' ? 1 : count
   for (const due of upcomingDues(debt)) {
     if (rows.length >= wanted || due.fromPay) break
@@ -38,7 +40,7 @@ const soonest = (rows, count) => rows
 export function nextDueRows (debts, count) {
   // Only the debts that are due soonest can have a row among the first.
   const firstRows = openDebts(debts).flatMap(debt => {
-    if (debt.unpaidDues.length > 0 || debt.lateCharges > 0) return rowOf(debt, debt.unpaidDues)
+    if (asksByToday(debt)) return rowOf(debt, debt.unpaidDues)
     return debt.nextDue && !debt.nextDue.fromPay ? rowOf(debt, [debt.nextDue]) : []
   })
   return soonest(soonest(firstRows, count).flatMap(({ debt }) => rowsOf(debt, count)), count)

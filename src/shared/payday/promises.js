@@ -5,7 +5,7 @@ import { sumBy } from '../money.js'
 import { compareText } from '../text.js'
 
 /**
- * @typedef {object} Promise The log entry, with its `amount`, the `day` it was made, the day it is `promisedFor`, and:
+ * @typedef {object} PromiseToPay The log entry, with its `amount`, the `day` it was made, the day it is `promisedFor`, and:
  * @property {number} left
  * @property {'open'|'missed'|'replaced'|'kept'|'keptLate'} state A missed promise is replaced by the next one made.
  */
@@ -50,7 +50,7 @@ function replacementDay (promise, promises, today) {
   return first <= today ? first : undefined
 }
 
-/** The {@link Promise}s in a debt's `log`, soonest first. */
+/** The {@link PromiseToPay} entries in a debt's `log`, soonest first. */
 export function promisesOf (debt, log) {
   const promises = log.filter(isPromise).sort((left, right) => compareText(left.promisedFor, right.promisedFor))
   if (promises.length === 0) return promises
@@ -64,7 +64,7 @@ export function promisesOf (debt, log) {
   })
 }
 
-const isStillOwed = ({ state }) => state === 'open' || state === 'missed'
+export const isStillOwed = ({ state }) => state === 'open' || state === 'missed'
 
 /** The promises still to be met by `lastDay`. */
 export const promisesOwedBy = (lastDay, debt, log = []) =>

@@ -19,17 +19,21 @@ export const REPEAT_LABELS = {
   month: msg`Monthly`
 }
 
+export function describeTwiceAMonth (dayNumbers) {
+  const [first, second] = dayNumbers.map(formatOrdinal)
+  return t`Every ${first} and ${second}`
+}
+
+export function describeMonthly (dayNumber) {
+  const first = formatOrdinal(dayNumber)
+  return dayNumber === 31 ? t`Monthly on the last day` : t`Monthly on the ${first}`
+}
+
 export function describeRepeat (terms) {
   if (terms.repeat === 'once') return t`One time`
   if (terms.repeat === 'day') return t`Every day`
-  if (terms.repeat === 'cutoff') {
-    const [first, second] = cutoffDayNumbers(terms).map(formatOrdinal)
-    return t`Every ${first} and ${second}`
-  }
-  if (terms.repeat === 'month') {
-    const first = formatOrdinal(keptMonthDay(terms))
-    return keptMonthDay(terms) === 31 ? t`Monthly on the last day` : t`Monthly on the ${first}`
-  }
+  if (terms.repeat === 'cutoff') return describeTwiceAMonth(cutoffDayNumbers(terms))
+  if (terms.repeat === 'month') return describeMonthly(keptMonthDay(terms))
   const weekday = formatWeekday(weekdayOf(terms.date))
   return terms.repeat === 'week' ? t`Every ${weekday}` : t`Every other ${weekday}`
 }

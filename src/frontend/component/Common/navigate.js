@@ -10,8 +10,12 @@ export const navigationRef = createNavigationContainerRef()
  * new, so that it leaves the period that it was last stepped to.
  */
 export function goTo (name, params) {
-  if (TAB_NAMES.includes(name)) navigationRef.navigate('TabsWithMenu', { screen: 'Tabs', params: { screen: name, params: { ...params } } }, { pop: true })
-  else navigationRef.navigate(name, params)
+  if (TAB_NAMES.includes(name)) {
+    const tab = { screen: name, params: { ...params } }
+    navigationRef.navigate('TabsWithMenu', { screen: 'Tabs', params: tab }, { pop: true })
+  } else {
+    navigationRef.navigate(name, params)
+  }
 }
 
 export function goBack () {

@@ -67,11 +67,14 @@ function TabsWithMenu () {
   )
 }
 
+const navigationThemeOf = ({ dark, colors: { background } }) =>
+  ({ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background, card: background } })
+
 /** The signed-in app: a stack whose first page is the five tabs and their menu. */
 export function Main () {
   const account = useAccount()
-  const { dark, colors } = useTheme()
-  const theme = useMemo(() => ({ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: colors.background, card: colors.background } }), [dark, colors])
+  const theme = useTheme()
+  const navigationTheme = useMemo(() => navigationThemeOf(theme), [theme])
 
   // An undo belongs to the account that made the change.
   useEffect(() => hideUndoBar, [])
@@ -81,7 +84,7 @@ export function Main () {
     <NavigationContainer
       ref={navigationRef}
       linking={LINKING}
-      theme={theme}
+      theme={navigationTheme}
       documentTitle={PLAIN_TITLE}
       initialState={placeByAccount.get(account)}
       onStateChange={place => placeByAccount.set(account, place)}

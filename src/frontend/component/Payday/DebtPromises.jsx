@@ -2,6 +2,7 @@ import { msg, t } from '@lingui/core/macro'
 import { mdiHandshakeOutline } from '@mdi/js'
 import { formatNearDay } from '../../../shared/calendar.js'
 import { formatMoney } from '../../../shared/money.js'
+import { isStillOwed } from '../../../shared/payday/promises.js'
 import { usePromiseActions, usePromises } from '../../hooks/usePromises.js'
 import { icons } from '../../theme/icons.js'
 import { Badge, Card, IconButton, ListRow, showUndoBar } from '../Common/index.js'
@@ -36,6 +37,6 @@ function PromiseRow ({ promise, today }) {
 /** A debt's latest promises and what became of each, or nothing while it has none. */
 export function DebtPromises ({ debt }) {
   const promises = usePromises(debt)
-  const shown = promises.filter(({ state }, index) => state === 'open' || state === 'missed' || index >= promises.length - MOST_SHOWN)
+  const shown = promises.filter((promise, index) => isStillOwed(promise) || index >= promises.length - MOST_SHOWN)
   return shown.length > 0 && <Card flush>{shown.map(promise => <PromiseRow key={promise.id} promise={promise} today={debt.today} />)}</Card>
 }

@@ -1,5 +1,6 @@
 import { msg, t } from '@lingui/core/macro'
-import { formatOrdinal, formatWeekday } from '../../../shared/calendar.js'
+import { formatWeekday } from '../../../shared/calendar.js'
+import { describeMonthly, describeTwiceAMonth } from '../Budget/lineWords.js'
 import { optionsFrom } from '../Common/index.js'
 
 const HOW_OFTEN = {
@@ -30,11 +31,10 @@ export const PAY_CYCLE_FIELDS = [
   { name: 'monthDay', kind: 'wholeNumber', label: msg`Payday`, hint: DAY_HINT, when: isPaid('month') }
 ]
 
-export function describeCycle ({ every, varies, weekday: weekdayNumber, days = [] }) {
-  const [first, second] = days.map(formatOrdinal)
+export function describeCycle ({ every, varies, weekday: weekdayNumber, days }) {
   if (varies) return t`Daily, or it varies`
-  if (every === 'halfMonth') return t`Every ${first} and ${second}`
-  if (every === 'month') return days[0] === 31 ? t`Monthly on the last day` : t`Monthly on the ${first}`
+  if (every === 'halfMonth') return describeTwiceAMonth(days)
+  if (every === 'month') return describeMonthly(days[0])
   if (every === 'twoWeeks') return t`Every two weeks`
   const weekday = formatWeekday(weekdayNumber)
   return t`Every ${weekday}`

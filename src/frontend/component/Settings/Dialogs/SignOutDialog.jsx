@@ -1,4 +1,4 @@
-import { plural, t } from '@lingui/core/macro'
+import { t } from '@lingui/core/macro'
 import { mdiLogout } from '@mdi/js'
 import { useState } from 'react'
 import { useSession } from '../../../hooks/useSession.js'
@@ -6,12 +6,13 @@ import { useSync } from '../../../hooks/useSync.js'
 import { useUnsentCount } from '../../../hooks/useUnsentCount.js'
 import { Checkbox, ConfirmDialog, Notice, Txt } from '../../Common/index.js'
 import { OnlyCopyWarning } from '../OnlyCopyWarning.jsx'
+import { describeWaiting } from '../SyncLine.jsx'
 
 function WaitingNotice () {
   const { storageRefused } = useSync()
   const count = useUnsentCount()
   return count > 0 && (
-    <Notice tone='warning' title={plural(count, { 1: '# change waiting', other: '# changes waiting' })}>
+    <Notice tone='warning' title={describeWaiting(count)}>
       {storageRefused
         ? t`This phone could not store your latest changes, so signing out now loses them.`
         : t`Nothing is lost. Your changes are sent when you next sign in on this phone.`}
