@@ -1,6 +1,7 @@
 import { useMemo } from 'react'
 import { clockTimeOf } from '../../shared/calendar.js'
 import { paidBeforePromise, promisesOf } from '../../shared/payday/promises.js'
+import { currentTime } from '../helpers/clock.js'
 import { newId } from '../platform/ids'
 import { useNotificationPermission } from './useNotificationPermission.js'
 import { useRecordsBy, useStore, useStoreReading } from './useRecords.js'
@@ -26,7 +27,7 @@ export function usePromiseActions () {
 
   function add (debt, { amount, day: promisedFor, payingNow }) {
     askToRemind()
-    const made = { debtId: debt.id, kind: 'promise', day: debt.today, time: clockTimeOf(Date.now()) }
+    const made = { debtId: debt.id, kind: 'promise', day: debt.today, time: clockTimeOf(currentTime()) }
     const log = store.groups('debtLog', 'debtId').get(debt.id) ?? []
     // Saying the same again, or correcting its amount, is still one promise.
     const same = promisesOf(debt, log).find(promise => promise.state === 'open' && promise.promisedFor === promisedFor)

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro'
 import { mdiAccountClockOutline } from '@mdi/js'
-import { dayOf, formatLongDay } from '../../../shared/calendar.js'
+import { dayOf, formatDay } from '../../../shared/calendar.js'
 import { useAction } from '../../hooks/useAction.js'
 import { useSession } from '../../hooks/useSession.js'
 import { Button, EmptyState, Notice, PlainScreen } from '../Common/index.js'
@@ -10,7 +10,7 @@ import { ExportButton } from './WayOut.jsx'
 export default function DeletionOfferScreen () {
   const { user, cancelDeletion, signOut } = useSession()
   const cancelling = useAction(cancelDeletion)
-  const askedOn = formatLongDay(dayOf(user.deletionRequestedAt))
+  const askedOn = formatDay(dayOf(user.deletionRequestedAt))
   const goAhead = () => signOut({ removeRecords: true, notice: 'deletionRequested' })
 
   const footer = (
