@@ -3,7 +3,8 @@ import { test } from 'node:test'
 import fc from 'fast-check'
 import { say } from './words.js'
 import { manilaDayOf } from '../../test/support/manila.js'
-import { addDays, addMonths, dayInMonth, dayOf, dayReaderFor, daysBetween, formatDay, isDay, monthsBetween, weekdayOf } from './calendar.js'
+import { addDays, addMonths, dayInMonth, dayOf, daysBetween, formatDay, isDay, monthsBetween, weekdayOf } from './calendar.js'
+import { dayReaderFor } from './typedDays.js'
 
 test('a due day past the end of a month falls on its last day', () => {
   const dues = [0, 1, 2, 3, 13].map(count => dayInMonth(addMonths('2027-01', count), 31))

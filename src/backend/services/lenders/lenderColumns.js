@@ -1,6 +1,6 @@
 // The columns of a list of lenders: the headings that name each, and how its cells are read.
 import { say } from '../../../shared/words.js'
-import { dayReaderFor } from '../../../shared/calendar.js'
+import { dayReaderFor } from '../../../shared/typedDays.js'
 import { REGISTRATION_LABELS, SIGNAL_LABELS } from '../../../shared/lenders/entry.js'
 import { lenderKey } from '../../../shared/lenders/names.js'
 import { tidyText } from '../../../shared/text.js'

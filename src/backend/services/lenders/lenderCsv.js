@@ -1,5 +1,5 @@
 import Papa from 'papaparse'
-import { dayReaderFor } from '../../../shared/calendar.js'
+import { dayReaderFor } from '../../../shared/typedDays.js'
 import { lenderEntrySchema } from '../../../shared/lenders/entry.js'
 import { companyKey } from '../../../shared/lenders/names.js'
 import { findProblems } from '../../../shared/records/fields.js'

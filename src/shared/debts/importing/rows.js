@@ -1,5 +1,6 @@
 // Turns the rows of a DebtTable into the debt form's values, so that an imported debt passes the rules of a typed one.
-import { addMonths, dayInMonth, dayOfMonth, dayReaderFor, monthOf, weekdayOf } from '../../calendar.js'
+import { addMonths, dayInMonth, dayOfMonth, monthOf, weekdayOf } from '../../calendar.js'
+import { dayReaderFor } from '../../typedDays.js'
 import { nameKey } from '../../text.js'
 import { findDebtProblems } from '../debtForm.js'
 import { repeats } from '../debtQuestions.js'
