@@ -50,13 +50,20 @@ async function addServiceWorker (language) {
     globDirectory: UNFINISHED,
     globPatterns: ['**/*.{html,js,svg,ttf}', 'manifest.json'],
     // Also replaces Workbox's default, which would skip the PDF font under assets/node_modules.
-    globIgnores: ['service-worker*', ...Object.keys(LANGUAGES).filter(other => other !== language).map(other => `_expo/**/${other}-*.js`)],
+    globIgnores: [
+      'service-worker*',
+      ...Object.keys(LANGUAGES).filter(other => other !== language).map(other => `_expo/**/${other}-*.js`)
+    ],
     maximumFileSizeToCacheInBytes: 10_000_000,
     // These names hold a hash of their content, so the browser's own copy is good.
     dontCacheBustURLsMatching: /^(_expo|assets)\//,
     swDest: join(UNFINISHED, workerFileFor(language)),
     importScripts: ['/reminder-taps.js', '/former-version.js'],
-    runtimeCaching: [{ urlPattern: /\/(_expo|assets)\/.*\.(js|ttf)$/, handler: 'CacheFirst', options: { cacheName: 'former-version' } }],
+    runtimeCaching: [{
+      urlPattern: /\/(_expo|assets)\/.*\.(js|ttf)$/,
+      handler: 'CacheFirst',
+      options: { cacheName: 'former-version' }
+    }],
     navigateFallback: '/index.html',
     navigateFallbackDenylist: [/^\/(health|privacy|delete-account)\/?(\?|$)/],
     inlineWorkboxRuntime: true,

@@ -12,7 +12,9 @@ function findPrograms () {
   const versions = existsSync(DEBIAN_VERSIONS) ? readdirSync(DEBIAN_VERSIONS).sort((left, right) => right - left) : []
   const folders = [...process.env.PATH.split(delimiter), ...versions.map(version => join(DEBIAN_VERSIONS, version, 'bin'))]
   const found = folders.find(folder => ['initdb', 'pg_ctl'].every(name => existsSync(join(folder, name))))
-  if (!found) throw new Error('PostgreSQL was not found. Install it (on Debian: apt install postgresql), or put initdb and pg_ctl on PATH.')
+  if (!found) {
+    throw new Error('PostgreSQL was not found. Install it (on Debian: apt install postgresql), or put initdb and pg_ctl on PATH.')
+  }
   return found
 }
 
@@ -37,7 +39,8 @@ export async function startPostgres () {
   const account = unprivilegedAccount()
   const folder = mkdtempSync(join(tmpdir(), 'ahon-postgres-'))
   if (account) chownSync(folder, account.uid, account.gid)
-  const run = (program, ...args) => promisify(execFile)(join(programs, program), ['-D', folder, ...args], { cwd: folder, ...account })
+  const run = (program, ...args) =>
+    promisify(execFile)(join(programs, program), ['-D', folder, ...args], { cwd: folder, ...account })
 
   await run('initdb', '--username=postgres', '--auth=trust', '--encoding=UTF8', '--no-locale', '--no-sync')
   const port = await freePort()

@@ -22,7 +22,9 @@ const listOf = text => text.split(',').map(item => item.trim()).filter(Boolean)
 const isWholeNumber = text => /^\d+$/.test(text)
 
 function readPort (text) {
-  if (!isWholeNumber(text) || Number(text) > 65535) throw new SetupError(`PORT must be a number from 0 to 65535, not "${text}".`)
+  if (!isWholeNumber(text) || Number(text) > 65535) {
+    throw new SetupError(`PORT must be a number from 0 to 65535, not "${text}".`)
+  }
   return Number(text)
 }
 
@@ -36,7 +38,9 @@ function localSettings (env) {
 
 function publicSettings (env) {
   const missing = PUBLIC_MODE_NEEDS.filter(name => listOf(env[name] ?? '').length === 0)
-  if (missing.length > 0) throw new SetupError(`Public mode needs these settings: ${missing.join(', ')}. See docs/deploying.md.`)
+  if (missing.length > 0) {
+    throw new SetupError(`Public mode needs these settings: ${missing.join(', ')}. See docs/deploying.md.`)
+  }
   if (env.TOKEN_SECRET.length < SHORTEST_SECRET) {
     throw new SetupError(`TOKEN_SECRET needs at least ${SHORTEST_SECRET} characters. Make one with: openssl rand -hex 32`)
   }

@@ -10,8 +10,14 @@ const PROBLEMS = {
   negative: /* i18n */ { id: 'amount.negative', message: 'Enter the amount without a minus sign.' },
   notDigits: /* i18n */ { id: 'amount.notDigits', message: 'Use digits, like 1,500.50.' },
   twoPoints: /* i18n */ { id: 'amount.twoPoints', message: 'Use only one decimal point, like 1,500.50.' },
-  comma: /* i18n */ { id: 'amount.comma', message: 'A comma needs three digits after it. For centavos use a point, like 250.75.' },
-  longFraction: /* i18n */ { id: 'amount.longFraction', message: 'Centavos take two digits. For thousands use a comma, like 1,500.' }
+  comma: /* i18n */ {
+    id: 'amount.comma',
+    message: 'A comma needs three digits after it. For centavos use a point, like 250.75.'
+  },
+  longFraction: /* i18n */ {
+    id: 'amount.longFraction',
+    message: 'Centavos take two digits. For thousands use a comma, like 1,500.'
+  }
 }
 const tooLarge = most => (/* i18n */ { id: 'amount.tooLarge', message: 'The most you can enter is {most}.', values: { most } })
 

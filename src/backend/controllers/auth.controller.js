@@ -6,7 +6,10 @@ import { checked } from './input.js'
 
 const signInSchema = shape({ idToken: text(8192).required() })
 
-const sessionOf = (signIns, user, signInId) => ({ accessToken: signIns.issueAccessToken(user, signInId), user: describeUser(user) })
+const sessionOf = (signIns, user, signInId) => ({
+  accessToken: signIns.issueAccessToken(user, signInId),
+  user: describeUser(user)
+})
 
 export function showSignInMethod (req, res) {
   const { mode, googleClientIds, operatorContact } = req.app.locals.config

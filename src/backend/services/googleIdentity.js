@@ -5,8 +5,14 @@ import { UNNAMED } from './users.js'
 const ISSUERS = ['accounts.google.com', 'https://accounts.google.com']
 const KEYS_TIMEOUT_MS = 10_000
 
-const GOOGLE_UNREACHABLE = /* i18n */ { id: 'server.googleUnreachable', message: 'Google could not be reached. Try again in a moment.' }
-const NOT_CONFIRMED = /* i18n */ { id: 'server.googleDidNotConfirm', message: 'Google did not confirm this sign-in. Try again.' }
+const GOOGLE_UNREACHABLE = /* i18n */ {
+  id: 'server.googleUnreachable',
+  message: 'Google could not be reached. Try again in a moment.'
+}
+const NOT_CONFIRMED = /* i18n */ {
+  id: 'server.googleDidNotConfirm',
+  message: 'Google did not confirm this sign-in. Try again.'
+}
 
 /** Checks an ID token's signature, issuer, audience and expiry. Only tests give `googleKeysUrl`. */
 export function googleIdentity ({ googleClientIds, googleKeysUrl }) {

@@ -8,7 +8,10 @@ const NOT_A_LOCAL_TOKEN = /* i18n */ {
   id: 'server.notALocalToken',
   message: 'Sign in with the code, and a name of up to 200 small letters, digits and dashes.'
 }
-const WRONG_CODE = /* i18n */ { id: 'server.wrongCode', message: 'That sign-in code is not right. Use the link that the server printed.' }
+const WRONG_CODE = /* i18n */ {
+  id: 'server.wrongCode',
+  message: 'That sign-in code is not right. Use the link that the server printed.'
+}
 
 const digest = text => createHash('sha256').update(text).digest()
 

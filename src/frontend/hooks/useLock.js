@@ -62,7 +62,10 @@ export function useLockingWhenAway () {
   return isAway
 }
 
-/** The phone takes its picture as the app leaves, before any screen could be redrawn, so this holds for as long as there is a PIN. */
+/**
+ * The phone takes its picture as the app leaves, before any screen could be redrawn, so this holds for as long as
+ * there is a PIN.
+ */
 export function useHidingFromAppSwitcher () {
   const hasPin = Boolean(useLock().settings)
   useEffect(() => (hasPin ? hideFromAppSwitcher() : undefined), [hasPin])

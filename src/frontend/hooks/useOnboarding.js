@@ -18,7 +18,12 @@ export function useOnboarding () {
   function finish ({ amount, ...answers }) {
     const cycle = cycleFrom(answers)
     const profile = profileChangeFor([cycle])
-    const pay = { category: 'income', label: cycle.varies ? t`Takings` : t`My pay`, amount, ...payTiming([cycle], currentDay()) }
+    const pay = {
+      category: 'income',
+      label: cycle.varies ? t`Takings` : t`My pay`,
+      amount,
+      ...payTiming([cycle], currentDay())
+    }
     store.commit([{ ...profile, data: { ...profile.data, onboarded: true } }, ...(amount ? addLine(FIRST_INCOME_ID, pay) : [])])
   }
 

@@ -6,7 +6,12 @@ import { say } from '../../shared/words.js'
 
 const MODES = {
   date: { toDate: day => dateAt(day, '12:00'), fromDate: dayOf, format: formatDay, prompt: msg`Choose a date` },
-  time: { toDate: time => dateAt(dayOf(Date.now()), time), fromDate: clockTimeOf, format: formatClockTime, prompt: msg`Choose a time` }
+  time: {
+    toDate: time => dateAt(dayOf(Date.now()), time),
+    fromDate: clockTimeOf,
+    format: formatClockTime,
+    prompt: msg`Choose a time`
+  }
 }
 
 /** The phone's own picker for a 'YYYY-MM-DD' (mode 'date') or an 'HH:mm' (mode 'time'). */

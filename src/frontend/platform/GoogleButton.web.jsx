@@ -7,7 +7,11 @@ const loadGoogle = () => window.google?.accounts
   ? Promise.resolve()
   : new Promise((resolve, reject) => {
     const script = document.createElement('script')
-    document.head.append(Object.assign(script, { src: 'https://accounts.google.com/gsi/client', onload: resolve, onerror: reject }))
+    document.head.append(Object.assign(script, {
+      src: 'https://accounts.google.com/gsi/client',
+      onload: resolve,
+      onerror: reject
+    }))
   })
 
 /** In a browser only Google's own button yields an ID token. Until it loads, `children(onPress)` stands in and tries again. */

@@ -27,5 +27,13 @@ export function SponsorClip ({ ref, style }) {
     }
   }, [player])
 
-  return <VideoView player={player} nativeControls={false} surfaceType='textureView' accessibilityLabel={t`Sponsor video`} style={style} />
+  return (
+    <VideoView
+      player={player}
+      nativeControls={false}
+      surfaceType='textureView'
+      accessibilityLabel={t`Sponsor video`}
+      style={style}
+    />
+  )
 }

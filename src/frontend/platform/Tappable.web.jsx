@@ -11,7 +11,10 @@ function clickOnKey (event) {
   event.currentTarget.click()
 }
 
-/** Before its click, a finger's tap acts out a mouse, which moves the focus. Cancelling the pointer's landing skips all that. */
+/**
+ * Before its click, a finger's tap acts out a mouse, which moves the focus. Cancelling the pointer's landing skips
+ * all that.
+ */
 function leaveFocus (event) {
   if (event.pointerType === 'touch') event.preventDefault()
 }

@@ -21,7 +21,14 @@ function keepOnlyCodeFacts (event) {
 export function startCrashReports () {
   const apiKey = process.env.EXPO_PUBLIC_BUGSNAG_KEY
   if (!apiKey) return
-  Bugsnag.start({ apiKey, autoTrackSessions: false, enabledBreadcrumbTypes: [], maxBreadcrumbs: 0, logger: null, onError: keepOnlyCodeFacts })
+  Bugsnag.start({
+    apiKey,
+    autoTrackSessions: false,
+    enabledBreadcrumbTypes: [],
+    maxBreadcrumbs: 0,
+    logger: null,
+    onError: keepOnlyCodeFacts
+  })
 }
 
 export function reportCrash (error) {

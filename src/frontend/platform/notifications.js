@@ -10,13 +10,21 @@ export const openNotificationSettings = () => Linking.openSettings()
 
 // Without a handler, a reminder that falls while the app is open is dropped.
 Notifications.setNotificationHandler({
-  handleNotification: async () => ({ shouldShowBanner: true, shouldShowList: true, shouldPlaySound: true, shouldSetBadge: false })
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false
+  })
 })
 
 // Android shows its permission prompt only once a channel exists. iOS has no channels.
 async function ensureChannel () {
   if (Platform.OS !== 'android') return
-  await Notifications.setNotificationChannelAsync(CHANNEL_ID, { name: t`Due dates`, importance: Notifications.AndroidImportance.HIGH })
+  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: t`Due dates`,
+    importance: Notifications.AndroidImportance.HIGH
+  })
 }
 
 /** 'granted', 'denied' or 'undetermined'. Android reports "denied" before it has ever asked, hence `canAskAgain`. */

@@ -8,7 +8,8 @@ const HALF_MONTH = 15
 export const isPayday = (cycle, day) => paydaysAround(cycle, day)[0] === day
 
 /** How a line of this category repeats when it comes with each payday. Varying income comes each day. */
-export const repeatOnPaydays = (cycle, category) => (cycle.varies && category === 'income' ? 'day' : REPEAT_BY_EVERY[cycle.every])
+export const repeatOnPaydays = (cycle, category) =>
+  (cycle.varies && category === 'income' ? 'day' : REPEAT_BY_EVERY[cycle.every])
 
 /** The timing of a line that falls on each of a cycle's paydays, from the one on `date`. */
 export const paydayTiming = (cycle, category, date) => ({

@@ -15,7 +15,8 @@ function stateOnPayday (debt, plan) {
 }
 
 /** The next period seldom has its grocery list yet, but its food still has to be bought. */
-const cashExpected = (budget, nextBudget) => Math.max(0, nextBudget.capacity - (nextBudget.groceries > 0 ? 0 : budget.groceries))
+const cashExpected = (budget, nextBudget) =>
+  Math.max(0, nextBudget.capacity - (nextBudget.groceries > 0 ? 0 : budget.groceries))
 
 /**
  * What the next payday could give a row towards the part of its need that has to wait. It is that debt's fair share of

@@ -5,7 +5,8 @@ const SPLIT_AFRESH = { shares: undefined, byHand: undefined }
 
 const planChange = ({ period }, data) => [{ collection: 'paydayPlans', id: period.start, data }]
 
-const savedShares = (rows, shareOf) => rows.map((row, index) => ({ debtId: row.debt.id, amount: row.paid + shareOf(row, index) }))
+const savedShares = (rows, shareOf) =>
+  rows.map((row, index) => ({ debtId: row.debt.id, amount: row.paid + shareOf(row, index) }))
 
 /** The cash in hand now, or undefined to follow the budget again. */
 export const setCash = (plan, cash) =>

@@ -6,7 +6,10 @@ import { PROFILE_ID, arePaydaysApart } from './records.js'
 export const USUAL_PAY_ANSWERS = { paid: 'halfMonth', firstDay: 15, secondDay: 30, weekday: 1, monthDay: 1 }
 
 const CYCLE_BY_ANSWER = {
-  halfMonth: ({ firstDay, secondDay }) => ({ every: 'halfMonth', days: [Math.min(firstDay, secondDay), Math.max(firstDay, secondDay)] }),
+  halfMonth: ({ firstDay, secondDay }) => ({
+    every: 'halfMonth',
+    days: [Math.min(firstDay, secondDay), Math.max(firstDay, secondDay)]
+  }),
   week: ({ weekday }) => ({ every: 'week', weekday }),
   twoWeeks: ({ onePayday }) => ({ every: 'twoWeeks', on: onePayday }),
   month: ({ monthDay }) => ({ every: 'month', days: [monthDay] }),

@@ -29,27 +29,55 @@ export function dueDaysBetween (terms, after, before) {
 
 /** A payment on each due that has passed. */
 function paidAsDue (debt, today, { extra = 0, method }) {
-  return dueDaysBetween(debt, debt.trackedSince, today).map(day => ({ amount: instalmentOf(debt) + extra, paidOn: day, dueOn: day, method }))
+  return dueDaysBetween(debt, debt.trackedSince, today).map(day => ({
+    amount: instalmentOf(debt) + extra,
+    paidOn: day,
+    dueOn: day,
+    method
+  }))
 }
 
-const owing = (originalAmount, openingBalance = originalAmount) => ({ originalAmount: pesos(originalAmount), openingBalance: pesos(openingBalance) })
+const owing = (originalAmount, openingBalance = originalAmount) => ({
+  originalAmount: pesos(originalAmount),
+  openingBalance: pesos(openingBalance)
+})
 const monthly = (amount, dueDay, monthlyRatePct) => ({ minPayment: pesos(amount), dueDay, monthlyRatePct })
 const borrowed = day => ({ borrowedOn: day, trackedSince: day })
 
 function card (today, since) {
-  const debt = { lenderName: say(NAMES.card), type: 'bank_card', ...owing(45_000, 38_000), ...monthly(1900, 20, '3'), trackedSince: since }
+  const debt = {
+    lenderName: say(NAMES.card),
+    type: 'bank_card',
+    ...owing(45_000, 38_000),
+    ...monthly(1900, 20, '3'),
+    trackedSince: since
+  }
   const adjustments = [{ kind: 'purchase', amount: pesos(1250), day: addDays(since, 40), note: say(NAMES.medicine) }]
   return { debt, adjustments, payments: paidAsDue(debt, today, { extra: pesos(500), method: 'gcash' }) }
 }
 
 function governmentLoan (today, since) {
-  const debt = { lenderName: say(NAMES.salaryLoan), type: 'bank_loan', ...owing(30_000, 21_500), ...monthly(1490, 15, '1.4583'), trackedSince: since }
+  const debt = {
+    lenderName: say(NAMES.salaryLoan),
+    type: 'bank_loan',
+    ...owing(30_000, 21_500),
+    ...monthly(1490, 15, '1.4583'),
+    trackedSince: since
+  }
   return { debt, payments: paidAsDue(debt, today, { method: 'salary' }) }
 }
 
 /** Its second due was paid four days late, with a penalty. */
 function phoneInstalment (today, since) {
-  const debt = { lenderName: say(NAMES.phone), type: 'online_app', ...owing(14_880), ...monthly(1240, 5, '0'), ...borrowed(addDays(since, 5)), interestIncluded: true, amountReceived: pesos(11_000) }
+  const debt = {
+    lenderName: say(NAMES.phone),
+    type: 'online_app',
+    ...owing(14_880),
+    ...monthly(1240, 5, '0'),
+    ...borrowed(addDays(since, 5)),
+    interestIncluded: true,
+    amountReceived: pesos(11_000)
+  }
   const [first, second, ...later] = paidAsDue(debt, today, { method: 'maya' })
   const late = { ...second, amount: second.amount + pesos(200), paidOn: addDays(second.paidOn, 4) }
   const adjustments = [{ kind: 'penalty', amount: pesos(200), day: addDays(second.paidOn, 1) }]
@@ -58,25 +86,55 @@ function phoneInstalment (today, since) {
 
 function loanApp (today) {
   const schedule = { every: 'once', dueOn: addDays(today, 9) }
-  const debt = { lenderName: say(NAMES.app), type: 'online_app', ...owing(2240), ...monthly(0, 1, '0'), ...borrowed(addDays(today, -21)), schedule, interestIncluded: true, amountReceived: pesos(2000) }
+  const debt = {
+    lenderName: say(NAMES.app),
+    type: 'online_app',
+    ...owing(2240),
+    ...monthly(0, 1, '0'),
+    ...borrowed(addDays(today, -21)),
+    schedule,
+    interestIncluded: true,
+    amountReceived: pesos(2000)
+  }
   return { debt }
 }
 
 function fiveSix (today) {
   const schedule = { every: 'day', amount: pesos(50) }
   const terms = { schedule, minPayment: monthlyEquivalent(schedule.amount, 'day'), dueDay: 1, monthlyRatePct: '0' }
-  const debt = { lenderName: say(NAMES.fiveSix), type: 'informal', ...owing(3600), ...terms, ...borrowed(addDays(today, -25)), interestIncluded: true, amountReceived: pesos(3000) }
+  const debt = {
+    lenderName: say(NAMES.fiveSix),
+    type: 'informal',
+    ...owing(3600),
+    ...terms,
+    ...borrowed(addDays(today, -25)),
+    interestIncluded: true,
+    amountReceived: pesos(3000)
+  }
   return { debt, payments: paidAsDue(debt, today, { method: 'cash' }) }
 }
 
 function storeTab (today) {
   const schedule = { every: 'halfMonth', secondDay: 30, inFull: true }
-  const debt = { lenderName: say(NAMES.store), type: 'store_credit', ...owing(640), ...monthly(0, 15, '0'), schedule, trackedSince: today }
+  const debt = {
+    lenderName: say(NAMES.store),
+    type: 'store_credit',
+    ...owing(640),
+    ...monthly(0, 15, '0'),
+    schedule,
+    trackedSince: today
+  }
   return { debt }
 }
 
 function paidOffFamilyLoan (today, since) {
-  const debt = { lenderName: say(NAMES.aunt), type: 'informal', ...owing(5000, 2000), ...monthly(1000, 28, '0'), trackedSince: since }
+  const debt = {
+    lenderName: say(NAMES.aunt),
+    type: 'informal',
+    ...owing(5000, 2000),
+    ...monthly(1000, 28, '0'),
+    trackedSince: since
+  }
   return { debt, payments: paidAsDue(debt, today, { method: 'cash' }).slice(0, 2) }
 }
 

@@ -33,7 +33,12 @@ function addList (add, period, age) {
   const planId = planIdOf(period)
   const isCurrent = age === 0
   // All are finished, or the borrower's own ticks would join one and go when the sample is removed.
-  const tripTo = store => add('groceryTrips', { planId, store, day: period.start, finishedAt: dateAt(period.start).toISOString() })
+  const tripTo = store => add('groceryTrips', {
+    planId,
+    store,
+    day: period.start,
+    finishedAt: dateAt(period.start).toISOString()
+  })
   const trips = new Map((isCurrent ? [MARKET] : [MARKET, SUPERMARKET]).map(store => [store, tripTo(store)]))
 
   SAMPLE_BASKET.forEach(([name, category, weekly, unit, price, store], row) => {

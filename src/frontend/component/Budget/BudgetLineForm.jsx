@@ -83,7 +83,16 @@ export default function BudgetLineForm ({ route }) {
   const lines = useBudgetLineActions()
   const occurrence = useFound(() => (isDay(on) ? lines.find(lineId, on) : undefined))
 
-  if (!lineId) return <NewLineForm category={LINE_CATEGORIES.includes(category) ? category : 'household'} day={isDay(day) ? day : currentDay()} />
-  if (occurrence) return scope === 'once' ? <OneOccurrenceForm occurrence={occurrence} /> : <OnwardForm occurrence={occurrence} />
+  if (!lineId) {
+    return (
+      <NewLineForm
+        category={LINE_CATEGORIES.includes(category) ? category : 'household'}
+        day={isDay(day) ? day : currentDay()}
+      />
+    )
+  }
+  if (occurrence) {
+    return scope === 'once' ? <OneOccurrenceForm occurrence={occurrence} /> : <OnwardForm occurrence={occurrence} />
+  }
   return <DeadEnd screenTitle={t`Edit line`} icon={MODULES.Budget.icon} title={t`This line is no longer in your budget.`} />
 }

@@ -8,7 +8,9 @@ import { RoomBand } from './RoomBand.jsx'
 
 function NoIncomeNotice ({ nextPay, shown: { day, periodKind, byMonth, showByMonth } }) {
   if (!nextPay) {
-    const addIncome = <Button kind='quiet' onPress={() => goTo('BudgetLineForm', { category: 'income', day })}>{t`Add your income`}</Button>
+    const addIncome = (
+      <Button kind='quiet' onPress={() => goTo('BudgetLineForm', { category: 'income', day })}>{t`Add your income`}</Button>
+    )
     return <Notice title={t`No income in these days yet.`} actions={addIncome}>{t`Add it to see what you have left.`}</Notice>
   }
   const name = nextPay.label

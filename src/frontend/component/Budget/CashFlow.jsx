@@ -20,7 +20,8 @@ import { RoomBand } from './RoomBand.jsx'
 
 const PERIODS_CHARTED = 6
 
-const roomFlow = room => (room < 0 ? { name: t`Shortfall`, amount: -room, tone: 'danger' } : { name: t`Room`, amount: room, tone: 'good' })
+const roomFlow = room =>
+  (room < 0 ? { name: t`Shortfall`, amount: -room, tone: 'danger' } : { name: t`Room`, amount: room, tone: 'good' })
 
 /** Bars on their sides, so that each keeps its whole name and figure on a narrow phone. */
 function Bars ({ flows }) {
@@ -57,7 +58,9 @@ function ReallyPaid ({ budget }) {
       <Card>
         <Bars flows={flows} />
         <Fact strong label={t`Left after what you paid`} value={formatMoney(left)} tone={left < 0 ? 'danger' : 'text'} />
-        <Txt variant='small' tone='muted'>{t`Room counts every minimum, paid or not. What is left counts only what you paid.`}</Txt>
+        <Txt variant='small' tone='muted'>
+          {t`Room counts every minimum, paid or not. What is left counts only what you paid.`}
+        </Txt>
       </Card>
     </Section>
   )

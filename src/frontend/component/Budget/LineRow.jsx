@@ -58,7 +58,13 @@ function LineActions ({ occurrence }) {
 export function LineRow ({ occurrence }) {
   const { label, amount } = occurrence
   return (
-    <UnfoldingRow dense title={label} subtitle={describeDate(occurrence)} value={formatMoney(amount)} valueTone={toneOf(occurrence)}>
+    <UnfoldingRow
+      dense
+      title={label}
+      subtitle={describeDate(occurrence)}
+      value={formatMoney(amount)}
+      valueTone={toneOf(occurrence)}
+    >
       <LineActions occurrence={occurrence} />
     </UnfoldingRow>
   )

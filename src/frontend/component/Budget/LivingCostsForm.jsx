@@ -7,7 +7,13 @@ import { Button, RecordForm, Txt, goBackSaying, useForm } from '../Common/index.
 
 const FIELDS = [
   { name: 'rent', kind: 'money', label: msg`Rent for a month` },
-  { name: 'rentDueOn', kind: 'date', label: msg`Rent is due on`, hint: msg`If this pay already went to rent, choose that day.`, when: ({ rent }) => rent > 0 },
+  {
+    name: 'rentDueOn',
+    kind: 'date',
+    label: msg`Rent is due on`,
+    hint: msg`If this pay already went to rent, choose that day.`,
+    when: ({ rent }) => rent > 0
+  },
   { name: 'food', kind: 'money', label: msg`Food for a day`, hint: msg`Leave out what you will put on a grocery list.` },
   { name: 'fares', kind: 'money', label: msg`Fares for a day` }
 ]

@@ -42,7 +42,12 @@ export function budgetRows (budget, next, day) {
     { type: 'groceries', id: 'groceries', groceryLine: budget.groceryLine, day },
     ...linesIn(EXPENSE_CATEGORIES),
     heading('minimums', msg`Debt minimums`, budget.minimums, lateChargesNote(budget)),
-    ...budget.debtArrears.map(arrears => ({ type: 'arrears', id: `arrears:${arrears.debt.id}`, arrears, since: budget.period.start })),
+    ...budget.debtArrears.map(arrears => ({
+      type: 'arrears',
+      id: `arrears:${arrears.debt.id}`,
+      arrears,
+      since: budget.period.start
+    })),
     ...minimumRows(budget),
     ...(budget.isPresent && budget.minimumsExceedCapacity ? [{ type: 'plan', id: 'plan' }] : []),
     ...rowsAhead(next)

@@ -34,6 +34,12 @@ export const lineFields = (setting, timingOf) => [
   { name: 'repeat', kind: 'choice', label: msg`Repeats`, options: optionsFrom(REPEAT_LABELS) },
   { ...DATE, hint: answers => dateHint(answers, setting) },
   { name: 'onLastDay', kind: 'switch', label: msg`Always the month’s last day`, when: mayMeanLastDay },
-  { name: 'isBill', kind: 'switch', label: msg`This is a bill`, hint: msg`It is due on that date, and can have a reminder.`, when: mayBeBill },
+  {
+    name: 'isBill',
+    kind: 'switch',
+    label: msg`This is a bill`,
+    hint: msg`It is due on that date, and can have a reminder.`,
+    when: mayBeBill
+  },
   { name: 'reminderOn', label: msg`Remind me`, Input: ReminderToggle, when: answers => mayBeBill(answers) && answers.isBill }
 ]

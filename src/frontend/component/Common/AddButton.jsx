@@ -3,7 +3,15 @@ import { icons } from '../../theme/icons.js'
 import { IconButton } from './Button.jsx'
 
 const useStyles = themedStyles(({ colors, space }) => ({
-  disc: { position: 'absolute', right: space.md, bottom: space.md, width: 56, height: 56, borderWidth: 2, borderColor: colors.background }
+  disc: {
+    position: 'absolute',
+    right: space.md,
+    bottom: space.md,
+    width: 56,
+    height: 56,
+    borderWidth: 2,
+    borderColor: colors.background
+  }
 }))
 
 /** Floats over the corner of a page, whose end leaves room for it. */

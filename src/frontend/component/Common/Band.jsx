@@ -6,7 +6,13 @@ import { Row } from './Layout.jsx'
 import { Txt } from './Txt.jsx'
 
 const useStyles = themedStyles(({ colors, radius, space }) => ({
-  band: { gap: space.xs, paddingHorizontal: space.lg, paddingVertical: space.sm, borderRadius: radius.card, backgroundColor: colors.bar },
+  band: {
+    gap: space.xs,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderRadius: radius.card,
+    backgroundColor: colors.bar
+  },
   alert: { backgroundColor: colors.dangerSurface },
   figures: { alignItems: 'flex-end', columnGap: space.lg, rowGap: space.xs },
   lead: { flexGrow: 1, maxWidth: '100%' },

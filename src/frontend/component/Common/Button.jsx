@@ -28,13 +28,19 @@ const useStyles = themedStyles(({ colors, radius, space }) => ({
 }))
 
 /** `kind` is primary (one a screen), secondary, quiet or danger. `label` replaces the words for a screen reader. */
-export const Button = memoControl(function Button ({ children, kind = 'primary', icon, busy, disabled, grow, style, ...touch }) {
+export const Button = memoControl(function Button ({
+  children, kind = 'primary', icon, busy, disabled, grow, style, ...touch
+}) {
   const styles = useStyles()
   const { colors } = useTheme()
   const tone = TONE_BY_KIND[kind]
   return (
     <Touch disabled={disabled || busy} style={[styles.button, styles[kind], grow && styles.grow, style]} {...touch}>
-      {busy ? <ActivityIndicator aria-label={t`Working`} color={colors[tone]} /> : icon && <Icon icon={icon} size={20} tone={tone} />}
+      {busy
+        ? <ActivityIndicator aria-label={t`Working`} color={colors[tone]} />
+        : icon && (
+          <Icon icon={icon} size={20} tone={tone} />
+        )}
       <Txt variant='strong' tone={tone} centered>{children}</Txt>
     </Touch>
   )

@@ -10,7 +10,11 @@ const styles = StyleSheet.create({ box: { flexDirection: 'row', alignItems: 'cen
 export function Checkbox ({ checked, onChange, children, style, ...touch }) {
   return (
     <Touch role='checkbox' aria-checked={checked} onPress={() => onChange(!checked)} style={[styles.box, style]} {...touch}>
-      <Icon icon={checked ? mdiCheckboxMarkedCircle : mdiCheckboxBlankCircleOutline} size={28} tone={checked ? 'good' : 'muted'} />
+      <Icon
+        icon={checked ? mdiCheckboxMarkedCircle : mdiCheckboxBlankCircleOutline}
+        size={28}
+        tone={checked ? 'good' : 'muted'}
+      />
       {children}
     </Touch>
   )

@@ -52,14 +52,24 @@ export function Choices ({ label, options, value, onChange, scroll }) {
   const chips = (
     <View role='radiogroup' aria-label={say(label)} style={[styles.line, !scroll && styles.wrapped]}>
       {options.map(option => (
-        <Chip key={say(option.label)} role='radio' icon={option.icon} chosen={option.value === value} onPress={() => onChange(option.value)}>
+        <Chip
+          key={say(option.label)}
+          role='radio'
+          icon={option.icon}
+          chosen={option.value === value}
+          onPress={() => onChange(option.value)}
+        >
           {option.label}
         </Chip>
       ))}
     </View>
   )
   if (!scroll) return chips
-  return <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps='handled' style={styles.scroller}>{chips}</ScrollView>
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps='handled' style={styles.scroller}>
+      {chips}
+    </ScrollView>
+  )
 }
 
 /** Two to four views of one screen, side by side in a single pill. */
@@ -70,7 +80,13 @@ export function Segments ({ label, options, value, onChange }) {
       {options.map(option => {
         const chosen = option.value === value
         return (
-          <Touch key={say(option.label)} role='radio' aria-checked={chosen} onPress={() => onChange(option.value)} style={[styles.segment, chosen && styles.chosen]}>
+          <Touch
+            key={say(option.label)}
+            role='radio'
+            aria-checked={chosen}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, chosen && styles.chosen]}
+          >
             <Txt variant='label' tone={chosen ? 'onPrimary' : 'primary'} centered>{option.label}</Txt>
           </Touch>
         )

@@ -23,7 +23,11 @@ export class ErrorBoundary extends Component {
     if (!this.state.failed) return children
     return (
       <PlainScreen footer={footer}>
-        <EmptyState icon={icons.alert} title={t`This screen ran into a problem.`} message={t`Your records are safe on this phone.`}>
+        <EmptyState
+          icon={icons.alert}
+          title={t`This screen ran into a problem.`}
+          message={t`Your records are safe on this phone.`}
+        >
           <Button onPress={() => this.setState({ failed: false })}>{t`Try again`}</Button>
           {onLeave && <Button kind='quiet' onPress={onLeave}>{t`Go to Home`}</Button>}
         </EmptyState>

@@ -14,7 +14,20 @@ const styles = StyleSheet.create({
 
 /** `gap` is a step of the theme's space, or 'none'. Use `wrap` wherever large text might not fit. */
 export function Row ({ gap = 'sm', wrap, spread, top, grow, style, ...view }) {
-  return <View style={[styles.row, gaps[gap], wrap && styles.wrap, spread && styles.spread, top && styles.top, grow && styles.grow, style]} {...view} />
+  return (
+    <View
+      style={[
+        styles.row,
+        gaps[gap],
+        wrap && styles.wrap,
+        spread && styles.spread,
+        top && styles.top,
+        grow && styles.grow,
+        style
+      ]}
+      {...view}
+    />
+  )
 }
 
 export function Column ({ gap = 'sm', centered, grow, style, ...view }) {

@@ -10,19 +10,36 @@ import { Touch } from './Touch.jsx'
 import { Txt } from './Txt.jsx'
 
 const useStyles = themedStyles(({ colors, radius, sizes, space }) => ({
-  row: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: 56, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  row: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: 56,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm
+  },
   dense: { gap: space.sm, minHeight: sizes.touch, paddingHorizontal: space.md, paddingVertical: space.xs },
   // The value drops under the title when large text leaves no room beside it.
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
   trailing: { paddingRight: space.sm },
-  detail: { gap: space.sm, margin: space.sm, marginTop: 0, padding: space.md, borderRadius: radius.small, backgroundColor: colors.panel }
+  detail: {
+    gap: space.sm,
+    margin: space.sm,
+    marginTop: 0,
+    padding: space.md,
+    borderRadius: radius.small,
+    backgroundColor: colors.panel
+  }
 }))
 
 /**
  * A row of a flush Card. `value` stands on the right, `endIcon` after it, and `trailing` is a control
  * of its own outside the row's tap. `children` go under the subtitle. A `dense` row is for a long list.
  */
-export const ListRow = memoControl(function ListRow ({ icon, title, subtitle, value, valueTone, endIcon, trailing, dense, children, ...touch }) {
+export const ListRow = memoControl(function ListRow ({
+  icon, title, subtitle, value, valueTone, endIcon, trailing, dense, children, ...touch
+}) {
   const styles = useStyles()
   const Box = touch.onPress ? Touch : View
   return (

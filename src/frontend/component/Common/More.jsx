@@ -9,7 +9,9 @@ export function More ({ label = t`More`, needed, children }) {
   if (needed && !open) setOpen(true)
   return (
     <>
-      <Button kind='quiet' icon={open ? icons.fold : icons.unfold} aria-expanded={open} onPress={() => setOpen(!open)}>{label}</Button>
+      <Button kind='quiet' icon={open ? icons.fold : icons.unfold} aria-expanded={open} onPress={() => setOpen(!open)}>
+        {label}
+      </Button>
       {open && children}
     </>
   )

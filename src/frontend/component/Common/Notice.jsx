@@ -10,7 +10,13 @@ const ICON_BY_TONE = { in: icons.info, muted: icons.info, good: icons.done, warn
 const useStyles = themedStyles(({ colors, radius, space }) => ({
   notice: { gap: space.xs, padding: space.md, borderRadius: radius.card },
   actions: { justifyContent: 'flex-end' },
-  badge: { alignSelf: 'flex-start', maxWidth: '100%', paddingHorizontal: space.sm, paddingVertical: 3, borderRadius: radius.small },
+  badge: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    paddingHorizontal: space.sm,
+    paddingVertical: 3,
+    borderRadius: radius.small
+  },
   muted: { backgroundColor: colors.mutedSurface },
   in: { backgroundColor: colors.inSurface },
   good: { backgroundColor: colors.goodSurface },

@@ -9,14 +9,22 @@ const useStyles = themedStyles(({ colors, sizes, space }) => ({
   body: { flex: 1 },
   content: { flexGrow: 1, gap: space.md, padding: space.md, paddingBottom: space.xl },
   roomAtEnd: { paddingBottom: sizes.roomForAdd },
-  footer: { gap: space.sm, paddingHorizontal: space.md, paddingVertical: space.sm, borderTopWidth: 1, borderTopColor: colors.line }
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.line
+  }
 }))
 
 /**
  * A page outside the navigator, such as sign-in: a navy header, a body that scrolls unless `scroll` is false,
  * and a `footer` that stays above the keyboard and the home bar.
  */
-export function PlainScreen ({ title = 'Ahon', left, actions, scroll = true, scrollRef, footer, status, overlay, aboveTabs, roomAtEnd, children }) {
+export function PlainScreen ({
+  title = 'Ahon', left, actions, scroll = true, scrollRef, footer, status, overlay, aboveTabs, roomAtEnd, children
+}) {
   const styles = useStyles()
   const { bottom } = useSafeAreaInsets()
   return (
@@ -25,7 +33,16 @@ export function PlainScreen ({ title = 'Ahon', left, actions, scroll = true, scr
       <Header title={title} left={left} right={actions} />
       <View style={styles.body}>
         {scroll
-          ? <ScrollView ref={scrollRef} tabIndex={0} keyboardShouldPersistTaps='handled' contentContainerStyle={[styles.content, roomAtEnd && styles.roomAtEnd]}>{children}</ScrollView>
+          ? (
+            <ScrollView
+              ref={scrollRef}
+              tabIndex={0}
+              keyboardShouldPersistTaps='handled'
+              contentContainerStyle={[styles.content, roomAtEnd && styles.roomAtEnd]}
+            >
+              {children}
+            </ScrollView>
+            )
           : children}
         {overlay}
       </View>

@@ -13,7 +13,15 @@ export function ProgressBar ({ percent, label, tone = 'inFill' }) {
   const { colors } = useTheme()
   const shown = Math.max(0, Math.min(100, Math.floor(percent)))
   return (
-    <View accessible role='progressbar' aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={shown} style={styles.track}>
+    <View
+      accessible
+      role='progressbar'
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={shown}
+      style={styles.track}
+    >
       <View style={[styles.fill, { width: `${shown}%`, backgroundColor: colors[tone] }]} />
     </View>
   )

@@ -8,7 +8,14 @@ export function RadioList ({ label, options, value: chosen, onChange }) {
   return (
     <Card flush role='radiogroup' aria-label={say(label)}>
       {options.map(({ value, ...row }) => (
-        <ListRow key={value} role='radio' aria-checked={value === chosen} icon={value === chosen ? mdiRadioboxMarked : mdiRadioboxBlank} onPress={() => onChange(value)} {...row} />
+        <ListRow
+          key={value}
+          role='radio'
+          aria-checked={value === chosen}
+          icon={value === chosen ? mdiRadioboxMarked : mdiRadioboxBlank}
+          onPress={() => onChange(value)}
+          {...row}
+        />
       ))}
     </Card>
   )

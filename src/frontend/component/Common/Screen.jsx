@@ -12,7 +12,9 @@ import { UndoBar } from './UndoBar.jsx'
 export const ScreenExtras = createContext(null)
 
 const WhileFocused = ({ children }) => useIsFocused() && children
-const MenuButton = () => <IconButton icon={icons.menu} label={t`Menu`} onPress={() => navigationRef.dispatch(DrawerActions.openDrawer())} />
+const MenuButton = () => (
+  <IconButton icon={icons.menu} label={t`Menu`} onPress={() => navigationRef.dispatch(DrawerActions.openDrawer())} />
+)
 const BackButton = () => <IconButton icon={icons.back} label={t`Back`} onPress={goBack} />
 
 // Made once, so that React passes over them when a screen's data changes.

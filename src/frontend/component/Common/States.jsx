@@ -12,7 +12,14 @@ const SLOW_AFTER_MS = 5000
 
 const useStyles = themedStyles(({ colors, space }) => ({
   state: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.md, padding: space.xl },
-  disc: { width: 80, height: 80, borderRadius: 40, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.card }
+  disc: {
+    width: 80,
+    height: 80,
+    borderRadius: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.card
+  }
 }))
 
 /** Says what is missing and what to do next. `children` are its buttons. */

@@ -15,7 +15,13 @@ export function Term ({ name, also = [], style }) {
   const close = () => setOpen(false)
   return (
     <>
-      <IconButton icon={mdiHelpCircleOutline} tone='muted' label={t`What "${word}" means`} onPress={() => setOpen(true)} style={style} />
+      <IconButton
+        icon={mdiHelpCircleOutline}
+        tone='muted'
+        label={t`What "${word}" means`}
+        onPress={() => setOpen(true)}
+        style={style}
+      />
       {open && (
         <IconDialog
           icon={mdiHelpCircleOutline}

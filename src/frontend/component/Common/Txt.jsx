@@ -14,7 +14,10 @@ const useStyles = themedStyles(({ colors, type }) => ({
   grow: { flex: 1 }
 }))
 
-/** `variant` is a key of the theme's type, `tone` one of its text colours. `grow` takes the rest of a Row. Its child may be a Message. */
+/**
+ * `variant` is a key of the theme's type, `tone` one of its text colours. `grow` takes the rest of a Row. Its child
+ * may be a Message.
+ */
 export const Txt = memo(function Txt ({ variant = 'body', tone = 'text', centered, grow, style, children, ...text }) {
   const styles = useStyles()
   return (

@@ -62,7 +62,9 @@ export function UndoBar ({ raised }) {
     <View role='status' style={[styles.bar, raised && styles.raised]}>
       <Txt variant='small' tone='onPrimary' grow style={styles.message}>{notice.message}</Txt>
       {notice.undo && (
-        <Touch onPress={undo} style={styles.undo}><Txt variant='strong' tone='onPrimary' style={styles.link}>{t`Undo`}</Txt></Touch>
+        <Touch onPress={undo} style={styles.undo}>
+          <Txt variant='strong' tone='onPrimary' style={styles.link}>{t`Undo`}</Txt>
+        </Touch>
       )}
     </View>
   )

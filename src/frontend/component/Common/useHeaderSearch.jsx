@@ -9,7 +9,12 @@ export function useHeaderSearch (label) {
   const [typed, setTyped] = useState(null)
   const clear = useCallback(() => setTyped(null), [])
   if (typed === null) {
-    return { text: '', clear, field: null, button: <IconButton icon={icons.search} label={label} onPress={() => setTyped('')} /> }
+    return {
+      text: '',
+      clear,
+      field: null,
+      button: <IconButton icon={icons.search} label={label} onPress={() => setTyped('')} />
+    }
   }
   return {
     text: typed,

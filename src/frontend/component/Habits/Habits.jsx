@@ -20,7 +20,10 @@ function captionFor (total, factors) {
   if (total === null) return t`Add a debt or your budget to begin.`
   const count = factors.filter(({ facts }) => !facts).length
   if (count === 0) return t`From your own records. No lender sees it.`
-  return plural(count, { 1: 'It counts 0 for # habit with not enough data.', other: 'It counts 0 for # habits with not enough data.' })
+  return plural(count, {
+    1: 'It counts 0 for # habit with not enough data.',
+    other: 'It counts 0 for # habits with not enough data.'
+  })
 }
 
 export default function Habits () {
@@ -28,7 +31,11 @@ export default function Habits () {
   const banner = <Notice title={t`Personal planning estimate — not an official credit score.`} />
   return (
     <Screen title={t`Habit estimate`} footer={banner} actions={<Term name='habitEstimate' />}>
-      <Hero label={t`Your estimate`} figure={total === null ? t`No total yet` : t`${total} of 100`} caption={captionFor(total, factors)} />
+      <Hero
+        label={t`Your estimate`}
+        figure={total === null ? t`No total yet` : t`${total} of 100`}
+        caption={captionFor(total, factors)}
+      />
       <Column>{factors.map(factor => <Factor key={factor.code} {...factor} />)}</Column>
     </Screen>
   )

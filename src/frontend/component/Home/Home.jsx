@@ -16,7 +16,13 @@ export default function Home () {
       <HomeBand />
       <SampleCard />
       <BudgetHomeCard>
-        <ListRow dense icon={mdiCartPlus} title={t`Bought groceries`} endIcon={icons.add} onPress={() => goTo('GroceryBought')} />
+        <ListRow
+          dense
+          icon={mdiCartPlus}
+          title={t`Bought groceries`}
+          endIcon={icons.add}
+          onPress={() => goTo('GroceryBought')}
+        />
       </BudgetHomeCard>
       <NextDues />
       <AfterPaint>

@@ -34,7 +34,9 @@ export function HomeBand () {
       {debts.length === 0 && <Button icon={icons.add} onPress={() => goTo('DebtForm')}>{t`Add your first debt`}</Button>}
       {open > 0 && <PlanInShort />}
       {debts.length > 0 && open === 0 && (
-        <Txt variant='small'>{archivedWithBalance ? t`This leaves out what is still owed on archived debts.` : t`Nothing left to pay.`}</Txt>
+        <Txt variant='small'>
+          {archivedWithBalance ? t`This leaves out what is still owed on archived debts.` : t`Nothing left to pay.`}
+        </Txt>
       )}
     </Band>
   )

@@ -12,7 +12,9 @@ const DUES_SHOWN = 3
 function describeAmount ({ dues, lateCharges }) {
   const count = dues.length
   const charges = formatMoney(lateCharges)
-  if (lateCharges > 0) return count > 1 ? t`${count} dues and ${charges} in late charges` : t`Includes ${charges} in late charges`
+  if (lateCharges > 0) {
+    return count > 1 ? t`${count} dues and ${charges} in late charges` : t`Includes ${charges} in late charges`
+  }
   if (count > 1) return t`${count} dues`
   const paid = formatMoney(dues[0].paid)
   return dues[0].paid > 0 ? t`Partly paid: ${paid} so far` : undefined
@@ -22,7 +24,11 @@ function DueRow ({ row }) {
   const { debt, day, amount } = row
   const lender = debt.lenderName
   const detail = describeAmount(row)
-  const pay = () => goTo('PaymentForm', { debtId: debt.id, amount: Math.min(amount, debt.balance), dueOn: day > debt.today ? day : undefined })
+  const pay = () => goTo('PaymentForm', {
+    debtId: debt.id,
+    amount: Math.min(amount, debt.balance),
+    dueOn: day > debt.today ? day : undefined
+  })
   return (
     <ListRow
       title={lender}

@@ -3,7 +3,9 @@ import { useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { useAccountValue } from '../../hooks/useAccountValue.js'
 import { useAfterPaint } from '../../hooks/useAfterPaint.js'
-import { AwayContext, CoveredByLockContext, useHidingFromAppSwitcher, useLock, useLockingWhenAway } from '../../hooks/useLock.js'
+import {
+  AwayContext, CoveredByLockContext, useHidingFromAppSwitcher, useLock, useLockingWhenAway
+} from '../../hooks/useLock.js'
 import { useIsNewAccount } from '../../hooks/useOnboarding.js'
 import { useSession } from '../../hooks/useSession.js'
 import { useHadChangesWaiting, useHasPulledOnce } from '../../hooks/useSync.js'
@@ -79,7 +81,10 @@ function CannotOpenScreen () {
   const { restore, signOut } = useSession()
   return (
     <PlainScreen footer={<Button kind='quiet' onPress={() => signOut()}>{t`Sign out`}</Button>}>
-      <ErrorState error={{ message: t`This phone would not open its storage. Free some space, then try again.` }} onRetry={restore} />
+      <ErrorState
+        error={{ message: t`This phone would not open its storage. Free some space, then try again.` }}
+        onRetry={restore}
+      />
     </PlainScreen>
   )
 }

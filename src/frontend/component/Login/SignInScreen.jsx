@@ -64,16 +64,37 @@ export default function SignInScreen () {
       <Introduction />
       <LanguageChoice />
       <Column gap='md' style={{ marginTop: 'auto' }}>
-        {isLocal && <Notice tone='muted'>{t`Local mode: this server is a trial on your own machine, and Google is not contacted.`}</Notice>}
+        {isLocal && (
+          <Notice tone='muted'>
+            {t`Local mode: this server is a trial on your own machine, and Google is not contacted.`}
+          </Notice>
+        )}
         {isLocal && needsCode && (
-          <TextField label={t`Sign-in code`} hint={t`It ends the link that the server printed.`} value={code} onChange={setCode} {...typedPlainly} />
+          <TextField
+            label={t`Sign-in code`}
+            hint={t`It ends the link that the server printed.`}
+            value={code}
+            onChange={setCode}
+            {...typedPlainly}
+          />
         )}
         {error && <Notice tone='danger' title={t`Could not sign in`}>{error.message}</Notice>}
         {method?.mode === 'public'
-          ? <GoogleButton clientId={method.googleWebClientId} onToken={signInWithGoogle} onError={reportGoogleFailure}>{button}</GoogleButton>
+          ? (
+            <GoogleButton clientId={method.googleWebClientId} onToken={signInWithGoogle} onError={reportGoogleFailure}>
+              {button}
+            </GoogleButton>
+            )
           : button(submitLocally)}
         {isLocal && (
-          <TextField label={t`Name`} placeholder='borrower' hint={t`Optional. Each name is its own account. Try “moderator”.`} value={name} onChange={setName} {...typedPlainly} />
+          <TextField
+            label={t`Name`}
+            placeholder='borrower'
+            hint={t`Optional. Each name is its own account. Try “moderator”.`}
+            value={name}
+            onChange={setName}
+            {...typedPlainly}
+          />
         )}
         <DisclaimerSummary />
       </Column>

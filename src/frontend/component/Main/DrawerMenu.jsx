@@ -39,7 +39,13 @@ function Submenu ({ label, icon, names, onOpen }) {
   const [open, setOpen] = useState(true)
   return (
     <Card flush>
-      <ListRow icon={icon} title={label} aria-expanded={open} endIcon={open ? icons.fold : icons.unfold} onPress={() => setOpen(!open)} />
+      <ListRow
+        icon={icon}
+        title={label}
+        aria-expanded={open}
+        endIcon={open ? icons.fold : icons.unfold}
+        onPress={() => setOpen(!open)}
+      />
       {open && <View style={styles.nested}>{names.map(name => <MenuItem key={name} name={name} onOpen={onOpen} />)}</View>}
     </Card>
   )
@@ -60,7 +66,10 @@ export function DrawerMenu ({ navigation }) {
 
   return (
     <View ref={holdKeyboard} style={[styles.menu, { paddingBottom: bottom }]}>
-      <Header title='Ahon' right={<IconButton icon={icons.close} label={t`Close menu`} onPress={() => navigation.closeDrawer()} />} />
+      <Header
+        title='Ahon'
+        right={<IconButton icon={icons.close} label={t`Close menu`} onPress={() => navigation.closeDrawer()} />}
+      />
       <ScrollView contentContainerStyle={styles.content}>
         {SUBMENUS.map(submenu => <Submenu key={submenu.label.id} {...submenu} onOpen={open} />)}
         <Card flush>

@@ -25,7 +25,12 @@ const Tab = createTabs()
 
 const OWN_HEADER = { headerShown: false }
 // A swipe from the edge means Back, so the drawer opens only from its button.
-const DRAWER_OPTIONS = { ...OWN_HEADER, drawerType: 'front', swipeEdgeWidth: 0, drawerStyle: { width: 300, overflow: 'hidden' } }
+const DRAWER_OPTIONS = {
+  ...OWN_HEADER,
+  drawerType: 'front',
+  swipeEdgeWidth: 0,
+  drawerStyle: { width: 300, overflow: 'hidden' }
+}
 // The browser's history is shared with the family, so no title names a screen or a lender.
 const PLAIN_TITLE = { enabled: false }
 

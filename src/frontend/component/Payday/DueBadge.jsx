@@ -11,6 +11,10 @@ function describeComing (date, today) {
 
 export function DueBadge ({ day, today }) {
   const count = daysBetween(day, today)
-  if (count > 0) return <Badge tone='danger' icon={mdiClockAlertOutline}>{plural(count, { 1: '# day overdue', other: '# days overdue' })}</Badge>
+  if (count > 0) {
+    return (
+      <Badge tone='danger' icon={mdiClockAlertOutline}>{plural(count, { 1: '# day overdue', other: '# days overdue' })}</Badge>
+    )
+  }
   return <Badge tone={count === 0 ? 'warning' : 'muted'} icon={mdiCalendarBlankOutline}>{describeComing(day, today)}</Badge>
 }

@@ -49,7 +49,9 @@ function Amounts ({ cycle, lines, onConfirmed }) {
     onSave: amounts => onConfirmed(Object.fromEntries(lines.map(({ lineId }, index) => [lineId, amounts[fields[index].name]])))
   })
   const day = formatShortDay(cycle.from)
-  const intro = <Notice>{t`From ${day}, these lines follow your new paydays. The amounts are our guess, so check each one.`}</Notice>
+  const intro = (
+    <Notice>{t`From ${day}, these lines follow your new paydays. The amounts are our guess, so check each one.`}</Notice>
+  )
   return <RecordForm title={t`Check the amounts`} form={form} intro={intro} />
 }
 

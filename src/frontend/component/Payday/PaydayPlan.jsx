@@ -46,7 +46,11 @@ const PlanList = memo(function PlanList ({ plan, open }) {
     </Column>
   )
   const empty = (
-    <EmptyState icon={icons.done} title={t`Nothing is due before your next payday.`} message={t`Dues show here as their dates come near.`} />
+    <EmptyState
+      icon={icons.done}
+      title={t`Nothing is due before your next payday.`}
+      message={t`Dues show here as their dates come near.`}
+    />
   )
   return (
     <List

@@ -41,7 +41,9 @@ function describePromises (promises, today) {
 }
 
 function PromiseBadge ({ row }) {
-  return <Badge tone={row.share < promisedPartOf(row) ? 'warning' : 'in'}>{describePromises(row.promises, row.debt.today)}</Badge>
+  return (
+    <Badge tone={row.share < promisedPartOf(row) ? 'warning' : 'in'}>{describePromises(row.promises, row.debt.today)}</Badge>
+  )
 }
 
 /** One debt of the plan: what it needs, what waiting costs, and its share, ready to record. */

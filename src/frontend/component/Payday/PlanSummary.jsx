@@ -22,12 +22,23 @@ function Split ({ plan }) {
   const amount = formatMoney(Math.abs(plan.unshared))
   if (plan.byHand) {
     const again = <Button kind='quiet' onPress={() => change(splitAgain(plan))}>{t`Split it for me again`}</Button>
-    if (plan.unshared < 0) return <Notice tone='warning' actions={again}>{t`Your amounts are ${amount} more than you have.`}</Notice>
-    return <Notice actions={again}>{plan.unshared > 0 ? t`Your amounts leave ${amount} unused.` : t`You chose these amounts.`}</Notice>
+    if (plan.unshared < 0) {
+      return <Notice tone='warning' actions={again}>{t`Your amounts are ${amount} more than you have.`}</Notice>
+    }
+    return (
+      <Notice actions={again}>
+        {plan.unshared > 0 ? t`Your amounts leave ${amount} unused.` : t`You chose these amounts.`}
+      </Notice>
+    )
   }
   return plan.gap > 0 && plan.cash > 0 && plan.rows.length > 1 && (
     <Column gap='xs'>
-      <Segments label={t`How to split it`} options={METHOD_OPTIONS} value={plan.method} onChange={method => change(splitAgain(plan, method))} />
+      <Segments
+        label={t`How to split it`}
+        options={METHOD_OPTIONS}
+        value={plan.method}
+        onChange={method => change(splitAgain(plan, method))}
+      />
       <Txt variant='small' tone='muted'>{METHOD_HINTS[plan.method]}</Txt>
     </Column>
   )
@@ -75,7 +86,9 @@ export function PlanSummary ({ plan, onChangeCash }) {
         </Notice>
       )}
       {plan.assumedIncome > 0 && plan.cash > 0 && (
-        <Notice>{t`This counts on ${assumed} of takings that you have not recorded. Pay only from money that has come in.`}</Notice>
+        <Notice>
+          {t`This counts on ${assumed} of takings that you have not recorded. Pay only from money that has come in.`}
+        </Notice>
       )}
       {plan.livingGap > 0 && (
         <Notice tone='warning' actions={<Button kind='quiet' onPress={() => goTo('Budget')}>{t`See the budget`}</Button>}>

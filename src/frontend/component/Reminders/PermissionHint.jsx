@@ -9,7 +9,11 @@ export function PermissionHint () {
   const { permission, ask, openSettings, deniedHint } = useNotificationPermission()
   if (permission === 'denied') {
     return (
-      <Notice tone='warning' icon={mdiBellOffOutline} actions={openSettings && <Button kind='quiet' onPress={openSettings}>{t`Open settings`}</Button>}>
+      <Notice
+        tone='warning'
+        icon={mdiBellOffOutline}
+        actions={openSettings && <Button kind='quiet' onPress={openSettings}>{t`Open settings`}</Button>}
+      >
         {say(deniedHint)}
       </Notice>
     )

@@ -21,7 +21,12 @@ function AskingRow ({ Dialog, ...row }) {
 export function FormerRecordsRow () {
   const { hasFormerRecords } = useSession()
   return hasFormerRecords && (
-    <AskingRow icon={mdiBackupRestore} title={t`Earlier records`} subtitle={t`Only on this phone. Bring them back.`} Dialog={FormerRecordsDialog} />
+    <AskingRow
+      icon={mdiBackupRestore}
+      title={t`Earlier records`}
+      subtitle={t`Only on this phone. Bring them back.`}
+      Dialog={FormerRecordsDialog}
+    />
   )
 }
 
@@ -30,7 +35,12 @@ export function AccountRows () {
   return (
     <>
       <AskingRow icon={mdiLogout} title={t`Sign out`} subtitle={name && t`Signed in as ${name}`} Dialog={SignOutDialog} />
-      <AskingRow icon={mdiCellphoneRemove} title={t`Lost or lent a phone?`} subtitle={t`Sign out everywhere`} Dialog={SignOutEverywhereDialog} />
+      <AskingRow
+        icon={mdiCellphoneRemove}
+        title={t`Lost or lent a phone?`}
+        subtitle={t`Sign out everywhere`}
+        Dialog={SignOutEverywhereDialog}
+      />
       <AskingRow icon={mdiAccountRemoveOutline} title={t`Request account deletion`} Dialog={DeletionDialog} />
     </>
   )

@@ -50,7 +50,9 @@ export default function AppLock () {
   }
 
   if (choosingPin) return <PinSetup onDone={finishSetup} />
-  if (asked && settings) return <Screen title={t`App lock`}><PinCheck prompt={t`Enter your current PIN`} onRight={carryOut} /></Screen>
+  if (asked && settings) {
+    return <Screen title={t`App lock`}><PinCheck prompt={t`Enter your current PIN`} onRight={carryOut} /></Screen>
+  }
 
   return (
     <Screen title={t`App lock`} footer={!settings && <Button onPress={() => setChoosingPin(true)}>{t`Set a PIN`}</Button>}>

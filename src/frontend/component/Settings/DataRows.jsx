@@ -21,7 +21,9 @@ export function SyncRows () {
         subtitle={syncing.busy ? t`Syncing…` : standing}
         onPress={syncing.run}
       />
-      {parked > 0 && <ListRow icon={icons.alert} title={describeParked(parked)} endIcon={icons.next} onPress={() => goTo('ParkedRecords')} />}
+      {parked > 0 && (
+        <ListRow icon={icons.alert} title={describeParked(parked)} endIcon={icons.next} onPress={() => goTo('ParkedRecords')} />
+      )}
     </>
   )
 }
@@ -29,7 +31,13 @@ export function SyncRows () {
 export function ExportRow () {
   const { run, busy, problem } = useDataExport(showUndoBar)
   return (
-    <ListRow icon={mdiDownloadOutline} title={t`Export all my data`} subtitle={busy ? t`Preparing…` : t`One file that you can keep`} disabled={busy} onPress={run}>
+    <ListRow
+      icon={mdiDownloadOutline}
+      title={t`Export all my data`}
+      subtitle={busy ? t`Preparing…` : t`One file that you can keep`}
+      disabled={busy}
+      onPress={run}
+    >
       {problem && <Txt variant='small' tone='danger' role='alert'>{problem}</Txt>}
     </ListRow>
   )

@@ -26,7 +26,8 @@ function RecoveryCodeStep ({ pin, onDone }) {
 export function PinSetup ({ onDone }) {
   const [{ pin, confirmed, problem }, setStep] = useState({})
 
-  const confirm = again => setStep(again === pin ? { pin, confirmed: true } : { problem: t`The two did not match. Choose a PIN again.` })
+  const confirm = again =>
+    setStep(again === pin ? { pin, confirmed: true } : { problem: t`The two did not match. Choose a PIN again.` })
 
   if (confirmed) return <RecoveryCodeStep pin={pin} onDone={onDone} />
   return (

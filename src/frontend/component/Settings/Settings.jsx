@@ -12,7 +12,11 @@ import { AccountRows, FormerRecordsRow } from './AccountRows.jsx'
 import { ExportRow, SyncRows } from './DataRows.jsx'
 import { ExactAlarmsRow } from './ExactAlarmsRow.jsx'
 
-const THEME_OPTIONS = [{ value: 'system', label: msg`Same as phone` }, { value: 'light', label: msg`Light` }, { value: 'dark', label: msg`Dark` }]
+const THEME_OPTIONS = [
+  { value: 'system', label: msg`Same as phone` },
+  { value: 'light', label: msg`Light` },
+  { value: 'dark', label: msg`Dark` }
+]
 
 const LinkRow = ({ name, ...row }) => <ListRow endIcon={icons.next} onPress={() => goTo(name)} {...row} />
 
@@ -24,9 +28,19 @@ export default function Settings () {
   return (
     <Screen title={t`Settings`}>
       <Card flush>
-        <LinkRow name='Profile' icon={mdiCardAccountDetailsOutline} title={t`Profile`} subtitle={profile.fullName ?? t`Your name and address, for letters`} />
+        <LinkRow
+          name='Profile'
+          icon={mdiCardAccountDetailsOutline}
+          title={t`Profile`}
+          subtitle={profile.fullName ?? t`Your name and address, for letters`}
+        />
         <PayCycleRow />
-        <LinkRow name='AppLock' icon={mdiLockOutline} title={t`App lock`} subtitle={lock ? t`On for this phone` : t`Off. Set a PIN if you share this phone.`} />
+        <LinkRow
+          name='AppLock'
+          icon={mdiLockOutline}
+          title={t`App lock`}
+          subtitle={lock ? t`On for this phone` : t`Off. Set a PIN if you share this phone.`}
+        />
       </Card>
       <ChoiceField label={t`Theme`} options={THEME_OPTIONS} value={theme} onChange={setTheme} />
       <LanguageChoice />
@@ -40,7 +54,13 @@ export default function Settings () {
             <SyncRows />
             <FormerRecordsRow />
             <ExportRow />
-            <ListRow icon={mdiShieldLockOutline} title={t`Privacy`} subtitle={t`What is kept, and who sees it`} endIcon={mdiOpenInNew} onPress={() => openServerPage('/privacy')} />
+            <ListRow
+              icon={mdiShieldLockOutline}
+              title={t`Privacy`}
+              subtitle={t`What is kept, and who sees it`}
+              endIcon={mdiOpenInNew}
+              onPress={() => openServerPage('/privacy')}
+            />
             <LinkRow name='Disclaimers' icon={mdiScaleBalance} title={t`Disclaimers`} subtitle={t`What Ahon is and is not`} />
           </Card>
         </Section>

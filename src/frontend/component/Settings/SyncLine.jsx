@@ -17,7 +17,10 @@ const useStyles = themedStyles(({ colors, space }) => ({
 }))
 
 export const describeWaiting = count => plural(count, { 1: '# change waiting', other: '# changes waiting' })
-export const describeParked = count => plural(count, { 1: '# change could not be synced', other: '# changes could not be synced' })
+export const describeParked = count => plural(count, {
+  1: '# change could not be synced',
+  other: '# changes could not be synced'
+})
 
 function Line ({ tone, icon, children }) {
   const styles = useStyles()
@@ -33,10 +36,16 @@ function Line ({ tone, icon, children }) {
 function IncompleteLine ({ setAside }) {
   const hasPulledOnce = useHasPulledOnce()
   if (setAside > 0) {
-    return <Line tone='warning' icon={mdiUpdate}>{t`Update Ahon. Some records need a newer version, so amounts may be incomplete.`}</Line>
+    return (
+      <Line tone='warning' icon={mdiUpdate}>
+        {t`Update Ahon. Some records need a newer version, so amounts may be incomplete.`}
+      </Line>
+    )
   }
   return !hasPulledOnce && (
-    <Line tone='warning' icon={mdiCloudDownloadOutline}>{t`Some of your records are missing from this phone, so amounts may be incomplete.`}</Line>
+    <Line tone='warning' icon={mdiCloudDownloadOutline}>
+      {t`Some of your records are missing from this phone, so amounts may be incomplete.`}
+    </Line>
   )
 }
 

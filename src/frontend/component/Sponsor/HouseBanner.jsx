@@ -11,7 +11,13 @@ export function HouseBanner () {
   const styles = useStyles()
   return (
     <Card flush style={styles.banner} testID='banner'>
-      <ListRow icon={mdiShieldSearch} title={t`Check before you borrow`} subtitle={t`A message from Ahon`} endIcon={icons.next} onPress={() => goTo('LoanChecker')} />
+      <ListRow
+        icon={mdiShieldSearch}
+        title={t`Check before you borrow`}
+        subtitle={t`A message from Ahon`}
+        endIcon={icons.next}
+        onPress={() => goTo('LoanChecker')}
+      />
     </Card>
   )
 }

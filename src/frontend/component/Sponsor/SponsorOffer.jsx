@@ -31,7 +31,12 @@ export function SponsorOffer ({ offer }) {
     </>
   )
   return (
-    <IconDialog icon={mdiPlayCircleOutline} {...(watching ? WHILE_WATCHING : questionFor(offer.feature))} actions={actions} onClose={offer.decline}>
+    <IconDialog
+      icon={mdiPlayCircleOutline}
+      {...(watching ? WHILE_WATCHING : questionFor(offer.feature))}
+      actions={actions}
+      onClose={offer.decline}
+    >
       {watching && <SponsorVideo offer={offer} />}
     </IconDialog>
   )

@@ -12,7 +12,14 @@ import { Txt } from '../Txt.jsx'
 import { Overlay } from './Overlay.jsx'
 
 const useStyles = themedStyles(({ colors, radius, space, type }) => ({
-  box: { width: '88%', maxWidth: 400, maxHeight: '92%', flexShrink: 1, borderRadius: radius.sheet, backgroundColor: colors.background },
+  box: {
+    width: '88%',
+    maxWidth: 400,
+    maxHeight: '92%',
+    flexShrink: 1,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.background
+  },
   content: { gap: space.md, padding: 20, paddingBottom: space.sm },
   disc: { alignSelf: 'center', padding: space.md, borderRadius: 32, backgroundColor: colors.card },
   title: { ...type.title, marginTop: 0, marginBottom: 0, marginHorizontal: 0, textAlign: 'center', color: colors.primary },
@@ -36,10 +43,17 @@ function DialogBox ({ icon, tone, title, message, actions, children }) {
 
 /** A dialog topped by an icon. It shows while it is rendered. Give its `actions` (Buttons) `grow`. */
 export function IconDialog ({ onClose, overAnyScreen, ...box }) {
-  return <Overlay label={box.title} onClose={onClose} overAnyScreen={overAnyScreen} justifyContent='center'><DialogBox {...box} /></Overlay>
+  return (
+    <Overlay label={box.title} onClose={onClose} overAnyScreen={overAnyScreen} justifyContent='center'>
+      <DialogBox {...box} />
+    </Overlay>
+  )
 }
 
-/** Asks before an action. `danger` is for one that destroys something. While `busy` it stays open, as closing would stop nothing. */
+/**
+ * Asks before an action. `danger` is for one that destroys something. While `busy` it stays open, as closing would
+ * stop nothing.
+ */
 export function ConfirmDialog ({ icon, danger, confirmLabel, cancelLabel = t`Cancel`, busy, onConfirm, onClose, ...dialog }) {
   return (
     <IconDialog

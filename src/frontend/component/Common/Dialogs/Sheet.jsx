@@ -35,7 +35,9 @@ function SheetBox ({ title, onClose, footer, children }) {
         <Txt variant='title' tone='primary' role='heading' aria-level={2} grow>{title}</Txt>
         <IconButton icon={icons.close} label={t`Close`} onPress={onClose} />
       </Row>
-      <ScrollView tabIndex={0} keyboardShouldPersistTaps='handled' contentContainerStyle={styles.content}>{children}</ScrollView>
+      <ScrollView tabIndex={0} keyboardShouldPersistTaps='handled' contentContainerStyle={styles.content}>
+        {children}
+      </ScrollView>
       {footer ? <View style={styles.footer}>{footer}</View> : null}
     </View>
   )
@@ -52,7 +54,12 @@ export function FilterSheet ({ title = t`Sort and filter`, groups, values, onCha
     <Sheet title={title} onClose={onClose} footer={<Button onPress={onClose}>{t`Done`}</Button>}>
       {groups.map(({ name, label, options }) => (
         <FieldFrame key={name} label={label}>
-          <Choices label={label} options={options} value={values[name]} onChange={value => onChange({ ...values, [name]: value })} />
+          <Choices
+            label={label}
+            options={options}
+            value={values[name]}
+            onChange={value => onChange({ ...values, [name]: value })}
+          />
         </FieldFrame>
       ))}
     </Sheet>

@@ -36,7 +36,11 @@ export function SelectField ({ label, hint, error, options, value, onChange }) {
 
   return (
     <FieldFrame label={label} hint={hint} error={error}>
-      <Touch label={`${say(label)}: ${shown}`} onPress={() => setOpen(true)} style={[styles.pill, styles.select, chosen && styles.filled, error && styles.invalid]}>
+      <Touch
+        label={`${say(label)}: ${shown}`}
+        onPress={() => setOpen(true)}
+        style={[styles.pill, styles.select, chosen && styles.filled, error && styles.invalid]}
+      >
         <Txt tone={tone} grow>{shown}</Txt>
         <Icon icon={icons.unfold} tone={tone} />
       </Touch>

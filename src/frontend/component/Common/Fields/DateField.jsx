@@ -26,7 +26,9 @@ export function DateField ({ mode = 'date', label, hint, error, value, onChange,
           boxStyle={styles.box}
           textStyle={[styles.text, filled && styles.filledText]}
         />
-        {optional && filled && <IconButton icon={icons.close} label={t`Clear ${name}`} tone='onBar' onPress={() => onChange(undefined)} />}
+        {optional && filled && (
+          <IconButton icon={icons.close} label={t`Clear ${name}`} tone='onBar' onPress={() => onChange(undefined)} />
+        )}
       </View>
     </FieldFrame>
   )

@@ -23,7 +23,13 @@ export function SwitchField ({ label, hint, error, value = false, onChange, disa
           {hint ? <Txt variant='small' tone='muted'>{hint}</Txt> : null}
         </Pressable>
         {/* A phone's Switch does not read aria-label. */}
-        <Switch accessibilityLabel={say(label)} value={value} onValueChange={onChange} disabled={disabled} color={colors.inFill} />
+        <Switch
+          accessibilityLabel={say(label)}
+          value={value}
+          onValueChange={onChange}
+          disabled={disabled}
+          color={colors.inFill}
+        />
       </Row>
     </FieldFrame>
   )

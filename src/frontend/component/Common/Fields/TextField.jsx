@@ -62,10 +62,27 @@ export function TextField ({
           selectionColor={colors.inFill}
           onFocus={event => { setFocused(true); onFocus?.(event) }}
           onBlur={event => { setFocused(false); onBlur?.(event) }}
-          style={[styles.box, styles.text, (icon || prefix) && styles.afterPrefix, filled && styles.filledText, multiline && styles.longText, inputStyle]}
+          style={[
+            styles.box,
+            styles.text,
+            (icon || prefix) && styles.afterPrefix,
+            filled && styles.filledText,
+            multiline && styles.longText,
+            inputStyle
+          ]}
           {...input}
         />
-        {filled && <IconButton keepsKeyboard icon={icons.close} label={t`Clear ${name}`} tone='onBar' tabIndex={-1} disabled={input.readOnly} onPress={clear} />}
+        {filled && (
+          <IconButton
+            keepsKeyboard
+            icon={icons.close}
+            label={t`Clear ${name}`}
+            tone='onBar'
+            tabIndex={-1}
+            disabled={input.readOnly}
+            onPress={clear}
+          />
+        )}
       </View>
     </FieldFrame>
   )
@@ -74,5 +91,13 @@ export function TextField ({
 export const MoneyField = props => <TextField prefix='₱' inputMode='decimal' placeholder='0.00' selectTextOnFocus {...props} />
 
 export const SearchField = props => (
-  <TextField hideLabel icon={icons.search} placeholder={props.label} inputMode='search' enterKeyHint='search' autoCorrect={false} {...props} />
+  <TextField
+    hideLabel
+    icon={icons.search}
+    placeholder={props.label}
+    inputMode='search'
+    enterKeyHint='search'
+    autoCorrect={false}
+    {...props}
+  />
 )

@@ -42,7 +42,8 @@ function pointAt (input) {
 /** A problem stands until its field changes or is hidden, also when another field did that. */
 function standingProblems (refusal, entries, shownFields) {
   const isAmong = (fields, name) => fields.some(field => field.name === name)
-  const stands = name => entries[name] === refusal.entries[name] && isAmong(shownFields, name) === isAmong(refusal.shownFields, name)
+  const stands = name =>
+    entries[name] === refusal.entries[name] && isAmong(shownFields, name) === isAmong(refusal.shownFields, name)
   return Object.fromEntries(Object.entries(refusal.problems).filter(([name]) => stands(name)))
 }
 

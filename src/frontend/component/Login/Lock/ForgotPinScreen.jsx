@@ -10,7 +10,9 @@ import { describePause } from './PinCheck.jsx'
 
 function describeWait (settings) {
   const days = RESET_WAIT_HOURS / 24
-  if (!settings.resetAskedAt) return t`You can remove the PIN after a wait of ${days} days. The wait keeps out anyone who only borrows this phone.`
+  if (!settings.resetAskedAt) {
+    return t`You can remove the PIN after a wait of ${days} days. The wait keeps out anyone who only borrows this phone.`
+  }
   const day = formatDay(dayOf(resetReadyAt(settings)))
   const time = formatClockTime(clockTimeOf(resetReadyAt(settings)))
   return t`The PIN can be removed from ${day} at ${time}. Unlocking before then cancels this.`
@@ -54,7 +56,9 @@ function ByWaiting () {
     <Section title={t`I do not have it`}>
       <Card><Txt>{describeWait(settings)}</Txt></Card>
       {error && <Notice tone='danger'>{error.message}</Notice>}
-      <Button kind='secondary' busy={busy} onPress={run}>{settings.resetAskedAt ? t`The wait is over` : t`Start the wait`}</Button>
+      <Button kind='secondary' busy={busy} onPress={run}>
+        {settings.resetAskedAt ? t`The wait is over` : t`Start the wait`}
+      </Button>
     </Section>
   )
 }

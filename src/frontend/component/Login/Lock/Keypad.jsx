@@ -57,7 +57,12 @@ export function Keypad ({ prompt, problem, disabled, corner, onPin }) {
       <Row gap='xl'>
         {corner ? <IconButton {...corner} style={styles.slot} /> : <View style={styles.slot} />}
         {digitKey('0')}
-        <IconButton icon={mdiBackspaceOutline} label={t`Delete last digit`} onPress={() => press('Backspace')} style={styles.slot} />
+        <IconButton
+          icon={mdiBackspaceOutline}
+          label={t`Delete last digit`}
+          onPress={() => press('Backspace')}
+          style={styles.slot}
+        />
       </Row>
     </Column>
   )

@@ -6,7 +6,10 @@ import { Keypad } from './Keypad.jsx'
 export function describePause (seconds) {
   const minutes = Math.ceil(seconds / 60)
   if (seconds > 90) return t`Too many wrong tries. Try again in ${minutes} minutes.`
-  return plural(seconds, { 1: 'Too many wrong tries. Try again in # second.', other: 'Too many wrong tries. Try again in # seconds.' })
+  return plural(seconds, {
+    1: 'Too many wrong tries. Try again in # second.',
+    other: 'Too many wrong tries. Try again in # seconds.'
+  })
 }
 
 /** Asks for the PIN that is set, pausing after too many misses, and calls `onRight` when it is given. */

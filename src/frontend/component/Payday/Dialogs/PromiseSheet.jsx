@@ -40,7 +40,11 @@ export function PromiseSheet ({ row, plan, onClose }) {
   return (
     <Sheet title={t`Promise to ${lender}`} onClose={onClose} footer={<SaveBar form={form} />}>
       <FormFields form={form} />
-      {isTooMuch && <Notice tone='warning'>{t`Your budget for ${payday} can give this lender only about ${amount} of what is waiting.`}</Notice>}
+      {isTooMuch && (
+        <Notice tone='warning'>
+          {t`Your budget for ${payday} can give this lender only about ${amount} of what is waiting.`}
+        </Notice>
+      )}
       <DebtPromises debt={debt} />
     </Sheet>
   )

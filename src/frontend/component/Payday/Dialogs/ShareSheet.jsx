@@ -36,7 +36,12 @@ export function ShareSheet ({ row: { debt, need, share }, plan, open, onClose })
   return (
     <Sheet title={debt.lenderName} onClose={onClose} footer={<SaveBar form={form} />}>
       <FormFields form={form} />
-      <Button kind='secondary' icon={mdiHandshakeOutline} disabled={form.edited} onPress={() => open({ sheet: 'promise', debtId: debt.id })}>
+      <Button
+        kind='secondary'
+        icon={mdiHandshakeOutline}
+        disabled={form.edited}
+        onPress={() => open({ sheet: 'promise', debtId: debt.id })}
+      >
         {t`Note a promise to pay`}
       </Button>
     </Sheet>
