@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native'
+import { fireEvent, screen } from '@testing-library/react-native'
 import { debtRecord } from '../support/records.js'
 import { open, press, renderApp, settle, type } from './support/app.jsx'
 
@@ -57,4 +57,20 @@ test('an unplanned purchase is saved with its items, then corrected', async () =
   type('Receipt total (optional)', '30')
   await press('Save')
   expect(screen.getByText('Trip saved: ₱30.00.')).toBeOnTheScreen()
+})
+
+test('while adding items, unticking what an earlier trip bought asks first', async () => {
+  await renderApp()
+  await open('Grocery')
+  await press('Just bought')
+  await press('More')
+  type('What you bought (optional)', 'kamatis ₱20')
+  await press('Save')
+
+  await press('Add items')
+  type('Item to add', 'kamatis ₱30')
+  await press('Add to list')
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Bought kamatis', checked: true }))
+  await settle()
+  expect(screen.getByText('I did not buy it')).toBeOnTheScreen()
 })

@@ -9,7 +9,6 @@ import { formatQuantity, readQuantity } from './quantity.js'
 import { ONE, UNIT_NAMES, priceUnitOf } from './units.js'
 
 const TITLE = 'Grocery list'
-const TOTAL = 'Total'
 
 const PER_UNIT = { kg: 'a kilo', L: 'a litre', piraso: 'each' }
 
@@ -29,7 +28,8 @@ function writeItem (item) {
 export function writeList (period, items) {
   const sections = groupByCategory(items).map(group =>
     [`${CATEGORY_LABELS[group.category]}:`, ...group.items.map(writeItem)].join('\n'))
-  return [`${TITLE}: ${formatPeriod(period)}`, ...sections, `${TOTAL}: ${formatMoney(sumBy(items, costOf))}`].join('\n\n')
+  const total = formatMoney(sumBy(items, costOf))
+  return [`${TITLE}: ${formatPeriod(period)}`, ...sections, `Total: ${total}`].join('\n\n')
 }
 
 const PRICE = '(₱[\\d,.]+) (in all|each|a \\w+)'
@@ -57,6 +57,6 @@ export function readWrittenItem (line) {
 }
 
 const PERIOD = '[a-z]{3} (?:\\d{4}|\\d+ – [a-z]{3} \\d+)'
-const TITLE_OR_TOTAL = new RegExp(`^(?:${TITLE}:?(?: ${PERIOD})?|${TOTAL}[ :=-]*(?:₱|php|p)? ?[\\d,.]+)$`, 'i')
+const TITLE_LINE = new RegExp(`^${TITLE}:?(?: ${PERIOD})?$`, 'i')
 
-export const isTitleOrTotal = line => TITLE_OR_TOTAL.test(line)
+export const isTitle = line => TITLE_LINE.test(line)

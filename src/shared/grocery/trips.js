@@ -60,6 +60,9 @@ export const tripDayIn = ({ end }, today) => (today > end ? end : today)
 export const openTripOf = ({ trips, period }, today) =>
   trips.filter(trip => !trip.finishedAt && !trip.otherMember && trip.day === tripDayIn(period, today)).at(-1)
 
+/** An earlier trip bought it, so taking its tick back would change what that trip came to. */
+export const isSettled = ({ tripId }, openTripId) => tripId !== undefined && tripId !== openTripId
+
 /** Why a trip cannot have this date, if it cannot. */
 export const tripDayProblem = (day, today) =>
   day > today ? /* i18n */ { id: 'grocery.tripInFuture', message: 'A trip cannot be later than today.' } : undefined

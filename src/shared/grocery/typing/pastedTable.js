@@ -21,15 +21,47 @@ function spacedCellsOf (line, columns) {
   return nameLength > 0 && columns.every(fits) ? cells : [words.join(' ')]
 }
 
+const holdsNumbers = ({ kind }) => NUMBER_COLUMNS.includes(kind)
+const holdsNames = ({ kind }) => kind === 'name'
+const holdsDetails = ({ kind }) => kind && kind !== 'name' && kind !== 'ignored'
+const splitterBy = separator => lines => cellsOf(lines.join('\n'), separator)
+
 /** If the line is a header: its `columns`, and `split(lines)`, which cuts lines into cells in the same way. */
 function readHeader (line) {
   for (const separator of SEPARATORS.filter(mark => line.includes(mark))) {
     const columns = columnsOf(cellsOf(line, separator)[0])
-    if (columns) return { columns, split: lines => cellsOf(lines.join('\n'), separator) }
+    if (columns.some(holdsNames) && columns.some(holdsDetails)) return { columns, split: splitterBy(separator) }
   }
   const columns = columnsOf(tidyText(line).split(' '))
-  const isSpaced = columns?.[0].kind === 'name' && columns.slice(1).every(({ kind }) => [...NUMBER_COLUMNS, 'unit'].includes(kind))
+  const [first, ...rest] = columns
+  const isSpaced = holdsNames(first) && rest.length > 0 && rest.every(each => holdsNumbers(each) || each.kind === 'unit')
   return isSpaced ? { columns, split: lines => lines.map(row => spacedCellsOf(row, columns)) } : undefined
+}
+
+const mayHoldNames = ({ kind, words }) => !kind || !words || kind === 'brand' || kind === 'category'
+
+/** The same where no heading says "Item". The `row` below must then have the numbers, and shows where the names are. */
+function readNamelessHeader (line, row = '') {
+  const separator = [...SEPARATORS, ' '].find(mark => line.includes(mark) && row.includes(mark))
+  if (!separator || /\d/.test(line)) return undefined
+  const columns = columnsOf(cellsOf(line, separator)[0])
+  const [cells] = cellsOf(row, separator)
+  const numbers = columns.filter((column, index) => holdsNumbers(column) && STARTS_WITH_A_NUMBER.test(cells[index]))
+  // Nobody types a tab, but "sibuyas, magkano" could be a line of a chat.
+  if (numbers.length < (separator === '\t' ? 1 : 2) || cells.length !== columns.length) return undefined
+
+  const nameAt = columns.findIndex((column, index) => mayHoldNames(column) && /\p{L}/u.test(cells[index]))
+  if (nameAt >= 0) columns[nameAt] = { kind: 'name' }
+  return { columns, split: splitterBy(separator) }
+}
+
+function findHeader (lines) {
+  for (const read of [readHeader, readNamelessHeader]) {
+    for (const [at, line] of lines.slice(0, MOST_LINES_ABOVE_HEADER).entries()) {
+      const header = read(line, lines.slice(at + 1).find(row => /\d/.test(row)))
+      if (header) return { ...header, headerAt: at }
+    }
+  }
 }
 
 /** A spreadsheet that separates cells with semicolons writes 52.50 as "52,50". */
@@ -64,12 +96,14 @@ function rowOf (texts, columns) {
 /**
  * If the text holds a header, `{ above, rows }`: the text above it, and each filled row from it on as
  * `{ line, cells, hasSpareCells, isHeading }`, where `cells` is by kind of column and a heading is the header or a sum.
+ * A table with no column of names gives `{ lacksNames }`.
  */
 export function findTable (text) {
   const lines = text.split(/\r\n|[\n\r]/)
-  const headerAt = lines.slice(0, MOST_LINES_ABOVE_HEADER).findIndex(readHeader)
-  if (headerAt < 0) return undefined
-  const { columns, split } = readHeader(lines[headerAt])
+  const header = findHeader(lines)
+  if (!header) return undefined
+  const { columns, split, headerAt } = header
+  if (!columns.some(holdsNames)) return { lacksNames: true }
   const filled = split(lines.slice(headerAt)).filter(texts => texts.some(cell => /[\p{L}\d]/u.test(cell)))
   const rows = filled.map(texts => {
     const row = rowOf(texts, columns)

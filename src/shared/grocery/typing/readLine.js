@@ -9,6 +9,7 @@ import { amountForPrice, assumedBasis, assumedUnit, isCount, usualAmount, usualF
 import { simplifyBaon } from './baon.js'
 import { isPricedByMeasure, judgeSize, piecesIn, sizesIn } from './packs.js'
 import { findCellPhrases, findPhrases } from './phrases.js'
+import { findThousands } from './thousands.js'
 import { tokenize } from './tokens.js'
 
 /**
@@ -103,9 +104,7 @@ function readPiecesAndWeight (text, usual, context) {
   return { ...likelier, other: other.item, doubtful: costOf(likelier.item) !== costOf(other.item) }
 }
 
-function understand (text, context) {
-  if (findKnown(text, context.memory)) return readingOf({ name: text }, context)
-  const usual = usualFor(text, context.memory)
+function readText (text, usual, context) {
   if (isDaily(usual)) return readBaon(text, context)
 
   const tokens = tokenize(text)
@@ -118,6 +117,27 @@ function understand (text, context) {
   if (isSure || reading.other) return reading
   const { item: weighed } = readingOf(findPhrases(text), context)
   return costOf(weighed) === costOf(reading.item) ? reading : { ...reading, other: weighed, doubtful: true }
+}
+
+/** With no other price on the line, a number with a "k" may be one. It is offered both ways unless it is a plain weight. */
+function readKilosOrPesos (text, { typed, asPesos, isPerUnit, isLikelyPrice }, usual, context) {
+  const inKilos = readText(text, usual, context)
+  const isAmount = !inKilos.item.name.includes(typed) && !isPerUnit
+  if (findPhrases(text).price || (isAmount && isMeasure(usual.unit))) return inKilos
+
+  const inPesos = readText(asPesos, usual, context)
+  if (isAmount) return { ...inKilos, other: inPesos.item, doubtful: isLikelyPrice }
+  const [likelier, other] = isLikelyPrice ? [inPesos, inKilos] : [inKilos, inPesos]
+  return { ...likelier, other: other.item, doubtful: true }
+}
+
+function understand (text, context) {
+  if (findKnown(text, context.memory)) return readingOf({ name: text }, context)
+  const usual = usualFor(text, context.memory)
+  const thousands = findThousands(text, usual)
+  if (!thousands) return readText(text, usual, context)
+  if (thousands.isSurePrice) return readText(thousands.asPesos, usual, context)
+  return readKilosOrPesos(text, thousands, usual, context)
 }
 
 export const plainReading = (name, problem, memory) =>

@@ -69,7 +69,14 @@ const SPELLINGS = {
   'Milo 24g: 12 piraso for ₱108.00': ['Milo 24g 12 pcs 108'],
   'bangus 2 pcs: 1.2 kg at ₱220.00 a kilo': ['bangus 2 pcs 1.2kg @220', 'bangus 2 pcs 1.2 kilo 220/kg'],
   'asukal 1kg: 2 piraso at ₱85.00 each': ['asukal 1kg 2 pcs @85'],
-  'gasul: 1 tangke at ₱1,000.00 a tangke': ['gasul ₱1k', 'gasul 1,000']
+  'gasul: 1 tangke at ₱1,000.00 a tangke': ['gasul ₱1k', 'gasul 1,000', 'gasul php 1k', 'gasul @1k'],
+  'gatas: 1 pack at ₱1,200.00 a pack': ['gatas 1.2k', 'gatas - 1.2K', 'gatas @1.2k', 'gatas 1.2k pesos'],
+  'gatas: 2 pack for ₱1,200.00': ['gatas 2 for 1.2k'],
+  'gatas 1.2k: 1 pack at ₱950.00 a pack': ['gatas 1.2k 950'],
+  'bigas: 25 kg for ₱1,300.00': ['bigas 25kg 1.3k', 'bigas 25k 1.3k'],
+  'bigas: 1 sako at ₱2,500.00 a sako': ['bigas 1 sako 2.5k', 'bigas 2.5k/sako'],
+  'baon: 11 days at ₱200.00 a day': ['baon 1k per week'],
+  'manok: 1.2 kg': ['manok 1.2k']
 }
 
 for (const [meaning, spellings] of Object.entries(SPELLINGS)) {
@@ -112,6 +119,15 @@ test('a line with two likely readings is marked, and so is a number that nothing
   assert.deepEqual([read('danggit 250g @800').item, read('danggit 250g @800').other].map(costOf), [80_000, 20_000])
   for (const line of ['2 kg bigas 52', '5 kilo dinorado 290', '2 toyo 18.75', 'baon 50', 'baon 2 anak tig-50']) assert.ok(!read(line).doubtful, line)
   assert.match(say(read('100 pandesal').problem), /number was left in the name/)
+})
+
+test('a "k" that could be kilos or thousands of pesos is marked, and offered both ways', () => {
+  const costs = { 'gatas 1.2k': [120_000, 0], 'gasul 1k': [0, 100_000] }
+  for (const [line, expected] of Object.entries(costs)) {
+    const { item, other, doubtful } = read(line)
+    assert.deepEqual([costOf(item), costOf(other), doubtful], [...expected, true], line)
+  }
+  for (const line of ['bigas 5k', 'manok 1.2k', 'gatas @1.2k', 'lpg 11k']) assert.equal(read(line).other, undefined, line)
 })
 
 test('baon for two children may be for each or for both', () => {

@@ -4,7 +4,7 @@ import { nameKey } from '../../text.js'
 import { findAlike, findKnown } from '../catalog.js'
 import { CATEGORIES, CATEGORY_LABELS } from '../categories.js'
 import { LONGEST_NAME, groceryLineSchema } from '../records.js'
-import { isTitleOrTotal, readWrittenItem } from '../sharedList.js'
+import { isTitle, readWrittenItem } from '../sharedList.js'
 import { isDaily } from '../units.js'
 import { pastedLines, withoutLayout } from './pastedLines.js'
 import { findTable } from './pastedTable.js'
@@ -18,6 +18,7 @@ const TOO_MUCH_TEXT = /* i18n */ { id: 'groceryLine.tooMuchText', message: 'That
 const TOO_MANY = /* i18n */ {
   id: 'groceryLine.tooMany', message: 'A paste can hold up to {most} items. Paste it in parts.', values: { most: MOST_ITEMS }
 }
+const NO_NAMES = /* i18n */ { id: 'groceryLine.noNames', message: 'This table has no item names. Copy that column too.' }
 const CELLS_UNCLEAR = /* i18n */ { id: 'groceryLine.cellsUnclear', message: 'Its cells do not fit their headings. Check the quantity and price.' }
 
 // Not inside brackets, before a lone price ("at 52"), or in "2 at kalahati".
@@ -34,10 +35,12 @@ const HEADINGS = new Map([
 ])
 
 // These add up or cap the other lines, and as items would count the list twice.
-const SUM = /^(?:sub[ -]?total|grand total|kabuuan|lahat|budget)[ :=-]*(?:₱|php|p)? ?[\d,.]+$/i
+const SUM = /^(?:(?:sub[ -]?|grand )?total|kabuuan|lahat|budget)[ :=-]*(?:₱|php|p)? ?[\d,.]+k? ?(?:pesos?|piso|php)?$/i
 
-const categoryCalled = words =>
-  CATEGORIES.find(category => [CATEGORY_LABELS[category], category.replace('_', ' ')].map(nameKey).includes(nameKey(words)))
+const CATEGORY_BY_KEY = new Map(CATEGORIES.flatMap(category =>
+  [CATEGORY_LABELS[category], category.replace('_', ' ')].map(name => [nameKey(name), category])))
+
+const categoryCalled = words => CATEGORY_BY_KEY.get(nameKey(words))
 
 /** The category that a heading names. Without a colon, "baon" is an item, and so is any word typed alone. */
 function categoryNamedBy (line, isPaste, memory) {
@@ -89,24 +92,25 @@ function readTableRow (row, category, context) {
 }
 
 /** Each filled line as `{ line }`, or as a row of `findTable`. What stands above a table's header is its title. */
-function rowsOf (text) {
-  const table = findTable(text)
+function rowsOf (text, table) {
   if (!table) return pastedLines(text).map(line => ({ line }))
   return [...pastedLines(table.above).map(line => ({ line, isHeading: true })), ...table.rows]
 }
 
 /** "Palengke:" heads what follows, and "bigas:" is an item with a stray colon. */
-const isOtherHeading = (line, memory) => isTitleOrTotal(line) || SUM.test(line) ||
+const isOtherHeading = (line, memory) => isTitle(line) || SUM.test(withoutLayout(line)) ||
   (line.endsWith(':') && !/\d/.test(line) && !findKnown(line.slice(0, -1), memory))
 
 /** `{ readings, headings }`, each reading a Reading; or `{ problem }` for a paste past the limits. */
 export function readList (text, context) {
   if (text.length > LONGEST_PASTE) return { problem: TOO_MUCH_TEXT }
+  const table = findTable(text)
+  if (table?.lacksNames) return { problem: NO_NAMES }
 
   const readings = []
   const headings = []
   let category
-  const rows = rowsOf(text)
+  const rows = rowsOf(text, table)
   const isPaste = rows.length > 1
   for (const row of rows) {
     const { line } = row

@@ -75,6 +75,25 @@ test('a heading may be a phrase and name a unit, and a chat may have turned the 
   assert.deepEqual(namesIn('Item,Brand,Price\nSardinas,555,25\nSardinas,Ligo,24'), ['Sardinas 555', 'Sardinas Ligo'])
 })
 
+test('the names are found under a blank or unknown heading, and a table without any is refused', () => {
+  const clean = itemsIn('Item,Price,Qty\nBigas,52,2\nItlog,8,12')
+  const tables = [
+    '\tPrice\tQty\nBigas\t52\t2\nItlog\t8\t12',
+    'Ulam,Presyo,Dami\nBigas,52,2\nItlog,8,12',
+    ';Price;Qty;Kailangan\n1;52;2;Bigas\n2;8;12;Itlog'
+  ]
+  for (const table of tables) assert.deepEqual(itemsIn(table), clean, table)
+  for (const table of ['Qty\tPrice\n2\t52', 'Qty,Unit,Price\n2,kg,52', 'Qty Price\n2 52']) {
+    assert.match(say(readList(table, CONTEXT).problem), /no item names/, table)
+  }
+})
+
+test('a sum is no item, however its amount is written', () => {
+  for (const sum of ['total 1.2k', 'budget 2k', 'Total: 500 pesos', '- Total 500']) {
+    assert.deepEqual(namesIn(`bigas\n${sum}`), ['bigas'], sum)
+  }
+})
+
 test('a row is marked when its total disagrees, or a number of it was not read', () => {
   const rowOf = table => readList(table, CONTEXT).readings[0]
   const { item, other, doubtful } = rowOf('Item,Qty,Price,Discount,Total\nSabon,3,30,10,80')

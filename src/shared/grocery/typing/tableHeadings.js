@@ -31,11 +31,10 @@ function columnOf (heading) {
   return { kind: kind ?? (unit && !words.includes(' ') ? 'quantity' : undefined), unit, words }
 }
 
-/** Each heading as `{ kind, unit }`, where `unit` is one that it names: "Qty (kg)". Undefined if the cells are no header. */
+/** Each heading as `{ kind, unit }`, where `unit` is one that it names: "Qty (kg)". */
 export function columnsOf (headings) {
   const columns = headings.map(heading => (/\d/.test(heading) ? {} : columnOf(heading)))
   const kinds = columns.map(({ kind }) => kind)
-  if (!kinds.includes('name') || !kinds.some(kind => kind && kind !== 'name' && kind !== 'ignored')) return undefined
 
   // "Amount" is money after the price, and how much to buy before it.
   const priceAt = kinds.findIndex(kind => kind === 'price' || kind === 'unitPrice')

@@ -2,10 +2,12 @@ import { plural, t } from '@lingui/core/macro'
 import { mdiClipboardTextOutline, mdiFormTextbox } from '@mdi/js'
 import { memo, useCallback, useState } from 'react'
 import { keyOf } from '../../../../shared/grocery/names.js'
+import { isSettled, openTripOf } from '../../../../shared/grocery/trips.js'
 import { formatMoney } from '../../../../shared/money.js'
 import { say } from '../../../../shared/words.js'
 import { useGroceryActions } from '../../../hooks/useGroceryActions.js'
 import { useGroceryList } from '../../../hooks/useGroceryList.js'
+import { useToday } from '../../../hooks/useToday.js'
 import { Button, Card, Chip, Column, Fact, List, Row, Screen, Txt, goBack, goTo } from '../../Common/index.js'
 import { ItemRow } from '../Planner/ItemRow.jsx'
 import { Composer } from './Composer.jsx'
@@ -37,7 +39,11 @@ export default function AddItems ({ route }) {
   const actions = useGroceryActions(list.period)
   const [addedKeys, setAddedKeys] = useState([])
   const [pasted, setPasted] = useState()
-  const renderItem = useCallback(({ item }) => <ItemRow item={item} actions={actions} />, [actions])
+  const openTripId = openTripOf(list, useToday())?.id
+  const renderItem = useCallback(
+    ({ item }) => <ItemRow item={item} isSettled={isSettled(item, openTripId)} actions={actions} />,
+    [openTripId, actions]
+  )
   if (pasted) return <PasteList route={route} pasted={pasted} />
 
   function add (lines) {

@@ -4,7 +4,7 @@ import { useCallback, useMemo, useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { groupByCategory, rowsOf } from '../../../../shared/grocery/listing.js'
 import { countedCostOf } from '../../../../shared/grocery/lists.js'
-import { openTripOf } from '../../../../shared/grocery/trips.js'
+import { isSettled, openTripOf } from '../../../../shared/grocery/trips.js'
 import { useAfterPaint } from '../../../hooks/useAfterPaint.js'
 import { useGroceryActions } from '../../../hooks/useGroceryActions.js'
 import { useToday } from '../../../hooks/useToday.js'
@@ -59,9 +59,10 @@ export default function Planner ({ route }) {
   const rowsAreDue = useAfterPaint(planId) === planId
   const openTripId = openTripOf(list, useToday())?.id
 
-  const renderItem = useCallback(({ item: row }) => row.heading
-    ? <CategoryHeading category={row.heading} total={row.total} />
-    : <ItemRow item={row} isSettled={row.tripId !== undefined && row.tripId !== openTripId} actions={actions} />, [openTripId, actions])
+  const renderItem = useCallback(({ item: row }) => {
+    if (row.heading) return <CategoryHeading category={row.heading} total={row.total} />
+    return <ItemRow item={row} isSettled={isSettled(row, openTripId)} actions={actions} />
+  }, [openTripId, actions])
 
   const header = (
     <Column gap='none'>
