@@ -144,4 +144,10 @@ test('after PostgreSQL crashes and restarts, open sockets are told to refetch an
   assert.equal((await member.get(`/threads/${thread.id}`)).replyCount, 3)
 })
 
+test('of twelve simultaneous pins, five count', async () => {
+  const targets = await postInOwnThreads(12)
+  const pin = turn => onServer(turn, moderator).statusOf('POST', '/moderation/actions', { ...targets[turn], action: 'pin' })
+  assert.deepEqual((await atOnce(12, pin)).sort(), [...Array(5).fill(200), ...Array(7).fill(409)])
+})
+
 test('malformed input to any forum route is refused with a message', () => fuzzForum(servers[0], 60))

@@ -1,7 +1,9 @@
 import { LIMITS } from '../../../shared/forum/constants.js'
 import { rowOf, run, sql } from '../../db/statements.js'
 
+/** Callers take turns until they commit, since each has locked only its own thread. */
 export async function hasRoomToPin (tx) {
+  await run(tx, sql`select pg_advisory_xact_lock(hashtext('forum_pins'))`)
   const { count } = await rowOf(tx, sql`
     select count(*)::int from forum_threads t join forum_posts p on p.thread_seq = t.seq and p.number = 0
     where t.pinned and p.status = 'visible'`)
