@@ -47,8 +47,8 @@ export function createSharedBook (store, membership) {
   const withNames = namingOthers(membership)
 
   function commit (changes, ownChanges = []) {
-    const { undo } = store.commit([...changes.map(change => asShared(store, membership.id, change)), ...ownChanges])
-    return { undo: () => readActiveMembership(store)?.id === membership.id && undo() }
+    const saved = store.commit([...changes.map(change => asShared(store, membership.id, change)), ...ownChanges])
+    return { ...saved, undo: () => readActiveMembership(store)?.id === membership.id && saved.undo() }
   }
 
   return {

@@ -34,8 +34,11 @@ export function createOutbox ({ memory, clock, keep, keepFromServer }) {
       return unsentEntries().reduce((least, entry) => Math.min(least, msHeld(entry, time)), Infinity)
     },
 
-    /** Lets deletions go with the next sync, for when there will be no later one. */
-    endUndo: () => keep(unsentEntries().filter(entry => entry.heldUntil).map(({ heldUntil, ...entry }) => entry)),
+    /** Lets the held entries that `isChosen` picks, or all, go with the next sync. */
+    endUndo (isChosen = everyEntry) {
+      const held = unsentEntries().filter(entry => entry.heldUntil && isChosen(entry))
+      keep(held.map(({ heldUntil, ...entry }) => entry))
+    },
 
     /** The records to push for `entries`. From now on the server may have them, whether or not it answers. */
     offer (entries) {

@@ -11,7 +11,10 @@ import { planUndo, takeBackDeletions } from './undo.js'
 import { SYNC_VALUES, isCursor, isSeenValue, isSyncValue } from './values.js'
 import { createWriteQueue } from './writeQueue.js'
 
-const NO_ROOM = /* i18n */ { id: 'records.noRoom', message: 'This phone could not store the records. Free some space, then try again.' }
+const NO_ROOM = /* i18n */ {
+  id: 'records.noRoom',
+  message: 'This phone could not store the records. Free some space, then try again.'
+}
 
 /**
  * One account's records on this phone. Reads and commits are synchronous in memory; storage follows.
@@ -63,14 +66,22 @@ export async function openRecordStore ({ storage, newId, clock = Date.now }) {
     keepOwn(planChanges(context, planUndo(context, rest)))
   }
 
-  /** Saves one action's changes, all or none. One that deletes is held back whole while it can be undone. */
+  function forgoUndo (steps) {
+    outbox.endUndo(entry => steps.some(({ after }) => after.writeId === entry.writeId))
+    committed.emit()
+  }
+
+  /**
+   * Saves one action's changes, all or none. One that deletes is held back whole while it can be undone,
+   * so a screen that offers no Undo calls `forgoUndo`.
+   */
   function commit (changes) {
     const entries = planChanges(context, changes)
     const steps = entries.map(after => ({ before: memory.find(after), after }))
     const deletes = steps.some(({ before, after }) => after.deleted && isLive(before))
     const heldUntil = clock() + UNDO_MS
     keepOwn(deletes ? entries.map(entry => ({ ...entry, heldUntil })) : entries)
-    return { undo: () => undo(steps.splice(0)) }
+    return { undo: () => undo(steps.splice(0)), forgoUndo: () => forgoUndo(steps.splice(0)) }
   }
 
   function keepFromServer (entries) {

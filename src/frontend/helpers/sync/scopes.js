@@ -6,6 +6,7 @@ import { SYNC_VALUES, syncValuesOf } from '../store/values.js'
  * @property {string} path The route that pulls and pushes them.
  * @property {object} values From `syncValuesOf`.
  * @property {(entry: object) => boolean} holds Whether an entry of the store belongs to it.
+ * @property {boolean} [sendsFirst] Someone is watching for its changes, so they do not wait for a pull.
  */
 
 /** @type {Scope} */
@@ -13,4 +14,4 @@ export const PERSONAL = { path: '/sync', values: SYNC_VALUES, holds: entry => !i
 
 /** @returns {Scope} */
 export const householdScopeOf = ({ id }) =>
-  ({ path: `/household/members/${id}/sync`, values: syncValuesOf(`household.${id}`), holds: isShared })
+  ({ path: `/household/members/${id}/sync`, values: syncValuesOf(`household.${id}`), holds: isShared, sendsFirst: true })

@@ -1,8 +1,11 @@
+import { isShared } from '../../../shared/household/records.js'
 import { createObservable } from '../observable.js'
 import { createPageSizes } from './pageSize.js'
 import { syncAccount } from './syncAccount.js'
 
 const AFTER_CHANGE_MS = 300
+// Another member may be watching the list. This is just long enough for the tap to be drawn first.
+const AFTER_SHARED_CHANGE_MS = 20
 const WHILE_IDLE_MS = 60_000
 const FIRST_RETRY_MS = 2_000
 const LONGEST_RETRY_MS = 5 * 60_000
@@ -22,6 +25,8 @@ export function startSyncLoop ({ store, api, exclusively }) {
   let running = Promise.resolve()
   let queued = null
 
+  const pause = () => (store.outbox.due().some(isShared) ? AFTER_SHARED_CHANGE_MS : AFTER_CHANGE_MS)
+
   function schedule (delay) {
     clearTimeout(timer)
     if (!isStopped) timer = setTimeout(syncNow, delay)
@@ -36,7 +41,7 @@ export function startSyncLoop ({ store, api, exclusively }) {
       await exclusively(() => syncAccount({ store, api, pageSizes }))
       failures = 0
       status.update({ failing: false, problem: null })
-      schedule(Math.min(store.outbox.msUntilDue() + AFTER_CHANGE_MS, WHILE_IDLE_MS))
+      schedule(Math.min(store.outbox.msUntilDue() + pause(), WHILE_IDLE_MS))
     } catch (problem) {
       failures += 1
       status.update({ failing: true, problem })
@@ -52,7 +57,7 @@ export function startSyncLoop ({ store, api, exclusively }) {
     return queued
   }
 
-  const stopListening = store.outbox.onCommit(() => schedule(AFTER_CHANGE_MS))
+  const stopListening = store.outbox.onCommit(() => schedule(pause()))
   syncNow()
 
   return {

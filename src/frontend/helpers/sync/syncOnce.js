@@ -70,15 +70,28 @@ async function pushPage (link, { entries, bytes }) {
 function giveWay ({ store, pageSizes }, { entries, bytes }) {
   pageSizes.push.stayBelow(bytes)
   if (entries.length > 1) return
-  store.outbox.acceptPush(store.outbox.offer(entries), [{ outcome: 'rejected', code: SEND_REFUSED.id, message: SEND_REFUSED.message }])
+  const refusal = { outcome: 'rejected', code: SEND_REFUSED.id, message: SEND_REFUSED.message }
+  store.outbox.acceptPush(store.outbox.offer(entries), [refusal])
 }
 
-/** Sends what is waiting in one scope and fetches what is new. It resolves to the last page fetched, and throws if a call fails. */
-export async function syncOnce ({ store, api, scope = PERSONAL, pageSizes = createPageSizes(), mostRecords = MAX_RECORDS_A_PAGE }) {
+/** A push's answer tells whether there is anything to pull, so a few changes need no pull before them. */
+function canStartWithPush ({ store, scope }) {
+  if (!scope.sendsFirst || !store.getValue(scope.values.cursor)) return false
+  const count = store.outbox.due().filter(scope.holds).length
+  return count > 0 && count <= MOST_SENT_DURING_A_PULL
+}
+
+/**
+ * Sends what is waiting in one scope and fetches what is new.
+ * It resolves to the last page fetched, if any, and throws if a call fails.
+ */
+export async function syncOnce ({
+  store, api, scope = PERSONAL, pageSizes = createPageSizes(), mostRecords = MAX_RECORDS_A_PAGE
+}) {
   const link = { store, api, scope, pageSizes }
   // A record that is edited while it travels waits for the next sync, so that this one ends.
   const sentKeys = new Set()
-  let hasMoreToPull = await pullPage(link)
+  let hasMoreToPull = canStartWithPush(link) ? false : await pullPage(link)
   let isBehind = false
 
   while (true) {

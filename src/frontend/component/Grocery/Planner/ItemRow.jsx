@@ -51,7 +51,7 @@ export const ItemRow = memo(function ItemRow ({ item, isSettled, actions }) {
   function tick (bought) {
     if (bought) actions.buy(item)
     else if (isSettled) setAsking(true)
-    else actions.unbuy(item)
+    else actions.unbuy(item).forgoUndo()
   }
 
   return (

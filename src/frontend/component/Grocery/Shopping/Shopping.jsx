@@ -50,7 +50,7 @@ export default function Shopping ({ route }) {
   const handlers = useMemo(() => {
     const forget = item => setMovedItems(moved => moved.filter(({ id }) => id !== item.id))
     return {
-      tick: (item, bought) => (bought ? actions.buy(item, { tripId }) : actions.unbuy(item)),
+      tick: (item, bought) => (bought ? actions.buy(item, { tripId }) : actions.unbuy(item).forgoUndo()),
       showBuyer: setOthersItem,
       price: item => setPricingId(item.id),
       moveOn (item) {
