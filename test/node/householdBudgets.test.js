@@ -219,6 +219,33 @@ test('leaving and joining again counts no trip twice', async () => {
   }
 })
 
+test('joining again counts what is still to buy once, and keeps what was added or bought meanwhile', async () => {
+  const [ana, ben] = await couple({ counts: 'all' })
+  ana.on().types('bigas 500\nitlog 200\nsabon 30')
+  await ana.sync()
+  await leave(ben.account)
+  await ben.sync()
+  ben.on().types('regalo 1000')
+  ana.on().ticks('itlog')
+
+  for (const step of [() => join(ana.account, ben.account, { counts: 'all' }), () => leave(ben.account)]) {
+    await step()
+    await syncAll([ana, ben])
+    assert.deepEqual([ana.budget(), ben.budget()], [73_000, 173_000])
+  }
+})
+
+test('joining again counts each day\'s baon once', async () => {
+  const [ana, ben] = await couple({ counts: 'all' })
+  ana.on().types('baon ni Jun 50 per day')
+  await syncAll([ana, ben])
+  const before = ben.budgetByDay()
+  await leave(ben.account)
+  await join(ana.account, ben.account, { counts: 'all' })
+  await ben.sync()
+  assert.deepEqual(ben.budgetByDay(), before)
+})
+
 test('the starter\'s new paydays reach the household only for lists to come, and without how they earn', async () => {
   const [ana, ben] = await couple()
   ana.on().isPaid({ payCycles: [{ every: 'week', weekday: 6, varies: true }] })

@@ -11,6 +11,9 @@ const OWN_TWIN_OF = Object.fromEntries(Object.entries(SHARED_TWIN_OF).map(([own,
 // Items are often named after their list and their name, as the member's own are too.
 const keptItemId = (membership, id) => Array.from(`${membership.id.slice(0, 8)}:${id}`).slice(0, LONGEST_ID).join('')
 
+/** The id of the household's item of which this one is a copy. */
+export const originalIdOf = ({ id }) => id.slice(id.indexOf(':') + 1)
+
 /** `{ collection, id }` of a shared record's copy, if it can have one. A trip keeps its id, by which its tab knows it. */
 export function placeOfCopy (membership, { collection, id }) {
   if (!OWN_TWIN_OF[collection]) return undefined

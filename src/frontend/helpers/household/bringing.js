@@ -5,6 +5,7 @@ import { lineOf } from '../../../shared/grocery/memory.js'
 import { keyOf } from '../../../shared/grocery/names.js'
 import { listPeriodOf, nearestDay, planIdOf } from '../../../shared/grocery/plans.js'
 import { groupBy } from '../../../shared/groups.js'
+import { originalIdOf } from '../../../shared/household/keeping.js'
 import { contextOf, readListsIn } from '../groceries.js'
 import { ownBookOf, sharedBookOf } from '../groceryBooks.js'
 import { readActiveMembership } from './membership.js'
@@ -13,14 +14,28 @@ const unendedListsOf = (store, today) => readListsIn(ownBookOf(store)).filter(li
 
 export const countOwnWaiting = (store, today) => unendedListsOf(store, today).flatMap(list => list.waiting).length
 
+/**
+ * Someone who joins again has the household's items back, so the copies that they left with would count twice.
+ * Those of a list that has ended stay, as part of their past budget.
+ */
+export function dropCopiesOfSharedItems (store, today) {
+  const copies = readListsIn(ownBookOf(store)).flatMap(list => list.waiting).filter(item => item.keptFrom?.end >= today)
+  const isBack = copy => store.get('householdItems', originalIdOf(copy))?.quantity === copy.quantity
+  store.commit(copies.filter(isBack).map(itemRemoval))
+}
+
 /** Moves `itemsOf(list)` of each list that has not ended. A name that waits on both sides is one need, and stays one row. */
 function move (phone, itemsOf, moreChanges = []) {
   const { store, today } = phone
   const book = sharedBookOf(store)
   const context = contextOf(book, phone)
   const cycles = book.payCycles()
-  const sharedPeriodOf = ({ period }) => periodOfList(cycles, planIdOf(listPeriodOf(cycles, period.kind, nearestDay(period, today))))
   const ownLists = unendedListsOf(store, today)
+
+  function sharedPeriodOf ({ period }) {
+    const planId = planIdOf(listPeriodOf(cycles, period.kind, nearestDay(period, today)))
+    return periodOfList(cycles, planId)
+  }
 
   const added = [...groupBy(ownLists, sharedPeriodOf)].flatMap(([period, lists]) => {
     const listed = new Set(listFor(period, context.lists).waiting.map(keyOf))

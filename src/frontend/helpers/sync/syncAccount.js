@@ -2,6 +2,7 @@
 import { dayOf } from '../../../shared/calendar.js'
 import { cyclesFollowing } from '../../../shared/household/paydays.js'
 import { PROFILE_ID, payCyclesOf } from '../../../shared/profile/records.js'
+import { dropCopiesOfSharedItems } from '../household/bringing.js'
 import { endMembership, finishLeaving } from '../household/leaving.js'
 import { readActiveMembership, readKnownHousehold, setKnownHousehold } from '../household/membership.js'
 import { householdScopeOf } from './scopes.js'
@@ -23,7 +24,8 @@ async function fetchMembership (link, stamp) {
 /** Only whoever began the household leads its dates. After them it keeps the ones that it has. */
 async function passOnPaydays (link, { countsFrom, payCycles: followed }) {
   const { store, api } = link
-  const payCycles = !countsFrom && cyclesFollowing(followed, payCyclesOf(store.get('profile', PROFILE_ID)), dayOf(store.now()))
+  if (countsFrom) return
+  const payCycles = cyclesFollowing(followed, payCyclesOf(store.get('profile', PROFILE_ID)), dayOf(store.now()))
   if (!payCycles) return
   await api.put('/household/paydays', { payCycles })
   await fetchMembership(link)
@@ -48,6 +50,8 @@ export async function syncAccount (link) {
   if (shared.reason && !wasTurnedAway) throw shared.reason
 
   const membership = readActiveMembership(store)
-  if (membership?.id !== synced?.id) await syncHousehold(link, membership)
-  if (membership) await passOnPaydays(link, membership)
+  if (!membership) return
+  if (membership.id !== synced?.id) await syncHousehold(link, membership)
+  dropCopiesOfSharedItems(store, dayOf(store.now()))
+  await passOnPaydays(link, membership)
 }
