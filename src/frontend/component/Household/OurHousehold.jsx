@@ -17,18 +17,27 @@ function OwnListOffer () {
   const { bringWaitingItems } = useHouseholdActions()
   const bring = () => showUndoBar(t`Moved to the shared list.`, bringWaitingItems().undo)
   const title = plural(count, { 1: '# item is still on your own list', other: '# items are still on your own list' })
+  const move = <Button kind='quiet' onPress={bring}>{t`Move to the shared list`}</Button>
   return count > 0 && (
-    <Notice icon={mdiFormatListChecks} title={title} actions={<Button kind='quiet' onPress={bring}>{t`Move to the shared list`}</Button>}>
+    <Notice icon={mdiFormatListChecks} title={title} actions={move}>
       {t`Only you see that list, and it counts in your budget too.`}
     </Notice>
   )
 }
 
 function MyBudget ({ counts }) {
-  const { run, error } = useAction(useHouseholdActions().chooseCounting)
+  const { run, busy, error } = useAction(useHouseholdActions().chooseCounting)
+  const [tapped, setTapped] = useState()
+
+  function choose (choice) {
+    if (busy) return
+    setTapped(choice)
+    run(choice)
+  }
+
   return (
     <Section title={t`Count in my budget`}>
-      <CountingChoice value={counts} onChange={run} />
+      <CountingChoice value={busy ? tapped : counts} onChange={choose} />
       {error && <Notice tone='danger'>{error.message}</Notice>}
     </Section>
   )
@@ -55,7 +64,9 @@ export function OurHousehold ({ membership }) {
         <ListRow icon={mdiShieldLockOutline} title={t`What is shared`} endIcon={icons.next} onPress={() => setDialog('shared')} />
         <ListRow icon={mdiExitToApp} title={t`Leave the household`} onPress={() => setDialog('leave')} />
       </Card>
-      {dialog === 'shared' && <Sheet title={t`What is shared`} onClose={close}><WhatIsShared leadsDates={!membership.countsFrom} /></Sheet>}
+      {dialog === 'shared' && (
+        <Sheet title={t`What is shared`} onClose={close}><WhatIsShared leadsDates={!membership.countsFrom} /></Sheet>
+      )}
       {dialog === 'leave' && <LeaveDialog membership={membership} onClose={close} />}
     </Screen>
   )
