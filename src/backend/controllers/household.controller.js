@@ -29,7 +29,8 @@ export const chooseCounting = changing((db, { member, body }) => changeCounting(
 export const invite = changing((db, { member }) => renewInvitation(db, member))
 export const cancelInvitation = changing((db, { member }) => endInvitation(db, member))
 export const askToJoin = changing((db, { user, body }) => requestToJoin(db, user.id, checked(requestSchema, body)))
-export const approve = changing((db, { member, params, body }) => approveRequest(db, member, params.id, checked(todaySchema, body).today))
+export const approve = changing((db, { member, params, body }) =>
+  approveRequest(db, member, params.id, checked(todaySchema, body).today))
 export const reject = changing((db, { member, params }) => rejectRequest(db, member, params.id))
 
 export const remove = changing((db, { member, params }) => removeMember(db, member, params.id))

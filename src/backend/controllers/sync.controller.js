@@ -8,7 +8,11 @@ import { checked } from './input.js'
 
 const NOT_BYTES = /* i18n */ { id: 'sync.notBytes', message: 'Give a whole number of bytes.' }
 const NOT_A_LIST = /* i18n */ { id: 'sync.notAList', message: 'Send a JSON object whose "records" is a list.' }
-const tooMany = most => (/* i18n */ { id: 'sync.tooManyAtOnce', message: 'Send at most {most} records at a time.', values: { most } })
+const tooMany = most => (/* i18n */ {
+  id: 'sync.tooManyAtOnce',
+  message: 'Send at most {most} records at a time.',
+  values: { most }
+})
 
 const pullSchema = shape({ since: text(200), seen: text(200), bytes: text(9).matches(/^[1-9]\d*$/, { message: NOT_BYTES }) })
 const pushSchema = shape({ seen: text(200) })

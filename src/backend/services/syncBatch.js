@@ -9,10 +9,17 @@ import { timeAfter, withClockCorrected } from './syncClocks.js'
 
 const PARENT_COLLECTIONS = new Set(Object.values(COLLECTIONS).map(({ parent }) => parent?.collection))
 
-const TOO_MANY_RECORDS = /* i18n */ { id: 'sync.tooManyRecords', message: 'This account is full: it holds 200,000 records. Delete some old ones to make room.' }
-const TOO_MANY_BYTES = /* i18n */ { id: 'sync.tooManyBytes', message: 'This account is full: it holds 100 MB. Delete some old letters or records to make room.' }
+const TOO_MANY_RECORDS = /* i18n */ {
+  id: 'sync.tooManyRecords',
+  message: 'This account is full: it holds 200,000 records. Delete some old ones to make room.'
+}
+const TOO_MANY_BYTES = /* i18n */ {
+  id: 'sync.tooManyBytes',
+  message: 'This account is full: it holds 100 MB. Delete some old letters or records to make room.'
+}
 
-const couldBeAnId = id => id !== undefined && id.isWellFormed() && !id.includes('\0')
+/** PostgreSQL refuses to look up any other text. */
+export const couldBeAnId = id => id !== undefined && id.isWellFormed() && !id.includes('\0')
 
 /** The result for a refused record. `code` lets the phone say it in its own language. */
 export const rejection = problem => ({ outcome: 'rejected', message: say(problem), code: problem.id })

@@ -20,7 +20,8 @@ export function withClockCorrected (pushed, row, now) {
     const { updatedAt, writeId } = writeOf(version)
     if (resetBefore.includes(writeId)) {
       // Whoever has pulled the reset write carries it under its new stamp, which stands.
-      if (!versionsIn(row.record).includes(version)) replacements.set(version, versionOf({ updatedAt: BEFORE_EVERYTHING, writeId }))
+      if (versionsIn(row.record).includes(version)) continue
+      replacements.set(version, versionOf({ updatedAt: BEFORE_EVERYTHING, writeId }))
     } else if (Date.parse(updatedAt) > now + MAX_CLOCK_LEAD_MS) {
       const time = timeAfter(row?.record, now) + resetNow.length
       replacements.set(version, versionOf({ updatedAt: new Date(time).toISOString(), writeId }))

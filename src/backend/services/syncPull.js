@@ -34,6 +34,7 @@ async function readPage (stored, from, upTo, mostBytes) {
 export async function pullRecords (db, scope, ownerRow, { since, seen, bytes = MAX_BYTES_A_PAGE }) {
   const owner = await afterCheckingHistory(db, scope, ownerRow, [since, seen])
   const stored = recordRowsOf(db, scope.records, owner.id)
-  const { rows, reached, more } = await readPage(stored, readCursor(owner, since), owner.syncCounter, Math.min(bytes, MAX_BYTES_A_PAGE))
+  const mostBytes = Math.min(bytes, MAX_BYTES_A_PAGE)
+  const { rows, reached, more } = await readPage(stored, readCursor(owner, since), owner.syncCounter, mostBytes)
   return { records: rows.map(row => row.record), cursor: writeCursor(owner, reached), more, epoch: owner.syncEpoch }
 }

@@ -15,7 +15,11 @@ import { notAMember } from './household/refusals.js'
  */
 
 /** @type {SyncScope} */
-export const PERSONAL = { owners: users, records, marks: syncMarks, holds: record => !isShared(record), ownerGone: signInEnded }
+export const PERSONAL = {
+  owners: users, records, marks: syncMarks, holds: record => !isShared(record), ownerGone: signInEnded
+}
 
 /** @type {SyncScope} */
-export const HOUSEHOLD = { owners: households, records: householdRecords, marks: householdSyncMarks, holds: isShared, ownerGone: notAMember }
+export const HOUSEHOLD = {
+  owners: households, records: householdRecords, marks: householdSyncMarks, holds: isShared, ownerGone: notAMember
+}

@@ -22,7 +22,10 @@ export const hasMaker = ({ collection }) => collection === 'householdTrips' || c
 /** A purchase's id starts with its trip's, which is all that its tombstone tells of that. */
 export const tripIdIn = purchaseId => purchaseId.split(':')[0]
 
-export const NOT_YOUR_TRIP = /* i18n */ { id: 'household.notYourTrip', message: 'Only the member who made this trip can change it.' }
+export const NOT_YOUR_TRIP = /* i18n */ {
+  id: 'household.notYourTrip',
+  message: 'Only the member who made this trip can change it.'
+}
 
 const { groceryPlans, groceryItems, groceryStaples, groceryTrips, groceryPurchases } = groceryCollections
 const madeBy = recordId().required()

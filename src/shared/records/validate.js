@@ -72,7 +72,8 @@ function checkVersions (whole, versions) {
   if (latest < versionOf(whole)) return { record: whole }
 
   const record = buildRecord(whole, whole.data, fieldVersions)
-  return byteLength(JSON.stringify([record.data, record.versions])) > MAX_BYTES_A_RECORD ? { problem: RECORD_PROBLEMS.tooLarge } : { record }
+  const bytes = byteLength(JSON.stringify([record.data, record.versions]))
+  return bytes > MAX_BYTES_A_RECORD ? { problem: RECORD_PROBLEMS.tooLarge } : { record }
 }
 
 /** Reads anything as `{ record }`, with only a record's own fields and in one spelling, or says why not as `{ problem }`. */

@@ -32,7 +32,7 @@ async function dissolve (tx, { household, stays }) {
   await tx.delete(households).where(eq(households.id, household.id))
 }
 
-/** Ends the stay with this id, if it is open. `isUpToDate` is false when the household's records may lack their latest changes. */
+/** Ends the stay with this id, if it is open. `isUpToDate` is false when the household may have lost records. */
 async function endStay (tx, { household, stays }, id, { isUpToDate = true } = {}) {
   const stay = stays.find(each => each.id === id)
   if (!isOpen(stay)) return
@@ -70,7 +70,8 @@ export async function endStaysAgain (tx, endedIds) {
   await restampUsers(tx, isNotNull(users.householdStamp))
   const itsMembers = tx.select().from(householdMembers)
     .where(and(eq(householdMembers.householdId, households.id), eq(householdMembers.status, 'active')))
-  for (const { id } of await tx.select().from(households).where(notExists(itsMembers))) await dissolve(tx, await lockById(tx, id))
+  const deserted = await tx.select().from(households).where(notExists(itsMembers))
+  for (const { id } of deserted) await dissolve(tx, await lockById(tx, id))
 
   const reopened = await tx.select().from(householdMembers)
     .where(and(ne(householdMembers.status, 'ended'), inArray(householdMembers.id, endedIds)))

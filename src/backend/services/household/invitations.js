@@ -47,7 +47,8 @@ const isFull = stays => stays.filter(isActive).length >= MOST_MEMBERS
 export async function requestToJoin (db, userId, { code, name, counts, today }) {
   await countTry(db, userId)
   await db.transaction(async tx => {
-    const { household, stays } = await lockHousehold(tx, and(eq(households.code, code), gt(households.codeExpiresAt, sql`now()`)))
+    const hasThisCode = and(eq(households.code, code), gt(households.codeExpiresAt, sql`now()`))
+    const { household, stays } = await lockHousehold(tx, hasThisCode)
     if (!household) throw wrongCode()
     const open = stays.filter(isOpen)
     if (open.some(stay => stay.userId === userId)) return

@@ -4,7 +4,7 @@ import { isLive, recordKey } from '../../../shared/records/merge.js'
 import { recordRowsOf } from '../../db/recordRows.js'
 import { installation } from '../../db/schema/installation.js'
 import { announceHouseholdChange } from '../realtime/events.js'
-import { rejection } from '../syncBatch.js'
+import { couldBeAnId, rejection } from '../syncBatch.js'
 import { writeCursor } from '../syncHistory.js'
 import { pushRecords } from '../syncPush.js'
 import { HOUSEHOLD } from '../syncScopes.js'
@@ -17,7 +17,7 @@ const holdsUnknownField = ({ collection, data, versions }) => Boolean(versions?.
 
 function tripsNamedBy ({ collection, id, data }) {
   if (collection !== 'householdPurchases') return []
-  const ids = [tripIdIn(id), data.tripId].filter(tripId => tripId?.isWellFormed() && !tripId.includes('\0'))
+  const ids = [tripIdIn(id), data.tripId].filter(couldBeAnId)
   return ids.map(tripId => ({ collection: 'householdTrips', id: tripId }))
 }
 
@@ -33,7 +33,8 @@ async function prepareRefusals (tx, { member, stays }, records) {
     restoredAt !== null && new Date(updatedAt) <= restoredAt && !isActive(stays.find(stay => stay.id === data.madeBy))
 
   function mayWrite (record) {
-    const touched = [record, ...[record, ...tripsNamedBy(record)].map(each => stored.get(recordKey(each)))].filter(isLive)
+    const storedCopies = [record, ...tripsNamedBy(record)].map(each => stored.get(recordKey(each)))
+    const touched = [record, ...storedCopies].filter(isLive)
     if (touched.every(({ data }) => data.madeBy === member.id)) return true
     return [record, ...touched].every(isLostTrip)
   }
@@ -47,7 +48,9 @@ async function prepareRefusals (tx, { member, stays }, records) {
 }
 
 export const pushToHousehold = (db, member, push) => asMember(db, member, async (tx, { household, stays }) => {
-  const answer = await pushRecords(tx, HOUSEHOLD, household.id, push, records => prepareRefusals(tx, { member, stays }, records))
-  if (answer.latest !== writeCursor(household)) await announceHouseholdChange(tx, stays.filter(isActive).map(stay => stay.userId))
+  const refusalsFor = records => prepareRefusals(tx, { member, stays }, records)
+  const answer = await pushRecords(tx, HOUSEHOLD, household.id, push, refusalsFor)
+  const hasChanged = answer.latest !== writeCursor(household)
+  if (hasChanged) await announceHouseholdChange(tx, stays.filter(isActive).map(stay => stay.userId))
   return answer
 })

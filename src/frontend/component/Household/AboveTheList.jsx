@@ -33,7 +33,15 @@ export function AboveTheList () {
     <Column gap='xs' style={styles.top}>
       {isMember ? <BookSwitch /> : <EndedNotice />}
       {name !== undefined && (
-        <Card flush><ListRow dense icon={mdiAccountClockOutline} title={t`${name} wants to join`} endIcon={icons.next} onPress={openHousehold} /></Card>
+        <Card flush>
+          <ListRow
+            dense
+            icon={mdiAccountClockOutline}
+            title={t`${name} wants to join`}
+            endIcon={icons.next}
+            onPress={openHousehold}
+          />
+        </Card>
       )}
     </Column>
   )

@@ -44,7 +44,9 @@ function MemberRow ({ member, membership }) {
 export function Members ({ membership }) {
   return (
     <Section title={t`Members`}>
-      <Card flush>{membership.members.map(member => <MemberRow key={member.id} member={member} membership={membership} />)}</Card>
+      <Card flush>
+        {membership.members.map(member => <MemberRow key={member.id} member={member} membership={membership} />)}
+      </Card>
     </Section>
   )
 }

@@ -17,7 +17,13 @@ export function OthersTrip ({ trip }) {
       </Band>
       <Card flush>
         {trip.items.map(item => (
-          <ListRow key={item.purchaseId} dense title={item.name} subtitle={describeLineBriefly(item)} value={isPriced(item) && formatMoney(costOf(item))} />
+          <ListRow
+            key={item.purchaseId}
+            dense
+            title={item.name}
+            subtitle={describeLineBriefly(item)}
+            value={isPriced(item) && formatMoney(costOf(item))}
+          />
         ))}
       </Card>
       <Txt variant='small' tone='muted'>{NOT_YOUR_TRIP}</Txt>

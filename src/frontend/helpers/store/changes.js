@@ -19,8 +19,14 @@ import { asUnsent } from './rows.js'
  * @property {string} [typedOver] The text that an open editor started from. A newer stored one is kept as a copy.
  */
 
-const ALREADY_DELETED = /* i18n */ { id: 'records.alreadyDeleted', message: 'This was deleted, perhaps on another phone, so it cannot be changed.' }
-const NEEDS_UPDATE = /* i18n */ { id: 'records.needsUpdate', message: 'Update Ahon to change this. A newer version saved it.' }
+const ALREADY_DELETED = /* i18n */ {
+  id: 'records.alreadyDeleted',
+  message: 'This was deleted, perhaps on another phone, so it cannot be changed.'
+}
+const NEEDS_UPDATE = /* i18n */ {
+  id: 'records.needsUpdate',
+  message: 'Update Ahon to change this. A newer version saved it.'
+}
 
 // Through JSON, so that memory holds exactly what storage and the server will: no undefined, no shared objects.
 function mergeData (previous, { id, updatedAt, ...fields }) {
