@@ -53,6 +53,7 @@ test('a household is started, its link goes to the share sheet, and a new member
   await settle(500)
   await press(/^Add 1 item/)
   await open('HouseholdStart')
+  await press('Continue')
   type('Your name in the household', 'Nanay')
   await press('Start sharing')
   await settle(500)

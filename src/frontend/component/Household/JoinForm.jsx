@@ -1,9 +1,8 @@
 import { msg, t } from '@lingui/core/macro'
 import { formatCode, joinerSchema, readCode } from '../../../shared/household/membership.js'
 import { useHouseholdActions } from '../../hooks/useHousehold.js'
-import { RecordForm, useForm } from '../Common/index.js'
-import { MEMBER_FIELDS, showHousehold } from './memberForm.jsx'
-import { WhatIsShared } from './WhatIsShared.jsx'
+import { useForm } from '../Common/index.js'
+import { MEMBER_FIELDS, MemberForm, showHousehold } from './MemberForm.jsx'
 
 const FIELDS = [
   {
@@ -26,5 +25,5 @@ export default function JoinForm ({ navigation, route: { params: { invite } = {}
     schema: joinerSchema,
     onSave: choices => askToJoin(choices).then(() => showHousehold(navigation))
   })
-  return <RecordForm title={t`Join a household`} saveLabel={t`Ask to join`} form={form} intro={<WhatIsShared />} />
+  return <MemberForm title={t`Join a household`} saveLabel={t`Ask to join`} form={form} />
 }

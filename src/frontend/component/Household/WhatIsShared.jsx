@@ -19,7 +19,7 @@ function Facts ({ title, icon, tone, lines }) {
 /** `leadsDates` is for whoever starts the household, whose paydays its lists follow. */
 export function WhatIsShared ({ leadsDates }) {
   const shared = [
-    t`The name you choose for the household`,
+    t`Your name in the household`,
     t`The shared lists, limits and staples, and who added or ticked what`,
     t`Trips on those lists: day, store, prices and total`,
     leadsDates && t`Your paydays, because each list starts on one`
