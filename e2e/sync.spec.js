@@ -121,7 +121,7 @@ test('after a failed first sync no figure is given as nothing, and a choice made
   for (const tab of ['Debts', 'Budget', 'Home']) {
     await openTab(page, tab)
     await expect(figure(page)).toHaveText('Not known yet')
-    await expect(text(page, /₱0\.00|Add your income|No debts yet/)).toHaveCount(0)
+    await expect(text(page, /₱0\.00|Add your income|No debts yet|once you add a debt/)).toHaveCount(0)
   }
 
   await openSettings(page)

@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro'
 import { countedDebts } from '../../../shared/debts/debt.js'
 import { liveRoadmapOf } from '../../../shared/roadmap/standing.js'
 import { useStanding } from '../../hooks/useRoadmap.js'
+import { useHasPulledOnce } from '../../hooks/useSync.js'
 import { icons } from '../../theme/icons.js'
 import { Card, Column, Icon, Row, Section, Txt, goTo } from '../Common/index.js'
 import { MODULES } from '../Main/modules.js'
@@ -49,7 +50,9 @@ function UnderWay ({ standing }) {
 
 export function RoadmapHomeCard () {
   const standing = useStanding()
+  const hasPulledOnce = useHasPulledOnce()
   const { debts, open } = standing
+  if (!hasPulledOnce) return null
   if (open.length > 0) return <UnderWay standing={standing} />
   if (debts.length === 0) return <Summary title={t`Your debt-free date`} caption={t`It shows here once you add a debt.`} />
   const setAside = describeSetAside(debts)
