@@ -1,16 +1,11 @@
-// Between the debt form's values (DebtValues, in debtQuestions.js) and the record that they stand for.
-import { addDays, dayOfMonth, weekdayOf } from '../calendar.js'
-import { compareText } from '../text.js'
-import { statementChange } from './changes.js'
+// From the debt form's values (DebtValues, in debtQuestions.js) to the record that they stand for.
+import { dayOfMonth, weekdayOf } from '../calendar.js'
+import { byDay } from './days.js'
 import { amountsOf, answersIn, isCounted, isDated, repeats } from './debtQuestions.js'
-import { DEBT_KINDS, kindOf } from './kinds.js'
+import { DEBT_KINDS } from './kinds.js'
 import { CURRENT_RULES } from './records.js'
-import { frequencyOf, monthlyEquivalent, termsHistory, termsOf, termsOn } from './terms.js'
+import { monthlyEquivalent } from './terms.js'
 import { monthlyRateOf } from './typedRate.js'
-
-export { findDebtProblems } from './debtQuestions.js'
-
-const isSame = (left, right) => JSON.stringify(left) === JSON.stringify(right)
 
 /** The due day starts as the present period's last, so that the first minimum falls in this period's budget. */
 export const newDebtValues = (today, periodEnd = today) => ({
@@ -29,13 +24,12 @@ function scheduleFrom (answers) {
   const { every, secondDay, weekday, dueOn, minimumPct: percent, dues } = answers
   if (every === 'none') return undefined
   if (every === 'once') return { every, dueOn }
-  if (every === 'list') {
-    return { every, list: dues.map(({ day, amount }) => ({ day, amount })).sort((left, right) => compareText(left.day, right.day)) }
-  }
+  if (every === 'list') return { every, list: dues.map(({ day, amount }) => ({ day, amount })).sort(byDay) }
   const inFull = answers.inFull || undefined
   const amount = inFull ? undefined : answers.instalment ?? 0
+  const skipSundays = answers.skipSundays || undefined
   const isPlainMonthly = every === 'month' && !inFull && !percent
-  return isPlainMonthly ? undefined : { every, amount, percent, inFull, secondDay, weekday, dueOn, skipSundays: answers.skipSundays || undefined }
+  return isPlainMonthly ? undefined : { every, amount, percent, inFull, secondDay, weekday, dueOn, skipSundays }
 }
 
 function lateFrom ({ lateBy = 'unknown', lateFee, latePesos, latePct, lateOf = 'dues' }) {
@@ -50,7 +44,7 @@ function dueDayFrom ({ dueDay, every, dueOn, interestDay }, today) {
 }
 
 /** The terms that the answers give, then any that replace them when a promotional rate ends. */
-function termsFrom (answers, today) {
+export function termsFrom (answers, today) {
   const { ratePct = '0', interest, laterRateFrom, laterRatePct, statementDay } = answers
   const terms = {
     monthlyRatePct: monthlyRateOf(ratePct, interest),
@@ -66,7 +60,7 @@ function termsFrom (answers, today) {
 }
 
 /** A record keeps its last terms at the top, and those before them in a list. */
-const termFieldsOf = history => ({ ...history.at(-1), earlierTerms: history.length > 1 ? history.slice(0, -1) : undefined })
+export const termFieldsOf = history => ({ ...history.at(-1), earlierTerms: history.length > 1 ? history.slice(0, -1) : undefined })
 
 /** A list holds the payments still to make, so one dated before the debt was added had been missed. */
 function behindSinceFrom (answers, today) {
@@ -76,7 +70,7 @@ function behindSinceFrom (answers, today) {
   return first < (answers.trackedSince ?? today) ? first : undefined
 }
 
-function factsFrom (answers, today) {
+export function factsFrom (answers, today) {
   const { lenderName, kind, interest, borrowedOn, firstDueOn, amountReceived, trackedSince = today } = answers
   return {
     lenderName,
@@ -98,120 +92,4 @@ function factsFrom (answers, today) {
 export function newDebtData (values, today) {
   const answers = answersIn(values)
   return { rules: CURRENT_RULES, ...factsFrom(answers, today), ...amountsOf(answers), ...termFieldsOf(termsFrom(answers, today)) }
-}
-
-function interestChoiceOf ({ interestIncluded, rateUnknown }) {
-  if (interestIncluded) return 'included'
-  return rateUnknown ? 'unknown' : 'month'
-}
-
-function lateValues (late) {
-  if (!late) return { lateBy: 'unknown', lateOf: 'dues' }
-  const { fee, amountADay, percentADay, percentAMonth, of = 'dues' } = late
-  const ways = { pesosADay: amountADay, percentADay, percentAMonth, fee }
-  const lateBy = Object.keys(ways).find(way => ways[way]) ?? 'none'
-  return { lateBy, lateFee: fee, latePesos: amountADay, latePct: percentADay ?? percentAMonth, lateOf: of }
-}
-
-function scheduleValues (terms, debt) {
-  const { amount = terms.minPayment, percent, list, weekday = weekdayOf(debt.today), ...rest } = terms.schedule ?? {}
-  const hasNoDate = !terms.schedule && amount === 0 && kindOf(debt) !== 'payLater'
-  const instalment = rest.inFull || isDated(rest) ? undefined : amount
-  return { ...rest, every: hasNoDate ? 'none' : frequencyOf(terms), instalment, minimumPct: percent, dues: list, weekday }
-}
-
-/** The values with which the form opens to edit a debt. */
-export function debtValues (debt) {
-  const { record, today, balance } = debt
-  const { lenderName, originalAmount, reminderOn, borrowedOn, firstDueOn, amountReceived, behindSince, trackedSince } = record
-  // A change made after today's due starts tomorrow, and is what the borrower expects to see.
-  const tomorrow = addDays(today, 1)
-  const terms = termsOn(record, tomorrow)
-  const later = termsHistory(record).find(({ since }) => since > tomorrow)
-  return {
-    ...{ lenderName, originalAmount, balance, reminderOn, borrowedOn, firstDueOn, amountReceived, behindSince, trackedSince },
-    ...scheduleValues(terms, debt),
-    ...lateValues(terms.late),
-    kind: kindOf(record),
-    addedOn: trackedSince,
-    interest: Number(terms.monthlyRatePct) > 0 ? 'month' : interestChoiceOf(record),
-    ratePct: terms.monthlyRatePct,
-    laterRateFrom: later?.since,
-    laterRatePct: later?.monthlyRatePct,
-    dueDay: terms.dueDay,
-    interestDay: terms.dueDay,
-    statementDay: terms.statementDay,
-    fromPay: terms.fromPay,
-    behind: behindSince !== undefined,
-    mustKeepUp: record.mustKeepUp,
-    termsFrom: 'today'
-  }
-}
-
-/** A renewal starts from the old loan's lender and schedule, on today's date. */
-export function renewalValues (debt) {
-  const { kind, lenderName, every, instalment, dueDay, secondDay, weekday, skipSundays, reminderOn } = debtValues(debt)
-  const firstDueOn = every === 'day' ? addDays(debt.today, 1) : undefined
-  const same = { kind, lenderName, every, instalment, dueDay, secondDay, weekday, skipSundays, reminderOn }
-  return { ...newDebtValues(debt.today), ...same, knows: 'payments', interest: 'included', borrowedOn: debt.today, firstDueOn }
-}
-
-const TERM_QUESTIONS = [
-  'every', 'ratePct', 'laterRateFrom', 'laterRatePct', 'instalment', 'minimumPct', 'inFull', 'dueDay', 'secondDay', 'weekday',
-  'skipSundays', 'dueOn', 'dues', 'statementDay', 'lateBy', 'lateFee', 'latePesos', 'latePct', 'lateOf', 'fromPay'
-]
-
-/** Whether the terms were changed since the form `opened`. The values may still be unfinished. */
-export function termsDiffer (opened, values) {
-  const [before, after] = [opened, values].map(answersIn)
-  const isYearly = after.interest === 'year'
-  return isYearly || TERM_QUESTIONS.some(name => !isSame(before[name] || undefined, after[name] || undefined))
-}
-
-/** The terms that stay as they were. New ones start today, or tomorrow if today's interest or due has fallen. */
-function pastTermsOf (debt) {
-  const { record, today } = debt
-  if (record.trackedSince >= today) return []
-  const hasDayRun = debt.pastDues.at(-1)?.day === today || debt.entries.some(({ kind, day }) => kind === 'interest' && day === today)
-  const startsOn = hasDayRun ? addDays(today, 1) : today
-  const past = termsHistory(record).filter(({ since }) => !since || since < startsOn)
-  return past.map((terms, index) => ({ ...termsOf(terms), replacedOn: index < past.length - 1 ? terms.replacedOn : startsOn }))
-}
-
-/** With no balance typed, a debt opens on its original amount, so a mistake in one may be a mistake in both. */
-export const mayMendOpening = ({ record }, { originalAmount }) =>
-  record.openingBalance === record.originalAmount && originalAmount !== undefined && originalAmount !== record.originalAmount
-
-/** Nothing has happened on the debt yet, so a new balance mends a slip and is no statement. */
-export const isJustAdded = debt => debt.trackedSince === debt.today && debt.entries.length === 1
-
-function changedFacts (before, after, today) {
-  const was = factsFrom(before, today)
-  return Object.fromEntries(Object.entries(factsFrom(after, today)).filter(([name, value]) => value !== was[name]))
-}
-
-/** The changes that an edit makes: only what differs from the values with which the form `opened`. */
-export function debtEditChanges (debt, values, { opened, statementId, now }) {
-  const answers = answersIn(values)
-  const data = changedFacts(answersIn(opened), answers, debt.today)
-  if (data.kind) data.type = DEBT_KINDS[data.kind].type
-
-  if (termsDiffer(opened, values)) {
-    const past = values.termsFrom === 'start' ? [] : pastTermsOf(debt)
-    Object.assign(data, termFieldsOf([...past, ...termsFrom(answers, debt.today)]))
-    // A new date agreed today does not undo having been behind.
-    if (past.length > 0 && isDated(answers)) delete data.behindSince
-  }
-
-  const { balance = opened.balance, originalAmount = opened.originalAmount } = answers
-  if (originalAmount !== opened.originalAmount) data.originalAmount = originalAmount
-  if (mayMendOpening(debt, answers) && (answers.mendsOpening ?? originalAmount < opened.originalAmount)) {
-    data.openingBalance = originalAmount
-  }
-  const isNewBalance = balance !== opened.balance
-  if (isNewBalance && isJustAdded(debt)) data.openingBalance = balance
-
-  const changes = Object.keys(data).length > 0 ? [{ collection: 'debts', id: debt.id, data }] : []
-  if (!isNewBalance || isJustAdded(debt)) return changes
-  return [...changes, statementChange(debt, { id: statementId, balance, day: debt.today }, now)]
 }

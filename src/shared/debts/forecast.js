@@ -1,6 +1,6 @@
 // Running a debt's state on: through the calendar, with a payment, or with every due paid on its day.
 import { addDays, addMonths, dayInMonth, daysBetween, monthOf } from '../calendar.js'
-import { END_OF_TIME, latestOf } from './slots.js'
+import { END_OF_TIME, latestOf } from './days.js'
 import { copyOf } from './state.js'
 import { step, stepInPlace } from './step.js'
 import { hasFixedTotal } from './terms.js'
@@ -105,16 +105,15 @@ function shareAmongComing (state, amount, lastDue, movedFrom) {
  * it covers no coming one. `paidOn` is its own date, if that is earlier. `movedFrom` is the day that `dueOn` had before
  * an extension.
  */
-export function paymentEvent (state, amount, extra, dueOn, paidOn, movedFrom) {
+export function paymentEvent (state, amount, { extra, dueOn, paidOn = state.day, movedFrom }) {
   const rest = amount - payableNow(state)
   let lastFallen = state.day
   if (dueOn < state.day) lastFallen = dueOn > paidOn ? dueOn : paidOn
 
   const lastDue = extra || rest <= 0 ? undefined : dueOn ?? usualLastDue(state, paidOn)
   const withComing = lastDue > state.day ? shareAmongComing(state, rest, lastDue, movedFrom) : undefined
-  return { kind: 'payment', amount, dueOn, lastFallen, withComing, movesBalance: true, bearsInterest: true }
+  return { kind: 'payment', amount, dueOn, lastFallen, withComing }
 }
 
-/** The state after a payment on its day. */
-export const pay = (state, amount, { extra, dueOn } = {}) =>
-  step(state, paymentEvent(state, amount, extra, dueOn, state.day))
+/** The state after a payment on its day. `how` is as for {@link paymentEvent}. */
+export const pay = (state, amount, how = {}) => step(state, paymentEvent(state, amount, how))

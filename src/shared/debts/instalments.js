@@ -83,7 +83,7 @@ function evenlySpacedPct (received, dues, terms) {
 }
 
 /** What the loan costs on its first terms: `{ cost, repaid, monthlyPct, endsOn }`, or null when that cannot be known. */
-export function trueCost (record) {
+export const trueCost = cached(record => {
   const { amountReceived, borrowedOn, rateUnknown, originalAmount } = record
   const [terms] = termsHistory(record)
   const isTimed = borrowedOn !== undefined || (repeats(terms) && !isDueInFull(terms))
@@ -96,4 +96,4 @@ export function trueCost (record) {
     ? effectiveMonthlyPct(amountReceived, borrowedOn, dues)
     : evenlySpacedPct(amountReceived, dues, terms)
   return { repaid, cost: repaid - amountReceived, monthlyPct, endsOn: dues.at(-1).day }
-}
+})

@@ -52,4 +52,7 @@ export function kindOf (debt) {
 export const isRevolvingKind = kind => kind === 'card' || kind === 'payLater' || kind === 'tab'
 export const isRevolving = debt => isRevolvingKind(kindOf(debt))
 
+/** By the stored type, which counts a pay-later account among the loans. */
+export const isCardOrTab = ({ type }) => type === 'bank_card' || type === 'store_credit'
+
 export const hasStatements = kind => kind === 'card' || kind === 'payLater'

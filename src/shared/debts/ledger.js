@@ -81,7 +81,7 @@ function openHistory (run) {
 
   function notePayment ({ day, postedOn, record }, event, change, balance) {
     const covers = run.outcome
-    for (let index = 0; index < covers.dues.length; index++) noteCovered(covers.dues[index], day)
+    covers.dues.forEach(due => noteCovered(due, day))
     const dueOn = covers.dues[0]?.day ?? (event.dueOn < slots.firstDay ? event.dueOn : undefined)
     const onTime = dueOn && day <= dueOn
     const fromPay = run.terms.fromPay === true && dueOn >= trackedSince && slots.from(dueOn).next().value.fromPay
@@ -157,10 +157,11 @@ export function runLedger (record, sources, today) {
   }
 
   const firstSinceAdded = postings.findIndex(({ postedOn }) => postedOn >= trackedSince)
-  postings.splice(0, firstSinceAdded < 0 ? postings.length : firstSinceAdded).forEach(post)
+  const openingAt = firstSinceAdded < 0 ? postings.length : firstSinceAdded
+  postings.slice(0, openingAt).forEach(post)
   const amounts = { amount: openingBalance, change: openingBalance, balance: openingBalance }
   entries.push({ key: 'opening', kind: 'opening', day: trackedSince, postedOn: trackedSince, ...amounts })
-  postings.forEach(post)
+  postings.slice(openingAt).forEach(post)
   runTo(today)
   endDay()
   return { state: run, entries, dues, payable }

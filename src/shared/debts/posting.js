@@ -2,6 +2,7 @@
 import { addDays, addMonths, dayInMonth, monthOf } from '../calendar.js'
 import { scaleMoney } from '../money.js'
 import { NEAR_DUE_DAYS, comingDues, nextUncoveredDue, payableNow, paymentEvent } from './forecast.js'
+import { isCardOrTab } from './kinds.js'
 import { followsCurrentRules } from './records.js'
 import { movesFallenDue } from './slots.js'
 import { aheadWith } from './state.js'
@@ -90,7 +91,7 @@ function recordedPaymentEvent (state, { day, record, notedLater }, movesBalance,
   const wasMoved = record.dueOn < dueOn && state.schedule.slots.follow(record.dueOn).to === dueOn
   const event = goesPastOlder
     ? namedFirstEvent(state, amount, dueOn)
-    : paymentEvent(state, amount, extra, dueOn, day, wasMoved ? record.dueOn : undefined)
+    : paymentEvent(state, amount, { extra, dueOn, paidOn: day, movedFrom: wasMoved ? record.dueOn : undefined })
   event.movesBalance = movesBalance
   // Noting a payment that a balance already holds must not raise the interest on that balance.
   event.bearsInterest = !notedLater
@@ -117,10 +118,9 @@ export function eventOf (state, posting, turn) {
       return statementEvent(state.schedule, record)
     case 'purchase':
       return { kind, amount, billing: billingOf(state, record, day) }
-    case 'penalty': {
-      const onlyRaisesBalance = debt.type === 'bank_card' || debt.type === 'store_credit'
-      return { kind, amount, isLateCharge: followsCurrentRules(record) && !onlyRaisesBalance }
-    }
+    case 'penalty':
+      // On a card or a tab it only raises the balance.
+      return { kind, amount, isLateCharge: followsCurrentRules(record) && !isCardOrTab(debt) }
     case 'extension': {
       const { to, fee } = slots.follow(record.movedTo, record)
       const fallenOn = movesFallenDue(record, debt) ? record.dueOn : undefined

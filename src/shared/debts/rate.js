@@ -2,9 +2,9 @@
 import { remembered } from '../cached.js'
 import { divideHalfUp } from '../money.js'
 
-const PLACES = 4
+export const RATE_PLACES = 4
 const HIGHEST_PCT = 30
-const WHOLE = 100n * 10n ** BigInt(PLACES)
+const WHOLE = 100n * 10n ** BigInt(RATE_PLACES)
 const STORED_RATE = /^\d{1,2}(?:\.\d{1,4})?$/
 
 export const isRate = value => STORED_RATE.test(value) && Number(value) <= HIGHEST_PCT
@@ -12,9 +12,9 @@ export const isPercent = value => value === '100' || STORED_RATE.test(value)
 
 const millionthsByPct = new Map()
 
-function toMillionths (pct) {
+export function toMillionths (pct) {
   const [whole, fraction = ''] = pct.split('.')
-  return BigInt(whole + fraction.padEnd(PLACES, '0'))
+  return BigInt(whole + fraction.padEnd(RATE_PLACES, '0'))
 }
 
 /** amount × pct% × numerator ÷ denominator, in centavos, exact and rounded half up once. */

@@ -11,7 +11,7 @@ export const CURRENT_RULES = 2
 export const followsCurrentRules = record => record.rules === CURRENT_RULES
 
 export const MOST_LISTED_DUES = 360
-export const MOST_PURCHASE_MONTHS = 60
+const MOST_PURCHASE_MONTHS = 60
 
 const DEBT_TYPES = ['online_app', 'bank_card', 'bank_loan', 'informal', 'store_credit', 'other']
 const FREQUENCIES = ['month', 'halfMonth', 'twoWeeks', 'week', 'day', 'once', 'list']
@@ -145,7 +145,7 @@ export const interestOverrideSchema = shape({
 })
 
 /** What differs from the terms for the one due that they put on `dueOn`. */
-export const dueChangeSchema = shape({
+const dueChangeSchema = shape({
   debtId: recordId().required(),
   dueOn: day().required(),
   amount: centavos(),

@@ -2,8 +2,10 @@
 import { remembered } from '../cached.js'
 import { addDays, addMonths, dayInMonth, monthOf } from '../calendar.js'
 import { groupBy } from '../groups.js'
+import { END_OF_TIME, byDay, latestOf } from './days.js'
+import { isCardOrTab } from './kinds.js'
 import { followsCurrentRules } from './records.js'
-import { END_OF_TIME, byDay, latestOf, slotsOf } from './slots.js'
+import { slotsOf } from './slots.js'
 import {
   DAYS_A_MONTH, bearsInterest, firstPayableDay, frequencyOf, isDueInFull, listedDuesOf, repeats, shareOfMonth,
   termsApplyOn, termsHistory, termsOn, thirtiethsBetween
@@ -13,7 +15,7 @@ const WHOLE_MONTH = [1, 1]
 
 // Every debt walks through the same months.
 const monthsAfter = new Map()
-const monthAfter = month => monthsAfter.get(month) ?? remembered(monthsAfter, month, () => addMonths(month, 1))
+const monthAfter = month => remembered(monthsAfter, month, () => addMonths(month, 1))
 
 /** New terms take over what is left of a one-off due, unless they keep its date. */
 function termsEvents (history) {
@@ -27,7 +29,7 @@ function termsEvents (history) {
 /** The first due of a monthly loan whose date borrowed is known. Its interest is for the time since then. */
 function firstPeriodOf (record, slots) {
   const [terms] = termsHistory(record)
-  const isLoan = record.type !== 'bank_card' && record.type !== 'store_credit' && !terms.statementDay
+  const isLoan = !isCardOrTab(record) && !terms.statementDay
   if (!record.borrowedOn || !isLoan || frequencyOf(terms) !== 'month') return undefined
   const day = slots.from(firstPayableDay(record)).next().value?.day
   return day > record.borrowedOn ? { day, share: [thirtiethsBetween(record.borrowedOn, day), DAYS_A_MONTH] } : undefined
@@ -41,7 +43,7 @@ function interestEvents (record, slots) {
   const firstPeriod = followsCurrentRules(record) ? firstPeriodOf(record, slots) : undefined
   const firstPayable = firstPayableDay(record)
 
-  const eventOf = (day, terms, share, isMonthly) => ({
+  const interestOn = (day, terms, share, isMonthly) => ({
     kind: 'interest',
     day,
     terms,
@@ -56,7 +58,7 @@ function interestEvents (record, slots) {
     const { day, terms, count } = slot
     if (count === 0 || day <= record.trackedSince || !bearsInterest(terms) || !withEachDue(terms)) return slot
     const [numerator, denominator] = day === firstPeriod?.day ? firstPeriod.share : shareOfMonth(terms)
-    return [eventOf(day, terms, [numerator * count, denominator], frequencyOf(terms) === 'month'), slot]
+    return [interestOn(day, terms, [numerator * count, denominator], frequencyOf(terms) === 'month'), slot]
   }
 
   /** Exactly one interest day a month, however the due day changed within it. */
@@ -66,7 +68,7 @@ function interestEvents (record, slots) {
     const day = dayInMonth(month, (onOwnDay ?? termsOn(record, `${month}-01`)).dueDay)
     const terms = onOwnDay ?? termsOn(record, day)
     const falls = day > record.trackedSince && day >= firstPayable && bearsInterest(terms) && !withEachDue(terms)
-    return falls ? eventOf(day, terms, WHOLE_MONTH, true) : undefined
+    return falls ? interestOn(day, terms, WHOLE_MONTH, true) : undefined
   }
 
   /** A month's slots with the interest among them, which comes first on its day. */
@@ -86,6 +88,16 @@ function correctionsIn (overrides) {
     const inRange = ranged.find(override => override.kind === kind && override.day <= day && day <= override.until)
     return inRange ?? (isMonthly ? monthly.get(monthOf(day)) : undefined)
   }
+}
+
+function recordedDuesOf (record, { payments }) {
+  if (!termsHistory(record).some(({ fromPay }) => fromPay)) return new Set()
+  return new Set(payments.filter(({ extra }) => !extra).map(({ dueOn }) => dueOn))
+}
+
+function interestFollowsArrears (record, { payments }) {
+  if (followsCurrentRules(record) || !termsHistory(record).some(bearsInterest)) return false
+  return payments.some(payment => !payment.dueOn && !followsCurrentRules(payment) && payment.paidOn >= record.trackedSince)
 }
 
 /**
@@ -124,11 +136,13 @@ export function scheduleOf (record, sources) {
     return events[position]
   }
 
-  const isEverFromPay = history.some(({ fromPay }) => fromPay)
-  const recordedDues = new Set(isEverFromPay ? sources.payments.map(({ dueOn, extra }) => !extra && dueOn) : [])
-  const eve = addDays(slots.firstDay, -1)
-  const namesNoDue = payment => !payment.dueOn && !followsCurrentRules(payment) && payment.paidOn >= record.trackedSince
-  const interestFollowsArrears = !followsCurrentRules(record) && history.some(bearsInterest) && sources.payments.some(namesNoDue)
-  const correctionOf = correctionsIn(sources.interestOverrides)
-  return { record, slots, eve, eventAt, correctionOf, recordedDues, interestFollowsArrears }
+  return {
+    record,
+    slots,
+    eventAt,
+    eve: addDays(slots.firstDay, -1),
+    correctionOf: correctionsIn(sources.interestOverrides),
+    recordedDues: recordedDuesOf(record, sources),
+    interestFollowsArrears: interestFollowsArrears(record, sources)
+  }
 }

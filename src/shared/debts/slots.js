@@ -1,75 +1,16 @@
-// The days on which a debt's dues fall, and what each is to ask for. Nothing here knows of payments or balances.
+// The days on which a debt's dues fall once statements, changed dues and extensions have moved the agreed ones.
+// Nothing here knows of payments or balances.
 import { remembered } from '../cached.js'
 import { addMonths, daysBetween, monthOf } from '../calendar.js'
 import { groupBy } from '../groups.js'
-import { compareText } from '../text.js'
+import { agreedSlotsOf, slotOf } from './agreedSlots.js'
+import { END_OF_TIME, byDay, latestOf } from './days.js'
 import { followsCurrentRules } from './records.js'
-import {
-  firstPayableDay, frequencyOf, instalmentOf, listedDuesOf, repeats, scheduledDaysIn, termsApplyOn, termsHistory, termsOn
-} from './terms.js'
+import { frequencyOf, repeats, termsHistory, termsOn } from './terms.js'
 import { byRecording } from './timeline.js'
 
-export const END_OF_TIME = '2999-12-31'
 // A statement's minimum belongs to a due of the terms when one is this near its date.
 const NEAR_DAYS = 15
-
-export const latestOf = days => days.reduce((latest, day) => (day > latest ? day : latest), '')
-export const byDay = (left, right) => compareText(left.day, right.day)
-
-/**
- * @typedef {object} Slot A due before it falls, when its amount still depends on what will be owed.
- * @property {'due'} kind
- * @property {string} day
- * @property {string} scheduledOn The day that the terms give it, which differs once its date is changed.
- * @property {object} terms
- * @property {number} count How many dues of the terms it stands for: 0 if it only takes in an extended one.
- * @property {number} instalment
- * @property {boolean} asksAll It asks for all that is billed.
- * @property {number} [stated] Its amount, where the borrower or a statement gave one.
- * @property {boolean} fromPay
- * @property {{ to: string, fee: number }} [extended] Where it was moved before it fell.
- */
-function slotOf (day, terms, instalment, asksAll = instalment === Infinity) {
-  return { kind: 'due', day, scheduledOn: day, terms, count: 1, instalment, asksAll, fromPay: terms.fromPay === true }
-}
-
-/** A last date that had already passed when it was entered is due at once, not overdue. */
-function listedSlots (history, firstDay) {
-  let previous
-  return history.flatMap(terms => {
-    const dues = listedDuesOf(terms)
-    const last = dues.pop()
-    const isSameEnd = last && previous?.agreed === last.day
-    if (!isSameEnd) previous = last && { agreed: last.day, day: latestOf([last.day, firstDay, terms.since]) }
-    const slots = dues.map(({ day, amount }) => slotOf(day, terms, amount))
-    if (last) slots.push(slotOf(previous.day, terms, last.amount, true))
-    return slots.filter(({ day }) => termsApplyOn(terms, day))
-  })
-}
-
-function repeatingSlotsIn (month, repeating, firstPayable) {
-  const only = repeating.length === 1 ? repeating[0] : undefined
-  const isWholeMonth = only && !only.since && !only.replacedOn && month > firstPayable
-  if (isWholeMonth) {
-    const instalment = instalmentOf(only)
-    return scheduledDaysIn(month, only).map(day => slotOf(day, only, instalment))
-  }
-
-  const slots = []
-  let hasMonthlyDue = false
-  for (const terms of repeating) {
-    const isMonthly = frequencyOf(terms) === 'month'
-    // A new due day starts next month when this month's due has already fallen.
-    if (isMonthly && hasMonthlyDue) continue
-    const instalment = instalmentOf(terms)
-    for (const day of scheduledDaysIn(month, terms)) {
-      if (!termsApplyOn(terms, day)) continue
-      hasMonthlyDue ||= isMonthly
-      if (day >= firstPayable) slots.push(slotOf(day, terms, instalment))
-    }
-  }
-  return slots
-}
 
 const sharesDayWithNext = (slot, index, slots) => slot.day === slots[index + 1]?.day
 
@@ -123,20 +64,20 @@ function changeByStatement (statement, agreedIn) {
   return { ...statement, dueOn, amount: minimum, movedTo: minimumDueOn }
 }
 
-/** A debt's {@link Slot}s, those from before it was added included. */
+/**
+ * @typedef {object} Slots A debt's {@link Slot}s, those from before it was added included.
+ * @property {string} firstDay The day added, or that of the oldest due which had been missed by then.
+ * @property {string} lastFixedDay That of the last slot with a date of its own, or ''.
+ * @property {string} lastDay No slot is later. For terms that repeat it is END_OF_TIME.
+ * @property {(month: string) => Slot[]} inMonth
+ * @property {(day: string) => Iterator<Slot>} from
+ * @property {(day: string) => { to: string, fee: number }} follow Where extensions move a due, and for what fees.
+ * @returns {Slots}
+ */
 export function slotsOf (record, { adjustments, statements, dueChanges }) {
   const history = termsHistory(record)
-  const repeating = history.filter(repeats)
-  const firstPayable = firstPayableDay(record)
   const firstDay = record.behindSince < record.trackedSince ? record.behindSince : record.trackedSince
-  const allListed = listedSlots(history, firstDay)
-  const lastListed = allListed.at(-1)
-  const listed = groupBy(allListed, slot => monthOf(slot.day))
-
-  function agreedIn (month) {
-    const slots = repeatingSlotsIn(month, repeating, firstPayable)
-    return listed.has(month) ? [...slots, ...listed.get(month)] : slots
-  }
+  const { listed, agreedIn } = agreedSlotsOf(record, firstDay)
 
   const minimums = statements.filter(({ minimum }) => minimum !== undefined)
     .map(statement => changeByStatement(statement, agreedIn)).filter(({ dueOn }) => dueOn)
@@ -178,15 +119,15 @@ export function slotsOf (record, { adjustments, statements, dueChanges }) {
   function buildMonth (month) {
     let slots = agreedIn(month)
     if (changes.size > 0) slots = slots.filter(({ day }) => !changes.has(day))
-    if (unusual.has(month) || listed.has(month)) slots = slots.concat(unusual.get(month) ?? []).sort(byDay)
+    if (unusual.has(month)) slots = [...slots, ...unusual.get(month)].sort(byDay)
     slots = mergeSameDay(slots)
     return extensions.length > 0 ? slots.map(withExtension) : slots
   }
 
   const months = new Map()
   const stays = slot => !slot.extended || arrivals.has(slot.day)
-  const inMonth = month => months.get(month) ?? remembered(months, month, buildMonth)
-  const lastFixedDay = latestOf([...listed.values(), ...unusual.values()].flat().map(({ day }) => day))
+  const inMonth = month => remembered(months, month, buildMonth)
+  const lastFixedDay = latestOf([...listed, ...changed, ...arrivalSlots].map(({ day }) => day))
   const lastDay = repeats(history.at(-1)) ? END_OF_TIME : latestOf([lastFixedDay, history.at(-1).since])
 
   function * from (first) {
@@ -201,7 +142,7 @@ export function slotsOf (record, { adjustments, statements, dueChanges }) {
     const { to } = follow(changes.get(day)?.day ?? day)
     const near = inMonth(monthOf(to)).filter(stays)
     const slot = near.find(slot => slot.day >= to) ?? near.at(-1)
-    return slot?.day ?? firstStayingFrom(to) ?? (lastListed && follow(lastListed.day).to)
+    return slot?.day ?? firstStayingFrom(to) ?? follow(listed.at(-1)?.day).to
   }
 
   /** The day of the first due from `day` on that no extension has moved away. */

@@ -19,6 +19,7 @@ import { termsOn } from './terms.js'
  * @property {string} [wholeDueOn] A fallen due that is always the whole balance.
  * @property {boolean} paysEachDue Each due is paid as it falls, as a list of coming dues supposes.
  * @property {number} interestCharged So far. `lateCharged` and `deducted` (from pay) are running sums too.
+ * @property {number} interestSinceDue What was charged since the last due that asked for something.
  * @property {object} [lastDue] The latest due as it fell:
  *   `{ day, amount, paid, left, instalment, fromPay, interest, slot }`.
  * @property {object} [outcome] What the latest step charged or covered, for the history.

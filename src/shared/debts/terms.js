@@ -4,6 +4,7 @@ import {
   addDays, addMonths, dayInMonth, dayOfMonth, daysBetween, daysInMonth, monthOf, monthsBetween, weekdayOf
 } from '../calendar.js'
 import { scaleMoney } from '../money.js'
+import { byDay } from './days.js'
 
 export const DAYS_A_MONTH = 30
 const SUNDAY = 7
@@ -57,7 +58,7 @@ export function instalmentOf (terms) {
 /** The dues of a list or a one-off loan as `{ day, amount }`, in order. */
 export function listedDuesOf ({ schedule }) {
   if (schedule?.every === 'once') return [{ day: schedule.dueOn, amount: Infinity }]
-  return schedule?.every === 'list' ? [...schedule.list].sort((left, right) => daysBetween(right.day, left.day)) : []
+  return schedule?.every === 'list' ? [...schedule.list].sort(byDay) : []
 }
 
 /** A pay-later account has a bill every month, even when all that it asks for is parts of purchases. */
@@ -68,11 +69,8 @@ export function repeats (terms) {
 
 export const hasPaymentSet = terms => repeats(terms) || !(frequencyOf(terms) in REPEATS)
 
-/** The days of a month on which the terms put a due. A day is there twice when two dues meet on it. */
-export function scheduledDaysIn (month, terms) {
-  const repeat = REPEATS[frequencyOf(terms)]
-  return repeat ? repeat.daysIn(month, terms) : listedDuesOf(terms).map(due => due.day).filter(day => day.startsWith(month))
-}
+/** The days of a month on which repeating terms put a due. A day is there twice when two dues meet on it. */
+export const scheduledDaysIn = (month, terms) => REPEATS[frequencyOf(terms)].daysIn(month, terms)
 
 /** The part of a month between two dues of a repeating schedule, as `[numerator, denominator]`. */
 export function shareOfMonth (terms) {

@@ -1,7 +1,7 @@
-// Rates as people type them. A rate is a decimal string of up to four places, so that no float touches money.
+// Rates as people type them.
 import { scaleMoney } from '../money.js'
+import { RATE_PLACES, toMillionths } from './rate.js'
 
-const PLACES = 4
 const MONTHS_A_YEAR = 12
 const TYPED_RATE = /^(\d{0,4})(?:([.,])(\d*))? ?(?:%|percent)? ?(.*)$/
 const PERIOD_WORDS = {
@@ -22,7 +22,7 @@ export function readRate (text) {
   if (separator === ',' && fraction.length === 3) return { problem: USE_POINT }
 
   const decimals = fraction.replace(/0+$/, '')
-  if (decimals.length > PLACES) return { problem: TOO_PRECISE }
+  if (decimals.length > RATE_PLACES) return { problem: TOO_PRECISE }
   return { value: `${Number(whole)}${decimals && '.'}${decimals}`, per }
 }
 
@@ -34,10 +34,9 @@ export function readBareRate (text) {
 
 /** rate × numerator ÷ denominator, rounded half up to four places. */
 export function scaleRate (ratePct, numerator, denominator) {
-  const [whole, fraction = ''] = ratePct.split('.')
-  const scaled = scaleMoney(Number(whole + fraction.padEnd(PLACES, '0')), numerator, denominator)
-  const digits = String(scaled).padStart(PLACES + 1, '0')
-  return `${digits.slice(0, -PLACES)}.${digits.slice(-PLACES)}`.replace(/\.?0+$/, '')
+  const scaled = scaleMoney(Number(toMillionths(ratePct)), numerator, denominator)
+  const digits = String(scaled).padStart(RATE_PLACES + 1, '0')
+  return `${digits.slice(0, -RATE_PLACES)}.${digits.slice(-RATE_PLACES)}`.replace(/\.?0+$/, '')
 }
 
 /** Banks quote a yearly rate as twelve times the monthly one: 25% a year is 2.0833% a month. */

@@ -9,10 +9,16 @@ import { overlaps } from './plans.js'
 import { costOf } from './pricing.js'
 import { ONE } from './units.js'
 
+const daysOf = ({ start, end }) => Array.from({ length: daysBetween(start, end) + 1 }, (_, at) => addDays(start, at))
+const isSchoolDay = day => weekdayOf(day) <= 5
+
+/** Mondays to Fridays in a period, as a quantity of days. */
+export const schoolDaysIn = period => daysOf(period).filter(isSchoolDay).length * ONE
+
 /** A period's days in the order that baon fills them: Mondays to Fridays, then the weekends. */
-function daysToFill ({ start, end }) {
-  const days = Array.from({ length: daysBetween(start, end) + 1 }, (_, offset) => addDays(start, offset))
-  return [...days.filter(day => weekdayOf(day) <= 5), ...days.filter(day => weekdayOf(day) > 5)]
+function daysToFill (period) {
+  const days = daysOf(period)
+  return [...days.filter(isSchoolDay), ...days.filter(day => !isSchoolDay(day))]
 }
 
 /** One line's `{ key, day, amount, bought }` for each day. The last day takes whatever does not fit in the period. */

@@ -1,13 +1,13 @@
 // The changes to the record store that building a list makes.
 import { groupBy } from '../groups.js'
 import { nextPeriod, periodOf } from '../periods.js'
+import { schoolDaysIn } from './baon.js'
 import { listFor } from './lists.js'
 import { lineOf, rememberItems } from './memory.js'
 import { linesMissingFrom, matchLines, mergedInto } from './merging.js'
 import { keyOf } from './names.js'
 import { newPlan, overlaps, planIdOf } from './plans.js'
 import { costOf, estimateOf, isPriced, oversizeProblem, priceLike, resized } from './pricing.js'
-import { schoolDaysIn } from './quantity.js'
 import { amountsCompare, restOf, splitItem } from './remainders.js'
 import { recordTrip } from './tripChanges.js'
 import { MAX_QUANTITY, isDaily, priceUnitOf, quantityPerPrice } from './units.js'
@@ -110,8 +110,9 @@ export function addLines (context, period, lines) {
     const id = match?.id ?? context.newId()
     const { bought = false, paid, paidFor, ...planned } = line
     const tick = bought && isDaily(line) && { bought, paid, paidFor }
-    changes.push(match ? itemChange(match, { ...mergedInto(match, line), ...tick }) : itemCreation(id, period, { ...planned, ...tick }))
-    if (bought && !isDaily(line)) ticked.push({ ...line, ...(match && mergedInto(match, line)), id })
+    const merged = match && mergedInto(match, line)
+    changes.push(match ? itemChange(match, { ...merged, ...tick }) : itemCreation(id, period, { ...planned, ...tick }))
+    if (bought && !isDaily(line)) ticked.push({ ...line, ...merged, id })
   })
   const trips = [...groupBy(ticked, line => line.store)].flatMap(([store, items]) => recordTrip(context, period, { store, items }))
   return [...changes, ...trips]
@@ -135,14 +136,15 @@ export function buyUnplanned (context, period, { lines, ...trip }) {
 }
 
 /** The list that takes what is carried over: the next one, or today's if that is already past. */
-export const periodToCarryInto = (period, today) => (period.end < today ? periodOf(period.cycles, today) : nextPeriod(period))
+const periodToCarryInto = (period, today) => (period.end < today ? periodOf(period.cycles, today) : nextPeriod(period))
 
 /** The one row left when a carried item meets its name on the next list: the larger amount, since both are one need. */
 function carriedInto (there, item) {
   const sizeOf = ({ quantity, unit }) => quantity / quantityPerPrice(unit)
   const isMore = priceUnitOf(there.unit) === priceUnitOf(item.unit) && sizeOf(item) > sizeOf(there)
-  const larger = isMore ? [itemChange(there, mergedInto(there, { ...item, ...(isPriced(there) && { price: undefined }) }))] : []
-  return [itemRemoval(item), ...larger]
+  if (!isMore) return [itemRemoval(item)]
+  const carried = isPriced(there) ? { ...item, price: undefined } : item
+  return [itemRemoval(item), itemChange(there, mergedInto(there, carried))]
 }
 
 /** Moves the records themselves, so that no sync can leave an item counted in two lists. */

@@ -1,8 +1,8 @@
 // What the planner remembers of each name, derived from past lists and never stored.
 import { cached } from '../cached.js'
+import { schoolDaysIn } from './baon.js'
 import { keyOf } from './names.js'
 import { isPriced, knownPriceOf, resized } from './pricing.js'
-import { schoolDaysIn } from './quantity.js'
 import { isDaily } from './units.js'
 
 /** A price at which something was bought tells more than an estimate, and that more than no price. */
@@ -45,7 +45,8 @@ const rememberedLineOf = cached(({ best, latest: { name, category }, times }) =>
 /** Map of name key → the line as it was last bought, with the `times` it was listed; the most listed first. */
 export function rememberItems (lists) {
   const seen = tally(lists.slice(-1), tallyOfPast(lists.slice(0, -1)))
-  return new Map([...seen].sort((left, right) => right[1].times - left[1].times).map(([key, entry]) => [key, rememberedLineOf(entry)]))
+  const mostListedFirst = [...seen].sort((left, right) => right[1].times - left[1].times)
+  return new Map(mostListedFirst.map(([key, entry]) => [key, rememberedLineOf(entry)]))
 }
 
 /**

@@ -1,4 +1,3 @@
-import { addDays, weekdayOf } from '../calendar.js'
 import { MAX_QUANTITY, ONE, UNITS } from './units.js'
 
 const FRACTION = /^(?:(\d+)(?: and | at |[ -]))?(\d+)\/(\d+)$/
@@ -47,13 +46,4 @@ export function stepQuantity ({ quantity, unit = 'piraso' }, direction) {
   const step = isBulk ? ONE : UNITS[unit].step
   const steps = direction > 0 ? Math.floor(quantity / step) + 1 : Math.ceil(quantity / step) - 1
   return steps > 0 && steps * step <= MAX_QUANTITY ? steps * step : quantity
-}
-
-/** Mondays to Fridays in a period, as a quantity of days. */
-export function schoolDaysIn ({ start, end }) {
-  let days = 0
-  for (let day = start; day <= end; day = addDays(day, 1)) {
-    if (weekdayOf(day) <= 5) days += ONE
-  }
-  return days
 }

@@ -2,8 +2,9 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import fc from 'fast-check'
 import { periodOf } from '../periods.js'
+import { schoolDaysIn } from './baon.js'
 import { asPaid, costOf, resized } from './pricing.js'
-import { formatQuantity, readQuantity, schoolDaysIn, stepQuantity } from './quantity.js'
+import { formatQuantity, readQuantity, stepQuantity } from './quantity.js'
 import { MAX_QUANTITY } from './units.js'
 
 test('quantities are read as people type them', () => {

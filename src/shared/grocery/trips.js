@@ -1,3 +1,4 @@
+import { isCardOrTab } from '../debts/kinds.js'
 import { sumBy } from '../money.js'
 import { compareText } from '../text.js'
 import { costOf } from './pricing.js'
@@ -67,8 +68,6 @@ export const isSettled = ({ tripId }, openTripId) => tripId !== undefined && tri
 export const tripDayProblem = (day, today) =>
   day > today ? /* i18n */ { id: 'grocery.tripInFuture', message: 'A trip cannot be later than today.' } : undefined
 
-const DEBTS_FOR_GROCERIES = ['store_credit', 'bank_card']
-
 /** A paid tab is offered too: a purchase reopens it. So is whichever debt the trip is already on. */
-export const tabsAndCards = (debts, usedId) => debts.filter(({ id, type, status }) =>
-  id === usedId || (status !== 'archived' && DEBTS_FOR_GROCERIES.includes(type)))
+export const tabsAndCards = (debts, usedId) =>
+  debts.filter(debt => debt.id === usedId || (debt.status !== 'archived' && isCardOrTab(debt)))

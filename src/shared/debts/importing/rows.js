@@ -2,8 +2,7 @@
 import { addMonths, dayInMonth, dayOfMonth, monthOf, weekdayOf } from '../../calendar.js'
 import { dayReaderFor } from '../../typedDays.js'
 import { nameKey } from '../../text.js'
-import { findDebtProblems } from '../debtForm.js'
-import { repeats } from '../debtQuestions.js'
+import { findDebtProblems, repeats } from '../debtQuestions.js'
 import { readRate, scaleRate } from '../typedRate.js'
 import { kindIn, readAmount, readDue, readFrequency, saysPaid } from './cells.js'
 import { ratePeriodIn } from './headings.js'
@@ -85,6 +84,8 @@ function readRow ({ cells, overflows }, { today, readDay, answers, headings }) {
   const every = read('every', 'every', readFrequency) ?? (cells.instalment && headed !== 'month' ? headed : undefined)
   const due = read('due', 'every', text => readDue(text, { every, readDay }))
   const instalment = read('instalment', 'instalment', readAmount)
+  const borrowedOn = read('borrowedOn', 'borrowedOn', readDay)
+  const rate = read('rate', 'ratePct', text => readRateCell(text, answers))
   const values = withoutFirstPeriod({
     kind,
     lenderName: cells.lender || undefined,
@@ -92,8 +93,9 @@ function readRow ({ cells, overflows }, { today, readDay, answers, headings }) {
     knows: 'balance',
     originalAmount,
     balance: problems.balance && !overflows ? undefined : balance,
-    borrowedOn: read('borrowedOn', 'borrowedOn', readDay),
-    ...(read('rate', 'ratePct', text => readRateCell(text, answers)) ?? { interest: problems.ratePct ? answers.ratePer ?? 'month' : 'unknown' }),
+    borrowedOn,
+    interest: problems.ratePct ? answers.ratePer ?? 'month' : 'unknown',
+    ...rate,
     ...scheduleOf({ due, every, instalment, kind }, today)
   }, today)
   if (headed && instalment > 0 && repeats(values) && values.every !== headed) problems.instalment = otherFrequency(headings.instalment)

@@ -102,7 +102,8 @@ export function readTable (text) {
     if (isRemark || isTotal(cells, row.cells, rows)) passedOver.push(filled[0])
     else rows.push(row)
   }
-  if (rows.length === 0 || rows.length > MOST_ROWS) return { problem: rows.length === 0 ? NO_ROWS : TOO_LARGE }
+  if (rows.length === 0) return { problem: NO_ROWS }
+  if (rows.length > MOST_ROWS) return { problem: TOO_LARGE }
   const isUsed = index => columns[index] && columns.indexOf(columns[index]) === index
   return { rows, passedOver, headings: named, unusedHeadings: headings.filter((heading, index) => heading && !isUsed(index)) }
 }

@@ -46,7 +46,7 @@ export function fallDue (state, slot) {
 
   const set = hasNothingComing(state) ? NOTHING_SET : takeSetAgainst(state, day)
   const owed = notYetDue(state)
-  const billed = set === NOTHING_SET ? owed : Math.max(0, owed + set.billedShift)
+  const billed = Math.max(0, owed + set.billedShift)
   let own = set.movedWhole ? billed : askedBy(slot, billed, set.parts)
   if (extended && !set.movedWhole) {
     if (own > 0) moveTo(state, extended, own, slot.asksAll)
@@ -54,10 +54,10 @@ export function fallDue (state, slot) {
   }
 
   const asked = own + set.movedHere
-  const paid = set.paid && Math.min(asked, set.paid)
+  const paid = Math.min(asked, set.paid)
   const left = Math.min(asked - paid, owed)
   const amount = paid + left
-  const instalment = slot.instalment > amount ? slot.instalment : amount
+  const instalment = Math.max(slot.instalment, amount)
   state.lastDue = { day, amount, paid, left, instalment, fromPay: slot.fromPay, interest: state.interestSinceDue, slot }
   if (amount > 0) state.interestSinceDue = 0
 
@@ -72,8 +72,7 @@ export function fallDue (state, slot) {
   } else if (state.paysEachDue) {
     state.balance -= left
   } else {
-    const due = { day, left, asksAll }
-    state.unpaid = state.arrears === 0 ? [due] : [...state.unpaid, due]
+    state.unpaid = [...state.unpaid, { day, left, asksAll }]
     state.arrears += left
   }
 }

@@ -13,14 +13,6 @@ function coverFallen (state, amount, lastDay) {
   const { unpaid } = state
   const lateCharges = state.lateCharges > 0 ? coverLateCharges(state, amount) : 0
   let rest = amount - lateCharges
-  // The usual payment is for the one due that has fallen.
-  if (unpaid.length === 1 && rest >= state.arrears && unpaid[0].day <= lastDay) {
-    const dues = [{ day: unpaid[0].day, amount: state.arrears, left: 0, coming: false }]
-    rest -= state.arrears
-    state.unpaid = []
-    state.arrears = 0
-    return { lateCharges, dues, extra: rest }
-  }
   const dues = []
   while (rest > 0 && dues.length < unpaid.length && unpaid[dues.length].day <= lastDay) {
     const { day, left, asksAll } = unpaid[dues.length]

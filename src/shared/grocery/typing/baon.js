@@ -48,6 +48,7 @@ function weeksAsDays (text) {
 export function simplifyBaon (typed) {
   const daysPaidFor = (EACH_WEEK.test(typed) && SCHOOL_DAYS_A_WEEK) || (EACH_MONTH.test(typed) && SCHOOL_DAYS_A_MONTH) || 1
   const span = [EACH_DAY, EACH_WEEK, EACH_MONTH].find(words => words.test(typed))
-  const { text, children, mayBeShared } = withoutChildren(weeksAsDays(typed.replace(span ?? WHOLE_PERIOD, span ? ' ' : ' total')))
+  const withoutSpan = span ? typed.replace(span, ' ') : typed.replace(WHOLE_PERIOD, ' total')
+  const { text, children, mayBeShared } = withoutChildren(weeksAsDays(withoutSpan))
   return { text: tidyText(text), children, mayBeShared, daysPaidFor, isByTheDay: span !== undefined }
 }

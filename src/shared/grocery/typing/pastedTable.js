@@ -69,7 +69,8 @@ const withDecimalPoint = number => number.replace(/^(.*\d),(\d\d?)(?=\D*$)/, (al
 
 /** A bare number takes the unit that its heading names. */
 function numberCell (cell, { kind, unit }) {
-  const number = withDecimalPoint(cell.replace(/[０-９．，]/g, wide => wide.normalize('NFKC')).replace(/^(\D*\d{1,3}) (?=\d{3}\b)/, '$1'))
+  const narrow = cell.replace(/[０-９．，]/g, wide => wide.normalize('NFKC'))
+  const number = withDecimalPoint(narrow.replace(/^(\D*\d{1,3}) (?=\d{3}\b)/, '$1'))
   if (!unit || kind === 'total' || !/\d$/.test(number)) return number
   return kind === 'quantity' ? `${number} ${unit}` : `${number}/${unit}`
 }

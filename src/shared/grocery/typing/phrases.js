@@ -129,7 +129,8 @@ export function findCellPhrases ({ name, brand, size, quantity, unit: unitWord, 
 
   const unit = unitWord && tokenize(unitWord.normalize('NFKC'))[0]?.unit
   const isForOne = unitPrice || priced?.unit || (price && total)
-  const basis = isForOne ? 'unit' : price ? undefined : 'line'
+  const otherBasis = price ? undefined : 'line'
+  const basis = isForOne ? 'unit' : otherBasis
   return {
     // A measure that is not known stays in the name.
     name: [name, brand, size, !unit && unitWord].filter(Boolean).join(' '),

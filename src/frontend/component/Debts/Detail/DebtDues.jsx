@@ -48,9 +48,11 @@ export function NextDues ({ debt }) {
 
 /** Dues that the borrower set to nothing have none left, but must stay within reach. */
 function SkippedDues ({ debt: { id: debtId, sources, today } }) {
-  return sources.dueChanges.filter(({ amount, dueOn, movedTo = dueOn }) => amount === 0 && movedTo >= today).map(({ id, dueOn, movedTo = dueOn }) => {
+  return sources.dueChanges.map(({ id, amount, dueOn, movedTo = dueOn }) => {
+    if (amount !== 0 || movedTo < today) return null
     const date = formatNearDay(movedTo, today)
-    return <Button key={id} kind='quiet' onPress={() => goTo('DueForm', { debtId, dueOn: movedTo })}>{t`You skipped the due of ${date}`}</Button>
+    const open = () => goTo('DueForm', { debtId, dueOn: movedTo })
+    return <Button key={id} kind='quiet' onPress={open}>{t`You skipped the due of ${date}`}</Button>
   })
 }
 

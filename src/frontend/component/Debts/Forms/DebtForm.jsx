@@ -1,8 +1,8 @@
 import { t } from '@lingui/core/macro'
 import { useState } from 'react'
-import {
-  debtEditChanges, debtValues, findDebtProblems, newDebtData, newDebtValues, renewalValues
-} from '../../../../shared/debts/debtForm.js'
+import { debtEditChanges, debtValues, renewalValues } from '../../../../shared/debts/debtEditing.js'
+import { newDebtData, newDebtValues } from '../../../../shared/debts/debtForm.js'
+import { findDebtProblems } from '../../../../shared/debts/debtQuestions.js'
 import { paymentChanges } from '../../../../shared/debts/paying.js'
 import { formatMoney } from '../../../../shared/money.js'
 import { cycleOn, lastSingleDueDay, periodOf } from '../../../../shared/periods.js'

@@ -12,7 +12,8 @@ import { useFound } from '../../../hooks/useFound.js'
 import { RecordForm, Txt, goBackSaying, useForm } from '../../Common/index.js'
 import { Missing, withDebt } from '../withDebt.jsx'
 import { DeleteEntryButton } from './DeleteEntryButton.jsx'
-import { describeExcess, OwedBand } from './OwedBand.jsx'
+import { describeExcess } from './describeExcess.js'
+import { OwedBand } from './OwedBand.jsx'
 
 const schema = shape({ amount: centavos().when('isLast', { is: false, then: needed => needed.required() }), movedTo: day().required() })
 

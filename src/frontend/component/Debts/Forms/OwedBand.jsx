@@ -7,8 +7,3 @@ export function OwedBand ({ debt: { lenderName: lender, balance, overdueAmount }
   const overdue = overdueAmount > 0 && { label: t`Overdue`, value: formatMoney(overdueAmount), tone: 'danger' }
   return <Band label={t`You owe ${lender}`} figure={formatMoney(balance)} facts={[overdue]} />
 }
-
-export function describeExcess (excess) {
-  const amount = formatMoney(excess)
-  return t`This exceeds balance by ${amount}.`
-}

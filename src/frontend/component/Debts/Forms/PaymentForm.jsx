@@ -19,8 +19,9 @@ import { changedFields } from '../../Common/Form/changedFields.js'
 import { Notice, RecordForm, goBack, showUndoBar, useForm } from '../../Common/index.js'
 import { Missing, withDebt } from '../withDebt.jsx'
 import { DeleteEntryButton } from './DeleteEntryButton.jsx'
+import { describeExcess } from './describeExcess.js'
 import { MissingCharge } from './MissingCharge.jsx'
-import { OwedBand, describeExcess } from './OwedBand.jsx'
+import { OwedBand } from './OwedBand.jsx'
 import { PaymentQuestions, QuickAmounts } from './PaymentChoices.jsx'
 import { PaymentCover } from './PaymentCover.jsx'
 import { paymentFields } from './paymentFields.js'
@@ -55,10 +56,11 @@ function PaymentEditor ({ debt, record, link }) {
   const { save, now } = useDebtActions()
   const debts = useDebts()
   const isNew = !record
+  const mayHavePaid = other => other.id !== debt.id && (other.status === 'active' || other.id === record?.paidBy)
   const [{ id, initial, fields }] = useState(() => ({
     id: record?.id ?? newId(),
     initial: record ?? newPaymentValues(debt, link),
-    fields: paymentFields(debts.filter(other => other.id !== debt.id && (other.status === 'active' || other.id === record?.paidBy)))
+    fields: paymentFields(debts.filter(mayHavePaid))
   }))
   const { toData, dateProblem, preview } = useMemo(() => paymentRules({ debt, id, initial, isNew, now }), [debt, id, initial, isNew, now])
 
@@ -72,7 +74,8 @@ function PaymentEditor ({ debt, record, link }) {
   function onSave (_, values) {
     const { changes, lowerMinimum = [], clears } = preview(values)
     const amount = formatMoney(values.amount)
-    showUndoBar(isNew ? t`${amount} payment saved.` : t`Payment changed.`, save(values.wasMinimum ? [...changes, ...lowerMinimum] : changes))
+    const undo = save(values.wasMinimum ? [...changes, ...lowerMinimum] : changes)
+    showUndoBar(isNew ? t`${amount} payment saved.` : t`Payment changed.`, undo)
     // The debt's page celebrates its end. A tab that is settled every payday is no occasion.
     if (clears && !debt.schedule?.inFull) navigation.dispatch(StackActions.popTo('DebtDetail', { debtId: debt.id }))
     else goBack()

@@ -1,7 +1,7 @@
 // How the debt form draws its questions. Which of them it asks is decided by ASKS.
 import { msg, t } from '@lingui/core/macro'
 import { addDays, formatWeekday } from '../../../../shared/calendar.js'
-import { isJustAdded, mayMendOpening, termsDiffer } from '../../../../shared/debts/debtForm.js'
+import { isJustAdded, mayMendOpening, termsDiffer } from '../../../../shared/debts/debtEditing.js'
 import { ASKS, isBehind, isCounted, isShareOfBill } from '../../../../shared/debts/debtQuestions.js'
 import { DEBT_KINDS, hasStatements } from '../../../../shared/debts/kinds.js'
 import { readBareRate } from '../../../../shared/debts/typedRate.js'

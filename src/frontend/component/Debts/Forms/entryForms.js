@@ -8,7 +8,7 @@ import { ENTRY_LABELS } from '../../../../shared/debts/labels.js'
 import { outcomeOf } from '../../../../shared/debts/paying.js'
 import { adjustmentSchema, interestOverrideSchema, statementSchema } from '../../../../shared/debts/records.js'
 import { formatMoney } from '../../../../shared/money.js'
-import { describeExcess } from './OwedBand.jsx'
+import { describeExcess } from './describeExcess.js'
 
 /**
  * @typedef {object} EntryFormPlan Made from a debt and the row of its history that is being edited, if any.

@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro'
-import { findDebtProblems } from '../../../../shared/debts/debtForm.js'
+import { findDebtProblems } from '../../../../shared/debts/debtQuestions.js'
 import { say } from '../../../../shared/words.js'
 import { FormFields, Notice, SaveBar, Sheet, useForm } from '../../Common/index.js'
 import { labelOfField } from '../Forms/debtFields.js'
