@@ -72,6 +72,23 @@ test('a loan is added by its payments, paid ahead, and one of its dues is change
   expect(screen.getByRole('button', { name: '₱1,000.00' })).toHaveTextContent(/^Due /)
 })
 
+test('a due that was set to nothing can be brought back', async () => {
+  await addDebt()
+  await press(/^Bangko/)
+  await press('History and details')
+  await settle()
+  fireEvent.press(screen.getAllByRole('button', { name: '₱1,000.00' })[1])
+  await settle()
+  type('Amount due', '0')
+  await press('Save')
+
+  await press('All dues')
+  await press(/^You skipped the due of/)
+  await press('Go back to the usual due')
+  expect(screen.getByText('The usual due is back.')).toBeOnTheScreen()
+  expect(screen.queryByText(/^You skipped the due of/)).toBeNull()
+})
+
 test('cells pasted from a spreadsheet become debts', async () => {
   await renderApp()
   await open('Debts')

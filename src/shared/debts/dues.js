@@ -79,6 +79,15 @@ export function duesBetween (debt, from, to) {
   return debt.archivedOn ? dues.filter(({ day, paid }) => day < debt.archivedOn || paid > 0) : dues
 }
 
+/** The due of one day, even if the borrower set it to nothing and so no list of dues has it. */
+export function dueOfDay (debt, day) {
+  const [due] = duesBetween(debt, day, day)
+  if (due) return due
+  const [slot] = debt.state.schedule.slots.from(day)
+  const isSkipped = slot?.day === day && slot.stated === 0
+  return isSkipped ? describeDue({ day, amount: 0, paid: 0, slot }, 0, debt) : undefined
+}
+
 /** A due that is always the whole balance grows with later charges. Only those dated in its period count there. */
 function withChargesIn (period, due, { state, entries }) {
   if (due.day !== state.wholeDueOn) return due

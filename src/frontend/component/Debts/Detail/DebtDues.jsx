@@ -42,6 +42,7 @@ export function NextDues ({ debt }) {
         {debt.lateCharges > 0 && <ListRow dense title={t`Late charges to pay now`} value={formatMoney(debt.lateCharges)} valueTone='danger' />}
         {dues.slice(0, DUES_SHOWN).map(due => <DueRow key={keyOf(due)} due={due} today={debt.today} />)}
       </Card>
+      {!showAll && <SkippedDues debt={debt} />}
     </Section>
   )
 }

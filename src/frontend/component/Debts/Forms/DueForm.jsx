@@ -5,7 +5,7 @@ import { dueChange } from '../../../../shared/debts/changes.js'
 import { refuseTooFar } from '../../../../shared/debts/dateChecks.js'
 import { debtAfter } from '../../../../shared/debts/debt.js'
 import { isDated } from '../../../../shared/debts/debtQuestions.js'
-import { duesBetween, remainingDues } from '../../../../shared/debts/dues.js'
+import { dueOfDay, duesBetween, remainingDues } from '../../../../shared/debts/dues.js'
 import { centavos, day, shape } from '../../../../shared/records/fields.js'
 import { useDebtActions } from '../../../hooks/useDebtActions.js'
 import { useFound } from '../../../hooks/useFound.js'
@@ -81,7 +81,7 @@ function DueEditor ({ debt, due }) {
 }
 
 function DueForm ({ debt, dueOn }) {
-  const due = useFound(() => (isDay(dueOn) ? duesBetween(debt, dueOn, dueOn)[0] : undefined))
+  const due = useFound(() => (isDay(dueOn) ? dueOfDay(debt, dueOn) : undefined))
   return due ? <DueEditor debt={debt} due={due} /> : <Missing title={t`This due is not here.`} />
 }
 
