@@ -14,8 +14,10 @@ export function useDebtActions () {
       save,
       removeDebt: ({ id }) => save([{ collection: 'debts', id, deleted: true }]),
       removeEntry: (debt, collection, id) => save(removalChanges(debt, collection, id)),
-      setArchived: (debt, archived) => save([{ collection: 'debts', id: debt.id, data: { archivedOn: archived ? debt.today : undefined } }]),
-      exportHistory: debts => saveFile({ name: `debt-history-${debts[0].today}.csv`, mimeType: 'text/csv', content: historyCsv(debts) })
+      setArchived: (debt, archived) =>
+        save([{ collection: 'debts', id: debt.id, data: { archivedOn: archived ? debt.today : undefined } }]),
+      exportHistory: debts =>
+        saveFile({ name: `debt-history-${debts[0].today}.csv`, mimeType: 'text/csv', content: historyCsv(debts) })
     }
   }, [store])
 }

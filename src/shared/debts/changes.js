@@ -84,5 +84,9 @@ export function estimateChange (debt, { kind, day, from = day, isMonthly, record
 
 /** Changes one due by itself: any of its `amount`, its date (`movedTo`) and `notDeducted`. */
 export function dueChange (debt, { scheduledOn }, fields) {
-  return { collection: 'dueChanges', id: `${debt.id}:${scheduledOn}`, data: { debtId: debt.id, dueOn: scheduledOn, ...fields } }
+  return {
+    collection: 'dueChanges',
+    id: `${debt.id}:${scheduledOn}`,
+    data: { debtId: debt.id, dueOn: scheduledOn, ...fields }
+  }
 }

@@ -31,13 +31,22 @@ function scheduleValues (terms, debt) {
 /** The values with which the form opens to edit a debt. */
 export function debtValues (debt) {
   const { record, today, balance } = debt
-  const { lenderName, originalAmount, reminderOn, borrowedOn, firstDueOn, amountReceived, behindSince, trackedSince } = record
+  const { lenderName, originalAmount, amountReceived, reminderOn } = record
+  const { borrowedOn, firstDueOn, behindSince, trackedSince } = record
   // A change made after today's due starts tomorrow, and is what the borrower expects to see.
   const tomorrow = addDays(today, 1)
   const terms = termsOn(record, tomorrow)
   const later = termsHistory(record).find(({ since }) => since > tomorrow)
   return {
-    ...{ lenderName, originalAmount, balance, reminderOn, borrowedOn, firstDueOn, amountReceived, behindSince, trackedSince },
+    lenderName,
+    originalAmount,
+    balance,
+    reminderOn,
+    borrowedOn,
+    firstDueOn,
+    amountReceived,
+    behindSince,
+    trackedSince,
     ...scheduleValues(terms, debt),
     ...lateValues(terms.late),
     kind: kindOf(record),
@@ -61,7 +70,14 @@ export function renewalValues (debt) {
   const { kind, lenderName, every, instalment, dueDay, secondDay, weekday, skipSundays, reminderOn } = debtValues(debt)
   const firstDueOn = every === 'day' ? addDays(debt.today, 1) : undefined
   const same = { kind, lenderName, every, instalment, dueDay, secondDay, weekday, skipSundays, reminderOn }
-  return { ...newDebtValues(debt.today), ...same, knows: 'payments', interest: 'included', borrowedOn: debt.today, firstDueOn }
+  return {
+    ...newDebtValues(debt.today),
+    ...same,
+    knows: 'payments',
+    interest: 'included',
+    borrowedOn: debt.today,
+    firstDueOn
+  }
 }
 
 const TERM_QUESTIONS = [
@@ -84,7 +100,8 @@ function pastTermsOf (debt) {
   const hasInterestFallen = debt.entries.some(({ kind, day }) => kind === 'interest' && day === today)
   const startsOn = hasDueFallen || hasInterestFallen ? addDays(today, 1) : today
   const past = termsHistory(record).filter(({ since }) => !since || since < startsOn)
-  return past.map((terms, index) => ({ ...termsOf(terms), replacedOn: index < past.length - 1 ? terms.replacedOn : startsOn }))
+  return past.map((terms, index) =>
+    ({ ...termsOf(terms), replacedOn: index < past.length - 1 ? terms.replacedOn : startsOn }))
 }
 
 /** With no balance typed, a debt opens on its original amount, so a mistake in one may be a mistake in both. */

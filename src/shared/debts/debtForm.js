@@ -60,7 +60,8 @@ export function termsFrom (answers, today) {
 }
 
 /** A record keeps its last terms at the top, and those before them in a list. */
-export const termFieldsOf = history => ({ ...history.at(-1), earlierTerms: history.length > 1 ? history.slice(0, -1) : undefined })
+export const termFieldsOf = history =>
+  ({ ...history.at(-1), earlierTerms: history.length > 1 ? history.slice(0, -1) : undefined })
 
 /** A list holds the payments still to make, so one dated before the debt was added had been missed. */
 function behindSinceFrom (answers, today) {
@@ -91,5 +92,10 @@ export function factsFrom (answers, today) {
 /** The record of a new debt, from values that have no problems. */
 export function newDebtData (values, today) {
   const answers = answersIn(values)
-  return { rules: CURRENT_RULES, ...factsFrom(answers, today), ...amountsOf(answers), ...termFieldsOf(termsFrom(answers, today)) }
+  return {
+    rules: CURRENT_RULES,
+    ...factsFrom(answers, today),
+    ...amountsOf(answers),
+    ...termFieldsOf(termsFrom(answers, today))
+  }
 }

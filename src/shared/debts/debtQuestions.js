@@ -50,7 +50,8 @@ export function isBehind (values, today) {
 
 /** A reminder needs a due that the borrower pays by hand. Before the minimum is typed, one is expected. */
 function mayRemind (values) {
-  const hasNoMinimum = hasInstalment(values) && values.instalment === 0 && !isShareOfBill(values) && values.kind !== 'payLater'
+  const hasNoMinimum = hasInstalment(values) && values.instalment === 0 && !isShareOfBill(values) &&
+    values.kind !== 'payLater'
   return hasDues(values) && !hasNoMinimum && !(mayBeDeducted(values) && values.fromPay)
 }
 
@@ -181,10 +182,12 @@ function gapsIn (answers) {
 function amountConflictsIn (answers) {
   const { instalment = 0, every, paidCount, paymentCount, amountReceived, interest } = answers
   const { originalAmount } = amountsOf(answers)
-  const isTooMuch = originalAmount > MAX_CENTAVOS || (repeats(answers) && monthlyEquivalent(instalment, every) > MAX_CENTAVOS)
+  const isTooMuch = originalAmount > MAX_CENTAVOS ||
+    (repeats(answers) && monthlyEquivalent(instalment, every) > MAX_CENTAVOS)
   const refuseRate = ratePct => ratePct !== undefined && !isRate(monthlyRateOf(ratePct, interest)) && PROBLEMS.rateTooHigh
+  const zeroField = answers.originalAmount === 0 ? 'originalAmount' : 'balance'
   return {
-    [answers.originalAmount === 0 ? 'originalAmount' : 'balance']: originalAmount === 0 && isLoan(answers) && PROBLEMS.amount,
+    [zeroField]: originalAmount === 0 && isLoan(answers) && PROBLEMS.amount,
     [every === 'list' ? 'dues' : 'instalment']: isTooMuch && PROBLEMS.tooMuch,
     paidCount: paidCount >= paymentCount && PROBLEMS.allPaid,
     ratePct: refuseRate(answers.ratePct),

@@ -16,7 +16,8 @@ const UTF8_MARK = '\ufeff'
 // What a spreadsheet would run as a formula. Our own negative amounts must stay numbers.
 const FORMULA = /^(?!-\d+\.\d\d$)\s*[=+\-@\t\r]/
 
-const asNumber = centavos => (centavos === undefined ? '' : `${centavos < 0 ? '-' : ''}${formatAmount(centavos).replace(/,/g, '')}`)
+const asNumber = centavos =>
+  (centavos === undefined ? '' : `${centavos < 0 ? '-' : ''}${formatAmount(centavos).replace(/,/g, '')}`)
 
 // A spreadsheet would round a long reference number, drop its leading zeros or take it for a date.
 const asReference = reference => (reference ? `Ref ${reference}` : '')

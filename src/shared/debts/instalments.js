@@ -55,7 +55,10 @@ export const instalmentCount = cached(debt => {
   return { paid: Math.min(paid, total - 1), total }
 })
 
-/** The monthly rate that discounts `{ amount, atMonth }` payments to `received`, by bisection. It is shown, never charged. */
+/**
+ * The monthly rate that discounts `{ amount, atMonth }` payments to `received`, by bisection. It is shown, never
+ * charged.
+ */
 function discountRate (received, payments) {
   const worthAt = rate => sumBy(payments, ({ amount, atMonth }) => amount / (1 + rate) ** atMonth)
   let low = 0

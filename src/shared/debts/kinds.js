@@ -32,7 +32,11 @@ export const DEBT_KINDS = {
     usual: { ...NO_INTEREST, every: 'halfMonth', inFull: true },
     takes: ['purchase', 'statement', 'discount']
   },
-  family: { type: 'informal', usual: { ...NO_INTEREST, every: 'none' }, takes: ['purchase', 'statement', 'extension', 'discount'] },
+  family: {
+    type: 'informal',
+    usual: { ...NO_INTEREST, every: 'none' },
+    takes: ['purchase', 'statement', 'extension', 'discount']
+  },
   other: {
     type: 'other',
     usual: { interest: 'month' },
@@ -40,7 +44,14 @@ export const DEBT_KINDS = {
   }
 }
 
-const KIND_BY_TYPE = { online_app: 'app', bank_card: 'card', bank_loan: 'loan', informal: 'family', store_credit: 'tab', other: 'other' }
+const KIND_BY_TYPE = {
+  online_app: 'app',
+  bank_card: 'card',
+  bank_loan: 'loan',
+  informal: 'family',
+  store_credit: 'tab',
+  other: 'other'
+}
 
 /** A record need not name its kind. */
 export function kindOf (debt) {

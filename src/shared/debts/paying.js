@@ -87,7 +87,15 @@ function splitByDay (debt, { id, amount, ...payment }) {
     if (rest === 0 || day >= payment.paidOn) break
     const share = Math.min(rest, left)
     const alreadyCounted = balanceThatMayHold(debt, day) && Boolean(isHeld)
-    payments.push({ ...payment, id: `${id}:${day}`, amount: share, paidOn: day, dueOn: day, extra: undefined, alreadyCounted })
+    payments.push({
+      ...payment,
+      id: `${id}:${day}`,
+      amount: share,
+      paidOn: day,
+      dueOn: day,
+      extra: undefined,
+      alreadyCounted
+    })
     rest -= share
   }
   return rest > 0 ? [...payments, { ...payment, id, amount: rest }] : payments
@@ -153,7 +161,9 @@ export function previewPayment (debt, typed, now) {
   const existing = storedEntry(debt, 'payments', typed.id)
   const payment = existing ? { ...existing, ...typed } : { ...withDefaults(debt, typed), rules: CURRENT_RULES }
   const heldBy = balanceThatMayHold(debt, payment.paidOn, existing)
-  const isHeld = heldBy?.day === payment.paidOn ? payment.alreadyCounted === true : heldBy !== undefined && mayBeHeld(payment)
+  const isHeld = heldBy?.day === payment.paidOn
+    ? payment.alreadyCounted === true
+    : heldBy !== undefined && mayBeHeld(payment)
   return {
     ...outcomeBetween(debt, after),
     changes,

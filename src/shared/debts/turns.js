@@ -11,8 +11,12 @@ function olderDuesPaidLater (postings) {
   let earliest
   for (let index = payments.length - 1; index >= 0; index--) {
     const { dueOn } = payments[index]
-    if (earliest < dueOn) older.set(payments[index], payments.slice(index).map(later => later.dueOn).filter(day => day < dueOn))
-    else earliest = dueOn
+    if (earliest < dueOn) {
+      const namedLater = payments.slice(index).map(later => later.dueOn)
+      older.set(payments[index], namedLater.filter(day => day < dueOn))
+    } else {
+      earliest = dueOn
+    }
   }
   return older
 }

@@ -38,7 +38,10 @@ const listSharesOf = cached(({ baon, period }) => {
 const lengthOf = ({ period }) => daysBetween(period.start, period.end)
 const shorterFirst = (left, right) => lengthOf(left) - lengthOf(right) || compareText(left.id, right.id)
 
-/** The shares that count in a range of days, each with its `list`. Where lists name the same baon, the shorter one's counts. */
+/**
+ * The shares that count in a range of days, each with its `list`. Where lists name the same baon, the shorter one's
+ * counts.
+ */
 export function baonIn (range, lists) {
   const owners = new Map()
   const counted = []

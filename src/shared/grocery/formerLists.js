@@ -45,5 +45,11 @@ export function inTodaysForm (stored) {
     if (data) upgrade.push({ collection: 'groceryItems', id: item.id, data })
     return data ? { ...item, ...data } : item
   })
-  return { ...stored, items: upgradedItems, trips: [...trips, ...newTrips], purchases: [...purchases, ...newPurchases], upgrade }
+  return {
+    ...stored,
+    items: upgradedItems,
+    trips: [...trips, ...newTrips],
+    purchases: [...purchases, ...newPurchases],
+    upgrade
+  }
 }

@@ -114,7 +114,8 @@ export function addLines (context, period, lines) {
     changes.push(match ? itemChange(match, { ...merged, ...tick }) : itemCreation(id, period, { ...planned, ...tick }))
     if (bought && !isDaily(line)) ticked.push({ ...line, ...merged, id })
   })
-  const trips = [...groupBy(ticked, line => line.store)].flatMap(([store, items]) => recordTrip(context, period, { store, items }))
+  const trips = [...groupBy(ticked, line => line.store)].flatMap(([store, items]) =>
+    recordTrip(context, period, { store, items }))
   return [...changes, ...trips]
 }
 

@@ -26,7 +26,9 @@ export function storesOf (items) {
     const store = stores.get(nameKey(name)) ?? { name, count: 0 }
     stores.set(nameKey(name), { ...store, count: store.count + count })
   }
-  return [...stores.values()].sort((left, right) => right.count - left.count || compareText(left.name, right.name)).map(store => store.name)
+  return [...stores.values()]
+    .sort((left, right) => right.count - left.count || compareText(left.name, right.name))
+    .map(store => store.name)
 }
 
 /** The items to get at a store, however its name was spelled; with '' those that name none. */

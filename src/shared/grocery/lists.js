@@ -166,6 +166,8 @@ export function lastListBefore (period, lists) {
 /** The list whose unbought items are offered for carrying over: this one if it has ended, or else the one before. */
 export function listToCarryFrom (list, lists, today) {
   if (list.period.start > today) return undefined
-  const ended = list.period.end < today ? list : lastListBefore(list.period, lists.filter(({ period }) => period.end < today))
+  const ended = list.period.end < today
+    ? list
+    : lastListBefore(list.period, lists.filter(({ period }) => period.end < today))
   return ended?.waiting.length > 0 ? ended : undefined
 }

@@ -40,7 +40,8 @@ function tallyOfPast (lists) {
   return seen
 }
 
-const rememberedLineOf = cached(({ best, latest: { name, category }, times }) => ({ ...lineOf(best), name, category, times }))
+const rememberedLineOf = cached(({ best, latest: { name, category }, times }) =>
+  ({ ...lineOf(best), name, category, times }))
 
 /** Map of name key → the line as it was last bought, with the `times` it was listed; the most listed first. */
 export function rememberItems (lists) {

@@ -55,7 +55,10 @@ export function offeredPrice (item, { paidFor, quantity = item.quantity }) {
   return paidFor === 'line' ? costOf({ ...item, ...resized(item, quantity) }) : unitPriceOf(item)
 }
 
-/** The fields of an item once its price is paid. A total that divides exactly is kept by the kilo or piece, as it was planned. */
+/**
+ * The fields of an item once its price is paid. A total that divides exactly is kept by the kilo or piece, as it
+ * was planned.
+ */
 export function asPaid (item, { paid, paidFor, quantity }) {
   const typed = { ...resized(item, quantity), paid, paidFor: paid === undefined ? undefined : paidFor }
   if (typed.paidFor !== 'line' || item.priceFor === 'line') return typed

@@ -43,7 +43,13 @@ const groceryItemSchema = groceryLineSchema.shape({
   carriedOver: flag(),
   dropped: flag(),
   // The household's list on whose days it goes on counting, once its member has left. See household/counting.js.
-  keptFrom: shape({ membershipId: recordId().required(), planId, start: day().required(), end: day().required(), countsFrom: day() })
+  keptFrom: shape({
+    membershipId: recordId().required(),
+    planId,
+    start: day().required(),
+    end: day().required(),
+    countsFrom: day()
+  })
 })
 
 export const groceryTripSchema = shape({

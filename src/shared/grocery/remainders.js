@@ -7,7 +7,8 @@ import { isDaily, isMeasure, priceUnitOf, quantityPerPrice } from './units.js'
 // Nobody goes back for the rest of a kilo of chicken that weighed 0.8.
 const NEAR_ENOUGH = 3 / 4
 
-export const amountsCompare = (left, right) => priceUnitOf(left.unit) === priceUnitOf(right.unit) && ![left, right].some(isWorth)
+export const amountsCompare = (left, right) =>
+  priceUnitOf(left.unit) === priceUnitOf(right.unit) && ![left, right].some(isWorth)
 
 /** How much of a waiting item is left, in its own unit, once `bought` is: 7 of 10 kg of rice. Undefined if none is. */
 export function restOf (item, bought) {
@@ -22,7 +23,11 @@ export function splitItem (item, rest, restId) {
   const { planId, sample } = item
   const { quantity, price } = resized(item, item.quantity - rest)
   return [
-    { collection: 'groceryItems', id: restId, data: { ...lineOf(item), ...resized(item, rest), planId, sample, bought: false } },
+    {
+      collection: 'groceryItems',
+      id: restId,
+      data: { ...lineOf(item), ...resized(item, rest), planId, sample, bought: false }
+    },
     { collection: 'groceryItems', id: item.id, data: { quantity, price } }
   ]
 }

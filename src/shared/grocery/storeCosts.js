@@ -11,7 +11,8 @@ function quotesFor (item, trend) {
   const costAt = price => scaleMoney(price.paid, size, price.size)
   // With no estimate an item would count only where it has a price, and make that store look dear.
   const usual = isPriced(item) || prices.length === 0 ? estimateOf(item) : costAt(prices.at(-1))
-  const quotes = [...latestByStore(prices)].map(([storeKey, price]) => ({ storeKey, item, price, cost: costAt(price), usual }))
+  const quotes = [...latestByStore(prices)].map(([storeKey, price]) =>
+    ({ storeKey, item, price, cost: costAt(price), usual }))
   return { usual, quotes }
 }
 
@@ -25,6 +26,7 @@ export function costByStore (items, lists) {
   const priced = items.map(item => quotesFor(item, trends.get(productKeyOf(item))))
   const usualTotal = sumBy(priced, ({ usual }) => usual)
   return [...groupBy(priced.flatMap(({ quotes }) => quotes), quote => quote.storeKey).values()]
-    .map(quotes => ({ store: quotes[0].price.store, total: usualTotal + sumBy(quotes, ({ cost, usual }) => cost - usual), quotes }))
+    .map(quotes =>
+      ({ store: quotes[0].price.store, total: usualTotal + sumBy(quotes, ({ cost, usual }) => cost - usual), quotes }))
     .sort((left, right) => left.total - right.total || compareNames(left.store, right.store))
 }

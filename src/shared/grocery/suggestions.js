@@ -3,8 +3,9 @@ import { CATALOG } from './catalog.js'
 import { keyOf } from './names.js'
 
 const MOST = 8
-const FIRST_SUGGESTIONS = ['Bigas', 'Itlog', 'Manok', 'Sibuyas', 'Bawang', 'Kamatis', 'Mantika', 'Sardinas', 'Kape', 'Asukal', 'Baon', 'Sabon']
-  .map(name => CATALOG.find(entry => entry.name === name))
+const FIRST_SUGGESTIONS = [
+  'Bigas', 'Itlog', 'Manok', 'Sibuyas', 'Bawang', 'Kamatis', 'Mantika', 'Sardinas', 'Kape', 'Asukal', 'Baon', 'Sabon'
+].map(name => CATALOG.find(entry => entry.name === name))
 
 function * candidates (query, memory) {
   const catalog = (query === '' ? FIRST_SUGGESTIONS : CATALOG).map(entry => [keyOf(entry), entry])

@@ -78,7 +78,11 @@ function purchaseRemoval (context, period, { tripId, purchaseId }) {
 /** Takes a tick back. What was bought without being on the list goes on it, so that a slip of the thumb loses nothing. */
 export function unbuyItem (context, period, item) {
   if (isDaily(item)) return [{ collection: 'groceryItems', id: item.id, data: { bought: false } }]
-  const relisted = { collection: 'groceryItems', id: item.itemId, data: { ...lineOf(item), planId: item.planId, bought: false } }
+  const relisted = {
+    collection: 'groceryItems',
+    id: item.itemId,
+    data: { ...lineOf(item), planId: item.planId, bought: false }
+  }
   return [...purchaseRemoval(context, period, item), ...(context.isStored('groceryItems', item.itemId) ? [] : [relisted])]
 }
 
@@ -141,7 +145,10 @@ export function deleteTrip (context, period, tripId) {
   return [removal('groceryTrips', tripId), ...(tab ? [removal('adjustments', tab.id)] : [])]
 }
 
-/** A whole trip at once, already finished. Each of `items` has the id of the list's item that it stands for, or a new one. */
+/**
+ * A whole trip at once, already finished. Each of `items` has the id of the list's item that it stands for, or a
+ * new one.
+ */
 export function recordTrip (context, period, { items, debt, ...details }) {
   const { trip, started } = newTrip(context, period, { ...details, finishedAt: instantOf(context) })
   const purchases = items.map(item => purchaseCreation(item, trip))

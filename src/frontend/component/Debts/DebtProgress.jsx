@@ -13,7 +13,11 @@ export function DebtProgress ({ debt }) {
   return (
     <Row>
       <Column grow>
-        <ProgressBar percent={debt.progress} label={t`${lender} paid off`} tone={debt.progress === 100 ? 'good' : 'inFill'} />
+        <ProgressBar
+          percent={debt.progress}
+          label={t`${lender} paid off`}
+          tone={debt.progress === 100 ? 'good' : 'inFill'}
+        />
       </Column>
       <Txt variant='caption' tone='muted'>{describeProgress(debt)}</Txt>
     </Row>

@@ -1,7 +1,7 @@
 import { msg } from '@lingui/core/macro'
 import {
-  mdiAlertOctagonOutline, mdiAutorenew, mdiCalendarArrowRight, mdiCartPlus, mdiCashPlus, mdiFileCheckOutline, mdiReceiptTextOutline,
-  mdiTagOutline
+  mdiAlertOctagonOutline, mdiAutorenew, mdiCalendarArrowRight, mdiCartPlus, mdiCashPlus, mdiFileCheckOutline,
+  mdiReceiptTextOutline, mdiTagOutline
 } from '@mdi/js'
 import { DEBT_KINDS, hasStatements, isRevolving, kindOf } from '../../../shared/debts/kinds.js'
 import { ENTRY_LABELS } from '../../../shared/debts/labels.js'
@@ -14,7 +14,8 @@ const SHORTCUTS = {
   discount: debt => debt.balance > 0 && { label: ENTRY_LABELS.discount, icon: mdiTagOutline },
   extension: debt => debt.nextDue && { label: ENTRY_LABELS.extension, icon: mdiCalendarArrowRight },
   renewal: debt => debt.balance > 0 && { label: msg`Renew`, icon: mdiAutorenew },
-  statement: debt => ({ label: hasStatements(kindOf(debt)) ? msg`Match my statement` : msg`Update balance`, icon: mdiFileCheckOutline })
+  statement: debt =>
+    ({ label: hasStatements(kindOf(debt)) ? msg`Match my statement` : msg`Update balance`, icon: mdiFileCheckOutline })
 }
 
 function open (debt, kind) {
@@ -24,7 +25,9 @@ function open (debt, kind) {
 
 /** One tap to the form for each thing, other than a payment, that this kind of debt has. `most` keeps the commonest. */
 export function EntryShortcuts ({ debt, most }) {
-  const offered = DEBT_KINDS[kindOf(debt)].takes.map(kind => ({ kind, ...SHORTCUTS[kind](debt) })).filter(({ label }) => label)
+  const offered = DEBT_KINDS[kindOf(debt)].takes
+    .map(kind => ({ kind, ...SHORTCUTS[kind](debt) }))
+    .filter(({ label }) => label)
   return (
     <Row wrap style={{ rowGap: 0 }}>
       {offered.slice(0, most).map(({ kind, label, icon }) => <Chip key={kind} icon={icon} onPress={() => open(debt, kind)}>{label}</Chip>)}

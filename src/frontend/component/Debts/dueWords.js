@@ -19,6 +19,8 @@ export function describeDue ({ day, fromPay }, today) {
 
 export function describeStanding ({ status, wasMoved, nextDue, today }) {
   if (status === 'archived') return { words: t`Archived`, tone: 'muted' }
-  if (status === 'paid') return wasMoved ? { words: t`Moved to another loan`, tone: 'muted' } : { words: t`Paid`, tone: 'good' }
+  if (status === 'paid') {
+    return wasMoved ? { words: t`Moved to another loan`, tone: 'muted' } : { words: t`Paid`, tone: 'good' }
+  }
   return nextDue ? describeDue(nextDue, today) : { words: t`No due date`, tone: 'muted' }
 }

@@ -1,6 +1,6 @@
 import {
-  mdiAccountHeartOutline, mdiBankOutline, mdiCashMultiple, mdiCellphone, mdiCreditCardOutline, mdiMotorbike, mdiShoppingOutline,
-  mdiStorefrontOutline
+  mdiAccountHeartOutline, mdiBankOutline, mdiCashMultiple, mdiCellphone, mdiCreditCardOutline, mdiMotorbike,
+  mdiShoppingOutline, mdiStorefrontOutline
 } from '@mdi/js'
 import { kindOf } from '../../../shared/debts/kinds.js'
 import { KIND_LABELS } from '../../../shared/debts/labels.js'

@@ -52,7 +52,9 @@ export function describeRate ({ monthlyRatePct: rate, interestIncluded, rateUnkn
 function describeDailyCharge ({ amountADay, percentADay, percentAMonth, of }) {
   const amount = amountADay && formatMoney(amountADay)
   if (amount) return t`${amount} a day`
-  if (percentADay) return of === 'balance' ? t`${percentADay}% of the balance a day` : t`${percentADay}% of the unpaid dues a day`
+  if (percentADay) {
+    return of === 'balance' ? t`${percentADay}% of the balance a day` : t`${percentADay}% of the unpaid dues a day`
+  }
   if (!percentAMonth) return undefined
   return of === 'balance' ? t`${percentAMonth}% of the balance a month` : t`${percentAMonth}% of the unpaid dues a month`
 }

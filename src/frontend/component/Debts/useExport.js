@@ -4,5 +4,6 @@ import { showUndoBar } from '../Common/index.js'
 
 export function useExport () {
   const { exportHistory } = useDebtActions()
-  return debts => exportHistory(debts).catch(() => showUndoBar(t`The file could not be saved. Check that the phone has free space.`))
+  return debts =>
+    exportHistory(debts).catch(() => showUndoBar(t`The file could not be saved. Check that the phone has free space.`))
 }

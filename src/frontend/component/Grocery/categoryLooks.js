@@ -1,5 +1,8 @@
 import { msg } from '@lingui/core/macro'
-import { mdiBabyBottleOutline, mdiBagPersonalOutline, mdiBottleTonicOutline, mdiBroom, mdiFoodDrumstickOutline, mdiToothbrushPaste } from '@mdi/js'
+import {
+  mdiBabyBottleOutline, mdiBagPersonalOutline, mdiBottleTonicOutline, mdiBroom, mdiFoodDrumstickOutline,
+  mdiToothbrushPaste
+} from '@mdi/js'
 
 export const CATEGORY_ICONS = {
   food: mdiFoodDrumstickOutline,

@@ -17,11 +17,22 @@ export const categoryField = {
   options: CATEGORIES.map(value => ({ value, label: CATEGORY_NAMES[value], icon: CATEGORY_ICONS[value] }))
 }
 
-export const quantityField = { name: 'quantity', kind: 'text', read: readQuantity, write: formatQuantity, selectTextOnFocus: true }
+export const quantityField = {
+  name: 'quantity',
+  kind: 'text',
+  read: readQuantity,
+  write: formatQuantity,
+  selectTextOnFocus: true
+}
 
 export const storeField = { name: 'store', kind: 'text', Input: StoreField, label: msg`Store (optional)` }
 
-export const tripDayField = { name: 'day', kind: 'date', label: msg`Date`, hint: msg`It counts in the budget for this date.` }
+export const tripDayField = {
+  name: 'day',
+  kind: 'date',
+  label: msg`Date`,
+  hint: msg`It counts in the budget for this date.`
+}
 
 const PER_UNIT = { kg: msg`Per kilo`, L: msg`Per litre`, piraso: msg`Each`, day: msg`Per day` }
 

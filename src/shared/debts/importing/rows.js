@@ -98,7 +98,9 @@ function readRow ({ cells, overflows }, { today, readDay, answers, headings }) {
     ...rate,
     ...scheduleOf({ due, every, instalment, kind }, today)
   }, today)
-  if (headed && instalment > 0 && repeats(values) && values.every !== headed) problems.instalment = otherFrequency(headings.instalment)
+  if (headed && instalment > 0 && repeats(values) && values.every !== headed) {
+    problems.instalment = otherFrequency(headings.instalment)
+  }
   // A cell that could not be read also leaves a gap, which need not be named as well.
   return { values, problems: Object.keys(problems).length > 0 ? problems : { ...findDebtProblems(values, today) } }
 }

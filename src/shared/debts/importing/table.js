@@ -21,7 +21,8 @@ const NO_ROWS = /* i18n */ { id: 'debts.import.noRows', message: 'There are no d
 const brokenQuote = row => (/* i18n */ { id: 'debts.import.brokenQuote', message: 'Row {row} has a quotation mark that is out of place or never closed.', values: { row } })
 const sameColumn = (first, second) => (/* i18n */ { id: 'debts.import.sameColumn', message: 'The columns "{first}" and "{second}" seem to hold the same thing. Remove or rename one.', values: { first, second } })
 
-const holdsAmounts = cells => cells.filter(cell => readAmount(cell).value !== undefined).length * 2 > cells.filter(Boolean).length
+const holdsAmounts = cells =>
+  cells.filter(cell => readAmount(cell).value !== undefined).length * 2 > cells.filter(Boolean).length
 
 /** "Utang" heads the names in one sheet and the amounts in another. It takes a meaning that no other column has. */
 function columnsOf (headings, rowsBelow) {
@@ -53,7 +54,8 @@ function headerProblem ({ rows, errors, headings, columns }) {
   if (errors.length > 0) return brokenQuote(errors[0].row + 1)
   if (rows.length === MOST_ROWS * 4) return TOO_LARGE
   // Of two columns of names, such as "Bank" and "Account name", the first is used. A guess between figures could be wrong.
-  const repeated = columns.findIndex((column, index) => column && !WORD_COLUMNS.includes(column) && columns.indexOf(column) !== index)
+  const repeated = columns.findIndex((column, index) =>
+    column && !WORD_COLUMNS.includes(column) && columns.indexOf(column) !== index)
   return repeated >= 0 && sameColumn(headings[columns.indexOf(columns[repeated])], headings[repeated])
 }
 
@@ -105,5 +107,10 @@ export function readTable (text) {
   if (rows.length === 0) return { problem: NO_ROWS }
   if (rows.length > MOST_ROWS) return { problem: TOO_LARGE }
   const isUsed = index => columns[index] && columns.indexOf(columns[index]) === index
-  return { rows, passedOver, headings: named, unusedHeadings: headings.filter((heading, index) => heading && !isUsed(index)) }
+  return {
+    rows,
+    passedOver,
+    headings: named,
+    unusedHeadings: headings.filter((heading, index) => heading && !isUsed(index))
+  }
 }

@@ -39,7 +39,8 @@ function payAhead (state, shares, bearsInterest, covers) {
 }
 
 /** With `forFallen` of it, it covers the fallen dues up to `lastFallen`. `withComing` shares what they leave. */
-export function pay (state, { amount, forFallen = amount, lastFallen, withComing, movesBalance = true, bearsInterest = true }) {
+export function pay (state, payment) {
+  const { amount, forFallen = amount, lastFallen, withComing, movesBalance = true, bearsInterest = true } = payment
   state.outcome = coverFallen(state, forFallen, lastFallen)
   state.outcome.extra += amount - forFallen
   if (withComing) payAhead(state, withComing, bearsInterest, state.outcome)

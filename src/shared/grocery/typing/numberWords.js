@@ -78,7 +78,9 @@ export const withPlainNumbers = text => text
 /** The number that two spoken neighbours make, if they do: "dalawang daan", "bente singko", "siyento bente". */
 export function spokenTogether (left, right) {
   const first = Number(left.digits)
-  if (right.factor && left.kind === 'N' && first < 10) return { kind: 'M', digits: String(first * right.factor), spoken: true }
+  if (right.factor && left.kind === 'N' && first < 10) {
+    return { kind: 'M', digits: String(first * right.factor), spoken: true }
+  }
   if (!left.spoken || !right.spoken || right.kind === 'E') return undefined
   const second = Number(right.digits)
   const addsUp = (first >= 20 && first % 10 === 0 && second < 10) || (first % 100 === 0 && second < 100)

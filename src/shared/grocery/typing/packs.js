@@ -16,9 +16,11 @@ const isSize = (number, unit) => number.kind === 'N' && !number.spoken && unit?.
 export const sizesIn = tokens => tokens.flatMap((token, index) => (isSize(token, tokens[index + 1]) ? [index] : []))
 
 /** The same for each count of pieces: "3 pcs". */
-export const piecesIn = tokens => tokens.flatMap((token, index) => (token.kind === 'N' && tokens[index + 1]?.unit === 'piraso' ? [index] : []))
+export const piecesIn = tokens =>
+  tokens.flatMap((token, index) => (token.kind === 'N' && tokens[index + 1]?.unit === 'piraso' ? [index] : []))
 
-export const isPricedByMeasure = tokens => tokens.some((token, index) => token.kind === 'R' && isMeasure(tokens[index + 1]?.unit))
+export const isPricedByMeasure = tokens =>
+  tokens.some((token, index) => token.kind === 'R' && isMeasure(tokens[index + 1]?.unit))
 
 /**
  * Whether the line's size is a pack's, as `{ isPack, isSure }`. `usual` is what `findAlike` knows of the name.

@@ -24,7 +24,8 @@ const startsWithUnit = text => tokenize(text.slice(0, 20))[0]?.kind === 'U'
 /** Lines that count 1, 2, 3… are numbered, with or without a mark, unless those are amounts: "1 kg", "2 lata", "3.5 kg". */
 function withoutNumbering (lines) {
   const numbered = lines.map(line => LEADING_NUMBER.exec(line)).filter(Boolean)
-  const hasDecimals = numbered.some(({ input }) => /^\d+\.\d/.test(input)) && !numbered.some(({ input }) => /^\d+\.\D/.test(input))
+  const hasDecimals = numbered.some(({ input }) => /^\d+\.\d/.test(input)) &&
+    !numbered.some(({ input }) => /^\d+\.\D/.test(input))
   const isNumbered = numbered.length >= SHORTEST_NUMBERED_LIST && !hasDecimals &&
     numbered.every((match, index) => Number(match[1]) === index + 1 && !startsWithUnit(match.input.slice(match[0].length)))
   return isNumbered ? lines.map(line => line.replace(LEADING_NUMBER, '').trim() || line) : lines

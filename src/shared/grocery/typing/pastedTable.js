@@ -65,7 +65,8 @@ function findHeader (lines) {
 }
 
 /** A spreadsheet that separates cells with semicolons writes 52.50 as "52,50". */
-const withDecimalPoint = number => number.replace(/^(.*\d),(\d\d?)(?=\D*$)/, (all, whole, part) => `${whole.replace(/\.(?=\d{3})/g, '')}.${part}`)
+const withDecimalPoint = number =>
+  number.replace(/^(.*\d),(\d\d?)(?=\D*$)/, (all, whole, part) => `${whole.replace(/\.(?=\d{3})/g, '')}.${part}`)
 
 /** A bare number takes the unit that its heading names. */
 function numberCell (cell, { kind, unit }) {
@@ -75,18 +76,21 @@ function numberCell (cell, { kind, unit }) {
   return kind === 'quantity' ? `${number} ${unit}` : `${number}/${unit}`
 }
 
+/** The first of two columns of names may only number the rows. */
+const joinedName = (first, second) => `${first} ${second}`.replace(/^\d{1,2}\.? /, '')
+
 function rowOf (texts, columns) {
   const cells = {}
   const unread = []
   let hasSpareCells = texts.slice(columns.length).some(Boolean)
   columns.forEach((column, index) => {
     const { kind } = column
-    const isNumber = NUMBER_COLUMNS.includes(kind)
+    const isNumber = holdsNumbers(column)
     if (!texts[index]) return
     if (!kind) unread.push(texts[index])
     else if (!cells[kind]) cells[kind] = isNumber ? numberCell(texts[index], column) : texts[index]
     else if (isNumber) hasSpareCells ||= numberCell(texts[index], column) !== cells[kind]
-    else if (kind === 'name' && texts[index] !== cells.name) cells.name = `${cells.name} ${texts[index]}`.replace(/^\d{1,2}\.? /, '')
+    else if (kind === 'name' && texts[index] !== cells.name) cells.name = joinedName(cells.name, texts[index])
   })
   // A number under a heading that is not known may be the quantity or the price that the row lacks.
   const isWhole = cells.quantity && (cells.price || cells.unitPrice || cells.total)

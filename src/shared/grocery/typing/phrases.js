@@ -22,8 +22,10 @@ const startsADeal = ({ text }) => ['dalawa', 'tatlo', 'apat', 'lima', 'anim'].in
 /** Turns a brand's number, the size of a pack, and the pieces in a weight into plain words. */
 function withNameParts (tokens, { isPack, isWeighed }) {
   const places = [...(isPack ? sizesIn(tokens) : []), ...(isWeighed ? piecesIn(tokens) : [])].flatMap(at => [at, at + 1])
-  const isBrand = (token, index) => token.kind === 'N' && NUMBER_BRANDS.includes(token.digits) && tokens[index + 1]?.kind === 'W'
-  return tokens.map((token, index) => (places.includes(index) || isBrand(token, index) ? { ...token, kind: 'W', digits: undefined } : token))
+  const isBrand = (token, index) =>
+    token.kind === 'N' && NUMBER_BRANDS.includes(token.digits) && tokens[index + 1]?.kind === 'W'
+  return tokens.map((token, index) =>
+    (places.includes(index) || isBrand(token, index) ? { ...token, kind: 'W', digits: undefined } : token))
 }
 
 /** Lets phrases be taken out of the tokens by shape. `take` gives their numbers, and their unit if they have one. */
@@ -40,7 +42,12 @@ function phraseFinder (tokens) {
     }
   }
   const giveBack = ({ parts }) => parts.forEach(part => { kinds[tokens.indexOf(part)] = 'W' })
-  return { take, giveBack, has: shape => shape.test(kinds.join('')), taken: () => tokens.filter((_, index) => kinds[index] === TAKEN) }
+  return {
+    take,
+    giveBack,
+    has: shape => shape.test(kinds.join('')),
+    taken: () => tokens.filter((_, index) => kinds[index] === TAKEN)
+  }
 }
 
 /** A price that says what it is for: "3 for 100", "52/kg", "@320", "8 each", "= 104", "20 worth". */
@@ -84,7 +91,10 @@ function takeProduct ({ take }) {
 function nameWithout (line, taken) {
   let name = line
   for (const { from, to } of [...taken].reverse()) name = `${name.slice(0, from)}\n${name.slice(to)}`
-  const pieces = name.replace(/[([][\s,;:.-]*\n[\s,;:.-]*[)\]]/g, '\n').split('\n').map(piece => piece.replace(EDGE_MARKS, ''))
+  const pieces = name
+    .replace(/[([][\s,;:.-]*\n[\s,;:.-]*[)\]]/g, '\n')
+    .split('\n')
+    .map(piece => piece.replace(EDGE_MARKS, ''))
   return pieces.filter(Boolean).join(' ').replace(LOOSE_LINKERS, '')
 }
 
@@ -105,7 +115,8 @@ export function findPhrases (typed, nameHolds = {}) {
   const bare = price ? undefined : take(/X?M/) ?? take(/XN/)
   if (bare) price = { number: bare.number, basis: bare.parts[0].kind === 'X' ? 'unit' : undefined }
   // A large first number could be a count, a price or a brand, so it is left for the borrower to check.
-  amount ??= take(/^N/, ({ number }) => !/^\d{3,}$/.test(number.digits)) ?? take(/N(?=[N_]+$)/) ?? take(/N(?=W)/, ({ number }) => number.spoken)
+  amount ??= take(/^N/, ({ number }) => !/^\d{3,}$/.test(number.digits)) ?? take(/N(?=[N_]+$)/) ??
+    take(/N(?=W)/, ({ number }) => number.spoken)
   const last = amount && price ? undefined : take(/N(?=_*$)/)
   if (last && price) amount = last
   else if (last && amount) price = last

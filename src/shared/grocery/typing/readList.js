@@ -21,14 +21,22 @@ const TOO_MANY = /* i18n */ {
 const NO_NAMES = /* i18n */ { id: 'groceryLine.noNames', message: 'This table has no item names. Copy that column too.' }
 const CELLS_UNCLEAR = /* i18n */ { id: 'groceryLine.cellsUnclear', message: 'Its cells do not fit their headings. Check the quantity and price.' }
 
-// Not inside brackets, before a lone price ("at 52"), or in "2 at kalahati".
-const SEPARATOR = /((?:;\s*|,(?!\d)\s*|\s(?:at|and|saka|tsaka|tapos|&)\s(?![\d₱]+(?:\.\d+)?$)(?!(?<=(?:\d|isa|dalawa|tatlo|apat|lima|one|two|kilo|kg) \w+ )(?:kalahati|(?:a )?half|1\/2|½)))(?![^()]{0,80}\)))/i
+const PUNCTUATION = /;\s*|,(?!\d)\s*/.source
+const AND = /\s(?:at|and|saka|tsaka|tapos|&)\s/.source
+// "At" joins no items in "bigas at 52" or in "2 at kalahati".
+const LONE_PRICE = /[\d₱]+(?:\.\d+)?$/.source
+const HALF_MORE = /(?<=(?:\d|isa|dalawa|tatlo|apat|lima|one|two|kilo|kg) \w+ )(?:kalahati|(?:a )?half|1\/2|½)/.source
+const IN_BRACKETS = /[^()]{0,80}\)/.source
+const SEPARATOR = new RegExp(`((?:${PUNCTUATION}|${AND}(?!${LONE_PRICE})(?!${HALF_MORE}))(?!${IN_BRACKETS}))`, 'i')
 // Whole words where it can. Half a name's length, since an emoji takes two places.
 const NAME_SIZED_PARTS = new RegExp(`\\S.{0,${LONGEST_NAME / 2 - 1}}(?= |$)|\\S{1,${LONGEST_NAME / 2}}`, 'gu')
 const LONGEST_WRITTEN_LINE = 300
 const LONGEST_RUN_OF_ITEMS = 3000
 
-const FOOD_AISLES = ['pagkain', 'ulam', 'gulay', 'prutas', 'karne', 'isda', 'delata', 'inumin', 'rekado', 'vegetables', 'fruits', 'meat', 'drinks']
+const FOOD_AISLES = [
+  'pagkain', 'ulam', 'gulay', 'prutas', 'karne', 'isda', 'delata', 'inumin', 'rekado', 'vegetables', 'fruits', 'meat',
+  'drinks'
+]
 const HEADINGS = new Map([
   ...FOOD_AISLES.map(aisle => [aisle, 'food']),
   ['gamitsabahay', 'household'], ['toiletries', 'personal_care'], ['baby', 'baby_kids']
@@ -71,7 +79,8 @@ function readPiece (piece, context) {
 
 /** A heading files what follows it, but an amount by the day is baon wherever it stands. */
 const filed = (item, category) => (item && category && !isDaily(item) ? { ...item, category } : item)
-const filedReading = (reading, category) => ({ ...reading, item: filed(reading.item, category), other: filed(reading.other, category) })
+const filedReading = (reading, category) =>
+  ({ ...reading, item: filed(reading.item, category), other: filed(reading.other, category) })
 
 function readItems (line, category, context) {
   const written = line.length <= LONGEST_WRITTEN_LINE ? readWrittenItem(line) : undefined

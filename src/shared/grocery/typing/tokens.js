@@ -21,13 +21,21 @@ const MEANINGS = new Map([
   ...UNIT_NAMES.flatMap(unit => [unit.toLowerCase(), ...UNITS[unit].spellings].map(word => [word, { kind: 'U', unit }]))
 ])
 
-const PART_OF_A_NAME = /\d[ -]?in[ -]?1\b|7[ -]?up\b|(?:#|size |stage |no\. ?)\d+|[\d.]+ ?(?:%|\+|oz\b|ply\b|mg\b|watts?\b)|\d+-(?:ounce|oz|inch|pack)\w*(?: (?:can|bottle|pack)\b)?|\d+ ?pcs\.? ?(?:\/|per) ?(?:pack|box|bag|tray)\b|\d+-\d+(?![\d/])/
+const PART_OF_A_NAME = new RegExp([
+  /\d[ -]?in[ -]?1\b|7[ -]?up\b/, // "3 in 1", "7 Up"
+  /(?:#|size |stage |no\. ?)\d+/, // "size 4"
+  /[\d.]+ ?(?:%|\+|oz\b|ply\b|mg\b|watts?\b)/, // "70%", "2 ply"
+  /\d+-(?:ounce|oz|inch|pack)\w*(?: (?:can|bottle|pack)\b)?/, // "16-ounce can"
+  /\d+ ?pcs\.? ?(?:\/|per) ?(?:pack|box|bag|tray)\b/, // "10pcs./pack"
+  /\d+-\d+(?![\d/])/ // "6-12"
+].map(({ source }) => source).join('|'))
 const AND_A_HALF = /(?:['’]t|\bat|\band an?|\band) (?:kalahati(?:ng)?|half)\b/
 // In "tulingan 45 1/2 kilo" and "P5 1/2 kilo" the first number is a price.
 const FRACTION = /(?:^\d+[ -]?(?=[¼-¾⅓⅔⅛])|^\d+[ -]|\d+(?: and | at |-)|\d+(?=[¼-¾⅓⅔⅛])|(?<![₱@\d.,]|\bp|php ?)\d )?(?:(?:1 ?\/ ?[2348]|2\/3|3\/4)(?!\d)|[¼-¾⅓⅔⅛])/
 const NUMBER = /(?:\d+(?:[.,]\d+)*|\B\.\d+)/
 const SIGN_OR_WORD = /[₱@=/×*]|labing?-[a-z]+|(?:(?!['’]t )[^\s\d₱@=/×*¼-¾,;:|()[\]~–—.-])+/
-const TOKEN = new RegExp([PART_OF_A_NAME, AND_A_HALF, FRACTION, NUMBER, SIGN_OR_WORD].map(({ source }) => `(${source})`).join('|'), 'gi')
+const TOKEN_SHAPES = [PART_OF_A_NAME, AND_A_HALF, FRACTION, NUMBER, SIGN_OR_WORD]
+const TOKEN = new RegExp(TOKEN_SHAPES.map(({ source }) => `(${source})`).join('|'), 'gi')
 
 function tokenOf (match) {
   const [text, , andAHalf, fraction, number] = match
@@ -52,8 +60,11 @@ function asOne (left, right) {
   const spoken = spokenTogether(left, right)
   if (spoken) return joined(left, right, spoken)
   if (left.kind === 'P' && right.kind === 'N') return joined(left, right, { kind: 'M', digits: right.digits })
-  if (left.kind === 'M' && right.text === 'k' && touch(left, right)) return joined(left, right, { digits: `${left.digits}k` })
-  const endsInSign = right.kind === 'S' || (right.kind === 'P' && (right.text === 'php' || touch(left, right)) && !right.leadsNumber)
+  if (left.kind === 'M' && right.text === 'k' && touch(left, right)) {
+    return joined(left, right, { digits: `${left.digits}k` })
+  }
+  const endsInSign = right.kind === 'S' ||
+    (right.kind === 'P' && (right.text === 'php' || touch(left, right)) && !right.leadsNumber)
   if ('NM'.includes(left.kind) && endsInSign) return joined(left, right, { kind: 'M', worth: right.text === 'worth' })
 }
 

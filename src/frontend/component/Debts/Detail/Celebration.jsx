@@ -24,7 +24,12 @@ const useStyles = themedStyles(({ colors }) => ({
 function useBurst () {
   const [burst] = useState(() => new Animated.Value(0))
   useEffect(() => {
-    const animation = Animated.timing(burst, { toValue: 1, duration: 900, easing: Easing.out(Easing.back(2)), useNativeDriver: Platform.OS !== 'web' })
+    const animation = Animated.timing(burst, {
+      toValue: 1,
+      duration: 900,
+      easing: Easing.out(Easing.back(2)),
+      useNativeDriver: Platform.OS !== 'web'
+    })
     AccessibilityInfo.isReduceMotionEnabled().then(reduced => (reduced ? burst.setValue(1) : animation.start()))
     return () => animation.stop()
   }, [burst])
@@ -41,7 +46,10 @@ export function Celebration ({ debt }) {
     <Card style={styles.card}>
       <View aria-hidden style={styles.stage}>
         {SPARKS.map(({ x, y }, index) => (
-          <Animated.View key={index} style={[styles.spark, { transform: [{ translateX: flyTo(x) }, { translateY: flyTo(y) }, { scale: burst }] }]}>
+          <Animated.View
+            key={index}
+            style={[styles.spark, { transform: [{ translateX: flyTo(x) }, { translateY: flyTo(y) }, { scale: burst }] }]}
+          >
             <Icon icon={mdiStarFourPoints} size={14} color={series[1 + index % 5]} />
           </Animated.View>
         ))}

@@ -17,7 +17,11 @@ const DueRow = memo(function DueRow ({ due, today }) {
   const paid = formatMoney(due.paid)
   const date = formatNearDay(due.day, today)
   const isOverdue = due.day < today
-  const details = [isOverdue && t`Overdue`, due.paid > 0 && t`${paid} paid so far`, due.isEstimate && t`Our estimate`].filter(Boolean)
+  const details = [
+    isOverdue && t`Overdue`,
+    due.paid > 0 && t`${paid} paid so far`,
+    due.isEstimate && t`Our estimate`
+  ].filter(Boolean)
   return (
     <ListRow
       dense
@@ -35,11 +39,15 @@ const DueRow = memo(function DueRow ({ due, today }) {
 export function NextDues ({ debt }) {
   const dues = useMemo(() => uncoveredDues(debt, DUES_SHOWN + 1), [debt])
   if (dues.length === 0) return null
-  const showAll = dues.length > DUES_SHOWN && <Button kind='quiet' onPress={() => goTo('DebtDues', { debtId: debt.id })}>{t`All dues`}</Button>
+  const showAll = dues.length > DUES_SHOWN && (
+    <Button kind='quiet' onPress={() => goTo('DebtDues', { debtId: debt.id })}>{t`All dues`}</Button>
+  )
   return (
     <Section title={t`Dues`} action={showAll}>
       <Card flush>
-        {debt.lateCharges > 0 && <ListRow dense title={t`Late charges to pay now`} value={formatMoney(debt.lateCharges)} valueTone='danger' />}
+        {debt.lateCharges > 0 && (
+          <ListRow dense title={t`Late charges to pay now`} value={formatMoney(debt.lateCharges)} valueTone='danger' />
+        )}
         {dues.slice(0, DUES_SHOWN).map(due => <DueRow key={keyOf(due)} due={due} today={debt.today} />)}
       </Card>
       {!showAll && <SkippedDues debt={debt} />}
@@ -63,7 +71,9 @@ function DebtDues ({ debt }) {
   const header = (
     <Column>
       <OwedBand debt={debt} />
-      <Txt variant='small' tone='muted'>{t`These are the dues if you pay what is overdue today, and the rest on time. Tap one to change it.`}</Txt>
+      <Txt variant='small' tone='muted'>
+        {t`These are the dues if you pay what is overdue today, and the rest on time. Tap one to change it.`}
+      </Txt>
       <SkippedDues debt={debt} />
     </Column>
   )

@@ -14,7 +14,12 @@ function DebtHistory ({ debt }) {
   const exportHistory = useExport()
   const newestFirst = useMemo(() => [...historyOf(debt)].reverse(), [debt])
   const exportButton = <IconButton icon={mdiTrayArrowDown} label={t`Export as CSV`} onPress={() => exportHistory([debt])} />
-  const header = <Column><OwedBand debt={debt} /><Txt variant='small' tone='muted'>{t`Tap an entry to change or delete it.`}</Txt></Column>
+  const header = (
+    <Column>
+      <OwedBand debt={debt} />
+      <Txt variant='small' tone='muted'>{t`Tap an entry to change or delete it.`}</Txt>
+    </Column>
+  )
   return (
     <Screen title={t`History`} scroll={false} actions={exportButton}>
       <List

@@ -1,6 +1,7 @@
 import { plural, t } from '@lingui/core/macro'
 import {
-  mdiArchiveArrowDownOutline, mdiArchiveArrowUpOutline, mdiFileDocumentEditOutline, mdiPhoneLogOutline, mdiShieldSearch, mdiTrayArrowDown
+  mdiArchiveArrowDownOutline, mdiArchiveArrowUpOutline, mdiFileDocumentEditOutline, mdiPhoneLogOutline, mdiShieldSearch,
+  mdiTrayArrowDown
 } from '@mdi/js'
 import { useState } from 'react'
 import { kindOf } from '../../../../shared/debts/kinds.js'
@@ -49,9 +50,19 @@ export function LenderContact ({ debt }) {
         endIcon={icons.next}
         onPress={() => goTo('DebtLog', { debtId: debt.id })}
       />
-      <ListRow icon={mdiFileDocumentEditOutline} title={t`Write a letter`} endIcon={icons.next} onPress={() => goTo('DocumentForm', { debtId: debt.id })} />
+      <ListRow
+        icon={mdiFileDocumentEditOutline}
+        title={t`Write a letter`}
+        endIcon={icons.next}
+        onPress={() => goTo('DocumentForm', { debtId: debt.id })}
+      />
       {!PERSONAL_KINDS.includes(kindOf(debt)) && (
-        <ListRow icon={mdiShieldSearch} title={t`Check this lender`} endIcon={icons.next} onPress={() => goTo('LoanChecker', { q: debt.lenderName })} />
+        <ListRow
+          icon={mdiShieldSearch}
+          title={t`Check this lender`}
+          endIcon={icons.next}
+          onPress={() => goTo('LoanChecker', { q: debt.lenderName })}
+        />
       )}
     </Card>
   )

@@ -23,7 +23,9 @@ export function DebtStanding ({ debt }) {
         </Notice>
       )}
       {debt.rateUnknown && debt.status === 'active' && (
-        <Notice>{t`No interest is added, as the rate is not known. Ask your lender for the balance now and then, and update it here.`}</Notice>
+        <Notice>
+          {t`No interest is added, as the rate is not known. Ask your lender for the balance now and then, and update it here.`}
+        </Notice>
       )}
     </>
   )

@@ -77,7 +77,9 @@ export const EntryRow = memo(function EntryRow ({ entry, debtId, today, divided 
     <Touch style={[styles.row, divided && styles.divided]} onPress={() => openEntry(debtId, entry)}>
       <Row wrap>
         <Txt variant='strong'>{entryLabel(entry)}</Txt>
-        {timing ? <Badge tone={entry.onTime ? 'good' : 'warning'} icon={entry.onTime ? icons.check : icons.alert}>{timing}</Badge> : null}
+        {timing
+          ? <Badge tone={entry.onTime ? 'good' : 'warning'} icon={entry.onTime ? icons.check : icons.alert}>{timing}</Badge>
+          : null}
         <Txt variant='strong' tone={amount.tone} style={styles.figure}>{amount.words}</Txt>
       </Row>
       <Row wrap>

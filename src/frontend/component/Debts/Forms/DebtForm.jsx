@@ -18,7 +18,11 @@ import { DebtPreview } from './DebtPreview.jsx'
 
 function RenewalNotice ({ debt }) {
   const balance = formatMoney(debt.balance)
-  return <Notice>{t`Enter the new loan. The ${balance} left on the old one moves into it, so count it in the amount received.`}</Notice>
+  return (
+    <Notice>
+      {t`Enter the new loan. The ${balance} left on the old one moves into it, so count it in the amount received.`}
+    </Notice>
+  )
 }
 
 /** `renewed` is the debt that the new one pays off, if any. */
@@ -43,7 +47,11 @@ function NewDebt ({ debt: renewed }) {
   const form = useForm({ fields, initial, check: values => findDebtProblems(values, today), onSave })
   const previewed = useAfterPaint(form.values, initial)
   return (
-    <RecordForm title={renewed ? t`Renew this loan` : t`Add a debt`} form={form} intro={renewed && <RenewalNotice debt={renewed} />}>
+    <RecordForm
+      title={renewed ? t`Renew this loan` : t`Add a debt`}
+      form={form}
+      intro={renewed && <RenewalNotice debt={renewed} />}
+    >
       <DebtPreview values={previewed} today={today} />
     </RecordForm>
   )
@@ -60,7 +68,8 @@ function DebtEditor ({ debt }) {
     fields,
     initial: opened,
     check: values => findDebtProblems(values, today),
-    onSave: values => goBackSaying(t`Changes saved.`, save(debtEditChanges(debt, values, { opened, statementId: newId(), now: now() })))
+    onSave: values =>
+      goBackSaying(t`Changes saved.`, save(debtEditChanges(debt, values, { opened, statementId: newId(), now: now() })))
   })
   return <RecordForm title={t`Edit debt`} form={form} />
 }

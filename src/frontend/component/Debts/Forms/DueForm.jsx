@@ -15,7 +15,10 @@ import { DeleteEntryButton } from './DeleteEntryButton.jsx'
 import { describeExcess } from './describeExcess.js'
 import { OwedBand } from './OwedBand.jsx'
 
-const schema = shape({ amount: centavos().when('isLast', { is: false, then: needed => needed.required() }), movedTo: day().required() })
+const schema = shape({
+  amount: centavos().when('isLast', { is: false, then: needed => needed.required() }),
+  movedTo: day().required()
+})
 
 const FIELDS = [
   {
@@ -74,7 +77,14 @@ function DueEditor ({ debt, due }) {
     onSave: (_, __, changed) => goBackSaying(t`Due changed.`, save([dueChange(debt, due, changed)]))
   })
   const reset = record && (
-    <DeleteEntryButton form={form} debt={debt} collection='dueChanges' id={record.id} label={t`Go back to the usual due`} message={t`The usual due is back.`} />
+    <DeleteEntryButton
+      form={form}
+      debt={debt}
+      collection='dueChanges'
+      id={record.id}
+      label={t`Go back to the usual due`}
+      message={t`The usual due is back.`}
+    />
   )
   const about = <Txt tone='muted'>{t`This changes only the due of ${date}. What you owe in all stays the same.`}</Txt>
   return <RecordForm title={t`Change this due`} form={form} actions={reset} intro={<><OwedBand debt={debt} />{about}</>} />

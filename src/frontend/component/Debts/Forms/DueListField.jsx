@@ -57,7 +57,9 @@ export function DueListField ({ label, hint, error, value: dues = ONE_BLANK, onC
           />
         ))}
         {dues.length < MOST_LISTED_DUES && (
-          <Button kind='secondary' icon={icons.add} onPress={() => onChange([...dues, dueAfter(dues)])}>{t`Add a payment`}</Button>
+          <Button kind='secondary' icon={icons.add} onPress={() => onChange([...dues, dueAfter(dues)])}>
+            {t`Add a payment`}
+          </Button>
         )}
       </Column>
     </FieldFrame>

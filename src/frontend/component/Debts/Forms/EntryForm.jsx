@@ -18,7 +18,14 @@ function HeldQuestion ({ debt, record, form: { values, setValues } }) {
   const holder = balanceThatMayHold(debt, values.day, record)
   if (!(holder?.day > values.day)) return null
   const isHeld = record ? mayBeHeld(values) : values.alreadyCounted !== false
-  return <AlreadyCounted holder={holder} today={debt.today} value={isHeld} onChange={alreadyCounted => setValues({ alreadyCounted })} />
+  return (
+    <AlreadyCounted
+      holder={holder}
+      today={debt.today}
+      value={isHeld}
+      onChange={alreadyCounted => setValues({ alreadyCounted })}
+    />
+  )
 }
 
 function EntryEditor ({ debt, entry, kind, opened }) {
@@ -37,7 +44,8 @@ function EntryEditor ({ debt, entry, kind, opened }) {
       const day = data.day !== initial.day && refuseFuture(data.day, debt.today)
       return day ? { day } : check?.(data, changes(data, now()))
     },
-    onSave: (data, _, changed) => goBackSaying(t`Saved to the history.`, save(changes(entry ? { ...changed, id } : data, now())))
+    onSave: (data, _, changed) =>
+      goBackSaying(t`Saved to the history.`, save(changes(entry ? { ...changed, id } : data, now())))
   })
 
   return (
@@ -54,7 +62,9 @@ function EntryEditor ({ debt, entry, kind, opened }) {
 function EntryForm ({ debt, kind, entryKey }) {
   const entry = useFound(() => historyOf(debt).find(({ key }) => key === entryKey))
   const opened = useFound(() => (entryKey && !entry ? undefined : entryForm(kind, debt, entry)))
-  return opened ? <EntryEditor debt={debt} entry={entry} kind={kind} opened={opened} /> : <Missing title={t`This entry is not here.`} />
+  return opened
+    ? <EntryEditor debt={debt} entry={entry} kind={kind} opened={opened} />
+    : <Missing title={t`This entry is not here.`} />
 }
 
 export default withDebt(EntryForm)

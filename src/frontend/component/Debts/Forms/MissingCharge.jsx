@@ -10,5 +10,9 @@ export function MissingCharge ({ debt, excess, onAdd }) {
   const amount = formatMoney(excess)
   const kinds = Object.keys(BUTTONS).filter(kind => kind === 'fee' || DEBT_KINDS[kindOf(debt)].takes.includes(kind))
   const actions = kinds.map(kind => <Button key={kind} kind='secondary' onPress={() => onAdd(kind)}>{BUTTONS[kind]}</Button>)
-  return <Notice title={t`Is a charge missing?`} actions={actions}>{t`If the lender added ${amount}, record that first. What was it?`}</Notice>
+  return (
+    <Notice title={t`Is a charge missing?`} actions={actions}>
+      {t`If the lender added ${amount}, record that first. What was it?`}
+    </Notice>
+  )
 }

@@ -29,9 +29,20 @@ export function PaymentQuestions ({ preview, values, isNew, today, onChange }) {
   const maySplit = isNew && (values.eachOnItsDay || fallenDues.length > 1)
   return (
     <>
-      {heldBy && <AlreadyCounted holder={heldBy} today={today} value={isHeld} onChange={alreadyCounted => onChange({ alreadyCounted })} />}
+      {heldBy && (
+        <AlreadyCounted
+          holder={heldBy}
+          today={today}
+          value={isHeld}
+          onChange={alreadyCounted => onChange({ alreadyCounted })}
+        />
+      )}
       {maySplit && (
-        <SwitchField label={t`I paid each on its own day`} value={values.eachOnItsDay} onChange={eachOnItsDay => onChange({ eachOnItsDay })} />
+        <SwitchField
+          label={t`I paid each on its own day`}
+          value={values.eachOnItsDay}
+          onChange={eachOnItsDay => onChange({ eachOnItsDay })}
+        />
       )}
       {lowerMinimum && (
         <SwitchField

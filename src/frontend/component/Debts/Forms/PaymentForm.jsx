@@ -62,7 +62,10 @@ function PaymentEditor ({ debt, record, link }) {
     initial: record ?? newPaymentValues(debt, link),
     fields: paymentFields(debts.filter(mayHavePaid))
   }))
-  const { toData, dateProblem, preview } = useMemo(() => paymentRules({ debt, id, initial, isNew, now }), [debt, id, initial, isNew, now])
+  const { toData, dateProblem, preview } = useMemo(
+    () => paymentRules({ debt, id, initial, isNew, now }),
+    [debt, id, initial, isNew, now]
+  )
 
   function check (_, values) {
     const paidOn = dateProblem(values)
@@ -101,10 +104,19 @@ function PaymentEditor ({ debt, record, link }) {
           : <PaymentCover preview={shown} today={debt.today} onChange={way => form.setValues({ ...way, isOffer: false })} />}
       </>
     ),
-    paidOn: shown && <PaymentQuestions preview={shown} values={form.values} isNew={isNew} today={debt.today} onChange={form.setValues} />
+    paidOn: shown && (
+      <PaymentQuestions preview={shown} values={form.values} isNew={isNew} today={debt.today} onChange={form.setValues} />
+    )
   }
   const remove = record && (
-    <DeleteEntryButton form={form} debt={debt} collection='payments' id={id} label={t`Delete payment`} message={t`Payment deleted.`} />
+    <DeleteEntryButton
+      form={form}
+      debt={debt}
+      collection='payments'
+      id={id}
+      label={t`Delete payment`}
+      message={t`Payment deleted.`}
+    />
   )
   return (
     <RecordForm
@@ -119,7 +131,9 @@ function PaymentEditor ({ debt, record, link }) {
 
 function PaymentForm ({ debt, entryKey, ...link }) {
   const record = useFound(() => debt.sources.payments.find(({ id }) => id === entryKey))
-  return entryKey && !record ? <Missing title={t`This payment is not here.`} /> : <PaymentEditor debt={debt} record={record} link={link} />
+  return entryKey && !record
+    ? <Missing title={t`This payment is not here.`} />
+    : <PaymentEditor debt={debt} record={record} link={link} />
 }
 
 export default withDebt(PaymentForm)

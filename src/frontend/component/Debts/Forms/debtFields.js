@@ -22,7 +22,12 @@ const FREQUENCY_OPTIONS = optionsFrom({
   list: msg`Different dates or amounts`,
   none: msg`No date yet`
 })
-const INTEREST_OPTIONS = optionsFrom({ month: msg`By the month`, year: msg`By the year`, included: msg`Already included`, unknown: msg`I don't know` })
+const INTEREST_OPTIONS = optionsFrom({
+  month: msg`By the month`,
+  year: msg`By the year`,
+  included: msg`Already included`,
+  unknown: msg`I don't know`
+})
 const KNOWS_OPTIONS = optionsFrom({ payments: msg`The number of payments`, balance: msg`The balance` })
 const LATE_OPTIONS = optionsFrom({
   unknown: msg`I don't know`,
@@ -52,7 +57,9 @@ const upFrontIf = (isUpFront, field) => [
 function startOfSchedule (every, values, { today, payCycle }) {
   const [dueDay, secondDay] = payCycle?.every === 'halfMonth' ? payCycle.days : USUAL_PAYDAYS
   const tomorrow = addDays(today, 1)
-  if (every === 'day' && !values.addedOn && !values.behind) return { firstDueOn: values.firstDueOn ?? tomorrow, offersFirstDue: true }
+  if (every === 'day' && !values.addedOn && !values.behind) {
+    return { firstDueOn: values.firstDueOn ?? tomorrow, offersFirstDue: true }
+  }
   return {
     ...(values.offersFirstDue && { firstDueOn: undefined, offersFirstDue: false }),
     ...(every === 'halfMonth' && { dueDay, secondDay })
@@ -74,7 +81,9 @@ function startOfKind (kind, values, context) {
 function balanceHint ({ every, interest, kind }, debt) {
   if (debt) return isJustAdded(debt) ? undefined : t`A change here counts from today, and shows in the history.`
   if (every === 'list') return t`Leave it empty if it is the sum of the payments.`
-  return interest === 'included' && !hasStatements(kind) ? t`All that is left to repay, with the interest in it.` : t`What you owe today.`
+  return interest === 'included' && !hasStatements(kind)
+    ? t`All that is left to repay, with the interest in it.`
+    : t`What you owe today.`
 }
 
 function instalmentLabel (values) {
@@ -88,11 +97,21 @@ function instalmentHint (values) {
 }
 
 const amountFields = debt => [
-  ...upFrontIf(({ kind }) => kind !== 'other', { name: 'knows', kind: 'choice', label: msg`What I know`, options: KNOWS_OPTIONS }),
+  ...upFrontIf(({ kind }) => kind !== 'other', {
+    name: 'knows',
+    kind: 'choice',
+    label: msg`What I know`,
+    options: KNOWS_OPTIONS
+  }),
   { name: 'paymentCount', kind: 'wholeNumber', label: msg`Number of payments` },
   { name: 'balance', kind: 'money', label: msg`Current balance`, hint: values => balanceHint(values, debt) },
   { name: 'inFull', kind: 'switch', label: msg`I pay the whole balance each time` },
-  { name: 'minimumPct', ...PERCENT, label: msg`Minimum as % of the bill (optional)`, hint: msg`Often 3 to 5. Leave it empty for a fixed minimum.` },
+  {
+    name: 'minimumPct',
+    ...PERCENT,
+    label: msg`Minimum as % of the bill (optional)`,
+    hint: msg`Often 3 to 5. Leave it empty for a fixed minimum.`
+  },
   { name: 'instalment', kind: 'money', label: instalmentLabel, hint: instalmentHint },
   { name: 'paidCount', kind: 'wholeNumber', label: msg`Payments already made`, placeholder: '0' },
   {
@@ -123,11 +142,17 @@ const dateFields = today => [
   {
     name: 'statementDay',
     kind: 'wholeNumber',
-    label: ({ kind, instalment }) => (kind === 'payLater' && instalment === 0 ? t`Statement day` : t`Statement day (optional)`),
+    label: ({ kind, instalment }) =>
+      (kind === 'payLater' && instalment === 0 ? t`Statement day` : t`Statement day (optional)`),
     hint: msg`The day of the month when the bill is made. What you buy after it waits for the next bill.`
   },
   ...upFrontIf(({ every, addedOn }) => every === 'day' && !addedOn, {
-    name: 'firstDueOn', kind: 'date', label: msg`First due date (optional)`, optional: true, follow: () => ({ offersFirstDue: false })
+    name: 'firstDueOn',
+    kind: 'date',
+    label: msg`First due date (optional)`,
+    optional: true,
+    follow: () =>
+      ({ offersFirstDue: false })
   })
 ]
 
@@ -136,7 +161,12 @@ const usuallyHasRate = values => values.kind === 'card' || variesInInterest(valu
 
 const interestFields = [
   ...upFrontIf(variesInInterest, {
-    name: 'interest', kind: 'choice', label: msg`Interest`, options: INTEREST_OPTIONS, hint: ({ interest }) => INTEREST_HINTS[interest]
+    name: 'interest',
+    kind: 'choice',
+    label: msg`Interest`,
+    options: INTEREST_OPTIONS,
+    hint: ({ interest }) =>
+      INTEREST_HINTS[interest]
   }),
   ...upFrontIf(usuallyHasRate, {
     name: 'ratePct',
@@ -172,9 +202,17 @@ const lateFields = today => [
   ...[
     { name: 'lateBy', kind: 'select', label: msg`Late charges`, options: LATE_OPTIONS },
     { name: 'latePesos', kind: 'money', label: msg`Charge for each late day` },
-    { name: 'latePct', ...PERCENT, label: ({ lateBy }) => (lateBy === 'percentADay' ? t`Charge a day (%)` : t`Charge a month (%)`) },
+    {
+      name: 'latePct',
+      ...PERCENT,
+      label: ({ lateBy }) => (lateBy === 'percentADay' ? t`Charge a day (%)` : t`Charge a month (%)`)
+    },
     { name: 'lateOf', kind: 'choice', label: msg`It is a percentage of`, options: LATE_BASE_OPTIONS },
-    { name: 'lateFee', kind: 'money', label: ({ lateBy }) => (lateBy === 'fee' ? t`Fee for each missed due` : t`Fee for each missed due (optional)`) }
+    {
+      name: 'lateFee',
+      kind: 'money',
+      label: ({ lateBy }) => (lateBy === 'fee' ? t`Fee for each missed due` : t`Fee for each missed due (optional)`)
+    }
   ].flatMap(field => upFrontIf(values => isBehind(values, today), field))
 ]
 
@@ -227,17 +265,26 @@ const editFields = (debt, opened) => [
     when: values => debt.trackedSince < debt.today && termsDiffer(opened, values),
     hint: ({ termsFrom }) => (termsFrom === 'start' ? t`For a mistake: past dues and interest are worked out again.` : t`Past dues and interest stay as they were.`)
   },
-  { name: 'trackedSince', kind: 'date', label: msg`Day added`, hint: msg`Dues and interest count from this day.`, more: true }
+  {
+    name: 'trackedSince',
+    kind: 'date',
+    label: msg`Day added`,
+    hint: msg`Dues and interest count from this day.`,
+    more: true
+  }
 ]
 
-const askedOnly = ({ when = () => true, ...field }) => ({ ...field, when: values => (ASKS[field.name]?.(values) ?? true) && when(values) })
+const askedOnly = ({ when = () => true, ...field }) =>
+  ({ ...field, when: values => (ASKS[field.name]?.(values) ?? true) && when(values) })
 
 /** A new debt is given the borrower's `payCycle`. An edit is given its `debt`, and the values that it `opened` with. */
 export function debtFields ({ today, payCycle, debt, opened }) {
   const context = { today, payCycle }
   const kind = { name: 'kind', label: msg`Type`, options: KIND_OPTIONS }
   return [
-    payCycle ? { ...kind, kind: 'choice', follow: (chosen, values) => startOfKind(chosen, values, context) } : { ...kind, kind: 'select' },
+    payCycle
+      ? { ...kind, kind: 'choice', follow: (chosen, values) => startOfKind(chosen, values, context) }
+      : { ...kind, kind: 'select' },
     { name: 'lenderName', kind: 'text', label: msg`Lender name`, autoCapitalize: 'words' },
     // A card or a pay-later account is nearly always monthly.
     ...upFrontIf(values => !payCycle || !hasStatements(values.kind), {

@@ -1,7 +1,9 @@
 // The form for each kind of entry but a payment.
 import { msg, t } from '@lingui/core/macro'
 import { formatNearDay } from '../../../../shared/calendar.js'
-import { entryChange, estimateChange, extensionChanges, feePaymentOf, statementChange } from '../../../../shared/debts/changes.js'
+import {
+  entryChange, estimateChange, extensionChanges, feePaymentOf, statementChange
+} from '../../../../shared/debts/changes.js'
 import { refuseTooFar } from '../../../../shared/debts/dateChecks.js'
 import { DEBT_KINDS, hasStatements, isRevolving, kindOf } from '../../../../shared/debts/kinds.js'
 import { ENTRY_LABELS } from '../../../../shared/debts/labels.js'
@@ -56,7 +58,9 @@ function charge (debt, entry, kind) {
     changes: (typed, now) => [entryChange(debt, 'adjustments', typed, now)],
     check (values, changes) {
       if (values.amount === 0) return { amount: t`Enter an amount above ₱0.00.` }
-      if (values.kind === 'purchase' && debtKind === 'payLater' && !values.months) return { months: t`Enter 1 if it is all on the next bill.` }
+      if (values.kind === 'purchase' && debtKind === 'payLater' && !values.months) {
+        return { months: t`Enter 1 if it is all on the next bill.` }
+      }
       const excess = values.kind === 'discount' ? outcomeOf(debt, changes).excess : 0
       return { amount: excess > 0 && describeExcess(excess) }
     }
@@ -79,9 +83,12 @@ function extension (debt, entry) {
       { ...DATE, label: msg`Date you agreed on it` },
       NOTE
     ],
-    initial: entry ? { ...entry.record, feePaid: Boolean(feePaymentOf(debt, entry.record.id)) } : { kind: 'extension', day: debt.today, dueOn },
+    initial: entry
+      ? { ...entry.record, feePaid: Boolean(feePaymentOf(debt, entry.record.id)) }
+      : { kind: 'extension', day: debt.today, dueOn },
     changes: (typed, now) => extensionChanges(debt, typed, now),
-    check: ({ movedTo }) => ({ movedTo: movedTo <= dueOn ? t`Choose a date after ${date}.` : refuseTooFar(movedTo, debt.today) })
+    check: ({ movedTo }) =>
+      ({ movedTo: movedTo <= dueOn ? t`Choose a date after ${date}.` : refuseTooFar(movedTo, debt.today) })
   }
 }
 
@@ -89,8 +96,19 @@ function statement (debt, entry) {
   const added = formatNearDay(debt.trackedSince, debt.today)
   const isBilled = hasStatements(kindOf(debt)) || entry?.record.minimum !== undefined
   const minimumFields = [
-    { name: 'minimum', kind: 'money', label: msg`Minimum on the statement (optional)`, hint: msg`Leave out any past due amount. It is counted separately.` },
-    { name: 'minimumDueOn', kind: 'date', label: msg`Its due date (optional)`, optional: true, when: ({ minimum }) => minimum !== undefined }
+    {
+      name: 'minimum',
+      kind: 'money',
+      label: msg`Minimum on the statement (optional)`,
+      hint: msg`Leave out any past due amount. It is counted separately.`
+    },
+    {
+      name: 'minimumDueOn',
+      kind: 'date',
+      label: msg`Its due date (optional)`,
+      optional: true,
+      when: ({ minimum }) => minimum !== undefined
+    }
   ]
   return {
     title: isBilled ? t`Match my statement` : t`Update balance`,

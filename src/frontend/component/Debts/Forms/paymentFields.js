@@ -13,7 +13,14 @@ export const paymentFields = otherLoans => [
   { name: 'paidOn', kind: 'date', label: msg`Date` },
   { name: 'note', kind: 'text', label: msg`Note (optional)` },
   { name: 'method', kind: 'select', label: msg`Paid through (optional)`, options: METHOD_OPTIONS, more: true },
-  { name: 'reference', kind: 'text', label: msg`Reference number (optional)`, autoCapitalize: 'characters', autoCorrect: false, more: true },
+  {
+    name: 'reference',
+    kind: 'text',
+    label: msg`Reference number (optional)`,
+    autoCapitalize: 'characters',
+    autoCorrect: false,
+    more: true
+  },
   otherLoans.length > 0 && {
     name: 'paidBy',
     kind: 'select',

@@ -29,7 +29,10 @@ function NotRead ({ table, onStartOver }) {
 
 function whyNotYet (chosen) {
   const count = chosen.filter(needsMending).length
-  return count > 0 && plural(count, { 1: '# row needs a fix. Tap it, or untick it.', other: '# rows need a fix. Tap each, or untick it.' })
+  return count > 0 && plural(count, {
+    1: '# row needs a fix. Tap it, or untick it.',
+    other: '# rows need a fix. Tap each, or untick it.'
+  })
 }
 
 export function ImportPreview ({ table, onStartOver }) {
@@ -53,7 +56,8 @@ export function ImportPreview ({ table, onStartOver }) {
 
   function addChosen () {
     if (settled.current) return
-    const toChange = ({ values, key }) => ({ collection: 'debts', id: newId(), data: { ...newDebtData(values, today), importedAs: key || undefined } })
+    const toChange = ({ values, key }) =>
+      ({ collection: 'debts', id: newId(), data: { ...newDebtData(values, today), importedAs: key || undefined } })
     const undo = save(chosen.map(toChange))
     settled.current = true
     goBackSaying(plural(chosen.length, { 1: '# debt added.', other: '# debts added.' }), undo)
@@ -83,7 +87,13 @@ export function ImportPreview ({ table, onStartOver }) {
         ListHeaderComponent={header}
         ListFooterComponent={<NotRead table={table} onStartOver={onStartOver} />}
         renderItem={({ item }) => (
-          <ImportRow row={item} fields={fields} today={today} onTick={ticked => edit(item, { ticked })} onMend={() => setMending(item)} />
+          <ImportRow
+            row={item}
+            fields={fields}
+            today={today}
+            onTick={ticked => edit(item, { ticked })}
+            onMend={() => setMending(item)}
+          />
         )}
       />
       {mending && (

@@ -32,7 +32,9 @@ export function ImportSource ({ pasted, onPaste, onRead }) {
   )
   return (
     <Screen title={t`From a spreadsheet`} footer={footer}>
-      <Txt>{t`Copy your list of debts with its row of headings, in English or Filipino. You check every debt before it is added.`}</Txt>
+      <Txt>
+        {t`Copy your list of debts with its row of headings, in English or Filipino. You check every debt before it is added.`}
+      </Txt>
       <TextField
         multiline
         label={t`Paste the cells here`}

@@ -13,13 +13,27 @@ import { describeRate, describeSchedule } from '../termWords.js'
 const QUICK_ENTRIES = 3
 
 const useStyles = themedStyles(({ colors, radius, space }) => ({
-  head: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingLeft: space.md, paddingRight: space.sm, paddingTop: space.xs },
+  head: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingLeft: space.md,
+    paddingRight: space.sm,
+    paddingTop: space.xs
+  },
   // The balance drops under the name when large text leaves no room beside it.
   name: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
   balance: { alignItems: 'flex-end' },
   foot: { paddingLeft: space.md, paddingRight: space.sm, paddingTop: 2, paddingBottom: 6 },
   amounts: { rowGap: 0, columnGap: space.md },
-  detail: { gap: space.sm, margin: space.sm, marginTop: 0, padding: space.md, borderRadius: radius.small, backgroundColor: colors.panel }
+  detail: {
+    gap: space.sm,
+    margin: space.sm,
+    marginTop: 0,
+    padding: space.md,
+    borderRadius: radius.small,
+    backgroundColor: colors.panel
+  }
 }))
 
 function describeMinimum (nextDue, { brief }) {
@@ -70,7 +84,11 @@ export const DebtCard = memo(function DebtCard ({ debt }) {
           <DebtProgress debt={debt} />
         </Column>
         {isActive && (
-          <Button kind={tone === 'muted' ? 'secondary' : 'primary'} label={t`Pay ${lender}`} onPress={() => goTo('PaymentForm', { debtId })}>
+          <Button
+            kind={tone === 'muted' ? 'secondary' : 'primary'}
+            label={t`Pay ${lender}`}
+            onPress={() => goTo('PaymentForm', { debtId })}
+          >
             {t`Pay`}
           </Button>
         )}

@@ -6,7 +6,9 @@ import { useAccountValue } from '../../../hooks/useAccountValue.js'
 import { useDebts } from '../../../hooks/useDebts.js'
 import { useHasPulledOnce } from '../../../hooks/useSync.js'
 import { icons } from '../../../theme/icons.js'
-import { Button, Chip, Column, EmptyState, FilterSheet, IconButton, List, Row, Screen, goTo, useHeaderSearch } from '../../Common/index.js'
+import {
+  Button, Chip, Column, EmptyState, FilterSheet, IconButton, List, Row, Screen, goTo, useHeaderSearch
+} from '../../Common/index.js'
 import { DebtCard } from './DebtCard.jsx'
 import { DebtsLinks } from './DebtsLinks.jsx'
 import { DebtsSummary } from './DebtsSummary.jsx'
@@ -18,7 +20,11 @@ const addDebt = () => goTo('DebtForm')
 
 function NoDebts () {
   return (
-    <EmptyState icon={mdiAccountCashOutline} title={t`No debts yet.`} message={t`Add a loan, a card or a store tab. It takes half a minute.`}>
+    <EmptyState
+      icon={mdiAccountCashOutline}
+      title={t`No debts yet.`}
+      message={t`Add a loan, a card or a store tab. It takes half a minute.`}
+    >
       <Button onPress={addDebt}>{t`Add debt`}</Button>
       <Button kind='quiet' onPress={() => goTo('DebtImport')}>{t`Bring in a spreadsheet`}</Button>
     </EmptyState>
@@ -28,7 +34,9 @@ function NoDebts () {
 function NoneListed ({ narrowed, onShowAll, onShowArchive }) {
   return (
     <EmptyState icon={icons.search} title={narrowed ? t`No debt matches.` : t`All your debts are archived.`}>
-      <Button kind='secondary' onPress={narrowed ? onShowAll : onShowArchive}>{narrowed ? t`Show all` : t`Show the archive`}</Button>
+      <Button kind='secondary' onPress={narrowed ? onShowAll : onShowArchive}>
+        {narrowed ? t`Show all` : t`Show the archive`}
+      </Button>
     </EmptyState>
   )
 }
@@ -41,7 +49,10 @@ export default function Debts () {
   const [order, setOrder] = useAccountValue('debtOrder', USUAL_VIEW.order)
   const [filters, setFilters] = useState(USUAL_VIEW)
   const [choosing, setChoosing] = useState(false)
-  const listed = useMemo(() => listDebts(debts, { ...filters, order, search: search.text }), [debts, filters, order, search.text])
+  const listed = useMemo(
+    () => listDebts(debts, { ...filters, order, search: search.text }),
+    [debts, filters, order, search.text]
+  )
   const filterWords = describeFilters(filters)
 
   function changeView (view) {
@@ -62,11 +73,15 @@ export default function Debts () {
     return <Screen title={t`Debts`}><DebtsSummary debts={debts} /><NoDebts /></Screen>
   }
 
-  const actions = <>{search.button}<IconButton icon={icons.filter} label={t`Sort and filter`} onPress={() => setChoosing(true)} /></>
+  const actions = (
+    <>{search.button}<IconButton icon={icons.filter} label={t`Sort and filter`} onPress={() => setChoosing(true)} /></>
+  )
   const header = (
     <Column>
       {search.field ?? <DebtsSummary debts={debts} />}
-      {filterWords ? <Row><Chip icon={icons.close} label={t`Clear filter: ${filterWords}`} onPress={showAll}>{filterWords}</Chip></Row> : null}
+      {filterWords
+        ? <Row><Chip icon={icons.close} label={t`Clear filter: ${filterWords}`} onPress={showAll}>{filterWords}</Chip></Row>
+        : null}
     </Column>
   )
   const showArchive = () => setFilters({ ...USUAL_VIEW, show: 'archived' })
@@ -81,7 +96,14 @@ export default function Debts () {
         ListEmptyComponent={<NoneListed narrowed={filterWords || search.text} onShowAll={showAll} onShowArchive={showArchive} />}
         ListFooterComponent={<DebtsLinks debts={debts} />}
       />
-      {choosing && <FilterSheet groups={VIEW_GROUPS} values={{ ...filters, order }} onChange={changeView} onClose={() => setChoosing(false)} />}
+      {choosing && (
+        <FilterSheet
+          groups={VIEW_GROUPS}
+          values={{ ...filters, order }}
+          onChange={changeView}
+          onClose={() => setChoosing(false)}
+        />
+      )}
     </Screen>
   )
 }

@@ -1,5 +1,7 @@
 import { t } from '@lingui/core/macro'
-import { mdiCalendarClockOutline, mdiCashCheck, mdiChartTimelineVariant, mdiTableArrowRight, mdiTrayArrowDown } from '@mdi/js'
+import {
+  mdiCalendarClockOutline, mdiCashCheck, mdiChartTimelineVariant, mdiTableArrowRight, mdiTrayArrowDown
+} from '@mdi/js'
 import { useState } from 'react'
 import { openDebts } from '../../../../shared/debts/debt.js'
 import { formatMoney } from '../../../../shared/money.js'
@@ -26,7 +28,11 @@ function RecordPayment ({ active }) {
 
   return (
     <>
-      <Link icon={mdiCashCheck} title={t`Record payment`} onPress={() => (active.length === 1 ? pay(active[0]) : setChoosing(true))} />
+      <Link
+        icon={mdiCashCheck}
+        title={t`Record payment`}
+        onPress={() => (active.length === 1 ? pay(active[0]) : setChoosing(true))}
+      />
       {choosing && (
         <Sheet title={t`Which debt?`} onClose={() => setChoosing(false)}>
           <Card flush>

@@ -5,7 +5,13 @@ import { optionsFrom } from '../../Common/index.js'
 
 export const USUAL_VIEW = { order: 'due', show: 'current', kind: 'any' }
 
-const ORDERS = { due: msg`Due date`, largest: msg`Largest balance`, smallest: msg`Smallest balance`, rate: msg`Highest rate`, name: msg`Name` }
+const ORDERS = {
+  due: msg`Due date`,
+  largest: msg`Largest balance`,
+  smallest: msg`Smallest balance`,
+  rate: msg`Highest rate`,
+  name: msg`Name`
+}
 const SHOWN = { current: msg`Current`, overdue: msg`Overdue`, paid: msg`Paid`, archived: msg`Archived` }
 
 export const VIEW_GROUPS = [

@@ -1,5 +1,7 @@
 import { t } from '@lingui/core/macro'
-import { mdiDoorOpen, mdiHandshakeOutline, mdiMessageTextOutline, mdiNoteTextOutline, mdiPhoneLogOutline, mdiPhoneOutline } from '@mdi/js'
+import {
+  mdiDoorOpen, mdiHandshakeOutline, mdiMessageTextOutline, mdiNoteTextOutline, mdiPhoneLogOutline, mdiPhoneOutline
+} from '@mdi/js'
 import { memo } from 'react'
 import { formatClockTime, formatDay } from '../../../../shared/calendar.js'
 import { LOG_LABELS } from '../../../../shared/debts/labels.js'
@@ -10,7 +12,13 @@ import { icons } from '../../../theme/icons.js'
 import { Button, Card, EmptyState, List, ListRow, Screen, Txt, goTo } from '../../Common/index.js'
 import { withDebt } from '../withDebt.jsx'
 
-const ICON_BY_KIND = { call: mdiPhoneOutline, text: mdiMessageTextOutline, visit: mdiDoorOpen, promise: mdiHandshakeOutline, note: mdiNoteTextOutline }
+const ICON_BY_KIND = {
+  call: mdiPhoneOutline,
+  text: mdiMessageTextOutline,
+  visit: mdiDoorOpen,
+  promise: mdiHandshakeOutline,
+  note: mdiNoteTextOutline
+}
 
 function describePromise ({ amount: centavos, promisedFor }) {
   const amount = formatMoney(centavos)
@@ -41,10 +49,18 @@ function DebtLog ({ debt }) {
   const log = useDebtLog(debt.id)
   const lender = debt.lenderName
   const empty = (
-    <EmptyState icon={mdiPhoneLogOutline} title={t`Nothing logged yet.`} message={t`Note each call, text or promise while it is fresh. Your letters can quote it later.`} />
+    <EmptyState
+      icon={mdiPhoneLogOutline}
+      title={t`Nothing logged yet.`}
+      message={t`Note each call, text or promise while it is fresh. Your letters can quote it later.`}
+    />
   )
   return (
-    <Screen title={t`Private log`} scroll={false} footer={<Button icon={icons.add} onPress={() => goTo('LogForm', { debtId: debt.id })}>{t`Add to the log`}</Button>}>
+    <Screen
+      title={t`Private log`}
+      scroll={false}
+      footer={<Button icon={icons.add} onPress={() => goTo('LogForm', { debtId: debt.id })}>{t`Add to the log`}</Button>}
+    >
       <List
         data={log}
         renderItem={renderRow}

@@ -29,14 +29,17 @@ const FIELDS = [
 /** A promise is an amount with a date, or only words. */
 function checkPromise ({ amount, promisedFor, note, day }, today) {
   if (amount === undefined) return { amount: (promisedFor || !note) && t`Enter the amount that you promised.` }
-  return { promisedFor: promisedFor >= day ? refuseTooFar(promisedFor, today) : t`Choose the day by which you promised to pay.` }
+  return {
+    promisedFor: promisedFor >= day ? refuseTooFar(promisedFor, today) : t`Choose the day by which you promised to pay.`
+  }
 }
 
 function LogEditor ({ debt, entry }) {
   const { save } = useDebtActions()
   const askToRemind = useAskToRemind()
   const { today } = debt
-  const [initial] = useState(() => entry ?? { id: newId(), debtId: debt.id, kind: 'call', day: today, time: clockTimeOf(Date.now()) })
+  const [initial] = useState(() =>
+    entry ?? { id: newId(), debtId: debt.id, kind: 'call', day: today, time: clockTimeOf(Date.now()) })
   const form = useForm({
     fields: FIELDS,
     initial,

@@ -59,7 +59,12 @@ export default function AddItems ({ route }) {
   const composer = <Composer list={list} onAdd={add} onPasteList={setPasted} />
 
   return (
-    <Screen title={t`Add items`} scroll={false} actions={<Button kind='quiet' onPress={goBack}>{t`Done`}</Button>} footer={composer}>
+    <Screen
+      title={t`Add items`}
+      scroll={false}
+      actions={<Button kind='quiet' onPress={goBack}>{t`Done`}</Button>}
+      footer={composer}
+    >
       <List
         data={added}
         renderItem={renderItem}

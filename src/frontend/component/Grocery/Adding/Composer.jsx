@@ -59,7 +59,10 @@ export function Composer ({ list, onAdd, onPasteList }) {
   const typedName = found[0]?.item.name ?? ''
   const suggestions = found.length > 1 ? [] : suggestItems(typedName, context.memory, listedKeys)
 
-  useEffect(() => listenForPastedLines(input.current, pasted => onPasteList(`${text}\n${pasted}`.trim())), [text, onPasteList])
+  useEffect(
+    () => listenForPastedLines(input.current, pasted => onPasteList(`${text}\n${pasted}`.trim())),
+    [text, onPasteList]
+  )
 
   function type (typed) {
     if (typed.trim().includes('\n')) return onPasteList(typed)
@@ -97,9 +100,21 @@ export function Composer ({ list, onAdd, onPasteList }) {
   return (
     <Column gap='xs'>
       {readings.length > 0 && <Preview readings={readings} onSwap={swap} />}
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps='always' style={styles.strip} contentContainerStyle={styles.chips}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps='always'
+        style={styles.strip}
+        contentContainerStyle={styles.chips}
+      >
         {suggestions.map(({ key, name, alias, isListed }) => (
-          <Chip key={key} keepsKeyboard icon={isListed ? icons.check : undefined} label={isListed ? t`Add more ${name}` : t`Add ${name}`} onPress={() => addSuggested(name)}>
+          <Chip
+            key={key}
+            keepsKeyboard
+            icon={isListed ? icons.check : undefined}
+            label={isListed ? t`Add more ${name}` : t`Add ${name}`}
+            onPress={() => addSuggested(name)}
+          >
             {alias && typedName ? `${name} (${alias})` : name}
           </Chip>
         ))}

@@ -46,8 +46,16 @@ export default function ItemForm ({ route: { params: { itemId, planId } = {} } }
   const actions = useGroceryActions(list.period)
 
   if (itemId && !item) {
-    return <ListDeadEnd screenTitle={t`Edit item`} title={t`This item is gone`} message={t`It was deleted, perhaps on another phone.`} />
+    return (
+      <ListDeadEnd
+        screenTitle={t`Edit item`}
+        title={t`This item is gone`}
+        message={t`It was deleted, perhaps on another phone.`}
+      />
+    )
   }
   if (!item) return <NewItem list={list} actions={actions} />
-  return <LineForm title={t`Edit item`} fields={EDIT_FIELDS} item={item} save={(line, changed) => actions.edit(item, changed)} />
+  return (
+    <LineForm title={t`Edit item`} fields={EDIT_FIELDS} item={item} save={(line, changed) => actions.edit(item, changed)} />
+  )
 }

@@ -73,7 +73,9 @@ export default function PasteList ({ route, pasted }) {
   const footer = (
     <>
       {marked > 0 && (
-        <Notice tone='warning'>{plural(marked, { 1: '# line is marked. Check it first.', other: '# lines are marked. Check them first.' })}</Notice>
+        <Notice tone='warning'>
+          {plural(marked, { 1: '# line is marked. Check it first.', other: '# lines are marked. Check them first.' })}
+        </Notice>
       )}
       <Button disabled={lines.length === 0 || readText !== text} onPress={add}>{describeAdding(lines)}</Button>
     </>

@@ -10,7 +10,9 @@ const styles = StyleSheet.create({ row: { gap: 0, paddingVertical: space.sm, pad
 export const ReadRow = memo(function ReadRow ({ id, isSkipped, isSwapped, onChoose, ...reading }) {
   return (
     <Card style={styles.row}>
-      <Checkbox checked={!isSkipped} onChange={() => onChoose(id, { isSkipped: !isSkipped })}><Reading {...reading} /></Checkbox>
+      <Checkbox checked={!isSkipped} onChange={() => onChoose(id, { isSkipped: !isSkipped })}>
+        <Reading {...reading} />
+      </Checkbox>
       {reading.other && <SwapReading reading={reading} onSwap={() => onChoose(id, { isSwapped: !isSwapped })} />}
     </Card>
   )

@@ -19,7 +19,8 @@ const styles = StyleSheet.create({
 export const needsALook = ({ doubtful, problem }) => Boolean(doubtful || problem)
 
 /** The reading the other way round. Having been chosen, it is no longer in doubt. */
-export const swapped = reading => (reading.other ? { ...reading, item: reading.other, other: reading.item, doubtful: false } : reading)
+export const swapped = reading =>
+  (reading.other ? { ...reading, item: reading.other, other: reading.item, doubtful: false } : reading)
 
 function describeReplaced (row) {
   if (row.purchaseId) return t`Already bought, so it is not added again.`
@@ -51,7 +52,13 @@ export function SwapReading ({ reading: { item, other }, onSwap }) {
   const line = describeLine(other)
   const named = t`Make it ${name}, ${line}`
   return (
-    <Button kind='quiet' icon={mdiSwapHorizontal} label={name === item.name ? t`Make it ${line}, ${name}` : named} onPress={onSwap} style={styles.swap}>
+    <Button
+      kind='quiet'
+      icon={mdiSwapHorizontal}
+      label={name === item.name ? t`Make it ${line}, ${name}` : named}
+      onPress={onSwap}
+      style={styles.swap}
+    >
       {name === item.name ? t`Make it ${line}` : named}
     </Button>
   )

@@ -33,7 +33,11 @@ function describeEstimate (values) {
 export const itemFields = memory => [
   { ...nameField, autoFocus: memory !== undefined, follow: memory && guessFromName(memory) },
   { ...categoryField, follow: followCategory },
-  { ...quantityField, label: values => (isDaily(values) ? t`School or work days` : t`Quantity`), hint: msg`Like 2, 1.25 or 1/2.` },
+  {
+    ...quantityField,
+    label: values => (isDaily(values) ? t`School or work days` : t`Quantity`),
+    hint: msg`Like 2, 1.25 or 1/2.`
+  },
   { name: 'unit', kind: 'select', label: msg`Unit`, options: UNIT_OPTIONS },
   { name: 'price', kind: 'money', label: msg`Price estimate (optional)`, hint: describeEstimate },
   { name: 'priceFor', kind: 'choice', label: msg`That price is`, options: ({ unit }) => basisOptions(unit).reverse() },

@@ -6,7 +6,12 @@ import { useGroceryActions } from '../../../hooks/useGroceryActions.js'
 import { useListBudget } from '../../../hooks/useGroceryBudget.js'
 import { Card, Fact, FormFields, SaveBar, Sheet, Txt, useForm } from '../../Common/index.js'
 
-const FIELDS = [{ name: 'limit', kind: 'money', label: msg`Limit (optional)`, hint: msg`The most you want to spend on this list.` }]
+const FIELDS = [{
+  name: 'limit',
+  kind: 'money',
+  label: msg`Limit (optional)`,
+  hint: msg`The most you want to spend on this list.`
+}]
 const SCHEMA = groceryPlanSchema.pick(['limit'])
 
 function InTheBudget ({ list }) {

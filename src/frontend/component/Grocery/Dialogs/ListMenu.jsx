@@ -1,5 +1,8 @@
 import { plural, t } from '@lingui/core/macro'
-import { mdiAccountMultipleOutline, mdiChartBar, mdiShareVariantOutline, mdiStarCogOutline, mdiStorefrontOutline, mdiTagOutline } from '@mdi/js'
+import {
+  mdiAccountMultipleOutline, mdiChartBar, mdiShareVariantOutline, mdiStarCogOutline, mdiStorefrontOutline,
+  mdiTagOutline
+} from '@mdi/js'
 import { useGroceryActions } from '../../../hooks/useGroceryActions.js'
 import { icons } from '../../../theme/icons.js'
 import { Card, FieldFrame, ListRow, Sheet, goTo, showUndoBar } from '../../Common/index.js'
@@ -15,7 +18,9 @@ export function ListMenu ({ list, onShow, onClose }) {
   // The menu stays open meanwhile: on iOS, closing it would close the share sheet too.
   async function share () {
     try {
-      if (await actions.share(items.filter(item => !item.dropped)) === 'copied') showUndoBar(t`List copied. Paste it into a chat.`)
+      if (await actions.share(items.filter(item => !item.dropped)) === 'copied') {
+        showUndoBar(t`List copied. Paste it into a chat.`)
+      }
     } catch {
       showUndoBar(t`The list could not be shared. Allow the clipboard for this app, then try again.`)
     }
@@ -46,7 +51,12 @@ export function ListMenu ({ list, onShow, onClose }) {
       onPress: closingFirst(() => goTo('Household'))
     },
     items.length > 0 &&
-      { icon: mdiShareVariantOutline, title: t`Share as text`, subtitle: t`Items and prices, nothing about debts`, onPress: share },
+      {
+        icon: mdiShareVariantOutline,
+        title: t`Share as text`,
+        subtitle: t`Items and prices, nothing about debts`,
+        onPress: share
+      },
     unbought.length > 0 && { icon: icons.delete, title: t`Remove what is not bought`, onPress: closingFirst(clear) }
   ].filter(Boolean)
 

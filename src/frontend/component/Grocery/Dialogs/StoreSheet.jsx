@@ -20,12 +20,23 @@ function describeResuming ({ day, store }) {
 /** Asks where a trip is. `leftOpen` is another day's trip that was never finished. */
 export function StoreSheet ({ trip, leftOpen, onChoose, onResume, onClose }) {
   const stores = useUsualStores()
-  const form = useForm({ fields: FIELDS, initial: { store: trip?.store }, schema: SCHEMA, onSave: ({ store }) => onChoose(store) })
+  const form = useForm({
+    fields: FIELDS,
+    initial: { store: trip?.store },
+    schema: SCHEMA,
+    onSave: ({ store }) => onChoose(store)
+  })
   const hasTicks = trip?.items.length > 0
   return (
     <Sheet title={t`Where are you shopping?`} footer={<SaveBar form={form} label={t`Start shopping`} />} onClose={onClose}>
-      {hasTicks && <Txt variant='small' tone='muted'>{t`This is also the store of what you ticked already. For another store, finish this trip first.`}</Txt>}
-      <Row wrap style={styles.chips}>{stores.map(store => <Chip key={store} onPress={() => onChoose(store)}>{store}</Chip>)}</Row>
+      {hasTicks && (
+        <Txt variant='small' tone='muted'>
+          {t`This is also the store of what you ticked already. For another store, finish this trip first.`}
+        </Txt>
+      )}
+      <Row wrap style={styles.chips}>
+        {stores.map(store => <Chip key={store} onPress={() => onChoose(store)}>{store}</Chip>)}
+      </Row>
       <FormFields form={form} />
       {leftOpen && <Button kind='secondary' onPress={() => onResume(leftOpen)}>{describeResuming(leftOpen)}</Button>}
     </Sheet>

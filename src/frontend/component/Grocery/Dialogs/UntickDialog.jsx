@@ -18,9 +18,13 @@ export function UntickDialog ({ item, actions, onClose }) {
 
   const buttons = (
     <>
-      <Button grow onPress={() => answer(t`${name} is on the list again.`, actions.add(lineOf(item)))}>{t`I need more`}</Button>
+      <Button grow onPress={() => answer(t`${name} is on the list again.`, actions.add(lineOf(item)))}>
+        {t`I need more`}
+      </Button>
       {!otherMember && (
-        <Button grow kind='secondary' onPress={() => answer(t`Took ${name} off that trip.`, actions.unbuy(item))}>{t`I did not buy it`}</Button>
+        <Button grow kind='secondary' onPress={() => answer(t`Took ${name} off that trip.`, actions.unbuy(item))}>
+          {t`I did not buy it`}
+        </Button>
       )}
       <Button grow kind='quiet' onPress={onClose}>{t`Cancel`}</Button>
     </>

@@ -26,12 +26,15 @@ function Spending ({ spending }) {
     captions: spending.map(({ period }) => formatPeriod(period)),
     series: [{ name: t`Spent`, values: spending.map(({ spent }) => spent), color: colors.outFill }]
   }), [spending, colors])
-  if (!spending.some(({ spent }) => spent > 0)) return <Hint>{t`Tick what you buy, and each period’s spending shows here.`}</Hint>
+  if (!spending.some(({ spent }) => spent > 0)) {
+    return <Hint>{t`Tick what you buy, and each period’s spending shows here.`}</Hint>
+  }
   return <Card><BarChart title={t`Grocery spending over six periods`} initialIndex={spending.length - 1} {...chart} /></Card>
 }
 
 function slicesOf ({ items, total }) {
-  const slices = groupByCategory(items, countedCostOf).map(group => ({ label: say(CATEGORY_NAMES[group.category]), value: group.total }))
+  const slices = groupByCategory(items, countedCostOf).map(group =>
+    ({ label: say(CATEGORY_NAMES[group.category]), value: group.total }))
   const unlisted = total - sumBy(slices, slice => slice.value)
   return unlisted > 0 ? [...slices, { label: t`Other things on receipts`, value: unlisted }] : slices
 }
@@ -53,7 +56,9 @@ const describeBefore = amount => t`${amount} in the period before`
 
 function Comparison ({ items }) {
   const categories = useMemo(() => estimateAgainstPaid(items), [items])
-  if (categories.length === 0) return <Hint>{t`Enter the prices you pay while shopping to compare them with your estimates.`}</Hint>
+  if (categories.length === 0) {
+    return <Hint>{t`Enter the prices you pay while shopping to compare them with your estimates.`}</Hint>
+  }
   return (
     <Card flush>
       {categories.map(({ category, estimate, paid }) => (
@@ -78,7 +83,10 @@ export default function Insights ({ route }) {
   const [before, now] = spending.slice(-2).map(({ spent }) => spent)
 
   return (
-    <Screen title={t`Grocery spending`} footer={<Button kind='secondary' icon={mdiTagOutline} onPress={() => goTo('GroceryPrices')}>{t`Prices you paid`}</Button>}>
+    <Screen
+      title={t`Grocery spending`}
+      footer={<Button kind='secondary' icon={mdiTagOutline} onPress={() => goTo('GroceryPrices')}>{t`Prices you paid`}</Button>}
+    >
       <Hero
         label={t`Spent, ${dates}`}
         figure={formatMoney(now ?? 0)}

@@ -41,7 +41,12 @@ function PriceRow ({ price: { name, day, store, unitPrice, unit, packPrice }, is
   const pack = packPrice !== undefined && `${name}: ${formatMoney(packPrice)}`
   return (
     <Card flush>
-      <ListRow dense title={formatDay(day)} subtitle={[store, pack].filter(Boolean).join('\n')} value={describeUnitPrice(unitPrice, unit)}>
+      <ListRow
+        dense
+        title={formatDay(day)}
+        subtitle={[store, pack].filter(Boolean).join('\n')}
+        value={describeUnitPrice(unitPrice, unit)}
+      >
         {isLowest && <Badge tone='good' icon={mdiArrowDown}>{t`Lowest`}</Badge>}
       </ListRow>
     </Card>
@@ -53,7 +58,13 @@ export default function PriceHistory ({ route: { params } }) {
   const item = useGroceryItem(params?.itemId)
   const trend = usePriceTrend(params?.name ?? item?.name)
   if (!trend) {
-    return <ListDeadEnd screenTitle={t`Price history`} title={t`No prices for this item`} message={t`Enter what you pay for it while shopping.`} />
+    return (
+      <ListDeadEnd
+        screenTitle={t`Price history`}
+        title={t`No prices for this item`}
+        message={t`Enter what you pay for it while shopping.`}
+      />
+    )
   }
 
   const { all, prices, latest, change, cheapest } = trend

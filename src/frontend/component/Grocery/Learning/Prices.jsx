@@ -12,7 +12,13 @@ const TrendRow = memo(function TrendRow ({ trend }) {
   const { name } = trend.latest
   return (
     <Card flush>
-      <ListRow dense title={name} subtitle={describeLatest(trend)} endIcon={icons.next} onPress={() => goTo('GroceryPriceHistory', { name })}>
+      <ListRow
+        dense
+        title={name}
+        subtitle={describeLatest(trend)}
+        endIcon={icons.next}
+        onPress={() => goTo('GroceryPriceHistory', { name })}
+      >
         {trend.lowest && <Txt variant='small' tone='good'>{describeLowest(trend)}</Txt>}
       </ListRow>
     </Card>
@@ -35,7 +41,13 @@ export default function Prices () {
 
   return (
     <Screen title={t`Prices you paid`} scroll={false} actions={search.button}>
-      <List data={found} keyExtractor={keyOfTrend} renderItem={renderTrend} ListHeaderComponent={search.field} ListEmptyComponent={lists && empty} />
+      <List
+        data={found}
+        keyExtractor={keyOfTrend}
+        renderItem={renderTrend}
+        ListHeaderComponent={search.field}
+        ListEmptyComponent={lists && empty}
+      />
     </Screen>
   )
 }

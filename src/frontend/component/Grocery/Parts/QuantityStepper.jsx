@@ -7,7 +7,14 @@ import { icons } from '../../../theme/icons.js'
 import { IconButton, Row, Txt } from '../../Common/index.js'
 
 const useStyles = themedStyles(({ colors, radius }) => ({
-  stepper: { flexGrow: 1, flexShrink: 1, borderRadius: radius.pill, borderWidth: 1, borderColor: colors.line, backgroundColor: colors.card },
+  stepper: {
+    flexGrow: 1,
+    flexShrink: 1,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.card
+  },
   amount: { flexGrow: 1 }
 }))
 

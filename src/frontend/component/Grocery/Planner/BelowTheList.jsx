@@ -14,7 +14,8 @@ const KIND_NAMES = { week: msg`A week’s list`, cutoff: msg`A cutoff’s list`,
 /** Lists of another kind that share this one's grocery line, which would otherwise count out of sight. */
 function OtherLists ({ list, onShow }) {
   const inOpenBook = useGroceryLists()
-  const others = useListBudget(list).line.plans.filter(other => other.period.kind !== list.period.kind && inOpenBook.includes(other))
+  const others = useListBudget(list).line.plans.filter(other =>
+    other.period.kind !== list.period.kind && inOpenBook.includes(other))
   return others.length > 0 && (
     <Section title={t`Also in this budget`}>
       <Card flush>
@@ -40,7 +41,13 @@ export function BelowTheList ({ list, onShow }) {
     <Column gap='md'>
       {list.waiting.length > 0 && (
         <Card flush>
-          <ListRow dense icon={mdiStorefrontOutline} title={t`Cost at each store`} endIcon={icons.next} onPress={compareStores} />
+          <ListRow
+            dense
+            icon={mdiStorefrontOutline}
+            title={t`Cost at each store`}
+            endIcon={icons.next}
+            onPress={compareStores}
+          />
         </Card>
       )}
       {trips.length > 0 && <Section title={t`Trips`}>{trips.map(trip => <TripRow key={trip.id} trip={trip} />)}</Section>}

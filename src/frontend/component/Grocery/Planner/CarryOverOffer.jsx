@@ -14,8 +14,15 @@ function Offer ({ ended: { period, waiting, waitingCost } }) {
   const dates = formatPeriod(period)
   const amount = formatMoney(waitingCost)
 
-  const carry = () => showUndoBar(plural(count, { 1: 'Carried over # item.', other: 'Carried over # items.' }), actions.carryOver(waiting).undo)
-  const drop = () => showUndoBar(plural(count, { 1: 'Dropped # item.', other: 'Dropped # items.' }), actions.drop(waiting).undo)
+  function carry () {
+    const { undo } = actions.carryOver(waiting)
+    showUndoBar(plural(count, { 1: 'Carried over # item.', other: 'Carried over # items.' }), undo)
+  }
+
+  function drop () {
+    const { undo } = actions.drop(waiting)
+    showUndoBar(plural(count, { 1: 'Dropped # item.', other: 'Dropped # items.' }), undo)
+  }
 
   const buttons = (
     <>

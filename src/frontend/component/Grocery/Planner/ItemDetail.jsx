@@ -1,5 +1,7 @@
 import { t } from '@lingui/core/macro'
-import { mdiCalendarArrowRight, mdiCashCheck, mdiChartLine, mdiReceiptTextOutline, mdiStar, mdiStarOutline, mdiUndo } from '@mdi/js'
+import {
+  mdiCalendarArrowRight, mdiCashCheck, mdiChartLine, mdiReceiptTextOutline, mdiStar, mdiStarOutline, mdiUndo
+} from '@mdi/js'
 import { useState } from 'react'
 import { isWaiting } from '../../../../shared/grocery/lists.js'
 import { keyOf } from '../../../../shared/grocery/names.js'
@@ -67,10 +69,18 @@ export function ItemDetail ({ item, actions }) {
         {isWaiting(item) && <Chip icon={mdiCalendarArrowRight} onPress={moveOn}>{t`Next list`}</Chip>}
         {item.dropped && <Chip icon={mdiUndo} onPress={() => actions.drop([item], false)}>{t`Buy it after all`}</Chip>}
         {trend && <Chip icon={mdiChartLine} onPress={() => goTo('GroceryPriceHistory', { name })}>{t`Price history`}</Chip>}
-        {tripId && <Chip icon={mdiReceiptTextOutline} onPress={() => goTo('GroceryFinish', { planId, tripId })}>{t`See the trip`}</Chip>}
-        {tripId && !isOthersPurchase && <Chip icon={icons.delete} label={t`Delete ${name}`} onPress={remove}>{t`Delete`}</Chip>}
+        {tripId && (
+          <Chip icon={mdiReceiptTextOutline} onPress={() => goTo('GroceryFinish', { planId, tripId })}>
+            {t`See the trip`}
+          </Chip>
+        )}
+        {tripId && !isOthersPurchase && (
+          <Chip icon={icons.delete} label={t`Delete ${name}`} onPress={remove}>{t`Delete`}</Chip>
+        )}
       </Row>
-      {paying && !isOthersPurchase && <PaidSheet item={item} onSave={details => actions.buy(item, details)} onClose={() => setPaying(false)} />}
+      {paying && !isOthersPurchase && (
+        <PaidSheet item={item} onSave={details => actions.buy(item, details)} onClose={() => setPaying(false)} />
+      )}
     </Column>
   )
 }

@@ -15,7 +15,9 @@ const styles = StyleSheet.create({ notes: { columnGap: space.md, rowGap: 0 } })
 
 function figuresOf ({ planned, spent, left }, hasLimit) {
   const figures = [[t`Planned`, planned], [t`Spent`, spent], [hasLimit ? t`Left of limit` : t`Left`, left]]
-  return figures.filter(([, amount]) => amount !== undefined).map(([label, amount]) => ({ label, value: formatMoney(amount) }))
+  return figures
+    .filter(([, amount]) => amount !== undefined)
+    .map(([label, amount]) => ({ label, value: formatMoney(amount) }))
 }
 
 /** The short notes under the figures, each `{ words, tone? }`. The budget's line is left out while it equals one of them. */

@@ -29,13 +29,20 @@ const renderStaple = ({ item }) => <StapleRow staple={item} />
 export default function Staples () {
   const staples = useGroceryStaples()
   const sorted = useMemo(() => groupByCategory(staples).flatMap(group => group.items), [staples])
+  const empty = (
+    <EmptyState
+      icon={mdiStarOutline}
+      title={t`No staples yet`}
+      message={t`Tap an item on your list, then Staple. It will join each new list.`}
+    />
+  )
   return (
     <Screen title={t`Staples`} scroll={false}>
       <List
         data={sorted}
         renderItem={renderStaple}
         ListHeaderComponent={staples.length > 0 && <Txt tone='muted'>{t`These join each new list, at the prices you last paid.`}</Txt>}
-        ListEmptyComponent={<EmptyState icon={mdiStarOutline} title={t`No staples yet`} message={t`Tap an item on your list, then Staple. It will join each new list.`} />}
+        ListEmptyComponent={empty}
       />
     </Screen>
   )

@@ -15,7 +15,10 @@ function copyRow (last, lines, actions) {
   return {
     icon: mdiContentCopy,
     title: t`Copy last list`,
-    subtitle: plural(count, { 1: `# item from ${dates}, at the price last paid`, other: `# items from ${dates}, at the prices last paid` }),
+    subtitle: plural(count, {
+      1: `# item from ${dates}, at the price last paid`,
+      other: `# items from ${dates}, at the prices last paid`
+    }),
     onPress: () => showUndoBar(plural(count, { 1: 'Copied # item.', other: 'Copied # items.' }), actions.copy(lines).undo)
   }
 }
@@ -28,7 +31,8 @@ function staplesRow (list, staples, actions) {
     icon: mdiStarOutline,
     title: list.items.length > 0 ? t`Add missing staples` : t`Start with your staples`,
     subtitle: more > 0 ? t`${names} and ${more} more` : names,
-    onPress: () => showUndoBar(plural(count, { 1: 'Added # staple.', other: 'Added # staples.' }), actions.copy(staples).undo)
+    onPress: () =>
+      showUndoBar(plural(count, { 1: 'Added # staple.', other: 'Added # staples.' }), actions.copy(staples).undo)
   }
 }
 

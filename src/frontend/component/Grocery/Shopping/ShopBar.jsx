@@ -15,7 +15,13 @@ const LARGEST_SCALE = 1.3
 const capped = (size, line) => ({ fontSize: textSize(size, LARGEST_SCALE), lineHeight: textSize(line, LARGEST_SCALE) })
 
 const useStyles = themedStyles(({ colors, radius, space }) => ({
-  bar: { columnGap: space.sm, paddingHorizontal: space.md, paddingVertical: space.xs, borderRadius: radius.card, backgroundColor: colors.bar },
+  bar: {
+    columnGap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: radius.card,
+    backgroundColor: colors.bar
+  },
   cell: { flexGrow: 1 },
   label: capped(12, 16),
   value: capped(17, 23)

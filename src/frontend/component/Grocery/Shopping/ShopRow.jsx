@@ -33,9 +33,18 @@ function captionOf (item) {
 function EndSlot ({ item, isOver, lists, handlers }) {
   const styles = useStyles()
   const { name } = item
-  if (item.isMoved) return <IconButton icon={mdiUndo} label={t`Bring back ${name}`} onPress={() => handlers.bringBack(item)} />
+  if (item.isMoved) {
+    return <IconButton icon={mdiUndo} label={t`Bring back ${name}`} onPress={() => handlers.bringBack(item)} />
+  }
   if (!item.bought) {
-    return <IconButton icon={mdiCalendarArrowRight} tone={isOver ? 'danger' : 'muted'} label={t`Move ${name} to the next list`} onPress={() => handlers.moveOn(item)} />
+    return (
+      <IconButton
+        icon={mdiCalendarArrowRight}
+        tone={isOver ? 'danger' : 'muted'}
+        label={t`Move ${name} to the next list`}
+        onPress={() => handlers.moveOn(item)}
+      />
+    )
   }
   const { change, unit } = changeSinceLastTime(item, lists) ?? {}
   if (!change) return <View style={styles.slot} />
@@ -60,7 +69,13 @@ export const ShopRow = memo(function ShopRow (props) {
   const caption = captionOf(item)
   return (
     <Row gap='none' wrap style={[styles.row, isSettled && styles.settled]}>
-      <Checkbox label={`${name}, ${describeAmount(item)}`} checked={item.bought} disabled={isMoved} onChange={tick} style={styles.tick}>
+      <Checkbox
+        label={`${name}, ${describeAmount(item)}`}
+        checked={item.bought}
+        disabled={isMoved}
+        onChange={tick}
+        style={styles.tick}
+      >
         <View style={styles.words}>
           <Txt variant='strong' tone={isSettled ? 'muted' : 'text'} style={item.bought && styles.struck}>{name}</Txt>
           <Txt variant='small' tone='muted'>{details}</Txt>

@@ -9,7 +9,10 @@ const SHOW_OPTIONS = [{ value: 'all', label: msg`Everything` }, { value: 'toBuy'
 function filterGroupsFor (items) {
   const stores = storesOf(items).map(store => ({ value: store, label: store }))
   const storeOptions = [{ value: undefined, label: t`All stores` }, ...stores, { value: '', label: t`No store set` }]
-  return [{ name: 'store', label: t`Where to buy it`, options: storeOptions }, { name: 'show', label: t`Show`, options: SHOW_OPTIONS }]
+  return [
+    { name: 'store', label: t`Where to buy it`, options: storeOptions },
+    { name: 'show', label: t`Show`, options: SHOW_OPTIONS }
+  ]
 }
 
 function idsLeftOut (items, { store, show }) {

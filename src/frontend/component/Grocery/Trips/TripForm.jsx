@@ -28,7 +28,10 @@ function TripTotal ({ trip: { items }, receiptTotal, waitingCount }) {
       {count > 0 && <Txt variant='small' tone='muted' numberOfLines={2}>{items.map(item => item.name).join(', ')}</Txt>}
       {waitingCount > 0 && (
         <Txt variant='small' tone='muted'>
-          {plural(waitingCount, { 1: '# item stays on the list for the next trip.', other: '# items stay on the list for the next trip.' })}
+          {plural(waitingCount, {
+            1: '# item stays on the list for the next trip.',
+            other: '# items stay on the list for the next trip.'
+          })}
         </Txt>
       )}
     </Band>
@@ -62,7 +65,8 @@ function Form ({ list: { id: planId, period, waiting }, trip }) {
   const actions = useGroceryActions(period)
   const debts = useDebts()
   // Read once, so that the form keeps its words while it slides away.
-  const [opened] = useState(() => ({ wasFinished: Boolean(trip.finishedAt), tickedIds: new Set(trip.items.map(item => item.id)) }))
+  const [opened] = useState(() =>
+    ({ wasFinished: Boolean(trip.finishedAt), tickedIds: new Set(trip.items.map(item => item.id)) }))
   const fields = useMemo(() => tripFields({ trip, waiting, debts }), [trip, waiting, debts])
 
   function check (values) {
@@ -91,7 +95,11 @@ function Form ({ list: { id: planId, period, waiting }, trip }) {
     onSave (values, _, edits) {
       const changed = Object.fromEntries(Object.entries(edits).filter(([name]) => TRIP_FIELDS.includes(name)))
       const debtId = 'debtId' in edits ? values.debtId : trip.tab?.debtId
-      const saved = actions.saveTrip(trip.id, { changed, debt: debts.find(({ id }) => id === debtId), covered: coveredItems(waiting, values) })
+      const saved = actions.saveTrip(trip.id, {
+        changed,
+        debt: debts.find(({ id }) => id === debtId),
+        covered: coveredItems(waiting, values)
+      })
       const amount = formatMoney(tripTotalOf({ ...trip, ...changed }))
       leave(opened.wasFinished ? t`Trip saved: ${amount}.` : t`Trip finished: ${amount}.`, saved)
     }
@@ -105,11 +113,17 @@ function Form ({ list: { id: planId, period, waiting }, trip }) {
       <TickedSinceReceipt trip={trip} tickedIds={opened.tickedIds} form={form} />
     </>
   )
-  const words = opened.wasFinished ? { title: t`Trip`, saveLabel: t`Save` } : { title: t`Finish the trip`, saveLabel: t`Finish` }
+  const words = opened.wasFinished
+    ? { title: t`Trip`, saveLabel: t`Save` }
+    : { title: t`Finish the trip`, saveLabel: t`Finish` }
 
   return (
     <RecordForm {...words} form={form} intro={intro}>
-      <Button kind='secondary' icon={mdiBasketOutline} onPress={() => goTo('GroceryShop', { planId, tripId: trip.id, fromTrip: true })}>
+      <Button
+        kind='secondary'
+        icon={mdiBasketOutline}
+        onPress={() => goTo('GroceryShop', { planId, tripId: trip.id, fromTrip: true })}
+      >
         {t`Change its items`}
       </Button>
       <DeleteTrip trip={trip} onDelete={() => leave(t`Trip deleted.`, actions.deleteTrip(trip.id))} />
@@ -124,5 +138,12 @@ export default function TripForm ({ route }) {
   const trip = list.trips.find(({ id }) => id === tripId)
   if (trip?.otherMember) return <OthersTrip trip={trip} />
   if (trip) return <Form list={list} trip={trip} />
-  return <ListDeadEnd screenTitle={t`Trip`} planId={list.id} title={t`There is no trip here`} message={t`To start one, tap Shop on your list.`} />
+  return (
+    <ListDeadEnd
+      screenTitle={t`Trip`}
+      planId={list.id}
+      title={t`There is no trip here`}
+      message={t`To start one, tap Shop on your list.`}
+    />
+  )
 }

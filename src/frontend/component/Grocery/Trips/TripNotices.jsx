@@ -16,7 +16,10 @@ export function TabDiffers ({ trip, actions }) {
   )
 }
 
-/** A receipt total hides what is ticked afterwards, which may be on that receipt or not. `tickedIds` are the earlier ticks. */
+/**
+ * A receipt total hides what is ticked afterwards, which may be on that receipt or not. `tickedIds` are the earlier
+ * ticks.
+ */
 export function TickedSinceReceipt ({ trip, tickedIds, form }) {
   const { receiptTotal, items } = trip
   const added = sumBy(items.filter(item => !tickedIds.has(item.id)), costOf)

@@ -21,7 +21,11 @@ export const TripRow = memo(function TripRow ({ trip }) {
   const { id: tripId, planId, day, store, items, spent, tab } = trip
   const debt = useRecord('debts', tab?.debtId)
   const count = items.length
-  const facts = [formatNearDay(day, currentDay()), count > 0 && plural(count, { 1: '# item', other: '# items' }), describePaying(trip, debt)]
+  const facts = [
+    formatNearDay(day, currentDay()),
+    count > 0 && plural(count, { 1: '# item', other: '# items' }),
+    describePaying(trip, debt)
+  ]
   return (
     <Card flush>
       <ListRow

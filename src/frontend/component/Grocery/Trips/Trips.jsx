@@ -10,7 +10,10 @@ const renderTrip = ({ item }) => <TripRow trip={item} />
 
 export default function Trips () {
   const lists = useGroceryLists()
-  const trips = useMemo(() => lists.flatMap(list => list.trips).filter(trip => !trip.isEmpty).sort(earlierTripFirst).reverse(), [lists])
+  const trips = useMemo(
+    () => lists.flatMap(list => list.trips).filter(trip => !trip.isEmpty).sort(earlierTripFirst).reverse(),
+    [lists]
+  )
   const empty = (
     <EmptyState
       icon={mdiReceiptTextOutline}
@@ -19,7 +22,11 @@ export default function Trips () {
     />
   )
   return (
-    <Screen title={t`Past trips`} scroll={false} footer={<Button kind='secondary' onPress={() => goTo('GroceryBought')}>{t`Just bought`}</Button>}>
+    <Screen
+      title={t`Past trips`}
+      scroll={false}
+      footer={<Button kind='secondary' onPress={() => goTo('GroceryBought')}>{t`Just bought`}</Button>}
+    >
       <List data={trips} renderItem={renderTrip} initialNumToRender={10} ListEmptyComponent={empty} />
     </Screen>
   )
