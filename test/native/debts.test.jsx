@@ -3,6 +3,9 @@ import { dayOf, formatShortDay } from '../../src/shared/calendar.js'
 import { debtData } from '../support/debtData.js'
 import { open, press, renderApp, settle, type } from './support/app.jsx'
 
+const syncedAt = serverTime =>
+  ({ answers: { 'GET /sync': { records: [], cursor: 'epoch:0', epoch: 'epoch', more: false, serverTime } } })
+
 async function addDebt (phone) {
   await renderApp(phone)
   await open('Debts')
@@ -90,7 +93,7 @@ test('a due that was set to nothing can be brought back', async () => {
 })
 
 test('cells pasted from a spreadsheet become debts', async () => {
-  await renderApp()
+  await renderApp(syncedAt(new Date().toISOString()))
   await open('Debts')
   await press('Bring in a spreadsheet')
   type('Paste the cells here', 'Lender\tBalance\tInterest\nBangko\t10,000\t24\nTita\t500\t0')
@@ -114,7 +117,7 @@ test('a reminder that is tapped while a payment is being typed keeps what was ty
 
 test("a debt added on a phone whose date is a year out starts on the server's date", async () => {
   const serverTime = new Date(Date.now() + 400 * 86_400_000).toISOString()
-  await addDebt({ answers: { 'GET /sync': { records: [], cursor: 'epoch:0', epoch: 'epoch', more: false, serverTime } } })
+  await addDebt(syncedAt(serverTime))
   await press(/^Bangko/)
   await press('History and details')
   expect(screen.queryByText(/overdue/i)).toBeNull()
