@@ -22,7 +22,7 @@ test('a keyboard ticks with Space or Enter, and never reaches a covered screen',
   await tick.press('Enter')
   await expect(tick).not.toBeChecked()
 
-  await button(page, 'Spending and prices').press('Enter')
+  await button(page, 'Past trips').press('Enter')
   await expect(button(page, 'Back')).toBeVisible()
   for (let step = 0; step < 15; step++) {
     await page.keyboard.press('Tab')
