@@ -40,21 +40,26 @@ export function minimumsByDebt (period, debts) {
     .sort((left, right) => compareText(left.dues[0].day, right.dues[0].day) || byLender(left, right))
 }
 
-const LATE_KINDS = ['lateFee', 'lateCharge', 'penalty']
+const RUNNING_CHARGES = ['lateFee', 'lateCharge']
+const LATE_KINDS = [...RUNNING_CHARGES, 'penalty']
 
-/** What open debts have been charged for lateness from the day `start` on. */
-export function lateChargesSince (start, debts) {
-  return sumBy(openDebts(debts), ({ entries }) => {
-    const since = entries.slice(entries.findLastIndex(({ postedOn }) => postedOn < start) + 1)
-    return sumBy(since, ({ kind, change }) => (LATE_KINDS.includes(kind) ? change : 0))
-  })
+/** A debt's late charges from the day `start` on. A day begins with its running ones, so those are `atStart`. */
+function lateChargesOf ({ entries }, start) {
+  const since = entries.slice(entries.findLastIndex(({ postedOn }) => postedOn < start) + 1)
+  const sumWhere = isCounted => sumBy(since.filter(isCounted), ({ change }) => change)
+  const atStart = sumWhere(({ kind, postedOn }) => postedOn === start && RUNNING_CHARGES.includes(kind))
+  return { atStart, later: sumWhere(({ kind }) => LATE_KINDS.includes(kind)) - atStart }
 }
+
+/** What open debts have been charged for lateness since the day `start` began. */
+export const lateChargesSince = (start, debts) => sumBy(openDebts(debts), debt => lateChargesOf(debt, start).later)
 
 function arrearsOf (debt, start) {
   const movedSince = debt.payments.filter(({ paidBy, day }) => paidBy && day >= start)
   const arrearsIn = ({ dues, lateCharges }) => lateCharges + sumBy(dues.filter(({ day }) => day < start), amountOf)
   const moved = sumBy(movedSince, ({ covers }) => arrearsIn(covers))
-  return { debt, amount: overdueOn(debt, start) - moved, isPaid: !(debt.overdueSince < start) }
+  const overdue = overdueOn(debt, start) + lateChargesOf(debt, start).atStart
+  return { debt, amount: overdue - moved, isPaid: !(debt.overdueSince < start) }
 }
 
 /** Each debt that had something overdue when the day `start` began, as `{ debt, amount, isPaid }`. */

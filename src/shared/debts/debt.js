@@ -166,7 +166,7 @@ function lastPostedBy (list, day) {
 /** What was owed at the end of a day: nothing before the debt was added. */
 export const balanceOn = ({ entries }, day) => Math.max(0, lastPostedBy(entries, day)?.balance ?? 0)
 
-/** What was overdue when a day began, late charges included. */
+/** What earlier days left overdue for this one, their late charges included. */
 export const overdueOn = ({ payableByDay }, day) => lastPostedBy(payableByDay, addDays(day, -1)).amount
 
 export const openDebts = debts => debts.filter(({ status }) => status === 'active')

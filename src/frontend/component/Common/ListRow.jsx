@@ -61,15 +61,19 @@ export const ListRow = memoControl(function ListRow ({
   )
 })
 
+/** The panel that a row unfolds into. */
+export function RowDetail ({ children }) {
+  return <View style={useStyles().detail}>{children}</View>
+}
+
 /** A ListRow in a card of its own that unfolds in place into `children`. `summary` stays in view under the row. */
 export function UnfoldingRow ({ summary, children, ...row }) {
-  const styles = useStyles()
   const [open, setOpen] = useState(false)
   return (
     <Card flush>
       <ListRow {...row} aria-expanded={open} endIcon={open ? icons.fold : icons.unfold} onPress={() => setOpen(!open)} />
       {summary}
-      {open && <View style={styles.detail}>{children}</View>}
+      {open && <RowDetail>{children}</RowDetail>}
     </Card>
   )
 }

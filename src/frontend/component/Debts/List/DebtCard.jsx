@@ -4,7 +4,7 @@ import { formatMoney } from '../../../../shared/money.js'
 import { View } from '../../../platform/primitives'
 import { themedStyles } from '../../../styles/themedStyles.js'
 import { icons } from '../../../theme/icons.js'
-import { Button, Card, Column, Icon, Row, Touch, Txt, goTo } from '../../Common/index.js'
+import { Button, Card, Column, Icon, Row, RowDetail, Touch, Txt, goTo } from '../../Common/index.js'
 import { DebtProgress } from '../DebtProgress.jsx'
 import { describeStanding } from '../dueWords.js'
 import { EntryShortcuts } from '../EntryShortcuts.jsx'
@@ -12,7 +12,7 @@ import { describeRate, describeSchedule } from '../termWords.js'
 
 const QUICK_ENTRIES = 3
 
-const useStyles = themedStyles(({ colors, radius, space }) => ({
+const useStyles = themedStyles(({ space }) => ({
   head: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -25,15 +25,7 @@ const useStyles = themedStyles(({ colors, radius, space }) => ({
   name: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
   balance: { alignItems: 'flex-end' },
   foot: { paddingLeft: space.md, paddingRight: space.sm, paddingTop: 2, paddingBottom: 6 },
-  amounts: { rowGap: 0, columnGap: space.md },
-  detail: {
-    gap: space.sm,
-    margin: space.sm,
-    marginTop: 0,
-    padding: space.md,
-    borderRadius: radius.small,
-    backgroundColor: colors.panel
-  }
+  amounts: { rowGap: 0, columnGap: space.md }
 }))
 
 function describeMinimum (nextDue, { brief }) {
@@ -94,11 +86,11 @@ export const DebtCard = memo(function DebtCard ({ debt }) {
         )}
       </Row>
       {open && (
-        <View style={styles.detail}>
+        <RowDetail>
           <Txt variant='small'>{`${describeSchedule(debt, debt.today)} · ${describeRate(debt)}`}</Txt>
           <Button kind='secondary' onPress={() => goTo('DebtDetail', { debtId })}>{t`History and details`}</Button>
           <EntryShortcuts debt={debt} most={QUICK_ENTRIES} />
-        </View>
+        </RowDetail>
       )}
     </Card>
   )
