@@ -39,6 +39,14 @@ test('they keep those figures once they are stored as trips', async () => {
   assert.deepEqual(figuresOf(shopper), shown)
 })
 
+test('a shopping date outside its list’s days counts in the period that holds it', async () => {
+  const shopper = await openFormerPhone()
+  const earlier = periodOf('cutoff', '2025-03-20')
+  const { id, spent, onDebt } = shopper.lists().find(list => list.spent > list.onDebt && list.baon.length === 0)
+  shopper.store.commit([{ collection: 'groceryPlans', id, data: { shoppingDate: earlier.start } }])
+  assert.equal(shopper.line(earlier), spent - onDebt)
+})
+
 test('their ticked prices are remembered, each at its item’s store', async () => {
   const { all } = priceTrend({ name: 'baboy' }, (await openFormerPhone()).lists())
   assert.deepEqual(all.map(({ store, unitPrice }) => [store, unitPrice]), [['Puregold', 32_000], [undefined, 34_000]])

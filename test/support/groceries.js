@@ -1,10 +1,9 @@
 // The planner's real rules on a real record store, with the day set by the test.
 import { randomUUID } from 'node:crypto'
-import { changeGroceries, readGroceryLists } from '../../src/frontend/helpers/groceries.js'
+import { changeGroceries, readGroceryLineOf, readGroceryLists } from '../../src/frontend/helpers/groceries.js'
 import { openRecordStore } from '../../src/frontend/helpers/store/recordStore.js'
 import { statementChange } from '../../src/shared/debts/changes.js'
 import { LEDGER_COLLECTIONS, deriveDebt } from '../../src/shared/debts/debt.js'
-import { groceryLineFor } from '../../src/shared/grocery/budgetLine.js'
 import { addLines } from '../../src/shared/grocery/listChanges.js'
 import { groupByCategory } from '../../src/shared/grocery/listing.js'
 import { listFor } from '../../src/shared/grocery/lists.js'
@@ -41,7 +40,7 @@ export function shopperOn (store, today) {
     names: period => shopper.items(period).map(item => item.name),
     item: (period, name) => shopper.items(period).find(item => item.name === name),
     lastTrip: period => shopper.list(period).trips.at(-1),
-    line: period => groceryLineFor(period, shopper.lists(), shopper.today).amount,
+    line: period => readGroceryLineOf(store, shopper.today)(period).amount,
 
     does: (...action) => changeGroceries({ store, today: shopper.today, newId: randomUUID }, ...action),
     adds: (period, lines) => shopper.does(addLines, period, lines),

@@ -1,6 +1,7 @@
 // Joins the grocery rules to the record store.
 import { groceryLineFor } from '../../shared/grocery/budgetLine.js'
-import { deriveLists, listFor } from '../../shared/grocery/lists.js'
+import { indexLists } from '../../shared/grocery/listIndex.js'
+import { listFor } from '../../shared/grocery/lists.js'
 import { listsAsCounted, withKeptItemsApart } from '../../shared/household/counting.js'
 import { cycleOn, kindOfCycle } from '../../shared/periods.js'
 import { compareText } from '../../shared/text.js'
@@ -16,7 +17,7 @@ const planningKindIn = (book, today) => book.chosenKind() ?? kindOfCycle(cycleOn
 /** Whether the open book is planned by week, cutoff or month. Until that is chosen it follows the paydays. */
 export const readPlanningKind = (store, today) => planningKindIn(openBookOf(store), today)
 
-export const readListsIn = sharedReading(
+const readListIndex = sharedReading(
   book => ({
     payCycles: book.payCycles(),
     plans: book.list('groceryPlans'),
@@ -25,27 +26,31 @@ export const readListsIn = sharedReading(
     purchasesByPlan: book.byPlan('groceryPurchases'),
     tabsByPlan: book.tabsByPlan()
   }),
-  deriveLists
+  indexLists
 )
 
+export const readListsIn = book => readListIndex(book).all()
 export const readGroceryLists = store => readListsIn(openBookOf(store))
 
 function readBothBooks (store) {
   const membership = readActiveMembership(store)
-  return { own: readListsIn(ownBookOf(store)), shared: membership && readListsIn(sharedBookOf(store)), membership }
+  return { own: readListIndex(ownBookOf(store)), shared: membership && readListIndex(sharedBookOf(store)), membership }
 }
 
 /** The lists of both books, oldest first: all that this account knows of prices. */
-export const readKnownLists = sharedReading(readBothBooks, ({ own, shared }) =>
-  (shared ? [...own, ...shared].sort((left, right) => compareText(left.period.start, right.period.start)) : own))
+export const readKnownLists = sharedReading(readBothBooks, ({ own, shared }) => {
+  if (!shared) return own.all()
+  return [...own.all(), ...shared.all()].sort((left, right) => compareText(left.period.start, right.period.start))
+})
 
 /** `read(store, today)` gives the function from any `{ start, end }` to its grocery line. It lasts until groceries change. */
 export const readGroceryLineOf = sharedReading(
   (store, today) => ({ ...readBothBooks(store), store, today }),
   ({ own, shared, membership, store, today }) => {
     const isOwnTrip = id => store.get('groceryTrips', id) !== undefined || store.wasDeleted('groceryTrips', id)
-    const counted = [...own.flatMap(withKeptItemsApart), ...(shared ? listsAsCounted(shared, membership, isOwnTrip) : [])]
     return period => {
+      const counted = own.reaching(period).flatMap(withKeptItemsApart)
+      if (shared) counted.push(...listsAsCounted(shared.reaching(period), membership, isOwnTrip))
       const line = groceryLineFor(period, counted, today)
       return { ...line, plans: [...new Set(line.plans.map(part => part.partOf ?? part))] }
     }

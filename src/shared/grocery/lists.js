@@ -2,9 +2,8 @@
 import { cached, remembered } from '../cached.js'
 import { groupBy } from '../groups.js'
 import { sumBy } from '../money.js'
-import { compareText } from '../text.js'
 import { inTodaysForm, tripIdOfTab } from './formerLists.js'
-import { isPlanId, periodOfPlanId, planIdOf } from './plans.js'
+import { periodOfPlanId, planIdOf } from './plans.js'
 import { costOf } from './pricing.js'
 import { raisedSinceBought } from './remainders.js'
 import { deriveTrip, earlierTripFirst } from './trips.js'
@@ -70,7 +69,7 @@ function boughtRowsOf (trips) {
  * @property {number} total What it comes to: `spent` and `toBuy` together. Of `spent`, `onDebt` is on a tab or card.
  * @property {object[]} upgrade Changes to commit before any other, which store what is so far only worked out.
  */
-function withTotals (list, items) {
+export function withTotals (list, items) {
   const waiting = items.filter(isWaiting)
   const baon = items.filter(isDaily)
   const waitingCost = sumBy(waiting, costOf)
@@ -101,7 +100,7 @@ const listsByPeriod = new WeakMap()
 const hasSameSources = (left, right) => SOURCES.every(name => left[name] === right[name])
 
 /** A tick changes one list's records, so years of other lists are not worked out again. */
-function listOf (period, stored) {
+export function listOf (period, stored) {
   const last = listsByPeriod.get(period)
   const isSame = last?.stored.length === stored.length && stored.every((part, at) => hasSameSources(part, last.stored[at]))
   if (isSame) return last.list
@@ -119,36 +118,6 @@ export function periodOfList (payCycles, planId) {
     const period = periodOfPlanId(payCycles, planId)
     return remembered(known, planIdOf(period), () => period)
   })
-}
-
-const boughtIdsOf = cached(list => new Set(list.trips.flatMap(trip => trip.items.map(item => item.itemId))))
-const carriedItemsOf = cached(list => list.waiting.filter(item => item.carriedOver))
-
-/** One phone can carry an item over while another buys it on the old list. The purchase stands. */
-function withoutBoughtElsewhere (list, lists) {
-  const gone = carriedItemsOf(list).filter(item => lists.some(other => boughtIdsOf(other).has(item.id)))
-  return gone.length === 0 ? list : withTotals(list, list.items.filter(item => !gone.includes(item)))
-}
-
-/**
- * Every stored list, oldest first. The `…ByPlan` Maps go from a plan's id to its records, and `tabsByPlan` to the debt
- * purchases that name it. One of those that is deleted, alone or with its debt, so hands its pesos back to the budget.
- */
-export function deriveLists ({ payCycles, plans, itemsByPlan, tripsByPlan, purchasesByPlan, tabsByPlan }) {
-  const plansById = new Map(plans.map(plan => [plan.id, plan]))
-  const planIds = [...new Set([...plansById.keys(), ...itemsByPlan.keys(), ...tripsByPlan.keys()])].filter(isPlanId).sort()
-  const stored = planIds.map(planId => ({
-    planId,
-    plan: plansById.get(planId),
-    items: itemsByPlan.get(planId) ?? NONE,
-    trips: tripsByPlan.get(planId) ?? NONE,
-    purchases: purchasesByPlan.get(planId) ?? NONE,
-    tabs: tabsByPlan.get(planId) ?? NONE
-  }))
-  const lists = [...groupBy(stored, ({ planId }) => periodOfList(payCycles, planId))]
-    .map(([period, parts]) => listOf(period, parts))
-    .sort((left, right) => compareText(left.period.start, right.period.start) || compareText(left.id, right.id))
-  return lists.map(list => withoutBoughtElsewhere(list, lists))
 }
 
 export function listFor (period, lists) {
