@@ -45,11 +45,14 @@ function repeatingSlotsIn (month, repeating, firstPayable) {
     // A new due day starts next month when this month's due has already fallen.
     if (isMonthly && hasMonthlyDue) continue
     const instalment = instalmentOf(terms)
-    for (const day of scheduledDaysIn(month, terms)) {
-      if (!termsApplyOn(terms, day)) continue
-      hasMonthlyDue ||= isMonthly
+    const days = scheduledDaysIn(month, terms)
+    // Terms apply without a break, so the month's first and last dues speak for the rest.
+    const appliesToAll = termsApplyOn(terms, days[0]) && termsApplyOn(terms, days.at(-1))
+    const applying = appliesToAll ? days : days.filter(day => termsApplyOn(terms, day))
+    hasMonthlyDue ||= isMonthly && applying.length > 0
+    applying.forEach(day => {
       if (day >= firstPayable) slots.push(slotOf(day, terms, instalment))
-    }
+    })
   }
   return slots
 }

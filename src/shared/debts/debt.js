@@ -79,7 +79,7 @@ function fallenDues ({ dues, state }, debt) {
   const leftByDay = new Map(state.unpaid.map(({ day, left }) => [day, left]))
   const fallen = []
   dues.forEach(due => {
-    const left = leftByDay.get(due.day) ?? 0
+    const left = (state.arrears > 0 && leftByDay.get(due.day)) || 0
     if (due.amount > 0 || left > 0) fallen.push(describeDue(due, left, debt))
   })
   return fallen

@@ -28,7 +28,7 @@ function stateOf (day, paid, left, today) {
 }
 
 function timingOf ({ day, amount, paid, lastPaidOn, wasExtended }, state) {
-  if (state === 'overdue' || lastPaidOn > day) return false
+  if (state === 'overdue' || (lastPaidOn && lastPaidOn > day)) return false
   return state === 'covered' && paid >= amount && !wasExtended ? true : undefined
 }
 

@@ -91,7 +91,7 @@ function shareAmongComing (state, amount, lastDue, movedFrom) {
   const shares = []
   let rest = amount
   for (const { day, left } of comingDues(state, lastDue)) {
-    if (day >= movedFrom && day < lastDue) continue
+    if (movedFrom && day >= movedFrom && day < lastDue) continue
     const share = day === lastDue ? rest : Math.min(rest, left)
     if (share > 0) shares.push({ day, share, left })
     rest -= share
@@ -108,11 +108,11 @@ function shareAmongComing (state, amount, lastDue, movedFrom) {
 export function paymentEvent (state, amount, { extra, dueOn, paidOn = state.day, movedFrom }) {
   const rest = amount - payableNow(state)
   let lastFallen = state.day
-  if (dueOn < state.day) lastFallen = dueOn > paidOn ? dueOn : paidOn
+  if (dueOn && dueOn < state.day) lastFallen = dueOn > paidOn ? dueOn : paidOn
 
   const lastDue = extra || rest <= 0 ? undefined : dueOn ?? usualLastDue(state, paidOn)
-  const withComing = lastDue > state.day ? shareAmongComing(state, rest, lastDue, movedFrom) : undefined
-  return { kind: 'payment', amount, dueOn, lastFallen, withComing }
+  const withComing = lastDue && lastDue > state.day ? shareAmongComing(state, rest, lastDue, movedFrom) : undefined
+  return { kind: 'payment', amount, dueOn, lastFallen, withComing, movesBalance: true, bearsInterest: true }
 }
 
 /** The state after a payment on its day. `how` is as for {@link paymentEvent}. */

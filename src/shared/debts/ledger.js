@@ -147,7 +147,6 @@ export function runLedger (record, sources, today) {
   }
 
   function post (posting) {
-    if (posting.postedOn > run.day && posting.postedOn >= trackedSince) runTo(posting.postedOn)
     const turn = posting.kind === 'payment' ? turns?.turnOf(posting.record) : undefined
     const event = eventOf(run, posting, turn ?? IN_TURN)
     const before = run.balance
@@ -161,7 +160,10 @@ export function runLedger (record, sources, today) {
   postings.slice(0, openingAt).forEach(post)
   const amounts = { amount: openingBalance, change: openingBalance, balance: openingBalance }
   entries.push({ key: 'opening', kind: 'opening', day: trackedSince, postedOn: trackedSince, ...amounts })
-  postings.slice(openingAt).forEach(post)
+  postings.slice(openingAt).forEach(posting => {
+    if (posting.postedOn > run.day) runTo(posting.postedOn)
+    post(posting)
+  })
   runTo(today)
   endDay()
   return { state: run, entries, dues, payable }

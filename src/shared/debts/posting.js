@@ -82,13 +82,14 @@ function isOldestAmong (state, days) {
   return days.some(day => state.schedule.slots.dayNamed(day) === oldest)
 }
 
+/** An extension's fee was added to the extended due, so its payment goes there. */
+const paysFee = ({ id }) => id.includes(FEE_MARK)
+
 function recordedPaymentEvent (state, { day, record, notedLater }, movesBalance, { wasOvertaken, paidLater }) {
-  const { id, amount, extra } = record
-  // An extension's fee was added to the extended due, so its payment goes there.
-  const isFee = id.includes(FEE_MARK)
-  const dueOn = extra || (wasOvertaken && !isFee) ? undefined : lastDueOf(state, record, day)
-  const goesPastOlder = dueOn > state.day && (isFee || (paidLater && isOldestAmong(state, paidLater)))
-  const wasMoved = record.dueOn < dueOn && state.schedule.slots.follow(record.dueOn).to === dueOn
+  const { amount, extra } = record
+  const dueOn = extra || (wasOvertaken && !paysFee(record)) ? undefined : lastDueOf(state, record, day)
+  const goesPastOlder = dueOn > state.day && (paysFee(record) || (paidLater && isOldestAmong(state, paidLater)))
+  const wasMoved = record.dueOn && record.dueOn < dueOn && state.schedule.slots.follow(record.dueOn).to === dueOn
   const event = goesPastOlder
     ? namedFirstEvent(state, amount, dueOn)
     : paymentEvent(state, amount, { extra, dueOn, paidOn: day, movedFrom: wasMoved ? record.dueOn : undefined })

@@ -72,7 +72,8 @@ export function fallDue (state, slot) {
   } else if (state.paysEachDue) {
     state.balance -= left
   } else {
-    state.unpaid = [...state.unpaid, { day, left, asksAll }]
+    const due = { day, left, asksAll }
+    state.unpaid = state.unpaid.length === 0 ? [due] : [...state.unpaid, due]
     state.arrears += left
   }
 }

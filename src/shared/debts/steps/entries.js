@@ -22,7 +22,7 @@ function coverFallen (state, amount, lastDay) {
     rest -= taken
     if (taken < left) state.unpaid = [{ day, left: left - taken, asksAll }, ...unpaid.slice(dues.length)]
   }
-  if (state.unpaid === unpaid) state.unpaid = unpaid.slice(dues.length)
+  if (state.unpaid === unpaid) state.unpaid = dues.length === unpaid.length ? [] : unpaid.slice(dues.length)
   return { lateCharges, dues, extra: rest }
 }
 
