@@ -47,17 +47,22 @@ export function openRowPages (stored) {
 
   for (const [number, pageText] of [...stored].sort(([left], [right]) => left - right)) {
     const page = startPage(number)
-    for (const line of (pageText ?? '').trimEnd().split('\n')) {
+    pageText?.trimEnd().split('\n').forEach(line => {
       const tab = line.indexOf('\t')
       if (line) place(tab < 0 ? line : line.slice(0, tab), line.slice(tab + 1), page)
-    }
+    })
   }
 
   const textOf = ({ lines }) => Array.from(lines, ([label, text]) => `${label}\t${text}\n`).join('').padEnd(OWN_FILE_CHARACTERS)
 
   return {
     listKeys: () => Array.from(pageByLabel.keys(), keyOf),
-    texts: () => Array.from(pageByLabel, ([label, page]) => page.lines.get(label)),
+
+    texts () {
+      const texts = []
+      pageByLabel.forEach((page, label) => texts.push(page.lines.get(label)))
+      return texts
+    },
 
     set (key, text) {
       const label = labelOf(key)

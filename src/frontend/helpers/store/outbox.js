@@ -51,6 +51,6 @@ export function createOutbox ({ memory, clock, keep, keepFromServer }) {
     acceptPush: (pushed, results) => keepFromServer(entriesFromPush(memory, pushed, results)),
 
     /** Marks the entries that `isChosen` picks, or all, to be sent again. */
-    resend: (isChosen = everyEntry) => keep([...memory.entries.values()].filter(isChosen).map(asResent))
+    resend: (isChosen = everyEntry) => keep(memory.allEntries().filter(isChosen).map(asResent))
   }
 }

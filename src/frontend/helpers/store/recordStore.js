@@ -6,7 +6,7 @@ import { entriesTakenOver, orphansAfter } from './incoming.js'
 import { createMemory } from './memory.js'
 import { copyIdOf, reconcile } from './otherTabs.js'
 import { UNDO_MS, createOutbox } from './outbox.js'
-import { isValueRow, readRow } from './rows.js'
+import { isValueRow, readRow, targetOfKey } from './rows.js'
 import { planUndo, takeBackDeletions } from './undo.js'
 import { SYNC_VALUES, isCursor, isSeenValue, isSyncValue } from './values.js'
 import { createWriteQueue } from './writeQueue.js'
@@ -93,11 +93,11 @@ export async function openRecordStore ({ storage, newId, clock = Date.now }) {
     const entries = []
     for (const { key, text, replacedCopyId } of writes) {
       const row = readRow(text)
-      const held = memory.entries.get(key)
       if (!row) {
+        const held = memory.find(targetOfKey(key))
         if (held && copyIdOf(held) === replacedCopyId) forgetAndPullAgain(held)
       } else if (!isValueRow(row)) {
-        entries.push(reconcile(held, row, replacedCopyId))
+        entries.push(reconcile(memory.find(row), row, replacedCopyId))
       } else if (!isSyncValue(row.name) || isSeenValue(row.name)) {
         // The other values of sync describe what one tab has pulled, so each tab keeps its own.
         values.set(row.name, row.value)
@@ -122,7 +122,7 @@ export async function openRecordStore ({ storage, newId, clock = Date.now }) {
 
   /** Removes the entries that `isChosen` picks from this phone alone, leaving no tombstone. */
   function forget (isChosen) {
-    const entries = [...memory.entries.values()].filter(isChosen)
+    const entries = memory.allEntries().filter(isChosen)
     entries.forEach(queue.remove)
     memory.forget(entries)
     announce()
@@ -145,12 +145,13 @@ export async function openRecordStore ({ storage, newId, clock = Date.now }) {
   async function load () {
     const entries = []
     let damagedRows = 0
-    for (const text of await storage.load()) {
+    const texts = await storage.load()
+    texts.forEach(text => {
       const row = readRow(text)
       if (!row) damagedRows += 1
       else if (isValueRow(row)) values.set(row.name, row.value)
       else entries.push(row)
-    }
+    })
     for (const repeat of memory.fill(entries)) keep([reconcile(memory.find(repeat), repeat)])
 
     // A damaged row is left where it is, and one pull from the start brings back the server's copy of it.
@@ -168,9 +169,9 @@ export async function openRecordStore ({ storage, newId, clock = Date.now }) {
     get: (collection, id) => memory.table(collection).get(id),
     groups: (collection, field) => memory.table(collection).groups(field),
     wasDeleted: (collection, id) => Boolean(memory.find({ collection, id })?.deleted),
-    isEmpty: () => memory.entries.size === 0,
+    isEmpty: memory.isEmpty,
     setAside: () => [...memory.setAside.values()],
-    contents: () => ({ entries: [...memory.entries.values()], values: [...values] }),
+    contents: () => ({ entries: memory.allEntries(), values: [...values] }),
     now,
     commit,
     absorb,

@@ -73,6 +73,12 @@ function readEntry (entry) {
 export const isValueRow = row => isText(row.name)
 export const rowKey = row => (isValueRow(row) ? `value:${row.name}` : recordKey(row))
 
+/** The `{ collection, id }` that an entry's key names. An id may hold slashes of its own. */
+export function targetOfKey (key) {
+  const [collection, ...idParts] = key.split('/')
+  return { collection, id: idParts.join('/') }
+}
+
 /** The row in a stored text, or null when the text is damaged. */
 export function readRow (text) {
   try {
