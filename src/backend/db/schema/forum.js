@@ -78,6 +78,9 @@ export const forumPosts = pgTable('forum_posts', {
 }, table => [
   unique().on(table.threadSeq, table.number),
   index().on(table.authorId, table.createdAt),
+  // These two tell whether an author is new without reading any post.
+  index('forum_posts_visible_index').on(table.authorId, table.createdAt, table.threadSeq).where(sql`status = 'visible'`),
+  index('forum_posts_hidden_openings_index').on(table.threadSeq).where(sql`number = 0 and status <> 'visible'`),
   index().on(table.reportedAt, table.seq).where(sql`reported_at is not null`),
   trigramIndex(table.words),
   trigramIndex(table.titleWords).where(sql`number = 0`)

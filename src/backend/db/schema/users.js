@@ -1,4 +1,5 @@
-import { boolean, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core'
+import { sql } from 'drizzle-orm'
+import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core'
 import { instant } from './columns.js'
 import { syncColumns } from './syncColumns.js'
 
@@ -16,7 +17,7 @@ export const users = pgTable('users', {
   // Changes whenever what this user is told of a household does. Each sync carries it, which spares phones from asking.
   householdStamp: text('household_stamp'),
   ...syncColumns()
-})
+}, table => [index('users_moderators_index').on(table.id).where(sql`is_moderator`)])
 
 /** A column of a row that is erased with this user. */
 export const ownedBy = name => uuid(name).references(() => users.id, { onDelete: 'cascade' })

@@ -26,10 +26,10 @@ export const readThread = async (db, viewer, id) => threadOf(db, viewer, await r
 /** A thread with its replies from just before the one numbered `at`, or else the first unread, in one trip to the database. */
 export async function viewThread (db, viewer, id, at) {
   const row = await rowOf(db, sql`
-    select thread.*, skipped,
+    select to_json(thread) as thread, skipped,
       (select json_agg(reply order by number) from (${selectBeyond(viewer, id, 'after', sql`skipped`)}) reply) as replies
     from (${selectThread(viewer, id)}) thread,
       lateral (select coalesce(${at}, first_unread) as goal) wanted,
       lateral (select case when goal > ${NEAR_THE_START} then goal - ${SHOWN_BEFORE} - 1 else 0 end as skipped) start`)
-  return { thread: await threadOf(db, viewer, row), replies: pageAfter(row.replies, row.skipped) }
+  return { thread: await threadOf(db, viewer, row?.thread), replies: pageAfter(row.replies, row.skipped) }
 }

@@ -2,7 +2,7 @@
 import { sql } from '../../db/statements.js'
 
 export const notBlocked = (post, viewer) =>
-  sql`((${post}.author_id in (select blocked_id from forum_blocks where user_id = ${viewer.id})) is not true)`
+  sql`((${post}.author_id = any(array(select blocked_id from forum_blocks where user_id = ${viewer.id}))) is not true)`
 
 /** Fit for lists, searches, counts and quotes. */
 export const shownTo = (post, viewer) => sql`(${post}.status = 'visible' and ${notBlocked(post, viewer)})`

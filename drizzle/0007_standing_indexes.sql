@@ -1,0 +1,3 @@
+CREATE INDEX "forum_posts_visible_index" ON "forum_posts" USING btree ("author_id","created_at","thread_seq") WHERE status = 'visible';--> statement-breakpoint
+CREATE INDEX "forum_posts_hidden_openings_index" ON "forum_posts" USING btree ("thread_seq") WHERE number = 0 and status <> 'visible';--> statement-breakpoint
+CREATE INDEX "users_moderators_index" ON "users" USING btree ("id") WHERE is_moderator;
