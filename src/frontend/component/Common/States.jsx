@@ -1,9 +1,10 @@
 import { t } from '@lingui/core/macro'
-import { ActivityIndicator } from 'react-native-paper'
+import { ActivityIndicator } from 'react-native'
 import { useHasLasted } from '../../hooks/useHasLasted.js'
 import { View } from '../../platform/primitives'
 import { themedStyles } from '../../styles/themedStyles.js'
 import { icons } from '../../theme/icons.js'
+import { useTheme } from '../../theme/useTheme.js'
 import { Button } from './Button.jsx'
 import { Icon } from './Icon.jsx'
 import { Txt } from './Txt.jsx'
@@ -38,10 +39,11 @@ export function EmptyState ({ icon, title, message, children }) {
 /** A spinner that says so once the wait grows long. */
 export function Loading ({ label = t`Loading` }) {
   const styles = useStyles()
+  const { colors } = useTheme()
   const slow = useHasLasted(true, SLOW_AFTER_MS)
   return (
     <View style={styles.state}>
-      <ActivityIndicator size='large' accessibilityLabel={label} />
+      <ActivityIndicator size='large' color={colors.primary} accessible role='progressbar' aria-label={label} />
       {slow && <Txt tone='muted' centered>{t`This is taking longer than usual.`}</Txt>}
     </View>
   )
