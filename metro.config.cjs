@@ -6,7 +6,7 @@ const config = getDefaultConfig(__dirname)
 config.transformer.getTransformOptions = async () => ({ transform: { experimentalImportSupport: true, inlineRequires: true } })
 
 // A catalogue is compiled as it is imported.
-config.transformer.babelTransformerPath = require.resolve('@lingui/metro-transformer/expo')
+config.transformer.babelTransformerPath = require.resolve('./plugins/metroTransformer.cjs')
 config.resolver.sourceExts.push('po')
 
 // jsPDF reaches for these only to draw HTML and SVG, and letters are plain text.

@@ -1,11 +1,3 @@
-// Compiles a catalogue for Jest, as Lingui's Metro transformer does for the app.
-const { basename } = require('node:path')
-const { createCompiledCatalog } = require('@lingui/cli/api')
-const { format } = require('../../../lingui.config.cjs')
+const compileCatalogue = require('../../../plugins/compileCatalogue.cjs')
 
-module.exports = {
-  process (source, path) {
-    const entries = Object.entries(format.parse(source)).map(([id, { translation }]) => [id, translation])
-    return { code: createCompiledCatalog(basename(path, '.po'), Object.fromEntries(entries), { namespace: 'cjs' }).source }
-  }
-}
+module.exports = { process: source => ({ code: compileCatalogue(source) }) }
