@@ -21,5 +21,5 @@ export async function reopenLostAccount (db, { sub: id, iat: issuedAtSeconds, ve
   await db.insert(users)
     .values({ id, googleSubject: account.googleSubject, displayName: UNNAMED, createdAt, signInVersion: version })
     .onConflictDoNothing()
-  return findUser(db, id)
+  return findUser(db, { id })
 }

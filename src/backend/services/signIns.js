@@ -40,7 +40,7 @@ export function createSignIns (db, tokenSecret) {
     if (!claims) return {}
     // A token of release 1.0 has no id, so the second in which it was issued stands for one.
     const signInId = claims.sid ?? String(claims.iat)
-    const user = await findUser(db, claims.sub, signInId) ?? await reopenLostAccount(db, claims)
+    const user = await findUser(db, { id: claims.sub, signInId }) ?? await reopenLostAccount(db, claims)
     if (!user || user.endedSignInIds?.includes(signInId)) return {}
     if (user.signInVersion !== claims.version) return { awaitsErasure: Boolean(user.deletionRequestedAt) }
     return { user, signInId }

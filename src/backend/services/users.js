@@ -1,7 +1,7 @@
-import { setImmediate as nextTurn } from 'node:timers/promises'
 import { getTableColumns, sql } from 'drizzle-orm'
 import { prepared } from '../db/prepared.js'
 import { users } from '../db/schema/users.js'
+import { sharedRead } from '../db/sharedRead.js'
 
 /** The display name of an account whose Google name is not known. */
 export const UNNAMED = 'Borrower'
@@ -13,30 +13,12 @@ const selectUsers = prepared('users_by_id', db => db.select({ ...getTableColumns
   .from(users)
   .where(sql`${users.id} = any(${sql.placeholder('ids')}::uuid[])`))
 
-const waitingLookups = new WeakMap()
-
-function startLookup (db) {
-  const ids = []
-  const signInIds = []
-  const rows = nextTurn().then(() => {
-    waitingLookups.delete(db)
-    return selectUsers(db, { ids, signInIds })
-  })
-  const lookup = { ids, signInIds, rows }
-  waitingLookups.set(db, lookup)
-  return lookup
-}
-
-/**
- * A user's row, whose `endedSignInIds` includes `signInId` if that phone has signed out.
- * Requests that arrive together share one query. It starts after they all arrived, so no row is stale.
- */
-export async function findUser (db, id, signInId) {
-  const { ids, signInIds, rows } = waitingLookups.get(db) ?? startLookup(db)
-  ids.push(id)
-  if (signInId) signInIds.push(signInId)
-  return (await rows).find(user => user.id === id)
-}
+/** For `{ id, signInId }`, the user's row, whose `endedSignInIds` includes `signInId` if that phone has signed out. */
+export const findUser = sharedRead(async (db, wanted) => {
+  const ids = wanted.map(({ id }) => id)
+  const rows = await selectUsers(db, { ids, signInIds: wanted.flatMap(({ signInId }) => signInId ?? []) })
+  return ids.map(id => rows.find(user => user.id === id))
+})
 
 /** The account of a confirmed identity, made on its first sign-in. */
 export async function findOrCreateUser (db, identity, suspendedUntil) {

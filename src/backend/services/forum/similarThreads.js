@@ -1,10 +1,10 @@
-import { joinSql, literal, sql } from '../../db/statements.js'
+import { joinSql, literal, rowsOf, sql } from '../../db/statements.js'
 import { EMPTY_PAGE, pageOf } from '../paging.js'
 import { joinOpening } from './columns.js'
 import { describeSummary } from './describe.js'
 import { RECENT_THREADS, lookUp, scanFor } from './search.js'
 import { searchableWords } from './searchWords.js'
-import { LISTED_COLUMNS, filteredThreads, readSummaries } from './threadLists.js'
+import { LISTED_COLUMNS, filteredThreads, selectSummaries } from './threadLists.js'
 import { shownTo } from './visibility.js'
 
 const MOST_SHOWN = literal(5)
@@ -33,7 +33,7 @@ export async function findSimilarThreads (db, viewer, title) {
   const pairs = words.length === 1 ? [words] : pairsOf(words)
   const shared = joinSql(words.map(word => sql`(${scanFor(sql`title_words`, [[word]])})::int`), sql`+`)
 
-  const rows = await readSummaries(db, viewer, sql`
+  const closest = sql`
     with older as materialized (
       select p.thread_seq as seq, p.title_words from forum_posts p
       where p.number = 0 and ${shownTo(sql`p`, viewer)} and (${joinSql(pairs.map(titleHolds), sql`or`)})
@@ -47,6 +47,7 @@ export async function findSimilarThreads (db, viewer, title) {
       order by position desc, seq desc limit ${MOST_SHOWN}
     )
     select ${LISTED_COLUMNS}, closest.position
-    from closest join forum_threads t on t.seq = closest.seq ${joinOpening}`, { replan: true })
+    from closest join forum_threads t on t.seq = closest.seq ${joinOpening}`
+  const rows = await rowsOf(db, selectSummaries(viewer, closest), { replan: true })
   return pageOf(rows, describeSummary)
 }

@@ -1,7 +1,8 @@
-import { literal, rowsOf, sql, when } from '../../db/statements.js'
+import { literal, sql, when } from '../../db/statements.js'
 import { LARGEST_POSITION, PAGE_AND_ONE, isPosition, pageOf, readCursor } from '../paging.js'
 import { joinAuthor, joinFollow, joinOpening, summaryColumns } from './columns.js'
 import { describeSummary } from './describe.js'
+import { sharedPage } from './sharedPages.js'
 import { notBlocked, openTo, shownTo } from './visibility.js'
 
 export const VIEWS = ['latest', 'newest', 'unanswered', 'mine', 'saved']
@@ -30,18 +31,21 @@ export function filteredThreads (viewer, { view, category, lenderEntryId }, { ow
 export const LISTED_COLUMNS = sql`t.*, p.id, p.status, p.author_id, p.created_at, p.title, p.body`
 
 /** Summaries of the threads that `chosen` selects as LISTED_COLUMNS and a `position`, highest position first. */
-export const readSummaries = (db, viewer, chosen, options) => rowsOf(db, sql`
+export const selectSummaries = (viewer, chosen) => sql`
   select ${summaryColumns(viewer)}, t.position
   from (select * from (${chosen}) candidates order by position desc limit ${PAGE_AND_ONE}) t
     cross join lateral (select t.*) p ${joinAuthor} ${joinFollow(viewer)}
-  order by t.position desc, t.seq desc`, options)
+  order by t.position desc, t.seq desc`
 
 const topBy = (key, threads) =>
   sql`(select ${LISTED_COLUMNS}, ${key} as position ${threads} order by ${key} desc limit ${PAGE_AND_ONE})`
 
-async function listByAge (db, viewer, threads, cursor) {
+const readByAge = sharedPage((viewer, { filters, before }) =>
+  selectSummaries(viewer, topBy(sql`t.seq`, sql`${filteredThreads(viewer, filters)} and t.seq < ${before}`)))
+
+async function listByAge (db, viewer, filters, cursor) {
   const [before = LARGEST_POSITION] = readCursor(cursor, isPosition)
-  const rows = await readSummaries(db, viewer, topBy(sql`t.seq`, sql`${threads} and t.seq < ${before}`))
+  const rows = await readByAge(db, viewer, { common: { filters, before } })
   return pageOf(rows, describeSummary, row => [row.position])
 }
 
@@ -54,24 +58,28 @@ const movedSince = (threads, asOf, before) => sql`
       order by number desc limit 1) earlier
   where earlier.seq < ${before}`
 
-/** The cursor carries the newest activity that the first page saw, and later pages keep the order of that moment. */
-async function listByActivity (db, viewer, threads, cursor, { pinsFirst }) {
-  const keys = readCursor(cursor, isPosition, isPosition)
+const readByActivity = sharedPage((viewer, { filters, keys }) => {
+  const threads = filteredThreads(viewer, filters, { ownHidden: filters.view === 'mine' })
+  const pinsFirst = filters.view === 'latest'
   // As subqueries the keys tell the planner nothing, so it keeps one plan instead of making one for each page.
   const [asOf, before] = keys.map(key => sql`(select ${key}::int)`)
   const inOrder = pinsFirst ? sql`${threads} and not t.pinned` : threads
   const pins = sql`union all select ${LISTED_COLUMNS}, ${literal(LARGEST_POSITION)} ${threads} and t.pinned`
-  const chosen = cursor
+  const chosen = keys.length > 0
     ? sql`${topBy(sql`t.activity_seq`, sql`${inOrder} and t.activity_seq < ${before}`)} union all ${movedSince(inOrder, asOf, before)}`
     : sql`${topBy(sql`t.activity_seq`, inOrder)} ${when(pinsFirst, pins)}`
-  const rows = await readSummaries(db, viewer, chosen)
+  return selectSummaries(viewer, chosen)
+})
+
+/** The cursor carries the newest activity that the first page saw, and later pages keep the order of that moment. */
+async function listByActivity (db, viewer, filters, cursor) {
+  const keys = readCursor(cursor, isPosition, isPosition)
+  const rows = await readByActivity(db, viewer, { common: { filters, keys } })
   const newest = rows.find(row => row.position < LARGEST_POSITION)
   return pageOf(rows, describeSummary, row => [keys[0] ?? newest.position, row.position])
 }
 
 export function listThreads (db, viewer, { cursor, ...filters }) {
-  const { view } = filters
-  const threads = filteredThreads(viewer, filters, { ownHidden: view === 'mine' })
-  if (view === 'newest' || view === 'unanswered') return listByAge(db, viewer, threads, cursor)
-  return listByActivity(db, viewer, threads, cursor, { pinsFirst: view === 'latest' })
+  const list = filters.view === 'newest' || filters.view === 'unanswered' ? listByAge : listByActivity
+  return list(db, viewer, filters, cursor)
 }

@@ -3,6 +3,7 @@ import { bodyColumns, joinAuthor, joinFollow, summaryColumns } from './columns.j
 import { describeThread } from './describe.js'
 import { notAvailable } from './refusals.js'
 import { findReply, pageAfter, selectBeyond } from './replyLists.js'
+import { ASKED, sharedPage } from './sharedPages.js'
 import { openTo, shownTo, unreadReplies } from './visibility.js'
 
 const SHOWN_BEFORE = literal(2)
@@ -23,13 +24,16 @@ async function threadOf (db, viewer, row) {
 
 export const readThread = async (db, viewer, id) => threadOf(db, viewer, await rowOf(db, selectThread(viewer, id)))
 
+const readView = sharedPage(viewer => sql`
+  select thread.*, skipped,
+    (select json_agg(reply order by number)
+      from (${selectBeyond(viewer, ASKED.threadId, 'after', sql`skipped`)}) reply) as replies
+  from (${selectThread(viewer, ASKED.threadId)}) thread,
+    lateral (select coalesce(${ASKED.at}, first_unread) as goal) wanted,
+    lateral (select case when goal > ${NEAR_THE_START} then goal - ${SHOWN_BEFORE} - 1 else 0 end as skipped) start`)
+
 /** A thread with its replies from just before the one numbered `at`, or else the first unread, in one trip to the database. */
-export async function viewThread (db, viewer, id, at) {
-  const row = await rowOf(db, sql`
-    select to_json(thread) as thread, skipped,
-      (select json_agg(reply order by number) from (${selectBeyond(viewer, id, 'after', sql`skipped`)}) reply) as replies
-    from (${selectThread(viewer, id)}) thread,
-      lateral (select coalesce(${at}, first_unread) as goal) wanted,
-      lateral (select case when goal > ${NEAR_THE_START} then goal - ${SHOWN_BEFORE} - 1 else 0 end as skipped) start`)
-  return { thread: await threadOf(db, viewer, row?.thread), replies: pageAfter(row.replies, row.skipped) }
+export async function viewThread (db, viewer, threadId, at) {
+  const [row] = await readView(db, viewer, { asked: { threadId, at } })
+  return { thread: await threadOf(db, viewer, row), replies: pageAfter(row.replies, row.skipped) }
 }
