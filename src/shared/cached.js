@@ -1,7 +1,9 @@
 /** What `known`, a Map or WeakMap, holds under `key`. The first time, that is `compute(key)`. */
 export function remembered (known, key, compute) {
-  if (!known.has(key)) known.set(key, compute(key))
-  return known.get(key)
+  if (known.has(key)) return known.get(key)
+  const value = compute(key)
+  known.set(key, value)
+  return value
 }
 
 /** Works `compute(subject)` out once for each subject. Records and their lists are never changed in place, so that is safe. */

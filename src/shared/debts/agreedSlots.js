@@ -37,24 +37,19 @@ function listedSlots (history, firstDay) {
   })
 }
 
+const isMonthly = terms => frequencyOf(terms) === 'month'
+
 function repeatingSlotsIn (month, repeating, firstPayable) {
   const slots = []
-  let hasMonthlyDue = false
-  for (const terms of repeating) {
-    const isMonthly = frequencyOf(terms) === 'month'
+  repeating.forEach(terms => {
     // A new due day starts next month when this month's due has already fallen.
-    if (isMonthly && hasMonthlyDue) continue
+    if (slots.some(slot => isMonthly(slot.terms)) && isMonthly(terms)) return
     const instalment = instalmentOf(terms)
-    const days = scheduledDaysIn(month, terms)
-    // Terms apply without a break, so the month's first and last dues speak for the rest.
-    const appliesToAll = termsApplyOn(terms, days[0]) && termsApplyOn(terms, days.at(-1))
-    const applying = appliesToAll ? days : days.filter(day => termsApplyOn(terms, day))
-    hasMonthlyDue ||= isMonthly && applying.length > 0
-    applying.forEach(day => {
-      if (day >= firstPayable) slots.push(slotOf(day, terms, instalment))
+    scheduledDaysIn(month, terms).forEach(day => {
+      if (termsApplyOn(terms, day)) slots.push(slotOf(day, terms, instalment))
     })
-  }
-  return slots
+  })
+  return slots[0]?.day < firstPayable ? slots.filter(({ day }) => day >= firstPayable) : slots
 }
 
 /** `listed` are the slots of lists and one-off loans. `agreedIn(month)` gives those and the repeating ones, in order. */

@@ -1,7 +1,7 @@
 // A derived debt: the stored record plus everything that follows from its entries. None of it is ever synced.
 import { addDays } from '../calendar.js'
 import { sumBy } from '../money.js'
-import { describeDue, upcomingDues } from './dues.js'
+import { uncoveredDues, unpaidDuesOf } from './dues.js'
 import { runLedger } from './ledger.js'
 import { hasPaymentSet, isDueInFull, termsOf, termsOn } from './terms.js'
 
@@ -27,10 +27,10 @@ const TOTAL_BY_KIND = { purchase: 'purchases', discount: 'discounts' }
  * @property {boolean} dueInFull
  * @property {boolean} hasPaymentSet
  * @property {object} totals What leads from the original amount to the balance.
- * @property {import('./ledger.js').Entry[]} entries Oldest first. `payments` has those that are payments.
- * @property {import('./dues.js').Due[]} pastDues Those that have fallen, today's included. `unpaidDues` have something left.
+ * @property {import('./journal.js').Entry[]} entries Oldest first. `payments` has those that are payments.
+ * @property {Map<string, object>} fallenDues With `lateDays`, what `pastDues` in dues.js describes.
+ * @property {import('./dues.js').Due[]} unpaidDues Those that have fallen, today's included, and have something left.
  * @property {import('./dues.js').Due} [nextDue] The oldest with something left.
- * @property {number} coveredDueCount Those paid early included.
  * @property {number} lateCharges Those still unpaid.
  * @property {number} overdueAmount Unpaid dues from before today, and late charges.
  * @property {string} [overdueSince] The oldest of those dues.
@@ -75,36 +75,15 @@ function entryThatCleared (entries) {
   return entries[index]
 }
 
-function fallenDues ({ dues, state }, debt) {
-  const leftByDay = new Map(state.unpaid.map(({ day, left }) => [day, left]))
-  const fallen = []
-  dues.forEach(due => {
-    const left = (state.arrears > 0 && leftByDay.get(due.day)) || 0
-    if (due.amount > 0 || left > 0) fallen.push(describeDue(due, left, debt))
-  })
-  return fallen
-}
-
-function outlookOf (debt) {
-  let coveredDueCount = debt.pastDues.filter(due => due.left === 0 && !due.wasExtended).length
-  for (const due of upcomingDues(debt)) {
-    if (due.left > 0) return { coveredDueCount, nextDue: debt.unpaidDues[0] ?? due }
-    coveredDueCount++
-  }
-  return { coveredDueCount, nextDue: debt.unpaidDues[0] }
-}
-
 /** @returns {Debt} */
 export function deriveDebt (record, entryRecords, today) {
   const sources = { ...NO_ENTRIES, ...entryRecords }
-  const ledger = runLedger(record, sources, today)
-  const { state, entries } = ledger
+  const { state, entries, fallenDues, lateDays, payableByDay } = runLedger(record, sources, today)
   const terms = termsOn(record, today)
   const balance = Math.max(0, state.balance)
   const totals = totalsOf(record, entries)
   const cleared = balance === 0 ? entryThatCleared(entries) : undefined
-  const pastDues = fallenDues(ledger, { id: record.id, today })
-  const unpaidDues = state.arrears > 0 ? pastDues.filter(({ left }) => left > 0) : []
+  const unpaidDues = unpaidDuesOf({ id: record.id, today, state, fallenDues, lateDays })
   const overdueDues = unpaidDues.filter(({ day }) => day < today)
 
   const debt = {
@@ -125,14 +104,16 @@ export function deriveDebt (record, entryRecords, today) {
     totals,
     entries,
     payments: entries.filter(({ kind }) => kind === 'payment'),
-    pastDues,
+    fallenDues,
+    lateDays,
     unpaidDues,
     lateCharges: state.lateCharges,
     overdueAmount: state.lateCharges + sumBy(overdueDues, due => due.left),
     overdueSince: overdueDues[0]?.day,
-    payableByDay: ledger.payable
+    payableByDay
   }
-  return Object.assign(debt, outlookOf(debt))
+  debt.nextDue = uncoveredDues(debt, 1)[0]
+  return debt
 }
 
 /** The debt as it would be once the store had these changes to it and its entries. */

@@ -3,6 +3,7 @@ import { addDays, weekdayOf } from '../calendar.js'
 import { statementChange } from './changes.js'
 import { factsFrom, newDebtValues, termFieldsOf, termsFrom } from './debtForm.js'
 import { answersIn, isDated } from './debtQuestions.js'
+import { pastDues } from './dues.js'
 import { DEBT_KINDS, kindOf } from './kinds.js'
 import { frequencyOf, termsHistory, termsOf, termsOn } from './terms.js'
 
@@ -96,7 +97,7 @@ export function termsDiffer (opened, values) {
 function pastTermsOf (debt) {
   const { record, today } = debt
   if (record.trackedSince >= today) return []
-  const hasDueFallen = debt.pastDues.at(-1)?.day === today
+  const hasDueFallen = pastDues(debt, today).length > 0
   const hasInterestFallen = debt.entries.some(({ kind, day }) => kind === 'interest' && day === today)
   const startsOn = hasDueFallen || hasInterestFallen ? addDays(today, 1) : today
   const past = termsHistory(record).filter(({ since }) => !since || since < startsOn)

@@ -2,7 +2,8 @@
 import { addDays, daysBetween } from '../calendar.js'
 import { sumBy } from '../money.js'
 import { periodHolds } from '../periods.js'
-import { advance, comingDues, pay, payableNow } from './forecast.js'
+import { advance, comingDues, pay } from './forecast.js'
+import { payableNow } from './state.js'
 
 /**
  * @typedef {object} Due
@@ -27,34 +28,49 @@ function stateOf (day, paid, left, today) {
   return paid > 0 ? 'partlyPaid' : 'upcoming'
 }
 
-function timingOf ({ day, amount, paid, lastPaidOn, wasExtended }, state) {
-  if (state === 'overdue' || (lastPaidOn && lastPaidOn > day)) return false
-  return state === 'covered' && paid >= amount && !wasExtended ? true : undefined
-}
-
 /** @returns {Due} */
-export function describeDue (due, left, { id, today }) {
-  const { day, amount, paid, slot, interest = 0, wasExtended = false } = due
+function describeDue ({ day, amount, paid, left, slot }, { id, today }, interest = 0) {
   const state = stateOf(day, paid, left, today)
   return {
     debtId: id,
     day,
     scheduledOn: slot.scheduledOn,
     amount,
-    paid: Math.min(paid, amount),
+    paid,
     left,
     state,
     daysOverdue: state === 'overdue' ? daysBetween(day, today) : 0,
-    onTime: timingOf(due, state),
+    onTime: state === 'covered' || undefined,
     fromPay: slot.fromPay,
     isEstimate: slot.stated === undefined && slot.terms.schedule?.percent !== undefined,
-    wasExtended,
+    wasExtended: false,
     interest
   }
 }
 
+/** A due that has fallen, as the ledger left it. */
+function describePastDue ({ day, slot, amount, paid, wasExtended = false }, left, debt) {
+  const due = describeDue({ day, slot, amount, paid: Math.min(paid, amount), left }, debt)
+  if (wasExtended || paid < amount) due.onTime = undefined
+  if (due.state === 'overdue' || debt.lateDays.has(day)) due.onTime = false
+  due.wasExtended = wasExtended
+  return due
+}
+
+export const unpaidDuesOf = debt =>
+  debt.state.unpaid.map(({ day, left }) => describePastDue(debt.fallenDues.get(day), left, debt))
+
+/** The dues that have fallen, today's included, or those of them from one day to another. */
+export function pastDues (debt, from = '', to = debt.today) {
+  const unpaid = new Map(debt.unpaidDues.map(due => [due.day, due]))
+  return [...debt.fallenDues.values()]
+    .filter(({ day, amount }) => day >= from && day <= to && (amount > 0 || unpaid.has(day)))
+    .map(due => unpaid.get(due.day) ?? describePastDue(due, 0, debt))
+}
+
 /** The dues after today, if what is overdue is paid today and each due on its day. */
-export const upcomingDues = (debt, until) => comingDues(debt.state, until, due => describeDue(due, due.left, debt))
+export const upcomingDues = (debt, until) =>
+  comingDues(debt.state, until, (due, interest) => describeDue(due, debt, interest))
 
 /** Every due from today on that has something left. */
 export const remainingDues = debt =>
@@ -72,7 +88,7 @@ export function uncoveredDues (debt, count) {
 
 /** A debt's dues from one day to another, both included. Archiving drops the unpaid dues from that day on. */
 export function duesBetween (debt, from, to) {
-  const dues = debt.pastDues.filter(({ day }) => day >= from && day <= to)
+  const dues = from > debt.today ? [] : pastDues(debt, from, to)
   if (to > debt.today) {
     for (const due of upcomingDues(debt, to)) if (due.day >= from) dues.push(due)
   }
@@ -85,7 +101,7 @@ export function dueOfDay (debt, day) {
   if (due) return due
   const [slot] = debt.state.schedule.slots.from(day)
   const isSkipped = slot?.day === day && slot.stated === 0
-  return isSkipped ? describeDue({ day, amount: 0, paid: 0, slot }, 0, debt) : undefined
+  return isSkipped ? describeDue({ day, amount: 0, paid: 0, left: 0, slot }, debt) : undefined
 }
 
 /** A due that is always the whole balance grows with later charges. Only those dated in its period count there. */
@@ -107,7 +123,7 @@ export function minimumsIn (debt, period) {
     // What a tab paid in full came to before it was added is not known.
     const instalment = Number.isFinite(slot.instalment) ? slot.instalment : 0
     const amount = Math.min(instalment, Math.max(debt.originalAmount, debt.openingBalance))
-    const due = describeDue({ day: slot.day, amount, paid: amount, slot }, 0, debt)
+    const due = describeDue({ day: slot.day, amount, paid: amount, left: 0, slot }, debt)
     if (amount > 0) earlier.push({ ...due, onTime: undefined })
   }
   return [...earlier, ...dues]
@@ -115,8 +131,7 @@ export function minimumsIn (debt, period) {
 
 /** What is overdue and what falls due up to a day, without what comes out of pay. */
 export function needUntil (debt, lastDay) {
-  const coming = [...comingDues(debt.state, lastDay)]
-  return payableNow(debt.state) + sumBy(coming, ({ left, fromPay }) => (fromPay ? 0 : left))
+  return payableNow(debt.state) + sumBy(upcomingDues(debt, lastDay), ({ left, fromPay }) => (fromPay ? 0 : left))
 }
 
 /** How much more is charged by `payday` if nothing is paid until then. It is unknown when the late charges are. */

@@ -5,7 +5,9 @@ import { sumBy } from '../money.js'
 import { periodOf } from '../periods.js'
 import { dueChange } from './changes.js'
 import { deriveDebt, overdueOn } from './debt.js'
-import { cashPaidIn, costOfWaiting, duesBetween, minimumsIn, needUntil, remainingDues, uncoveredDues } from './dues.js'
+import {
+  cashPaidIn, costOfWaiting, duesBetween, minimumsIn, needUntil, pastDues, remainingDues, uncoveredDues
+} from './dues.js'
 
 const daysOf = dues => dues.map(({ day }) => day)
 const lastPayment = ({ debt }) => [debt.payments.at(-1).dueOn, debt.payments.at(-1).onTime]
@@ -57,7 +59,7 @@ test('nothing before the debt was added is overdue', () => {
 
 test('dues never ask for more than is owed, and a debt with no minimum has none', () => {
   const book = openDebt({ originalAmount: pesos(1500) }).on('2027-06-01')
-  assert.deepEqual(book.debt.pastDues.map(({ left }) => left), [pesos(1000), pesos(500)])
+  assert.deepEqual(pastDues(book.debt).map(({ left }) => left), [pesos(1000), pesos(500)])
   assert.equal(book.charge('discount', pesos(700)).debt.overdueAmount, pesos(800))
   assert.equal(openDebt({ minPayment: 0 }).on('2027-06-01').debt.nextDue, undefined)
 })
@@ -112,7 +114,7 @@ test('instalments agreed during an extension replace the extended one-off due', 
   const book = openDebt(once).on('2027-01-19').charge('extension', pesos(300), { dueOn: '2027-01-20', movedTo: '2027-02-03' })
   book.on('2027-01-25').edit({ minPayment: pesos(1000), schedule: undefined, earlierTerms: [{ ...once, monthlyRatePct: '0', dueDay: 20, replacedOn: '2027-01-25' }] })
   assert.deepEqual([book.debt.nextDue.day, book.debt.nextDue.left], ['2027-02-20', pesos(1000)])
-  assert.deepEqual(book.on('2027-02-10').debt.pastDues, [])
+  assert.deepEqual(pastDues(book.on('2027-02-10').debt), [])
 })
 
 test('a due extended to the day that another was moved from takes its own payment', () => {
@@ -125,7 +127,7 @@ test('a due extended to the day that another was moved from takes its own paymen
 test('a missed one-off due that new terms take over stays late', () => {
   const earlierTerms = [{ ...ONCE, monthlyRatePct: '0', dueDay: 20, replacedOn: '2027-02-01' }]
   const { debt } = openDebt({ originalAmount: pesos(5000), earlierTerms }).on('2027-02-02')
-  assert.deepEqual([debt.overdueAmount, debt.pastDues[0].onTime, debt.nextDue.day], [0, false, '2027-02-20'])
+  assert.deepEqual([debt.overdueAmount, pastDues(debt)[0].onTime, debt.nextDue.day], [0, false, '2027-02-20'])
 })
 
 test('a coming due is changed by itself, and the last takes up the difference', () => {
@@ -155,7 +157,7 @@ test('a due deducted from pay is paid on its day and takes no cash, unless it wa
   const book = openDebt({ fromPay: true }).on('2027-02-25')
   const february = { start: '2027-02-01', end: '2027-02-28' }
   assert.deepEqual([book.debt.balance, needUntil(book.debt, '2027-03-31'), cashPaidIn(book.debt, february)], [pesos(8000), 0, 0])
-  book.commit([dueChange(book.debt, book.debt.pastDues[1], { notDeducted: true })])
+  book.commit([dueChange(book.debt, pastDues(book.debt)[1], { notDeducted: true })])
   assert.deepEqual([book.debt.balance, book.debt.overdueAmount], [pesos(9000), pesos(1000)])
   assert.equal(cashPaidIn(book.pay().debt, february), pesos(1000))
 })

@@ -1,17 +1,14 @@
 // Running a debt's state on: through the calendar, with a payment, or with every due paid on its day.
 import { addDays, addMonths, dayInMonth, daysBetween, monthOf } from '../calendar.js'
 import { END_OF_TIME, latestOf } from './days.js'
-import { copyOf } from './state.js'
-import { step, stepInPlace } from './step.js'
+import { payableNow, startRun } from './state.js'
+import { step } from './step.js'
 import { hasFixedTotal } from './terms.js'
 
 export const LONGEST_FORECAST_MONTHS = 360
 
 /** What is left after paying a fallen due goes with the next one only when that is this near. */
 export const NEAR_DUE_DAYS = 20
-
-/** The dues that have fallen and the late charges: all that should have been paid by the end of the state's day. */
-export const payableNow = state => state.arrears + state.lateCharges
 
 /** The late charges before the schedule's next event, a day at a time for a history and all at once for a forecast. */
 function lateEvent (state, scheduled, until, dayByDay) {
@@ -22,19 +19,26 @@ function lateEvent (state, scheduled, until, dayByDay) {
   return { kind: 'late', day: dayByDay ? addDays(latestOf([state.day, trackedSince]), 1) : last }
 }
 
-/** What the calendar brings next, up to the day `until`: late charges, new terms, interest or a due. */
-export function nextEvent (state, until, dayByDay = false) {
-  const next = state.schedule.eventAt(state.position)
-  const scheduled = next !== undefined && next.day <= until ? next : undefined
-  if (state.arrears === 0 || !state.terms.late) return scheduled
-  return lateEvent(state, scheduled, until, dayByDay) ?? scheduled
+/**
+ * Steps a run through what the calendar brings up to `day`: late charges, new terms, interest and dues. A history
+ * passes `note`, to be called with each event and what it did.
+ */
+export function runTo (run, day, note) {
+  for (;;) {
+    const next = run.schedule.eventAt(run.position)
+    let event = next?.day <= day ? next : undefined
+    if (run.arrears > 0 && run.terms.late) event = lateEvent(run, event, day, note !== undefined) ?? event
+    if (!event) break
+    const outcome = step(run, event)
+    note?.(event, outcome)
+  }
+  if (run.day < day) run.day = day
 }
 
 /** The state on `day`, once its late charges, interest and due have fallen. */
 export function advance (state, day) {
-  const run = copyOf(state)
-  for (let event = nextEvent(run, day); event; event = nextEvent(run, day)) stepInPlace(run, event)
-  if (run.day < day) run.day = day
+  const run = startRun(state)
+  runTo(run, day)
   return run
 }
 
@@ -52,23 +56,24 @@ function forecastEnd ({ day, schedule }) {
 }
 
 /**
- * The dues after the state's day, if what is payable is paid at once and each due on its day. Each is as the
- * state's `lastDue`, or what `describe` makes of that.
+ * The dues after the state's day, if what is payable is paid at once and each due on its day. Each is a FallenDue, or
+ * what `describe` makes of that and the interest since the due before.
  */
-export function * comingDues (state, until = forecastEnd(state), describe) {
+export function * comingDues (state, until = forecastEnd(state), describe = due => due) {
   const { eventAt, slots } = state.schedule
   const last = until < slots.lastDay ? until : slots.lastDay
-  const payable = payableNow(state)
-  const run = copyOf(state)
-  if (payable > 0) stepInPlace(run, { kind: 'payment', amount: payable, lastFallen: run.day })
+  const run = startRun(state)
+  if (payableNow(run) > 0) payOnRun(run, payableNow(run))
   run.paysEachDue = true
   run.wholeDueOn = undefined
-  run.interestSinceDue = 0
 
+  let chargedBefore = run.interestCharged
   for (let event = eventAt(run.position); event?.day <= last; event = eventAt(run.position)) {
     if (run.balance <= 0 && run.ahead.length === 0) return
-    stepInPlace(run, event)
-    if (event.kind === 'due' && run.lastDue.amount > 0) yield describe ? describe(run.lastDue) : run.lastDue
+    const due = step(run, event)
+    if (event.kind !== 'due' || due.amount === 0) continue
+    yield describe(due, run.interestCharged - chargedBefore)
+    chargedBefore = run.interestCharged
   }
 }
 
@@ -112,8 +117,15 @@ export function paymentEvent (state, amount, { extra, dueOn, paidOn = state.day,
 
   const lastDue = extra || rest <= 0 ? undefined : dueOn ?? usualLastDue(state, paidOn)
   const withComing = lastDue && lastDue > state.day ? shareAmongComing(state, rest, lastDue, movedFrom) : undefined
-  return { kind: 'payment', amount, dueOn, lastFallen, withComing, movesBalance: true, bearsInterest: true }
+  return { kind: 'payment', amount, change: -amount, dueOn, forFallen: amount, lastFallen, withComing, bearsInterest: true }
 }
 
-/** The state after a payment on its day. `how` is as for {@link paymentEvent}. */
-export const pay = (state, amount, how = {}) => step(state, paymentEvent(state, amount, how))
+/** Steps a run through a payment on its day. `how` is as for {@link paymentEvent}. */
+export const payOnRun = (run, amount, how = {}) => step(run, paymentEvent(run, amount, how))
+
+/** The state after such a payment. */
+export function pay (state, amount, how) {
+  const run = startRun(state)
+  payOnRun(run, amount, how)
+  return run
+}

@@ -7,7 +7,8 @@ import { addDays } from '../calendar.js'
 import { sumBy } from '../money.js'
 import { dueChange } from './changes.js'
 import { remainingDues, uncoveredDues, upcomingDues } from './dues.js'
-import { advance, pay, payableNow } from './forecast.js'
+import { advance, pay } from './forecast.js'
+import { payableNow } from './state.js'
 
 const LIST = [['2027-01-16', 1200], ['2027-02-01', 3400], ['2027-03-16', 5400]].map(([day, amount]) => ({ day, amount: pesos(amount) }))
 const SCHEDULES = {

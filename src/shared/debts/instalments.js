@@ -3,7 +3,7 @@ import { cached } from '../cached.js'
 import { addDays } from '../calendar.js'
 import { sumBy } from '../money.js'
 import { deriveDebt } from './debt.js'
-import { remainingDues } from './dues.js'
+import { pastDues, remainingDues } from './dues.js'
 import { comingDues } from './forecast.js'
 import {
   DAYS_A_MONTH, frequencyOf, instalmentOf, isDueInFull, listedDuesOf, repeats, shareOfMonth, termsHistory, termsOf,
@@ -50,8 +50,11 @@ export const instalmentCount = cached(debt => {
   if (total < 2 || total === Infinity) return null
   if (debt.balance === 0) return debt.wasMoved ? null : { paid: total, total }
 
-  const toCome = debt.unpaidDues.length + [...comingDues(debt.state)].filter(({ left }) => left > 0).length
-  const paid = Math.max(beforeAdded + debt.coveredDueCount, total - toCome)
+  const coming = [...comingDues(debt.state)]
+  const uncovered = coming.filter(({ left }) => left > 0)
+  const paidEarly = uncovered.length > 0 ? coming.indexOf(uncovered[0]) : coming.length
+  const covered = pastDues(debt).filter(({ left, wasExtended }) => left === 0 && !wasExtended).length + paidEarly
+  const paid = Math.max(beforeAdded + covered, total - debt.unpaidDues.length - uncovered.length)
   return { paid: Math.min(paid, total - 1), total }
 })
 

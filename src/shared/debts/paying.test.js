@@ -4,7 +4,7 @@ import { openDebt, pesos } from '../../../test/support/debtBook.js'
 import { addDays } from '../calendar.js'
 import { estimateChange, feePaymentOf, removalChanges } from './changes.js'
 import { deriveDebt, overallProgress } from './debt.js'
-import { duesBetween, remainingDues } from './dues.js'
+import { duesBetween, pastDues, remainingDues } from './dues.js'
 import { historyOf } from './history.js'
 
 const once = dueOn => ({ originalAmount: pesos(5000), minPayment: 0, schedule: { every: 'once', dueOn } })
@@ -45,7 +45,7 @@ test("a card whose bank's own falling minimums are paid on time is never overdue
     byStatement.on(addDays(day, 2)).pay().on(addDays(day, 3))
     assert.deepEqual([byTap.debt.overdueAmount, byStatement.debt.overdueAmount], [0, 0])
   }
-  assert.ok([...byTap.debt.pastDues, ...byStatement.debt.pastDues].every(({ onTime }) => onTime))
+  assert.ok([...pastDues(byTap.debt), ...pastDues(byStatement.debt)].every(({ onTime }) => onTime))
 })
 
 test("a statement's minimum is not covered by a payment that the statement holds", () => {
@@ -73,7 +73,7 @@ test('a statement holds a penalty of an earlier date that is noted afterwards', 
 
 test("a 5-6's statement holds its twenty days, however they are then recorded", () => {
   const matched = () => openDebt(FIVE_SIX).on('2027-01-26').match(pesos(4000))
-  assert.ok(matched().debt.pastDues.every(({ left, onTime }) => left === 0 && onTime === undefined))
+  assert.ok(pastDues(matched().debt).every(({ left, onTime }) => left === 0 && onTime === undefined))
 
   const oneByOne = matched()
   for (let day = '2027-01-07'; day <= '2027-01-26'; day = addDays(day, 1)) oneByOne.pay({ amount: pesos(100), paidOn: day })

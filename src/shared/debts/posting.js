@@ -1,12 +1,12 @@
 // Turns each recorded entry into the event that the step takes.
 import { addDays, addMonths, dayInMonth, monthOf } from '../calendar.js'
 import { scaleMoney } from '../money.js'
-import { NEAR_DUE_DAYS, comingDues, nextUncoveredDue, payableNow, paymentEvent } from './forecast.js'
+import { NEAR_DUE_DAYS, comingDues, paymentEvent } from './forecast.js'
+import { dueMeantFormerly, leavesOlderDue, statementCoversDues } from './formerRules.js'
 import { isCardOrTab } from './kinds.js'
 import { followsCurrentRules } from './records.js'
 import { movesFallenDue } from './slots.js'
-import { aheadWith } from './state.js'
-import { frequencyOf } from './terms.js'
+import { payableNow, slotOfDay } from './state.js'
 
 /** The payment of an extension's fee has the extension's id and this after it. */
 export const FEE_MARK = ':fee'
@@ -39,84 +39,58 @@ function billingOf (state, { amount, months }, day) {
 }
 
 /** A payment from before the debt was added is for a due that was near, or else for the one before it. */
-function dueBeforeAdded ({ terms, schedule: { slots } }, record, paidOn) {
-  if (!followsCurrentRules(record)) {
-    return slots.firstStayingFrom(frequencyOf(terms) === 'month' ? `${monthOf(paidOn)}-01` : paidOn)
-  }
+function dueBeforeAdded (slots, paidOn) {
   const firstFrom = day => slots.from(day).next().value?.day
   const next = firstFrom(paidOn)
   const agreedOn = next <= addDays(paidOn, NEAR_DUE_DAYS) ? next : firstFrom(addDays(paidOn, -31))
   return agreedOn && slots.follow(agreedOn).to
 }
 
-/** Under the former rules a coming due is open until its instalment is paid, even if extensions left it nothing to ask. */
-function oldestUncoveredDay (state) {
-  if (state.unpaid.length > 0) return state.unpaid[0].day
-  const uncovered = nextUncoveredDue(state)?.day
-  if (!uncovered) return undefined
-  for (const { day, instalment, extended } of state.schedule.slots.from(addDays(state.day, 1))) {
-    const isOpen = !extended && (aheadWith(state, day)?.paid ?? 0) < instalment
-    if (isOpen || day === uncovered) return day
-  }
-}
-
 /** The last due that a recorded payment may cover. Without one it fills dues in the usual way. */
 function lastDueOf (state, record, paidOn) {
   const { slots, record: debt } = state.schedule
-  const isForLatestDue = record.dueOn === state.day && state.lastDue?.day === state.day && !state.lastDue.slot.extended
-  if (record.dueOn) return isForLatestDue ? record.dueOn : slots.dayNamed(record.dueOn)
-  if (paidOn < debt.trackedSince) return dueBeforeAdded(state, record, paidOn)
-  return followsCurrentRules(record) ? undefined : oldestUncoveredDay(state)
+  const todays = record.dueOn === state.day && slotOfDay(state)
+  if (todays && !todays.extended) return todays.day
+  if (record.dueOn) return slots.dayNamed(record.dueOn)
+  if (!followsCurrentRules(record)) return dueMeantFormerly(state, paidOn)
+  return paidOn < debt.trackedSince ? dueBeforeAdded(slots, paidOn) : undefined
 }
 
-/** A payment that goes to a coming due past any older ones, which get only its surplus. */
-function namedFirstEvent (state, amount, dueOn) {
+/** The shares of a payment that goes to a coming due past any older ones, which get only its surplus. */
+function sharesPastOlder (state, amount, dueOn) {
   const left = [...comingDues(state, dueOn)].find(({ day }) => day === dueOn)?.left ?? 0
   const forFallen = Math.min(Math.max(0, amount - left), payableNow(state))
-  const withComing = [{ day: dueOn, share: amount - forFallen, left }]
-  return { kind: 'payment', amount, forFallen, lastFallen: state.day, withComing }
-}
-
-function isOldestAmong (state, days) {
-  const oldest = oldestUncoveredDay(state)
-  return days.some(day => state.schedule.slots.dayNamed(day) === oldest)
+  return { forFallen, withComing: [{ day: dueOn, share: amount - forFallen, left }] }
 }
 
 /** An extension's fee was added to the extended due, so its payment goes there. */
 const paysFee = ({ id }) => id.includes(FEE_MARK)
 
-function recordedPaymentEvent (state, { day, record, notedLater }, movesBalance, { wasOvertaken, paidLater }) {
+/** The event for a payment's entry. One that `wasOvertaken` lost its due to another, and fills dues in the usual way. */
+export function recordedPaymentEvent (state, { day, postedOn, record, notedLater }, recorded, wasOvertaken) {
+  const { slots, record: debt } = state.schedule
   const { amount, extra } = record
   const dueOn = extra || (wasOvertaken && !paysFee(record)) ? undefined : lastDueOf(state, record, day)
-  const goesPastOlder = dueOn > state.day && (paysFee(record) || (paidLater && isOldestAmong(state, paidLater)))
-  const wasMoved = record.dueOn && record.dueOn < dueOn && state.schedule.slots.follow(record.dueOn).to === dueOn
-  const event = goesPastOlder
-    ? namedFirstEvent(state, amount, dueOn)
-    : paymentEvent(state, amount, { extra, dueOn, paidOn: day, movedFrom: wasMoved ? record.dueOn : undefined })
-  event.movesBalance = movesBalance
+  const wasMoved = record.dueOn < dueOn && slots.follow(record.dueOn).to === dueOn
+  const event = paymentEvent(state, amount, { extra, dueOn, paidOn: day, movedFrom: wasMoved ? record.dueOn : undefined })
+
+  const goesPastOlder = dueOn > state.day && (paysFee(record) || leavesOlderDue(state, record, recorded))
+  if (goesPastOlder) Object.assign(event, sharesPastOlder(state, amount, dueOn))
+  if (postedOn < debt.trackedSince) event.change = 0
   // Noting a payment that a balance already holds must not raise the interest on that balance.
-  event.bearsInterest = !notedLater
+  if (notedLater) event.bearsInterest = false
   return event
 }
 
-function statementEvent ({ slots, interestFollowsArrears }, record) {
-  const { balance, minimum } = record
-  // Covering a due would send a later payment on to the next one, and so change a balance that was stored.
-  const coversDues = followsCurrentRules(record) || !interestFollowsArrears
-  return { kind: 'statement', balance, minimum, minimumDueOn: slots.dayOfMinimum(record), coversDues }
-}
-
-/** The event for a {@link Posting}, with a payment's {@link Turn}. One that the opening balance holds moves no money. */
-export function eventOf (state, posting, turn) {
+/** The event for any other of the `recorded` entries. One that the opening balance holds moves no money. */
+export function eventOf (state, { kind, day, postedOn, record }, recorded) {
   const { record: debt, slots } = state.schedule
-  const { kind, day, record } = posting
-  const movesBalance = posting.postedOn >= debt.trackedSince
-  const amount = movesBalance ? record.amount : 0
+  const amount = postedOn >= debt.trackedSince ? record.amount : 0
   switch (kind) {
-    case 'payment':
-      return recordedPaymentEvent(state, posting, movesBalance, turn)
-    case 'statement':
-      return statementEvent(state.schedule, record)
+    case 'statement': {
+      const coversDues = statementCoversDues(record, debt, recorded)
+      return { kind, balance: record.balance, minimum: record.minimum, minimumDueOn: slots.dayOfMinimum(record), coversDues }
+    }
     case 'purchase':
       return { kind, amount, billing: billingOf(state, record, day) }
     case 'penalty':

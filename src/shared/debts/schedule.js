@@ -1,6 +1,6 @@
 // All that happens to a debt by the calendar alone: new terms, interest and dues, as one list of events in order.
 import { remembered } from '../cached.js'
-import { addDays, addMonths, dayInMonth, monthOf } from '../calendar.js'
+import { addMonths, dayInMonth, monthOf } from '../calendar.js'
 import { groupBy } from '../groups.js'
 import { END_OF_TIME, byDay, latestOf } from './days.js'
 import { isCardOrTab } from './kinds.js'
@@ -90,14 +90,10 @@ function correctionsIn (overrides) {
   }
 }
 
-function recordedDuesOf (record, { payments }) {
-  if (!termsHistory(record).some(({ fromPay }) => fromPay)) return new Set()
-  return new Set(payments.filter(({ extra }) => !extra).map(({ dueOn }) => dueOn))
-}
-
-function interestFollowsArrears (record, { payments }) {
-  if (followsCurrentRules(record) || !termsHistory(record).some(bearsInterest)) return false
-  return payments.some(payment => !payment.dueOn && !followsCurrentRules(payment) && payment.paidOn >= record.trackedSince)
+function assumedDeductions (record, { payments }) {
+  const isFromPay = termsHistory(record).some(({ fromPay }) => fromPay)
+  const recorded = new Set(isFromPay ? payments.filter(({ extra }) => !extra).map(({ dueOn }) => dueOn) : [])
+  return day => day >= record.trackedSince && !recorded.has(day)
 }
 
 /**
@@ -107,10 +103,7 @@ function interestFollowsArrears (record, { payments }) {
  * @property {(position: number) => object|undefined} eventAt Its events from the first day on. Within a day
  *   they are new terms, then interest, then the due. They are worked out a month at a time, as they are asked for.
  * @property {(kind: string, day: string, isMonthly?: boolean) => object|undefined} correctionOf
- * @property {string} eve The day before its first.
- * @property {Set<string>} recordedDues The payroll dues whose deduction the borrower recorded.
- * @property {boolean} interestFollowsArrears A payment under the former rules names no due, so whether it was made
- *   ahead, and still bears interest, depends on which dues were unpaid.
+ * @property {(day: string) => boolean} assumesDeduction No payment is recorded for the payroll due of that day.
  * @returns {Schedule}
  */
 export function scheduleOf (record, sources) {
@@ -140,9 +133,7 @@ export function scheduleOf (record, sources) {
     record,
     slots,
     eventAt,
-    eve: addDays(slots.firstDay, -1),
     correctionOf: correctionsIn(sources.interestOverrides),
-    recordedDues: recordedDuesOf(record, sources),
-    interestFollowsArrears: interestFollowsArrears(record, sources)
+    assumesDeduction: assumedDeductions(record, sources)
   }
 }

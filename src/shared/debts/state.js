@@ -1,4 +1,5 @@
 // A debt's state, and the sums that several steps read from it.
+import { addDays } from '../calendar.js'
 import { sumBy } from '../money.js'
 import { termsOn } from './terms.js'
 
@@ -19,13 +20,10 @@ import { termsOn } from './terms.js'
  * @property {string} [wholeDueOn] A fallen due that is always the whole balance.
  * @property {boolean} paysEachDue Each due is paid as it falls, as a list of coming dues supposes.
  * @property {number} interestCharged So far. `lateCharged` and `deducted` (from pay) are running sums too.
- * @property {number} interestSinceDue What was charged since the last due that asked for something.
- * @property {object} [lastDue] The latest due as it fell:
- *   `{ day, amount, paid, left, instalment, fromPay, interest, slot }`.
- * @property {object} [outcome] What the latest step charged or covered, for the history.
  */
 export function openingState (schedule) {
-  const { record, eve } = schedule
+  const { record, slots } = schedule
+  const eve = addDays(slots.firstDay, -1)
   return {
     schedule,
     position: 0,
@@ -41,16 +39,16 @@ export function openingState (schedule) {
     wholeDueOn: undefined,
     paysEachDue: false,
     interestCharged: 0,
-    interestSinceDue: 0,
     lateCharged: 0,
-    deducted: 0,
-    lastDue: undefined,
-    outcome: undefined
+    deducted: 0
   }
 }
 
-/** Written out, because a spread of so many fields takes several times as long, and a roadmap makes thousands. */
-export const copyOf = state => ({
+/**
+ * A run is a caller's own copy of a state, to step. Copies share their lists, so a step replaces a list to change it.
+ * The fields are written out because a spread doubles a roadmap's time.
+ */
+export const startRun = state => ({
   schedule: state.schedule,
   position: state.position,
   day: state.day,
@@ -65,16 +63,20 @@ export const copyOf = state => ({
   wholeDueOn: state.wholeDueOn,
   paysEachDue: state.paysEachDue,
   interestCharged: state.interestCharged,
-  interestSinceDue: state.interestSinceDue,
   lateCharged: state.lateCharged,
-  deducted: state.deducted,
-  lastDue: state.lastDue,
-  outcome: state.outcome
+  deducted: state.deducted
 })
 
-export const notYetDue = state => Math.max(0, state.balance - state.lateCharges - state.arrears)
+/** The dues that have fallen and the late charges: all that should have been paid by the end of the state's day. */
+export const payableNow = state => state.arrears + state.lateCharges
 export const aheadWith = (state, day) => state.ahead.find(early => early.day === day)
 export const sumWhere = (items, counts) => sumBy(items.filter(counts), item => item.amount)
 
 /** Most debts on most days have nothing set against a coming due, which spares the steps their sums. */
 export const hasNothingComing = state => state.ahead.length + state.unbilled.length + state.extended.length === 0
+
+/** The slot that fell on the state's own day, if one did. */
+export function slotOfDay ({ schedule, position, day }) {
+  const latest = schedule.eventAt(position - 1)
+  return latest?.kind === 'due' && latest.day === day ? latest : undefined
+}

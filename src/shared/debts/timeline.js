@@ -33,56 +33,65 @@ function dayCounted (day, { updatedAt }, today) {
 export const mayBeHeld = record => record.alreadyCounted ?? followsCurrentRules(record)
 
 /**
- * @typedef {object} Posting
- * @property {string} kind
- * @property {string} day Its own date.
- * @property {string} postedOn The day on which it reaches the balance. Before the day added, it is only history.
- * @property {boolean} notedLater It was recorded after a balance that already holds it.
- * @property {boolean} goesFirst It goes before a statement of its own day, which holds it.
- * @property {object} record
+ * A recorded entry of the history, before the ledger has filled in what it did. It is `notedLater` when it was recorded
+ * after a balance that already holds it, and `goesFirst` when a statement of its own day does.
  */
+function entryOf (kind, day, postedOn, record, notedLater, goesFirst = false) {
+  return {
+    key: record.id,
+    kind,
+    day,
+    postedOn,
+    amount: record.amount ?? record.balance,
+    record,
+    notedLater,
+    goesFirst,
+    change: 0,
+    balance: undefined,
+    covers: undefined,
+    dueOn: undefined,
+    onTime: undefined
+  }
+}
 
 /**
- * Payments, adjustments and statements as {@link Posting}s, in order. A statement sets the balance, and so holds
- * whatever is posted before it. An entry of an earlier date that it does not hold is posted just after it.
+ * Payments, adjustments and statements as entries, in order. A statement sets the balance, and so holds whatever is
+ * posted before it. An entry of an earlier date that it does not hold is posted just after it.
  */
 export function postingOrder ({ trackedSince }, { payments, adjustments, statements }, today) {
   function withinLedger (day) {
     const byToday = day > today ? today : day
     return byToday < trackedSince ? trackedSince : byToday
   }
-  const posting = (kind, day, postedOn, record, notedLater = false, goesFirst = false) =>
-    ({ kind, day, postedOn, record, notedLater, goesFirst })
 
   const matched = statements.map(record => {
     const day = dayCounted(record.day, record, today)
-    return posting('statement', day, withinLedger(day), record)
+    return entryOf('statement', day, withinLedger(day), record, false)
   }).sort(byPosting)
 
   function post (kind, dated, record) {
     const isPlain = matched.length === 0 && dated >= trackedSince && dated <= today
-    if (isPlain) return { kind, day: dated, postedOn: dated, record, notedLater: record.alreadyCounted, goesFirst: false }
+    if (isPlain) return entryOf(kind, dated, dated, record, record.alreadyCounted)
 
     const day = dayCounted(dated, record, today)
-    if (day < trackedSince && mayBeHeld(record)) return posting(kind, day, day, record, true)
+    if (day < trackedSince && mayBeHeld(record)) return entryOf(kind, day, day, record, true)
     const postedOn = withinLedger(day)
     const isEarlier = statement => byRecording(statement.record, record) < 0
     const recordedBefore = matched.findLast(statement => statement.postedOn >= postedOn && isEarlier(statement))
-    if (recordedBefore && !mayBeHeld(record)) return posting(kind, day, recordedBefore.postedOn, record)
+    if (recordedBefore && !mayBeHeld(record)) return entryOf(kind, day, recordedBefore.postedOn, record, false)
     if (recordedBefore) {
       const isHeldOnItsDay = record.alreadyCounted === true && followsCurrentRules(record)
-      return posting(kind, day, postedOn, record, isHeldOnItsDay || recordedBefore.postedOn > postedOn, isHeldOnItsDay)
+      return entryOf(kind, day, postedOn, record, isHeldOnItsDay || recordedBefore.postedOn > postedOn, isHeldOnItsDay)
     }
 
     // Paid in Manila after midnight, then matched in Riyadh where it was still yesterday.
     const yesterdays = matched.find(statement => statement.record.ofToday && statement.postedOn < postedOn &&
       !isEarlier(statement) && addDays(statement.postedOn, 1) === postedOn)
-    return posting(kind, day, yesterdays?.postedOn ?? postedOn, record, record.alreadyCounted)
+    return entryOf(kind, day, yesterdays?.postedOn ?? postedOn, record, record.alreadyCounted)
   }
 
-  return [
-    ...matched,
-    ...payments.map(record => post('payment', record.paidOn, record)),
-    ...adjustments.map(record => post(record.kind, record.day, record))
-  ].sort(byPosting)
+  return matched.concat(
+    payments.map(record => post('payment', record.paidOn, record)),
+    adjustments.map(record => post(record.kind, record.day, record))
+  ).sort(byPosting)
 }

@@ -3,6 +3,7 @@ import { test } from 'node:test'
 import { openDebt, pesos, savePlan } from '../../../test/support/debtBook.js'
 import { compareWithPlan } from '../roadmap/comparison.js'
 import { balanceOn } from './debt.js'
+import { pastDues } from './dues.js'
 import { datedAheadLabel } from './labels.js'
 
 const FROM_A_FAST_CLOCK = { paidOn: '2028-01-18', updatedAt: '2027-01-18T12:00:00.000Z' }
@@ -13,7 +14,7 @@ test('a payment dated ahead counts from the day it was stored, in the balance, t
   const { debt } = book.on('2027-01-18').pay(FROM_A_FAST_CLOCK).on('2027-02-21')
   const [payment] = debt.payments
   assert.deepEqual([debt.balance, balanceOn(debt, '2027-01-31')], [pesos(9579), pesos(9300)])
-  assert.deepEqual([payment.onTime, debt.pastDues[0].onTime], [true, true])
+  assert.deepEqual([payment.onTime, pastDues(debt)[0].onTime], [true, true])
   assert.equal(compareWithPlan(plan, [debt], debt.today).actual, pesos(1000))
   assert.match(datedAheadLabel(payment), /^Dated Jan 18, 2028, which is still to come/)
 })

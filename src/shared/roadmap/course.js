@@ -28,7 +28,10 @@ import { paidByMonth } from './counted.js'
 function minimumOf (debt) {
   const { schedule, minPayment } = debt
   if (debt.dueInFull) return 0
-  if (schedule?.percent) return Math.max(minPayment, comingDues(debt.state).next().value?.instalment ?? 0)
+  if (schedule?.percent) {
+    const [next] = comingDues(debt.state)
+    return next ? Math.max(minPayment, next.slot.instalment, next.amount) : minPayment
+  }
   if (schedule?.every !== 'list') return minPayment
   const months = new Set(schedule.list.map(due => monthOf(due.day)))
   return months.size > 1 ? Math.min(...schedule.list.map(due => due.amount)) : 0

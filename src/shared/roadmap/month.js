@@ -1,5 +1,6 @@
 // One calendar month of a roadmap: what each debt is paid, and when. The debt engine does the rest.
-import { advance, nextDueDay, pay, payableNow } from '../debts/forecast.js'
+import { nextDueDay, payOnRun, runTo } from '../debts/forecast.js'
+import { payableNow, slotOfDay, startRun } from '../debts/state.js'
 import { instalmentOf, isSmallRemainder } from '../debts/terms.js'
 import { sumBy } from '../money.js'
 import { splitCash } from '../payday/shares.js'
@@ -17,7 +18,7 @@ import { NOTHING_PAID } from './counted.js'
  * @property {import('./course.js').Course} course
  * @property {string} lastDay
  * @property {import('./counted.js').Paid} paid What recorded payments have already put into the month.
- * @property {object} state The engine's, after the payments so far.
+ * @property {object} state The turn's own run of the engine, after the payments so far.
  * @property {Payment[]} payments
  * @property {number} dues What those pay of dues, arrears and late charges.
  * @property {string} [lastDueDay]
@@ -28,7 +29,7 @@ import { NOTHING_PAID } from './counted.js'
 function payOn (turn, amount, extra) {
   if (amount <= 0) return
   const { day } = turn.state
-  turn.state = pay(turn.state, amount, { extra: true })
+  payOnRun(turn.state, amount, { extra: true })
   const last = turn.payments[turn.payments.length - 1]
   if (last?.day === day) {
     last.amount += amount
@@ -49,17 +50,17 @@ function payWhatIsPayable (turn, most) {
 }
 
 function moveTo (turn, day) {
-  if (day > turn.state.day) turn.state = advance(turn.state, day)
+  if (day > turn.state.day) runTo(turn.state, day)
 }
 
 /** Pays arrears and dues as they fall, while the `allowance` lasts. Arrears carried into a month wait for its due. */
 function takeTurn (course, { name, index, lastDay: monthEnd }, allowance = Infinity) {
   const lastDay = course.lastDayOf?.(index) ?? monthEnd
   const paid = course.paid.get(name) ?? NOTHING_PAID
-  const { state } = course
+  const state = startRun(course.state)
   const turn = { course, lastDay, paid, state, payments: [], dues: 0, lastDueDay: undefined, credit: paid.extra }
   if (index === 0) {
-    if (turn.state.lastDue?.day === turn.state.day) turn.lastDueDay = turn.state.day
+    turn.lastDueDay = slotOfDay(state)?.day
     payWhatIsPayable(turn, allowance)
   }
   while (turn.state.balance > 0) {

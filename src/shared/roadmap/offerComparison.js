@@ -1,8 +1,7 @@
 // An offer set beside things as they are. Nothing here is stored.
 import { addDays, dayInMonth, monthOf } from '../calendar.js'
 import { debtAfter, deriveDebt } from '../debts/debt.js'
-import { needUntil, remainingDues } from '../debts/dues.js'
-import { comingDues } from '../debts/forecast.js'
+import { needUntil, remainingDues, upcomingDues } from '../debts/dues.js'
 import { effectiveMonthlyPct } from '../debts/instalments.js'
 import { sumBy } from '../money.js'
 import { offerChanges } from './offer.js'
@@ -33,7 +32,7 @@ function duesByMonth (standing, lastDay) {
   const { open, today } = standing
   const sums = new Map([[monthOf(today), sumBy(open, debt => needUntil(debt, dayInMonth(monthOf(today), 31)))]])
   for (const debt of open) {
-    for (const { day, left, fromPay } of comingDues(debt.state, lastDay)) {
+    for (const { day, left, fromPay } of upcomingDues(debt, lastDay)) {
       const month = monthOf(day)
       if (!fromPay && month > monthOf(today)) sums.set(month, (sums.get(month) ?? 0) + left)
     }

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro'
 import { formatNearDay } from '../../../shared/calendar.js'
-import { payableNow } from '../../../shared/debts/forecast.js'
+import { payableNow } from '../../../shared/debts/state.js'
 import { formatMoney } from '../../../shared/money.js'
 import { promisedPartOf } from '../../../shared/payday/needs.js'
 import { paymentOf } from '../../../shared/payday/paydayPlan.js'

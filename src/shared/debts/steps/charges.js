@@ -7,11 +7,11 @@ import { DAYS_A_MONTH } from '../terms.js'
 import { keepDuesWithinBalance } from './dues.js'
 
 /** Adds an estimate, or the borrower's correction of it. A corrected run has its whole amount on its first day. */
-function charge (state, estimate, correction, day) {
-  const corrected = correction && (correction.until && correction.day !== day ? 0 : correction.amount)
+function charge (state, kind, estimate, correction) {
+  const corrected = correction && (correction.until && correction.day !== state.day ? 0 : correction.amount)
   const amount = Math.min(corrected ?? estimate, Math.max(0, MAX_CENTAVOS - state.balance))
   state.balance += amount
-  return { amount, estimate, correction }
+  return { kind, amount, estimate, correction, balance: state.balance }
 }
 
 function lateChargeADay ({ terms: { late }, balance, lateCharges, arrears }) {
@@ -21,38 +21,37 @@ function lateChargeADay ({ terms: { late }, balance, lateCharges, arrears }) {
   return late.amountADay ?? 0
 }
 
-/** The late charges of the days up to `day`. Nothing else happens in them, so each day costs the same. */
+/** The late fee and late charges of the days up to `day`. Nothing else happens in them, so each day costs the same. */
 export function chargeLate (state, { day }) {
-  const { correctionOf, record } = state.schedule
-  const wasJustMissed = state.unpaid[state.unpaid.length - 1].day === state.day
-  const days = daysBetween(state.day > record.trackedSince ? state.day : record.trackedSince, day)
-  const feeDue = wasJustMissed && state.day >= record.trackedSince ? state.terms.late.fee ?? 0 : 0
-  const dailyDue = lateChargeADay(state) * days
+  const { correctionOf, record: { trackedSince } } = state.schedule
+  const wasJustMissed = state.unpaid.at(-1).day === state.day && state.day >= trackedSince
+  const feeDue = wasJustMissed ? state.terms.late.fee ?? 0 : 0
+  const dailyDue = lateChargeADay(state) * daysBetween(state.day > trackedSince ? state.day : trackedSince, day)
 
-  const lateFee = charge(state, feeDue, feeDue ? correctionOf('lateFee', day) : undefined, day)
-  const lateCharge = charge(state, dailyDue, correctionOf('lateCharge', day), day)
   state.day = day
-  state.lateCharges += lateFee.amount + lateCharge.amount
-  state.lateCharged += lateFee.amount + lateCharge.amount
-  state.outcome = { lateFee, lateCharge }
+  const fee = charge(state, 'lateFee', feeDue, feeDue > 0 ? correctionOf('lateFee', day) : undefined)
+  const daily = charge(state, 'lateCharge', dailyDue, correctionOf('lateCharge', day))
+  state.lateCharges += fee.amount + daily.amount
+  state.lateCharged += fee.amount + daily.amount
+  return [fee, daily]
 }
 
-/** What was paid ahead with a due still bears its interest. Unbilled purchases and parts to come bear none. */
-function baseShift (state, day, dueOn) {
-  const interestFree = sumWhere(state.unbilled, purchase => purchase.isPart || purchase.day > day)
-  return (aheadWith(state, dueOn)?.bearing ?? 0) - interestFree
+/** What was paid ahead with a due still bears its interest. Late charges, unbilled purchases and parts to come bear none. */
+function interestBase (state, dueOn) {
+  const owed = state.balance - state.lateCharges
+  if (hasNothingComing(state)) return owed
+  const interestFree = sumWhere(state.unbilled, purchase => purchase.isPart || purchase.day > state.day)
+  return Math.max(0, owed + (aheadWith(state, dueOn)?.bearing ?? 0) - interestFree)
 }
 
 export function chargeInterest (state, { day, terms, share, isMonthly, dueOn, waivedWhileMet }) {
   state.position++
   state.day = day
-  if (state.balance <= 0 || (waivedWhileMet && state.arrears === 0)) return
+  if (state.balance <= 0 || (waivedWhileMet && state.arrears === 0)) return undefined
 
-  const shift = hasNothingComing(state) ? 0 : baseShift(state, day, dueOn)
-  const base = Math.max(0, state.balance - state.lateCharges + shift)
-  const estimate = percentOf(base, terms.monthlyRatePct, share[0], share[1])
-  state.outcome = charge(state, estimate, state.schedule.correctionOf('interest', day, isMonthly), day)
-  state.interestCharged += state.outcome.amount
-  state.interestSinceDue += state.outcome.amount
-  if (state.wholeDueOn) keepDuesWithinBalance(state)
+  const estimate = percentOf(interestBase(state, dueOn), terms.monthlyRatePct, share[0], share[1])
+  const interest = charge(state, 'interest', estimate, state.schedule.correctionOf('interest', day, isMonthly))
+  state.interestCharged += interest.amount
+  keepDuesWithinBalance(state)
+  return interest
 }

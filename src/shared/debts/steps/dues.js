@@ -1,9 +1,10 @@
 // The steps that make dues fall, move or give way.
 import { addDays } from '../../calendar.js'
 import { sumBy } from '../../money.js'
+import { byDay } from '../days.js'
 import { percentOf } from '../rate.js'
 import { followsCurrentRules } from '../records.js'
-import { aheadWith, hasNothingComing, notYetDue, sumWhere } from '../state.js'
+import { aheadWith, hasNothingComing, payableNow, sumWhere } from '../state.js'
 import { frequencyOf, isSmallRemainder } from '../terms.js'
 
 /** What a slot asks for of its own, out of `billed`. `parts` of instalment purchases come on top of the instalment. */
@@ -38,44 +39,53 @@ function takeSetAgainst (state, day) {
   return set
 }
 
-export function fallDue (state, slot) {
+/**
+ * @typedef {object} FallenDue A due as it stood on its day.
+ * @property {string} day
+ * @property {import('../agreedSlots.js').Slot} slot
+ * @property {number} amount What was `paid` ahead, and what is `left`.
+ * @property {boolean} asksAll It took all that was billed, and will again if it is extended.
+ * @property {boolean} wasDeducted It is assumed to have come out of pay.
+ */
+
+/** Works out a slot's due. One that was extended beforehand passes on what it would have asked for. */
+function billDue (state, slot) {
   const { day, extended } = slot
-  const { record, recordedDues } = state.schedule
-  state.position++
-  state.day = day
-
   const set = hasNothingComing(state) ? NOTHING_SET : takeSetAgainst(state, day)
-  const owed = notYetDue(state)
-  const billed = Math.max(0, owed + set.billedShift)
-  let own = set.movedWhole ? billed : askedBy(slot, billed, set.parts)
-  if (extended && !set.movedWhole) {
-    if (own > 0) moveTo(state, extended, own, slot.asksAll)
-    own = 0
-  }
+  const notYetDue = Math.max(0, state.balance - payableNow(state))
+  const billed = Math.max(0, notYetDue + set.billedShift)
+  const own = set.movedWhole ? billed : askedBy(slot, billed, set.parts)
+  const movesOn = extended && !set.movedWhole
+  if (movesOn && own > 0) moveTo(state, extended, own, slot.asksAll)
 
-  const asked = own + set.movedHere
+  const asked = set.movedHere + (movesOn ? 0 : own)
   const paid = Math.min(asked, set.paid)
-  const left = Math.min(asked - paid, owed)
-  const amount = paid + left
-  const instalment = Math.max(slot.instalment, amount)
-  state.lastDue = { day, amount, paid, left, instalment, fromPay: slot.fromPay, interest: state.interestSinceDue, slot }
-  if (amount > 0) state.interestSinceDue = 0
-
-  // Under the former rules a one-off due goes on taking in whatever is charged after it.
+  const left = Math.min(asked - paid, notYetDue)
   const asksAll = set.movedWhole || (slot.asksAll && !extended && slot.stated === undefined)
-  if (asksAll && !followsCurrentRules(record) && frequencyOf(slot.terms) === 'once') state.wholeDueOn = day
-  if (left === 0) return
-  if (slot.fromPay && day >= record.trackedSince && !recordedDues.has(day)) {
+  return { day, slot, amount: paid + left, paid, left, asksAll, wasDeducted: false }
+}
+
+/** @returns {FallenDue} */
+export function fallDue (state, slot) {
+  state.position++
+  state.day = slot.day
+  const due = billDue(state, slot)
+  const { day, left } = due
+  // Under the former rules a one-off due goes on taking in whatever is charged after it.
+  if (due.asksAll && !followsCurrentRules(state.schedule.record) && frequencyOf(slot.terms) === 'once') state.wholeDueOn = day
+  if (left === 0) return due
+
+  if (slot.fromPay && state.schedule.assumesDeduction(day)) {
     state.balance -= left
     state.deducted += left
-    state.outcome = { deducted: left }
+    due.wasDeducted = true
   } else if (state.paysEachDue) {
     state.balance -= left
   } else {
-    const due = { day, left, asksAll }
-    state.unpaid = state.unpaid.length === 0 ? [due] : [...state.unpaid, due]
+    state.unpaid = [...state.unpaid, due]
     state.arrears += left
   }
+  return due
 }
 
 export function moveTo (state, { to, fee }, amount, asksAll) {
@@ -87,38 +97,44 @@ export function replaceUnpaid (state, unpaid) {
   state.arrears = sumBy(unpaid, due => due.left)
 }
 
+/** Returns the unpaid dues that the new terms take over. */
 export function startTerms (state, { day, terms, takesOverFrom }) {
   state.position++
   // The day's late charge is still to come, and goes by the new terms.
   state.day = addDays(day, -1)
   state.terms = terms
-  if (!takesOverFrom) return
-  state.outcome = { takenOver: state.unpaid.filter(due => due.day >= takesOverFrom) }
+  if (!takesOverFrom) return []
+
+  const takenOver = state.unpaid.filter(due => due.day >= takesOverFrom)
   replaceUnpaid(state, state.unpaid.filter(due => due.day < takesOverFrom))
   state.extended = []
   state.wholeDueOn = undefined
+  return takenOver
+}
+
+/** The oldest of `dues` that `amount` reaches, the last of them cut to fit. */
+function cutTo (dues, amount) {
+  const kept = []
+  let rest = amount
+  for (const due of dues) {
+    if (rest > 0) kept.push(rest < due.left ? { ...due, left: rest } : due)
+    rest -= due.left
+  }
+  return kept
 }
 
 /** What is payable never exceeds the balance. The newest dues give way first. */
 export function keepDuesWithinBalance (state) {
-  if (state.balance > state.lateCharges + state.arrears && !state.wholeDueOn) return
-  const owed = Math.max(0, state.balance)
+  const { balance, wholeDueOn } = state
+  if (balance > payableNow(state) && !wholeDueOn) return
+  const owed = Math.max(0, balance)
   state.lateCharges = Math.min(state.lateCharges, owed)
-  let spare = owed - state.lateCharges - state.arrears
+  const forDues = owed - state.lateCharges
 
-  if (spare > 0 && state.wholeDueOn) {
-    const others = state.unpaid.filter(({ day }) => day !== state.wholeDueOn)
-    const left = owed - state.lateCharges - sumBy(others, due => due.left)
-    replaceUnpaid(state, [...others, { day: state.wholeDueOn, left, asksAll: true }])
-  }
-  if (spare < 0) {
-    const unpaid = [...state.unpaid]
-    while (spare < 0) {
-      const newest = unpaid.pop()
-      spare += newest.left
-      if (spare > 0) unpaid.push({ ...newest, left: spare })
-    }
-    replaceUnpaid(state, unpaid)
+  if (forDues < state.arrears) replaceUnpaid(state, cutTo(state.unpaid, forDues))
+  if (forDues > state.arrears && wholeDueOn) {
+    const others = state.unpaid.filter(({ day }) => day !== wholeDueOn)
+    replaceUnpaid(state, cutTo([...others, { day: wholeDueOn, left: Infinity, asksAll: true }], forDues).sort(byDay))
   }
   // A debt that was cleared starts afresh if a later charge reopens it.
   if (owed === 0) {

@@ -8,21 +8,31 @@ function coverLateCharges (state, amount) {
   return covered
 }
 
+/**
+ * @typedef {object} Covers What a payment, or a lower statement, went to.
+ * @property {number} lateCharges
+ * @property {{ day: string, amount: number, left: number, coming: boolean }[]} dues
+ * @property {number} extra
+ */
+
 /** Spends `amount` on late charges, then on the fallen dues up to `lastDay`, oldest first. */
 function coverFallen (state, amount, lastDay) {
   const { unpaid } = state
-  const lateCharges = state.lateCharges > 0 ? coverLateCharges(state, amount) : 0
-  let rest = amount - lateCharges
+  const lateCharges = coverLateCharges(state, amount)
   const dues = []
-  while (rest > 0 && dues.length < unpaid.length && unpaid[dues.length].day <= lastDay) {
-    const { day, left, asksAll } = unpaid[dues.length]
-    const taken = Math.min(rest, left)
-    dues.push({ day, amount: taken, left: left - taken, coming: false })
+  let rest = amount - lateCharges
+  let partlyPaid
+  while (rest > 0 && unpaid[dues.length]?.day <= lastDay) {
+    const due = unpaid[dues.length]
+    const taken = Math.min(rest, due.left)
+    const left = due.left - taken
+    dues.push({ day: due.day, amount: taken, left, coming: false })
+    if (left > 0) partlyPaid = { ...due, left }
     state.arrears -= taken
     rest -= taken
-    if (taken < left) state.unpaid = [{ day, left: left - taken, asksAll }, ...unpaid.slice(dues.length)]
   }
-  if (state.unpaid === unpaid) state.unpaid = dues.length === unpaid.length ? [] : unpaid.slice(dues.length)
+  const untouched = unpaid.slice(dues.length)
+  state.unpaid = partlyPaid ? [partlyPaid, ...untouched] : untouched
   return { lateCharges, dues, extra: rest }
 }
 
@@ -38,20 +48,24 @@ function payAhead (state, shares, bearsInterest, covers) {
   }
 }
 
-/** With `forFallen` of it, it covers the fallen dues up to `lastFallen`. `withComing` shares what they leave. */
-export function pay (state, payment) {
-  const { amount, forFallen = amount, lastFallen, withComing, movesBalance = true, bearsInterest = true } = payment
-  state.outcome = coverFallen(state, forFallen, lastFallen)
-  state.outcome.extra += amount - forFallen
-  if (withComing) payAhead(state, withComing, bearsInterest, state.outcome)
-  if (movesBalance) state.balance -= amount
+/**
+ * `forFallen` of it goes to the fallen dues up to `lastFallen`, and `withComing` has the shares of the coming ones.
+ * `change` is what it does to the balance.
+ * @returns {Covers}
+ */
+export function pay (state, { amount, change, forFallen, lastFallen, withComing, bearsInterest }) {
+  const covers = coverFallen(state, forFallen, lastFallen)
+  covers.extra += amount - forFallen
+  if (withComing) payAhead(state, withComing, bearsInterest, covers)
+  state.balance += change
   keepDuesWithinBalance(state)
+  return covers
 }
 
 /** `minimumDueOn` is the due whose amount the statement gives. The payments that it holds do not cover that. */
 export function matchStatement (state, { balance, minimum, minimumDueOn, coversDues }) {
   const lowerBy = Math.max(0, state.balance - balance)
-  state.outcome = coverFallen(state, coversDues ? lowerBy : 0, state.day)
+  const covers = coverFallen(state, coversDues ? lowerBy : 0, state.day)
   state.balance = balance
   if (minimumDueOn > state.day) state.ahead = state.ahead.filter(({ day }) => day !== minimumDueOn)
   if (minimumDueOn === state.day) {
@@ -59,10 +73,11 @@ export function matchStatement (state, { balance, minimum, minimumDueOn, coversD
     replaceUnpaid(state, minimum > 0 ? [...earlier, { day: minimumDueOn, left: minimum, asksAll: false }] : earlier)
   }
   keepDuesWithinBalance(state)
+  return covers
 }
 
 export function purchase (state, { amount, billing }) {
-  if (billing.length > 0) state.unbilled = [...state.unbilled, ...billing]
+  state.unbilled = [...state.unbilled, ...billing]
   raise(state, { amount })
 }
 
@@ -77,14 +92,14 @@ export function discount (state, { amount }) {
   raise(state, { amount: -amount })
 }
 
-/** `fallenOn` is the day of a due that had fallen when the extension was agreed. A coming one moves as it falls. */
+/** Moves and returns the due of `fallenOn`, which had fallen when the extension was agreed. A coming one moves as it falls. */
 export function extend (state, { amount, fallenOn, extended }) {
   const due = extended.to > state.day && state.unpaid.find(({ day }) => day === fallenOn)
   if (due) {
     replaceUnpaid(state, state.unpaid.filter(other => other !== due))
     moveTo(state, extended, due.left, due.asksAll)
     state.wholeDueOn = undefined
-    state.outcome = { moved: due }
   }
   raise(state, { amount })
+  return due
 }
