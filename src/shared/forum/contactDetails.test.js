@@ -23,6 +23,10 @@ const BLOCKED = {
     [...'09170000123'].map(digit => `${digit}\ufe0f\u20e3`).join(''),
     'zero nine one seven 000 0123', 'sero siyam isa pito 000 0123'
   ],
+  'numbers read aloud or in parts': [
+    '0917 triple zero 0123', 'zero nine seventeen, triple zero, zero one twenty three', 'zeronineoneseven0000123', 'sero nuybe uno syete 000 0123',
+    'O92B 555 O1S3', 'una 0917 sunod 000 dulo 0123', 'account ko text mo 9170000123'
+  ],
   'landlines and numbers abroad': [
     '(02) 8000 0123', '(032) 000-0123', '02-8000-0123', '+63 2 8000 0123', 'tawag sa 8000-0123', 'tawag po kayo 8000-0123', '1-800-10-000-0123',
     'landline nila 8123 4567', 'numero ng opisina 723-4567', 'ito sila 8123-4567',
@@ -63,6 +67,7 @@ const DOUBTFUL = {
 
 const ALLOWED = {
   amounts: [
+    'bumaba from 8750-4325', 'dalawang 950 at tatlong 1200', 'twenty five hundred, nine fifty, one twenty',
     'utang ko ₱15,000.00', 'naging 9,171,234.00 na', '91,712,345.00', 'hulog ko 1500 2000 2500', 'mga 5000-10000 lang', '8000-9000 kada buwan',
     '950 950 1000', '900, 1000, 500', '500 o 950 1000 200', '5000 + 1500 + 2000', '+1500 2000 2500', '2 kilo @ 52.50', '950.50 12345', 'P917 P123 P4567',
     'tawag sa 8000-9000', '6390 1500 2000', '9500 9500 50', 'hulog 925 925 1850', '9999 1250 75',
@@ -72,6 +77,7 @@ const ALLOWED = {
   dates: ['due sa 2027-01-15', '09/15/2026 ang due', '09/15/2026 500', '09-15-26 15000', '2025-2026 pa ito', '09/15 - 10/15 500', '03/20/2026 09:30', '9/15/2026 750', 'tumawag sa 2025-2026',
     '9-10 9-25 10-10', '03-25, 04-10, 04-25'],
   references: [
+    'O.R. # 9123456780', 'Ang loan account number ko po sa Tala ay 9123456780',
     'SEC no. CS201825672', 'reg. 2021090025243-01', 'ref no. 1009 876 543210', 'ref no. 9012345678', '9012 345 678901', 'TIN 123-456-789-000', 'RA 11765 at MC 18',
     'Loan no. 9012345678', 'ticket #9012345678', 'ang ref ko po ay 9012345678', 'confirmation code 9012345678', 'policy no. 0212345678',
     'acct # 9012345678', 'account number ko sa loan ay 0321234567', 'account number 8123 4567'

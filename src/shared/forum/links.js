@@ -1,10 +1,16 @@
 import { HELP_LINKS } from '../philippines.js'
+import { withLinksUndisguised } from './disguisedLinks.js'
 import { toPlainText } from './plainText.js'
 
 // Members often leave out the space after a full stop, so an ending that is also a word needs more proof.
-const SURE_ENDINGS = 'com net org ph gov edu io xyz info biz ly gl gd gg cc tk cn ru vip icu pw ws asia co uk us sg id ai dev'
-const WORD_ENDINGS = 'app apk me loan loans cash money credit finance online site website link click top shop store club page live pro'
-const anyOf = endings => endings.replaceAll(' ', '|')
+const SURE_ENDINGS = 'com org ph gov edu io xyz biz ly gl gd gg cc tk cn ru vip icu pw ws uk sg cfd sbs cyou bond ml cf gq gle apk'
+const WORD_ENDINGS = 'net info asia co us id ai dev app me loan loans cash money credit finance fund capital online site website ' +
+  'link click top shop store club page live pro tech space fun lol win work world today life cloud digital services'
+// What a sentence may well end in. No one names a site so.
+const EVERYDAY_WORD = new RegExp(`^(?:.{1,4}|(?:[mn]a[gkt]|um|pam|pang)[a-z]+|[a-z]+(?:ed|ly)|${[
+  'naman|talaga|namin|natin|sakin|kanila|lahat|ngayon|kahapon|kanina|bukas|buwan|salamat|hirap|mahal|bahay|trabaho',
+  'utang|bayad|hulog|sahod|sweldo|kulang|tawag|pesos|money|loans|salary|interest|valid|again|today|month|thanks|problem|grabe|polka'
+].join('|')})$`, 'i')
 
 const NAME = '[a-z0-9][a-z0-9-]{0,62}'
 const REST = '[^\\s<>"]*'
@@ -12,12 +18,8 @@ const WITH_SCHEME = `(?:h[tx]{2}ps?://|www\\.)[^\\s<>"/]${REST}`
 const WITHOUT_SCHEME = `(?<![\\w@.-])(?:${NAME}\\.){1,5}([a-z]{2,12})(?![\\w@-])([/?]\\w${REST})?`
 const NUMBERED_HOST = `(?<![\\w.])\\d{1,3}(?:\\.\\d{1,3}){3}[/:]\\w${REST}`
 const LINK = new RegExp(`${WITH_SCHEME}|${WITHOUT_SCHEME}|${NUMBERED_HOST}`, 'g')
+const OTHER_FULL_STOPS = /[。．·]/g
 const CLOSING_MARKS = '.,;:!?\'’”)]'
-
-const SPELLED_DOT = ' {0,2}[[({] ?(?:\\.|dot|tuldok) ?[\\])}] {0,2}| (?:dot|tuldok) '
-const DISGUISED = new RegExp(
-  `[a-z0-9](?:${SPELLED_DOT})(?:${anyOf(`${SURE_ENDINGS} ${WORD_ENDINGS}`)})\\b|[a-z0-9](?: \\. ?|\\. )(?:com|xyz)\\b`
-)
 
 const isAmong = (endings, ending) => endings.split(' ').includes(ending)
 
@@ -29,9 +31,11 @@ function withoutClosingMarks (address) {
 
 /** "pesoagad.app" is an address. "Bayad na.Loan ko" and "utang/sahod" are not. */
 function readsAsAddress (typed, ending, path) {
-  if (isAmong(SURE_ENDINGS, ending)) return Boolean(path) || /[a-z0-9]{2}\./i.test(typed)
+  if (isAmong(SURE_ENDINGS, ending)) return Boolean(path) || /[^.]{2}\./.test(typed)
   if (path) return ending.length === 2 || isAmong(WORD_ENDINGS, ending)
-  return isAmong(WORD_ENDINGS, ending) && /[a-zA-Z0-9]{5}\.[a-z]+$/.test(typed)
+  const [name, typedEnding = ''] = typed.split('.').slice(-2)
+  const beginsSentence = /^[A-Z][a-z]/.test(typedEnding) && !/.[A-Z]/.test(name)
+  return isAmong(WORD_ENDINGS, ending) && !beginsSentence && !EVERYDAY_WORD.test(name)
 }
 
 const withoutScheme = address => address.replace(/^h[tx]{2}ps?:\/\//i, '')
@@ -47,7 +51,7 @@ export function findLinks (text) {
   const { plain, spanOf } = toPlainText(text)
   const addresses = [...plain.matchAll(LINK)].flatMap(({ 0: found, 1: ending, 2: path, index }) => {
     const { start, end } = spanOf({ start: index, end: index + withoutClosingMarks(found).length })
-    const typed = text.slice(start, end)
+    const typed = text.slice(start, end).replace(OTHER_FULL_STOPS, '.')
     if (ending && !readsAsAddress(typed, ending, path)) return []
     return [`${/^http:/i.test(typed) ? 'http' : 'https'}://${withoutScheme(typed)}`]
   })
@@ -63,4 +67,11 @@ function isTrustedLink (address) {
 }
 
 /** Also true of an address that is spelled out to slip past, such as "example dot com". */
-export const hasOutsideLink = text => !findLinks(text).every(isTrustedLink) || DISGUISED.test(toPlainText(text).plain)
+export function hasOutsideLink (text) {
+  if (!findLinks(text).every(isTrustedLink)) return true
+  const { plain } = toPlainText(text)
+  const undisguised = withLinksUndisguised(plain)
+  if (undisguised === plain) return false
+  // What was typed plainly has been judged already, with its capitals as a clue.
+  return findLinks(undisguised).some(link => !isTrustedLink(link) && !plain.includes(withoutScheme(link)))
+}

@@ -17,17 +17,23 @@ const DIALLED_IN_FULL = exactly(`(?:0|(?:00)?63)${LANDLINE}|00${COUNTRY}\\d{8,10
 const either = words => `(?:${words.replace(/ /g, '|')})`
 const after = (label, fillers) => new RegExp(`\\b(?:${label})\\W{0,3}(?:${either(fillers)}\\W{1,3}){0,4}$`)
 
-const REFERENCES = either('ref refno reference rrn reg transaction txn trace tracking confirmation invoice receipt resibo tin sss philhealth')
+const REFERENCES = either('ref refno reference rrn reg transaction txn trace tracking confirmation invoice receipt resibo ' +
+  'tin sss philhealth prn account acct ticket meralco maynilad')
 // "Loan no." names a reference, but "Need a loan?" comes before a phone number.
 const NUMBERED_THINGS = either('loan order case ticket contract policy trans account acct acc card customer client member mid soa billing ' +
-  'agreement application docket control complaint claim serial statement voucher cheque check payment borrower employee')
+  'agreement application docket control complaint claim serial statement voucher cheque check payment borrower employee ' +
+  'or o\\.r pn note meter subscriber service plan certificate passbook')
 const NUMBERED = `${NUMBERED_THINGS}\\.? ?(?:no|num|number|id|#)`
-const CALL_WORDS = either('tel telepono telephone phone cellphone cell cp mobile landline hotline number numero call tawag tumawag tumatawag ' +
+const CALL_WORDS = either('tel telepono telephone phone cellphone cell cp mobile landline trunkline hotline number numero call tawag tumawag tumatawag ' +
   'tawagan text txt viber contact kontak gcash maya paymaya')
 const WHOSE = 'ko ako mo nyo niyo nya niya nila namin ng ni sa po ay is of my the their'
 
 const AFTER_PLUS = /(?<!\d ?)\+[ (]?$/
-const AFTER_REFERENCE_LABEL = after(`${REFERENCES}|${NUMBERED}`, `${WHOSE} no num number id code bayad payment loan utang hulog bank card`)
+// A few words may stand between a label and its number, as in "account number ko sa Tala ay", unless one speaks of calling.
+const AFTER_REFERENCE_LABEL = new RegExp(
+  `\\b(?:${REFERENCES}(?:\\W{1,2}number)?|${NUMBERED})(?:\\W{1,3}(?!(?:${CALL_WORDS}|pm|chat|message)\\b)[a-z]{1,12}){0,5}\\W{0,3}$`
+)
+const AFTER_MONEY_WORD = after(either('balance utang hulog sahod sweldo bumaba naging from mula'), `${WHOSE} na`)
 // A wallet's account number is a mobile number.
 const AFTER_WALLET = /\b(?:g-?cash|(?:pay)?maya)\b(?:\W{1,3}[a-z]{1,9}){0,4}\W{0,3}$/
 const AFTER_CALL_WORD = after(CALL_WORDS, `${WHOSE} no me us at ka kayo kami dito lang collector kolektor agent office opisina bahay lender`)
@@ -44,6 +50,9 @@ const ARITHMETIC = new RegExp(`^(?=[^]*[+=])${TERM}(?:[\\s,()]{0,4}[-+=x×*/÷][
 const MONTH_AND_DAY = '(?:0?[1-9]|1[0-2])[-.](?:0?[1-9]|[12]\\d|3[01])'
 const LISTED_DATES = new RegExp(`^${MONTH_AND_DAY}(?:[\\s,;&/–-]{1,4}${MONTH_AND_DAY})+(?:[\\s,;:]{1,3}${TERM})?$`)
 const ROUND_AMOUNTS = /^[1-9]\d{0,5}0(?:\D+(?:[1-9]\d{0,5}0|\d))+$/
+// "0917 sunod 000 dulo 0123". No amount begins with a zero, so a short word or two between the parts excuses nothing.
+const BETWEEN_PARTS = '[^\\d.*]{1,14}'
+const MOBILE_IN_PARTS = new RegExp(`\\b09\\d\\d${BETWEEN_PARTS}(?:\\d{7}|\\d{3}${BETWEEN_PARTS}\\d{4}|\\d{4}${BETWEEN_PARTS}\\d{3})(?!\\d)`, 'g')
 
 /** A mobile number without its leading zero is ten digits, as a few amounts in a row can be. */
 function isBareMobile ({ digits, written, before, isWholeRun }) {
@@ -58,7 +67,8 @@ function isOtherPhone ({ digits, written, before, isWholeRun }) {
   if (DIALLED_IN_FULL.test(digits)) return true
   if (!isWholeRun) return false
   const [, firstHalf, secondHalf] = MANILA_LANDLINE.exec(written) ?? []
-  const isLandline = LOCAL_LANDLINE.test(written) && (AFTER_CALL_WORD.test(before) || secondHalf < firstHalf)
+  const isNoRange = secondHalf < firstHalf && !(AFTER_MONEY_WORD.test(before) && /[05]-\d+[05]$/.test(written))
+  const isLandline = LOCAL_LANDLINE.test(written) && (AFTER_CALL_WORD.test(before) || isNoRange)
   return isLandline || NORTH_AMERICAN.test(written) || TOLL_FREE.test(written)
 }
 
@@ -84,6 +94,7 @@ function findLastDigit (run, first, plain, isSumOrDates) {
   let found = -1
   for (let last = first; last < run.length && digits.length < MOST_DIGITS; last++) {
     digits += run[last].value
+    if (digits === '000') break
     if (digits.length < FEWEST_DIGITS || areJoined(run[last], run[last + 1])) continue
     const written = plain.slice(start, run[last].end)
     const isWholeRun = !run[first - 1]?.isTyped && !run[last + 1]?.isTyped
@@ -96,7 +107,7 @@ function findLastDigit (run, first, plain, isSumOrDates) {
 
 /** Ranges of plain text that hold a phone number, with its plus sign or opening bracket. */
 export function findPhoneNumbers (plain) {
-  const ranges = []
+  const ranges = [...plain.matchAll(MOBILE_IN_PARTS)].map(({ 0: parts, index }) => ({ start: index, end: index + parts.length }))
   for (const run of findDigitRuns(plain).filter(({ length }) => length >= FEWEST_DIGITS)) {
     const typed = run.filter(digit => digit.isTyped)
     const whole = plain.slice(typed[0]?.start, typed.at(-1)?.end)

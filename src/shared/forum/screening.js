@@ -1,5 +1,5 @@
 import { hasOutsideLink } from './links.js'
-import { soundsLikeOffer } from './offers.js'
+import { soundsLikeOffer } from './offers/index.js'
 
 /** Why a post's words need a moderator's eye: "offer", "link" or null. */
 export function findConcern ({ title, body }) {

@@ -13,6 +13,12 @@ test('a question in English or Filipino is offered the guide that fits it', () =
     'Humihingi ng processing fee bago i-release': 'advance-fee-scams',
     'Saan pwede magreklamo?': 'where-to-complain',
     'Legit ba ang app na ito?': 'checking-a-lender',
+    'mkukulong b aq': 'threats-of-jail',
+    'Chinat nila lahat ng friends ko': 'collectors',
+    'Kinaltasan ako ng 500 na processing fee. Legal ba iyon?': 'small-loan-caps',
+    'Wala koy ikabayad': 'cannot-pay',
+    'Gusto ko sana mag-ipon kaso ang mahal ng bigas': undefined,
+    'Salamat boss': undefined,
     'Paano mag-ipon para sa Pasko?': undefined
   }
   for (const [question, id] of Object.entries(questions)) assert.equal(guideFor(question)?.id, id, question)

@@ -17,17 +17,36 @@ export function companyKey (name) {
 export const searchKeysOf = ({ name, aliases }) =>
   [...new Set([name, ...aliases].flatMap(each => [lenderKey(each), companyKey(each)]))].filter(Boolean)
 
-const COMMON_WORD = /^(?:apps?|application|ola|loans?|online|lending|lender|card|ph|philippines|the|ang|sa|ng|na|ba|po|legit|utang|pautang)$/
+// Words that any lender could have, and those of a question about one.
+// eslint-disable-next-line ahon/no-bare-words -- These words are looked for, never shown.
+const COMMON_WORDS = new Set(`
+  app apps application apk ola loan loans online lending lender finance financing company co corp corporation inc card
+  ph philippines pilipinas http https www com net site website official mobile personal salary installment utang pautang hulugan
+  legit legal illegal safe scam ok okay sec registered rehistrado licensed revoked review reviews check status interest collector
+  harassment complaint complaints reklamo customer service hotline contact number rate rates feedback
+  is it this the a an or not still about from my how what ano ang yung si ni kay sa ng na pa ba bang po ko o at ito to yan kaya daw hindi talaga
+`.trim().split(/\s+/))
+const JOINED_ENDING = /(?:online|loans?|lending|apps?|ph){1,3}$/
+const SHORTEST_UNJOINED_KEY = 6
+const MOST_DROPPED = 6
 
-/** The keys to try for a search, in turn: as typed, then with ever fewer of the words that any lender could have. */
+/** How many common words a list begins with. One word is always left. */
+function countCommon (words) {
+  const firstOwn = words.findIndex(word => !COMMON_WORDS.has(word))
+  return Math.min(firstOwn < 0 ? words.length - 1 : firstOwn, MOST_DROPPED)
+}
+
+/** The keys to try for a search, in turn: as typed, then with ever fewer of the common words at its ends. */
 export function keysToSearch (typed) {
   const words = foldText(typed).split(/[^\p{L}\p{N}]+/u).filter(Boolean)
-  const keys = [companyKey(typed)]
-  for (const end of [-1, 0]) {
-    while (words.length > 1 && COMMON_WORD.test(words.at(end))) {
-      words.splice(end, 1)
-      keys.push(companyKey(words.join(' ')))
-    }
+  const [leading, trailing] = [words, [...words].reverse()].map(countCommon)
+  const parts = []
+  for (let start = 0; start <= leading; start++) {
+    for (let dropped = 0; dropped <= trailing; dropped++) parts.push(words.slice(start, words.length - dropped))
   }
-  return keys
+  const keys = parts.sort((left, right) => right.length - left.length).map(part => companyKey(part.join(' '))).filter(Boolean)
+  // "digidoapp". A short remainder, as of "pesoloan", would find other companies.
+  const unjoined = keys.at(-1)?.replace(JOINED_ENDING, '') ?? ''
+  if (unjoined.length >= SHORTEST_UNJOINED_KEY) keys.push(unjoined)
+  return [...new Set([companyKey(typed), ...keys])]
 }
