@@ -103,6 +103,23 @@ test("a period's minimums stay as they were once paid, even when the debt is cle
   assert.deepEqual(['01', '02', '03'].map(month => minimums(book, 'month', `2027-${month}-01`)), [pesos(1000), pesos(400), 0])
 })
 
+const PAY_LATER = { kind: 'payLater', type: 'online_app', dueDay: 15, statementDay: 5 }
+
+test('paying off an account does not hide the first bill of a purchase made afterwards', () => {
+  const book = openDebt({ ...PAY_LATER, originalAmount: pesos(4350), minPayment: pesos(1450), trackedSince: '2027-01-02' })
+  book.pay({ amount: pesos(4350) }).on('2027-01-04').charge('purchase', pesos(2400), { months: 3 })
+  const dues = remainingDues(book.debt).map(({ day, left }) => [day, left])
+  assert.deepEqual(dues, [['2027-01-15', pesos(800)], ['2027-02-15', pesos(800)], ['2027-03-15', pesos(800)]])
+})
+
+test("a purchase's last part stays in its period's minimums when it is paid early", () => {
+  const book = openDebt({ ...PAY_LATER, originalAmount: 0, minPayment: 0 }).charge('purchase', pesos(1600), { months: 2 })
+  book.on('2027-02-15').pay().on('2027-03-10').pay()
+  assert.deepEqual([book.debt.status, minimums(book, 'month', '2027-03-01')], ['paid', pesos(800)])
+  book.charge('purchase', pesos(900), { months: 3 })
+  assert.deepEqual([minimums(book, 'month', '2027-03-01'), book.debt.nextDue.day], [pesos(800), '2027-04-15'])
+})
+
 test('the period in which a debt is added counts its earlier dues, unless it was borrowed after them', () => {
   assert.equal(minimums(openDebt({ dueDay: 2 }), 'month', '2027-01-06'), pesos(1000))
   assert.equal(minimums(openDebt({ dueDay: 2, borrowedOn: '2027-01-04' }), 'month', '2027-01-06'), 0)

@@ -136,10 +136,10 @@ export function keepDuesWithinBalance (state) {
     const others = state.unpaid.filter(({ day }) => day !== wholeDueOn)
     replaceUnpaid(state, cutTo([...others, { day: wholeDueOn, left: Infinity, asksAll: true }], forDues).sort(byDay))
   }
-  // A debt that was cleared starts afresh if a later charge reopens it.
+  // A cleared debt keeps only the dues that were paid early, and they bear no interest if a later charge reopens it.
   if (owed === 0) {
     state.ahead = state.ahead.map(early => ({ ...early, bearing: 0 }))
-    state.unbilled = []
+    state.unbilled = state.unbilled.filter(({ day }) => aheadWith(state, day))
     state.extended = []
   }
 }

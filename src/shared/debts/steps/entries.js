@@ -76,7 +76,14 @@ export function matchStatement (state, { balance, minimum, minimumDueOn, coversD
   return covers
 }
 
+/** What paid an account off was spent on the old balance, so it covers none of the dues that bill a new purchase. */
+function startAfreshFrom (state, dueOn) {
+  state.ahead = state.ahead.filter(({ day }) => day < dueOn)
+  state.unbilled = state.unbilled.filter(({ day }) => day < dueOn)
+}
+
 export function purchase (state, { amount, billing }) {
+  if (state.balance <= 0 && billing.length > 0) startAfreshFrom(state, billing[0].day)
   state.unbilled = [...state.unbilled, ...billing]
   raise(state, { amount })
 }
