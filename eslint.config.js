@@ -51,10 +51,10 @@ const ITERATOR_HELPER = {
 // Words that are the same in every language: those that readers look for in typed text, names, and what lenders,
 // offices and other programs are sent in English.
 const NOT_TRANSLATED = [
-  'src/shared/forum/{digitRuns,distress,links,misleadingNames,offerExamples,offerPhrases,personNames,phoneNumbers}.js',
+  'src/shared/forum/{digitRuns,distressSigns,links,misleadingNames,offers/*,personNames,phoneNumbers,spelling}.js',
   'src/shared/grocery/{catalogItems.js,categories.js,sharedList.js,typing/**}',
   'src/shared/letters/{blanks,facts,layout,lenderMessage,letterHtml,toLender,toOffice}.js',
-  'src/shared/{debts/historyCsv,philippines,sample/groceries}.js'
+  'src/shared/{debts/historyCsv,guides/cues,lenders/names,philippines,sample/groceries}.js'
 ]
 
 export default [

@@ -1,4 +1,3 @@
-/* eslint-disable ahon/no-bare-words -- These words are looked for, never shown. */
 // How distress is worded, as matched against wording.js's sentences. No clinician has reviewed these.
 import { anyOf, anyRoot, formsOf } from './wording.js'
 

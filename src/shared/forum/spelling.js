@@ -1,4 +1,3 @@
-/* eslint-disable ahon/no-bare-words -- These words are looked for, never shown. */
 // Reads a texted word as the word that it stands for: "gs2", "gsto" and "gustu" are all "gusto".
 import { remembered } from '../cached.js'
 

@@ -1,4 +1,3 @@
-/* eslint-disable ahon/no-bare-words -- These words are looked for, never shown. */
 // What a borrower writes when a guide would help, as matched against forum/wording.js's sentences.
 import { anyOf, anyRoot, formsOf } from '../forum/wording.js'
 

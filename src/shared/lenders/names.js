@@ -18,7 +18,6 @@ export const searchKeysOf = ({ name, aliases }) =>
   [...new Set([name, ...aliases].flatMap(each => [lenderKey(each), companyKey(each)]))].filter(Boolean)
 
 // Words that any lender could have, and those of a question about one.
-// eslint-disable-next-line ahon/no-bare-words -- These words are looked for, never shown.
 const COMMON_WORDS = new Set(`
   app apps application apk ola loan loans online lending lender finance financing company co corp corporation inc card
   ph philippines pilipinas http https www com net site website official mobile personal salary installment utang pautang hulugan

@@ -1,4 +1,3 @@
-/* eslint-disable ahon/no-bare-words -- These posts are learnt from, never shown. */
 // Offers of a loan or a paid fix, one post a line. All are made up, model-written and model-labelled.
 export const OFFERS = `
 May alam akong legit na nagpapautang, 50k approved agad, 500 lang processing fee.

@@ -1,4 +1,3 @@
-/* eslint-disable ahon/no-bare-words -- These posts are learnt from, never shown. */
 // Warnings, questions, requests, stories and advice, one post a line. All are made up, model-written and model-labelled.
 export const TALK = `
 May nag-alok sakin na sasaluhin daw utang ko, totoo kaya?

@@ -1,4 +1,3 @@
-/* eslint-disable ahon/no-bare-words -- These words are looked for, never shown. */
 // The parts that an offer is made of, and the frames that make the same words mere talk. They are matched against
 // wording.js's sentences. They are broad, and judge.js learns what each is worth beside the others.
 import { anyOf, anyRoot } from '../wording.js'
