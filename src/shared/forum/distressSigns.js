@@ -1,6 +1,7 @@
 // How distress is worded, as matched against wording.js's sentences. No clinician has reviewed these.
 import { anyOf, anyRoot, formsOf } from './wording.js'
 
+// These may stand inside a phrase: "pabigat na lang ako" is "pabigat ako".
 const SMALL_WORD = 'na|nang|ng|pa|pang|lang|sana|kaya|ba|bang'
 const NA = `(?: (?:${SMALL_WORD})){0,4}`
 const ME = '(?:ko|kong|ako|akong|nako|koy)'
@@ -43,16 +44,17 @@ const DYING = anyOf(
 const VANISHING = anyOf(
   `(?:mawala|mawawala|mahanaw|(?:mag|nag) ?(?:la)?laho|bumit[ai]w|(?:kung wala|wala na)${NA} (?:ako|ko)|\\w*disappear\\w*|vanish\\w*|be gone)${NO_OBJECT}`,
   `(?:hindi|huwag) ~ (?:\\w*ising|makamata|momata|nabuhay|i?pinanganak|i?sinilang)${NO_OBJECT}`,
-  `(?:not|never|dont|didnt|wont|wasnt|werent|wouldnt|stop) ~ (?:w[ao]k\\w+ up|born|exist\\w*|alive|breathing|here|around)${NO_OBJECT}`,
+  `(?:not|never|dont|didnt|wont|wasnt|werent|wouldnt|stop) ~ (?:w[ao]k\\w+ up|born|exist\\w*|alive|breathing)${NO_OBJECT}`,
+  `(?:not|wasnt|werent|(?:not|never|dont|didnt|wont|wouldnt|stop) ~ be(?:ing)?) (?:here|around)${NO_OBJECT}`,
   `end(?:ing)? (?:it|things|everything)${NO_OBJECT}`,
-  '(?:it all|everything|my life) (?:to|would) (?:just )?(?:end|be over)'
+  '(?:it all|everything|my life) (?:to|would) (?:just )?(?:end|stop|be over)'
 )
 const LIVING = anyOf(
   `(?:mabuhay|nabubuhay|nabuhay|mabuhi)${NOT_ON_MONEY}`,
   `(?:lumaban|huminga|gumising|magising|mag ?exist|magpatuloy|mopadayon)${NO_OBJECT}`,
   `(?:sa|saysay|silbi|kwenta\\w*|halaga|pulos|patutunguhan|direksyon|ayaw ko na) ~ (?:buhay|kinabuhi)${NO_OBJECT}`,
   `(?:life|(?:to|2) (?:live|stay)|living|go on|going on|keep going|carry on|wake up|be(?:ing)? here|exist\\w*)${NO_OBJECT}`,
-  'alive|live for|sa mundo\\w*|buhay na i?to'
+  'alive|live for|live like this|sa mundo\\w*|buhay na i?to'
 )
 const WEARY_OR_POINTLESS = anyOf(
   `ayaw|\\w*pagod|\\w*sawa na|\\w*kapoy|\\w*suko|hindi${NA} ${ME}${NA} (?:kaya\\w*|gusto|ganahan|deserve)`,
@@ -62,7 +64,10 @@ const WEARY_OR_POINTLESS = anyOf(
   '(?:no|the|any|my) (?:point|reason|will|meaning|purpose)|nothing|(?:not|isnt) worth|why (?:am i|should i|bother)'
 )
 
-const ENDING = '(?:(?:ta)?tapusin|matapos|katapusan|taposon|undangon|(?:wa)?wakasan|(?:ki)?kitilin|(?:ba)?bawiin|i{0,2}end)'
+const ENDING = anyOf(
+  '(?:ta)?tapusin|tina(?:ta)?pos|matapos|katapusan|taposon|undangon|(?:ba)?bawiin|i{0,2}end',
+  `(?:wa)?${formsOf('wakasan')}|(?:ki)?${formsOf('kitil')}(?:in)?`
+).source
 const SWALLOWING = '(?:\\w*(?:inom|inum|imnon|laklak|lun[ou]k|tungga|ubusin|inubos)\\w*|dr[iau]nk\\w*|tak(?:e|ing)|took|swallow\\w*)'
 const POISON = anyOf(
   'lason|hilo|poison|bleach|zonrox|clorox|muriatic|silver cleaner|racumin|(?:pes|insec)ticide|baygon|gasolina',
@@ -71,15 +76,15 @@ const POISON = anyOf(
 const PILLS = anyOf('gamot|tambal|tabletas?|tablets|pills|meds|pampatulog|paracetamol|biogesic')
 const HEIGHT_OR_TRACK = anyOf(
   'tulay|building|condo|bubong|riles|tren|mrt|lrt|ilog|dagat|bangin|bintana|barko|balon|taas|mataas|palapag',
-  '(?:foot)?bridge|overpass|roof|rooftop|ledge|balcony|cliff|floor|train|tracks|traffic|bus|truck'
+  '(?:foot)?bridge|overpass|roof|rooftop|ledge|balcony|cliff|floor|train|tracks|traffic|bus|truck|river|sea|window'
 )
 
 /** Each sign is a list of things that one sentence holds, in any order. The rarest comes first, for speed. */
 export const SIGNS = [
   // Words that need no others
-  [/s(?:ui|u|iu|ue|wi|oo)[cs]a?[iy]d|pa ?(?:ka ?){1,2}mata[iy]|tiwakal|hikog|bigt[ie]|laslas|overdos|unaliv/],
+  [/s(?:ui|u|iu|ue|wi|oo)[cs]a?[iy]d|pa ?(?:ka ?){1,2}mata[iy]|tiwakal|hikog|b(?:in)?igt[ie]|laslas|overdos|unaliv/],
   [anyOf(
-    'self ?harm\\w*|kms|(?:to|ill) od|sewer ?slide|[mn]ag ?(?:la)?lason',
+    'self ?harm\\w*|kms|(?:to|ill) od|sewer ?slide|[mn]ag ?(?:la)?lason|mag(?:ba)?baril',
     '(?:[mn]ag)?(?:pa){1,2}(?:sagasa|bangga|(?:ka){0,2}lunod|tihulog|ligis)',
     `(?:i attempted|nag ?attempt|(?:started|been|keep) cutting(?=$| ,| again| when| since| because))${NO_OBJECT}`
   )],
@@ -92,7 +97,7 @@ export const SIGNS = [
   [anyOf(
     `${ENDING} ~ (?:buhay|life|kinabuhi|paghihirap|lahat ng i?to|(?:lahat|tanan)${NO_OBJECT})`,
     '(?:end\\w*|tak\\w+|took) my (?:own )?life(?! (?:back|savings|insurance))|end\\w* it all|dark thoughts',
-    '(?:mawala|mawawala|aalis|umalis|lisanin|lilisanin) ~ (?:mundo|kalibutan)\\w*|mamatay na ako|buhay ko na lang',
+    '(?:mawala|mawawala|aalis|umalis|lisanin|lilisanin|magtatagal) ~ (?:mundo|kalibutan)\\w*|mamatay na ako|buhay ko na lang',
     `(?:(?:gusto|\\w*isip) ${ME}${NA} tapusin|(?:ta)?tapusin ko na)${NA}(?: i?to)?(?:$| mamaya\\w*| ngayong gabi)`,
     'hindi na ~ \\w*ab[ou]t\\w* ng (?:umaga|bukas)|(?:not|wont) make it through the night'
   )],
@@ -100,6 +105,7 @@ export const SIGNS = [
   // Harming oneself, and the means to it
   [anyOf(
     '(?:kill|hurt|harm|hang|hung|cut|shoot|shot|drown|poison|off|stab|burn|starv|strangl|hit|end|throw)\\w{0,4} my ?self',
+    '(?:gas|suffocat|chok|electrocut)\\w{0,4} my ?self|my ?self on fire',
     '(?:just|please|^) ?kill me|(?:cut|slit|slash)\\w* my (?:wrists?|arms?|throat|thighs?)|do\\w* something ~ to my ?self'
   )],
   [
@@ -136,7 +142,7 @@ export const SIGNS = [
       'habam?(?:ng)? ?buhay|(?:nang|ng) tuluyan|tuluyan(?:g| nang?| ng) ma\\w+|kailanman|hangtod|forever|for good',
       'permanently'
     ),
-    anyOf('\\w*(?:pahinga|pahulay|tulog|pikit)|pumikit|(?:sleep|rest|eyes|pain to \\w+) (?:forever|for good|permanently)')
+    anyOf('\\w*(?:[pm]ahinga|pahulay|tulog|pikit)|pumikit|(?:sleep|rest|eyes|pain to \\w+) (?:forever|for good|permanently)')
   ],
   [anyOf('(?:kunin|kuhaa|sunduin) ~ (?:ako|ko)|takes? me'), anyOf('sana|lord|diyos|panginoon|ginoo|god|jesus')],
   [anyOf('langit|hukay|kabilang buhay|heaven'), anyOf('sumunod|susunod|sundan|sumama|makasama|makapiling|join|be with')],

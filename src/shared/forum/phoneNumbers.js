@@ -51,8 +51,10 @@ const MONTH_AND_DAY = '(?:0?[1-9]|1[0-2])[-.](?:0?[1-9]|[12]\\d|3[01])'
 const LISTED_DATES = new RegExp(`^${MONTH_AND_DAY}(?:[\\s,;&/–-]{1,4}${MONTH_AND_DAY})+(?:[\\s,;:]{1,3}${TERM})?$`)
 const ROUND_AMOUNTS = /^[1-9]\d{0,5}0(?:\D+(?:[1-9]\d{0,5}0|\d))+$/
 // "0917 sunod 000 dulo 0123". No amount begins with a zero, so a short word or two between the parts excuses nothing.
+// 0900 is nine o'clock, and no network's prefix.
 const BETWEEN_PARTS = '[^\\d.*]{1,14}'
-const MOBILE_IN_PARTS = new RegExp(`\\b09\\d\\d${BETWEEN_PARTS}(?:\\d{7}|\\d{3}${BETWEEN_PARTS}\\d{4}|\\d{4}${BETWEEN_PARTS}\\d{3})(?!\\d)`, 'g')
+const SEVEN_DIGITS = `(?:\\d{7}|\\d{3}${BETWEEN_PARTS}\\d{4}|\\d{4}${BETWEEN_PARTS}\\d{3})`
+const MOBILE_IN_PARTS = new RegExp(`\\b09(?!00)\\d\\d${BETWEEN_PARTS}${SEVEN_DIGITS}(?!\\d)`, 'g')
 
 /** A mobile number without its leading zero is ten digits, as a few amounts in a row can be. */
 function isBareMobile ({ digits, written, before, isWholeRun }) {

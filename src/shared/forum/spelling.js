@@ -9,8 +9,8 @@ const SHORT_FORMS = new Map(`
   hindi ko = diko dko dq hindiko, ayaw ko = ayoko ayuko ayoq ayq ayko ayawko ayokong yoko yoq,
   gusto = gustong guto, gusto ko = gustoko gustokong, huwag = wag wg, pwede = puwede pede pde, sino = cnu cno,
   magising = mgcng magicing, daw = raw dw kuno, you = u, your = ur, please = pls plz, message = msg mssg,
-  text = txt, myself = mysef meself myslf, want to = wanna, going to = gonna, cant = cannot, i am = im,
-  i have = ive, interest = interes intrest
+  text = txt, myself = mysef meself myslf, want to = wanna wana, going to = gonna, cant = cannot, i am = im,
+  i have = ive, kill = kil, interest = interes intrest
 `.split(',').flatMap(entry => {
     const [word, forms] = entry.trim().split(' = ')
     return forms.split(' ').map(form => [form, word])
@@ -41,13 +41,16 @@ const STRETCHED = /\B([a-z])\1{2,}/g
 const SHORTEST_GUESS = 3
 const MOST_REMEMBERED = 5000
 
-const soundOf = word => word.replace(/2/g, 'to').replace(/[qc]/g, 'k').replace(/u/g, 'o').replace(/e/g, 'i')
+const SAME_SOUNDS = [[/2/g, 'to'], [/[qc]/g, 'k'], [/u/g, 'o'], [/e/g, 'i'], [/ai$/, 'ay']]
+
+const soundOf = word => SAME_SOUNDS.reduce((sound, [letters, standard]) => sound.replace(letters, standard), word)
 const consonantsOf = sound => sound[0] + sound.slice(1).replace(/[aio]/g, '')
 
 const knownByConsonants = new Map()
 for (const word of KNOWN_WORDS) remembered(knownByConsonants, consonantsOf(soundOf(word)), () => []).push(word)
 const asTyped = new Set([...KNOWN_WORDS, ...OTHER_WORDS])
 
+/** Whether `short` is `full` with some letters left out. */
 function isShortFor (short, full) {
   let matched = 0
   for (const letter of full) if (letter === short[matched]) matched++
