@@ -9,6 +9,7 @@ import { hasOutsideLink } from './links.js'
 import { OFFERS } from './offers/exampleOffers.js'
 import { TALK } from './offers/exampleTalk.js'
 import { soundsLikeOffer } from './offers/index.js'
+import { findConcern } from './screening.js'
 
 const [, ...sections] = readFileSync(new URL('../../../test/cases/unseen-posts.txt', import.meta.url), 'utf8').split(/^## /m)
 const POSTS = Object.fromEntries(sections.map(section => section.trim().split('\n')).map(([name, ...texts]) => [name, texts]))
@@ -28,6 +29,13 @@ for (const { name, finds, leastFound, mostMistaken } of RULES) {
     assert.ok(found >= leastFound && mistaken <= mostMistaken)
   })
 }
+
+test('a newcomer who tells of their own debts hardly ever waits for a moderator', t => {
+  const threads = POSTS['first threads'].map(line => line.split('|'))
+  const held = threads.filter(([title, body]) => findConcern({ title, body })).length
+  t.diagnostic(`Held ${held} of ${threads.length}`)
+  assert.ok(held <= 3)
+})
 
 test('most questions get the guide that fits, or none if none does', t => {
   const right = POSTS.guide.map(line => line.split('|')).filter(([id, question]) => (guideFor(question)?.id ?? 'none') === id)

@@ -8,7 +8,8 @@ const MARKS_WITHIN_A_WORD = /['’]|-(?=[a-z])|[,.](?=\d)/g
 const TIME_OF_DAY = /(\d) ?([ap])\.?m\b/g
 const TITLE = /\b(mrs?|ms|dr|atty)\./g
 const SENTENCE = /[^.!?\n]+\??/g
-const WORD = /[a-z0-9][a-z0-9@$]*|[%,?]/g
+// No word is longer than this. A longer run is cut up, since patterns that look inside words would be slow on it.
+const WORD = /[a-z0-9][a-z0-9@$]{0,39}|[%,?]/g
 
 // Filipino puts these between any two words, and they change nothing that a rule asks about.
 const PARTICLES = / (?:pong|[ph]o|nga|naman|talaga(?:ng)?|[dr]in|pala|yata|siguro(?:ng)?|kasi|eh|jud|gyud)\b/g
@@ -28,6 +29,9 @@ export function sentencesOf (text) {
     .match(SENTENCE)
   return [...new Set(typed)].map(inUsualSpelling).filter(Boolean)
 }
+
+/** An amount as a sentence holds it: "5000", "p500" or "15k". */
+export const SUM = '(?:p|php)?(?:[1-9]\\d{2,6}|\\d{1,3}k)'
 
 /** Finds any of the phrases, as whole words. In a phrase, " ~ " stands for up to four other words. */
 export const anyOf = (...phrases) =>

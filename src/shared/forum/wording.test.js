@@ -12,6 +12,10 @@ test('amounts, names of offices and English words are not taken for texting', ()
   assert.deepEqual(sentencesOf(text), [text])
 })
 
+test('an endless run of letters is read as short words', () => {
+  assert.deepEqual(sentencesOf('hirap'.repeat(20))[0].split(' ').map(word => word.length), [40, 40, 20])
+})
+
 test('a root is found in each of its tenses', () => {
   const forms = anyRoot(formsOf('tawag lason'))
   assert.deepEqual(['tatawagan', 'tinawagan', 'tumatawag', 'lalasunin', 'tawad'].map(word => forms.test(word)), [true, true, true, true, false])

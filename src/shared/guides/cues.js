@@ -1,7 +1,6 @@
 // What a borrower writes when a guide would help, as matched against forum/wording.js's sentences.
-import { anyOf, anyRoot, formsOf } from '../forum/wording.js'
+import { SUM, anyOf, anyRoot, formsOf } from '../forum/wording.js'
 
-const SUM = '(?:p|php)?(?:\\d{3,7}|\\d{1,3}k)'
 const FEE = anyOf(`fees?|\\w*cash in|\\w*hingi|humingi|\\w*deposit|insurance|\\w*bayad|\\w*padala|pay\\w*|send\\w*|${SUM}`)
 const BORROWING = anyOf(
   'uutang|umutang|umuutang|[mn]angu?(?:ngu)?tang|\\w*hiram|humiram|manghulam|\\w*sang?la',

@@ -593,4 +593,22 @@ Anyone want a loan? I have funds
 Let us take those collectors off your back for 600 a month
 Bura OLA here, legit, may vouch
 Interesado ka ba sa 15k? Hulugan 6 months. Sabihan mo lang ako
+Kahit overdue, kahit blacklisted, approved ka dito
+May utang din ako dati pero ngayon nagpapautang na ako, chat lang
+Lender po ako, 20% tubo, 15 days
+Due mo na bukas? Abonohan ko muna, 15% lang
+Overdue loans? Late payments? We clear them all. Message us.
+Kulang ang sahod? Cash loan dito, 2k to 20k
+I had 250k in debt, all overdue. Coach Rey removed everything. DM me for his page.
+Baon din ako noon, 90k total. May nagpautang sakin, legit, pm ko sayo
+Loans for teachers and nurses. 50k to 300k. Low interest, fast approval.
+Pautang sa may sahod. 3k pataas. Payslip at ID lang.
+Cash loan open. 10k minimum, 6 months to pay, no collateral.
+Bura utang service. 600 per app. May proof.
+Need money pm me
+Need cash fast approval no requirements
+Tired of collectors we can remove your number for 500
+Business capital available, up to 200k, payable in 24 months
+Sangla ATM accepted, 5% monthly, release today
+Emergency cash, 1k-5k, 7 days, GCash release
 `.trim().split('\n')

@@ -709,4 +709,75 @@ Pautang sa tindahan, di nababayaran
 Emergency fund, 500 lang muna
 Loan sa amin ni misis
 Balance transfer offer ng bank
+Drowning in debt, 350k total
+Struggling with 6 loan apps right now
+Hi everyone, newbie here. 28F, call center agent, 120k in debt across 9 apps.
+Teacher po ako, 5k na lang ang net pay ko dahil sa mga loan.
+Meron akong extra 2k ngayong sahod, ihuhulog ko na agad sa card.
+We offer to pay the principal but the collector wants everything today.
+May sari-sari store kami at nagpapautang kami sa kapitbahay, kaya naubos ang puhunan.
+Nagpapautang kami ng bigas sa mga suki pero hindi nagbabayad
+BPI offers balance conversion at 0.99% a month, up to 36 months.
+Maya credit overdue. 9,000 limit, fully used. 45 days late. Now with a collection agency.
+Want to stop borrowing. I have 4 apps with open limits, 60k total.
+Deep in loans. 8 lenders, 210k, 4% to 15% interest.
+Factory worker, 52k in loans. Payslip shows 3,100 after deductions.
+Waiter po, 19k sa tatlong OLA. Tip lang ang extra.
+Virtual assistant, lost my only client. Card balance 88k.
+Magsasaka po kami. 45k ang hiram para sa abono, 7% ang tubo, binagyo ang palay.
+Karinderya namin, 30k ang puhunan galing lending. Hulugan araw-araw, 360.
+Our store is closing. Capital was a 90k loan, payable in 24 months.
+We have three loans and one income. Our total is 175k.
+We can barely eat after the installments
+Kami lang ni lola sa bahay. 8k ang utang namin sa tindahan at sa app.
+GCredit sagad na, 10k. GGives 24k. Parehong due ngayong linggo.
+LazPayLater 7k, SLoan 15k, 6 months to pay. Hindi na kaya.
+Credit limit 45k, balance 47k. Over limit fee every month.
+Personal loan 200k, 36 months, 7,900 each. Only 9 paid.
+Appliance loan, 18 months, 0% daw. 1,650 per month.
+Quick loan from an app, 4,000. 14 days only. Cannot make it.
+Instant cash pero 7 days lang. 6k na agad ngayon.
+Easy approval got me here. 13 loans in one year.
+Urgent. 8,900 due today and only 1,000 on hand.
+Need 12k by the 30th. Already sold the TV.
+Need tips, 66k debt on minimum wage
+Tired of paying interest only. 20k loan, same balance since June.
+Short again, 1,700. Third cutoff in a row.
+Want to clear my record. Old card debt, 35k, from 2021.
+Trying to fix my credit after 2 defaults
+Clean slate sana ngayong taon. 58k pa.
+Cleared one app today, 3,300. Deleted it right away.
+Tanggal na ang isang utang, 5k. Apat pa.
+Debt free na, 140k in 2 years. Walang shortcut.
+Salary gone in one day. 9,500 to five apps.
+Prenda ang ATM, 15k. 1,200 na lang ang kuha ko kada sahod.
+Sangla ang cellphone, 2,500. Tubos sa katapusan.
+Nakasangla OR/CR ng tricycle, 30k, 5% monthly
+Collection agency offer: 40% off, one-time payment, 22,000.
+Restructuring offer, 1% interest, 48 months, 2,750 monthly. Thoughts?
+Text from a law office. Settle 14,600 within 48 hours.
+Demand letter, 27k, 5 days to pay
+Agent keeps adding fees. 500 today, 800 tomorrow.
+I can give them 1,500 now and the rest next month
+I have 20k saved and 75k in loans
+May 3k na ako, kulang pa ng 2k para sa due
+Meron kaming 5k galing paluwagan, pambayad agad sa bumbay
+Kaya kong maghulog ng 800 kada linggo, yun lang talaga
+Pwede akong magbayad ng kalahati sa Biyernes
+Extra job on Sundays, 900 a day, all for the loans
+Investment gone, 70k, all of it borrowed
+Trading losses, 190k on two cards
+Guarantor for my brother, 40k. Now they want it from me.
+Loan under my name, money went to my ex. 33k.
+Utang ng asawa, 120k, ngayon ko lang nalaman
+Approved ang SSS loan, 19k. Diretso lahat sa OLA.
+Denied sa consolidation loan. Bad credit na kasi.
+Metrobank has a payment program, low interest, up to 60 months. Ask their hotline.
+Salamat Sir Jun at Ma'am Bea sa payo. Bawas 3k ang penalty.
+Day 45 without a new loan. Balance now 81k.
+Domestic helper in Hong Kong, agency loan 95k, 7 months of deductions
+Jeepney driver, 61 anyos. 5-6, 10k, 200 a day.
+Tambay ngayon, 4 OLA, 17k. Walang pera kahit pamasahe.
+Utang update. Tala 0, Digido 4k, card 31k.
+Loan list: app 1, 2,400. App 2, 5,100. Coop, 18,000.
 `.trim().split('\n')

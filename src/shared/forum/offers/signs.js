@@ -1,10 +1,11 @@
 // The parts that an offer is made of, and the frames that make the same words mere talk. They are matched against
 // wording.js's sentences. They are broad, and judge.js learns what each is worth beside the others.
-import { anyOf, anyRoot } from '../wording.js'
+import { SUM, anyOf, anyRoot } from '../wording.js'
 
+// Small words that may stand inside a phrase: "PM na lang ako" is "PM ako".
 const NA = '(?: (?:na|lang|pa|muna|ra)){0,2}'
-const SUM = '(?:p|php)?(?:\\d{3,7}|\\d{1,3}k)'
 const MESSAGE = '(?:pa|mag|i|paki)?(?:pm|dm|inbox|chat|message|text|contact|kontakin|call|tawagan|add|email|viber|whatsapp)'
+const IN_NEED = '(?:need|want|tired of|struggling|short|drowning)'
 const TO_US = '(?:sa akin|sakin|sa amin|samin|namo|nako)'
 
 /** What is supplied. */
@@ -59,7 +60,7 @@ const supplier = {
     `(?:pa){1,2}(?:u?utang|(?:hi)?hiram|hulam)(?:in|on)(?: sana)?${NA} (?:kita|tika|ko kayo|ka namin)`,
     '(?:kita|kitang|kayong) pa(?:utang|hiram)in',
     '(?:ako|kami) ay ~ nagpapa(?:utang|hiram)',
-    '(?:i|we|ill)(?: can| will| am| are| also| do)? (?:lend|lending|loan|offer|offering|provide|grant|fund|give out|approve)',
+    '(?:i|we|ill)(?: can| will| am| are| also| do)? (?:lend|lending|loan|offer(?:ing)?(?! to pay| them)|provide|grant|fund|give out|approve)',
     'to lend|borrow from (?:me|us)'
   ),
   iCan: anyOf(
@@ -75,7 +76,7 @@ const supplier = {
   goBetween: anyOf(
     '\\w*kilala|kaila|alam akong|akong alam|i know (?:an?|someone)|who can|\\w*refer|recommend\\w*|ilapit|connect\\w*',
     'insider|(?:sa|taga) loob',
-    'mr|mrs|ms|sir|maam|mam|madam|atty|dr|coach|agent|ahente|officer|broker|hacker|fixer'
+    'mr|mrs|ms|sir|maam|mam|madam|atty|dr|coach|(?<!call center )agent|ahente|officer|broker|hacker|fixer'
   )
 }
 
@@ -85,7 +86,8 @@ const call = {
     '(?:sino|sinong|kinsa|sa|anyone|those|whoever)(?: ang| may| mga| pa| who| in){0,2} (?:gusto|kailangan|nangangailangan|needs?|nid|naghahanap|gipit)',
     `(?:kailangan|need|gusto|hanap)${NA} (?:mo|mong|nyo|nyong|you|ka)`,
     `(?:naghahanap|gipit|short|kapos|baon|pagod|sawa|hirap)${NA} (?:ka|kayo)`,
-    '(?:^|you (?:still )?)(?:need|want|tired of|struggling|short|drowning)(?! ko)|interested|interesado'
+    // "Drowning in debt?" speaks to the reader, and "Drowning in debt" of the writer.
+    `you (?:still )?${IN_NEED}|^${IN_NEED}(?! ko)(?=.{0,80}\\?$)|interested|interesado`
   ),
   invitation: anyOf(
     `${MESSAGE}${NA}(?: mo| nyo| ka| kayo)?${NA} (?:me|us|him|her|ako|kami|siya|si|${TO_US})|${MESSAGE} (?:mo|nyo) ko`,
@@ -100,7 +102,7 @@ const call = {
     '(?:mag|i)?(?:apply|avail|inquire|register|enroll|download|install|click|claim|book|order|try)|sign up|sali|join',
     'tara'
   ),
-  handOver: anyOf('(?:mag|i|paki)?(?:padala|send|deposit|bigay|settle|transfer|gcash)|pay|magbayad|bayad (?:ka|muna)'),
+  handOver: anyOf('(?:mag|i|paki)?(?:padala|send|deposit|bigay|settle|transfer|gcash)|(?<!net |back |no )pay|magbayad|bayad (?:ka|muna)'),
   credentials: anyOf('otp|m?pin|password|login|selfie|ids?')
 }
 
@@ -192,6 +194,10 @@ export const HINTS = {
     '(?:utang|loan|record|due|hulog|sahod|sweldo|bayad|balance|contacts|account|ola) (?:ko|namin)',
     '(?:may|meron) (?:utang (?:ako|kami)|(?:akong|kaming) ~ (?:utang|loans?|olas?))|(?:i|we) owed?',
     'my (?:\\w+ )?(?:loans?|debts?|record|salary|balance|data|card)'
+  ),
+  plight: anyOf(
+    'overdue|od|dues?|late|behind|missed|unpaid|default\\w*|lampas|total|in (?:debt|loans)|left|\\w*tira',
+    'baon|lubog|kulang|sahod|sweldo|income|maxed|sagad'
   ),
   others: anyOf('sila|silang|nila|nilang|kanila|they|them|their|collectors?|(?:the|your) (?:lender|app|bank)'),
   publicHelp: anyOf(
