@@ -111,7 +111,8 @@ test('a refused change is parked in view, and can be discarded', async ({ openPh
 })
 
 test('after a failed first sync no figure is given as nothing, and a choice made meanwhile wipes nothing', async ({ openPhone, server }) => {
-  const first = await openPhone({ profile: { fullName: 'Ana Reyes' }, records: [debtRecord('debt')] })
+  const payCycles = [{ every: 'month', days: [5] }, { every: 'halfMonth', days: [10, 25], from: '2020-03-10' }]
+  const first = await openPhone({ profile: { fullName: 'Ana Reyes', payCycles }, records: [debtRecord('debt')] })
   const page = await openPhone({ signedIn: false })
   await page.route('**/sync*', route => route.abort())
   await signIn(page, first.accountName)
@@ -133,7 +134,9 @@ test('after a failed first sync no figure is given as nothing, and a choice made
 
   await expect(row(page, 'Profile')).toContainText('Ana Reyes')
   await expect(text(page, 'Some of your records are missing')).toHaveCount(0)
-  await expect.poll(() => profileOn(server, first)).toMatchObject({ fullName: 'Ana Reyes', payFrequency: 'weekly' })
+  await expect.poll(() => profileOn(server, first)).toMatchObject({
+    fullName: 'Ana Reyes', payFrequency: 'weekly', payCycles: [...payCycles, { every: 'week' }]
+  })
 })
 
 test('a debt from a newer version is set aside, and every screen says to update', async ({ openPhone }) => {

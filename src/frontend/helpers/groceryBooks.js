@@ -1,8 +1,8 @@
 // Everyone has their own groceries. A member of a household has the household's too, and one of the two is open.
 import { cached, remembered } from '../../shared/cached.js'
-import { PROFILE_ID, payCyclesOf } from '../../shared/profile/records.js'
 import { readActiveMembership } from './household/membership.js'
 import { createSharedBook } from './household/sharedBook.js'
+import { readPayCycles } from './paydays.js'
 
 /**
  * @typedef {object} GroceryBook One owner's grocery records, with the store's `list`, `get`, `wasDeleted` and `commit`.
@@ -24,7 +24,7 @@ export const ownBookOf = cached(store => ({
   wasDeleted: store.wasDeleted,
   byPlan: collection => store.groups(collection, 'planId'),
   tabsByPlan: () => store.groups('adjustments', 'groceryPlanId'),
-  payCycles: () => payCyclesOf(store.get('profile', PROFILE_ID)),
+  payCycles: () => readPayCycles(store),
   chosenKind: () => store.getValue(PLANNING_KIND),
   chooseKind: kind => store.setValue(PLANNING_KIND, kind),
   commit: store.commit

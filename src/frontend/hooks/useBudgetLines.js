@@ -4,19 +4,9 @@ import { addLine, changeOnce, changeOnward, endOnward } from '../../shared/budge
 import { answersFrom, termsFrom } from '../../shared/budget/lineTerms.js'
 import { livingCostChanges } from '../../shared/budget/livingCosts.js'
 import { occurrenceOn } from '../../shared/budget/occurrences.js'
-import { sharedReading } from '../helpers/store/sharedReading.js'
+import { readBudgetBook } from '../helpers/budgetBook.js'
 import { newId } from '../platform/ids'
 import { useStore, useStoreReading } from './useRecords.js'
-
-/** Every budget line with its changes, as shared/budget reads them. */
-export const readBudgetBook = sharedReading(
-  store => ({
-    lines: store.list('budgetLines'),
-    revisions: store.groups('budgetRevisions', 'lineId'),
-    exceptions: store.groups('budgetExceptions', 'lineId')
-  }),
-  book => book
-)
 
 export const useBudgetBook = () => useStoreReading(readBudgetBook)
 

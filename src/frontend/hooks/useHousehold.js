@@ -2,9 +2,10 @@ import { useMemo } from 'react'
 import { datesOfCycle } from '../../shared/household/paydays.js'
 import { bringWaitingItems, countOwnWaiting, furnishHousehold } from '../helpers/household/bringing.js'
 import { readActiveMembership, readKnownHousehold, setKnownHousehold } from '../helpers/household/membership.js'
+import { readPayCycles } from '../helpers/paydays.js'
+import { hasPulledOnce } from '../helpers/store/values.js'
 import { newId } from '../platform/ids'
 import { serverUrl } from '../platform/serverAddress'
-import { readPayCycles } from './useProfile.js'
 import { useStoreReading } from './useRecords.js'
 import { useAccount } from './useSession.js'
 import { currentDay, useToday } from './useToday.js'
@@ -27,13 +28,15 @@ export function useHouseholdActions () {
     const phone = () => ({ store, today: currentDay(), newId })
     const forgetEnding = () => setKnownHousehold(store, { ...readKnownHousehold(store), endedAs: undefined })
 
-    async function thenSync (request) {
-      await request
+    async function syncOrFail () {
       if (!await sync.syncNow()) throw sync.status.get().problem
     }
+    const thenSync = request => request.then(syncOrFail)
 
     return {
       async start ({ name, counts }) {
+        // Its lists begin on the account's paydays, which may not have reached this phone.
+        if (!hasPulledOnce(store)) await syncOrFail()
         await thenSync(api.post('/household', { name, counts, payCycles: readPayCycles(store).map(datesOfCycle) }))
         if (readActiveMembership(store)) furnishHousehold(phone())
       },

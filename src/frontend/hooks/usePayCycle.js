@@ -1,6 +1,5 @@
-import { planPayCycle, startDaysFor } from '../../shared/budget/newPayCycle.js'
-import { profileChangeFor } from '../../shared/profile/payCycleForm.js'
-import { readBudgetBook } from './useBudgetLines.js'
+import { startDaysFor } from '../../shared/budget/newPayCycle.js'
+import { changePaydays, planPaydays } from '../helpers/paydays.js'
 import { useProfile } from './useProfile.js'
 import { useStore, useStoreReading } from './useRecords.js'
 import { useToday } from './useToday.js'
@@ -13,13 +12,12 @@ export function usePayCycle () {
   const today = useToday()
   const { payCycles } = useProfile()
   const hasPast = useStoreReading(({ list }) => PERIOD_COLLECTIONS.some(collection => list(collection).length > 0))
-  const planFor = cycle => planPayCycle(cycle, { payCycles, book: readBudgetBook(store), today })
 
   return {
     payCycles,
     hasPast,
     startDaysOf: cycle => startDaysFor(cycle, payCycles, today),
-    linesToConfirm: cycle => (cycle.from ? planFor(cycle).toConfirm : []),
-    change: (cycle, amounts) => store.commit(cycle.from ? planFor(cycle).changes(amounts) : [profileChangeFor([cycle])])
+    linesToConfirm: cycle => (cycle.from ? planPaydays(store, cycle, today).toConfirm : []),
+    change: (cycle, amounts) => changePaydays(store, cycle, { today, amounts })
   }
 }

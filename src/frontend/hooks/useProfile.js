@@ -1,10 +1,9 @@
 import { useCallback, useMemo } from 'react'
 import { cycleOn, kindOfCycle } from '../../shared/periods.js'
-import { DEFAULT_PROFILE, PROFILE_ID, payCyclesOf } from '../../shared/profile/records.js'
-import { useRecord, useStore } from './useRecords.js'
+import { DEFAULT_PROFILE, PROFILE_ID } from '../../shared/profile/records.js'
+import { readPayCycles } from '../helpers/paydays.js'
+import { useRecord, useStore, useStoreReading } from './useRecords.js'
 import { useToday } from './useToday.js'
-
-export const readPayCycles = store => payCyclesOf(store.get('profile', PROFILE_ID))
 
 /** The profile, its `payCycles`, and the `periodKind` that they give today. */
 export function useProfile () {
@@ -13,6 +12,6 @@ export function useProfile () {
   const saved = useRecord('profile', PROFILE_ID)
   const profile = useMemo(() => ({ ...DEFAULT_PROFILE, ...saved }), [saved])
   const updateProfile = useCallback(data => store.commit([{ collection: 'profile', id: PROFILE_ID, data }]), [store])
-  const payCycles = payCyclesOf(profile)
+  const payCycles = useStoreReading(readPayCycles)
   return { profile, updateProfile, payCycles, periodKind: kindOfCycle(cycleOn(payCycles, today)) }
 }

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react'
 import { UNDO_MS } from '../helpers/store/outbox.js'
-import { SYNC_VALUES } from '../helpers/store/values.js'
+import { hasPulledOnce } from '../helpers/store/values.js'
 import { useObservable } from './useObservable.js'
 import { useStoreReading } from './useRecords.js'
 import { useAccount } from './useSession.js'
@@ -14,8 +14,7 @@ export function useSync () {
   return { ...useObservable(store.status), ...useObservable(sync.status), syncNow: sync.syncNow }
 }
 
-/** Whether this phone has ever fetched all of the account's records. Until then its totals may be short. */
-export const useHasPulledOnce = () => useStoreReading(store => Boolean(store.getValue(SYNC_VALUES.pulledOnce)))
+export const useHasPulledOnce = () => useStoreReading(hasPulledOnce)
 
 /** Whether a budget may lack an income only because it has not arrived. Asking for it again would count it twice. */
 export const useAwaitsIncome = budget => !useHasPulledOnce() && !budget.hasIncome && !budget.nextPay

@@ -25,6 +25,12 @@ function hasSamePaydays (cycle, other) {
   return sameKind && sameDays && (!cycle.on || isPayday(other, cycle.on))
 }
 
+/** A cycle chosen without sight of `payCycles`, with a start that is not past. Undefined if it tells nothing new. */
+export function asChangeTo (payCycles, cycle, today) {
+  if ([cycleOn(payCycles, today), payCycles.at(-1)].some(known => hasSamePaydays(cycle, known))) return undefined
+  return cycle.from >= today ? cycle : { ...cycle, from: startDaysFor(cycle, payCycles, today).next }
+}
+
 /** A line's terms on `day`, or its first ones if it starts later. Undefined once it has ended. */
 function termsOn ({ line, revisions }, day) {
   const started = revisions.filter(({ on }) => on <= day)
@@ -67,7 +73,7 @@ const isMovedTo = (terms, cycle) =>
 /**
  * What starting `cycle` on its `from` would do. A change that has not started yet is called off by this one.
  * - `toConfirm`: the lines whose new amount is only a suggestion, as `{ lineId, before, after }`.
- * - `changes(amounts)`: the store changes, given the confirmed amounts by line id.
+ * - `changes(amounts)`: the store changes, the profile's first, given the confirmed amounts by line id.
  */
 export function planPayCycle (cycle, { payCycles, book, today }) {
   const isCalledOff = ({ from }) => from > today || from >= cycle.from

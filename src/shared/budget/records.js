@@ -52,5 +52,5 @@ const parent = { collection: 'budgetLines', field: 'lineId' }
 export const budgetCollections = {
   budgetLines: { schema: budgetLineSchema, together: [TIMING] },
   budgetRevisions: { schema: revisionSchema, parent },
-  budgetExceptions: { schema: exceptionSchema, emptiedByUndo: true, parent }
+  budgetExceptions: { schema: exceptionSchema, phonesShareIds: true, emptiedByUndo: true, parent }
 }

@@ -80,9 +80,9 @@ const PAID = ['paid', 'paidFor']
 // Each item and each tick is a record of its own, so that two phones shopping one list both keep theirs.
 // A plan is never deleted, only emptied, and an item moves between plans, so items name no parent.
 export const groceryCollections = {
-  groceryPlans: { schema: groceryPlanSchema },
+  groceryPlans: { schema: groceryPlanSchema, phonesShareIds: true },
   groceryItems: { schema: groceryItemSchema, together: [AMOUNT, ESTIMATE, PAID, ['planId', 'carriedOver', 'dropped']] },
-  groceryStaples: { schema: shape(lineFields), together: [AMOUNT, ESTIMATE] },
+  groceryStaples: { schema: shape(lineFields), phonesShareIds: true, together: [AMOUNT, ESTIMATE] },
   groceryTrips: { schema: groceryTripSchema },
   groceryPurchases: {
     schema: groceryPurchaseSchema,

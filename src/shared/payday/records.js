@@ -20,5 +20,9 @@ const paydayPlanSchema = shape({
 export const typedAmountSchema = shape({ amount: centavos().required() })
 
 export const paydayCollections = {
-  paydayPlans: { schema: paydayPlanSchema, together: [['cash', 'cashOn'], ['method', 'shares', 'byHand']] }
+  paydayPlans: {
+    schema: paydayPlanSchema,
+    phonesShareIds: true,
+    together: [['cash', 'cashOn'], ['method', 'shares', 'byHand']]
+  }
 }

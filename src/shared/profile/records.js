@@ -54,4 +54,6 @@ export const profileSchema = shape({
 export const payCyclesOf = profile =>
   profile?.payCycles ?? USUAL_CYCLES[PERIOD_KIND_BY_PAY_FREQUENCY[profile?.payFrequency ?? DEFAULT_PROFILE.payFrequency]]
 
-export const profileCollections = { profile: { schema: profileSchema, emptiedByUndo: true, together: [['payFrequency', 'payCycles']] } }
+export const profileCollections = {
+  profile: { schema: profileSchema, phonesShareIds: true, emptiedByUndo: true, together: [['payFrequency', 'payCycles']] }
+}

@@ -13,6 +13,7 @@ import { roadmapCollections } from '../roadmap/records.js'
  * - `deleteIsFinal`: no later edit brings a deleted record back.
  * - `parent`: `{ collection, field }` of the record whose deletion takes this one with it.
  * - `together`: lists of fields that only make sense together, and so move as one in a merge.
+ * - `phonesShareIds`: a new phone can make a record that the account already has, before it has pulled that one.
  * - `emptiedByUndo`: undoing its making clears its optional fields and deletes nothing, since phones share its id.
  * - `keepsBoth`: a long text field. When two phones change it, the losing text becomes a copy of the record.
  */

@@ -1,6 +1,6 @@
 // The one merge that phones and the server run, so that they all end with the same record.
 import { COLLECTIONS } from './collections.js'
-import { buildRecord, isSameCopy, later, readVersions, versionOf, versionOfField } from './versions.js'
+import { NEVER, buildRecord, isSameCopy, later, readVersions, versionOf, versionOfField } from './versions.js'
 
 export const recordKey = ({ collection, id }) => `${collection}/${id}`
 
@@ -67,4 +67,14 @@ export function mergeRecords (current, incoming) {
   // Two new records with no fields at all have no write but their own.
   if (!merged.writeId) return winnerAsAWhole(current, incoming)
   return [current, incoming].find(record => isSameCopy(record, merged)) ?? merged
+}
+
+/** What `record` sets, less whatever would delete `other`, clear a field of it or replace a list. Undefined if nothing. */
+export function withoutWiping (record, other) {
+  const replacesList = name => fieldsMovingWith(record.collection, name).some(member => Array.isArray(other.data[member]))
+  const kept = Object.entries(record.data).filter(([name]) => !replacesList(name))
+  if (kept.length === 0) return undefined
+  const { fields } = readVersions(record)
+  const keptVersions = new Map(kept.map(([name]) => [name, fields.get(name)]))
+  return buildRecord(record, Object.fromEntries(kept), { fields: keptVersions, unset: NEVER })
 }

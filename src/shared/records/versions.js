@@ -21,7 +21,7 @@
  * @typedef {{ fields: Map<string, Version>, unset: Version, textEdits?: object }} FieldVersions Versions, spelt out.
  */
 
-const NEVER = ''
+export const NEVER = ''
 const STAMP_LENGTH = '1970-01-01T00:00:00.000Z'.length
 
 export const versionOf = ({ updatedAt, writeId }) => `${updatedAt} ${writeId}`

@@ -40,10 +40,12 @@ function overwritesUnseenText (previous, { data }, typedOver) {
 }
 
 /** The entries that `changes` make, one for each record that they alter. It throws if any of them cannot be saved. */
-export function planChanges ({ memory, now, newId, editorId }, changes) {
+export function planChanges ({ memory, now, newId, editorId, awaitsFirstPull }, changes) {
   const planned = new Map()
   const find = target => planned.get(recordKey(target)) ?? memory.find(target)
   const add = record => planned.set(recordKey(record), asUnsent(record))
+  const isBlind = (collection, previous) =>
+    COLLECTIONS[collection].phonesShareIds && awaitsFirstPull() && (!previous || previous.blind)
 
   function plan ({ collection, id, data = {}, deleted = false, automatic = false, typedOver }) {
     const previous = find({ collection, id })
@@ -65,7 +67,8 @@ export function planChanges ({ memory, now, newId, editorId }, changes) {
     if (!deleted && isLive(previous) && changedFields(previous.data, record.data).length === 0) return
 
     if (overwritesUnseenText(previous, record, typedOver) && !find(copyOfText(previous))) add(copyOfText(previous))
-    add(stampChanges(previous, record, editorId))
+    const stamped = stampChanges(previous, record, editorId)
+    add(isBlind(collection, previous) ? { ...stamped, blind: true } : stamped)
     if (deleted && !automatic) childrenOf(memory, record).forEach(child => plan({ ...child, deleted: true }))
   }
 

@@ -1,7 +1,7 @@
 // What records from elsewhere do to the phone's entries. Each function returns the entries to keep.
 import { NOT_YOUR_TRIP } from '../../../shared/household/records.js'
 import { copyOfLosingText } from '../../../shared/records/bothTexts.js'
-import { isFinalTombstone, mergeRecords } from '../../../shared/records/merge.js'
+import { isFinalTombstone, mergeRecords, withoutWiping } from '../../../shared/records/merge.js'
 import { isSameCopy } from '../../../shared/records/versions.js'
 import { say } from '../../../shared/words.js'
 import { refusalIn } from '../apiClient.js'
@@ -18,8 +18,15 @@ function mergeWithChanges (memory, held, record) {
   return [...copies, { ...held, versions: undefined, ...merged }]
 }
 
+/** The phone made `held` with no sight of the account's `record`, so it cannot have meant to take anything out of it. */
+function mergeWithBlind (held, record) {
+  const merged = mergeRecords(withoutWiping(held, record), record)
+  return merged === record ? record : asUnsent(merged)
+}
+
 export const entriesFromPull = (memory, records) => records.flatMap(record => {
   const held = memory.find(record)
+  if (held?.blind) return mergeWithBlind(held, record)
   if (held && isMarked(held)) return mergeWithChanges(memory, held, record)
   return isSameCopy(held, record) ? [] : record
 }).map(setAsideIfForeign)

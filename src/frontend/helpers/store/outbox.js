@@ -8,7 +8,7 @@ export const UNDO_MS = 10_000
 const everyEntry = () => true
 
 /** `keep(entries)` and `keepFromServer(entries)` put entries in the store. `clock` is the phone's own. */
-export function createOutbox ({ memory, clock, keep, keepFromServer }) {
+export function createOutbox ({ memory, clock, awaitsFirstPull, keep, keepFromServer }) {
   const offeredDeletions = new Set()
   const unsentEntries = () => [...memory.unsent.values()]
 
@@ -22,10 +22,10 @@ export function createOutbox ({ memory, clock, keep, keepFromServer }) {
     unsent: () => unsentEntries().map(withoutMarks),
     parked: () => [...memory.parked.values()],
 
-    /** The unsent entries that can no longer be undone. */
+    /** The unsent entries that can no longer be undone, and need not meet the account's own copy first. */
     due () {
       const time = clock()
-      return unsentEntries().filter(entry => msHeld(entry, time) === 0)
+      return unsentEntries().filter(entry => msHeld(entry, time) === 0 && !(entry.blind && awaitsFirstPull()))
     },
 
     /** How long until something can be sent, or Infinity with nothing waiting. */

@@ -8,7 +8,7 @@ import { copyIdOf, reconcile } from './otherTabs.js'
 import { UNDO_MS, createOutbox } from './outbox.js'
 import { isValueRow, readRow, targetOfKey } from './rows.js'
 import { planUndo, takeBackDeletions } from './undo.js'
-import { SYNC_VALUES, isCursor, isSeenValue, isSyncValue } from './values.js'
+import { SYNC_VALUES, hasPulledOnce, isCursor, isSeenValue, isSyncValue } from './values.js'
 import { createWriteQueue } from './writeQueue.js'
 
 const NO_ROOM = /* i18n */ {
@@ -27,9 +27,11 @@ export async function openRecordStore ({ storage, newId, clock = Date.now }) {
   const committed = createEmitter()
   const status = createObservable({ waiting: 0, parked: 0, setAside: 0, storageRefused: false })
   const queue = createWriteQueue(storage, ({ refused }) => status.update({ storageRefused: refused }))
-  const outbox = createOutbox({ memory, clock, keep, keepFromServer })
+  const getValue = name => values.get(name)
+  const awaitsFirstPull = () => !hasPulledOnce({ getValue })
+  const outbox = createOutbox({ memory, clock, awaitsFirstPull, keep, keepFromServer })
   const now = () => clock() + (values.get(SYNC_VALUES.clockOffset) ?? 0)
-  const context = { memory, now, newId, editorId, wasOffered: outbox.wasOffered }
+  const context = { memory, now, newId, editorId, awaitsFirstPull, wasOffered: outbox.wasOffered }
 
   function announce () {
     status.update({ waiting: memory.unsent.size, parked: memory.parked.size, setAside: memory.setAside.size })
@@ -177,7 +179,7 @@ export async function openRecordStore ({ storage, newId, clock = Date.now }) {
     absorb,
     takeOver,
     forget,
-    getValue: name => values.get(name),
+    getValue,
     valueNames: () => [...values.keys()],
     setValue,
     subscribe: changed.subscribe,

@@ -10,6 +10,7 @@ import { isUnderstood } from '../../../shared/records/validate.js'
  * @property {true} [unsent] The server does not have all of it yet.
  * @property {true} [resent] It is unsent only in case the server lost it, and holds no change made here.
  * @property {number} [heldUntil] It can still be undone, so it is not sent before this time on the phone's clock.
+ * @property {true} [blind] It was made before the first pull, under an id that the account may already have.
  * @property {string} [parked] Why the server refused it.
  * @property {true} [setAside] This version cannot understand it, so no screen or figure sees it.
  *
@@ -90,7 +91,7 @@ export function readRow (text) {
   }
 }
 
-export const withoutMarks = ({ unsent, resent, heldUntil, parked, setAside, ...record }) => record
+export const withoutMarks = ({ unsent, resent, heldUntil, blind, parked, setAside, ...record }) => record
 export const isMarked = entry => Boolean(entry.unsent || entry.parked)
 export const asUnsent = ({ parked, ...entry }) => ({ ...entry, unsent: true })
 export const asResent = entry => asUnsent(isMarked(entry) ? entry : { ...entry, resent: true })

@@ -18,6 +18,9 @@ export const SYNC_VALUES = {
   editorId: 'sync.editorId'
 }
 
+/** Whether this phone has ever fetched all of the account's records. Until then its totals may be short. */
+export const hasPulledOnce = ({ getValue }) => Boolean(getValue(SYNC_VALUES.pulledOnce))
+
 export const isSyncValue = name => name.startsWith(SYNC_PREFIX)
 export const isCursor = name => isSyncValue(name) && name.endsWith('.cursor')
 

@@ -1,10 +1,10 @@
 // One whole sync: the account's own records, its household's, and its place in that household.
 import { dayOf } from '../../../shared/calendar.js'
 import { cyclesFollowing } from '../../../shared/household/paydays.js'
-import { PROFILE_ID, payCyclesOf } from '../../../shared/profile/records.js'
 import { dropCopiesOfSharedItems } from '../household/bringing.js'
 import { endMembership, finishLeaving } from '../household/leaving.js'
 import { readActiveMembership, readKnownHousehold, setKnownHousehold } from '../household/membership.js'
+import { readPayCycles, takeInHeldPaydays } from '../paydays.js'
 import { householdScopeOf } from './scopes.js'
 import { syncOnce } from './syncOnce.js'
 
@@ -25,7 +25,7 @@ async function fetchMembership (link, stamp) {
 async function passOnPaydays (link, { countsFrom, payCycles: followed }) {
   const { store, api } = link
   if (countsFrom) return
-  const payCycles = cyclesFollowing(followed, payCyclesOf(store.get('profile', PROFILE_ID)), dayOf(store.now()))
+  const payCycles = cyclesFollowing(followed, readPayCycles(store), dayOf(store.now()))
   if (!payCycles) return
   await api.put('/household/paydays', { payCycles })
   await fetchMembership(link)
@@ -39,6 +39,7 @@ export async function syncAccount (link) {
   const synced = readActiveMembership(store)
   // Side by side, so that on a slow link a tick does not wait behind a payment, nor a payment behind a list.
   const [own, shared] = await Promise.allSettled([syncOnce(link), syncHousehold(link, synced)])
+  takeInHeldPaydays(store, dayOf(store.now()))
   if (own.reason) throw own.reason
   await finishLeaving(store)
 

@@ -1,0 +1,122 @@
+// A new phone can be used before the account's records reach it, and must wipe nothing that it has not seen.
+import assert from 'node:assert/strict'
+import { after, test } from 'node:test'
+import { changePaydays, readPayCycles } from '../../src/frontend/helpers/paydays.js'
+import { addLine } from '../../src/shared/budget/lineChanges.js'
+import { addDays, dayOf, weekdayOf } from '../../src/shared/calendar.js'
+import { openTestPhones, syncAll } from '../support/phone.js'
+import { debtRecord } from '../support/records.js'
+import { startTestServer } from '../support/server.js'
+
+const server = await startTestServer()
+after(server.stop)
+
+const TODAY = dayOf(Date.now())
+const NEXT_PAYDAY = addDays(TODAY, 3)
+const WEEKLY = { every: 'week', weekday: weekdayOf(NEXT_PAYDAY) }
+const TENTH_AND_25TH = { every: 'halfMonth', days: [10, 25] }
+const HISTORY = [{ every: 'month', days: [5] }, { ...TENTH_AND_25TH, from: '2020-03-10' }]
+const PAY = { category: 'income', label: 'Sweldo', amount: 1_300_000, date: '2020-03-10', repeat: 'cutoff' }
+
+const profile = data => ({ collection: 'profile', id: 'me', data })
+const paydayPlan = data => ({ collection: 'paydayPlans', id: '2027-01-01', data })
+const groceryPlan = limit => ({ collection: 'groceryPlans', id: 'month:2027-01-01', data: { periodKind: 'month', start: '2027-01-01', limit } })
+const staple = quantity => ({ collection: 'groceryStaples', id: 'bigas', data: { name: 'Bigas', category: 'food', quantity } })
+
+/** A phone that has synced these changes, and one that has never synced. */
+async function oldAndNewPhone (...changes) {
+  const phones = await openTestPhones(server, {}, {})
+  await phones[0].sync()
+  phones[0].store.commit(changes)
+  await phones[0].sync()
+  return phones
+}
+
+const withHistory = () => oldAndNewPhone(profile({ payCycles: HISTORY }), ...addLine('pay', PAY))
+
+async function assertPaydays (phones, payCycles) {
+  await syncAll(phones.toReversed())
+  for (const { store } of phones) assert.deepEqual(readPayCycles(store), payCycles)
+}
+
+async function assertHeld (phones, { collection, id, data }) {
+  await syncAll(phones)
+  for (const { store } of phones) {
+    const { updatedAt, ...held } = store.get(collection, id) ?? {}
+    assert.deepEqual(held, { id, ...data })
+    assert.equal(store.status.get().waiting, 0)
+  }
+}
+
+test('paydays chosen before the first pull show at once, and then follow the account\'s from the next payday', async () => {
+  const [first, second] = await withHistory()
+  changePaydays(second.store, WEEKLY, { today: TODAY })
+  await second.store.flush()
+  await second.restart()
+  assert.deepEqual(readPayCycles(second.store), [WEEKLY])
+
+  await assertPaydays([first, second], [...HISTORY, { ...WEEKLY, from: NEXT_PAYDAY }])
+  const moves = first.store.list('budgetRevisions').map(({ on, terms }) => [on, terms.repeat, terms.amount])
+  assert.deepEqual(moves, [[NEXT_PAYDAY, 'week', 600_000]])
+})
+
+test('choosing the paydays that the account has, or is about to have, changes nothing', async () => {
+  const payCycles = [...HISTORY, { ...WEEKLY, from: addDays(NEXT_PAYDAY, 7) }]
+  for (const cycle of [TENTH_AND_25TH, WEEKLY]) {
+    const phones = await oldAndNewPhone(profile({ payCycles }))
+    changePaydays(phones[1].store, cycle, { today: TODAY })
+    await assertPaydays(phones, payCycles)
+  }
+})
+
+test('a new account takes them as its first paydays', async () => {
+  const phones = await oldAndNewPhone()
+  changePaydays(phones[1].store, WEEKLY, { today: TODAY })
+  await assertPaydays(phones, [WEEKLY])
+})
+
+test('they can be undone, before or after the records arrive', async () => {
+  for (const hasArrived of [false, true]) {
+    const phones = await withHistory()
+    const { undo } = changePaydays(phones[1].store, WEEKLY, { today: TODAY })
+    if (hasArrived) await phones[1].sync()
+    undo()
+    await assertPaydays(phones, HISTORY)
+    assert.deepEqual(phones[0].store.list('budgetRevisions'), [])
+  }
+})
+
+test('undoing a change made before the first pull takes nothing of the account\'s with it', async () => {
+  const cases = [
+    [profile({ fullName: 'Ana Reyes' }), profile({ fullName: 'Ana' })],
+    [paydayPlan({ cash: 500_000, cashOn: TODAY }), paydayPlan({ cash: 100, cashOn: TODAY })],
+    [groceryPlan(300_000), groceryPlan(100)],
+    [staple(10_000), staple(1000)]
+  ]
+  for (const [stored, undone] of cases) {
+    const phones = await oldAndNewPhone(stored)
+    phones[1].save(undone).undo()
+    await assertHeld(phones, stored)
+  }
+})
+
+test('a value typed before the first pull stands, but a list does not replace the account\'s', async () => {
+  const typedShares = { shares: [{ debtId: 'card', amount: 200_000 }], byHand: true }
+  const phones = await oldAndNewPhone(paydayPlan({ cash: 500_000, cashOn: TODAY, ...typedShares }))
+  phones[1].save(paydayPlan({ cash: 400_000, cashOn: TODAY }))
+  phones[1].save(paydayPlan({ shares: [{ debtId: 'store', amount: 400_000 }] }))
+  await assertHeld(phones, paydayPlan({ cash: 400_000, cashOn: TODAY, ...typedShares }))
+})
+
+test('a first pull of several pages sends a new debt meanwhile, and nothing that could wipe a later page\'s record', async () => {
+  const debts = Array.from({ length: 200 }, (_, index) => debtRecord(`debt-${index}`))
+  const phones = await oldAndNewPhone(...debts, profile({ fullName: 'Ana Reyes' }))
+  phones[1].save(profile({ fullName: 'Ana' })).undo()
+  phones[1].save(profile({ address: 'Tondo' }))
+  phones[1].save(debtRecord('new'))
+
+  const calls = []
+  await phones[1].sync({ afterAnswer: (method, { more }) => calls.push([method, more]) })
+  assert.deepEqual(calls.slice(0, 2), [['get', true], ['post', undefined]])
+  await assertHeld(phones, profile({ fullName: 'Ana Reyes', address: 'Tondo' }))
+})
