@@ -8,7 +8,7 @@ import { readPlanningKind } from '../../src/frontend/helpers/groceries.js'
 import { chooseBook, openBookOf } from '../../src/frontend/helpers/groceryBooks.js'
 import { bringWaitingItems, furnishHousehold } from '../../src/frontend/helpers/household/bringing.js'
 import { addDays } from '../../src/shared/calendar.js'
-import { carryOver, stapleChange } from '../../src/shared/grocery/listChanges.js'
+import { carryOver, resize, stapleChange } from '../../src/shared/grocery/listChanges.js'
 import { deleteItem, deleteTrip, saveTrip, unbuyItem } from '../../src/shared/grocery/tripChanges.js'
 import { isShared } from '../../src/shared/household/records.js'
 import { TAB_OPENING_BALANCE } from '../support/groceries.js'
@@ -233,6 +233,54 @@ test('joining again counts what is still to buy once, and keeps what was added o
     await syncAll([ana, ben])
     assert.deepEqual([ana.budget(), ben.budget()], [73_000, 173_000])
   }
+})
+
+const wants = kilos => shopper => shopper.does(() => resize('groceryItems', shopper.item('bigas'), kilos * 1000))
+const buysThreeKilos = shopper => shopper.ticks('bigas', { quantity: 3000, rest: 7000 })
+const carriesItOver = shopper => shopper.does(carryOver, [shopper.item('bigas')])
+
+// What happens to 10 kg of rice while Ben is away, and the kilos that Ana's and his budgets count once he is back.
+const WHILE_AWAY = [
+  ['the household wanted more', [['ana', wants(12)]], [12, 12]],
+  ['the household wanted less', [['ana', wants(4)]], [4, 4]],
+  ['the household bought part', [['ana', buysThreeKilos]], [10, 10]],
+  ['they wanted more', [['ben', wants(12)]], [10, 12]],
+  ['they wanted less', [['ben', wants(4)]], [10, 10]],
+  ['both wanted more', [['ana', wants(12)], ['ben', wants(15)]], [12, 15]],
+  ['they bought part', [['ben', buysThreeKilos]], [10, 13]],
+  ['both carried it over', [['ana', wants(12)], ['ana', carriesItOver], ['ben', carriesItOver]], [12, 12]]
+]
+
+for (const [story, steps, kilos] of WHILE_AWAY) {
+  test(`joining again counts an item once, when ${story} meanwhile`, async () => {
+    const [ana, ben] = await couple({ counts: 'all' })
+    ben.on().isPaid({ payCycles: PAID_10_AND_25 })
+    ana.on().types('10 kg bigas 50/kg')
+    await ana.sync()
+    await leave(ben.account)
+    for (const [name, step] of steps) {
+      await syncAll([ana, ben])
+      step({ ana, ben }[name].on())
+    }
+    await syncAll([ana, ben])
+    const bensOther = await openMemberPhone(server, ben.account)
+
+    await join(ana.account, ben.account, { counts: 'all' })
+    await syncAll([ben, bensOther, ana])
+    assert.deepEqual([ana.budget(), ben.budget()], kilos.map(count => count * 5000))
+    assert.equal(bensOther.budget(), ben.budget())
+  })
+}
+
+test('joining another household leaves what was kept from the first', async () => {
+  const [ana, ben] = await couple({ counts: 'all' })
+  const [cora] = await couple()
+  for (const starter of [ana, cora]) starter.on().types('bigas 500')
+  await syncAll([ana, cora])
+  await leave(ben.account)
+  await join(cora.account, ben.account, { name: 'Kuya' })
+  await ben.sync()
+  assert.equal(ben.budget(), 50_000)
 })
 
 test('joining again counts each day\'s baon once', async () => {

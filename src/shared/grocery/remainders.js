@@ -10,23 +10,26 @@ const NEAR_ENOUGH = 3 / 4
 export const amountsCompare = (left, right) =>
   priceUnitOf(left.unit) === priceUnitOf(right.unit) && ![left, right].some(isWorth)
 
+/** A line's quantity in another unit that compares with its own. */
+export const quantityIn = (unit, line) => Math.round(line.quantity * quantityPerPrice(unit) / quantityPerPrice(line.unit))
+
 /** How much of a waiting item is left, in its own unit, once `bought` is: 7 of 10 kg of rice. Undefined if none is. */
 export function restOf (item, bought) {
   if (item.bought || isDaily(item) || !amountsCompare(item, bought)) return undefined
-  const taken = Math.round(bought.quantity * quantityPerPrice(item.unit) / quantityPerPrice(bought.unit))
+  const taken = quantityIn(item.unit, bought)
   const enough = isMeasure(item.unit) ? item.quantity * NEAR_ENOUGH : item.quantity
   return taken > 0 && taken < enough ? item.quantity - taken : undefined
 }
 
 /** The changes that make `rest` of an item an item of its own, the new one first. */
 export function splitItem (item, rest, restId) {
-  const { planId, sample } = item
+  const { planId, sample, keptFrom } = item
   const { quantity, price } = resized(item, item.quantity - rest)
   return [
     {
       collection: 'groceryItems',
       id: restId,
-      data: { ...lineOf(item), ...resized(item, rest), planId, sample, bought: false }
+      data: { ...lineOf(item), ...resized(item, rest), planId, sample, keptFrom, bought: false }
     },
     { collection: 'groceryItems', id: item.id, data: { quantity, price } }
   ]

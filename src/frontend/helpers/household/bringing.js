@@ -5,7 +5,6 @@ import { lineOf } from '../../../shared/grocery/memory.js'
 import { keyOf } from '../../../shared/grocery/names.js'
 import { listPeriodOf, nearestDay, planIdOf } from '../../../shared/grocery/plans.js'
 import { groupBy } from '../../../shared/groups.js'
-import { originalIdOf } from '../../../shared/household/keeping.js'
 import { contextOf, readListsIn } from '../groceries.js'
 import { ownBookOf, sharedBookOf } from '../groceryBooks.js'
 import { readActiveMembership } from './membership.js'
@@ -13,16 +12,6 @@ import { readActiveMembership } from './membership.js'
 const unendedListsOf = (store, today) => readListsIn(ownBookOf(store)).filter(list => list.period.end >= today)
 
 export const countOwnWaiting = (store, today) => unendedListsOf(store, today).flatMap(list => list.waiting).length
-
-/**
- * Someone who joins again has the household's items back, so the copies that they left with would count twice.
- * Those of a list that has ended stay, as part of their past budget.
- */
-export function dropCopiesOfSharedItems (store, today) {
-  const copies = readListsIn(ownBookOf(store)).flatMap(list => list.waiting).filter(item => item.keptFrom?.end >= today)
-  const isBack = copy => store.get('householdItems', originalIdOf(copy))?.quantity === copy.quantity
-  store.commit(copies.filter(isBack).map(itemRemoval))
-}
 
 /** Moves `itemsOf(list)` of each list that has not ended. A name that waits on both sides is one need, and stays one row. */
 function move (phone, itemsOf, moreChanges = []) {

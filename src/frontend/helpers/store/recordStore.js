@@ -1,4 +1,5 @@
 import { isLive } from '../../../shared/records/merge.js'
+import { NEVER, readVersions, versionOfField } from '../../../shared/records/versions.js'
 import { say } from '../../../shared/words.js'
 import { createEmitter, createObservable } from '../observable.js'
 import { planChanges } from './changes.js'
@@ -171,6 +172,10 @@ export async function openRecordStore ({ storage, newId, clock = Date.now }) {
     get: (collection, id) => memory.table(collection).get(id),
     groups: (collection, field) => memory.table(collection).groups(field),
     wasDeleted: (collection, id) => Boolean(memory.find({ collection, id })?.deleted),
+    versionOfField (collection, id, name) {
+      const entry = memory.find({ collection, id })
+      return entry ? versionOfField(readVersions(entry), name) : NEVER
+    },
     isEmpty: memory.isEmpty,
     setAside: () => [...memory.setAside.values()],
     contents: () => ({ entries: memory.allEntries(), values: [...values] }),

@@ -1,9 +1,9 @@
 // One whole sync: the account's own records, its household's, and its place in that household.
 import { dayOf } from '../../../shared/calendar.js'
 import { cyclesFollowing } from '../../../shared/household/paydays.js'
-import { dropCopiesOfSharedItems } from '../household/bringing.js'
 import { endMembership, finishLeaving } from '../household/leaving.js'
 import { readActiveMembership, readKnownHousehold, setKnownHousehold } from '../household/membership.js'
+import { dropCopiesOfSharedItems } from '../household/rejoining.js'
 import { readPayCycles, takeInHeldPaydays } from '../paydays.js'
 import { householdScopeOf } from './scopes.js'
 import { syncOnce } from './syncOnce.js'
