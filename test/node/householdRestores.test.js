@@ -2,6 +2,7 @@ import assert from 'node:assert/strict'
 import { join as joinPath } from 'node:path'
 import { after, test } from 'node:test'
 import { eq } from 'drizzle-orm'
+import { installation } from '../../src/backend/db/schema/installation.js'
 import { users } from '../../src/backend/db/schema/users.js'
 import { rowsOf, sql } from '../../src/backend/db/statements.js'
 import { restoreBackup, writeBackup } from '../../src/backend/services/backups.js'
@@ -73,6 +74,45 @@ test('members send a restored server what it lost', async () => {
   await syncAll([ben, ana])
   await restore()
   await assertBudgets([ana, ben], [81_000, 70_000])
+})
+
+/** The outcomes of an edit, an addition and a deletion of another's purchase, each stamped just after it was made. */
+async function backdateChanges ({ account, store }) {
+  const { versions, ...purchase } = store.contents().entries.find(({ collection }) => collection === 'householdPurchases')
+  const backdated = { ...purchase, updatedAt: new Date(Date.parse(purchase.updatedAt) + 1).toISOString() }
+  const records = [
+    { ...backdated, writeId: 'a', data: { ...purchase.data, paid: 1 } },
+    { ...backdated, writeId: 'b', id: `${purchase.data.tripId}:more` },
+    { ...backdated, writeId: 'c', deleted: true }
+  ]
+  const { results } = await account.ok('POST', `/household/members/${(await membershipOf(account)).id}/sync`, { records })
+  return results.map(({ outcome }) => outcome)
+}
+
+test('a restore opens no trip of a member who left before the backup', async () => {
+  const [ana, ben] = await openMemberPhones(server, 2)
+  await setUpHouse(ana, ben)
+  await leave(ben.account)
+  const restore = await backUp()
+  await restore()
+  assert.deepEqual(await backdateChanges(ana), ['stale', 'rejected', 'stale'])
+  await assertBudgets([ana, ben], [73_000, 50_000])
+})
+
+test('the trips of a member who left after the backup close again 30 days after the restore', async () => {
+  const [ana, ben] = await openMemberPhones(server, 2)
+  await setUpHouse(ana, ben)
+  const restore = await backUp()
+  await leave(ben.account)
+  await restore()
+
+  const trip = { ...ana.store.contents().entries.find(({ collection }) => collection === 'householdTrips'), versions: undefined }
+  const path = `/household/members/${(await membershipOf(ana.account)).id}/sync`
+  for (const [days, outcome] of [[29, 'saved'], [31, 'rejected']]) {
+    await server.db.update(installation).set({ restoredAt: new Date(Date.now() - days * 86_400_000) })
+    const records = [{ ...trip, id: `sent-after-${days}`, updatedAt: '2020-01-01T00:00:00.000Z' }]
+    assert.equal((await ana.account.ok('POST', path, { records })).results[0].outcome, outcome)
+  }
 })
 
 test('when a restore loses the whole household, each phone keeps what its budget counted', async () => {

@@ -12,6 +12,9 @@ import { asMember, isActive } from './roster.js'
 
 const UNKNOWN_FIELD = 'A shared record can hold only the fields of its kind.'
 
+// A stamp cannot be checked, so another's trips are taken on trust only for this long after a restore.
+const RESENDING_MS = 30 * 86_400_000
+
 const holdsUnknownField = ({ collection, data, versions }) => Boolean(versions?.textEdits) ||
   Object.keys({ ...data, ...versions?.fields }).some(name => !isSharedField(collection, name))
 
@@ -29,8 +32,12 @@ async function prepareRefusals (tx, { member, stays }, records) {
   const [{ restoredAt }] = await tx.select().from(installation)
 
   // A restore can lose trips whose maker has left, which then only the other members' phones can send again.
-  const isLostTrip = ({ updatedAt, data }) =>
-    restoredAt !== null && new Date(updatedAt) <= restoredAt && !isActive(stays.find(stay => stay.id === data.madeBy))
+  function isLostTrip ({ updatedAt, data }) {
+    if (restoredAt === null || Date.now() - restoredAt > RESENDING_MS) return false
+    const maker = stays.find(stay => stay.id === data.madeBy)
+    // Whoever was handed their copies left while the server held all their trips.
+    return new Date(updatedAt) <= restoredAt && !isActive(maker) && !maker?.isHandedOver
+  }
 
   function mayWrite (record) {
     const storedCopies = [record, ...tripsNamedBy(record)].map(each => stored.get(recordKey(each)))
