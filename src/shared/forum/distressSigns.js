@@ -1,4 +1,6 @@
 // How distress is worded, as matched against wording.js's sentences. No clinician has reviewed these.
+// To add a wording, put a post in test/cases/everyday-posts.json, then its words here as `sentencesOf` gives them:
+// "Ayoko na po!" is "ayaw ko na". In a phrase, " ~ " stands for up to four other words.
 import { anyOf, anyRoot, formsOf } from './wording.js'
 
 // These may stand inside a phrase: "pabigat na lang ako" is "pabigat ako".

@@ -1,16 +1,17 @@
-// Tells an offer of a loan or a paid fix from talk about one.
+// Tells an offer of a loan or a paid fix from talk about one, in three steps: read each sentence for the signs in
+// signs.js, pass whatever lacks the shape of an offer, and weigh the rest against the examples.
 import { featuresOf, readPost } from './reading.js'
 import { WARES } from './signs.js'
 import { learnFrom } from './weights.js'
 
-const LONGEST_WEIGHED_WHOLE = 6
+const MOST_SENTENCES_WEIGHED_WHOLE = 6
 const LIKELY = 0.5
 // Kind words around an offer would outweigh it, so short passages are also weighed alone. A post has many, and they
-// lack their context, so they must be plainer.
-const PASSAGE_LENGTHS = [1, 3]
-const PLAIN = 0.9
-const FEWEST_PLAIN_PARTS = 3
-const REACH_OF_HEARSAY = 3
+// lack their context, so they need more proof.
+const SENTENCES_IN_A_PASSAGE = [1, 3]
+const NEARLY_SURE = 0.9
+const FEWEST_PARTS_IN_A_PASSAGE = 3
+const SENTENCES_THAT_HEARSAY_COVERS = 3
 
 // A warning or a question is no excuse for these: scammers write "ingat sa scam, PM mo ako".
 const OWN_ADVANCES = ['iLend', 'invitation', 'comeToMe']
@@ -25,7 +26,9 @@ function putsForward ({ parts, frames }) {
 
 /** Something must be supplied, and more than named: neither "text mo ako" nor "Home Credit loan" is an offer. */
 function hasShapeOfOffer (readings) {
-  const signs = [...new Set(readings.flatMap(({ parts, hints }) => [...parts, ...hints.filter(hint => TELLING_HINTS.includes(hint))]))]
+  const parts = readings.flatMap(reading => reading.parts)
+  const hints = readings.flatMap(reading => reading.hints).filter(hint => TELLING_HINTS.includes(hint))
+  const signs = [...new Set([...parts, ...hints])]
   const isSupplied = signs.some(sign => sign === 'sum' || WARES.includes(sign))
   const isMoreThanNamed = signs.length > 1 && signs.some(sign => !MERE_SUBJECTS.includes(sign))
   return isSupplied && isMoreThanNamed && readings.some(putsForward)
@@ -33,11 +36,11 @@ function hasShapeOfOffer (readings) {
 
 /** Passages that begin with something put forward. Just after "may nag-text sa akin", that may still be the text. */
 const passagesOf = readings => readings.flatMap((reading, index) => {
-  const before = readings.slice(Math.max(0, index - REACH_OF_HEARSAY), index)
+  const before = readings.slice(Math.max(0, index - SENTENCES_THAT_HEARSAY_COVERS), index)
   if (!putsForward(reading) || before.some(({ frames }) => frames.includes('hearsay'))) return []
-  return PASSAGE_LENGTHS
+  return SENTENCES_IN_A_PASSAGE
     .map(length => readings.slice(index, index + length))
-    .filter(passage => passage.flatMap(({ parts }) => parts).length >= FEWEST_PLAIN_PARTS)
+    .filter(passage => passage.flatMap(({ parts }) => parts).length >= FEWEST_PARTS_IN_A_PASSAGE)
 })
 
 /** Longer posts made of short ones, to teach that more talk does not add up to an offer. */
@@ -54,7 +57,7 @@ export function judgeFrom (offers, talk) {
 
   return text => {
     const readings = readPost(text)
-    if (readings.length <= LONGEST_WEIGHED_WHOLE && weigh(readings) > LIKELY) return true
-    return passagesOf(readings).some(passage => weigh(passage) > PLAIN)
+    if (readings.length <= MOST_SENTENCES_WEIGHED_WHOLE && weigh(readings) > LIKELY) return true
+    return passagesOf(readings).some(passage => weigh(passage) > NEARLY_SURE)
   }
 }

@@ -42,7 +42,10 @@ export function readPost (text) {
   return sentencesOf(lines.map(beforeReportedSpeech).join('\n')).map(readSentence)
 }
 
-/** What there is to weigh in some sentences: their signs and words, each alone and in pairs. */
+/**
+ * What there is to weigh in some sentences: each word ("pm"), two in a row ("pm ako"), any two signs ("fee+lending"),
+ * and each part that no frame excuses ("!lending").
+ */
 export function featuresOf (readings) {
   const signs = [...new Set(readings.flatMap(({ parts, frames, hints }) => [...parts, ...frames, ...hints]))].sort()
   const unframed = readings.flatMap(({ parts, frames }) => (frames.length === 0 ? parts : []))

@@ -7,6 +7,8 @@ const NA = '(?: (?:na|lang|pa|muna|ra)){0,2}'
 const MESSAGE = '(?:pa|mag|i|paki)?(?:pm|dm|inbox|chat|message|text|contact|kontakin|call|tawagan|add|email|viber|whatsapp)'
 const IN_NEED = '(?:need|want|tired of|struggling|short|drowning)'
 const TO_US = '(?:sa akin|sakin|sa amin|samin|namo|nako)'
+// "Huwag kang mag-PM" is no invitation.
+const NOT_FORBIDDEN = '(?<!(?:huwag|not|dont|never) (?:\\w{2,6} )?)'
 
 /** What is supplied. */
 const goods = {
@@ -83,7 +85,8 @@ const supplier = {
 /** The reader is called on to do something. */
 const call = {
   toTheNeedy: anyOf(
-    '(?:sino|sinong|kinsa|sa|anyone|those|whoever)(?: ang| may| mga| pa| who| in){0,2} (?:gusto|kailangan|nangangailangan|needs?|nid|naghahanap|gipit)',
+    '(?:sino|sinong|kinsa|sa|anyone|those|whoever)(?: ang| may| mga| pa| who| in){0,2} ' +
+      '(?:gusto|kailangan|nangangailangan|needs?|nid|naghahanap|gipit)',
     `(?:kailangan|need|gusto|hanap)${NA} (?:mo|mong|nyo|nyong|you|ka)`,
     `(?:naghahanap|gipit|short|kapos|baon|pagod|sawa|hirap)${NA} (?:ka|kayo)`,
     // "Drowning in debt?" speaks to the reader, and "Drowning in debt" of the writer.
@@ -91,7 +94,7 @@ const call = {
   ),
   invitation: anyOf(
     `${MESSAGE}${NA}(?: mo| nyo| ka| kayo)?${NA} (?:me|us|him|her|ako|kami|siya|si|${TO_US})|${MESSAGE} (?:mo|nyo) ko`,
-    `(?<!(?:huwag|not|dont|never) (?:\\w{2,6} )?)(?:pa|mag|i)?(?:pm|dm|inbox)|${MESSAGE}${NA}(?: mo| kayo)?$`,
+    `${NOT_FORBIDDEN}(?:pa|mag|i)?(?:pm|dm|inbox)|${MESSAGE}${NA}(?: mo| kayo)?$`,
     `${MESSAGE} (?:mr|mrs|ms|sir|maam|our|for)|(?:me|us) a message`,
     'reach (?:out|me|us)|get in touch|(?:hit|look|find|search) (?:me|him|her|us)|hmu|ask me|privately|in private',
     `usap tayo|\\w*lapit ~ ${TO_US}`,
@@ -126,7 +129,8 @@ const pitch = {
     'agad|kaagad|dayon|mabilis|instant\\w*|fast|quick|easy|rush|urgent|same day|today|now|within|in \\d+|minutes|mins'
   ),
   noChecks: anyOf(
-    '(?:no|walang|walay|without) (?:[ck]oll?ateral|req\\w*|ci|credit|co ?maker|payslip|itr|hassle|documents?|paperwork|checks?|hidden|tanggi\\w*|reject\\w*)',
+    '(?:no|walang|walay|without) ' +
+      '(?:[ck]oll?ateral|req\\w*|ci|credit|co ?maker|payslip|itr|hassle|documents?|paperwork|checks?|hidden|tanggi\\w*|reject\\w*)',
     '(?:kahit|even|regardless|bisan) ~ (?:bad|blacklisted|overdue|od|unemployed|walang|credit)|bad credit',
     'ids? (?:lang|only|ra)'
   ),
@@ -141,10 +145,18 @@ export const PARTS = { ...goods, ...supplier, ...call, ...pitch }
 /** The parts that say, or imply, what is on sale. */
 export const WARES = Object.keys({ ...goods, ...pitch })
 
+// A Filipino verb that has begun takes "na-", "-in-" or "-um-". The present also doubles a syllable ("nagbubura",
+// "binubura"), and the past does not ("nagbura", "binura"). "Singil" only looks like one.
+const BEGUN_VERB = '(?:na|[bhkpst]in|\\w?um)\\w{3,}'
+const PRESENT_VERB = '(?:nag?|\\win|\\wum)\\w?(\\w?[aeiou])\\1|(\\w)(?:in|um)([aeiou])\\2\\3'
+const PAST_VERB = `(?!${PRESENT_VERB}|singil)${BEGUN_VERB}`
+// "Hindi ito scam" is no warning.
+const NOT_DENIED = '(?<!(?:hindi|not|no|walang) (?:\\w{1,4} )?)'
+
 /** Ways in which a sentence speaks of an offer without making one. */
 export const FRAMES = {
   warning: anyOf(
-    '(?<!(?:hindi|not|no|walang) (?:\\w{1,4} )?)(?:(?:na|ma|nang)?(?:scam|budol|biktima|ilad)\\w*|(?:na|ni|ma|manlo|nanlo|ka)loko\\w*|modus)',
+    `${NOT_DENIED}(?:(?:na|ma|nang)?(?:scam|budol|biktima|ilad)\\w*|(?:na|ni|ma|manlo|nanlo|ka)loko\\w*|modus)`,
     '(?:mag)?ingat|(?:um)?iwas\\w*|pagbantay|bawal|peke|babala|paalala',
     '(?:huwag|ayaw) ~ (?:\\w*[nt]iwala|\\w*pat[ou]l\\w*|\\w*padala|\\w*(?:message|pm|dm|chat)|tuo)',
     'beware|warning|avoid|careful|watch out|stay away|fake|fraud|red flags?|trap|trick|lies?|lying',
@@ -174,8 +186,7 @@ export const FRAMES = {
     'i cant (?:lend|loan|give)'
   ),
   story: anyOf(
-    // The present doubles a syllable, and the past does not: "nagbubura ako", "nagbura ako".
-    `(?!(?:nag?|\\win|\\wum)\\w?(\\w?[aeiou])\\1|(\\w)(?:in|um)([aeiou])\\2\\3|singil)(?:na|[bhkpst]in|\\w?um)\\w{3,}${NA} (?:ako|akong|ko|kami|namin)`,
+    `${PAST_VERB}${NA} (?:ako|akong|ko|kami|namin)`,
     'dati|dating|noon|nung|kahapon|kanina|ago|last|used to|was|were',
     '(?:i|we) (?:\\w+ed|paid|got|took|lent|sent|had|lost)'
   )
