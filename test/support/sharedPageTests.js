@@ -13,6 +13,7 @@ export function testSharedPages (startServer) {
     const [asker, helper, blocker, saver] = members
     const open = await asker.ask()
     const hidden = await helper.ask()
+    await helper.ask()
     await saver.ok('PUT', `/threads/${open.id}/saved`)
     const replies = []
     for (let count = 0; count < 9; count++) replies.push(await helper.reply(open))
@@ -31,8 +32,15 @@ export function testSharedPages (startServer) {
     for (const read of reads) for (const viewer of viewers) alone.push(await read(viewer))
     assert.deepEqual(together.flat(), alone)
 
-    const [ofOpen, ofHidden] = together
+    const [ofOpen, ofHidden, , , ofLatest, , ofMine, ofSaved] = together
     assert.deepEqual(ofOpen.map(page => page.replies.items.length), [8, 9, 0, 8, 8, 9])
     assert.deepEqual(ofHidden.map(page => page.thread?.id ?? page), [404, hidden.id, 404, 404, 404, hidden.id])
+    const lengths = pages => pages.map(page => page.items.length)
+    assert.deepEqual([ofLatest, ofMine, ofSaved].map(lengths), [[2, 2, 1, 2, 2, 2], [1, 3, 0, 0, 0, 0], [0, 0, 0, 1, 0, 0]])
+    const listed = ofLatest.slice(0, 4).map(page => page.items.find(thread => thread.id === open.id))
+    assert.deepEqual(
+      listed.map(({ isMine, saved, unreadCount, replyCount }) => [isMine, saved, unreadCount, replyCount]),
+      [[true, false, 8, 8], [false, false, 0, 8], [false, false, 0, 0], [false, true, 8, 8]]
+    )
   })
 }

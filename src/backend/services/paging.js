@@ -6,6 +6,9 @@ export const PAGE_SIZE = 20
 /** One row more than a page shows whether another page follows. */
 export const PAGE_AND_ONE = literal(PAGE_SIZE + 1)
 
+// More readers would leave the database's other connections idle while one of them works.
+export const MOST_SHARING_A_QUERY = 8
+
 export const LARGEST_POSITION = 2 ** 31 - 1
 export const isPosition = value => Number.isInteger(value) && value >= 0 && value <= LARGEST_POSITION
 

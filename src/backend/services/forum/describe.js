@@ -46,11 +46,11 @@ export const describeReply = row => Object.assign(describePost(row), {
   quote: row.quote && describeQuote(row.quote)
 })
 
-export const describeSummary = row => ({
+export const describeSummaryWith = (row, marks) => ({
   id: row.id,
   author: describeAuthor(row.pseudonym, row.avatar_key),
   authorStanding: describeStanding(row),
-  isMine: row.is_mine,
+  isMine: marks.is_mine,
   category: row.category,
   title: row.title,
   excerpt: excerptOf(row.opening),
@@ -60,13 +60,15 @@ export const describeSummary = row => ({
   pinned: row.pinned,
   locked: row.locked,
   solved: row.solved,
-  saved: row.saved,
-  unreadCount: row.unread_count,
+  saved: marks.saved,
+  unreadCount: marks.unread_count,
   hidden: row.status !== 'visible',
   status: row.status,
   lenderEntryId: row.lender_name && row.lender_id,
   lenderName: row.lender_name
 })
+
+export const describeSummary = row => describeSummaryWith(row, row)
 
 export const describeThread = (row, acceptedReply) => Object.assign(describeSummary(row), describePost(row), {
   acceptedReply,

@@ -4,7 +4,8 @@ import { joinOpening } from './columns.js'
 import { describeSummary } from './describe.js'
 import { RECENT_THREADS, lookUp, scanFor } from './search.js'
 import { searchableWords } from './searchWords.js'
-import { LISTED_COLUMNS, filteredThreads, selectSummaries } from './threadLists.js'
+import { LISTED_COLUMNS, selectSummaries } from './summaries.js'
+import { filteredThreads } from './threadLists.js'
 import { shownTo } from './visibility.js'
 
 const MOST_SHOWN = literal(5)

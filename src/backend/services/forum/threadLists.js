@@ -1,8 +1,7 @@
 import { literal, sql, when } from '../../db/statements.js'
 import { LARGEST_POSITION, PAGE_AND_ONE, isPosition, pageOf, readCursor } from '../paging.js'
-import { joinAuthor, joinFollow, joinOpening, summaryColumns } from './columns.js'
-import { describeSummary } from './describe.js'
-import { sharedPage } from './sharedPages.js'
+import { joinOpening } from './columns.js'
+import { LISTED_COLUMNS, sharedSummaries } from './summaries.js'
 import { notBlocked, openTo, shownTo } from './visibility.js'
 
 export const VIEWS = ['latest', 'newest', 'unanswered', 'mine', 'saved']
@@ -27,26 +26,19 @@ export function filteredThreads (viewer, { view, category, lenderEntryId }, { ow
       ${when(view === 'saved', followed(sql`saved`))}`
 }
 
-/** What a summary needs of a thread and its opening post, so that neither is looked up twice. */
-export const LISTED_COLUMNS = sql`t.*, p.id, p.status, p.author_id, p.created_at, p.title, p.body`
-
-/** Summaries of the threads that `chosen` selects as LISTED_COLUMNS and a `position`, highest position first. */
-export const selectSummaries = (viewer, chosen) => sql`
-  select ${summaryColumns(viewer)}, t.position
-  from (select * from (${chosen}) candidates order by position desc limit ${PAGE_AND_ONE}) t
-    cross join lateral (select t.*) p ${joinAuthor} ${joinFollow(viewer)}
-  order by t.position desc, t.seq desc`
+/** These lists are each member's own, so naming the owner keeps anyone else from sharing them. */
+const ownerOf = ({ view }, viewer) => (view === 'mine' || view === 'saved' ? viewer.id : undefined)
 
 const topBy = (key, threads) =>
   sql`(select ${LISTED_COLUMNS}, ${key} as position ${threads} order by ${key} desc limit ${PAGE_AND_ONE})`
 
-const readByAge = sharedPage((viewer, { filters, before }) =>
-  selectSummaries(viewer, topBy(sql`t.seq`, sql`${filteredThreads(viewer, filters)} and t.seq < ${before}`)))
+const readByAge = sharedSummaries((viewer, { filters, before }) =>
+  topBy(sql`t.seq`, sql`${filteredThreads(viewer, filters)} and t.seq < ${before}`))
 
 async function listByAge (db, viewer, filters, cursor) {
   const [before = LARGEST_POSITION] = readCursor(cursor, isPosition)
-  const rows = await readByAge(db, viewer, { common: { filters, before } })
-  return pageOf(rows, describeSummary, row => [row.position])
+  const { rows, describe } = await readByAge(db, viewer.id, { filters, before })
+  return pageOf(rows, describe, row => [row.position])
 }
 
 /** Threads that got a reply after `asOf`, each at the position that it had then. */
@@ -58,25 +50,24 @@ const movedSince = (threads, asOf, before) => sql`
       order by number desc limit 1) earlier
   where earlier.seq < ${before}`
 
-const readByActivity = sharedPage((viewer, { filters, keys }) => {
+const readByActivity = sharedSummaries((viewer, { filters, keys }) => {
   const threads = filteredThreads(viewer, filters, { ownHidden: filters.view === 'mine' })
   const pinsFirst = filters.view === 'latest'
   // As subqueries the keys tell the planner nothing, so it keeps one plan instead of making one for each page.
   const [asOf, before] = keys.map(key => sql`(select ${key}::int)`)
   const inOrder = pinsFirst ? sql`${threads} and not t.pinned` : threads
   const pins = sql`union all select ${LISTED_COLUMNS}, ${literal(LARGEST_POSITION)} ${threads} and t.pinned`
-  const chosen = keys.length > 0
+  return keys.length > 0
     ? sql`${topBy(sql`t.activity_seq`, sql`${inOrder} and t.activity_seq < ${before}`)} union all ${movedSince(inOrder, asOf, before)}`
     : sql`${topBy(sql`t.activity_seq`, inOrder)} ${when(pinsFirst, pins)}`
-  return selectSummaries(viewer, chosen)
 })
 
 /** The cursor carries the newest activity that the first page saw, and later pages keep the order of that moment. */
 async function listByActivity (db, viewer, filters, cursor) {
   const keys = readCursor(cursor, isPosition, isPosition)
-  const rows = await readByActivity(db, viewer, { common: { filters, keys } })
+  const { rows, describe } = await readByActivity(db, viewer.id, { filters, keys, owner: ownerOf(filters, viewer) })
   const newest = rows.find(row => row.position < LARGEST_POSITION)
-  return pageOf(rows, describeSummary, row => [keys[0] ?? newest.position, row.position])
+  return pageOf(rows, describe, row => [keys[0] ?? newest.position, row.position])
 }
 
 export function listThreads (db, viewer, { cursor, ...filters }) {

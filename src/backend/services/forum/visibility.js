@@ -4,6 +4,8 @@ import { sql } from '../../db/statements.js'
 export const notBlocked = (post, viewer) =>
   sql`((${post}.author_id = any(array(select blocked_id from forum_blocks where user_id = ${viewer.id}))) is not true)`
 
+export const blocksAnyone = viewer => sql`exists (select from forum_blocks where user_id = ${viewer.id})`
+
 /** Fit for lists, searches, counts and quotes. */
 export const shownTo = (post, viewer) => sql`(${post}.status = 'visible' and ${notBlocked(post, viewer)})`
 
@@ -15,7 +17,7 @@ export function openTo (post, viewer) {
 
 /** How many of thread `t`'s replies the viewer's blocks leave out. Most members block nobody, and pay nothing for it. */
 export const blockedReplyCount = viewer => sql`
-  case when exists (select from forum_blocks where user_id = ${viewer.id}) then (
+  case when ${blocksAnyone(viewer)} then (
     select count(*)::int from forum_posts reply
     where reply.thread_seq = t.seq and reply.number > 0 and reply.status = 'visible'
       and not ${notBlocked(sql`reply`, viewer)}
