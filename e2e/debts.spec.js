@@ -199,6 +199,23 @@ test('a link to a due that has been paid says so, and offers no amount', async (
   await expect(field(page, 'Amount')).toHaveValue('')
 })
 
+test('a mistyped instalment is mended with its total, and a payment typed twice is pointed out', async ({ openPhone }) => {
+  const page = await openDebts(openPhone)
+  const loan = { 'Lender name': 'Bangko', 'Number of payments': '12', 'Each payment': '1560', 'Payments already made': '7' }
+  await addDebt(page, 'Bank or government loan', loan)
+  await openDetail(page, 'Bangko')
+  await fillForm(page, ['Edit debt'], { 'Minimum payment': '1650' }, ['Save'])
+  await expect(text(page, 'Choose the right total.')).toBeVisible()
+  await fillForm(page, 'Becomes ₱19,800.00')
+  await expect(text(page, '₱8,250.00')).toBeVisible()
+  await saveForm(page)
+  await expect(figure(page)).toHaveText('₱8,250.00')
+
+  await saveForm(page, ['Record payment'])
+  await button(page, 'Record payment').click()
+  await expect(text(page, 'You already recorded ₱1,650.00 on Jan 25.')).toBeVisible()
+})
+
 test('a spreadsheet is previewed, mended and added once', async ({ openPhone }) => {
   const sheet = 'Mga utang\nKanino,Balanse,Tubo,Hulog,Due date\nBPI card,"20,000",36,1000,20\nTita,5000,0,500,10/25\nTotal,"25,000"'
   const page = await openDebts(openPhone)

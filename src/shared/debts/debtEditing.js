@@ -1,11 +1,16 @@
 // The values with which the debt form opens on a stored debt, and the changes that saving it makes.
 import { addDays, weekdayOf } from '../calendar.js'
+import { formatMoney, MAX_CENTAVOS } from '../money.js'
+import { changedTotal } from './changedTotal.js'
 import { statementChange } from './changes.js'
 import { factsFrom, newDebtValues, termFieldsOf, termsFrom } from './debtForm.js'
-import { answersIn, isDated } from './debtQuestions.js'
+import { amountsOf, answersIn, findDebtProblems, isCounted, isDated, TOO_MUCH } from './debtQuestions.js'
 import { pastDues } from './dues.js'
 import { DEBT_KINDS, kindOf } from './kinds.js'
 import { frequencyOf, termsHistory, termsOf, termsOn } from './terms.js'
+
+const CHOOSE_TOTAL = /* i18n */ { id: 'debts.form.chooseTotal', message: 'Choose the right total.' }
+const lessThanMoved = moved => (/* i18n */ { id: 'debts.form.lessThanMoved', message: 'This comes to less than the {moved} left on the old loan. Count that in, or first record the payments that are missing there.', values: { moved } })
 
 const isSame = (left, right) => JSON.stringify(left) === JSON.stringify(right)
 
@@ -81,6 +86,21 @@ export function renewalValues (debt) {
   }
 }
 
+function totalFieldOf (answers) {
+  if (isCounted(answers)) return 'paymentCount'
+  return answers.every === 'list' ? 'dues' : 'balance'
+}
+
+/** As `findDebtProblems`. A new loan smaller than what moves into it would make the difference vanish. */
+export function findRenewalProblems ({ balance, today }, values) {
+  const problems = findDebtProblems(values, today)
+  if (problems) return problems
+  const answers = answersIn(values)
+  const tooSmall = lessThanMoved(formatMoney(balance))
+  if (amountsOf(answers).originalAmount < balance) return { [totalFieldOf(answers)]: tooSmall }
+  return answers.amountReceived < balance ? { amountReceived: tooSmall } : null
+}
+
 const TERM_QUESTIONS = [
   'every', 'ratePct', 'laterRateFrom', 'laterRatePct', 'instalment', 'minimumPct', 'inFull', 'dueDay', 'secondDay', 'weekday',
   'skipSundays', 'dueOn', 'dues', 'statementDay', 'lateBy', 'lateFee', 'latePesos', 'latePct', 'lateOf', 'fromPay'
@@ -112,6 +132,15 @@ export const mayMendOpening = ({ record }, { originalAmount }) =>
 /** Nothing has happened on the debt yet, so a new balance mends a slip and is no statement. */
 export const isJustAdded = debt => debt.trackedSince === debt.today && debt.entries.length === 1
 
+/** As `findDebtProblems`. Only the borrower knows whether new payments mend a slip or spread the same total anew. */
+export function findEditProblems (debt, opened, values) {
+  const problems = findDebtProblems(values, debt.today)
+  const total = changedTotal(debt, opened, values)
+  if (problems || !total) return problems
+  if (values.totalFollows === undefined) return { totalFollows: CHOOSE_TOTAL }
+  return values.totalFollows && total.originalAmount > MAX_CENTAVOS ? { totalFollows: TOO_MUCH } : null
+}
+
 function changedFacts (before, after, today) {
   const was = factsFrom(before, today)
   return Object.fromEntries(Object.entries(factsFrom(after, today)).filter(([name, value]) => value !== was[name]))
@@ -123,8 +152,10 @@ export function debtEditChanges (debt, values, { opened, statementId, now }) {
   const data = changedFacts(answersIn(opened), answers, debt.today)
   if (data.kind) data.type = DEBT_KINDS[data.kind].type
 
+  const mendedTotal = values.totalFollows ? changedTotal(debt, opened, values) : undefined
+  Object.assign(data, mendedTotal)
   if (termsDiffer(opened, values)) {
-    const past = values.termsFrom === 'start' ? [] : pastTermsOf(debt)
+    const past = mendedTotal || values.termsFrom === 'start' ? [] : pastTermsOf(debt)
     Object.assign(data, termFieldsOf([...past, ...termsFrom(answers, debt.today)]))
     // A new date agreed today does not undo having been behind.
     if (past.length > 0 && isDated(answers)) delete data.behindSince

@@ -6,7 +6,7 @@ import { addDays } from '../calendar.js'
 import { PERIOD_KINDS, periodOf } from '../periods.js'
 import { findProblems } from '../records/fields.js'
 import { say } from '../words.js'
-import { debtEditChanges, debtValues, renewalValues } from './debtEditing.js'
+import { debtEditChanges, debtValues, findEditProblems, findRenewalProblems, renewalValues } from './debtEditing.js'
 import { newDebtData, newDebtValues } from './debtForm.js'
 import { findDebtProblems } from './debtQuestions.js'
 import { duesBetween, minimumsIn, remainingDues } from './dues.js'
@@ -23,7 +23,7 @@ function edit (book, changed) {
   const { debt } = book
   const opened = debtValues(debt)
   const values = { ...opened, ...changed }
-  assert.equal(findDebtProblems(values, debt.today), null)
+  assert.equal(findEditProblems(debt, opened, values), null)
   return book.commit(debtEditChanges(debt, values, { opened, statementId: 's', now: book.now() }))
 }
 
@@ -139,6 +139,26 @@ test('a mistyped amount is mended with no correction in the history', () => {
   }
 })
 
+test('a mistyped payment of a list is mended with the total that it made', () => {
+  const listOf = second => [1200, second, 2100].map((amount, index) => ({ day: `2027-0${index + 1}-10`, amount: pesos(amount) }))
+  const book = added({ kind: 'app', every: 'list', interest: 'included', dues: listOf(34_000) }).on('2027-01-10').pay()
+  const opened = debtValues(book.debt)
+  assert.ok(findEditProblems(book.debt, opened, { ...opened, dues: listOf(3400) }).totalFollows)
+  edit(book, { dues: listOf(3400), totalFollows: true })
+  assert.deepEqual([book.debt.balance, book.debt.originalAmount], [pesos(5500), pesos(6700)])
+  assert.deepEqual(duesOf(book), ['01-10 1200', '02-10 3400', '03-10 2100'])
+})
+
+test('a new amount for each of 12 payments mends their total or keeps it, as the borrower says', () => {
+  const inFebruary = () =>
+    added({ kind: 'loan', knows: 'payments', paymentCount: 12, paidCount: 7, instalment: pesos(1560) }).on('2027-02-01')
+  const { debt } = edit(inFebruary(), { instalment: pesos(1650), totalFollows: true })
+  assert.deepEqual([debt.balance, debt.overdueAmount, instalmentCount(debt)], [pesos(8250), pesos(1650), { paid: 7, total: 12 }])
+  const kept = edit(inFebruary(), { instalment: pesos(1650), totalFollows: false }).debt
+  assert.deepEqual([kept.balance, kept.overdueAmount], [pesos(7800), pesos(1560)])
+  assert.equal(edit(inFebruary(), { instalment: pesos(1650), balance: pesos(8000), totalFollows: true }).debt.balance, pesos(8000))
+})
+
 test('an original amount that is filled in later does not raise the balance unless asked to', () => {
   assert.equal(edit(added(), { originalAmount: pesos(15_000) }).debt.balance, pesos(10_000))
   assert.equal(edit(added(), { originalAmount: pesos(15_000), mendsOpening: true }).debt.balance, pesos(15_000))
@@ -154,6 +174,14 @@ test('a renewed 5-6 keeps its lender and daily payment, and starts tomorrow', ()
   const old = added({ kind: 'fiveSix', every: 'day', skipSundays: true, knows: 'payments', paymentCount: 60, instalment: pesos(100) })
   const { debt } = openDebt(newDebtData({ ...renewalValues(old.on('2027-02-01').debt), paymentCount: 120 }, '2027-02-01'))
   assert.deepEqual([debt.balance, debt.nextDue.day, debt.schedule.skipSundays], [pesos(12_000), '2027-02-02', true])
+})
+
+test('a renewal is no smaller than the balance that moves into it', () => {
+  const { debt } = added({ kind: 'fiveSix', every: 'day', knows: 'payments', paymentCount: 40, instalment: pesos(100) })
+  const problemsOf = more => findRenewalProblems(debt, { ...renewalValues(debt), ...more })
+  assert.match(say(problemsOf({ paymentCount: 30 }).paymentCount), /less than the ₱4,000.00 left/)
+  assert.ok(problemsOf({ paymentCount: 60, amountReceived: pesos(1000) }).amountReceived)
+  assert.equal(problemsOf({ paymentCount: 60, amountReceived: pesos(5000) }), null)
 })
 
 test('the form names what is missing or does not agree', () => {

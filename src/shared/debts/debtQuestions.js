@@ -124,9 +124,9 @@ const PROBLEMS = {
   beforeFirstDue: /* i18n */ { id: 'debts.form.beforeFirstDue', message: 'This is before the first due date.' },
   firstDuePassed: /* i18n */ { id: 'debts.form.firstDuePassed', message: 'You have made payments already. For the true cost, choose the day of the first one.' },
   promoOver: /* i18n */ { id: 'debts.form.promoOver', message: 'Choose a date after today.' },
-  receivedMore: /* i18n */ { id: 'debts.form.receivedMore', message: 'This is more than the total to repay.' },
-  tooMuch: /* i18n */ { id: 'debts.form.tooMuch', message: 'This adds up to more than {most}.', values: { most: formatMoney(MAX_CENTAVOS) } }
+  receivedMore: /* i18n */ { id: 'debts.form.receivedMore', message: 'This is more than the total to repay.' }
 }
+export const TOO_MUCH = /* i18n */ { id: 'debts.form.tooMuch', message: 'This adds up to more than {most}.', values: { most: formatMoney(MAX_CENTAVOS) } }
 
 const rangeSchema = shape({
   lenderName: debtSchema.fields.lenderName,
@@ -188,7 +188,7 @@ function amountConflictsIn (answers) {
   const zeroField = answers.originalAmount === 0 ? 'originalAmount' : 'balance'
   return {
     [zeroField]: originalAmount === 0 && isLoan(answers) && PROBLEMS.amount,
-    [every === 'list' ? 'dues' : 'instalment']: isTooMuch && PROBLEMS.tooMuch,
+    [every === 'list' ? 'dues' : 'instalment']: isTooMuch && TOO_MUCH,
     paidCount: paidCount >= paymentCount && PROBLEMS.allPaid,
     ratePct: refuseRate(answers.ratePct),
     laterRatePct: refuseRate(answers.laterRatePct),

@@ -147,10 +147,14 @@ function lowerMinimumFor (covers, after) {
   return due?.isEstimate && due.left > 0 ? [dueChange(after, due, { amount: due.paid })] : undefined
 }
 
+/** A payment of the same amount and date, which a new one may be recording again. */
+const hasTwin = ({ sources }, { amount, paidOn }) =>
+  sources.payments.some(other => other.amount === amount && other.paidOn === paidOn)
+
 /**
  * All that the form says of a payment before it is saved: {@link outcomeOf}, its `changes`, what it `covers`, the values
- * for the `otherWay` to apply it, the entry that it may be `heldBy` and whether it `isHeld`, and the further changes that
- * make its amount the card's `lowerMinimum`.
+ * for the `otherWay` to apply it, the entry that it may be `heldBy` and whether it `isHeld`, whether it `mayBeDouble`,
+ * and the further changes that make its amount the card's `lowerMinimum`.
  */
 export function previewPayment (debt, typed, now) {
   const changes = paymentChanges(debt, typed, now)
@@ -172,6 +176,7 @@ export function previewPayment (debt, typed, now) {
     otherWay: otherWayFor(covers, after, payment),
     heldBy,
     isHeld,
+    mayBeDouble: !existing && hasTwin(debt, payment),
     lowerMinimum: lowerMinimumFor(covers, after)
   }
 }

@@ -170,3 +170,10 @@ test('progress counts all that was bought, and a debt that another loan pays is 
   assert.deepEqual([old.debt.status, old.debt.wasMoved, old.debt.progress, old.debt.totals.paid], ['paid', true, 20, pesos(2000)])
   assert.equal(overallProgress([old.debt, openDebt({ id: 'new', originalAmount: pesos(8000) }).debt]), before)
 })
+
+test('a new payment with the amount and date of a recorded one is pointed out', () => {
+  const book = openDebt().on('2027-01-27').pay({ id: 'first', amount: pesos(850), paidOn: '2027-01-19' })
+  const mayBeDouble = more => book.preview({ amount: pesos(850), paidOn: '2027-01-19', ...more }).mayBeDouble
+  assert.equal(mayBeDouble(), true)
+  for (const other of [{ amount: pesos(800) }, { paidOn: '2027-01-20' }, { id: 'first' }]) assert.equal(mayBeDouble(other), false)
+})

@@ -1,6 +1,9 @@
 import { t } from '@lingui/core/macro'
-import { useState } from 'react'
-import { debtEditChanges, debtValues, renewalValues } from '../../../../shared/debts/debtEditing.js'
+import { useCallback, useState } from 'react'
+import { debtAfter, deriveDebt } from '../../../../shared/debts/debt.js'
+import {
+  debtEditChanges, debtValues, findEditProblems, findRenewalProblems, renewalValues
+} from '../../../../shared/debts/debtEditing.js'
 import { newDebtData, newDebtValues } from '../../../../shared/debts/debtForm.js'
 import { findDebtProblems } from '../../../../shared/debts/debtQuestions.js'
 import { paymentChanges } from '../../../../shared/debts/paying.js'
@@ -25,6 +28,11 @@ function RenewalNotice ({ debt }) {
   )
 }
 
+function draftOfNew (values, today) {
+  const named = { ...values, lenderName: '-' }
+  return findDebtProblems(named, today) ? undefined : deriveDebt({ id: 'draft', ...newDebtData(named, today) }, {}, today)
+}
+
 /** `renewed` is the debt that the new one pays off, if any. */
 function NewDebt ({ debt: renewed }) {
   const today = useToday()
@@ -32,7 +40,7 @@ function NewDebt ({ debt: renewed }) {
   const { save, now } = useDebtActions()
   const [{ id, fields, initial }] = useState(() => ({
     id: newId(),
-    fields: debtFields({ today, payCycle: cycleOn(payCycles, today) }),
+    fields: debtFields({ today, payCycle: cycleOn(payCycles, today) }).filter(({ name }) => !renewed || name !== 'kind'),
     initial: renewed ? renewalValues(renewed) : newDebtValues(today, lastSingleDueDay(periodOf(payCycles, today)))
   }))
 
@@ -44,15 +52,17 @@ function NewDebt ({ debt: renewed }) {
     goTo('Debts')
   }
 
-  const form = useForm({ fields, initial, check: values => findDebtProblems(values, today), onSave })
+  const check = values => (renewed ? findRenewalProblems(renewed, values) : findDebtProblems(values, today))
+  const form = useForm({ fields, initial, check, onSave })
   const previewed = useAfterPaint(form.values, initial)
+  const draftOf = useCallback(values => draftOfNew(values, today), [today])
   return (
     <RecordForm
       title={renewed ? t`Renew this loan` : t`Add a debt`}
       form={form}
       intro={renewed && <RenewalNotice debt={renewed} />}
     >
-      <DebtPreview values={previewed} today={today} />
+      <DebtPreview values={previewed} draftOf={draftOf} />
     </RecordForm>
   )
 }
@@ -64,14 +74,26 @@ function DebtEditor ({ debt }) {
     const opened = debtValues(debt)
     return { opened, fields: debtFields({ today, debt, opened }) }
   })
+  const changesOf = useCallback(
+    values => debtEditChanges(debt, values, { opened, statementId: newId(), now: now() }),
+    [debt, opened, now]
+  )
   const form = useForm({
     fields,
     initial: opened,
-    check: values => findDebtProblems(values, today),
-    onSave: values =>
-      goBackSaying(t`Changes saved.`, save(debtEditChanges(debt, values, { opened, statementId: newId(), now: now() })))
+    check: values => findEditProblems(debt, opened, values),
+    onSave: values => goBackSaying(t`Changes saved.`, save(changesOf(values)))
   })
-  return <RecordForm title={t`Edit debt`} form={form} />
+  const previewed = useAfterPaint(form.edited ? form.values : undefined)
+  const draftOf = useCallback(
+    values => (findEditProblems(debt, opened, values) ? undefined : debtAfter(debt, changesOf(values))),
+    [debt, opened, changesOf]
+  )
+  return (
+    <RecordForm title={t`Edit debt`} form={form}>
+      <DebtPreview values={previewed} draftOf={draftOf} />
+    </RecordForm>
+  )
 }
 
 const EditDebt = withDebt(DebtEditor)

@@ -1,24 +1,17 @@
 import { t } from '@lingui/core/macro'
 import { memo, useMemo } from 'react'
 import { formatNearDay } from '../../../../shared/calendar.js'
-import { deriveDebt } from '../../../../shared/debts/debt.js'
-import { newDebtData } from '../../../../shared/debts/debtForm.js'
-import { findDebtProblems } from '../../../../shared/debts/debtQuestions.js'
 import { uncoveredDues } from '../../../../shared/debts/dues.js'
 import { formatMoney } from '../../../../shared/money.js'
 import { Card, Fact } from '../../Common/index.js'
 import { CapsNotice } from '../CapsNotice.jsx'
 import { TrueCost } from '../TrueCost.jsx'
 
-function draftDebt (values, today) {
-  const named = { ...values, lenderName: '-' }
-  return findDebtProblems(named, today) ? undefined : deriveDebt({ id: 'draft', ...newDebtData(named, today) }, {}, today)
-}
-
-/** What the answers come to, so that a slip shows before it is saved. */
-export const DebtPreview = memo(function DebtPreview ({ values, today }) {
-  const debt = useMemo(() => draftDebt(values, today), [values, today])
+/** What the answers come to, so that a slip shows before it is saved. `draftOf(values)` is that debt, if they make one. */
+export const DebtPreview = memo(function DebtPreview ({ values, draftOf }) {
+  const debt = useMemo(() => values && draftOf(values), [values, draftOf])
   if (!debt) return null
+  const { today } = debt
   const next = uncoveredDues(debt, debt.unpaidDues.length + 1).find(({ day }) => day >= today)
   const since = debt.overdueSince && formatNearDay(debt.overdueSince, today)
   const date = next && formatNearDay(next.day, today)

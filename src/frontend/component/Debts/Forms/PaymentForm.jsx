@@ -51,6 +51,12 @@ function CoveredNotice ({ day, today }) {
   return <Notice tone='good' title={t`The due of ${date} is already covered.`}>{t`You do not need to pay it again.`}</Notice>
 }
 
+function DoubleNotice ({ payment, today }) {
+  const amount = formatMoney(payment.amount)
+  const date = formatNearDay(payment.paidOn, today)
+  return <Notice tone='warning'>{t`You already recorded ${amount} on ${date}. Save only if you paid it twice.`}</Notice>
+}
+
 function PaymentEditor ({ debt, record, link }) {
   const navigation = useNavigation()
   const { save, now } = useDebtActions()
@@ -98,6 +104,7 @@ function PaymentEditor ({ debt, record, link }) {
   const after = {
     amount: (
       <>
+        {shown?.mayBeDouble && <DoubleNotice payment={drawnValues} today={debt.today} />}
         {isNew && <QuickAmounts debt={debt} amount={form.values.amount} onChoose={form.setValues} />}
         {isNew && form.errors.amount && shown?.excess > 0
           ? <MissingCharge debt={debt} excess={shown.excess} onAdd={addMissingCharge} />

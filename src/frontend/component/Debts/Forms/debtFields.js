@@ -1,6 +1,7 @@
 // How the debt form draws its questions. Which of them it asks is decided by ASKS.
 import { msg, t } from '@lingui/core/macro'
 import { addDays, formatWeekday } from '../../../../shared/calendar.js'
+import { changedTotal } from '../../../../shared/debts/changedTotal.js'
 import { isJustAdded, mayMendOpening, termsDiffer } from '../../../../shared/debts/debtEditing.js'
 import { ASKS, isBehind, isCounted, isShareOfBill } from '../../../../shared/debts/debtQuestions.js'
 import { DEBT_KINDS, hasStatements } from '../../../../shared/debts/kinds.js'
@@ -246,6 +247,20 @@ const factFields = debt => [
   }
 ]
 
+const totalField = (debt, opened) => ({
+  name: 'totalFollows',
+  kind: 'choice',
+  label: msg`The total to repay`,
+  hint: msg`Change it if the payments were typed wrongly before.`,
+  options (values) {
+    const [before, after] = [debt, changedTotal(debt, opened, values)].map(total => formatMoney(total.originalAmount))
+    return [{ value: false, label: t`Stays ${before}` }, { value: true, label: t`Becomes ${after}` }]
+  },
+  when: values => changedTotal(debt, opened, values) !== undefined
+})
+
+const mendsTotal = (debt, opened, values) => values.totalFollows && changedTotal(debt, opened, values) !== undefined
+
 const editFields = (debt, opened) => [
   {
     name: 'mendsOpening',
@@ -262,7 +277,7 @@ const editFields = (debt, opened) => [
     kind: 'choice',
     label: msg`The new terms apply`,
     options: TERMS_FROM_OPTIONS,
-    when: values => debt.trackedSince < debt.today && termsDiffer(opened, values),
+    when: values => debt.trackedSince < debt.today && termsDiffer(opened, values) && !mendsTotal(debt, opened, values),
     hint: ({ termsFrom }) => (termsFrom === 'start' ? t`For a mistake: past dues and interest are worked out again.` : t`Past dues and interest stay as they were.`)
   },
   {
@@ -295,6 +310,7 @@ export function debtFields ({ today, payCycle, debt, opened }) {
       follow: (every, values) => startOfSchedule(every, values, context)
     }),
     ...amountFields(debt),
+    ...(debt ? [totalField(debt, opened)] : []),
     ...dateFields(today),
     ...interestFields,
     ...lateFields(today),
