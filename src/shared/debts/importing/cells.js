@@ -5,24 +5,31 @@ import { wordsOf } from './headings.js'
 
 const WORKED_OUT = /^(\d+\.\d\d)(\d)\d+$/
 const LAST_DAY = 31
-const PAID = /^(?:(?:fully )?paid(?: off| in full| na)?|settled|closed|done|(?:bayad|tapos)(?: na)?)$/
+const PAID = /^(?:(?:fully )?paid(?: off| in full| na)?|settled|closed|done|(?:bayad|tapos)(?: na)?|true|yes|oo)$/
+const TICK = /^[✓✔✅☑]/
+const OPEN_ENDED = /^(?:any ?time|flexible|kahit (?:kailan|kelan|magkano)|(?:ka)?pag (?:may|meron|kaya|nagka)|when able|(?:no|walang) (?:due|date|deadline|petsa|fixed))/
+const DEDUCTED = /\b(?:(?:salary|payroll) deduct\w*|kaltas)\b/
+const COUNT = /^(\d{1,4})(?:\.0+)?(?: ?(?:\/|of|out of) ?(\d{1,4}))? ?(?:x|mos?\.?|months?|buwan|payments?|hulog)?$/i
+const AMOUNT_AND_WORDS = /^(.*?\dk?)(?: ?\/ ?| )([a-z].*)$/i
 
+// The first match wins: "Ate Tala" is a sister, and CARD is a microfinance group.
 const KINDS = [
-  ['payLater', /pay ?later|bnpl/],
-  ['card', /\b(?:card|cc|visa|mastercard)\b/],
+  ['payLater', /pay ?later|\b(?:bnpl|spay|ggives|atome|bill ?ease)\b/],
+  ['card', /\b(?:cards?(?! (?:inc|mri|bank|sme)\b)|cc|visa|mastercard)\b/],
   ['fiveSix', /\b(?:5 6|five six|b[ou]mbay)\b/],
   ['tab', /\b(?:store|tab|tindahan|sari sari|lista)\b/],
-  ['family', /\b(?:family|friend|relative|informal|pamilya|kaibigan|kamag anak)\b/],
-  ['app', /\b(?:app|online|ola)\b/],
-  ['loan', /\b(?:bank|bangko|government|gobyerno|salary|sss|pag ibig|gsis|coop)\b/]
+  ['family', /\b(?:family|friends?|relatives?|informal|pamilya|kaibigan|kamag anak|tao)\b/],
+  ['family', /^(?:ate|kuya|tit[ao]|lol[ao]|mama|papa|nanay|tatay|nin[ao]ng|(?:ku)?mare|(?:kum)?pare|pinsan)\b/],
+  ['app', /\b(?:apps?|online|olas?|tala|juan ?hand|digido|cashalo|[gs]loan)\b/],
+  ['loan', /\b(?:banks?|bangko|government|gobyerno|salary|sss|pag ?ibig|gsis|coop)\b/]
 ]
 
 const FREQUENCIES = [
   ['twoWeeks', /\b(?:bi ?weekly|fortnightly|(?:2|two) weeks|dalawang linggo)\b/],
   ['halfMonth', /\b(?:semi ?monthly|twice|2x|cut ?off|payday|sweldo|sahod|kinsenas)\b/],
-  ['day', /\b(?:daily|every ?day|araw araw|arawan|kada araw)\b/],
-  ['week', /\b(?:weekly|every week|lingguhan|linggo linggo|kada linggo)\b/],
-  ['month', /\b(?:monthly|every month|buwanan|buwan buwan|kada buwan)\b/],
+  ['day', /\b(?:daily|(?:every|per) ?day|araw araw|arawan|kada araw)\b/],
+  ['week', /\b(?:weekly|(?:every|per) (?:week|wk)|lingguhan|linggo linggo|kada linggo)\b/],
+  ['month', /\b(?:monthly|(?:every|per) (?:month|mo)|buwanan|buwan buwan|kada buwan)\b/],
   ['once', /\b(?:once|one time|lump sum|isang beses|isang bagsak|isahan)\b/]
 ]
 
@@ -37,6 +44,7 @@ const FILLER = /\b(?:every|each|on|the|of|month|monthly|tuwing|kada|bawat|ika|ng
 const firstMatch = (patterns, text) => patterns.find(([, pattern]) => pattern.test(wordsOf(text)))?.[0]
 
 const unknownFrequency = text => (/* i18n */ { id: 'debts.import.unknownFrequency', message: '"{text}" does not say how often you pay. Choose it here.', values: { text } })
+const notACount = text => (/* i18n */ { id: 'debts.import.notACount', message: '"{text}" is not a number of payments. Enter what you owe now.', values: { text } })
 const twoReadings = text => (/* i18n */ { id: 'debts.import.twoReadings', message: '"{text}" could be one date or two days of the month. Choose when you pay.', values: { text } })
 
 /** A formula leaves many decimals, as in 1916.666667, and these are rounded to the centavo. */
@@ -48,11 +56,28 @@ export function readAmount (text) {
 
 export const kindIn = text => firstMatch(KINDS, text)
 
-export const saysPaid = text => PAID.test(wordsOf(text))
+export const saysPaid = text => PAID.test(wordsOf(text)) || TICK.test(text)
+
+export const saysDeducted = text => DEDUCTED.test(wordsOf(text))
+
+/** "12 mos" is `{ count }`, and "7/12" is `{ count, outOf }`. */
+export function readCount (text) {
+  const [, count, outOf] = COUNT.exec(text) ?? []
+  return count ? { value: { count: Number(count), outOf: outOf && Number(outOf) } } : { problem: notACount(text) }
+}
 
 export function readFrequency (text) {
   const value = firstMatch(FREQUENCIES, text)
   return value ? { value } : { problem: unknownFrequency(text) }
+}
+
+/** `{ amount, every }` for "1,650", "200/day" or "500 kada linggo". "Kahit magkano" gives neither. */
+export function readPayment (text) {
+  if (OPEN_ENDED.test(wordsOf(text))) return { value: {} }
+  const [, digits, words] = AMOUNT_AND_WORDS.exec(text) ?? []
+  const every = words && readFrequency(`per ${words.replace(/^a /i, '')}`).value
+  const { value: amount, problem } = readAmount(every ? digits : text)
+  return problem ? { problem } : { value: { amount, every } }
 }
 
 /** "Every 15th and end of the month" becomes "15 and 31". */
@@ -67,6 +92,9 @@ const isDayOfMonth = number => number >= 1 && number <= LAST_DAY
 
 /** The debt form's values for a due such as "20", "15/30", "Friday" or "daily", or `{ date }` for a whole date. */
 export function readDue (text, { every, readDay }) {
+  if (OPEN_ENDED.test(wordsOf(text))) return { value: { every: 'none' } }
+  // It does not say on which days, so the borrower is asked.
+  if (saysDeducted(text)) return { value: { every: every ?? 'month' } }
   const plain = asDayNumbers(text)
   if (/^\d\d?$/.test(plain)) return { value: { every: every ?? 'month', dueDay: Number(plain) } }
 
@@ -79,6 +107,8 @@ export function readDue (text, { every, readDay }) {
   }
 
   const frequency = readFrequency(text).value
+  // "30th (sweldo)" is one payday, not both.
+  if (frequency === 'halfMonth' && /\d(?!x)/i.test(text)) return { problem: unknownFrequency(text) }
   if (frequency) return { value: { every: frequency } }
   const weekday = WEEKDAYS.findIndex(pattern => pattern.test(plain)) + 1
   if (weekday > 0) return { value: { every: every ?? 'week', weekday } }

@@ -1,4 +1,4 @@
-// What a column of someone's own debt sheet holds, told from its heading in English or Filipino.
+// What a column of someone's own debt sheet may hold, told from its heading in English or Filipino.
 import { foldText } from '../../text.js'
 
 /** Lower-case words with single spaces: "Due_Date*" and "DueDate" both give "due date". */
@@ -8,25 +8,35 @@ export const wordsOf = text =>
 // The first match wins, so "Interest paid" is passed over before "interest" can claim it.
 const COLUMNS = [
   ['status', /\b(?:status|estado|kalagayan)\b/],
-  [undefined, /\b(?:notes?|remarks?|contact|phone|limit|penalty|penalties|multa|fees?|id|ref|no|number|terms?)\b/],
-  [undefined, /\b(?:last|huling|payoff|maturity|end|days|extra|overdue|past due)\b|^(?:total interest|interest (?:paid|amount))/],
-  [undefined, /\b(?:months|payments|installments|instalments) (?:left|remaining|paid)|remaining (?:months|payments)|date paid/],
-  ['borrowedOn', /\b(?:date (?:borrowed|released|of loan)|(?:loan|start|release) date|(?:petsa|kailan) .*(?:utang|hiram|hiniram))/],
+  ['remarks', /\b(?:notes?|remarks?)\b/],
+  ['paidCount', /\b(?:months|mos|terms|payments|instal?lments) (?:paid|made)|\bpaid (?:months|terms)|\bilang? .*(?:nabayaran|bayad na)/],
+  ['leftCount', /\b(?:months|mos|terms|payments|instal?lments) (?:left|remaining)|\b(?:remaining|natitirang) (?:months|terms?|payments|buwan)\b|\bilang \w+ pa\b/],
+  ['paymentCount', /\b(?:terms?|tenor|tenure|months to pay|ilang (?:buwan|hulog))\b|^(?:(?:no |number )?of )?months$|\bof (?:payments|instal?lments)$/],
+  [undefined, /\b(?:contact|phone|limit|penalty|penalties|multa|fees?|id|ref|no|number|method|mode|channel|available)\b/],
+  [undefined, /\b(?:last|huling|payoff|maturity|end|days|extra|overdue|past due|date paid|interest paid)\b/],
+  ['borrowedOn', /\b(?:date (?:borrowed|released|received|of loan)|(?:loan|start|release) date|(?:petsa|kailan) .*(?:utang|hiram|hiniram))/],
   ['every', /\b(?:frequency|how often|schedule|dalas|kadalas)\b/],
   ['kind', /\b(?:type|kind|category|uri|klase)\b/],
+  ['toRepay', /\b(?:with|w|plus|incl|including|kasama(?: ang)?|may) (?:interest|interes|tubo)\b/],
+  ['interestPesos', /^(?:total interest|interest amount)/],
   ['rate', /\b(?:rate|interest|interes|int|apr|tubo|porsi?yento|patong)\b|^%$/],
-  ['instalment', /\b(?:min|minimum|amortization|amort|amount due|due amount|monthly due|mad)\b/],
-  ['due', /\b(?:due|duedate|deadline|takdang?|petsa|kailan|singil|bayaran sa|araw ng|payment (?:date|day))\b/],
-  ['paid', /\b(?:paid|nabayaran|nabayad|naibayad|naihulog|bayad na)\b/],
+  ['instalment', /\b(?:min|minimum|amortization|amort|monthly (?:amount )?due|mad)\b/],
+  ['amountDue', /\b(?:(?:amount|amt|total) due|due amount|tad)\b/],
+  ['billed', /\b(?:statement|soa) bal/],
+  ['balance', /\bbalance due\b/],
+  ['due', /\b(?:due|duedate|deadline|takdang?|petsa ng|kailan|kelan|singil|bayaran sa|araw ng|(?:re)?payment (?:date|day)|date of payment)\b/],
+  ['paid', /\b(?:paid|nabayaran|nabayad|naibayad|naihulog|binayad|binayaran|bayad na)\b/],
+  ['received', /\b(?:received|proceeds|disbursed|natanggap|nakuha)\b/],
   ['original', /\b(?:original|orig|orihinal|starting|initial|beginning|opening)\b/],
   ['balance', /\b(?:balance|bal|balanse|outstanding|remaining|left|owed|owing|owe|natitira|natitirang|natira|kulang)\b/],
   ['instalment', /\b(?:payment|monthly|instal?lment|hulog|bayad|buwanan|buwanang|per month)\b/],
+  ['toRepay', /\b(?:payable|to (?:re)?pay|repayment|babayaran|bayarin)\b|^(?:total|total amount|kabuuan)$/],
   ['original', /\b(?:principal|borrowed|hiniram|inutang|amount|amt|halaga|magkano|total|kabuuang)\b/],
-  ['lender', /\b(?:lender|creditor|name|company|bank|bangko|pangalan|kanino|inutangan|nagpautang|pinagkaka\w+|pinagka\w+)\b/],
-  ['debt', /\b(?:debts?|loans?|utang|account|app|description|particulars)\b/]
+  ['lender', /\b(?:lenders?|creditors?|name|company|banks?|bangko|institution|payee|pangalan|kanino|sino|inutangan|nagpautang|pinagka\w+)\b/],
+  ['debt', /\b(?:debts?|loans?|utang|accounts?|apps?|olas?|lending|platform|provider|cards?|cc|description|particulars)\b/]
 ]
 
-/** The column's meaning, if it has one. 'debt' is either the lender or the balance, which only its cells can tell. */
+/** The column's meaning, if it has one. Some are settled only by the other columns and the cells, in columns.js. */
 export function columnOf (heading) {
   const words = wordsOf(heading)
   return COLUMNS.find(([, pattern]) => pattern.test(words))?.[0]

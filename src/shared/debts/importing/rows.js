@@ -1,32 +1,40 @@
 // Turns the rows of a DebtTable into the debt form's values, so that an imported debt passes the rules of a typed one.
-import { addMonths, dayInMonth, dayOfMonth, monthOf, weekdayOf } from '../../calendar.js'
-import { dayReaderFor } from '../../typedDays.js'
 import { nameKey } from '../../text.js'
-import { findDebtProblems, repeats } from '../debtQuestions.js'
+import { findDebtProblems } from '../debtQuestions.js'
 import { readRate, scaleRate } from '../typedRate.js'
-import { kindIn, readAmount, readDue, readFrequency, saysPaid } from './cells.js'
+import { readAmounts } from './amounts.js'
+import { kindIn, saysPaid } from './cells.js'
+import { dateReadersFor } from './dates.js'
 import { ratePeriodIn } from './headings.js'
+import { readSchedule, withoutFirstPeriod } from './schedule.js'
 
 const LONGEST_KEY = 80
 const FRACTION = /^0?[.,]\d+$/
+const SEVERAL = /[/&,]|\b(?:and|at|or)\b/i
 // What is left of an ñ in a file that was not saved as UTF-8.
 const LOST_LETTER = '\ufffd'
 
 const TOO_MANY_CELLS = /* i18n */ { id: 'debts.import.tooManyCells', message: 'This row has more cells than the headings, perhaps from a comma in an amount. Check every figure.' }
-const PAID_TOO_MUCH = /* i18n */ { id: 'debts.import.paidTooMuch', message: 'The sheet shows more paid than was borrowed. Enter what you owe now.' }
-const NO_BALANCE = /* i18n */ { id: 'debts.import.noBalance', message: 'The sheet has no balance for this one. Enter what you owe now.' }
+const FLAT_INTEREST = /* i18n */ { id: 'debts.import.flatInterest', message: 'This kind of interest is added once, at the start. Check that the balance is all that is left to repay.' }
 const BROKEN_NAME = /* i18n */ { id: 'debts.import.brokenName', message: 'A letter of this name could not be read. Type it again.' }
-const otherFrequency = heading => (/* i18n */ { id: 'debts.import.otherFrequency', message: 'The heading "{heading}" does not fit how often you pay this one. Enter what you pay each time.', values: { heading } })
 
 /**
  * What only the borrower can say about the sheet's rates: `{ example, per, mayBeFractions }`, or nothing if every
  * rate is plain. `per` is what the heading suggests. A column of 0.03 and 0.025 is often 3% and 2.5%.
  */
-export function rateQuestionOf ({ rows, headings }) {
-  const rates = rows.map(({ cells }) => cells.rate).filter(text => text && Number(readRate(text).value) !== 0)
-  const open = rates.filter(text => FRACTION.test(text) || (readRate(text).value && !readRate(text).per))
+export function rateQuestionOf ({ rows }) {
+  const isOpen = text => Number(readRate(text).value) !== 0 && (FRACTION.test(text) || (readRate(text).value && !readRate(text).per))
+  const open = rows.filter(({ cells }) => cells.rate && isOpen(cells.rate))
   if (open.length === 0) return undefined
-  return { example: open[0], per: ratePeriodIn(headings.rate), mayBeFractions: open.every(text => FRACTION.test(text)) }
+  const [{ cells, headings }] = open
+  const mayBeFractions = open.every(row => FRACTION.test(row.cells.rate))
+  return { example: cells.rate, per: ratePeriodIn(headings.rate), mayBeFractions }
+}
+
+/** The question was about the first section's rates. A later one whose heading says otherwise keeps its own period. */
+function answersFor (headings, { answers, question }) {
+  const own = ratePeriodIn(headings.rate)
+  return own && own !== question?.per ? { ...answers, ratePer: own } : answers
 }
 
 function readRateCell (text, { ratePer, ratesAreFractions }) {
@@ -36,71 +44,50 @@ function readRateCell (text, { ratePer, ratesAreFractions }) {
   return { value: { interest: per ?? 'month', ratePct } }
 }
 
-/** A date is the next due: the first to come, or the oldest missed. With no instalment, all is due on it. */
-function scheduleFromDate (date, every, instalment, today) {
-  if (every === 'once' || (!every && !instalment)) return { every: 'once', dueOn: date }
-  const start = date < today ? { behind: true, behindSince: date } : { firstDueOn: date }
-  return { every: every ?? 'month', dueDay: dayOfMonth(date), weekday: weekdayOf(date), dueOn: date, ...start }
+/** "Bank" heads any lender and "Lista" titles any sheet, so a heading can give only the other kinds. */
+function kindOfRow ({ cells, headings, group = '' }) {
+  const headed = [group, headings.lender]
+    .filter(text => !SEVERAL.test(text))
+    .map(kindIn)
+    .find(kind => kind && kind !== 'loan' && kind !== 'tab')
+  return kindIn(cells.kind ?? '') ?? kindIn(cells.lender) ?? headed ?? 'other'
 }
 
-function scheduleOf ({ due = {}, every, instalment, kind }, today) {
-  if (due.date) return { ...scheduleFromDate(due.date, every, instalment, today), instalment }
-  const hasSchedule = due.every || every || instalment
-  if (!hasSchedule) return { every: 'none' }
-  const inFull = kind === 'tab' && !instalment
-  return { every: every ?? 'month', ...due, inFull, instalment: inFull ? undefined : instalment ?? 0 }
-}
-
-/**
- * A sheet gives the next due, seldom the loan's first. Taken for the first, it would be charged all the interest since
- * the date borrowed. So it is dropped where it comes next anyway, and otherwise the date borrowed is.
- */
-function withoutFirstPeriod (values, today) {
-  const { every, firstDueOn, dueDay, borrowedOn, ratePct } = values
-  if (every !== 'month' || !firstDueOn || !borrowedOn) return values
-  const comesNext = dayInMonth(addMonths(monthOf(firstDueOn), -1), dueDay) < today
-  if (comesNext) return { ...values, firstDueOn: undefined }
-  return Number(ratePct) === 0 ? values : { ...values, borrowedOn: undefined }
-}
-
-function readRow ({ cells, overflows }, { today, readDay, answers, headings }) {
-  const problems = overflows ? { balance: TOO_MANY_CELLS } : {}
-  if (cells.lender.includes(LOST_LETTER)) problems.lenderName = BROKEN_NAME
+function readRow (sheetRow, context) {
+  const { cells, headings, overflows } = sheetRow
+  const { today, answers, readPastDay } = context
+  const problems = {}
+  const mark = (field, problem) => { problems[field] ??= problem }
   function read (column, field, reader) {
     const { value, problem } = cells[column] ? reader(cells[column]) : {}
-    if (problem) problems[field] ??= problem
+    if (problem) mark(field, problem)
     return value
   }
+  if (overflows) mark('balance', TOO_MANY_CELLS)
+  if (cells.lender.includes(LOST_LETTER)) mark('lenderName', BROKEN_NAME)
 
-  const kind = kindIn(cells.kind ?? '') ?? kindIn(cells.lender) ?? 'other'
-  const originalAmount = read('original', 'originalAmount', readAmount)
-  let balance = read('balance', 'balance', readAmount)
-  if (!cells.balance && originalAmount !== undefined) balance = originalAmount - (read('paid', 'balance', readAmount) ?? 0)
-  if (balance < 0) problems.balance = PAID_TOO_MUCH
-  // A blank or a dash among the balances means "all paid" as often as "nothing paid yet".
-  if (cells.balance === '' && !cells.paid) problems.balance ??= NO_BALANCE
-
-  const headed = readFrequency(headings.instalment ?? '').value
-  const every = read('every', 'every', readFrequency) ?? (cells.instalment && headed !== 'month' ? headed : undefined)
-  const due = read('due', 'every', text => readDue(text, { every, readDay }))
-  const instalment = read('instalment', 'instalment', readAmount)
-  const borrowedOn = read('borrowedOn', 'borrowedOn', readDay)
-  const rate = read('rate', 'ratePct', text => readRateCell(text, answers))
+  const row = { cells, headings, read, mark }
+  const kind = kindOfRow(sheetRow)
+  const schedule = readSchedule(row, kind, context)
+  const amounts = readAmounts(row, schedule)
+  const rate = read('rate', 'ratePct', text => readRateCell(text, answersFor(headings, context)))
+  const isFlat = kind === 'fiveSix' || /add.?on/i.test(headings.rate ?? '')
+  if (isFlat && Number(rate?.ratePct) > 0 && !amounts.interest) {
+    amounts.interest = 'included'
+    mark('interest', FLAT_INTEREST)
+  }
   const values = withoutFirstPeriod({
     kind,
     lenderName: cells.lender || undefined,
     lateBy: 'unknown',
     knows: 'balance',
-    originalAmount,
-    balance: problems.balance && !overflows ? undefined : balance,
-    borrowedOn,
+    borrowedOn: read('borrowedOn', 'borrowedOn', readPastDay),
     interest: problems.ratePct ? answers.ratePer ?? 'month' : 'unknown',
     ...rate,
-    ...scheduleOf({ due, every, instalment, kind }, today)
+    ...schedule,
+    ...amounts,
+    balance: problems.balance && !overflows ? undefined : amounts.balance
   }, today)
-  if (headed && instalment > 0 && repeats(values) && values.every !== headed) {
-    problems.instalment = otherFrequency(headings.instalment)
-  }
   // A cell that could not be read also leaves a gap, which need not be named as well.
   return { values, problems: Object.keys(problems).length > 0 ? problems : { ...findDebtProblems(values, today) } }
 }
@@ -134,24 +121,26 @@ function findDoubles (rows, debts) {
  * @property {'kept'|'repeated'|'paid'|'markedPaid'} [leftOut] Why it starts unticked.
  */
 
-/** The ImportRows of a table. `answers` is `{ ratePer, ratesAreFractions }`, and `debts` are those already kept. */
-export function importRows (table, { answers, debts, today }) {
-  const readDay = dayReaderFor(table.rows.flatMap(({ cells }) => [cells.due ?? '', cells.borrowedOn ?? '']))
-  const rows = table.rows.map(row => ({
-    line: row.line,
-    key: nameKey(row.cells.lender).slice(0, LONGEST_KEY),
-    ...readRow(row, { today, readDay, answers, headings: table.headings })
-  }))
-  const doubles = findDoubles(rows, debts)
-  const texts = table.rows.map(({ cells }) => JSON.stringify(cells))
+function whyNotOwed ({ status = '', balance }, values) {
+  // Beside a balance, "Paid" may mean only this month's due.
+  if (!balance && saysPaid(status)) return 'markedPaid'
+  return values.balance === 0 ? 'paid' : undefined
+}
 
-  function whyLeftOut (row, index) {
-    if (doubles.has(row)) return 'kept'
-    if (texts.indexOf(texts[index]) < index) return 'repeated'
-    // Beside a balance, "Paid" may mean only this month's due.
-    const { status = '', balance } = table.rows[index].cells
-    if (!balance && saysPaid(status)) return 'markedPaid'
-    return row.values.balance === 0 ? 'paid' : undefined
-  }
-  return rows.map((row, index) => ({ ...row, leftOut: whyLeftOut(row, index) }))
+/**
+ * The ImportRows of a table. `answers` is `{ ratePer, ratesAreFractions }`, `debts` are those already kept, and
+ * `paydays` are the borrower's two days of the month, if they have two.
+ */
+export function importRows (table, { answers, debts, today, paydays }) {
+  const dates = table.rows.flatMap(({ cells }) => [cells.due ?? '', cells.borrowedOn ?? ''])
+  const context = { today, paydays, answers, question: rateQuestionOf(table), ...dateReadersFor(dates, today) }
+  const texts = table.rows.map(({ cells }) => JSON.stringify(cells))
+  const rows = table.rows.map((row, index) => {
+    const { values, problems } = readRow(row, context)
+    const leftOut = texts.indexOf(texts[index]) < index ? 'repeated' : whyNotOwed(row.cells, values)
+    return { line: row.line, key: nameKey(row.cells.lender).slice(0, LONGEST_KEY), values, problems, leftOut }
+  })
+  // A row that stays out anyway must not claim the debt of the row that was added.
+  const doubles = findDoubles([...rows.filter(row => !row.leftOut), ...rows.filter(row => row.leftOut)], debts)
+  return rows.map(row => (doubles.has(row) ? { ...row, leftOut: 'kept' } : row))
 }

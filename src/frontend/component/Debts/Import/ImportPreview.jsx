@@ -3,8 +3,10 @@ import { useMemo, useRef, useState } from 'react'
 import { newDebtData } from '../../../../shared/debts/debtForm.js'
 import { importRows, rateQuestionOf } from '../../../../shared/debts/importing/rows.js'
 import { formatMoney, sumBy } from '../../../../shared/money.js'
+import { cycleOn } from '../../../../shared/periods.js'
 import { useDebtActions } from '../../../hooks/useDebtActions.js'
 import { useDebts } from '../../../hooks/useDebts.js'
+import { useProfile } from '../../../hooks/useProfile.js'
 import { useToday } from '../../../hooks/useToday.js'
 import { newId } from '../../../platform/ids'
 import { Button, Column, Fact, LeaveGuard, List, Notice, Screen, Txt, goBackSaying } from '../../Common/index.js'
@@ -38,6 +40,7 @@ function whyNotYet (chosen) {
 export function ImportPreview ({ table, onStartOver }) {
   const today = useToday()
   const debts = useDebts()
+  const { payCycles } = useProfile()
   const { save } = useDebtActions()
   const fields = useMemo(() => debtFields({ today }), [today])
   const question = useMemo(() => rateQuestionOf(table), [table])
@@ -47,7 +50,10 @@ export function ImportPreview ({ table, onStartOver }) {
   const [mending, setMending] = useState()
   const settled = useRef(false)
 
-  const read = useMemo(() => importRows(table, { answers, debts, today }), [table, answers, debts, today])
+  const read = useMemo(() => {
+    const { every, days } = cycleOn(payCycles, today)
+    return importRows(table, { answers, debts, today, paydays: every === 'halfMonth' ? days : undefined })
+  }, [table, answers, debts, today, payCycles])
   const rows = read.map(row => ({ ...row, ticked: !row.leftOut, ...edits[row.line] }))
   const chosen = rows.filter(row => row.ticked)
   const answered = isAnswered(question, answers)

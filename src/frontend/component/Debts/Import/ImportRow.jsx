@@ -1,6 +1,9 @@
 import { msg, t } from '@lingui/core/macro'
 import { formatDay } from '../../../../shared/calendar.js'
 import { newDebtData } from '../../../../shared/debts/debtForm.js'
+import { repeats } from '../../../../shared/debts/debtQuestions.js'
+import { KIND_LABELS } from '../../../../shared/debts/labels.js'
+import { hasPaymentSet } from '../../../../shared/debts/terms.js'
 import { formatMoney } from '../../../../shared/money.js'
 import { say } from '../../../../shared/words.js'
 import { Badge, Card, Checkbox, ListRow, Txt } from '../../Common/index.js'
@@ -24,7 +27,11 @@ function Reading ({ values, today }) {
     <>
       <Txt variant='label'>{t`Balance ${balance}`}</Txt>
       <Txt variant='small' tone='muted'>{describeSchedule(record, today)}</Txt>
-      <Txt variant='small' tone='muted'>{describeRate(record)}</Txt>
+      <Txt variant='small' tone='muted'>{`${say(KIND_LABELS[record.kind])} · ${describeRate(record)}`}</Txt>
+      {record.fromPay && <Txt variant='small' tone='muted'>{t`Deducted from my pay`}</Txt>}
+      {repeats(values) && !hasPaymentSet(record) && (
+        <Txt variant='small' tone='warning'>{t`Nothing will show as due. Tap to enter what you pay each time.`}</Txt>
+      )}
       {since && <Txt variant='small' tone='warning'>{t`Overdue since ${since}. If you paid it, tap to change this.`}</Txt>}
     </>
   )

@@ -1,0 +1,51 @@
+// When a row of a debt sheet says to pay, and how much, as the debt form's values.
+import { addMonths, dayInMonth, dayOfMonth, monthOf, weekdayOf } from '../../calendar.js'
+import { repeats } from '../debtQuestions.js'
+import { readAmount, readDue, readFrequency, readPayment, saysDeducted } from './cells.js'
+
+const otherFrequency = heading => (/* i18n */ { id: 'debts.import.otherFrequency', message: 'The heading "{heading}" does not fit how often you pay this one. Enter what you pay each time.', values: { heading } })
+const otherDue = text => (/* i18n */ { id: 'debts.import.otherDue', message: '"{text}" does not fit when this one is due. Check both.', values: { text } })
+
+/** A date is the next due: the first to come, or the oldest missed. */
+function startingOn (date, every, today) {
+  const start = date < today ? { behind: true, behindSince: date } : { firstDueOn: date }
+  return { every, dueDay: dayOfMonth(date), weekday: weekdayOf(date), dueOn: date, ...start }
+}
+
+function scheduleOf ({ due = {}, every, instalment, isAllAtOnce, kind }, { today, paydays = [] }) {
+  if (due.date && (every === 'once' || (!every && isAllAtOnce))) return { every: 'once', dueOn: due.date, instalment }
+  if (due.date) return { ...startingOn(due.date, every ?? 'month', today), instalment }
+  const hasSchedule = due.every || every || instalment
+  if (!hasSchedule || due.every === 'none') return { every: 'none' }
+
+  const inFull = kind === 'tab' && !instalment
+  const schedule = { every: every ?? 'month', ...due, inFull, instalment: inFull ? undefined : instalment ?? 0 }
+  const isEachPayday = schedule.every === 'halfMonth' && !schedule.dueDay
+  return isEachPayday ? { ...schedule, dueDay: paydays[0], secondDay: paydays[1] } : schedule
+}
+
+export function readSchedule ({ cells, headings, read, mark }, kind, context) {
+  const { amount: instalment, every: typed } = read('instalment', 'instalment', readPayment) ?? {}
+  const stated = typed ?? readFrequency(headings.instalment ?? '').value
+  const every = read('every', 'every', readFrequency) ?? (instalment && stated !== 'month' ? stated : undefined)
+  const due = read('due', 'every', text => readDue(text, { every, readDay: context.readDueDay }))
+  const isAllAtOnce = !instalment || instalment >= readAmount(cells.balance || cells.toRepay || cells.original || '').value
+
+  const schedule = scheduleOf({ due, every, instalment, isAllAtOnce, kind }, context)
+  if (stated && instalment > 0 && repeats(schedule) && schedule.every !== stated) {
+    mark('instalment', typed ? otherDue(cells.instalment) : otherFrequency(headings.instalment))
+  }
+  return { ...schedule, fromPay: [cells.due, cells.status].some(text => text && saysDeducted(text)) }
+}
+
+/**
+ * A sheet gives the next due, seldom the loan's first. Taken for the first, it would be charged all the interest since
+ * the date borrowed. So it is dropped where it comes next anyway, and otherwise the date borrowed is.
+ */
+export function withoutFirstPeriod (values, today) {
+  const { every, firstDueOn, dueDay, borrowedOn, ratePct } = values
+  if (every !== 'month' || !firstDueOn || !borrowedOn) return values
+  const comesNext = dayInMonth(addMonths(monthOf(firstDueOn), -1), dueDay) < today
+  if (comesNext) return { ...values, firstDueOn: undefined }
+  return Number(ratePct) === 0 ? values : { ...values, borrowedOn: undefined }
+}
