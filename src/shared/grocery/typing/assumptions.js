@@ -1,4 +1,5 @@
 // What a line most likely means where it does not say. `usual` is what `findAlike` knows of its name.
+import { readMoney } from '../../money.js'
 import { findAlike } from '../catalog.js'
 import { PRICE_BASES, priceLike, unitPriceOf } from '../pricing.js'
 import { readQuantity } from '../quantity.js'
@@ -52,6 +53,14 @@ export function amountForPrice ({ per, basis }, usual, schoolDays) {
   const isSoldLoose = isMeasure(unit) || (usual.category === 'food' && ['piraso', 'tali'].includes(unit))
   if (basis === undefined && isSoldLoose) return { quantity: ONE, unit: undefined, basis: 'line' }
   return { quantity: ONE, unit: unit && priceUnitOf(unit), basis: 'unit' }
+}
+
+/** "1 dosena itlog @9" is twelve eggs at ₱9, since no dozen is that cheap. */
+export function inPiecesIfPricedSo (amount, price, usual) {
+  if (amount.unit !== 'dosena' || !price || price.per === 'dosena' || amount.basis === 'line') return amount
+  const isPiecePrice = price.per === 'piraso' ||
+    readMoney(price.number.digits).value < roughUnitPrice(usual, 'piraso') * BELIEVABLE_GAP
+  return isPiecePrice ? { quantity: amount.quantity * 12, unit: 'piraso', basis: 'unit' } : amount
 }
 
 /** A piece of something that comes in cans or sachets is one of those. */

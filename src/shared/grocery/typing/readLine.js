@@ -5,7 +5,9 @@ import { findAlike, findKnown } from '../catalog.js'
 import { costOf, oversizeProblem, priceLike } from '../pricing.js'
 import { readQuantity } from '../quantity.js'
 import { ONE, isDaily, isMeasure, priceUnitOf, quantityPerPrice } from '../units.js'
-import { amountForPrice, assumedBasis, assumedUnit, isCount, usualAmount, usualFor } from './assumptions.js'
+import {
+  amountForPrice, assumedBasis, assumedUnit, inPiecesIfPricedSo, isCount, usualAmount, usualFor
+} from './assumptions.js'
 import { simplifyBaon } from './baon.js'
 import { isPricedByMeasure, judgeSize, piecesIn, sizesIn } from './packs.js'
 import { findCellPhrases, findPhrases } from './phrases.js'
@@ -71,7 +73,7 @@ function readingOf (phrases, { memory, schoolDays }) {
 
   const usual = usualFor(phrases.name, memory)
   const numbers = assignNumbers(phrases, usual)
-  const { basis, ...line } = amountOf(numbers, usual, schoolDays)
+  const { basis, ...line } = inPiecesIfPricedSo(amountOf(numbers, usual, schoolDays), numbers.price, usual)
   const priced = numbers.price ? priceOf(numbers.price, line, basis, usual) : usual.last && priceLike(usual.last, line)
   const { doubtful, ...price } = priced ?? {}
   const category = isDaily(line) ? 'baon' : usual.category

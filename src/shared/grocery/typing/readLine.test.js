@@ -25,8 +25,9 @@ const SPELLINGS = {
   'manok: 1 1/2 kg': ['1 1/2 kg manok', '1½kg manok', '1-1/2 kilo manok', "isa't kalahating kilo manok", 'manok 1.5 kg po'],
   'itlog: 12 piraso at ₱8.50 each': [
     'itlog x12 ₱8.50', '12 itlog 8.50', 'itlog 12 x 8.50', 'itlog 8.50 x 12', 'itlog ₱8.50 × 12', 'itlog 12pcs 8.50 isa',
-    '12x itlog tig-8.50', 'itlog 12 piraso 8.50 each'
+    '12x itlog tig-8.50', 'itlog 12 piraso 8.50 each', '1 dosena itlog @8.50', 'isang dosenang itlog 8.50/pc'
   ],
+  'itlog: 1 dosena at ₱108.00 a dosena': ['1 dosena itlog 108'],
   'kamatis: ₱20.00 worth': ['kamatis ₱20', 'kamatis 20', '20 pesos kamatis', '₱20 worth of kamatis', 'bente pesos na kamatis', 'kamatis 20 lang'],
   'mansanas: 3 piraso for ₱100.00': ['mansanas 3 for ₱100', '3 for 100 mansanas', '3 mansanas for 100', 'mansanas 3/100', 'mansanas tatlo 100'],
   'mansanas: 6 piraso for ₱200.00': ['6 mansanas 3 for 100'],
