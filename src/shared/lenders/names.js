@@ -25,20 +25,29 @@ const COMMON_WORDS = new Set(`
   harassment complaint complaints reklamo customer service hotline contact number rate rates feedback
   is it this the a an or not still about from my how what ano ang yung si ni kay sa ng na pa ba bang po ko o at ito to yan kaya daw hindi talaga
 `.trim().split(/\s+/))
+// Common only together. Alone, "cash" tells one lender from another, or an imitator from the real one.
+const COMMON_PAIRS = /^(?:(?:cash|quick|fast|instant) loans?|pay later)$/
 const JOINED_ENDING = /(?:online|loans?|lending|apps?|ph){1,3}$/
 const SHORTEST_UNJOINED_KEY = 6
 const MOST_DROPPED = 6
 
-/** How many common words a list begins with. One word is always left. */
-function countCommon (words) {
-  const firstOwn = words.findIndex(word => !COMMON_WORDS.has(word))
-  return Math.min(firstOwn < 0 ? words.length - 1 : firstOwn, MOST_DROPPED)
+function isCommon (word, index, words) {
+  const pairs = [`${words[index - 1]} ${word}`, `${word} ${words[index + 1]}`]
+  return COMMON_WORDS.has(word) || pairs.some(pair => COMMON_PAIRS.test(pair))
+}
+
+/** How many words can be dropped from the start, given which are common. One word is always left. */
+function countDroppable (areCommon) {
+  const firstOwn = areCommon.indexOf(false)
+  return Math.min(firstOwn < 0 ? areCommon.length - 1 : firstOwn, MOST_DROPPED)
 }
 
 /** The keys to try for a search, in turn: as typed, then with ever fewer of the common words at its ends. */
 export function keysToSearch (typed) {
   const words = foldText(typed).split(/[^\p{L}\p{N}]+/u).filter(Boolean)
-  const [leading, trailing] = [words, [...words].reverse()].map(countCommon)
+  const areCommon = words.map(isCommon)
+  const leading = countDroppable(areCommon)
+  const trailing = countDroppable([...areCommon].reverse())
   const parts = []
   for (let start = 0; start <= leading; start++) {
     for (let dropped = 0; dropped <= trailing; dropped++) parts.push(words.slice(start, words.length - dropped))
