@@ -35,3 +35,7 @@ test('every guide has a source, and names only offices that Help lists', () => {
     assert.ok(offices.every(key => OFFICES.some(office => office.key === key)), id)
   }
 })
+
+test('searching for the guides themselves lists them all, since a busy forum does not show them', () => {
+  for (const typed of ['guide', 'Guides', 'gabay']) assert.deepEqual(searchGuides(typed), GUIDES)
+})

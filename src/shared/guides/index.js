@@ -9,6 +9,7 @@ export { GUIDES }
 
 const WORTH_OF_A_TELLING_CUE = 2
 const SHORTEST_SEARCH_WORD = 3
+const WORDS_FOR_GUIDES = ['guide', 'guides', 'gabay']
 
 const wordsOf = text => foldText(text).replace(/['’]/g, '').replace(/[^a-z0-9]+/g, ' ').trim()
 
@@ -31,6 +32,7 @@ export const guideFor = text => guidesAbout(text)[0]
 export function searchGuides (text) {
   const wanted = wordsOf(text).split(' ').filter(word => word.length >= SHORTEST_SEARCH_WORD)
   if (wanted.length === 0) return []
+  if (wanted.every(word => WORDS_FOR_GUIDES.includes(word))) return GUIDES
   const holding = GUIDES.filter(({ title, paragraphs }) => {
     const words = ` ${wordsOf([title, ...paragraphs].map(say).join(' '))}`
     return wanted.every(word => words.includes(` ${word}`))

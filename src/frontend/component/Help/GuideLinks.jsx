@@ -11,7 +11,7 @@ export function GuideLinks ({ guides, title = t`Guides from Ahon` }) {
       <Card flush>
         {guides.map(guide => (
           <ListRow
-            dense
+            dense={guides.length > 1}
             key={guide.id}
             icon={mdiBookOpenVariantOutline}
             title={guide.title}
