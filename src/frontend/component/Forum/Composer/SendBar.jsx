@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro'
 import { mdiHandHeartOutline, mdiSendOutline } from '@mdi/js'
 import { useState } from 'react'
 import { Keyboard } from 'react-native'
+import { textOfPost } from '../../../../shared/forum/postText.js'
 import { NEEDS_INTERNET } from '../../../helpers/apiClient.js'
 import { useOnline } from '../../../hooks/useOnline.js'
 import { Button, Notice, Row } from '../../Common/index.js'
@@ -36,7 +37,7 @@ export function SendBar ({ composer, label, isEdit }) {
   if (showsContacts) return <CrisisContacts onClose={() => setShowsContacts(false)} />
   return (
     <>
-      <CrisisNote text={`${draft.title ?? ''} ${draft.body}`} onOpen={showContacts} />
+      <CrisisNote text={textOfPost(draft)} onOpen={showContacts} />
       <SendStatus composer={composer} isEdit={isEdit} />
       <Row wrap>
         <Button kind='quiet' icon={mdiHandHeartOutline} onPress={showContacts}>{t`Crisis line`}</Button>

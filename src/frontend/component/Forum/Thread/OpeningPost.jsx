@@ -1,5 +1,6 @@
 import { mdiBankOutline } from '@mdi/js'
 import { memo } from 'react'
+import { textOfPost } from '../../../../shared/forum/postText.js'
 import { Badge, Chip, Column, Row, Txt, goTo } from '../../Common/index.js'
 import { CrisisAfterPosting } from '../Composer/CrisisLine.jsx'
 import { categoryOf } from '../forumChoices.js'
@@ -21,7 +22,7 @@ export function ThreadTitle ({ thread }) {
 
 export const OpeningPost = memo(function OpeningPost ({ thread, onMenu }) {
   const { body, lenderEntryId, lenderName } = thread
-  const text = `${thread.title}\n${body}`
+  const text = textOfPost(thread)
   return (
     <>
       <ThreadTitle thread={thread} />
