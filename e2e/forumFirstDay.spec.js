@@ -2,6 +2,7 @@
 import { replyTarget, threadTarget } from '../test/support/forum.js'
 import { chooseOption, joinForum, openThread, post, typeReply, uniqueWord } from './support/forum.js'
 import { button, expect, field, keptOffline, openTab, test, text } from './support/test.js'
+import { LOCALES, speaking } from './support/words.js'
 
 test.use({ serverName: 'first day' })
 
@@ -54,6 +55,38 @@ test('the crisis line stays under a thread written in distress, for its writer a
   await text(writing, 'someone will listen').click()
   await expect(button(writing, '1553')).toBeVisible()
   await expect(text(reading, 'someone will listen')).toHaveCount(0)
+})
+
+test('a title written in distress keeps the crisis line, whatever the details begin with', async ({ openPhone, server }) => {
+  const page = await openPhone({ name: (await joinForum(server)).name })
+  await openTab(page, 'Forum')
+  await button(page, 'Start a thread').click()
+  await field(page, 'Details').fill('Yung collector tawag nang tawag.')
+  await field(page, 'Title').fill('Gusto ko nang mamatay')
+  await expect(text(page, 'someone will listen')).toBeVisible()
+})
+
+test('a held thread opens from its notice, and says that replies are still to come', async ({ openPhone, server }) => {
+  const asker = await joinForum(server)
+  const thread = await asker.ask({ body: 'Legit ba ang example.com?' })
+  const page = await openPhone({ name: asker.name })
+  await openTab(page, 'Forum')
+  await button(page, 'Open thread').click()
+  await expect(post(page, thread.body)).toContainText('Under review')
+  await expect(text(page, 'Members can reply once a moderator lets this through.')).toBeVisible()
+  await (await joinModerator(server)).resolve(threadTarget(thread), 'dismissed')
+  await expect(button(page, 'Write a reply')).toBeVisible()
+})
+
+test('in Filipino, the crisis line and Post share one row, which leaves room for the keyboard', async ({ openPhone, server }) => {
+  const say = speaking('fil')
+  const member = await joinForum(server)
+  const thread = await member.ask()
+  const page = await openPhone({ name: member.name, locale: LOCALES.fil })
+  await openThread(page, thread)
+  await button(page, say('Write a reply')).click()
+  const leftOf = async name => (await button(page, say(name)).boundingBox()).x
+  expect(await leftOf('Post reply')).toBeGreaterThan(await leftOf('Crisis line'))
 })
 
 test('a new account’s offer waits, the moderator sees the count at once, and a kept link names its site', async ({ openPhone, server }) => {

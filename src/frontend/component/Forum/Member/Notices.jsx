@@ -2,7 +2,7 @@ import { msg, t } from '@lingui/core/macro'
 import { memo } from 'react'
 import { useForumProfile } from '../../../hooks/useForumProfile.js'
 import { useNoticeActions, useNotices } from '../../../hooks/useNotices.js'
-import { Button, Notice } from '../../Common/index.js'
+import { Button, Notice, goTo } from '../../Common/index.js'
 import { sayFailure } from '../feedback.js'
 import { reasonLine } from '../forumWords.js'
 
@@ -34,6 +34,15 @@ export const Notices = memo(function Notices () {
   if (!notice) return suspension ? <SuspensionNotice suspension={suspension} /> : null
 
   const [title, why] = describe(notice)
-  const gotIt = <Button kind='quiet' onPress={() => dismiss(notice).catch(sayFailure)}>{t`Got it`}</Button>
-  return <Notice tone='warning' title={title} actions={gotIt}>{why}{notice.excerpt ? `\n“${notice.excerpt}”` : ''}</Notice>
+  const { action, threadId, excerpt } = notice
+  const actions = (
+    <>
+      {/* A hidden thread is not in the list under this notice. */}
+      {action !== 'suspend' && Boolean(threadId) && (
+        <Button kind='quiet' onPress={() => goTo('Thread', { threadId })}>{t`Open thread`}</Button>
+      )}
+      <Button kind='quiet' onPress={() => dismiss(notice).catch(sayFailure)}>{t`Got it`}</Button>
+    </>
+  )
+  return <Notice tone='warning' title={title} actions={actions}>{why}{excerpt ? `\n“${excerpt}”` : ''}</Notice>
 })

@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro'
-import { mdiLockOutline, mdiReplyOutline } from '@mdi/js'
+import { mdiClockOutline, mdiLockOutline, mdiReplyOutline } from '@mdi/js'
 import { draftName, useWaitingDraft } from '../../../hooks/useForumDraft.js'
 import { Button, Notice, goTo } from '../../Common/index.js'
 import { SuspensionNotice } from '../Member/Notices.jsx'
@@ -10,7 +10,10 @@ export function ReplyButton ({ thread, replies, profile: { member, suspension },
   if (suspension) return <SuspensionNotice suspension={suspension} />
   if (thread.locked || thread.hidden) {
     const showDraft = isWaiting && <Button kind='quiet' onPress={() => goTo('ForumDrafts')}>{t`See your draft`}</Button>
-    return <Notice tone='muted' icon={mdiLockOutline} actions={showDraft}>{t`This thread takes no new replies.`}</Notice>
+    const [icon, why] = thread.status === 'under_review' && !thread.locked
+      ? [mdiClockOutline, t`Members can reply once a moderator lets this through.`]
+      : [mdiLockOutline, t`This thread takes no new replies.`]
+    return <Notice tone='muted' icon={icon} actions={showDraft}>{why}</Notice>
   }
   if (!member) return <Button onPress={() => goTo('ForumProfile')}>{t`Join the forum to reply`}</Button>
   return <Button icon={mdiReplyOutline} onPress={onPress}>{isWaiting ? t`Continue your reply` : t`Write a reply`}</Button>
