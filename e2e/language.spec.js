@@ -122,3 +122,14 @@ test('a language chosen at sign-in is kept, says the server\'s refusals, and can
   await choice(page, 'English').click()
   await expect(text(page, 'Reminder time')).toBeVisible()
 })
+
+test('the privacy page opens in the app\'s language, and offers the other', async ({ openPhone }) => {
+  const page = await openPhone({ signedIn: false })
+  await choice(page, 'Filipino').click()
+  await expect(text(page, 'Wika')).toBeVisible()
+  const [opened] = await Promise.all([page.context().waitForEvent('page'), button(page, 'Privacy').click()])
+  await opened.getByRole('link', { name: 'Burahin ang account mo', exact: true }).click()
+  await expect(opened.getByRole('heading', { name: 'Ano ang mananatili' })).toBeVisible()
+  await opened.getByRole('link', { name: 'English' }).click()
+  await expect(opened.getByRole('heading', { name: 'What stays' })).toBeVisible()
+})

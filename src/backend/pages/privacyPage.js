@@ -1,6 +1,4 @@
-import { page } from './page.js'
-
-const BODY = `
+const ENGLISH = `
   <p>
     Ahon helps you keep track of debts, budgets and groceries. It does not lend or collect. It does not sell your
     data, give it to lenders, or read your contacts, messages, photos or location.
@@ -39,8 +37,56 @@ const BODY = `
   <h2>Your choices</h2>
   <p>
     In Settings you can correct your profile, export all your data, sign out of every phone and
-    <a href="/delete-account">delete your account</a>. If you think that your data was misused, use the contact below.
+    <a href="/delete-account?lang=en">delete your account</a>. If you think that your data was misused, use the contact below.
     You may also complain to the National Privacy Commission.
   </p>`
 
-export const privacyPage = ({ operatorContact }) => page({ title: 'Privacy in Ahon', body: BODY, operatorContact })
+const FILIPINO = `
+  <p>
+    Tinutulungan ka ng Ahon na bantayan ang mga utang, budget at grocery mo. Hindi ito nagpapautang o naniningil. Hindi nito
+    ibinebenta ang data mo o ibinibigay sa mga lender, at hindi nito binabasa ang contacts, messages, photos o location mo.
+  </p>
+
+  <h2>Ano ang itinatabi ng server, at bakit</h2>
+  <ul>
+    <li>Ang id at pangalan ng Google account mo, para makapag-sign in ka. Hindi kasama ang e-mail address o photo mo.</li>
+    <li>Ang mga inilalagay mo: utang, bayad, budget, listahan ng grocery, sulat, note at profile mo. Para mabuksan mo ang mga ito sa ibang phone.</li>
+    <li>Kung kasali ka sa listahan ng pamilya: ang pangalang pinili mo roon, at ang mga grocery na naka-share doon.</li>
+    <li>Ang pangalan mo sa forum, at ang mga post, save, block at report mo, para gumana ang forum.</li>
+    <li>Kung aling mga sponsor video ang nagbigay sa iyo ng unlock.</li>
+  </ul>
+  <p>Nakatabi ang mga ito hanggang burahin mo sila o ang account mo. Wala sa logs ng server ang anumang isinulat mo, o ang internet address mo.</p>
+
+  <h2>Sino ang nakakakita</h2>
+  <ul>
+    <li>Nakikita ng mga member at moderator ng forum ang mga post, pangalan sa forum at avatar mo. Hindi nila kailanman nakikita ang pangalan mo sa Google, mga utang o budget mo.</li>
+    <li>
+      Kung sasali ka sa listahan ng pamilya, makikita ng mga kasama mo ang pangalang pinili mo roon at ang mga naka-share na
+      listahan, laging binibili, pamimili at presyo. Kung ikaw ang gumawa nito, sa mga araw ng sweldo mo nagsisimula ang mga
+      listahan. Hindi nila kailanman makikita ang mga utang mo, budget mo, paano ka nagbayad, mga dati mong pamimili, o ang
+      pangalan mo sa Google o sa forum. May madadalang kopya ang aalis ng mga grocery na nabilang sa budget niya.
+    </li>
+    <li>Nababasa ng nagpapatakbo ng server ang database nito. Hindi end-to-end encrypted ang mga record mo.</li>
+    <li>Nalalaman ng Google na nag-sign in ka sa Ahon.</li>
+    <li>Kung may crash reports ang phone app, natatanggap ng Bugsnag ang uri ng error, version ng app at model ng phone. Wala itong natatanggap sa mga inilagay mo.</li>
+  </ul>
+  <p>Walang ad network at walang tracking.</p>
+
+  <h2>Sa phone mo</h2>
+  <p>
+    Nakatabi rin sa phone mo ang mga record mo, para gumana kahit walang signal. Hindi ito mabubuksan ng ibang account sa phone
+    na iyon. Kung may kahati ka sa phone, i-on ang <strong>App lock</strong> sa Settings, o alisin ang mga record mo kapag
+    nag-sign out ka.
+  </p>
+
+  <h2>Mga puwede mong gawin</h2>
+  <p>
+    Sa Settings, puwede mong itama ang profile mo, i-export ang lahat ng data mo, mag-sign out sa lahat ng phone at
+    <a href="/delete-account?lang=fil">burahin ang account mo</a>. Kung sa tingin mo ay ginamit sa mali ang data mo, gamitin ang
+    contact sa ibaba. Puwede ka ring magreklamo sa National Privacy Commission.
+  </p>`
+
+export const PRIVACY_PAGE = {
+  en: { title: 'Privacy in Ahon', body: ENGLISH },
+  fil: { title: 'Privacy sa Ahon', body: FILIPINO }
+}

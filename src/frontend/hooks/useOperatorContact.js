@@ -1,5 +1,6 @@
 import { useEffect } from 'react'
 import { Linking } from 'react-native'
+import { languageInUse } from '../../shared/words.js'
 import { publicApi } from '../helpers/session.js'
 import { serverUrl } from '../platform/serverAddress'
 import { useAccountValue } from './useAccountValue.js'
@@ -13,5 +14,5 @@ export function useOperatorContact () {
   return contact
 }
 
-/** Opens '/privacy' or '/delete-account' in the browser. */
-export const openServerPage = path => Linking.openURL(serverUrl + path)
+/** Opens '/privacy' or '/delete-account' in the browser, in the app's language. */
+export const openServerPage = path => Linking.openURL(`${serverUrl}${path}?lang=${languageInUse()}`)
