@@ -2,6 +2,7 @@ import assert from 'node:assert/strict'
 import { after, test } from 'node:test'
 import { entryChange } from '../../src/shared/debts/changes.js'
 import { deriveDebt } from '../../src/shared/debts/debt.js'
+import { activateCatalogue } from '../../src/shared/words.js'
 import { openTestPhones, syncAll } from '../support/phone.js'
 import { debtRecord, paymentRecord, pullAll, push, stampAt } from '../support/records.js'
 import { startTestServer } from '../support/server.js'
@@ -139,6 +140,20 @@ test('a refused record is parked, blocks nothing, and gives way to the server\'s
   phone.store.outbox.discard(parked)
   await phone.sync()
   assert.deepEqual([phone.store.get('debts', 'debt').dueDay, phone.store.list('payments').length, phone.store.outbox.parked()], [15, 1, []])
+})
+
+test('a refused record\'s reasons are in the phone\'s language, where its catalogue has them', async t => {
+  const [phone] = await twoPhonesWithDebt()
+  phone.disk.rows.set('debts/debt', JSON.stringify({ ...debtRecord('debt', { dueDay: 40, minPayment: -1 }), unsent: true }))
+  await phone.restart()
+  // The server shares this process, so the language changes only once it has answered.
+  t.after(() => activateCatalogue('en', {}))
+  const speakFilipino = () => activateCatalogue('fil', { 'field.wholeNumber': 'Mula {least} hanggang {most}.' })
+  await phone.sync({ afterAnswer: method => method === 'post' && speakFilipino() })
+
+  const [{ parked }] = phone.store.outbox.parked()
+  assert.match(parked, /dueDay: Mula 1 hanggang 31\./)
+  assert.match(parked, /minPayment: Enter an amount/)
 })
 
 test('a field from a newer version survives an edit here', async () => {

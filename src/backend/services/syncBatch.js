@@ -21,8 +21,14 @@ const TOO_MANY_BYTES = /* i18n */ {
 /** PostgreSQL refuses to look up any other text. */
 export const couldBeAnId = id => id !== undefined && id.isWellFormed() && !id.includes('\0')
 
-/** The result for a refused record. `code` lets the phone say it in its own language. */
-export const rejection = problem => ({ outcome: 'rejected', message: say(problem), code: problem.id })
+const reasonOf = problem => ({ message: say(problem), code: problem.id, values: problem.values })
+
+/** The result for a refused record. Its codes let the phone say it in its own language. */
+export const rejection = (problem, fieldProblems) => ({
+  outcome: 'rejected',
+  ...reasonOf(problem),
+  problems: fieldProblems?.map(([field, message]) => ({ field, ...reasonOf(message) }))
+})
 
 /** `{ collection, id }` of the record whose final deletion takes this one with it, if there is one. */
 export function parentOf ({ collection, data }) {
@@ -54,7 +60,7 @@ export class SyncBatch {
     return [...this.#changed.values()]
   }
 
-  /** Merges a valid record, and returns `{ outcome, record?, message?, code? }`. */
+  /** Merges a valid record, and returns `{ outcome, record?, message?, code?, problems? }`. */
   merge (pushed) {
     const before = this.#rows.get(recordKey(pushed))
     const current = before?.record
@@ -69,8 +75,10 @@ export class SyncBatch {
     const row = { record, bytes: bytesOf(record), parentKey: isOrphan ? undefined : parentKey, resetWriteIds }
 
     const isBlend = record === merged && merged !== current && merged !== incoming
-    const problem = this.#findLackOfRoom(before, row, textCopy) ?? (isBlend ? checkRecord(merged).problem : undefined)
-    if (problem) return rejection(problem)
+    const lackOfRoom = this.#findLackOfRoom(before, row, textCopy)
+    if (lackOfRoom) return rejection(lackOfRoom)
+    const { problem, fieldProblems } = isBlend ? checkRecord(merged) : {}
+    if (problem) return rejection(problem, fieldProblems)
 
     if (textCopy) this.textCopies.push(textCopy)
     if (record === current) return { outcome: current.writeId === pushed.writeId ? 'saved' : 'stale', record }

@@ -62,8 +62,10 @@ export function pushRecords (db, scope, ownerId, { records: candidates, seen }, 
       now: Date.now()
     })
     const refusalOf = await prepareRefusals(valid)
-    const results = checks.map(({ record, problem }, index) =>
-      ({ id: idOf(candidates[index]), ...(record ? refusalOf(record) ?? batch.merge(record) : rejection(problem)) }))
+    const results = checks.map(({ record, problem, fieldProblems }, index) => ({
+      id: idOf(candidates[index]),
+      ...(record ? refusalOf(record) ?? batch.merge(record) : rejection(problem, fieldProblems))
+    }))
     if (batch.textCopies.length > 0) batch.keepTextCopies(await stored.find(batch.textCopies))
     await deleteDescendants(stored, batch)
 

@@ -25,7 +25,8 @@ const record = object({
   collection: text, id: text, updatedAt: instant, writeId: text, deleted: flag, data: object(), versions: optional(areVersions)
 })
 const pulled = object({ records: arrayOf(record), cursor: text, more: flag, epoch: text, serverTime: instant })
-const pushAnswer = object({ results: arrayOf(object({ record: optional(record) })), epoch: text, latest: text })
+const pushResult = object({ record: optional(record), problems: optional(arrayOf(object({ message: text }))) })
+const pushAnswer = object({ results: arrayOf(pushResult), epoch: text, latest: text })
 
 const isResultFor = (sent, { id, outcome, message, record }) => id === sent.id && (
   (outcome === 'rejected' && text(message)) ||

@@ -1,3 +1,9 @@
+import { say } from '../words.js'
+
+/** A list of `[field, Message]` as one text in the language in use. */
+export const sayFieldProblems = problems =>
+  problems.map(([field, message]) => (field ? `${field}: ${say(message)}` : say(message))).join(' ')
+
 /** Why a record is refused, when no one field of its data is at fault. */
 export const RECORD_PROBLEMS = {
   notARecord: /* i18n */ { id: 'records.notARecord', message: 'This is not a record.' },

@@ -1,9 +1,9 @@
 // The one check of a record, run by the phone on what it writes and by the server on what it is sent.
 import { MOST_TEXT_EDITORS } from './bothTexts.js'
 import { COLLECTIONS } from './collections.js'
-import { findProblems } from './fields.js'
+import { listProblems } from './fields.js'
 import { MAX_BYTES_A_RECORD, byteLength } from './limits.js'
-import { RECORD_PROBLEMS } from './problems.js'
+import { RECORD_PROBLEMS, sayFieldProblems } from './problems.js'
 import { quickCheckOf } from './quickCheck.js'
 import { buildRecord, isNew, latestVersion, readVersions, versionOf, writeOf } from './versions.js'
 
@@ -52,13 +52,13 @@ function withoutNullFields (collection, data) {
   return Object.fromEntries(Object.entries(data).filter(([name, value]) => value !== null || !Object.hasOwn(fields, name)))
 }
 
-function findDataProblem (collection, data) {
-  if (!isObject(data)) return RECORD_PROBLEMS.noData
-  if (nestsDeeperThan(MAX_DATA_DEPTH, data)) return RECORD_PROBLEMS.tooDeep
-  if (byteLength(JSON.stringify(data)) > MAX_BYTES_A_RECORD) return RECORD_PROBLEMS.tooLarge
+function refuseData (collection, data) {
+  if (!isObject(data)) return { problem: RECORD_PROBLEMS.noData }
+  if (nestsDeeperThan(MAX_DATA_DEPTH, data)) return { problem: RECORD_PROBLEMS.tooDeep }
+  if (byteLength(JSON.stringify(data)) > MAX_BYTES_A_RECORD) return { problem: RECORD_PROBLEMS.tooLarge }
   if (QUICK_CHECKS.get(collection)(data)) return null
-  const problems = findProblems(COLLECTIONS[collection].schema, data)
-  return problems && Object.entries(problems).map(([field, message]) => (field ? `${field}: ${message}` : message)).join(' ')
+  const fieldProblems = listProblems(COLLECTIONS[collection].schema, data)
+  return fieldProblems.length > 0 ? { problem: sayFieldProblems(fieldProblems), fieldProblems } : null
 }
 
 function checkVersions (whole, versions) {
@@ -76,7 +76,10 @@ function checkVersions (whole, versions) {
   return bytes > MAX_BYTES_A_RECORD ? { problem: RECORD_PROBLEMS.tooLarge } : { record }
 }
 
-/** Reads anything as `{ record }`, with only a record's own fields and in one spelling, or says why not as `{ problem }`. */
+/**
+ * Reads anything as `{ record }`, with only a record's own fields and in one spelling, or says why not as `{ problem }`.
+ * Where fields of its data are at fault, `fieldProblems` lists each as `[field, Message]`.
+ */
 export function checkRecord (candidate) {
   if (!isObject(candidate)) return { problem: RECORD_PROBLEMS.notARecord }
   const { collection, id, writeId, deleted = false, versions } = candidate
@@ -88,8 +91,8 @@ export function checkRecord (candidate) {
   if (typeof deleted !== 'boolean') return { problem: RECORD_PROBLEMS.badDeleted }
 
   const data = deleted ? {} : withoutNullFields(collection, candidate.data)
-  const problem = deleted ? null : findDataProblem(collection, data)
-  if (problem) return { problem }
+  const refusal = deleted ? null : refuseData(collection, data)
+  if (refusal) return refusal
   const whole = { collection, id, updatedAt, writeId, deleted, data }
   return deleted || versions == null ? { record: whole } : checkVersions(whole, versions)
 }

@@ -10,7 +10,10 @@ import { pushRecords } from '../syncPush.js'
 import { HOUSEHOLD } from '../syncScopes.js'
 import { asMember, isActive } from './roster.js'
 
-const UNKNOWN_FIELD = 'A shared record can hold only the fields of its kind.'
+const UNKNOWN_FIELD = /* i18n */ {
+  id: 'household.unknownField',
+  message: 'A shared record can hold only the fields of its kind.'
+}
 
 // A stamp cannot be checked, so another's trips are taken on trust only for this long after a restore.
 const RESENDING_MS = 30 * 86_400_000

@@ -2,6 +2,7 @@
 import { NOT_YOUR_TRIP } from '../../../shared/household/records.js'
 import { copyOfLosingText } from '../../../shared/records/bothTexts.js'
 import { isFinalTombstone, mergeRecords, withoutWiping } from '../../../shared/records/merge.js'
+import { sayFieldProblems } from '../../../shared/records/problems.js'
 import { isSameCopy } from '../../../shared/records/versions.js'
 import { say } from '../../../shared/words.js'
 import { refusalIn } from '../apiClient.js'
@@ -31,6 +32,11 @@ export const entriesFromPull = (memory, records) => records.flatMap(record => {
   return isSameCopy(held, record) ? [] : record
 }).map(setAsideIfForeign)
 
+function reasonIn (result) {
+  if (!result.problems?.length) return say(refusalIn(result))
+  return sayFieldProblems(result.problems.map(problem => [problem.field, refusalIn(problem)]))
+}
+
 /** `results` are in the order of `pushed`. An entry edited since the push keeps its mark. */
 export const entriesFromPush = (memory, pushed, results) => pushed.flatMap((sent, index) => {
   const result = results[index]
@@ -39,7 +45,7 @@ export const entriesFromPush = (memory, pushed, results) => pushed.flatMap((sent
   if (!isSameCopy(held, sent)) return result.record ? entriesFromPull(memory, [result.record]) : []
   // After a restore, another member's trip is for their own phone to send again.
   const isRefused = result.outcome === 'rejected' && !(held.resent && result.code === NOT_YOUR_TRIP.id)
-  if (isRefused) return { ...sent, setAside: held.setAside, parked: say(refusalIn(result)) }
+  if (isRefused) return { ...sent, setAside: held.setAside, parked: reasonIn(result) }
   return result.record || held.setAside ? setAsideIfForeign(result.record ?? sent) : sent
 })
 
