@@ -168,3 +168,24 @@ test('household: something just bought can be kept private, and the export holds
     records: { householdItems: [{ name: 'bigas' }], householdTrips: [], groceryTrips: [{ receiptTotal: 12_000 }] }
   })
 })
+
+test('household: a phone that lacks the account\'s records starts one only once it has its paydays', async ({ openPhone, server }) => {
+  const first = await openPhone({ profile: { payCycles: PAID_10_AND_25 } })
+  const page = await openPhone({ signedIn: false })
+  await page.route('**/sync*', route => route.abort())
+  await signIn(page, first.accountName)
+  await button(page, 'Continue without them').click()
+  await openTab(page, 'Grocery')
+  await openHousehold(page)
+  await button(page, 'Start a household').click()
+  await button(page, 'Continue').click()
+  await field(page, 'Your name in the household').fill('Nanay')
+  await button(page, 'Start sharing').click()
+  await expect(text(page, 'Needs internet.')).toBeVisible()
+
+  await page.unroute('**/sync*')
+  await button(page, 'Start sharing').click()
+  await button(page, 'Invite someone').waitFor()
+  const { body } = await (await server.signIn(first.accountName)).call('GET', '/household')
+  expect(body.membership.payCycles).toEqual(PAID_10_AND_25)
+})

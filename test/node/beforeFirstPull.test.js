@@ -2,6 +2,7 @@
 import assert from 'node:assert/strict'
 import { after, test } from 'node:test'
 import { changePaydays, readPayCycles } from '../../src/frontend/helpers/paydays.js'
+import { SYNC_VALUES } from '../../src/frontend/helpers/store/values.js'
 import { addLine } from '../../src/shared/budget/lineChanges.js'
 import { addDays, dayOf, weekdayOf } from '../../src/shared/calendar.js'
 import { openTestPhones, syncAll } from '../support/phone.js'
@@ -119,4 +120,17 @@ test('a first pull of several pages sends a new debt meanwhile, and nothing that
   await phones[1].sync({ afterAnswer: (method, { more }) => calls.push([method, more]) })
   assert.deepEqual(calls.slice(0, 2), [['get', true], ['post', undefined]])
   await assertHeld(phones, profile({ fullName: 'Ana Reyes', address: 'Tondo' }))
+})
+
+test('a synced phone that must pull again from the start is not taken for a new one', async () => {
+  const [phone] = await withHistory()
+  phone.disk.rows.set('debts/damaged', '{')
+  await phone.restart()
+  assert.equal(phone.store.getValue(SYNC_VALUES.cursor), undefined)
+
+  const cycle = { ...WEEKLY, from: NEXT_PAYDAY }
+  changePaydays(phone.store, cycle, { today: TODAY })
+  phone.save(staple(1000))
+  assert.deepEqual(phone.store.get('profile', 'me').payCycles, [...HISTORY, cycle])
+  assert.ok(phone.store.outbox.due().some(({ id }) => id === 'bigas'))
 })
