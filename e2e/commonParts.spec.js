@@ -92,3 +92,20 @@ test('a double tap leaves the dialog that it opened open, and a later tap outsid
   await page.mouse.click(10, 10)
   await expect(page.getByRole('dialog')).toHaveCount(0)
 })
+
+test('a refused save shows the field at fault and its error whole, above the notice', async ({ openPhone }) => {
+  const page = await openPhone({ viewport: { width: 360, height: 420 } })
+  await page.goto('/debts')
+  await button(page, 'Add debt').click()
+  const typed = { 'Lender name': 'Bangko', 'Current balance': '1000', 'Monthly interest rate (%)': '3', 'Minimum payment': '100' }
+  for (const [label, value] of Object.entries({ ...typed, 'Due day': '40' })) await field(page, label).fill(value)
+
+  // At the foot of the page first, then scrolled out of view.
+  for (const label of ['Due day', 'Lender name']) {
+    await field(page, label).evaluate(input => input.scrollIntoView({ block: 'end' }))
+    await button(page, 'Save').click()
+    await expect(text(page, 'Not saved yet. Check: Due day')).toBeVisible()
+    await expect(field(page, 'Due day')).toBeInViewport({ ratio: 1 })
+    await expect(text(page, /from 1 to 31/)).toBeInViewport({ ratio: 1 })
+  }
+})

@@ -1,8 +1,9 @@
-import { KeyboardAvoidingView, ScrollView } from 'react-native'
+import { KeyboardAvoidingView } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { View } from '../../platform/primitives'
 import { themedStyles } from '../../styles/themedStyles.js'
 import { Header } from './Header.jsx'
+import { Scroller } from './Scroller.jsx'
 
 const useStyles = themedStyles(({ colors, sizes, space }) => ({
   page: { flex: 1, backgroundColor: colors.background },
@@ -34,14 +35,9 @@ export function PlainScreen ({
       <View style={styles.body}>
         {scroll
           ? (
-            <ScrollView
-              ref={scrollRef}
-              tabIndex={0}
-              keyboardShouldPersistTaps='handled'
-              contentContainerStyle={[styles.content, roomAtEnd && styles.roomAtEnd]}
-            >
+            <Scroller ref={scrollRef} contentContainerStyle={[styles.content, roomAtEnd && styles.roomAtEnd]}>
               {children}
-            </ScrollView>
+            </Scroller>
             )
           : children}
         {overlay}

@@ -1,5 +1,4 @@
 import { t } from '@lingui/core/macro'
-import { ScrollView } from 'react-native'
 import { Dialog } from 'react-native-paper'
 import { say } from '../../../../shared/words.js'
 import { View } from '../../../platform/primitives'
@@ -8,6 +7,7 @@ import { icons } from '../../../theme/icons.js'
 import { Button } from '../Button.jsx'
 import { Icon } from '../Icon.jsx'
 import { Row } from '../Layout.jsx'
+import { Scroller } from '../Scroller.jsx'
 import { Txt } from '../Txt.jsx'
 import { Overlay } from './Overlay.jsx'
 
@@ -30,12 +30,12 @@ function DialogBox ({ icon, tone, title, message, actions, children }) {
   const styles = useStyles()
   return (
     <View style={styles.box}>
-      <ScrollView tabIndex={0} keyboardShouldPersistTaps='handled' contentContainerStyle={styles.content}>
+      <Scroller contentContainerStyle={styles.content}>
         <View style={styles.disc}><Icon icon={icon} size={32} tone={tone} /></View>
         <Dialog.Title style={styles.title}>{say(title)}</Dialog.Title>
         {message ? <Txt centered>{message}</Txt> : null}
         {children}
-      </ScrollView>
+      </Scroller>
       <Row wrap style={styles.actions}>{actions}</Row>
     </View>
   )

@@ -1,5 +1,4 @@
 import { t } from '@lingui/core/macro'
-import { ScrollView } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { View } from '../../../platform/primitives'
 import { themedStyles } from '../../../styles/themedStyles.js'
@@ -8,6 +7,7 @@ import { Button, IconButton } from '../Button.jsx'
 import { Choices } from '../Chip.jsx'
 import { FieldFrame } from '../Fields/FieldFrame.jsx'
 import { Row } from '../Layout.jsx'
+import { Scroller } from '../Scroller.jsx'
 import { Txt } from '../Txt.jsx'
 import { Overlay } from './Overlay.jsx'
 
@@ -35,9 +35,9 @@ function SheetBox ({ title, onClose, footer, children }) {
         <Txt variant='title' tone='primary' role='heading' aria-level={2} grow>{title}</Txt>
         <IconButton icon={icons.close} label={t`Close`} onPress={onClose} />
       </Row>
-      <ScrollView tabIndex={0} keyboardShouldPersistTaps='handled' contentContainerStyle={styles.content}>
+      <Scroller contentContainerStyle={styles.content}>
         {children}
-      </ScrollView>
+      </Scroller>
       {footer ? <View style={styles.footer}>{footer}</View> : null}
     </View>
   )

@@ -1,14 +1,20 @@
+import { createContext, useContext } from 'react'
 import { StyleSheet } from 'react-native'
 import { icons } from '../../../theme/icons.js'
 import { space } from '../../../theme/sizes.js'
 import { Icon } from '../Icon.jsx'
 import { Column, Row } from '../Layout.jsx'
+import { ScrollHere } from '../Scroller.jsx'
 import { Txt } from '../Txt.jsx'
 
 const styles = StyleSheet.create({ inset: { paddingHorizontal: space.xs } })
 
+/** The refused save, around the first field that it found fault with. */
+export const FirstFaultOf = createContext(undefined)
+
 /** A field's label above it, and its error or hint below. */
 export function FieldFrame ({ label, hint, error, children }) {
+  const refusal = useContext(FirstFaultOf)
   return (
     <Column gap='xs'>
       {label ? <Txt variant='label' tone='primary' style={styles.inset}>{label}</Txt> : null}
@@ -22,6 +28,7 @@ export function FieldFrame ({ label, hint, error, children }) {
           )
         : null}
       {hint && !error ? <Txt variant='small' tone='muted' style={styles.inset}>{hint}</Txt> : null}
+      {error && refusal ? <ScrollHere occasion={refusal} /> : null}
     </Column>
   )
 }

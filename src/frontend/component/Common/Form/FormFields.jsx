@@ -3,6 +3,7 @@ import { Fragment, memo } from 'react'
 import { say } from '../../../../shared/words.js'
 import { useAfterPaint } from '../../../hooks/useAfterPaint.js'
 import { Button } from '../Button.jsx'
+import { FirstFaultOf } from '../Fields/FieldFrame.jsx'
 import { More } from '../More.jsx'
 import { Notice } from '../Notice.jsx'
 
@@ -12,15 +13,19 @@ const FIRST_FIELDS = 5
 const resolve = (prop, values) => say(typeof prop === 'function' ? prop(values) : prop)
 
 // Memoised on plain props, so that a keystroke redraws one field.
-const FormField = memo(function FormField ({ field, inputs, setEntry, ...live }) {
+const FormField = memo(function FormField ({ field, inputs, setEntry, refusal, ...live }) {
   const { Input, name, when, follow, read, write, more, ...props } = field
   const keepInput = read && (input => { inputs.current[name] = input })
-  return <Input {...props} {...live} ref={keepInput} onChange={entry => setEntry(name, entry)} />
+  return (
+    <FirstFaultOf value={refusal}>
+      <Input {...props} {...live} ref={keepInput} onChange={entry => setEntry(name, entry)} />
+    </FirstFaultOf>
+  )
 })
 
 /** Draws the fields of a `useForm`, or `only` those named. `after` maps a field's name to what follows it. */
 export function FormFields ({ form, only, after }) {
-  const { shownFields, entries, values, errors, inputs, setEntry } = form
+  const { shownFields, entries, values, errors, refusal, inputs, setEntry } = form
   const wanted = shownFields.filter(({ name }) => !only || only.includes(name))
   const first = wanted.filter(({ more }) => !more)
   const folded = wanted.filter(({ more }) => more)
@@ -34,6 +39,7 @@ export function FormFields ({ form, only, after }) {
         options={resolve(field.options, values)}
         value={entries[field.name]}
         error={errors[field.name]}
+        refusal={refusal.firstAtFault === field.name ? refusal : undefined}
         inputs={inputs}
         setEntry={setEntry}
       />

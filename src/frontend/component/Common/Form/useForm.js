@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useRef, useState } from 'react'
+import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react'
 import { findProblems } from '../../../../shared/records/fields.js'
 import { changedFields } from './changedFields.js'
 import { withKind } from './fieldKinds.js'
@@ -33,7 +33,7 @@ function readEntries (fields, entries) {
 
 const hasAny = problems => Object.values(problems).some(Boolean)
 
-/** Only a field that gains the focus is scrolled to and has its text selected, and this one may still have it. */
+/** Only a field that gains the focus has its text selected, and this one may still have it. */
 function pointAt (input) {
   input?.blur()
   input?.focus()
@@ -70,6 +70,9 @@ export function useForm ({ fields: fieldList, initial = {}, schema, toData = val
   const { values, unreadable, shownFields } = useMemo(() => readEntries(fields, entries), [fields, entries])
   const errors = standingProblems(refusal, entries, shownFields)
 
+  // Once the refusal is drawn, since it may have unfolded the field.
+  useLayoutEffect(() => pointAt(inputs.current[refusal.firstAtFault]), [refusal])
+
   const change = useCallback(update => {
     settled.current = false
     setEdited(true)
@@ -96,8 +99,9 @@ export function useForm ({ fields: fieldList, initial = {}, schema, toData = val
     const data = toData(values)
     const invalid = { ...(schema && findProblems(schema, data)), ...unreadable }
     const problems = hasAny(invalid) ? invalid : { ...check?.(data, values) }
-    setRefusal({ problems, entries, shownFields })
-    if (hasAny(problems)) return pointAt(inputs.current[shownFields.find(({ name }) => problems[name])?.name])
+    const firstAtFault = shownFields.find(({ name }) => problems[name])?.name
+    setRefusal({ problems, entries, shownFields, firstAtFault })
+    if (hasAny(problems)) return
 
     settled.current = true
     try {
@@ -122,5 +126,7 @@ export function useForm ({ fields: fieldList, initial = {}, schema, toData = val
     settled.current = true
   }
 
-  return { shownFields, entries, values, errors, edited, saving, settled, inputs, setEntry, setValues, submit, release }
+  return {
+    shownFields, entries, values, errors, refusal, edited, saving, settled, inputs, setEntry, setValues, submit, release
+  }
 }
