@@ -100,6 +100,8 @@ test('shopping offline, no tick, price or move shifts a row, and the bar keeps c
   await expect(shopTotals(page)).toHaveText('This trip₱0.00Still to buy₱400.00Left₱10.00')
   const places = () => Promise.all(['baboy', 'bigas', 'itlog', 'kamatis', 'shampoo'].map(name => tickBox(page, name).boundingBox()))
   const before = await places()
+  const moveButton = button(page, 'Move kamatis to the next list')
+  const calmIcon = await moveButton.innerHTML()
 
   await page.context().setOffline(true)
   await tickBox(page, 'baboy').click()
@@ -108,7 +110,8 @@ test('shopping offline, no tick, price or move shifts a row, and the bar keeps c
   await page.keyboard.type('125')
   await page.keyboard.press('Enter')
   await expect(shopTotals(page)).toHaveText('This trip₱285.00Still to buy₱136.00Over limit₱11.00')
-  await button(page, 'Move kamatis to the next list').click()
+  expect(await moveButton.innerHTML()).toBe(calmIcon)
+  await moveButton.click()
   await expect(shopTotals(page)).toHaveText('This trip₱285.00Still to buy₱116.00Left₱9.00')
   expect(await places()).toEqual(before)
   expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([])

@@ -30,7 +30,7 @@ function captionOf (item) {
   return hasPricePaid(item) ? t`paid` : t`enter price`
 }
 
-function EndSlot ({ item, isOver, lists, handlers }) {
+function EndSlot ({ item, lists, handlers }) {
   const styles = useStyles()
   const { name } = item
   if (item.isMoved) {
@@ -40,7 +40,7 @@ function EndSlot ({ item, isOver, lists, handlers }) {
     return (
       <IconButton
         icon={mdiCalendarArrowRight}
-        tone={isOver ? 'danger' : 'muted'}
+        tone='muted'
         label={t`Move ${name} to the next list`}
         onPress={() => handlers.moveOn(item)}
       />

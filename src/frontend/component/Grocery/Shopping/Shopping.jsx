@@ -66,11 +66,10 @@ export default function Shopping ({ route }) {
   }, [actions, tripId])
 
   const left = list.limit === undefined ? room : list.limit - list.total
-  const isOver = left < 0
   const renderItem = useCallback(({ item: row }) => {
     if (row.heading) return <CategoryHeading category={row.heading} total={row.total} />
-    return <ShopRow item={row} isOver={isOver} lists={earlierLists} handlers={handlers} />
-  }, [isOver, earlierLists, handlers])
+    return <ShopRow item={row} lists={earlierLists} handlers={handlers} />
+  }, [earlierLists, handlers])
 
   function chooseStore (store) {
     if (trip) actions.setTripStore(tripId, store)
