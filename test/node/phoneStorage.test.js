@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict'
 import { randomUUID } from 'node:crypto'
-import { readFileSync } from 'node:fs'
 import { register } from 'node:module'
 import { test } from 'node:test'
 import fc from 'fast-check'
@@ -8,6 +7,7 @@ import { openRecordStore } from '../../src/frontend/helpers/store/recordStore.js
 import { createDisk } from '../support/phone.js'
 import { device, resetDevice } from '../support/realAsyncStorage.js'
 import { debtRecord, paymentRecord } from '../support/records.js'
+import { readSample, readSampleRows } from '../support/samples.js'
 
 register('../support/replaceModules.js', import.meta.url, {
   data: { '@react-native-async-storage/async-storage': import.meta.resolve('../support/realAsyncStorage.js') }
@@ -19,19 +19,23 @@ const payments = count => Array.from({ length: count }, (_, index) => paymentRec
 const sortedContents = store => [store.contents().entries, store.contents().values].map(rows => rows.map(row => JSON.stringify(row)).sort())
 const everythingStored = () => JSON.stringify([...device.manifest, ...device.files])
 
-test('a store from version 1.0 opens whole, and a deleted record then leaves nothing behind', async () => {
-  const sample = readFileSync(new URL('../samples/phoneStore.tsv', import.meta.url), 'utf8')
-  const rows = sample.trim().split(/\r?\n/).map(line => line.split('\t'))
-  resetDevice(rows.map(([key, text]) => [`ana/${key}`, text]))
-  const store = await openStore()
-  assert.deepEqual(sortedContents(store), sortedContents(await openStore(createDisk(rows).open())))
-  assert.equal(store.status.get().waiting, 1)
+const asLooseRows = file => readSampleRows(file).map(([key, text]) => [`ana/${key}`, text])
+const asOnePage = file => [['ana/page:1', readSample(file)]]
+const LAYOUTS = [['1.0', 'phoneStore.tsv', asLooseRows], ['1.1', 'phonePage-1.1.tsv', asOnePage]]
 
-  store.commit([{ collection: 'debts', id: 'card', data: { dueDay: 3 } }, { collection: 'drafts', id: 'letter', deleted: true }])
-  await store.flush()
-  assert.deepEqual(sortedContents(await openStore()), sortedContents(store))
-  assert.doesNotMatch(everythingStored(), /I can pay/)
-})
+for (const [version, file, asStored] of LAYOUTS) {
+  test(`a store from version ${version} opens whole, and a deleted record then leaves nothing behind`, async () => {
+    resetDevice(asStored(file))
+    const store = await openStore()
+    assert.deepEqual(sortedContents(store), sortedContents(await openStore(createDisk(readSampleRows(file)).open())))
+    assert.equal(store.status.get().waiting, 1)
+
+    store.commit([{ collection: 'debts', id: 'card', data: { dueDay: 3 } }, { collection: 'drafts', id: 'letter', deleted: true }])
+    await store.flush()
+    assert.deepEqual(sortedContents(await openStore()), sortedContents(store))
+    assert.doesNotMatch(everythingStored(), /I can pay/)
+  })
+}
 
 test('on iOS one save writes one page, however large the account', async () => {
   for (const count of [200, 5000]) {

@@ -1,24 +1,8 @@
 import assert from 'node:assert/strict'
-import { readFileSync } from 'node:fs'
-import { join } from 'node:path'
 import { test } from 'node:test'
-import { PGlite } from '@electric-sql/pglite'
-import { pg_trgm as trigrams } from '@electric-sql/pglite/contrib/pg_trgm'
 import { asMember, signInModerator } from '../support/forum.js'
 import { paymentRecord, pullAll, push } from '../support/records.js'
-import { scratchFolder } from '../support/scratch.js'
-import { startTestServer } from '../support/server.js'
-
-async function startOnSamples (t, ...samples) {
-  const dataDir = scratchFolder()
-  const saved = await PGlite.create(join(dataDir, 'database'), { extensions: { trigrams } })
-  for (const sample of samples) await saved.exec(readFileSync(new URL(`../samples/${sample}`, import.meta.url), 'utf8'))
-  await saved.close()
-
-  const server = await startTestServer({ dataDir })
-  t.after(server.stop)
-  return server
-}
+import { assertHoldsSecondRelease, startOnSamples } from '../support/samples.js'
 
 test('a database of the first release opens, and takes new writes', async t => {
   const server = await startOnSamples(t, 'database.sql')
@@ -53,4 +37,8 @@ test('the first release\'s lender entries, blocks and marks stay, and its modera
   const after = await dan.get('/threads/pinned')
   assert.deepEqual([after.pinned, after.replyCount], [false, 1])
   assert.equal((await dan.reply(after)).number, 2)
+})
+
+test('a database of version 1.1 keeps its field versions, its household and its held post', async t => {
+  await assertHoldsSecondRelease(await startOnSamples(t, 'database-1.1.sql'))
 })

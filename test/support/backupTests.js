@@ -3,16 +3,16 @@ import { readFileSync, statSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { test } from 'node:test'
 import { gunzipSync, gzipSync } from 'node:zlib'
-import { PROJECT_DIR } from '../../src/backend/config.js'
 import { run, sql } from '../../src/backend/db/statements.js'
 import { restoreBackup, writeBackup } from '../../src/backend/services/backups.js'
 import { eraseDueAccounts } from '../../src/backend/services/erasure.js'
 import { asMember, newMembers, replyTarget, signInModerator, threadTarget } from './forum.js'
 import { debtRecord, paymentRecord, pullAll, push } from './records.js'
+import { assertHoldsSecondRelease, samplePath } from './samples.js'
 import { scratchFolder } from './scratch.js'
 import { callerAt, runNode, spawnServer, startTestServer } from './server.js'
 
-const FIRST_RELEASE_BACKUP = join(PROJECT_DIR, 'test/samples/backup-1.0.gz')
+const FIRST_RELEASE_BACKUP = samplePath('backup-1.0.gz')
 
 const admin = (env, ...args) => runNode('src/backend/commands/index.js', args, env).ended
 const idsOf = ({ records }) => records.map(record => record.id).sort()
@@ -118,6 +118,12 @@ export function testBackups (newDatabase) {
       assert.equal((await carla.reply(await carla.get('/threads/pinned'))).number, 2)
       await carla.ask()
     })
+  })
+
+  test('a backup made by version 1.1 restores whole', async () => {
+    const env = await newDatabase()
+    assert.match((await admin(env, 'restore', samplePath('backup-1.1.gz'))).output, /^Restored/)
+    await withServer(env, assertHoldsSecondRelease)
   })
 
   test('a restore brings back nothing that was taken down or ended since the backup', async t => {
