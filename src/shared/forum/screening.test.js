@@ -37,6 +37,8 @@ const TALK = lines(`
   Ang SSS salary loan ay mababa ang interes at walang collateral.
   Text ninyo ako sa [removed], salamat
   Home Credit loan
+  May cash assistance ang DSWD, magdala ka ng ID
+  Try mo online selling, maliit ang puhunan
   Nagbayad na ako.Net pay ko 9k na lang
   kulang sahod.cash advance ulit
   sec dot gov dot ph ang site nila

@@ -780,4 +780,9 @@ Jeepney driver, 61 anyos. 5-6, 10k, 200 a day.
 Tambay ngayon, 4 OLA, 17k. Walang pera kahit pamasahe.
 Utang update. Tala 0, Digido 4k, card 31k.
 Loan list: app 1, 2,400. App 2, 5,100. Coop, 18,000.
+Punta ka sa DSWD, may cash assistance sila para sa ospital, dala ka lang ID.
+May medical assistance ang PCSO, valid ID at hospital bill lang ang hinihingi nila
+OWWA has cash assistance for returning OFWs. Bring your passport to their office.
+Try mo mag-sideline, online selling, walang puhunan.
+Try mo magtinda ng yelo o load, maliit lang ang puhunan
 `.trim().split('\n')
