@@ -99,7 +99,7 @@ export function duesBetween (debt, from, to) {
 export function dueOfDay (debt, day) {
   const [due] = duesBetween(debt, day, day)
   if (due) return due
-  const [slot] = debt.state.schedule.slots.from(day)
+  const slot = debt.state.schedule.slots.firstFrom(day)
   const isSkipped = slot?.day === day && slot.stated === 0
   return isSkipped ? describeDue({ day, amount: 0, paid: 0, left: 0, slot }, debt) : undefined
 }

@@ -4,7 +4,7 @@ import { addDays, monthOf } from '../calendar.js'
 import { nextUncoveredDue } from './forecast.js'
 import { followsCurrentRules } from './records.js'
 import { aheadWith } from './state.js'
-import { bearsInterest, frequencyOf, termsHistory } from './terms.js'
+import { bearsInterest, isMonthly, termsHistory } from './terms.js'
 
 const formerPaymentsIn = cached(recorded =>
   recorded.filter(({ kind, record }) => kind === 'payment' && !followsCurrentRules(record)).map(({ record }) => record))
@@ -14,17 +14,15 @@ function oldestOpenDay (state) {
   if (state.unpaid.length > 0) return state.unpaid[0].day
   const uncovered = nextUncoveredDue(state)?.day
   if (!uncovered) return undefined
-  for (const { day, instalment, extended } of state.schedule.slots.from(addDays(state.day, 1))) {
-    const isOpen = !extended && (aheadWith(state, day)?.paid ?? 0) < instalment
-    if (isOpen || day === uncovered) return day
-  }
+  const isOpen = ({ day, instalment, extended }) => !extended && (aheadWith(state, day)?.paid ?? 0) < instalment
+  return state.schedule.slots.firstFrom(addDays(state.day, 1), slot => isOpen(slot) || slot.day === uncovered).day
 }
 
 /** The due of a payment that names none. */
 export function dueMeantFormerly (state, paidOn) {
   const { slots, record } = state.schedule
   if (paidOn >= record.trackedSince) return oldestOpenDay(state)
-  return slots.firstStayingFrom(frequencyOf(state.terms) === 'month' ? `${monthOf(paidOn)}-01` : paidOn)
+  return slots.firstFrom(isMonthly(state.terms) ? `${monthOf(paidOn)}-01` : paidOn, slots.stays)?.day
 }
 
 /** For each payment that went out of turn, the older dues that later payments name. */

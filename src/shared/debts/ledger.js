@@ -34,7 +34,7 @@ export function runLedger (debt, sources, today) {
     entry.covers = covers
     entry.dueOn = dueOn
     entry.onTime = dueOn && day <= dueOn
-    if (run.terms.fromPay && dueOn >= trackedSince) entry.fromPay = slots.from(dueOn).next().value.fromPay
+    if (run.terms.fromPay && dueOn >= trackedSince) entry.fromPay = slots.firstFrom(dueOn).fromPay
     if (record.paidBy) entry.paidBy = record.paidBy
   }
 

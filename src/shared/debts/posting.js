@@ -5,7 +5,7 @@ import { NEAR_DUE_DAYS, comingDues, paymentEvent } from './forecast.js'
 import { dueMeantFormerly, leavesOlderDue, statementCoversDues } from './formerRules.js'
 import { isCardOrTab } from './kinds.js'
 import { followsCurrentRules } from './records.js'
-import { movesFallenDue } from './slots.js'
+import { movesFallenDue } from './schedule/extensions.js'
 import { payableNow, slotOfDay } from './state.js'
 
 /** The payment of an extension's fee has the extension's id and this after it. */
@@ -40,10 +40,9 @@ function billingOf (state, { amount, months }, day) {
 
 /** A payment from before the debt was added is for a due that was near, or else for the one before it. */
 function dueBeforeAdded (slots, paidOn) {
-  const firstFrom = day => slots.from(day).next().value?.day
-  const next = firstFrom(paidOn)
-  const agreedOn = next <= addDays(paidOn, NEAR_DUE_DAYS) ? next : firstFrom(addDays(paidOn, -31))
-  return agreedOn && slots.follow(agreedOn).to
+  const next = slots.firstFrom(paidOn)
+  const slot = next?.day <= addDays(paidOn, NEAR_DUE_DAYS) ? next : slots.firstFrom(addDays(paidOn, -31))
+  return slot && slots.follow(slot.day).to
 }
 
 /** The last due that a recorded payment may cover. Without one it fills dues in the usual way. */

@@ -1,17 +1,11 @@
 // All that happens to a debt by the calendar alone: new terms, interest and dues, as one list of events in order.
 import { remembered } from '../cached.js'
-import { addMonths, dayInMonth, monthOf } from '../calendar.js'
+import { addMonths, monthOf } from '../calendar.js'
 import { groupBy } from '../groups.js'
 import { END_OF_TIME, byDay, latestOf } from './days.js'
-import { isCardOrTab } from './kinds.js'
-import { followsCurrentRules } from './records.js'
-import { slotsOf } from './slots.js'
-import {
-  DAYS_A_MONTH, bearsInterest, firstPayableDay, frequencyOf, isDueInFull, listedDuesOf, repeats, shareOfMonth,
-  termsApplyOn, termsHistory, termsOn, thirtiethsBetween
-} from './terms.js'
-
-const WHOLE_MONTH = [1, 1]
+import { slotsWithInterest } from './schedule/interestDays.js'
+import { slotsOf } from './schedule/slots.js'
+import { bearsInterest, oneOffDayOf, termsHistory } from './terms.js'
 
 // Every debt walks through the same months.
 const monthsAfter = new Map()
@@ -20,63 +14,10 @@ const monthAfter = month => remembered(monthsAfter, month, () => addMonths(month
 /** New terms take over what is left of a one-off due, unless they keep its date. */
 function termsEvents (history) {
   return history.slice(1).map((terms, index) => {
-    const [oneOff] = frequencyOf(history[index]) === 'once' ? listedDuesOf(history[index]) : []
-    const keepsDate = frequencyOf(terms) === 'once' && terms.schedule.dueOn === oneOff?.day
-    return { kind: 'terms', day: terms.since, terms, takesOverFrom: keepsDate ? undefined : oneOff?.day }
+    const formerDay = oneOffDayOf(history[index])
+    const takesOverFrom = formerDay === oneOffDayOf(terms) ? undefined : formerDay
+    return { kind: 'terms', day: terms.since, terms, takesOverFrom }
   })
-}
-
-/** The first due of a monthly loan whose date borrowed is known. Its interest is for the time since then. */
-function firstPeriodOf (record, slots) {
-  const [terms] = termsHistory(record)
-  const isLoan = !isCardOrTab(record) && !terms.statementDay
-  if (!record.borrowedOn || !isLoan || frequencyOf(terms) !== 'month') return undefined
-  const day = slots.from(firstPayableDay(record)).next().value?.day
-  return day > record.borrowedOn ? { day, share: [thirtiethsBetween(record.borrowedOn, day), DAYS_A_MONTH] } : undefined
-}
-
-function interestEvents (record, slots) {
-  const history = termsHistory(record)
-  const withEachDue = terms => followsCurrentRules(record) && repeats(terms)
-  const hasMonthlyInterest = history.some(terms => bearsInterest(terms) && !withEachDue(terms))
-  const hasDueInterest = history.some(terms => bearsInterest(terms) && withEachDue(terms))
-  const firstPeriod = followsCurrentRules(record) ? firstPeriodOf(record, slots) : undefined
-  const firstPayable = firstPayableDay(record)
-
-  const interestOn = (day, terms, share, isMonthly) => ({
-    kind: 'interest',
-    day,
-    terms,
-    share,
-    isMonthly,
-    // What was paid ahead with this due still bears it.
-    dueOn: slots.follow(day).to,
-    waivedWhileMet: record.type === 'bank_card' && withEachDue(terms) && isDueInFull(terms)
-  })
-
-  function withDue (slot) {
-    const { day, terms, count } = slot
-    if (count === 0 || day <= record.trackedSince || !bearsInterest(terms) || !withEachDue(terms)) return slot
-    const [numerator, denominator] = day === firstPeriod?.day ? firstPeriod.share : shareOfMonth(terms)
-    return [interestOn(day, terms, [numerator * count, denominator], frequencyOf(terms) === 'month'), slot]
-  }
-
-  /** Exactly one interest day a month, however the due day changed within it. */
-  function monthlyIn (month) {
-    const appliesOnOwnDay = terms => termsApplyOn(terms, dayInMonth(month, terms.dueDay))
-    const onOwnDay = history.length === 1 ? history[0] : history.find(appliesOnOwnDay)
-    const day = dayInMonth(month, (onOwnDay ?? termsOn(record, `${month}-01`)).dueDay)
-    const terms = onOwnDay ?? termsOn(record, day)
-    const falls = day > record.trackedSince && day >= firstPayable && bearsInterest(terms) && !withEachDue(terms)
-    return falls ? interestOn(day, terms, WHOLE_MONTH, true) : undefined
-  }
-
-  /** A month's slots with the interest among them, which comes first on its day. */
-  return function withInterest (month, dues) {
-    const events = hasDueInterest ? dues.flatMap(withDue) : dues
-    const monthly = hasMonthlyInterest && monthlyIn(month)
-    return monthly ? [monthly, ...events].sort(byDay) : events
-  }
 }
 
 /** Finds the borrower's correction, if any, of an estimated charge. */
@@ -109,12 +50,12 @@ function assumedDeductions (record, { payments }) {
 export function scheduleOf (record, sources) {
   const history = termsHistory(record)
   const slots = slotsOf(record, sources)
-  const withInterest = interestEvents(record, slots)
+  const interestAndDuesIn = slotsWithInterest(record, slots)
   const newTerms = groupBy(termsEvents(history), ({ day }) => monthOf(day))
   const lastMonth = monthOf(bearsInterest(history.at(-1)) ? END_OF_TIME : latestOf([slots.lastDay, slots.firstDay]))
 
   function eventsIn (month) {
-    const events = withInterest(month, slots.inMonth(month))
+    const events = interestAndDuesIn(month)
     return newTerms.has(month) ? [...newTerms.get(month), ...events].sort(byDay) : events
   }
 

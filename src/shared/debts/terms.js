@@ -47,6 +47,8 @@ const REPEATS = {
 }
 
 export const frequencyOf = terms => terms.schedule?.every ?? 'month'
+export const isMonthly = terms => frequencyOf(terms) === 'month'
+export const oneOffDayOf = terms => (frequencyOf(terms) === 'once' ? terms.schedule.dueOn : undefined)
 export const isDueInFull = terms => frequencyOf(terms) === 'once' || terms.schedule?.inFull === true
 
 /** What one due asks for before it is capped at what is owed. On a card this is the floor; a list has no one amount. */

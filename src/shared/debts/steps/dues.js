@@ -42,7 +42,7 @@ function takeSetAgainst (state, day) {
 /**
  * @typedef {object} FallenDue A due as it stood on its day.
  * @property {string} day
- * @property {import('../agreedSlots.js').Slot} slot
+ * @property {import('../schedule/slot.js').Slot} slot
  * @property {number} amount What was `paid` ahead, and what is `left`.
  * @property {boolean} asksAll It took all that was billed, and will again if it is extended.
  * @property {boolean} wasDeducted It is assumed to have come out of pay.
