@@ -93,12 +93,19 @@ test('a double tap leaves the dialog that it opened open, and a later tap outsid
   await expect(page.getByRole('dialog')).toHaveCount(0)
 })
 
-test('a refused save shows the field at fault and its error whole, above the notice', async ({ openPhone }) => {
+/** Ready to save, in the room that a keyboard leaves. */
+async function openDebtForm (openPhone) {
   const page = await openPhone({ viewport: { width: 360, height: 420 } })
   await page.goto('/debts')
   await button(page, 'Add debt').click()
   const typed = { 'Lender name': 'Bangko', 'Current balance': '1000', 'Monthly interest rate (%)': '3', 'Minimum payment': '100' }
-  for (const [label, value] of Object.entries({ ...typed, 'Due day': '40' })) await field(page, label).fill(value)
+  for (const [label, value] of Object.entries(typed)) await field(page, label).fill(value)
+  return page
+}
+
+test('a refused save shows the field at fault and its error whole, above the notice', async ({ openPhone }) => {
+  const page = await openDebtForm(openPhone)
+  await field(page, 'Due day').fill('40')
 
   // At the foot of the page first, then scrolled out of view.
   for (const label of ['Due day', 'Lender name']) {
@@ -108,4 +115,14 @@ test('a refused save shows the field at fault and its error whole, above the not
     await expect(field(page, 'Due day')).toBeInViewport({ ratio: 1 })
     await expect(text(page, /from 1 to 31/)).toBeInViewport({ ratio: 1 })
   }
+})
+
+test('a refused save unfolds a field under More, and goes to it', async ({ openPhone }) => {
+  const page = await openDebtForm(openPhone)
+  await button(page, 'More').click()
+  await field(page, 'Original amount').fill('1,0,0')
+  await button(page, 'More').click()
+  await button(page, 'Save').click()
+  await expect(field(page, 'Original amount')).toBeFocused()
+  await expect(text(page, /A comma needs three digits/)).toBeInViewport({ ratio: 1 })
 })
