@@ -25,13 +25,14 @@ const useStyles = themedStyles(({ colors, space }) => ({
   nested: { paddingLeft: space.lg, borderTopWidth: 1, borderTopColor: colors.background }
 }))
 
-function MenuItem ({ name, value, onOpen }) {
-  return <ListRow icon={MODULES[name].icon} title={MODULES[name].label} value={value} onPress={() => onOpen(name)} />
+function MenuItem ({ name, subtitle, onOpen }) {
+  const { icon, label } = MODULES[name]
+  return <ListRow icon={icon} title={label} subtitle={subtitle} onPress={() => onOpen(name)} />
 }
 
 function ModerationItem ({ onOpen }) {
   const { queue } = useForumBadge()
-  return <MenuItem name='Moderation' value={queue > 0 && t`${queue} to review`} onOpen={onOpen} />
+  return <MenuItem name='Moderation' subtitle={queue > 0 && t`${queue} to review`} onOpen={onOpen} />
 }
 
 function Submenu ({ label, icon, names, onOpen }) {
