@@ -199,6 +199,13 @@ test('a link to a due that has been paid says so, and offers no amount', async (
   await expect(field(page, 'Amount')).toHaveValue('')
 })
 
+test('a rate typed before the kind is chosen stays in sight', async ({ openPhone }) => {
+  const page = await openDebts(openPhone)
+  await fillForm(page, ['Add debt'], { 'Monthly interest rate (%)': '5' }, 'Family or friend')
+  await expect(field(page, 'Due day')).toBeHidden()
+  await expect(field(page, 'Monthly interest rate (%)')).toHaveValue('5')
+})
+
 test('a mistyped instalment is mended with its total, and a payment typed twice is pointed out', async ({ openPhone }) => {
   const page = await openDebts(openPhone)
   const loan = { 'Lender name': 'Bangko', 'Number of payments': '12', 'Each payment': '1560', 'Payments already made': '7' }

@@ -4,7 +4,9 @@ import { formatMoney, MAX_CENTAVOS } from '../money.js'
 import { changedTotal } from './changedTotal.js'
 import { statementChange } from './changes.js'
 import { factsFrom, newDebtValues, termFieldsOf, termsFrom } from './debtForm.js'
-import { amountsOf, answersIn, findDebtProblems, isCounted, isDated, TOO_MUCH } from './debtQuestions.js'
+import {
+  amountsOf, answersIn, findDebtProblems, findNewDebtProblems, isCounted, isDated, TOO_MUCH
+} from './debtQuestions.js'
 import { pastDues } from './dues.js'
 import { DEBT_KINDS, kindOf } from './kinds.js'
 import { frequencyOf, termsHistory, termsOf, termsOn } from './terms.js'
@@ -91,9 +93,9 @@ function totalFieldOf (answers) {
   return answers.every === 'list' ? 'dues' : 'balance'
 }
 
-/** As `findDebtProblems`. A new loan smaller than what moves into it would make the difference vanish. */
+/** As `findNewDebtProblems`. A new loan smaller than what moves into it would make the difference vanish. */
 export function findRenewalProblems ({ balance, today }, values) {
-  const problems = findDebtProblems(values, today)
+  const problems = findNewDebtProblems(values, today)
   if (problems) return problems
   const answers = answersIn(values)
   const tooSmall = lessThanMoved(formatMoney(balance))
@@ -111,6 +113,15 @@ export function termsDiffer (opened, values) {
   const [before, after] = [opened, values].map(answersIn)
   const isYearly = after.interest === 'year'
   return isYearly || TERM_QUESTIONS.some(name => !isSame(before[name] || undefined, after[name] || undefined))
+}
+
+const listedDaysOf = ({ every, dueOn, dues }) => (every === 'once' ? [dueOn] : dues.map(({ day }) => day))
+
+/** New terms that can only mend a mistake: they change the total, or set a date that has already passed. */
+export function mendsTerms (debt, opened, values) {
+  if (values.totalFollows && changedTotal(debt, opened, values)) return true
+  if (!isDated(values) || values.every !== opened.every || debt.record.earlierTerms) return false
+  return listedDaysOf(values).some(day => day < debt.today && !listedDaysOf(opened).includes(day))
 }
 
 /** The terms that stay as they were. New ones start today, or tomorrow if today's interest or due has fallen. */
@@ -152,10 +163,9 @@ export function debtEditChanges (debt, values, { opened, statementId, now }) {
   const data = changedFacts(answersIn(opened), answers, debt.today)
   if (data.kind) data.type = DEBT_KINDS[data.kind].type
 
-  const mendedTotal = values.totalFollows ? changedTotal(debt, opened, values) : undefined
-  Object.assign(data, mendedTotal)
+  if (values.totalFollows) Object.assign(data, changedTotal(debt, opened, values))
   if (termsDiffer(opened, values)) {
-    const past = mendedTotal || values.termsFrom === 'start' ? [] : pastTermsOf(debt)
+    const past = values.termsFrom === 'start' || mendsTerms(debt, opened, values) ? [] : pastTermsOf(debt)
     Object.assign(data, termFieldsOf([...past, ...termsFrom(answers, debt.today)]))
     // A new date agreed today does not undo having been behind.
     if (past.length > 0 && isDated(answers)) delete data.behindSince

@@ -8,7 +8,7 @@ import { findProblems } from '../records/fields.js'
 import { say } from '../words.js'
 import { debtEditChanges, debtValues, findEditProblems, findRenewalProblems, renewalValues } from './debtEditing.js'
 import { newDebtData, newDebtValues } from './debtForm.js'
-import { findDebtProblems } from './debtQuestions.js'
+import { findDebtProblems, findNewDebtProblems } from './debtQuestions.js'
 import { duesBetween, minimumsIn, remainingDues } from './dues.js'
 import { instalmentCount } from './instalments.js'
 import { DEBT_KINDS } from './kinds.js'
@@ -122,6 +122,20 @@ test('a due date that has passed makes the debt overdue from that day', () => {
   const dues = [{ day: '2027-01-16', amount: pesos(3400) }, { day: '2027-01-01', amount: pesos(1200) }]
   const listed = added({ every: 'list', interest: 'included', dues }).debt
   assert.deepEqual([listed.balance, listed.overdueAmount, listed.overdueSince], [pesos(4600), pesos(1200), '2027-01-01'])
+})
+
+test('a missed or first due must be a day on which the debt is due', () => {
+  const refused = more => Object.keys(findNewDebtProblems(typed(more), TODAY) ?? {})
+  assert.deepEqual(refused({ behind: true, behindSince: '2026-11-25' }), ['behindSince'])
+  assert.deepEqual(refused({ every: 'twoWeeks', dueOn: '2027-01-15', behind: true, behindSince: '2026-12-20' }), ['behindSince'])
+  assert.deepEqual(refused({ firstDueOn: '2027-03-05' }), ['firstDueOn'])
+  assert.deepEqual(refused({ dueDay: 31, behind: true, behindSince: '2026-11-30' }), [])
+  assert.deepEqual(refused({ every: 'day', skipSundays: true, firstDueOn: '2027-01-10' }), [])
+})
+
+test('a due date corrected to one that has passed is overdue from that day', () => {
+  const book = added({ every: 'once', dueOn: '2027-02-03' }).on('2027-01-09')
+  assert.equal(edit(book, { dueOn: '2027-01-03' }).debt.overdueSince, '2027-01-03')
 })
 
 test('a loan from a sister is saved with no due day and no reminder', () => {

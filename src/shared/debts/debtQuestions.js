@@ -1,11 +1,12 @@
 // Which questions the debt form asks, given the answers so far, and what is wrong with the answers.
+import { monthOf } from '../calendar.js'
 import { formatMoney, MAX_CENTAVOS, sumBy } from '../money.js'
 import { centavos, day, findProblems, shape, text, wholeNumber } from '../records/fields.js'
 import { refuseFuture, refuseTooFar } from './dateChecks.js'
 import { hasStatements, isRevolvingKind } from './kinds.js'
 import { isPercent, isRate } from './rate.js'
 import { debtSchema } from './records.js'
-import { monthlyEquivalent } from './terms.js'
+import { monthlyEquivalent, scheduledDaysIn } from './terms.js'
 import { monthlyRateOf } from './typedRate.js'
 
 /**
@@ -123,6 +124,7 @@ const PROBLEMS = {
   notMissedYet: /* i18n */ { id: 'debts.form.notMissedYet', message: 'Choose a due that had passed when you added this debt.' },
   beforeFirstDue: /* i18n */ { id: 'debts.form.beforeFirstDue', message: 'This is before the first due date.' },
   firstDuePassed: /* i18n */ { id: 'debts.form.firstDuePassed', message: 'You have made payments already. For the true cost, choose the day of the first one.' },
+  noDueThen: /* i18n */ { id: 'debts.form.noDueThen', message: 'By the answers above, nothing is due on this day. Change this date or the day you pay.' },
   promoOver: /* i18n */ { id: 'debts.form.promoOver', message: 'Choose a date after today.' },
   receivedMore: /* i18n */ { id: 'debts.form.receivedMore', message: 'This is more than the total to repay.' }
 }
@@ -224,4 +226,23 @@ export function findDebtProblems (values, today) {
   const answers = answersIn(values)
   return found(findProblems(rangeSchema, answers), gapsIn(answers)) ??
     found(amountConflictsIn(answers), dateConflictsIn(answers, today))
+}
+
+function refuseOffSchedule (day, { dueDay, every, secondDay, weekday, dueOn }) {
+  // A daily debt's first due is offered as tomorrow, even on a Saturday.
+  if (!day || every === 'day') return false
+  const dueDays = scheduledDaysIn(monthOf(day), { dueDay, schedule: { every, secondDay, weekday, dueOn } })
+  return !dueDays.includes(day) && PROBLEMS.noDueThen
+}
+
+/**
+ * Also refuses a first or missed due that lies between two dues: it would count from the later one, and a due would be
+ * lost. An edit is spared, since its dates may be from earlier terms.
+ */
+export function findNewDebtProblems (values, today) {
+  const answers = answersIn(values)
+  return findDebtProblems(values, today) ?? found({
+    firstDueOn: refuseOffSchedule(answers.firstDueOn, answers),
+    behindSince: refuseOffSchedule(answers.behindSince, answers)
+  })
 }

@@ -1,6 +1,6 @@
 // Turns the rows of a DebtTable into the debt form's values, so that an imported debt passes the rules of a typed one.
 import { nameKey } from '../../text.js'
-import { findDebtProblems } from '../debtQuestions.js'
+import { findNewDebtProblems } from '../debtQuestions.js'
 import { readRate, scaleRate } from '../typedRate.js'
 import { readAmounts } from './amounts.js'
 import { kindIn, saysPaid } from './cells.js'
@@ -89,7 +89,7 @@ function readRow (sheetRow, context) {
     balance: problems.balance && !overflows ? undefined : amounts.balance
   }, today)
   // A cell that could not be read also leaves a gap, which need not be named as well.
-  return { values, problems: Object.keys(problems).length > 0 ? problems : { ...findDebtProblems(values, today) } }
+  return { values, problems: Object.keys(problems).length > 0 ? problems : { ...findNewDebtProblems(values, today) } }
 }
 
 /**

@@ -11,7 +11,7 @@ const STATUS_LABELS = { active: msg`Active`, paid: msg`Paid off`, archived: msg`
 /** Terms that have ended or are still to start, in words. */
 function otherTermsOf ({ record, today }) {
   return termsHistory(record).flatMap(other => {
-    const terms = `${describeSchedule(other, today)} · ${describeRate(other)}`
+    const terms = `${describeSchedule(other, today)} · ${describeRate({ ...record, ...other })}`
     if (other.since > today) {
       const date = formatDay(other.since)
       return t`From ${date}: ${terms}`

@@ -5,7 +5,7 @@ import {
   debtEditChanges, debtValues, findEditProblems, findRenewalProblems, renewalValues
 } from '../../../../shared/debts/debtEditing.js'
 import { newDebtData, newDebtValues } from '../../../../shared/debts/debtForm.js'
-import { findDebtProblems } from '../../../../shared/debts/debtQuestions.js'
+import { findNewDebtProblems } from '../../../../shared/debts/debtQuestions.js'
 import { paymentChanges } from '../../../../shared/debts/paying.js'
 import { formatMoney } from '../../../../shared/money.js'
 import { cycleOn, lastSingleDueDay, periodOf } from '../../../../shared/periods.js'
@@ -30,7 +30,7 @@ function RenewalNotice ({ debt }) {
 
 function draftOfNew (values, today) {
   const named = { ...values, lenderName: '-' }
-  return findDebtProblems(named, today) ? undefined : deriveDebt({ id: 'draft', ...newDebtData(named, today) }, {}, today)
+  return findNewDebtProblems(named, today) ? undefined : deriveDebt({ id: 'draft', ...newDebtData(named, today) }, {}, today)
 }
 
 /** `renewed` is the debt that the new one pays off, if any. */
@@ -52,7 +52,7 @@ function NewDebt ({ debt: renewed }) {
     goTo('Debts')
   }
 
-  const check = values => (renewed ? findRenewalProblems(renewed, values) : findDebtProblems(values, today))
+  const check = values => (renewed ? findRenewalProblems(renewed, values) : findNewDebtProblems(values, today))
   const form = useForm({ fields, initial, check, onSave })
   const previewed = useAfterPaint(form.values, initial)
   const draftOf = useCallback(values => draftOfNew(values, today), [today])

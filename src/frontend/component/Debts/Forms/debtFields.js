@@ -2,7 +2,7 @@
 import { msg, t } from '@lingui/core/macro'
 import { addDays, formatWeekday } from '../../../../shared/calendar.js'
 import { changedTotal } from '../../../../shared/debts/changedTotal.js'
-import { isJustAdded, mayMendOpening, termsDiffer } from '../../../../shared/debts/debtEditing.js'
+import { isJustAdded, mayMendOpening, mendsTerms, termsDiffer } from '../../../../shared/debts/debtEditing.js'
 import { ASKS, isBehind, isCounted, isShareOfBill } from '../../../../shared/debts/debtQuestions.js'
 import { DEBT_KINDS, hasStatements } from '../../../../shared/debts/kinds.js'
 import { readBareRate } from '../../../../shared/debts/typedRate.js'
@@ -74,6 +74,7 @@ function startOfKind (kind, values, context) {
     every,
     inFull,
     knows: values.balance === undefined ? knows : 'balance',
+    keepsRate: values.rateTyped,
     ...(!values.rateTyped && { interest, ratePct }),
     ...startOfSchedule(every, values, context)
   }
@@ -158,7 +159,8 @@ const dateFields = today => [
 ]
 
 const variesInInterest = ({ kind }) => kind === 'loan' || kind === 'other'
-const usuallyHasRate = values => values.kind === 'card' || variesInInterest(values)
+// A rate typed before the kind was chosen still counts, so it must stay in sight.
+const showsRate = values => values.kind === 'card' || variesInInterest(values) || values.keepsRate === true
 
 const interestFields = [
   ...upFrontIf(variesInInterest, {
@@ -169,7 +171,7 @@ const interestFields = [
     hint: ({ interest }) =>
       INTEREST_HINTS[interest]
   }),
-  ...upFrontIf(usuallyHasRate, {
+  ...upFrontIf(showsRate, {
     name: 'ratePct',
     ...PERCENT,
     label: ({ interest }) => (interest === 'year' ? t`Yearly interest rate (%)` : t`Monthly interest rate (%)`),
@@ -197,7 +199,9 @@ const lateFields = today => [
     name: 'behindSince',
     kind: 'date',
     label: msg`Oldest missed due`,
-    hint: msg`Every due since then counts as overdue. Include the charges so far in the balance above.`,
+    hint: values => (isCounted(values)
+      ? t`Every due since then counts as overdue. After saving, add any charges so far as a penalty.`
+      : t`Every due since then counts as overdue. Include the charges so far in the balance above.`),
     when: ({ behind }) => behind
   },
   ...[
@@ -259,8 +263,6 @@ const totalField = (debt, opened) => ({
   when: values => changedTotal(debt, opened, values) !== undefined
 })
 
-const mendsTotal = (debt, opened, values) => values.totalFollows && changedTotal(debt, opened, values) !== undefined
-
 const editFields = (debt, opened) => [
   {
     name: 'mendsOpening',
@@ -277,7 +279,7 @@ const editFields = (debt, opened) => [
     kind: 'choice',
     label: msg`The new terms apply`,
     options: TERMS_FROM_OPTIONS,
-    when: values => debt.trackedSince < debt.today && termsDiffer(opened, values) && !mendsTotal(debt, opened, values),
+    when: values => debt.trackedSince < debt.today && termsDiffer(opened, values) && !mendsTerms(debt, opened, values),
     hint: ({ termsFrom }) => (termsFrom === 'start' ? t`For a mistake: past dues and interest are worked out again.` : t`Past dues and interest stay as they were.`)
   },
   {

@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro'
-import { findDebtProblems } from '../../../../shared/debts/debtQuestions.js'
+import { findNewDebtProblems } from '../../../../shared/debts/debtQuestions.js'
 import { say } from '../../../../shared/words.js'
 import { FormFields, Notice, SaveBar, Sheet, useForm } from '../../Common/index.js'
 import { labelOfField } from '../Forms/debtFields.js'
@@ -9,7 +9,7 @@ export function MendSheet ({ row, fields, today, onSave, onClose }) {
   const form = useForm({
     fields,
     initial: row.values,
-    check: values => findDebtProblems(values, today),
+    check: values => findNewDebtProblems(values, today),
     onSave (values) {
       onSave(values)
       onClose()
