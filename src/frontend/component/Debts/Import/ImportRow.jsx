@@ -27,7 +27,7 @@ function Reading ({ values, today }) {
     <>
       <Txt variant='label'>{t`Balance ${balance}`}</Txt>
       <Txt variant='small' tone='muted'>{describeSchedule(record, today)}</Txt>
-      <Txt variant='small' tone='muted'>{`${say(KIND_LABELS[record.kind])} · ${describeRate(record)}`}</Txt>
+      <Txt variant='small' tone='muted'>{describeRate(record)}</Txt>
       {record.fromPay && <Txt variant='small' tone='muted'>{t`Deducted from my pay`}</Txt>}
       {repeats(values) && !hasPaymentSet(record) && (
         <Txt variant='small' tone='warning'>{t`Nothing will show as due. Tap to enter what you pay each time.`}</Txt>
@@ -54,7 +54,7 @@ export function ImportRow ({ row, fields, today, onTick, onMend }) {
   const tick = <Checkbox label={t`Add ${lender}`} checked={row.ticked} onChange={onTick} />
   return (
     <Card flush>
-      <ListRow title={lender} trailing={tick} onPress={onMend}>
+      <ListRow title={lender} subtitle={say(KIND_LABELS[row.values.kind])} trailing={tick} onPress={onMend}>
         {row.leftOut && <Badge>{say(LEFT_OUT[row.leftOut])}</Badge>}
         {needsMending(row) ? <Problems row={row} fields={fields} /> : <Reading values={row.values} today={today} />}
       </ListRow>
