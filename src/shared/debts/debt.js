@@ -84,11 +84,10 @@ export function deriveDebt (record, entryRecords, today) {
   const totals = totalsOf(record, entries)
   const cleared = balance === 0 ? entryThatCleared(entries) : undefined
   const unpaidDues = unpaidDuesOf({ id: record.id, today, state, fallenDues, lateDays })
+  const [nextDue] = uncoveredDues({ id: record.id, today, state, unpaidDues }, 1)
   const overdueDues = unpaidDues.filter(({ day }) => day < today)
 
-  const debt = {
-    ...record,
-    ...termsOf(terms),
+  const derived = {
     record,
     sources,
     today,
@@ -107,13 +106,13 @@ export function deriveDebt (record, entryRecords, today) {
     fallenDues,
     lateDays,
     unpaidDues,
+    nextDue,
     lateCharges: state.lateCharges,
     overdueAmount: state.lateCharges + sumBy(overdueDues, due => due.left),
     overdueSince: overdueDues[0]?.day,
     payableByDay
   }
-  debt.nextDue = uncoveredDues(debt, 1)[0]
-  return debt
+  return Object.assign({}, record, termsOf(terms), derived)
 }
 
 /** The debt as it would be once the store had these changes to it and its entries. */

@@ -1,8 +1,8 @@
 // Dues as the rest of the app reads them.
-import { addDays, daysBetween } from '../calendar.js'
+import { daysBetween } from '../calendar.js'
 import { sumBy } from '../money.js'
 import { periodHolds } from '../periods.js'
-import { advance, comingDues, pay } from './forecast.js'
+import { advance, comingDues, keptUp } from './forecast.js'
 import { payableNow } from './state.js'
 
 /**
@@ -137,15 +137,11 @@ export function needUntil (debt, lastDay) {
 /** How much more is charged by `payday` if nothing is paid until then. It is unknown when the late charges are. */
 export function costOfWaiting ({ state }, payday) {
   if (!state.terms.late) return undefined
-  const payUp = due => pay(due, payableNow(due), { extra: true })
-  let keptUp = payUp(state)
-  for (const { day } of comingDues(state, addDays(payday, -1))) keptUp = payUp(advance(keptUp, day))
-
   const chargedBy = start => {
     const { interestCharged, lateCharged } = advance(start, payday)
     return interestCharged + lateCharged
   }
-  return chargedBy(state) - chargedBy(keptUp)
+  return chargedBy(state) - chargedBy(keptUp(state))
 }
 
 /** What the borrower handed over in a period: not what came out of pay, nor what another loan paid. */

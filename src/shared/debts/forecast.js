@@ -1,6 +1,6 @@
 // Running a debt's state on: through the calendar, with a payment, or with every due paid on its day.
-import { addDays, addMonths, dayInMonth, daysBetween, monthOf } from '../calendar.js'
-import { END_OF_TIME, latestOf } from './days.js'
+import { addDays, addMonths, daysBetween, monthOf } from '../calendar.js'
+import { END_OF_TIME, latestOf, monthEnd } from './days.js'
 import { payableNow, startRun } from './state.js'
 import { step } from './step.js'
 import { hasFixedTotal } from './terms.js'
@@ -10,28 +10,39 @@ export const LONGEST_FORECAST_MONTHS = 360
 /** What is left after paying a fallen due goes with the next one only when that is this near. */
 export const NEAR_DUE_DAYS = 20
 
-/** The late charges before the schedule's next event, a day at a time for a history and all at once for a forecast. */
-function lateEvent (state, scheduled, until, dayByDay) {
-  const { trackedSince } = state.schedule.record
-  let last = until
-  if (scheduled) last = scheduled.kind === 'terms' ? addDays(scheduled.day, -1) : scheduled.day
-  if (last <= state.day || last <= trackedSince) return undefined
-  return { kind: 'late', day: dayByDay ? addDays(latestOf([state.day, trackedSince]), 1) : last }
+/** The late fee and late charges up to `lastDay`. A history lists each day's, and a forecast takes them all at once. */
+function lateEvents (state, lastDay, dayByDay) {
+  // The opening balance holds those up to the day added.
+  let day = latestOf([state.day, state.schedule.record.trackedSince])
+  const wasJustMissed = day < lastDay && state.unpaid.at(-1).day === day
+  const events = wasJustMissed ? [{ kind: 'lateFee', day: addDays(day, 1) }] : []
+  while (day < lastDay) {
+    const days = dayByDay ? 1 : daysBetween(day, lastDay)
+    day = addDays(day, days)
+    events.push({ kind: 'lateCharge', day, days })
+  }
+  return events
 }
 
-/**
- * Steps a run through what the calendar brings up to `day`: late charges, new terms, interest and dues. A history
- * passes `note`, to be called with each event and what it did.
- */
-export function runTo (run, day, note) {
-  for (;;) {
-    const next = run.schedule.eventAt(run.position)
-    let event = next?.day <= day ? next : undefined
-    if (run.arrears > 0 && run.terms.late) event = lateEvent(run, event, day, note !== undefined) ?? event
-    if (!event) break
+function runLateTo (run, day, note) {
+  for (const event of lateEvents(run, day, note !== undefined)) {
     const outcome = step(run, event)
     note?.(event, outcome)
   }
+}
+
+/**
+ * Steps a run through what the calendar brings up to `day`. A day runs in this order: new terms, late charges, interest
+ * and the due. A history passes `note`, to be called with each event and what it did.
+ */
+export function runTo (run, day, note) {
+  const { eventAt } = run.schedule
+  for (let event = eventAt(run.position); event?.day <= day; event = eventAt(++run.position)) {
+    if (run.terms.late && run.arrears > 0) runLateTo(run, event.kind === 'terms' ? event.eve : event.day, note)
+    const outcome = step(run, event)
+    note?.(event, outcome)
+  }
+  if (run.terms.late && run.arrears > 0) runLateTo(run, day, note)
   if (run.day < day) run.day = day
 }
 
@@ -51,24 +62,31 @@ export function nextDueDay ({ schedule, position }) {
   }
 }
 
+/** Steps a run through a payment that covers no coming due. */
+export const payOnRun = (run, amount) => step(run, { kind: 'payment', amount })
+
+/** A run in which what is payable is paid at once, and from then on each due as it falls. */
+export function keptUp (state) {
+  const run = startRun(state)
+  if (payableNow(run) > 0) payOnRun(run, payableNow(run))
+  run.paysEachDue = true
+  return run
+}
+
 function forecastEnd ({ day, schedule }) {
-  return latestOf([dayInMonth(addMonths(monthOf(day), LONGEST_FORECAST_MONTHS), 31), schedule.slots.lastFixedDay])
+  return latestOf([monthEnd(addMonths(monthOf(day), LONGEST_FORECAST_MONTHS)), schedule.slots.lastFixedDay])
 }
 
 /**
- * The dues after the state's day, if what is payable is paid at once and each due on its day. Each is a FallenDue, or
- * what `describe` makes of that and the interest since the due before.
+ * The dues after the state's day, if the debt is {@link keptUp}. Each is a FallenDue, or what `describe` makes of that
+ * and the interest since the due before.
  */
 export function * comingDues (state, until = forecastEnd(state), describe = due => due) {
   const { eventAt, slots } = state.schedule
   const last = until < slots.lastDay ? until : slots.lastDay
-  const run = startRun(state)
-  if (payableNow(run) > 0) payOnRun(run, payableNow(run))
-  run.paysEachDue = true
-  run.wholeDueOn = undefined
-
+  const run = keptUp(state)
   let chargedBefore = run.interestCharged
-  for (let event = eventAt(run.position); event?.day <= last; event = eventAt(run.position)) {
+  for (let event = eventAt(run.position); event?.day <= last; event = eventAt(++run.position)) {
     if (run.balance <= 0 && run.ahead.length === 0) return
     const due = step(run, event)
     if (event.kind !== 'due' || due.amount === 0) continue
@@ -106,26 +124,28 @@ function shareAmongComing (state, amount, lastDue, movedFrom) {
 }
 
 /**
- * A payment on the state's day, as the step takes it. `dueOn` is the last due that it may cover, and `extra` says that
- * it covers no coming one. `paidOn` is its own date, if that is earlier. `movedFrom` is the day that `dueOn` had before
- * an extension.
+ * @typedef {object} HowPaid
+ * @property {boolean} [extra] It covers no coming due.
+ * @property {string} [dueOn] The last due that it may cover. `movedFrom` is the day that had before an extension.
+ * @property {string} [paidOn] Its own date, if it reaches the balance later.
+ * @property {boolean} [isHeld] It was recorded after a balance that holds it.
+ * @property {boolean} [isInOpening] That balance is the opening one.
  */
-export function paymentEvent (state, amount, { extra, dueOn, paidOn = state.day, movedFrom }) {
-  const rest = amount - payableNow(state)
+
+/** A payment on the state's day, as the step takes it, from its amount and {@link HowPaid}. */
+export function paymentEvent (state, amount, { extra, dueOn, movedFrom, paidOn = state.day, isHeld, isInOpening }) {
   let lastFallen = state.day
   if (dueOn && dueOn < state.day) lastFallen = dueOn > paidOn ? dueOn : paidOn
 
+  const rest = amount - payableNow(state)
   const lastDue = extra || rest <= 0 ? undefined : dueOn ?? usualLastDue(state, paidOn)
-  const withComing = lastDue && lastDue > state.day ? shareAmongComing(state, rest, lastDue, movedFrom) : undefined
-  return { kind: 'payment', amount, change: -amount, dueOn, forFallen: amount, lastFallen, withComing, bearsInterest: true }
+  const shares = lastDue && lastDue > state.day ? shareAmongComing(state, rest, lastDue, movedFrom) : undefined
+  return { kind: 'payment', amount, dueOn, lastFallen, shares, isHeld, isInOpening }
 }
 
-/** Steps a run through a payment on its day. `how` is as for {@link paymentEvent}. */
-export const payOnRun = (run, amount, how = {}) => step(run, paymentEvent(run, amount, how))
-
 /** The state after such a payment. */
-export function pay (state, amount, how) {
+export function pay (state, amount, howPaid) {
   const run = startRun(state)
-  payOnRun(run, amount, how)
+  step(run, paymentEvent(run, amount, howPaid))
   return run
 }

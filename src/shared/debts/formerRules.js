@@ -14,7 +14,7 @@ function oldestOpenDay (state) {
   if (state.unpaid.length > 0) return state.unpaid[0].day
   const uncovered = nextUncoveredDue(state)?.day
   if (!uncovered) return undefined
-  const isOpen = ({ day, instalment, extended }) => !extended && (aheadWith(state, day)?.paid ?? 0) < instalment
+  const isOpen = ({ day, instalment, extended }) => !extended && aheadWith(state, day).paid < instalment
   return state.schedule.slots.firstFrom(addDays(state.day, 1), slot => isOpen(slot) || slot.day === uncovered).day
 }
 

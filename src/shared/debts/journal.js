@@ -28,6 +28,7 @@ import { frequencyOf } from './terms.js'
  * `payableByDay` has what was left to pay at the end of each day on which that changed.
  */
 export function openJournal (run) {
+  const { slots, record: { trackedSince, openingBalance } } = run.schedule
   const entries = []
   const fallenDues = new Map()
   const lateDays = new Set()
@@ -40,11 +41,16 @@ export function openJournal (run) {
     else if (latest.amount !== amount) payableByDay.push({ postedOn: run.day, amount })
   }
 
-  function noteEstimate ({ kind, amount, estimate, correction: record, balance }, { day, terms, isMonthly }) {
+  function noteOpening () {
+    const amounts = { amount: openingBalance, change: openingBalance, balance: openingBalance }
+    entries.push({ key: 'opening', kind: 'opening', day: trackedSince, postedOn: trackedSince, ...amounts })
+  }
+
+  function noteEstimate ({ kind, day, isMonthly }, { amount, estimate, correction: record }) {
     const key = `${kind}:${day}`
-    const isDaily = kind === 'lateCharge' || (!isMonthly && frequencyOf(terms ?? run.terms) === 'day')
-    const ratePct = terms?.monthlyRatePct
-    entries.push({ key, kind, day, postedOn: day, amount, change: amount, balance, record, estimate, ratePct, isMonthly, isDaily })
+    const { balance, terms } = run
+    const isDaily = kind === 'lateCharge' || (!isMonthly && frequencyOf(terms) === 'day')
+    entries.push({ key, kind, day, postedOn: day, amount, change: amount, balance, record, estimate, isMonthly, isDaily })
   }
 
   function noteDue (due) {
@@ -59,15 +65,23 @@ export function openJournal (run) {
 
   function noteScheduled (event, outcome) {
     if (event.kind === 'due') noteDue(outcome)
-    else if (event.kind === 'late') outcome.forEach(charge => charge.estimate > 0 && noteEstimate(charge, event))
     else if (event.kind === 'terms') outcome.forEach(({ day }) => lateDays.add(day))
-    else if (outcome) noteEstimate(outcome, event)
+    else if (outcome) noteEstimate(event, outcome)
     notePayable()
   }
 
-  function notePaid ({ day, amount, coming }, paidOn) {
-    if (!coming) fallenDues.get(day).paid += amount
-    if (paidOn > day) lateDays.add(day)
+  /** A payment that covers nothing may still be for the `namedDay`, if that due is older than the ledger. */
+  function notePayment (entry, covers, namedDay) {
+    covers.dues.forEach(({ day, amount, coming }) => {
+      if (!coming) fallenDues.get(day).paid += amount
+      if (entry.day > day) lateDays.add(day)
+    })
+    const dueOn = covers.dues[0]?.day ?? (namedDay < slots.firstDay ? namedDay : undefined)
+    entry.covers = covers
+    entry.dueOn = dueOn
+    entry.onTime = dueOn && entry.day <= dueOn
+    if (run.terms.fromPay && dueOn >= trackedSince) entry.fromPay = slots.firstFrom(dueOn).fromPay
+    if (entry.record.paidBy) entry.paidBy = entry.record.paidBy
   }
 
   function noteExtended ({ day, left }) {
@@ -76,10 +90,13 @@ export function openJournal (run) {
     due.wasExtended = true
   }
 
-  function noteRecorded (entry) {
+  function noteRecorded (entry, balanceBefore) {
+    entry.change = run.balance - balanceBefore
+    if (entry.postedOn >= trackedSince) entry.balance = run.balance
     entries.push(entry)
     notePayable()
   }
 
-  return { written: { entries, fallenDues, lateDays, payableByDay }, noteScheduled, notePaid, noteExtended, noteRecorded }
+  const written = { entries, fallenDues, lateDays, payableByDay }
+  return { written, noteOpening, noteScheduled, notePayment, noteExtended, noteRecorded }
 }

@@ -10,58 +10,45 @@ import { byRecording, postingOrder } from './timeline.js'
 
 /** Gives today's `state`, with all that the journal has written. */
 export function runLedger (debt, sources, today) {
-  const { trackedSince, openingBalance } = debt
   const run = openingState(scheduleOf(debt, sources))
-  const { slots } = run.schedule
-  const { written, noteScheduled, notePaid, noteExtended, noteRecorded } = openJournal(run)
+  const journal = openJournal(run)
   const recorded = postingOrder(debt, sources, today)
-  // A forgotten payment that is recorded with an earlier date takes the due of a later one. That one takes the next due
-  // in the forgotten one's name, and so a whole run of payments moves up.
   const takerOfDue = new Map()
 
+  /**
+   * A forgotten payment that is recorded with an earlier date takes the due of a later one. That one takes the next due
+   * in the forgotten one's name, and so a whole run of payments moves up.
+   */
   function postPayment (entry) {
-    const { day, record } = entry
+    const { record } = entry
     const taker = takerOfDue.get(record.dueOn)
     const wasOvertaken = taker !== undefined && followsCurrentRules(taker) && byRecording(record, taker) < 0
     const event = recordedPaymentEvent(run, entry, recorded, wasOvertaken)
     const covers = step(run, event)
-    covers.dues.forEach(due => {
-      takerOfDue.set(due.day, wasOvertaken ? taker : record)
-      notePaid(due, day)
-    })
-
-    const dueOn = covers.dues[0]?.day ?? (event.dueOn < slots.firstDay ? event.dueOn : undefined)
-    entry.covers = covers
-    entry.dueOn = dueOn
-    entry.onTime = dueOn && day <= dueOn
-    if (run.terms.fromPay && dueOn >= trackedSince) entry.fromPay = slots.firstFrom(dueOn).fromPay
-    if (record.paidBy) entry.paidBy = record.paidBy
+    covers.dues.forEach(({ day }) => takerOfDue.set(day, wasOvertaken ? taker : record))
+    journal.notePayment(entry, covers, event.dueOn)
   }
 
   function postOther (entry) {
     const outcome = step(run, eventOf(run, entry, recorded))
     if (entry.kind === 'statement') entry.covers = outcome
-    if (entry.kind === 'extension' && outcome) noteExtended(outcome)
+    if (entry.kind === 'extension' && outcome) journal.noteExtended(outcome)
   }
 
   function post (entry) {
+    const balanceBefore = run.balance
     if (entry.kind === 'payment') postPayment(entry)
     else postOther(entry)
-    noteRecorded(entry)
+    journal.noteRecorded(entry, balanceBefore)
   }
 
-  let next = 0
-  while (recorded[next]?.postedOn < trackedSince) post(recorded[next++])
-  const amounts = { amount: openingBalance, change: openingBalance, balance: openingBalance }
-  noteRecorded({ key: 'opening', kind: 'opening', day: trackedSince, postedOn: trackedSince, ...amounts })
-
-  recorded.slice(next).forEach(entry => {
-    if (entry.postedOn > run.day) runTo(run, entry.postedOn, noteScheduled)
-    const before = run.balance
+  let beforeAdded = 0
+  while (recorded[beforeAdded]?.postedOn < debt.trackedSince) post(recorded[beforeAdded++])
+  journal.noteOpening()
+  recorded.slice(beforeAdded).forEach(entry => {
+    if (entry.postedOn > run.day) runTo(run, entry.postedOn, journal.noteScheduled)
     post(entry)
-    entry.change = run.balance - before
-    entry.balance = run.balance
   })
-  runTo(run, today, noteScheduled)
-  return { state: run, ...written }
+  runTo(run, today, journal.noteScheduled)
+  return { state: run, ...journal.written }
 }

@@ -55,30 +55,27 @@ function lastDueOf (state, record, paidOn) {
   return paidOn < debt.trackedSince ? dueBeforeAdded(slots, paidOn) : undefined
 }
 
-/** The shares of a payment that goes to a coming due past any older ones, which get only its surplus. */
-function sharesPastOlder (state, amount, dueOn) {
+/** The share of a payment that goes to a coming due past any older ones, which get only its surplus. */
+function sharePastOlder (state, amount, dueOn) {
   const left = [...comingDues(state, dueOn)].find(({ day }) => day === dueOn)?.left ?? 0
   const forFallen = Math.min(Math.max(0, amount - left), payableNow(state))
-  return { forFallen, withComing: [{ day: dueOn, share: amount - forFallen, left }] }
+  return { day: dueOn, share: amount - forFallen, left }
 }
 
 /** An extension's fee was added to the extended due, so its payment goes there. */
 const paysFee = ({ id }) => id.includes(FEE_MARK)
 
 /** The event for a payment's entry. One that `wasOvertaken` lost its due to another, and fills dues in the usual way. */
-export function recordedPaymentEvent (state, { day, postedOn, record, notedLater }, recorded, wasOvertaken) {
+export function recordedPaymentEvent (state, { day: paidOn, postedOn, record, isHeld }, recorded, wasOvertaken) {
   const { slots, record: debt } = state.schedule
   const { amount, extra } = record
-  const dueOn = extra || (wasOvertaken && !paysFee(record)) ? undefined : lastDueOf(state, record, day)
-  const wasMoved = record.dueOn < dueOn && slots.follow(record.dueOn).to === dueOn
-  const event = paymentEvent(state, amount, { extra, dueOn, paidOn: day, movedFrom: wasMoved ? record.dueOn : undefined })
+  const dueOn = extra || (wasOvertaken && !paysFee(record)) ? undefined : lastDueOf(state, record, paidOn)
+  const movedFrom = record.dueOn < dueOn && slots.follow(record.dueOn).to === dueOn ? record.dueOn : undefined
+  const isInOpening = postedOn < debt.trackedSince
+  const event = paymentEvent(state, amount, { extra, dueOn, movedFrom, paidOn, isHeld, isInOpening })
 
   const goesPastOlder = dueOn > state.day && (paysFee(record) || leavesOlderDue(state, record, recorded))
-  if (goesPastOlder) Object.assign(event, sharesPastOlder(state, amount, dueOn))
-  if (postedOn < debt.trackedSince) event.change = 0
-  // Noting a payment that a balance already holds must not raise the interest on that balance.
-  if (notedLater) event.bearsInterest = false
-  return event
+  return goesPastOlder ? { ...event, shares: [sharePastOlder(state, amount, dueOn)] } : event
 }
 
 /** The event for any other of the `recorded` entries. One that the opening balance holds moves no money. */

@@ -1,6 +1,6 @@
 // All that happens to a debt by the calendar alone: new terms, interest and dues, as one list of events in order.
 import { remembered } from '../cached.js'
-import { addMonths, monthOf } from '../calendar.js'
+import { addDays, addMonths, monthOf } from '../calendar.js'
 import { groupBy } from '../groups.js'
 import { END_OF_TIME, byDay, latestOf } from './days.js'
 import { slotsWithInterest } from './schedule/interestDays.js'
@@ -16,16 +16,16 @@ function termsEvents (history) {
   return history.slice(1).map((terms, index) => {
     const formerDay = oneOffDayOf(history[index])
     const takesOverFrom = formerDay === oneOffDayOf(terms) ? undefined : formerDay
-    return { kind: 'terms', day: terms.since, terms, takesOverFrom }
+    return { kind: 'terms', day: terms.since, eve: addDays(terms.since, -1), terms, takesOverFrom }
   })
 }
 
 /** Finds the borrower's correction, if any, of an estimated charge. */
 function correctionsIn (overrides) {
+  if (overrides.length === 0) return () => undefined
   const monthly = new Map(overrides.filter(({ until }) => !until).map(override => [monthOf(override.day), override]))
   const ranged = overrides.filter(({ until }) => until)
-  return (kind, day, isMonthly) => {
-    if (overrides.length === 0) return undefined
+  return ({ kind, day, isMonthly }) => {
     const inRange = ranged.find(override => override.kind === kind && override.day <= day && day <= override.until)
     return inRange ?? (isMonthly ? monthly.get(monthOf(day)) : undefined)
   }
@@ -43,7 +43,7 @@ function assumedDeductions (record, { payments }) {
  * @property {object} slots As {@link slotsOf} gives them.
  * @property {(position: number) => object|undefined} eventAt Its events from the first day on. Within a day
  *   they are new terms, then interest, then the due. They are worked out a month at a time, as they are asked for.
- * @property {(kind: string, day: string, isMonthly?: boolean) => object|undefined} correctionOf
+ * @property {(event: object) => object|undefined} correctionOf
  * @property {(day: string) => boolean} assumesDeduction No payment is recorded for the payroll due of that day.
  * @returns {Schedule}
  */

@@ -69,7 +69,10 @@ export const startRun = state => ({
 
 /** The dues that have fallen and the late charges: all that should have been paid by the end of the state's day. */
 export const payableNow = state => state.arrears + state.lateCharges
-export const aheadWith = (state, day) => state.ahead.find(early => early.day === day)
+
+const NOTHING_AHEAD = { paid: 0, bearing: 0 }
+export const aheadWith = (state, day) => state.ahead.find(early => early.day === day) ?? NOTHING_AHEAD
+
 export const sumWhere = (items, counts) => sumBy(items.filter(counts), item => item.amount)
 
 /** Most debts on most days have nothing set against a coming due, which spares the steps their sums. */

@@ -1,11 +1,12 @@
 // The one step that takes a debt from a state to the next. The ledger, the coming dues and the roadmap all run on it.
-import { chargeInterest, chargeLate } from './steps/charges.js'
-import { fallDue, startTerms } from './steps/dues.js'
-import { discount, extend, matchStatement, pay, purchase, raise } from './steps/entries.js'
+import { chargeInterest, chargeLateDays, chargeLateFee } from './steps/charges.js'
+import { extend, fallDue, startTerms } from './steps/dues.js'
+import { discount, matchStatement, pay, purchase, raise } from './steps/entries.js'
 
 const STEPS = {
   terms: startTerms,
-  late: chargeLate,
+  lateFee: chargeLateFee,
+  lateCharge: chargeLateDays,
   interest: chargeInterest,
   due: fallDue,
   payment: pay,

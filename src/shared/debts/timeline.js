@@ -25,7 +25,7 @@ function byPosting (left, right) {
  * anything later came from a wrong clock, and counts from when it was stored.
  */
 function dayCounted (day, { updatedAt }, today) {
-  if (day <= today || day === addDays(today, 1)) return day
+  if (day === addDays(today, 1)) return day
   return updatedAt && dayOf(updatedAt) < today ? dayOf(updatedAt) : today
 }
 
@@ -33,10 +33,10 @@ function dayCounted (day, { updatedAt }, today) {
 export const mayBeHeld = record => record.alreadyCounted ?? followsCurrentRules(record)
 
 /**
- * A recorded entry of the history, before the ledger has filled in what it did. It is `notedLater` when it was recorded
- * after a balance that already holds it, and `goesFirst` when a statement of its own day does.
+ * A record's Entry, before the journal has filled in what it did. It `isHeld` when it was recorded after a balance that
+ * already holds it, and `goesFirst` when a statement of its own day does.
  */
-function entryOf (kind, day, postedOn, record, notedLater, goesFirst = false) {
+function entryOf (kind, day, postedOn, record) {
   return {
     key: record.id,
     kind,
@@ -44,8 +44,8 @@ function entryOf (kind, day, postedOn, record, notedLater, goesFirst = false) {
     postedOn,
     amount: record.amount ?? record.balance,
     record,
-    notedLater,
-    goesFirst,
+    isHeld: record.alreadyCounted,
+    goesFirst: false,
     change: 0,
     balance: undefined,
     covers: undefined,
@@ -54,44 +54,44 @@ function entryOf (kind, day, postedOn, record, notedLater, goesFirst = false) {
   }
 }
 
-/**
- * Payments, adjustments and statements as entries, in order. A statement sets the balance, and so holds whatever is
- * posted before it. An entry of an earlier date that it does not hold is posted just after it.
- */
-export function postingOrder ({ trackedSince }, { payments, adjustments, statements }, today) {
-  function withinLedger (day) {
+/** An entry that was recorded after a `statement` and is dated no later goes after that, unless it is held by it. */
+function placedBy (statement, entry) {
+  const { record, postedOn } = entry
+  if (!mayBeHeld(record)) return { ...entry, postedOn: statement.postedOn }
+  const goesFirst = record.alreadyCounted === true && followsCurrentRules(record)
+  return { ...entry, isHeld: goesFirst || postedOn < statement.postedOn, goesFirst }
+}
+
+/** A statement sets the balance, and so holds whatever is posted before it. */
+function placedAmong (statements, entry) {
+  const { record, postedOn } = entry
+  const cameFirst = statement => byRecording(statement.record, record) < 0
+  const recordedBefore = statements.findLast(statement => statement.postedOn >= postedOn && cameFirst(statement))
+  if (recordedBefore) return placedBy(recordedBefore, entry)
+
+  // Paid in Manila after midnight, then matched in Riyadh where it was still yesterday.
+  const yesterdays = statements.find(statement => statement.record.ofToday && statement.postedOn < postedOn &&
+    !cameFirst(statement) && addDays(statement.postedOn, 1) === postedOn)
+  return yesterdays ? { ...entry, postedOn: yesterdays.postedOn } : entry
+}
+
+/** Payments, adjustments and statements as entries, in order. Those that the opening balance holds come first. */
+export function postingOrder ({ trackedSince }, sources, today) {
+  function withinLedger (kind, dated, record) {
+    const day = dated > today ? dayCounted(dated, record, today) : dated
     const byToday = day > today ? today : day
-    return byToday < trackedSince ? trackedSince : byToday
+    return entryOf(kind, day, byToday < trackedSince ? trackedSince : byToday, record)
   }
 
-  const matched = statements.map(record => {
-    const day = dayCounted(record.day, record, today)
-    return entryOf('statement', day, withinLedger(day), record, false)
-  }).sort(byPosting)
+  const statements = sources.statements.map(record => withinLedger('statement', record.day, record)).sort(byPosting)
 
-  function post (kind, dated, record) {
-    const isPlain = matched.length === 0 && dated >= trackedSince && dated <= today
-    if (isPlain) return entryOf(kind, dated, dated, record, record.alreadyCounted)
-
-    const day = dayCounted(dated, record, today)
-    if (day < trackedSince && mayBeHeld(record)) return entryOf(kind, day, day, record, true)
-    const postedOn = withinLedger(day)
-    const isEarlier = statement => byRecording(statement.record, record) < 0
-    const recordedBefore = matched.findLast(statement => statement.postedOn >= postedOn && isEarlier(statement))
-    if (recordedBefore && !mayBeHeld(record)) return entryOf(kind, day, recordedBefore.postedOn, record, false)
-    if (recordedBefore) {
-      const isHeldOnItsDay = record.alreadyCounted === true && followsCurrentRules(record)
-      return entryOf(kind, day, postedOn, record, isHeldOnItsDay || recordedBefore.postedOn > postedOn, isHeldOnItsDay)
-    }
-
-    // Paid in Manila after midnight, then matched in Riyadh where it was still yesterday.
-    const yesterdays = matched.find(statement => statement.record.ofToday && statement.postedOn < postedOn &&
-      !isEarlier(statement) && addDays(statement.postedOn, 1) === postedOn)
-    return entryOf(kind, day, yesterdays?.postedOn ?? postedOn, record, record.alreadyCounted)
+  function placed (kind, dated, record) {
+    const entry = withinLedger(kind, dated, record)
+    if (entry.day < trackedSince && mayBeHeld(record)) return { ...entry, postedOn: entry.day, isHeld: true }
+    return statements.length > 0 ? placedAmong(statements, entry) : entry
   }
 
-  return matched.concat(
-    payments.map(record => post('payment', record.paidOn, record)),
-    adjustments.map(record => post(record.kind, record.day, record))
-  ).sort(byPosting)
+  const payments = sources.payments.map(record => placed('payment', record.paidOn, record))
+  const adjustments = sources.adjustments.map(record => placed(record.kind, record.day, record))
+  return statements.concat(payments, adjustments).sort(byPosting)
 }

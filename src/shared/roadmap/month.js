@@ -29,7 +29,7 @@ import { NOTHING_PAID } from './counted.js'
 function payOn (turn, amount, extra) {
   if (amount <= 0) return
   const { day } = turn.state
-  payOnRun(turn.state, amount, { extra: true })
+  payOnRun(turn.state, amount)
   const last = turn.payments[turn.payments.length - 1]
   if (last?.day === day) {
     last.amount += amount

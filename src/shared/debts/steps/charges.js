@@ -1,17 +1,26 @@
-// The steps that add estimated charges.
-import { daysBetween } from '../../calendar.js'
+// The steps that add estimated charges. Each returns `{ amount, estimate, correction }`, or nothing if none falls.
 import { MAX_CENTAVOS } from '../../money.js'
 import { percentOf } from '../rate.js'
 import { aheadWith, hasNothingComing, sumWhere } from '../state.js'
 import { DAYS_A_MONTH } from '../terms.js'
-import { keepDuesWithinBalance } from './dues.js'
+import { keepDuesWithinBalance } from './arrears.js'
 
 /** Adds an estimate, or the borrower's correction of it. A corrected run has its whole amount on its first day. */
-function charge (state, kind, estimate, correction) {
-  const corrected = correction && (correction.until && correction.day !== state.day ? 0 : correction.amount)
+function charge (state, event, estimate) {
+  const correction = state.schedule.correctionOf(event)
+  const corrected = correction?.until && correction.day !== event.day ? 0 : correction?.amount
   const amount = Math.min(corrected ?? estimate, Math.max(0, MAX_CENTAVOS - state.balance))
   state.balance += amount
-  return { kind, amount, estimate, correction, balance: state.balance }
+  return { amount, estimate, correction }
+}
+
+function chargeLate (state, event, estimate) {
+  state.day = event.day
+  if (!estimate) return undefined
+  const late = charge(state, event, estimate)
+  state.lateCharges += late.amount
+  state.lateCharged += late.amount
+  return late
 }
 
 function lateChargeADay ({ terms: { late }, balance, lateCharges, arrears }) {
@@ -21,36 +30,26 @@ function lateChargeADay ({ terms: { late }, balance, lateCharges, arrears }) {
   return late.amountADay ?? 0
 }
 
-/** The late fee and late charges of the days up to `day`. Nothing else happens in them, so each day costs the same. */
-export function chargeLate (state, { day }) {
-  const { correctionOf, record: { trackedSince } } = state.schedule
-  const wasJustMissed = state.unpaid.at(-1).day === state.day && state.day >= trackedSince
-  const feeDue = wasJustMissed ? state.terms.late.fee ?? 0 : 0
-  const dailyDue = lateChargeADay(state) * daysBetween(state.day > trackedSince ? state.day : trackedSince, day)
+export const chargeLateFee = (state, event) => chargeLate(state, event, state.terms.late.fee)
 
-  state.day = day
-  const fee = charge(state, 'lateFee', feeDue, feeDue > 0 ? correctionOf('lateFee', day) : undefined)
-  const daily = charge(state, 'lateCharge', dailyDue, correctionOf('lateCharge', day))
-  state.lateCharges += fee.amount + daily.amount
-  state.lateCharged += fee.amount + daily.amount
-  return [fee, daily]
-}
+/** Nothing else happens in the event's `days`, so each of them costs the same. */
+export const chargeLateDays = (state, event) => chargeLate(state, event, lateChargeADay(state) * event.days)
 
-/** What was paid ahead with a due still bears its interest. Late charges, unbilled purchases and parts to come bear none. */
+/** What was paid ahead with a due still bears its interest. Late charges, unbilled purchases and parts bear none. */
 function interestBase (state, dueOn) {
   const owed = state.balance - state.lateCharges
   if (hasNothingComing(state)) return owed
   const interestFree = sumWhere(state.unbilled, purchase => purchase.isPart || purchase.day > state.day)
-  return Math.max(0, owed + (aheadWith(state, dueOn)?.bearing ?? 0) - interestFree)
+  return Math.max(0, owed + aheadWith(state, dueOn).bearing - interestFree)
 }
 
-export function chargeInterest (state, { day, terms, share, isMonthly, dueOn, waivedWhileMet }) {
-  state.position++
+export function chargeInterest (state, event) {
+  const { day, terms, share, dueOn, waivedWhileMet } = event
   state.day = day
   if (state.balance <= 0 || (waivedWhileMet && state.arrears === 0)) return undefined
 
   const estimate = percentOf(interestBase(state, dueOn), terms.monthlyRatePct, share[0], share[1])
-  const interest = charge(state, 'interest', estimate, state.schedule.correctionOf('interest', day, isMonthly))
+  const interest = charge(state, event, estimate)
   state.interestCharged += interest.amount
   keepDuesWithinBalance(state)
   return interest

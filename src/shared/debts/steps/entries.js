@@ -1,63 +1,31 @@
-// The steps for what the borrower records.
+// The steps for the money that the borrower records.
+import { sumBy } from '../../money.js'
 import { aheadWith } from '../state.js'
-import { keepDuesWithinBalance, moveTo, replaceUnpaid } from './dues.js'
-
-function coverLateCharges (state, amount) {
-  const covered = Math.min(amount, state.lateCharges)
-  state.lateCharges -= covered
-  return covered
-}
-
-/**
- * @typedef {object} Covers What a payment, or a lower statement, went to.
- * @property {number} lateCharges
- * @property {{ day: string, amount: number, left: number, coming: boolean }[]} dues
- * @property {number} extra
- */
-
-/** Spends `amount` on late charges, then on the fallen dues up to `lastDay`, oldest first. */
-function coverFallen (state, amount, lastDay) {
-  const { unpaid } = state
-  const lateCharges = coverLateCharges(state, amount)
-  const dues = []
-  let rest = amount - lateCharges
-  let partlyPaid
-  while (rest > 0 && unpaid[dues.length]?.day <= lastDay) {
-    const due = unpaid[dues.length]
-    const taken = Math.min(rest, due.left)
-    const left = due.left - taken
-    dues.push({ day: due.day, amount: taken, left, coming: false })
-    if (left > 0) partlyPaid = { ...due, left }
-    state.arrears -= taken
-    rest -= taken
-  }
-  const untouched = unpaid.slice(dues.length)
-  state.unpaid = partlyPaid ? [partlyPaid, ...untouched] : untouched
-  return { lateCharges, dues, extra: rest }
-}
+import { coverFallen, coverLateCharges, keepDuesWithinBalance, replaceUnpaid } from './arrears.js'
 
 /** Each share is `{ day, share, left }`: what goes with a coming due, and what was left of that due. */
-function payAhead (state, shares, bearsInterest, covers) {
+function payAhead (state, shares, isHeld, covers) {
   for (const { day, share, left } of shares) {
-    const { paid = 0, bearing = 0 } = aheadWith(state, day) ?? {}
+    const { paid, bearing } = aheadWith(state, day)
     const others = state.ahead.filter(early => early.day !== day)
-    state.ahead = [...others, { day, paid: paid + share, bearing: bearing + (bearsInterest ? share : 0) }]
+    // Noting a payment that a balance already holds must not raise the interest on that balance.
+    state.ahead = [...others, { day, paid: paid + share, bearing: isHeld ? bearing : bearing + share }]
     const taken = Math.min(share, left)
     if (taken > 0) covers.dues.push({ day, amount: taken, left: left - taken, coming: true })
-    covers.extra -= taken
+    covers.extra += share - taken
   }
 }
 
 /**
- * `forFallen` of it goes to the fallen dues up to `lastFallen`, and `withComing` has the shares of the coming ones.
- * `change` is what it does to the balance.
- * @returns {Covers}
+ * What the `shares` of coming dues leave of a payment goes to the fallen ones, up to `lastFallen`. One that
+ * `isInOpening` covers dues and moves no money.
+ * @returns {import('./arrears.js').Covers}
  */
-export function pay (state, { amount, change, forFallen, lastFallen, withComing, bearsInterest }) {
-  const covers = coverFallen(state, forFallen, lastFallen)
-  covers.extra += amount - forFallen
-  if (withComing) payAhead(state, withComing, bearsInterest, covers)
-  state.balance += change
+export function pay (state, { amount, shares, lastFallen = state.day, isHeld, isInOpening }) {
+  const forComing = shares ? sumBy(shares, ({ share }) => share) : 0
+  const covers = coverFallen(state, amount - forComing, lastFallen)
+  if (shares) payAhead(state, shares, isHeld, covers)
+  if (!isInOpening) state.balance -= amount
   keepDuesWithinBalance(state)
   return covers
 }
@@ -67,7 +35,7 @@ export function matchStatement (state, { balance, minimum, minimumDueOn, coversD
   const lowerBy = Math.max(0, state.balance - balance)
   const covers = coverFallen(state, coversDues ? lowerBy : 0, state.day)
   state.balance = balance
-  if (minimumDueOn > state.day) state.ahead = state.ahead.filter(({ day }) => day !== minimumDueOn)
+  state.ahead = state.ahead.filter(({ day }) => day !== minimumDueOn)
   if (minimumDueOn === state.day) {
     const earlier = state.unpaid.filter(({ day }) => day < minimumDueOn)
     replaceUnpaid(state, minimum > 0 ? [...earlier, { day: minimumDueOn, left: minimum, asksAll: false }] : earlier)
@@ -97,16 +65,4 @@ export function raise (state, { amount, isLateCharge }) {
 export function discount (state, { amount }) {
   coverLateCharges(state, amount)
   raise(state, { amount: -amount })
-}
-
-/** Moves and returns the due of `fallenOn`, which had fallen when the extension was agreed. A coming one moves as it falls. */
-export function extend (state, { amount, fallenOn, extended }) {
-  const due = extended.to > state.day && state.unpaid.find(({ day }) => day === fallenOn)
-  if (due) {
-    replaceUnpaid(state, state.unpaid.filter(other => other !== due))
-    moveTo(state, extended, due.left, due.asksAll)
-    state.wholeDueOn = undefined
-  }
-  raise(state, { amount })
-  return due
 }
