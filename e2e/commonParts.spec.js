@@ -126,3 +126,17 @@ test('a refused save unfolds a field under More, and goes to it', async ({ openP
   await expect(field(page, 'Original amount')).toBeFocused()
   await expect(text(page, /A comma needs three digits/)).toBeInViewport({ ratio: 1 })
 })
+
+test('the Undo of one save does not follow onto the next form', async ({ openPhone }) => {
+  const page = await openPhone()
+  await page.goto('/budget')
+  await button(page, 'Add a line').click()
+  await field(page, 'Name').fill('Kuryente')
+  await field(page, 'Amount').fill('900')
+  await button(page, 'Save').click()
+  await expect(button(page, 'Undo')).toBeVisible()
+
+  await button(page, 'Add a line').click()
+  await field(page, 'Name').waitFor()
+  expect(await button(page, 'Undo').count()).toBe(0)
+})
