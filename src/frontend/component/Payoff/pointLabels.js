@@ -3,6 +3,11 @@ import { formatDay, formatMonth, formatShortDay, formatShortMonth, monthOf } fro
 
 const shortMonth = day => `${formatShortMonth(day)} ’${day.slice(2, 4)}`
 
+function labelOf ({ kind, day }, next) {
+  if (kind === 'opening' && next?.day === day) return t`At first`
+  return kind === 'opening' || kind === 'now' ? formatShortDay(day) : shortMonth(day)
+}
+
 function captionOf (point) {
   const day = formatDay(point.day)
   const month = formatMonth(monthOf(point.day))
@@ -13,7 +18,7 @@ function captionOf (point) {
 
 /** A LineChart's props for `{ kind, day }` points that run from the past into the future. It opens on the present. */
 export const pointLabels = points => ({
-  labels: points.map(({ kind, day }) => (kind === 'opening' || kind === 'now' ? formatShortDay(day) : shortMonth(day))),
+  labels: points.map((point, index) => labelOf(point, points[index + 1])),
   captions: points.map(captionOf),
   initialIndex: points.findIndex(({ kind }) => kind === 'now')
 })
