@@ -4,6 +4,7 @@ import { findAlike } from '../catalog.js'
 import { PRICE_BASES, priceLike, unitPriceOf } from '../pricing.js'
 import { readQuantity } from '../quantity.js'
 import { ONE, isDaily, isMeasure, priceUnitOf, quantityPerPrice } from '../units.js'
+import { mayBePackCount } from './packs.js'
 import { roughUnitPrice } from './priceScale.js'
 
 const CONTAINERS = ['bote', 'lata', 'pack', 'sachet', 'kahon', 'tangke']
@@ -12,6 +13,8 @@ const CLEAR_ODDS = 1.5
 const BELIEVABLE_GAP = 1.75
 const DEAREST_EVERYDAY_KILO = 400_00
 const SMALLEST_COIN = 5
+const ROUND_SUM = 10_00
+const MOST_BOUGHT_SINGLY = 12 * ONE
 const OTHER_MEASURES = new RegExp(`(?:^|[^a-z])(?:${[
   'tbsps?', 'tsps?', 'tablespoons?', 'teaspoons?', 'cups?', 'ounces?', 'oz', 'lbs?', 'pounds?', 'cloves?', 'heads?', 'slices?',
   'sticks?', 'kutsara', 'kutsarita', 'tasa', 'baso', 'takal', 'gatang', 'salop', 'guhit', 'dakot', 'butil', 'ulo', 'hiwa',
@@ -75,11 +78,23 @@ function gapOf (reading, likely) {
   return Math.max(ratio, 1 / ratio)
 }
 
+/** The basis of a bare price after a count, with no other price to go by. `amount` is the count as it was typed. */
+function basisOfCount (line, price, usual, amount) {
+  // "diaper 30pcs 280" is one pack.
+  if (line.unit === 'piraso' && usual.unit === 'pack') return { priceFor: 'line', doubtful: true }
+  if (amount && mayBePackCount(amount)) {
+    const isLikelyPack = (amount.number.isBracketed && amount.unit === 'piraso') || line.quantity > MOST_BOUGHT_SINGLY
+    return { priceFor: isLikelyPack ? 'line' : 'unit', doubtful: true }
+  }
+  // ₱36.75 cannot be the total of two, but three can go for ₱100.
+  return { priceFor: 'unit', doubtful: (price * ONE / line.quantity) % SMALLEST_COIN === 0 || price % ROUND_SUM === 0 }
+}
+
 /**
  * Whether a bare price after an amount is for one unit or the line, as `{ priceFor, doubtful }`. The reading nearer to
  * the last price wins, else the one nearer to the item's rough price. With neither to go by, it is doubtful.
  */
-export function assumedBasis (line, price, usual) {
+export function assumedBasis (line, price, usual, amount) {
   if (price === 0 || line.quantity === quantityPerPrice(line.unit)) return { priceFor: 'unit' }
   const before = usual.last && priceLike(usual.last, line)
   const lastUnitPrice = before && unitPriceOf({ ...line, ...before })
@@ -95,12 +110,7 @@ export function assumedBasis (line, price, usual) {
     const doubtful = gaps.every(gap => gap < BELIEVABLE_GAP) || gaps.every(gap => gap >= BELIEVABLE_GAP)
     return { priceFor: asUnit / asLine > oddsNeeded ? 'line' : 'unit', doubtful }
   }
-  // "diaper 30pcs 280" is one pack.
-  if (line.unit === 'piraso' && usual.unit === 'pack') return { priceFor: 'line', doubtful: true }
-  if (!isMeasure(line.unit) && !isPortion) {
-    // ₱36.75 cannot be the total of two.
-    return { priceFor: 'unit', doubtful: (price * ONE / line.quantity) % SMALLEST_COIN === 0 }
-  }
+  if (!isMeasure(line.unit) && !isPortion) return basisOfCount(line, price, usual, amount)
   const isDear = price > DEAREST_EVERYDAY_KILO
   return { priceFor: isPortion || CONTAINERS.includes(usual.unit) || isDear ? 'line' : 'unit', doubtful: true }
 }

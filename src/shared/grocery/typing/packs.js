@@ -1,7 +1,7 @@
 // A pack's size ("155g", "7L") is part of a packaged item's name. The same words after loose food are its amount.
 import { tidyText } from '../../text.js'
 import { readQuantity } from '../quantity.js'
-import { ONE, isMeasure, priceUnitOf, quantityPerPrice } from '../units.js'
+import { ONE, isDaily, isMeasure, priceUnitOf, quantityPerPrice } from '../units.js'
 import { roughUnitPrice } from './priceScale.js'
 import { tokenize } from './tokens.js'
 
@@ -18,6 +18,18 @@ export const sizesIn = tokens => tokens.flatMap((token, index) => (isSize(token,
 /** The same for each count of pieces: "3 pcs". */
 export const piecesIn = tokens =>
   tokens.flatMap((token, index) => (token.kind === 'N' && tokens[index + 1]?.unit === 'piraso' ? [index] : []))
+
+const countsThings = unit => !isMeasure(unit) && !isDaily({ unit })
+
+export const isBracketedCount = ({ number, unit }) => number.isBracketed && unit !== undefined && countsThings(unit)
+
+/** The places of each count in brackets, where a label says what a pack holds: "(4pcs)", "(10 sachets)". */
+export const bracketedCountsIn = tokens =>
+  tokens.flatMap((token, index) => (isBracketedCount({ number: token, unit: tokens[index + 1]?.unit }) ? [index] : []))
+
+/** Whether an amount after the name may be what one pack holds, and not how many to buy: "paper plate 25pcs". */
+export const mayBePackCount = ({ number, unit }) =>
+  number.from > 0 && (unit === 'piraso' || (number.isBracketed && countsThings(unit)))
 
 export const isPricedByMeasure = tokens =>
   tokens.some((token, index) => token.kind === 'R' && isMeasure(tokens[index + 1]?.unit))

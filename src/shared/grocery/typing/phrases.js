@@ -1,7 +1,7 @@
 // Finds the amount and the price in a line's tokens. What is left over is the item's name.
 import { isMeasure } from '../units.js'
 import { withPlainNumbers } from './numberWords.js'
-import { piecesIn, sizesIn } from './packs.js'
+import { bracketedCountsIn, piecesIn, sizesIn } from './packs.js'
 import { tokenize, touch } from './tokens.js'
 
 const TAKEN = '_'
@@ -10,18 +10,24 @@ const FOR_THE_SUM_OF = /\bsa (?=halagang )/gi
 const NUMBER_BRANDS = ['555', '680', '888', '999']
 const DOT_LEADERS = /(?:\.{2,}|…) ?(?=[₱\d])/g
 const LOOSE_LINKERS = /^(?:ng|na|of) | (?:ng|na|of|mga)$/gi
+const SPACE_INSIDE_BRACKET = /(?<=[([]) | (?=[)\]])/g
 const EDGE_MARKS = /^[\s,;:|~–—.-]+|[\s,;:|~–—.=-]+$/g
 
-const isSmallCount = ({ digits }) => /^[1-9]$/.test(digits)
+export const isSmallCount = ({ digits }) => /^[1-9]$/.test(digits)
 const isPortion = ({ digits }) => /[/¼-¾]/.test(digits)
 const hasCentavos = ({ digits }) => /\.\d\d$/.test(digits)
+const isAtSignAlone = ({ parts }) => parts[0].text === '@' && parts.length === 2
 
 // As a vendor calls it: "tatlo isandaan".
 const startsADeal = ({ text }) => ['dalawa', 'tatlo', 'apat', 'lima', 'anim'].includes(text)
 
-/** Turns a brand's number, the size of a pack, and the pieces in a weight into plain words. */
-function withNameParts (tokens, { isPack, isWeighed }) {
-  const places = [...(isPack ? sizesIn(tokens) : []), ...(isWeighed ? piecesIn(tokens) : [])].flatMap(at => [at, at + 1])
+/** Turns a brand's number, the size or count of a pack, and the pieces in a weight into plain words. */
+function withNameParts (tokens, { isPack, isWeighed, isMultipack }) {
+  const places = [
+    ...(isPack ? sizesIn(tokens) : []),
+    ...(isWeighed ? piecesIn(tokens) : []),
+    ...(isMultipack ? bracketedCountsIn(tokens) : [])
+  ].flatMap(at => [at, at + 1])
   const isBrand = (token, index) =>
     token.kind === 'N' && NUMBER_BRANDS.includes(token.digits) && tokens[index + 1]?.kind === 'W'
   return tokens.map((token, index) =>
@@ -57,7 +63,7 @@ function takeStatedPrice ({ take }) {
   if (deal) return { number: deal.second, basis: 'line', covers: deal }
   const each = take(/[AXT]?[NM]R+U/, ({ number }) => !isPortion(number)) ?? take(/[AXT]?[NM]R?E/) ?? take(/A[NM](?!L?U)/)
   const total = take(/[TF][NM](?!L?U)T?/) ?? take(/[NM]L?T$/) ?? take(/M/, ({ number }) => number.worth)
-  if (each) return { number: each.number, basis: 'unit', per: each.unit }
+  if (each) return { number: each.number, basis: 'unit', per: each.unit, isSignOnly: !total && isAtSignAlone(each) }
   return total && { number: total.number, basis: 'line' }
 }
 
@@ -95,14 +101,14 @@ function nameWithout (line, taken) {
     .replace(/[([][\s,;:.-]*\n[\s,;:.-]*[)\]]/g, '\n')
     .split('\n')
     .map(piece => piece.replace(EDGE_MARKS, ''))
-  return pieces.filter(Boolean).join(' ').replace(LOOSE_LINKERS, '')
+  return pieces.filter(Boolean).join(' ').replace(LOOSE_LINKERS, '').replace(SPACE_INSIDE_BRACKET, '')
 }
 
 /**
  * `{ name, amount?, price?, lone?, extraPrice, spareNumber }`.
- * An amount is `{ number, unit? }` and a price `{ number, basis?, per?, covers? }`.
+ * An amount is `{ number, unit? }` and a price `{ number, basis?, per?, covers?, isSignOnly? }`.
  * `lone` is a last number that could be either: "itlog 12", "kamatis 20".
- * With `isPack` a size stays in the name, and with `isWeighed` a count of pieces does.
+ * With `isPack` a size stays in the name, with `isWeighed` a count of pieces, and with `isMultipack` one in brackets.
  */
 export function findPhrases (typed, nameHolds = {}) {
   const line = withPlainNumbers(typed).replace(COURTESIES, '').replace(FOR_THE_SUM_OF, '').replace(DOT_LEADERS, ' ')

@@ -9,8 +9,8 @@ import {
   amountForPrice, assumedBasis, assumedUnit, inPiecesIfPricedSo, isCount, usualAmount, usualFor
 } from './assumptions.js'
 import { simplifyBaon } from './baon.js'
-import { isPricedByMeasure, judgeSize, piecesIn, sizesIn } from './packs.js'
-import { findCellPhrases, findPhrases } from './phrases.js'
+import { bracketedCountsIn, isBracketedCount, isPricedByMeasure, judgeSize, piecesIn, sizesIn } from './packs.js'
+import { findCellPhrases, findPhrases, isSmallCount } from './phrases.js'
 import { findThousands } from './thousands.js'
 import { tokenize } from './tokens.js'
 
@@ -59,12 +59,15 @@ function amountOf ({ amount, price }, usual, schoolDays) {
   return { quantity, unit: amount.unit ?? assumedUnit(quantity, price?.per, usual), basis: price?.basis }
 }
 
-function priceOf ({ number, per, covers }, line, basis, usual) {
+function priceOf ({ amount, price: { number, per, covers, isSignOnly } }, line, basis, usual) {
   const price = valueOf(readMoney, number)
   const fits = covers?.unit ? covers.unit === line.unit : per === undefined || per === priceUnitOf(line.unit)
   if (!fits) throw new Unclear(unitsDiffer(per ?? covers.unit))
   if (covers) return { price: scaleMoney(price, line.quantity, valueOf(readQuantity, covers.number)), priceFor: 'line' }
-  return basis ? { price, priceFor: basis } : { price, ...assumedBasis(line, price, usual) }
+  if (!basis) return { price, ...assumedBasis(line, price, usual, amount) }
+  // The sign in "kandila (4pcs) @55.75" may be for a candle or for the pack.
+  const mayBeForPack = isSignOnly && amount && isBracketedCount(amount)
+  return { price, priceFor: basis, doubtful: mayBeForPack && assumedBasis(line, price, usual, amount).priceFor === 'line' }
 }
 
 function readingOf (phrases, { memory, schoolDays }) {
@@ -74,12 +77,12 @@ function readingOf (phrases, { memory, schoolDays }) {
   const usual = usualFor(phrases.name, memory)
   const numbers = assignNumbers(phrases, usual)
   const { basis, ...line } = inPiecesIfPricedSo(amountOf(numbers, usual, schoolDays), numbers.price, usual)
-  const priced = numbers.price ? priceOf(numbers.price, line, basis, usual) : usual.last && priceLike(usual.last, line)
+  const priced = numbers.price ? priceOf(numbers, line, basis, usual) : usual.last && priceLike(usual.last, line)
   const { doubtful, ...price } = priced ?? {}
   const category = isDaily(line) ? 'baon' : usual.category
   const item = { name: phrases.name, category, ...line, ...price, store: usual.last?.store }
 
-  const couldBeEither = numbers.price && basis === undefined && line.quantity !== quantityPerPrice(line.unit)
+  const couldBeEither = numbers.price && (basis === undefined || doubtful) && line.quantity !== quantityPerPrice(line.unit)
   const other = couldBeEither ? { ...item, priceFor: item.priceFor === 'line' ? 'unit' : 'line' } : undefined
   return { item, other, doubtful: couldBeEither && doubtful, problem: phrases.spareNumber ? SPARE_NUMBER : undefined }
 }
@@ -106,6 +109,15 @@ function readPiecesAndWeight (text, usual, context) {
   return { ...likelier, other: other.item, doubtful: costOf(likelier.item) !== costOf(other.item) }
 }
 
+/** Beside another count, one in brackets is the pack's: "2 kandila (4pcs) 55.75". */
+function hasAnotherCount (text, isPack) {
+  const { amount, price } = findPhrases(text, { isPack, isMultipack: true })
+  if (!amount || isMeasure(amount.unit)) return false
+  if (amount.unit || amount.number.from === 0) return true
+  // In "itlog (12 pcs) x 8" and "itlog (12 pcs) 8 = 96" the 8 is a price.
+  return isSmallCount(amount.number) && price !== undefined && price.basis !== 'line'
+}
+
 function readText (text, usual, context) {
   if (isDaily(usual)) return readBaon(text, context)
 
@@ -115,7 +127,8 @@ function readText (text, usual, context) {
     if (isMeasure(usual.unit)) return readPiecesAndWeight(text, usual, context)
   }
   const { isPack, isSure } = judgeSize(tokens, usual)
-  const reading = readingOf(findPhrases(text, { isPack }), context)
+  const isMultipack = bracketedCountsIn(tokens).length > 0 && hasAnotherCount(text, isPack)
+  const reading = readingOf(findPhrases(text, { isPack, isMultipack }), context)
   if (isSure || reading.other) return reading
   const { item: weighed } = readingOf(findPhrases(text), context)
   return costOf(weighed) === costOf(reading.item) ? reading : { ...reading, other: weighed, doubtful: true }

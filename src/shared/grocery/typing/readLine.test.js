@@ -77,6 +77,10 @@ const SPELLINGS = {
   'bigas: 25 kg for ₱1,300.00': ['bigas 25kg 1.3k', 'bigas 25k 1.3k'],
   'bigas: 1 sako at ₱2,500.00 a sako': ['bigas 1 sako 2.5k', 'bigas 2.5k/sako'],
   'baon: 11 days at ₱200.00 a day': ['baon 1k per week'],
+  'kandila (4pcs): 2 piraso at ₱55.75 each': ['2 kandila (4pcs) 55.75', 'kandila (4pcs) x2 55.75', 'kandila (4pcs) 2 @55.75'],
+  'kandila (pack of 4): 1 piraso at ₱55.75 each': ['kandila (pack of 4) 55.75'],
+  'itlog (30pcs): 1 tray at ₱240.00 a tray': ['itlog (30pcs) 1 tray 240'],
+  'baon: 5 days at ₱300.00 a day': ['baon (5 days) @300'],
   'manok: 1.2 kg': ['manok 1.2k']
 }
 
@@ -120,6 +124,29 @@ test('a line with two likely readings is marked, and so is a number that nothing
   assert.deepEqual([read('danggit 250g @800').item, read('danggit 250g @800').other].map(costOf), [80_000, 20_000])
   for (const line of ['2 kg bigas 52', '5 kilo dinorado 290', '2 toyo 18.75', 'baon 50', 'baon 2 anak tig-50']) assert.ok(!read(line).doubtful, line)
   assert.match(say(read('100 pandesal').problem), /number was left in the name/)
+})
+
+test('a count that may be what one pack holds is marked, unless a known price or a word settles it', () => {
+  const costs = {
+    'kandila #5 (4pcs) 55.75': [5575, 22_300],
+    'kandila [4 pcs.] @55.75': [22_300, 5575],
+    'kandila #5 4pcs 55.75': [22_300, 5575],
+    'tsaa (25 bags) 89.75': [8975, 224_375],
+    'paper plate 25pcs 38': [3800, 95_000],
+    '3 sabon 100': [30_000, 10_000]
+  }
+  for (const [line, expected] of Object.entries(costs)) {
+    const { item, other, doubtful } = read(line)
+    assert.deepEqual([costOf(item), costOf(other), doubtful], [...expected, true], line)
+  }
+  const settled = [
+    'itlog (12 pcs) 102', 'itlog (12pcs) @8.50', 'itlog (12pcs) x 8.50', 'kandila (4pcs) 25.50 each', 'kandila (4pcs) = 102',
+    'kandila (4pcs) @25.50 = 102'
+  ]
+  for (const line of settled) {
+    const { item, doubtful } = read(line)
+    assert.deepEqual([costOf(item), Boolean(doubtful)], [10_200, false], line)
+  }
 })
 
 test('a "k" that could be kilos or thousands of pesos is marked, and offered both ways', () => {

@@ -27,6 +27,7 @@ const PART_OF_A_NAME = new RegExp([
   /[\d.]+ ?(?:%|\+|oz\b|ply\b|mg\b|watts?\b)/, // "70%", "2 ply"
   /\d+-(?:ounce|oz|inch|pack)\w*(?: (?:can|bottle|pack)\b)?/, // "16-ounce can"
   /\d+ ?pcs\.? ?(?:\/|per) ?(?:pack|box|bag|tray)\b/, // "10pcs./pack"
+  /\b(?:pack|box|set|bag)s? of \d+\b(?![.,/]\d| ?(?:k?g|m?l|kilos?)\b)(?: ?pcs\b)?/, // "pack of 4"
   /\d+-\d+(?![\d/])/ // "6-12"
 ].map(({ source }) => source).join('|'))
 const AND_A_HALF = /(?:['’]t|\bat|\band an?|\band) (?:kalahati(?:ng)?|half)\b/
@@ -37,11 +38,13 @@ const SIGN_OR_WORD = /[₱@=/×*]|labing?-[a-z]+|(?:(?!['’]t )[^\s\d₱@=/×*�
 const TOKEN_SHAPES = [PART_OF_A_NAME, AND_A_HALF, FRACTION, NUMBER, SIGN_OR_WORD]
 const TOKEN = new RegExp(TOKEN_SHAPES.map(({ source }) => `(${source})`).join('|'), 'gi')
 
+const isBracketed = ({ input, index }) => /[([][^()[\]]*$/.test(input.slice(0, index))
+
 function tokenOf (match) {
   const [text, , andAHalf, fraction, number] = match
   const place = { text: text.toLowerCase(), from: match.index, to: match.index + text.length }
   if (andAHalf) return { ...place, kind: 'W', addsHalf: true }
-  if (fraction || number) return { ...place, kind: 'N', digits: text }
+  if (fraction || number) return { ...place, kind: 'N', digits: text, isBracketed: isBracketed(match) }
   return { ...place, kind: 'W', ...MEANINGS.get(place.text.replace('-', '')) }
 }
 
