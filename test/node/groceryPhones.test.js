@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { after, before, test } from 'node:test'
 import { carryOver, copyItems, itemChange, setLimit, stapleChange } from '../../src/shared/grocery/listChanges.js'
-import { deleteItem, matchTab, saveTrip } from '../../src/shared/grocery/tripChanges.js'
+import { buyItem, deleteItem, matchTab, saveTrip } from '../../src/shared/grocery/tripChanges.js'
 import { nextPeriod, periodOf } from '../../src/shared/periods.js'
 import { shopperOn } from '../support/groceries.js'
 import { openTestPhones, syncAll } from '../support/phone.js'
@@ -133,6 +133,28 @@ test('what one phone adds to an item while another buys it is still to buy', asy
   await syncAll(phones)
   for (const shopper of [asker, buyer]) assert.deepEqual([sardinesOf(shopper), shopper.line(NOW)], [[[1000, true], [2000, true]], 61_100])
 })
+
+// Of 10 kg of rice, the kilos that each phone buys with no signal, and those that are then still to buy.
+const SHARES_OF_RICE = [[[3], [2], [5]], [[3], [10], []], [[6], [5], []], [[3, 7], [2], []], [[3, 1], [2], [4]]]
+
+for (const [first, second, left] of SHARES_OF_RICE) {
+  test(`two people who buy ${first.join(' + ')} and ${second} of 10 kg leave ${left[0] ?? 'none'} to buy`, async () => {
+    const { phones, shoppers } = await twoShoppers(shopper => shopper.types(NEXT, '10 kg bigas @50'))
+    const waitingOn = shopper => shopper.list(NEXT).waiting
+    function buy (shopper, kilos) {
+      const [item] = waitingOn(shopper)
+      shopper.does(buyItem, NEXT, item, { quantity: kilos * 1000, rest: item.quantity - kilos * 1000 })
+    }
+    first.forEach(kilos => buy(shoppers[0], kilos))
+    second.forEach(kilos => buy(shoppers[1], kilos))
+    await syncAll(phones)
+    for (const shopper of shoppers) assert.deepEqual(waitingOn(shopper).map(item => item.quantity / 1000), left)
+
+    for (const item of waitingOn(shoppers[0])) shoppers[0].does(() => [itemChange(item, { quantity: 7000 })], NEXT)
+    await syncAll(phones)
+    assert.deepEqual(waitingOn(shoppers[1]).map(item => item.quantity / 1000), left.map(() => 7), 'and it can be changed')
+  })
+}
 
 test('when two phones add to one tab trip at once, no peso is lost, and one tap mends the tab', async () => {
   const { phones, shoppers: [first, second] } = await twoShoppers(shopper => {

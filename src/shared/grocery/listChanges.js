@@ -10,6 +10,7 @@ import { newPlan, overlaps, planIdOf } from './plans.js'
 import { costOf, estimateOf, isPriced, oversizeProblem, priceLike, resized } from './pricing.js'
 import { amountsCompare, restOf, splitItem } from './remainders.js'
 import { recordTrip } from './tripChanges.js'
+import { purchaseIdOf } from './trips.js'
 import { MAX_QUANTITY, isDaily, priceUnitOf, quantityPerPrice } from './units.js'
 
 /**
@@ -123,17 +124,17 @@ export function addLines (context, period, lines) {
 const standsFor = (line, item) => amountsCompare(line, item) || !isPriced(line) || costOf(line) >= estimateOf(item) / 2
 
 /** Something bought without a plan. A line that is waiting on the list ticks that item, or it would count twice. */
-export function buyUnplanned (context, period, { lines, ...trip }) {
+export function buyUnplanned (context, period, { lines, id: tripId = context.newId(), ...trip }) {
   const matches = matchLines(listFor(period, context.lists).waiting, lines)
   const splits = []
   const items = lines.map((line, index) => {
     const item = matches[index]
     if (!item || !standsFor(line, item)) return { ...line, id: context.newId() }
     const rest = restOf(item, line)
-    if (rest) splits.push(...splitItem(item, rest, context.newId()))
+    if (rest) splits.push(...splitItem(item, rest, context.newId(), purchaseIdOf(tripId, item.id)))
     return { ...line, id: item.id }
   })
-  return [...recordTrip(context, period, { ...trip, items }), ...splits]
+  return [...recordTrip(context, period, { ...trip, id: tripId, items }), ...splits]
 }
 
 /** The list that takes what is carried over: the next one, or today's if that is already past. */

@@ -5,7 +5,7 @@ import { sumBy } from '../money.js'
 import { inTodaysForm, tripIdOfTab } from './formerLists.js'
 import { periodOfPlanId, planIdOf } from './plans.js'
 import { costOf } from './pricing.js'
-import { raisedSinceBought } from './remainders.js'
+import { raisedSinceBought, withOneRestEach } from './remainders.js'
 import { deriveTrip, earlierTripFirst } from './trips.js'
 import { isDaily } from './units.js'
 
@@ -88,10 +88,12 @@ function deriveList (period, stored) {
   const storedItems = parts.flatMap(part => part.items)
   const raised = raisedSinceBought(storedItems, bought)
   const unbought = [...storedItems, ...raised.items].filter(item => !bought.has(item.id))
+  const boughtRows = [...bought.values()]
+  const toBuy = withOneRestEach(unbought, storedItems, boughtRows)
   const plans = parts.map(part => part.plan).filter(Boolean)
   const { limit } = plans.find(plan => plan.id === id) ?? plans[0] ?? {}
-  const upgrade = [...parts.flatMap(part => part.upgrade), ...raised.changes]
-  return withTotals({ id, period, started: stored.length > 0, limit, trips, upgrade }, [...unbought, ...bought.values()])
+  const upgrade = [...parts.flatMap(part => part.upgrade), ...raised.changes, ...toBuy.changes]
+  return withTotals({ id, period, started: stored.length > 0, limit, trips, upgrade }, [...toBuy.items, ...boughtRows])
 }
 
 export const emptyList = period => deriveList(period, NONE)

@@ -42,6 +42,8 @@ const groceryItemSchema = groceryLineSchema.shape({
   bought: flag().required(),
   carriedOver: flag(),
   dropped: flag(),
+  // The purchase that bought part of an item, and left this. See remainders.js.
+  leftBy: recordId(),
   // The household's list on whose days it goes on counting, once its member has left. See household/counting.js.
   keptFrom: shape({
     membershipId: recordId().required(),

@@ -64,7 +64,7 @@ export function buyItem (context, period, item, { tripId, rest, ...details } = {
   const change = item.purchaseId
     ? { collection: 'groceryPurchases', id: item.purchaseId, data: details }
     : purchaseCreation(item, trip, { ...details, listedQuantity: item.quantity })
-  const split = rest ? splitItem(item, rest, context.newId()) : []
+  const split = rest ? splitItem(item, rest, context.newId(), change.id) : []
   const others = trip.items.filter(({ purchaseId }) => purchaseId !== change.id)
   return [...started, change, ...split, ...tabFollowing(trip, [...others, { ...item, ...change.data, bought: true }])]
 }
