@@ -3,15 +3,25 @@ import { cached } from '../cached.js'
 import { addDays } from '../calendar.js'
 import { sumBy } from '../money.js'
 import { deriveDebt } from './debt.js'
-import { pastDues, remainingDues } from './dues.js'
-import { comingDues } from './forecast.js'
+import { pastDues, remainingDues, uncoveredDues, upcomingDues } from './dues.js'
+import { LONGEST_FORECAST_MONTHS } from './forecast.js'
+import { percentOf } from './rate.js'
 import {
-  DAYS_A_MONTH, frequencyOf, instalmentOf, isDueInFull, listedDuesOf, repeats, shareOfMonth, termsHistory, termsOf,
-  thirtiethsBetween
+  DAYS_A_MONTH, frequencyOf, instalmentOf, isDueInFull, listedDuesOf, monthlyEquivalent, repeats, shareOfMonth,
+  termsHistory, termsOf, thirtiethsBetween
 } from './terms.js'
+
+/** Spares listing thirty years of dues when the instalment cannot outpace the interest, or end the loan in that time. */
+function isPlainlyEndless (terms, balance) {
+  if (!repeats(terms) || isDueInFull(terms) || terms.schedule?.percent) return false
+  const monthly = monthlyEquivalent(instalmentOf(terms), frequencyOf(terms))
+  const afterAMonth = Math.max(0, balance - monthly)
+  return monthly <= percentOf(afterAMonth, terms.monthlyRatePct) || monthly * LONGEST_FORECAST_MONTHS < afterAMonth
+}
 
 /** The dues on `balance` had `terms` held from the start, or null if they never clear it. */
 function duesFromStart (record, terms, balance) {
+  if (isPlainlyEndless(terms, balance)) return null
   const [firstListed] = listedDuesOf(terms)
   // With no date borrowed, the loan starts when it was added, or before the first date of its list.
   const eveOfList = firstListed && addDays(firstListed.day, -1)
@@ -42,6 +52,15 @@ function agreedCounts (debt) {
   return { total, beforeAdded: debt.openingBalance < debt.originalAmount ? total - countFor(debt.openingBalance) : 0 }
 }
 
+function countPaidEarly (debt) {
+  let count = 0
+  for (const { left } of upcomingDues(debt)) {
+    if (left > 0) break
+    count++
+  }
+  return count
+}
+
 /** `{ paid, total }` for an instalment loan, else null. A penalty never takes back a paid instalment. */
 export const instalmentCount = cached(debt => {
   const isLoan = debt.interestIncluded || debt.type === 'bank_loan' || frequencyOf(debt) === 'list'
@@ -50,11 +69,8 @@ export const instalmentCount = cached(debt => {
   if (total < 2 || total === Infinity) return null
   if (debt.balance === 0) return debt.wasMoved ? null : { paid: total, total }
 
-  const coming = [...comingDues(debt.state)]
-  const uncovered = coming.filter(({ left }) => left > 0)
-  const paidEarly = uncovered.length > 0 ? coming.indexOf(uncovered[0]) : coming.length
-  const covered = pastDues(debt).filter(({ left, wasExtended }) => left === 0 && !wasExtended).length + paidEarly
-  const paid = Math.max(beforeAdded + covered, total - debt.unpaidDues.length - uncovered.length)
+  const covered = pastDues(debt).filter(({ left, wasExtended }) => left === 0 && !wasExtended).length
+  const paid = Math.max(beforeAdded + covered + countPaidEarly(debt), total - uncoveredDues(debt, total).length)
   return { paid: Math.min(paid, total - 1), total }
 })
 

@@ -32,6 +32,14 @@ test('a loan with no fees costs its own rate, and one that never ends has no fig
   assert.equal(trueCost({ ...loan, monthlyRatePct: '30' }), null)
 })
 
+test('a daily loan that never ends has no count, and one that its short first period saves has one', () => {
+  const countOf = fields => instalmentCount(openDebt({ type: 'bank_loan', ...fields }).debt)
+  assert.equal(countOf({ monthlyRatePct: '3', schedule: { every: 'day', amount: pesos(5) } }), null)
+  assert.equal(countOf({ schedule: { every: 'day', amount: pesos(0.5) } }), null)
+  // ₱1,000 is all of a month's interest on ₱10,000, but the first due bears only 14 days of it.
+  assert.deepEqual(countOf({ monthlyRatePct: '10', borrowedOn: '2027-01-06' }), { paid: 0, total: 32 })
+})
+
 test('instalments count those paid before the debt was added, and a penalty takes none back', () => {
   const book = openDebt({ originalAmount: pesos(6000), openingBalance: pesos(4000), interestIncluded: true })
   assert.deepEqual(instalmentCount(book.debt), { paid: 2, total: 6 })
