@@ -3,7 +3,7 @@ import { daysBetween } from '../calendar.js'
 import { sumBy } from '../money.js'
 import { periodHolds } from '../periods.js'
 import { advance, comingDues, keptUp } from './forecast.js'
-import { payableNow } from './state.js'
+import { chargedSoFar, payableNow } from './state.js'
 
 /**
  * @typedef {object} Due
@@ -137,11 +137,7 @@ export function needUntil (debt, lastDay) {
 /** How much more is charged by `payday` if nothing is paid until then. It is unknown when the late charges are. */
 export function costOfWaiting ({ state }, payday) {
   if (!state.terms.late) return undefined
-  const chargedBy = start => {
-    const { interestCharged, lateCharged } = advance(start, payday)
-    return interestCharged + lateCharged
-  }
-  return chargedBy(state) - chargedBy(keptUp(state))
+  return chargedSoFar(advance(state, payday)) - chargedSoFar(advance(keptUp(state), payday))
 }
 
 /** What the borrower handed over in a period: not what came out of pay, nor what another loan paid. */

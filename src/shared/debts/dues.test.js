@@ -112,6 +112,12 @@ test('paying off an account does not hide the first bill of a purchase made afte
   assert.deepEqual(dues, [['2027-01-15', pesos(800)], ['2027-02-15', pesos(800)], ['2027-03-15', pesos(800)]])
 })
 
+test('when less is owed than the parts still to come, the nearest parts give way', () => {
+  const book = openDebt({ ...PAY_LATER, originalAmount: 0, minPayment: 0 }).charge('purchase', pesos(2400), { months: 3 })
+  const dues = remainingDues(book.pay({ amount: pesos(1000), extra: true }).debt).map(({ day, left }) => [day, left])
+  assert.deepEqual(dues, [['2027-03-15', pesos(600)], ['2027-04-15', pesos(800)]])
+})
+
 test("a purchase's last part stays in its period's minimums when it is paid early", () => {
   const book = openDebt({ ...PAY_LATER, originalAmount: 0, minPayment: 0 }).charge('purchase', pesos(1600), { months: 2 })
   book.on('2027-02-15').pay().on('2027-03-10').pay()

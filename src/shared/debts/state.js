@@ -69,6 +69,7 @@ export const startRun = state => ({
 
 /** The dues that have fallen and the late charges: all that should have been paid by the end of the state's day. */
 export const payableNow = state => state.arrears + state.lateCharges
+export const chargedSoFar = state => state.interestCharged + state.lateCharged
 
 const NOTHING_AHEAD = { paid: 0, bearing: 0 }
 export const aheadWith = (state, day) => state.ahead.find(early => early.day === day) ?? NOTHING_AHEAD

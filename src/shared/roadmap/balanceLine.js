@@ -1,6 +1,7 @@
 // What was owed, running on into what will be: the points of a balance chart and the rows of a month-by-month table.
-import { addMonths, dayInMonth, monthOf, monthsBetween } from '../calendar.js'
+import { addMonths, monthOf, monthsBetween } from '../calendar.js'
 import { balanceOn } from '../debts/debt.js'
+import { latestOf, monthEnd } from '../debts/days.js'
 import { sumBy } from '../money.js'
 
 const MONTHS_BACK = 24
@@ -20,7 +21,7 @@ function pastPoints (debts, lastDay) {
     points.push({ kind: 'opening', day: since, balance: opening })
   }
   for (let back = Math.min(months, MONTHS_BACK); back > 0; back--) {
-    const day = dayInMonth(addMonths(monthOf(lastDay), -back), 31)
+    const day = monthEnd(addMonths(monthOf(lastDay), -back))
     const balance = sumBy(debts, debt => balanceOn(debt, day))
     if (day !== since || balance !== points[0]?.balance) points.push({ kind: 'past', day, balance })
   }
@@ -33,9 +34,9 @@ function pastPoints (debts, lastDay) {
  */
 export function balanceLine (debts, rows, today) {
   const balance = sumBy(debts, debt => debt.balance)
-  const now = { kind: 'now', day: balance > 0 ? today : debts.map(debt => debt.paidOffOn).sort().at(-1), balance }
+  const now = { kind: 'now', day: balance > 0 ? today : latestOf(debts.map(debt => debt.paidOffOn)), balance }
   const past = pastPoints(debts, now.day).filter(point => point.day < now.day || point.balance !== balance)
-  const projected = rows.map(row => ({ kind: 'projected', day: dayInMonth(row.month, 31), balance: row.balance }))
+  const projected = rows.map(row => ({ kind: 'projected', day: monthEnd(row.month), balance: row.balance }))
 
   const stride = Math.ceil((past.length + 1 + projected.length) / MOST_POINTS)
   const thinned = points => points.filter((_, index) => (points.length - 1 - index) % stride === 0)

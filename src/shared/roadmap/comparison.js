@@ -1,6 +1,7 @@
 // Planned against actual: the frozen payments of a plan beside those made since.
-import { addDays, addMonths, dayInMonth, monthOf, monthsBetween } from '../calendar.js'
+import { addDays, addMonths, monthOf, monthsBetween } from '../calendar.js'
 import { openDebts } from '../debts/debt.js'
+import { monthEnd } from '../debts/days.js'
 import { recordedAtOf } from '../debts/timeline.js'
 import { sumBy } from '../money.js'
 import { portionsOf } from './counted.js'
@@ -88,10 +89,10 @@ export function compareWithPlan (plan, debts, today) {
 
 /** Running totals at the start, at each month's end since, today, and at the next month ends of the plan. */
 export function planLine ({ startedOn, scheduled, paid, planned, actual }, today) {
-  const monthEnd = offset => dayInMonth(addMonths(monthOf(today), offset), 31)
+  const endOfMonth = offset => monthEnd(addMonths(monthOf(today), offset))
   const monthsSince = Math.max(0, monthsBetween(startedOn, today))
-  const pastDays = Array.from({ length: monthsSince }, (_, index) => monthEnd(index - monthsSince))
-  const daysAhead = Array.from({ length: MONTHS_AHEAD }, (_, index) => monthEnd(index))
+  const pastDays = Array.from({ length: monthsSince }, (_, index) => endOfMonth(index - monthsSince))
+  const daysAhead = Array.from({ length: MONTHS_AHEAD }, (_, index) => endOfMonth(index))
     .filter(end => scheduled.some(({ day }) => monthOf(day) >= monthOf(end)))
   return [
     { kind: 'opening', day: startedOn, planned: 0, actual: 0 },

@@ -2,7 +2,7 @@
 import { monthOf, monthsBetween } from '../calendar.js'
 import { comingDues, nextDueDay } from '../debts/forecast.js'
 import { percentOf } from '../debts/rate.js'
-import { frequencyOf } from '../debts/terms.js'
+import { frequencyOf, isMonthly } from '../debts/terms.js'
 import { sumBy } from '../money.js'
 import { paidByMonth } from './counted.js'
 
@@ -42,7 +42,7 @@ function partOf (debt) {
   const since = monthOf(debt.today)
   const isDueToday = debt.unpaidDues.at(-1)?.day === debt.today
   const firstDueDay = isDueToday ? debt.today : nextDueDay(debt.state) ?? debt.today
-  const wait = Math.max(monthsBetween(since, firstDueDay), frequencyOf(debt) === 'month' ? 0 : 1)
+  const wait = Math.max(monthsBetween(since, firstDueDay), isMonthly(debt) ? 0 : 1)
   return { since, sums: Array(wait).fill(0), minimum: minimumOf(debt) }
 }
 
@@ -68,11 +68,13 @@ export function inFirstMonth (payments) {
   return payments.slice(0, 31).filter(({ day }) => monthOf(day) === monthOf(payments[0].day))
 }
 
+export const interestAMonth = debt => percentOf(debt.balance, debt.monthlyRatePct)
+
 function neverShrinks ({ debt, payments }) {
   const minimum = minimumOf(debt)
   if (minimum === 0 || frequencyOf(debt) === 'list') return false
   const firstExtra = sumBy(inFirstMonth(payments), payment => payment.extra)
-  return minimum + firstExtra <= percentOf(debt.balance, debt.monthlyRatePct)
+  return minimum + firstExtra <= interestAMonth(debt)
 }
 
 /** @returns {Course} */

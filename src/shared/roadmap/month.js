@@ -49,10 +49,6 @@ function payWhatIsPayable (turn, most) {
   turn.dues += amount
 }
 
-function moveTo (turn, day) {
-  if (day > turn.state.day) runTo(turn.state, day)
-}
-
 /** Pays arrears and dues as they fall, while the `allowance` lasts. Arrears carried into a month wait for its due. */
 function takeTurn (course, { name, index, lastDay: monthEnd }, allowance = Infinity) {
   const lastDay = course.lastDayOf?.(index) ?? monthEnd
@@ -67,11 +63,11 @@ function takeTurn (course, { name, index, lastDay: monthEnd }, allowance = Infin
     const day = nextDueDay(turn.state)
     if (day === undefined || day > lastDay) break
     turn.lastDueDay = day
-    moveTo(turn, day)
+    runTo(turn.state, day)
     payWhatIsPayable(turn, allowance - turn.dues)
   }
   if (turn.dues < allowance && payableOn(turn) > 0) {
-    moveTo(turn, lastDay)
+    runTo(turn.state, lastDay)
     payWhatIsPayable(turn, allowance - turn.dues)
   }
   return turn
@@ -116,8 +112,8 @@ function sendDown (turns, amount, { notBefore, roomBeyond }) {
     left -= credited
     if (left === 0 || turn.state.balance <= 0) continue
 
-    moveTo(turn, turn.lastDueDay ?? notBefore ?? turn.lastDay)
-    if (notBefore) moveTo(turn, notBefore)
+    runTo(turn.state, turn.lastDueDay ?? notBefore ?? turn.lastDay)
+    if (notBefore) runTo(turn.state, notBefore)
     const { balance, terms } = turn.state
     const extra = Math.min(left, balance)
     const rest = balance - extra
@@ -132,8 +128,8 @@ function sendDown (turns, amount, { notBefore, roomBeyond }) {
 /** A lump sum goes to arrears first. Returns what is left of it. */
 function payArrears (turns, amount, day) {
   const behind = turns.filter(turn => payableOn(turn) > 0)
-  behind.forEach(turn => moveTo(turn, day))
-  const shares = splitAmong(amount, behind, turn => payableOn(turn))
+  behind.forEach(turn => runTo(turn.state, day))
+  const shares = splitAmong(amount, behind, payableOn)
   behind.forEach((turn, index) => payWhatIsPayable(turn, shares[index]))
   return amount - sumBy(shares, share => share)
 }
@@ -170,6 +166,6 @@ export function runMonth (courses, month) {
   const isHeld = spare < wanted && sent >= spare && turns.some(turn => turn.state.balance > 0)
   spendLumpSums(turns, month, month.room)
 
-  for (const turn of turns) if (turn.state.balance > 0) moveTo(turn, turn.lastDay)
+  for (const turn of turns) if (turn.state.balance > 0) runTo(turn.state, turn.lastDay)
   return { turns, needed, isShort, isHeld }
 }

@@ -1,6 +1,7 @@
 // An offer set beside things as they are. Nothing here is stored.
-import { addDays, dayInMonth, monthOf } from '../calendar.js'
+import { addDays, monthOf } from '../calendar.js'
 import { debtAfter, deriveDebt } from '../debts/debt.js'
+import { latestOf, monthEnd } from '../debts/days.js'
 import { needUntil, remainingDues, upcomingDues } from '../debts/dues.js'
 import { effectiveMonthlyPct } from '../debts/instalments.js'
 import { sumBy } from '../money.js'
@@ -30,7 +31,7 @@ const monthsWithArrears = standing => liveRoadmapOf(standing).months.filter(mont
 
 function duesByMonth (standing, lastDay) {
   const { open, today } = standing
-  const sums = new Map([[monthOf(today), sumBy(open, debt => needUntil(debt, dayInMonth(monthOf(today), 31)))]])
+  const sums = new Map([[monthOf(today), sumBy(open, debt => needUntil(debt, monthEnd(monthOf(today))))]])
   for (const debt of open) {
     for (const { day, left, fromPay } of upcomingDues(debt, lastDay)) {
       const month = monthOf(day)
@@ -53,7 +54,7 @@ function costOf (debts, received, today) {
     return [
       { day: tomorrow, amount: debt.overdueAmount },
       ...remainingDues(debt).map(due => ({ day: due.day > today ? due.day : tomorrow, amount: due.left })),
-      { day: dayInMonth(month, 31), amount: balance }
+      { day: monthEnd(month), amount: balance }
     ]
   })
   const total = sumBy(roadmaps, roadmap => roadmap.totalToPay)
@@ -80,7 +81,7 @@ export function compareOffer (offer, standing, { id, now }) {
   const owed = sumBy(replaced, debt => debt.balance)
   const lastOfOffer = monthOf(remainingDues(loan).at(-1)?.day ?? today)
   const monthsBehind = [standing, taken].flatMap(monthsWithArrears).map(({ month }) => month)
-  const lastDay = dayInMonth([lastOfOffer, ...monthsBehind].sort().at(-1), 31)
+  const lastDay = monthEnd(latestOf([lastOfOffer, ...monthsBehind]))
   const [duesBefore, duesAfter] = [standing, taken].map(side => duesByMonth(side, lastDay))
   return {
     before: { roadmap: liveRoadmapOf(standing), ...costOf(replaced, owed, today) },

@@ -1,8 +1,9 @@
 // A roadmap is each debt's ledger run forward, a calendar month at a time, with the payments that a choice gives it.
-import { addMonths, dayInMonth, monthOf } from '../calendar.js'
+import { addMonths, monthOf } from '../calendar.js'
+import { byDay, latestOf, monthEnd } from '../debts/days.js'
 import { LONGEST_FORECAST_MONTHS } from '../debts/forecast.js'
+import { chargedSoFar, payableNow } from '../debts/state.js'
 import { sumBy } from '../money.js'
-import { compareText } from '../text.js'
 import { paidByMonth } from './counted.js'
 import { finishCourse, startCourse } from './course.js'
 import { runMonth } from './month.js'
@@ -62,9 +63,9 @@ function closeMonth ({ name, index, lumpSums }, { turns, needed, isShort, isHeld
       row.paid += payment.amount
       row.extra += payment.extra
     }
-    row.arrears += index === 0 ? course.debt.overdueAmount : before.arrears + before.lateCharges
+    row.arrears += index === 0 ? course.debt.overdueAmount : payableNow(before)
     if (isStillDeducted(course.debt)) row.endedDeductions += freed
-    row.charges += state.interestCharged - before.interestCharged + state.lateCharged - before.lateCharged
+    row.charges += chargedSoFar(state) - chargedSoFar(before)
     row.balance += Math.max(0, state.balance)
     if (before.balance > 0 || index < course.waitingMonths) course.part.sums.push(used + freed)
     if (before.balance > 0 && state.balance <= 0) course.freeOn = state.day
@@ -88,7 +89,7 @@ function isSinking (months, lumpSums) {
  */
 export function buildRoadmap (debts, choice, today) {
   const { extraMonthly, ceiling = Infinity, parts } = choice
-  const lumpSums = [...choice.lumpSums ?? []].sort((left, right) => compareText(left.day, right.day))
+  const lumpSums = [...choice.lumpSums ?? []].sort(byDay)
   const followed = debts.filter(debt => debt.status === 'active' || parts?.has(debt.id))
   const running = inOrder(followed, choice).map(debt => startCourse(debt, choice))
   const recorded = debts.map(paidByMonth).filter(paid => paid.size > 0)
@@ -100,7 +101,7 @@ export function buildRoadmap (debts, choice, today) {
     const month = {
       name,
       index: months.length,
-      lastDay: dayInMonth(name, 31),
+      lastDay: monthEnd(name),
       extra: extraMonthly,
       room: ceiling - sumBy(recorded, paid => paid.get(name)?.dues ?? 0),
       lumpSums: lumpSums.filter(({ day }) => monthOf(day) === name)
@@ -120,7 +121,7 @@ export function buildRoadmap (debts, choice, today) {
     months,
     minimums,
     monthlySum: Math.min(ceiling, extraMonthly + minimums),
-    freeOn: owed > 0 ? null : courses.map(course => course.freeOn).sort().at(-1) ?? null,
+    freeOn: owed > 0 || courses.length === 0 ? null : latestOf(courses.map(course => course.freeOn)),
     interest,
     lateCharges,
     totalToPay: sumBy(courses, course => course.debt.balance) + interest + lateCharges

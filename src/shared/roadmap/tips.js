@@ -1,16 +1,14 @@
 // "What to improve": each tip is worked out from the borrower's own figures, and the most pressing come first.
 import { addDays } from '../calendar.js'
-import { percentOf } from '../debts/rate.js'
 import { sumBy } from '../money.js'
+import { interestAMonth } from './course.js'
 import { buildRoadmap } from './roadmap.js'
 import { HUNDRED_PESOS, savingOver } from './whatIf.js'
 
 const MOST_TIPS = 4
 const SMALL_EXTRA = 50_000
 
-const interestOf = debt => percentOf(debt.balance, debt.monthlyRatePct)
 const roundedDown = amount => Math.floor(amount / HUNDRED_PESOS) * HUNDRED_PESOS
-const debtsOf = courses => courses.map(course => course.debt)
 
 /** `{ debt, amount }` for the debt with the largest amount above zero. */
 function largest (courses, amountOf) {
@@ -27,7 +25,7 @@ const isStretched = ({ months }) => months.some(month => month.isShort)
 /** What would catch a plan up, beyond the arrears that "What to pay" already asks for, and the debt to send it to. */
 function closeTheGap ({ roadmap, comparison }) {
   if (comparison?.status !== 'offTrack' || isStretched(roadmap)) return undefined
-  const debt = debtsOf(roadmap.courses).find(({ dueInFull }) => !dueInFull)
+  const debt = roadmap.courses.find(course => !course.debt.dueInFull)?.debt
   const gap = comparison.planned - comparison.actual - roadmap.months[0].arrears
   return debt && gap > 0 && { debt, amount: Math.min(gap, debt.balance) }
 }
@@ -54,7 +52,7 @@ function switchStrategy ({ roadmap, alternatives }) {
 const TIPS = {
   catchUp: ({ roadmap }) => largest(roadmap.courses, debt => debt.overdueAmount),
   askForSmallerPayments: ({ roadmap }) => isStretched(roadmap) && {},
-  outpaceInterest: ({ roadmap }) => largest(roadmap.courses.filter(course => course.neverAtThisAmount), interestOf),
+  outpaceInterest: ({ roadmap }) => largest(roadmap.courses.filter(course => course.neverAtThisAmount), interestAMonth),
   closeTheGap,
   setAnAmount: ({ roadmap }) =>
     largest(roadmap.courses.filter(({ debt, freeOn }) => !debt.hasPaymentSet && !freeOn), debt => debt.balance),
@@ -64,7 +62,7 @@ const TIPS = {
     largest(courses, addedSince(addDays(today, -90), ['penalty', 'extension', 'lateFee', 'lateCharge'])),
   pausePurchases: ({ roadmap: { courses, today } }) => largest(courses, addedSince(addDays(today, -30), ['purchase'])),
   findTheRate: ({ roadmap }) => largest(roadmap.courses, debt => (debt.rateUnknown ? debt.balance : 0)),
-  askForALowerRate: ({ roadmap }) => largest(roadmap.courses, interestOf)
+  askForALowerRate: ({ roadmap }) => largest(roadmap.courses, interestAMonth)
 }
 
 /**
