@@ -7,7 +7,7 @@ import { sumBy } from '../money.js'
 import { paidByMonth } from './counted.js'
 
 /**
- * @typedef {object} Part What one debt brings to each month's sum, whether its dues take it or it is freed.
+ * @typedef {object} Quota What one debt brings to each month's sum, whether its dues take it or it is freed.
  * @property {string} since The first month of `sums`.
  * @property {number[]} sums
  * @property {number} minimum For every month after those.
@@ -17,7 +17,7 @@ import { paidByMonth } from './counted.js'
  * @typedef {object} Course
  * @property {object} debt
  * @property {import('./month.js').Payment[]} payments
- * @property {Part} part
+ * @property {Quota} quota
  * @property {string | null} freeOn
  * @property {number} interest Still to come, with `lateCharges` apart.
  * @property {number} lateCharges
@@ -38,7 +38,7 @@ function minimumOf (debt) {
 }
 
 /** A debt frees nothing before the first month whose dues are all still to come. */
-function partOf (debt) {
+function quotaOf (debt) {
   const since = monthOf(debt.today)
   const isDueToday = debt.unpaidDues.at(-1)?.day === debt.today
   const firstDueDay = isDueToday ? debt.today : nextDueDay(debt.state) ?? debt.today
@@ -47,18 +47,18 @@ function partOf (debt) {
 }
 
 /** A course while it is being worked out, with the engine's `state` at the end of the latest month. */
-export function startCourse (debt, { parts, lastDayOf }) {
-  const { since, sums, minimum } = parts?.get(debt.id) ?? partOf(debt)
+export function startCourse (debt, { quotas, lastDayOf }) {
+  const { since, sums, minimum } = quotas?.get(debt.id) ?? quotaOf(debt)
   return {
     debt,
     state: debt.state,
     paid: paidByMonth(debt),
     hasLastDue: ['once', 'list'].includes(frequencyOf(debt)),
     lastDayOf: lastDayOf?.(debt),
-    partIn: month => (debt.dueInFull ? 0 : sums[monthsBetween(since, month)] ?? minimum),
+    quotaIn: month => (debt.dueInFull ? 0 : sums[monthsBetween(since, month)] ?? minimum),
     waitingMonths: sums.length,
     payments: [],
-    part: { since: monthOf(debt.today), sums: [], minimum },
+    quota: { since: monthOf(debt.today), sums: [], minimum },
     freeOn: null
   }
 }
@@ -79,8 +79,8 @@ function neverShrinks ({ debt, payments }) {
 
 /** @returns {Course} */
 export function finishCourse (course) {
-  const { debt, state, payments, part, freeOn } = course
+  const { debt, state, payments, quota, freeOn } = course
   const interest = state.interestCharged - debt.state.interestCharged
   const lateCharges = state.lateCharged - debt.state.lateCharged
-  return { debt, payments, part, freeOn, interest, lateCharges, neverAtThisAmount: neverShrinks(course) }
+  return { debt, payments, quota, freeOn, interest, lateCharges, neverAtThisAmount: neverShrinks(course) }
 }

@@ -130,9 +130,9 @@ forEveryKind('a further payment never makes the date later or the interest great
 
 /** What a month's dues ask beyond the debts' usual minimums, read from their own pages. */
 function unusualDuesIn (month, courses) {
-  return sumBy(courses, ({ debt, part }) => {
+  return sumBy(courses, ({ debt, quota }) => {
     const dues = remainingDues(debt).filter(due => monthOf(due.day) === month && !due.fromPay)
-    return Math.max(0, sumBy(dues, due => due.left) - part.minimum)
+    return Math.max(0, sumBy(dues, due => due.left) - quota.minimum)
   })
 }
 
@@ -145,7 +145,7 @@ forEveryKind('no month asks for more than the stated sum, unless it says so and 
     const interestPastLastDues =
       sumBy(courses, ({ debt, interest }) => (hasLastDue(debt) ? debt.totals.charges + interest : 0))
     const endedDeductions = month =>
-      sumBy(courses, ({ debt, part, freeOn }) => (debt.fromPay && freeOn && monthOf(freeOn) <= month ? part.minimum : 0))
+      sumBy(courses, ({ debt, quota, freeOn }) => (debt.fromPay && freeOn && monthOf(freeOn) <= month ? quota.minimum : 0))
     for (const row of months) {
       assert.ok(row.paid - row.lumpSum <= Math.max(0, capacity ?? Infinity), 'the ceiling')
       if (row.paid <= monthlySum) continue

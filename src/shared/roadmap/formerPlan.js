@@ -28,9 +28,9 @@ export function coursesFromPositions ({ strategy, extraMonthly }, positions) {
   const firstMonths = new Map(positions.map(({ debtId, firstDue }) => [debtId, monthOf(firstDue.day)]))
   const lastDayOf = debt => index =>
     dayInMonth(addMonths(firstMonths.get(debt.id), index), debt.hasPaymentSet ? 31 : debt.dueDay)
-  const parts = new Map(positions.map(({ debtId, minPayment }) =>
+  const quotas = new Map(positions.map(({ debtId, minPayment }) =>
     [debtId, { since: monthOf(today), sums: [], minimum: minPayment }]))
-  const roadmap = buildRoadmap(positions.map(debtAt), { strategy, extraMonthly, parts, lastDayOf }, today)
+  const roadmap = buildRoadmap(positions.map(debtAt), { strategy, extraMonthly, quotas, lastDayOf }, today)
   const courses = frozenCourses(roadmap)
 
   return positions.map(({ debtId, overdue, minPayment }) => {

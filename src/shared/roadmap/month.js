@@ -23,7 +23,7 @@ import { NOTHING_PAID } from './counted.js'
  * @property {number} dues What those pay of dues, arrears and late charges.
  * @property {string} [lastDueDay]
  * @property {number} credit What is left of `paid.extra` to set against the extra that the month asks for.
- * @property {number} used What its dues take of its part of the month's sum. `freed` is what goes down the order.
+ * @property {number} used What its dues take of its quota. `freed` is what goes down the order.
  */
 
 function payOn (turn, amount, extra) {
@@ -92,11 +92,11 @@ function takeShortTurns (turns, month, room) {
 const usedBy = ({ course, state, dues, paid }) =>
   paid.dues + dues + paid.deducted + (state.deducted - course.state.deducted)
 
-/** What a debt no longer asks of its part of the sum, as it has ended or its percentage minimum has fallen. */
+/** What a debt no longer asks of its quota, as it has ended or its percentage minimum has fallen. */
 function freedBy ({ course, state, used, lastDueDay }, month) {
   const hadADue = used > 0 || lastDueDay !== undefined
   const asksLess = state.balance <= 0 || (hadADue && state.terms.schedule?.percent)
-  return asksLess ? Math.max(0, course.partIn(month.name) - used) : 0
+  return asksLess ? Math.max(0, course.quotaIn(month.name) - used) : 0
 }
 
 /** Sends `amount` down the order, each extra with the debt's last due of the month. Returns what was asked in all. */

@@ -19,7 +19,7 @@ export function withCeiling (settings, { capacity, hasIncome }) {
 const storable = amount => Math.min(amount, Number.MAX_SAFE_INTEGER)
 
 export function frozenCourses ({ courses, today }) {
-  return courses.map(({ debt, payments, part }, place) => {
+  return courses.map(({ debt, payments, quota }, place) => {
     const frozen = payments.slice(0, MOST_FROZEN_PAYMENTS)
     return {
       debtId: debt.id,
@@ -28,8 +28,8 @@ export function frozenCourses ({ courses, today }) {
       dueInFull: debt.dueInFull,
       days: frozen.map(payment => payment.day),
       amounts: frozen.map(payment => storable(payment.amount)),
-      sums: part.sums.map(storable),
-      minimum: part.minimum
+      sums: quota.sums.map(storable),
+      minimum: quota.minimum
     }
   })
 }
@@ -60,14 +60,14 @@ export function resumePlan (plan, debts) {
   const followed = followedCourses(plan, debts)
   if (followed.every(({ debt }) => debt.balance === 0)) return undefined
   const { strategy, extraMonthly, monthlyLimit, lumpSums } = plan
-  const partOf = ({ day, sums, minimum }) => ({ since: monthOf(day), sums, minimum })
+  const quotaOf = ({ day, sums, minimum }) => ({ since: monthOf(day), sums, minimum })
   return {
     strategy,
     extraMonthly,
     monthlyLimit,
     lumpSums,
     order: followed.map(({ debt }) => debt.id),
-    parts: new Map(followed.map(({ course }) => [course.debtId, partOf(course)])),
+    quotas: new Map(followed.map(({ course }) => [course.debtId, quotaOf(course)])),
     freed: sumBy(followed, ({ course, debt }) => (debt.balance === 0 ? course.minimum : 0))
   }
 }

@@ -31,7 +31,7 @@ const ofOneDebt = {
   day: day().required()
 }
 
-/** One debt's frozen course: its `place` in the order, its planned payments, and its part of each month's sum. */
+/** One debt's frozen course: its `place` in the order, its planned payments, and its quota of each month's sum. */
 const courseSchema = shape({
   ...ofOneDebt,
   place: wholeNumber(0, 9999).required(),

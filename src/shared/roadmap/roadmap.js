@@ -16,7 +16,7 @@ import { inOrder } from './order.js'
  * @property {number} extraMonthly
  * @property {number} [ceiling] The most that a month may ask for, lump sums apart.
  * @property {{ day: string, amount: number }[]} [lumpSums]
- * @property {Map<string, import('./course.js').Part>} [parts] By debt id, from a saved plan.
+ * @property {Map<string, import('./course.js').Quota>} [quotas] By debt id, from a saved plan.
  * @property {Function} [lastDayOf] Gives a debt months of its own: see formerPlan.js.
  */
 
@@ -67,7 +67,7 @@ function closeMonth ({ name, index, lumpSums }, { turns, needed, isShort, isHeld
     if (isStillDeducted(course.debt)) row.endedDeductions += freed
     row.charges += chargedSoFar(state) - chargedSoFar(before)
     row.balance += Math.max(0, state.balance)
-    if (before.balance > 0 || index < course.waitingMonths) course.part.sums.push(used + freed)
+    if (before.balance > 0 || index < course.waitingMonths) course.quota.sums.push(used + freed)
     if (before.balance > 0 && state.balance <= 0) course.freeOn = state.day
     course.state = state
   }
@@ -85,12 +85,12 @@ function isSinking (months, lumpSums) {
 
 /**
  * The {@link Roadmap} of a {@link Choice}. Pass every debt: what a cleared one took this month counts against the
- * ceiling, and one that is in the choice's `parts` goes on freeing its minimum.
+ * ceiling, and one that is in the choice's `quotas` goes on freeing its minimum.
  */
 export function buildRoadmap (debts, choice, today) {
-  const { extraMonthly, ceiling = Infinity, parts } = choice
+  const { extraMonthly, ceiling = Infinity, quotas } = choice
   const lumpSums = [...choice.lumpSums ?? []].sort(byDay)
-  const followed = debts.filter(debt => debt.status === 'active' || parts?.has(debt.id))
+  const followed = debts.filter(debt => debt.status === 'active' || quotas?.has(debt.id))
   const running = inOrder(followed, choice).map(debt => startCourse(debt, choice))
   const recorded = debts.map(paidByMonth).filter(paid => paid.size > 0)
 
@@ -111,7 +111,7 @@ export function buildRoadmap (debts, choice, today) {
   }
 
   const courses = running.filter(({ debt }) => debt.balance > 0).map(finishCourse)
-  const minimums = sumBy(running, ({ debt, part }) => (isStillDeducted(debt) ? 0 : part.minimum))
+  const minimums = sumBy(running, ({ debt, quota }) => (isStillDeducted(debt) ? 0 : quota.minimum))
   const interest = sumBy(courses, course => course.interest)
   const lateCharges = sumBy(courses, course => course.lateCharges)
   return {
@@ -130,8 +130,8 @@ export function buildRoadmap (debts, choice, today) {
 
 /** One debt with no ceiling, paying each due as it comes and whatever `more` of a Choice adds. It frees nothing. */
 export function roadmapAlone (debt, more) {
-  const parts = new Map([[debt.id, { since: debt.today, sums: [], minimum: 0 }]])
-  return buildRoadmap([debt], { ...MINIMUMS_ONLY, ...more, parts }, debt.today)
+  const quotas = new Map([[debt.id, { since: debt.today, sums: [], minimum: 0 }]])
+  return buildRoadmap([debt], { ...MINIMUMS_ONLY, ...more, quotas }, debt.today)
 }
 
 /** Why a {@link Month} asks for more than the monthly sum. What its other parts do not explain is its 'dues'. */
