@@ -60,15 +60,44 @@ describe('what debts ask of a period', () => {
   test('₱3,000 missed on March 28 counts on April 2, on a row of its own, and still once it is paid', () => {
     const book = openDebt(marchDue).on('2027-04-02')
     const cutoff = () => budgetOf(periodOf('cutoff', '2027-04-02'), { debts: [book.debt] })
-    assert.deepEqual([cutoff().minimums, cutoff().dues, cutoff().debtArrears[0].isPaid], [pesos(3000), 0, false])
+    assert.deepEqual([cutoff().minimums, cutoff().dues, cutoff().debtArrears[0].left], [pesos(3000), 0, pesos(3000)])
+    book.pay({ amount: pesos(1000) })
+    assert.deepEqual([cutoff().minimums, cutoff().debtArrears[0].left], [pesos(3000), pesos(2000)])
     book.pay()
-    assert.deepEqual([cutoff().minimums, cutoff().debtArrears[0].isPaid], [pesos(3000), true])
+    assert.deepEqual([cutoff().minimums, cutoff().debtArrears[0].left], [pesos(3000), 0])
   })
 
   test('arrears count in the present period only', () => {
     const debts = [openDebt(marchDue).on('2027-04-02').debt]
     const minimums = [previousPeriod(APRIL), APRIL, nextPeriod(APRIL)].map(period => budgetOf(period, { debts }).minimums)
     assert.deepEqual(minimums, [3000, 6000, 3000].map(pesos))
+  })
+
+  test('a missed due that is then extended counts once, in the period of its new day', () => {
+    for (const [movedTo, expected] of [['2027-04-10', [6000, 3000]], ['2027-05-10', [3000, 6000]]]) {
+      const debts = [openDebt(marchDue).on('2027-04-02').extend({ dueOn: '2027-03-28', movedTo }).debt]
+      const minimums = [APRIL, nextPeriod(APRIL)].map(period => budgetOf(period, { debts }).minimums)
+      assert.deepEqual(minimums, expected.map(pesos), movedTo)
+    }
+  })
+
+  describe('₱5,000 missed on March 28 at ₱10 a day', () => {
+    const terms = { originalAmount: pesos(5000), schedule: { every: 'once', dueOn: '2027-03-28' }, late: { amountADay: pesos(10) } }
+    const figuresOf = ({ debt }) => {
+      const { minimums, newLateCharges } = budgetOf(APRIL, { debts: [debt] })
+      return [minimums / 100, newLateCharges / 100]
+    }
+
+    test('has the same arrears and new late charges once it is paid off', () => {
+      const book = openDebt(terms).on('2027-04-04')
+      assert.deepEqual(figuresOf(book), [5040, 30])
+      assert.deepEqual(figuresOf(book.pay({ amount: pesos(5070) })), [5040, 30])
+    })
+
+    test('counts just the borrower’s own payment when another loan pays the rest', () => {
+      const book = openDebt(terms).on('2027-04-01').pay({ amount: pesos(1000) }).on('2027-04-04')
+      assert.deepEqual(figuresOf(book.pay({ amount: book.debt.balance, paidBy: 'new-loan' })), [1000, 0])
+    })
   })
 
   test('a debt added already behind counts each missed due once, and none as paid', () => {

@@ -1,7 +1,7 @@
 // What debts ask of a period's money. Pay is take-home, so dues deducted from it are left out, as are those that
 // another loan paid.
 import { cached, cachedByDetail } from '../cached.js'
-import { countedDebts, openDebts, overdueOn } from '../debts/debt.js'
+import { countedDebts, overdueOn } from '../debts/debt.js'
 import { minimumsIn } from '../debts/dues.js'
 import { sumBy } from '../money.js'
 import { rangeKey } from '../periods.js'
@@ -43,26 +43,43 @@ export function minimumsByDebt (period, debts) {
 const RUNNING_CHARGES = ['lateFee', 'lateCharge']
 const LATE_KINDS = [...RUNNING_CHARGES, 'penalty']
 
-/** A debt's late charges from the day `start` on. A day begins with its running ones, so those are `atStart`. */
-function lateChargesOf ({ entries }, start) {
-  const since = entries.slice(entries.findLastIndex(({ postedOn }) => postedOn < start) + 1)
+/** The late charges among the entries `since` the day `start`. A day begins with its running ones: those are `atStart`. */
+function lateChargesIn (since, start) {
   const sumWhere = isCounted => sumBy(since.filter(isCounted), ({ change }) => change)
   const atStart = sumWhere(({ kind, postedOn }) => postedOn === start && RUNNING_CHARGES.includes(kind))
   return { atStart, later: sumWhere(({ kind }) => LATE_KINDS.includes(kind)) - atStart }
 }
 
-/** What open debts have been charged for lateness since the day `start` began. */
-export const lateChargesSince = (start, debts) => sumBy(openDebts(debts), debt => lateChargesOf(debt, start).later)
+/**
+ * @typedef {object} Arrears What being behind on one debt asks of a period's money.
+ * @property {object} debt
+ * @property {number} amount What was overdue when the period began, paid or not. `left` is still unpaid.
+ * @property {number} left
+ * @property {number} newLateCharges Those since.
+ */
 
-function arrearsOf (debt, start) {
-  const movedSince = debt.payments.filter(({ paidBy, day }) => paidBy && day >= start)
-  const arrearsIn = ({ dues, lateCharges }) => lateCharges + sumBy(dues.filter(({ day }) => day < start), amountOf)
-  const moved = sumBy(movedSince, ({ covers }) => arrearsIn(covers))
-  const overdue = overdueOn(debt, start) + lateChargesOf(debt, start).atStart
-  return { debt, amount: overdue - moved, isPaid: !(debt.overdueSince < start) }
-}
+/** @returns {Arrears} */
+const arrearsOf = cachedByDetail((debt, start) => {
+  const since = debt.entries.slice(debt.entries.findLastIndex(({ postedOn }) => postedOn < start) + 1)
+  const charges = lateChargesIn(since, start)
+  const earlier = dues => dues.filter(({ day }) => day < start)
+  const duesLeft = sumBy(earlier(debt.unpaidDues), due => due.left)
+  const ownPayments = since.filter(({ covers, paidBy }) => covers && !paidBy)
+  const paid = sumBy(ownPayments, ({ covers }) => covers.lateCharges + sumBy(earlier(covers.dues), amountOf))
 
-/** Each debt that had something overdue when the day `start` began, as `{ debt, amount, isPaid }`. */
+  // What is neither paid nor unpaid was extended, waived, or taken over by new terms or another loan.
+  const asked = paid + duesLeft + debt.lateCharges
+  const amount = Math.min(asked, overdueOn(debt, start) + charges.atStart)
+  const newLateCharges = Math.min(asked - amount, charges.later)
+  const left = Math.min(amount, duesLeft + Math.max(0, debt.lateCharges - newLateCharges))
+  return { debt, amount, left, newLateCharges }
+})
+
+/** What debts have been charged for lateness since the day `start` began, paid or not. */
+export const lateChargesSince = (start, debts) =>
+  sumBy(countedDebts(debts), debt => arrearsOf(debt, start).newLateCharges)
+
+/** The {@link Arrears} of each debt that had something overdue when the day `start` began. */
 export function arrearsByDebt (start, debts) {
   return countedDebts(debts)
     .map(debt => arrearsOf(debt, start))

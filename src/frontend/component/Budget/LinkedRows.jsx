@@ -59,14 +59,19 @@ export function MinimumRow ({ minimum, isAhead }) {
   )
 }
 
-/** What a debt already had overdue when the present period began. */
-export function ArrearsRow ({ arrears: { debt, amount, isPaid }, since }) {
+function describeArrears ({ amount: whole, left }, since) {
   const day = formatShortDay(since)
+  const amount = formatMoney(left)
+  if (left === 0) return t`Overdue from before ${day} · paid`
+  return left < whole ? t`Overdue from before ${day} · ${amount} left` : t`Overdue from before ${day}`
+}
+
+/** What a debt already had overdue when the present period began. */
+export function ArrearsRow ({ arrears, since }) {
+  const { debt, amount, left } = arrears
   return (
     <LinkRow title={debt.lenderName} value={formatMoney(amount)} onPress={() => openDebt(debt)}>
-      <Txt variant='small' tone={isPaid ? 'muted' : 'danger'}>
-        {isPaid ? t`Overdue from before ${day} · paid` : t`Overdue from before ${day}`}
-      </Txt>
+      <Txt variant='small' tone={left === 0 ? 'muted' : 'danger'}>{describeArrears(arrears, since)}</Txt>
     </LinkRow>
   )
 }
