@@ -36,19 +36,38 @@ import { promisedPartOf, rowsFor, split } from './needs.js'
  * @property {boolean} byHand
  */
 
-/**
- * Splitting afresh after each payment would offer a lender who has had their share another one. So saved shares
- * stand, and only the cash that has since come or gone is split among them.
- */
-function sharesOf (cash, rows, saved, setting) {
-  const savedShares = new Map(saved.shares?.map(({ debtId, amount }) => [debtId, amount]))
-  const unpaid = rows.map(({ debt, need, paid }) => Math.max(0, Math.min(need, (savedShares.get(debt.id) ?? 0) - paid)))
-  if (saved.byHand) return unpaid
-  if (rows.some(({ debt }) => !savedShares.has(debt.id))) return split(cash, rows, setting)
+const totalOf = shares => sumBy(shares, share => share)
 
-  const more = cash - sumBy(unpaid, share => share)
-  if (more <= 0) return split(cash, rows, setting, (row, index) => unpaid[index])
-  return split(more, rows, setting, (row, index) => row.need - unpaid[index]).map((share, index) => share + unpaid[index])
+/** The part of a need that the borrower is most bound to: all of one that must be kept up, else what was promised. */
+const firmPartOf = row => (row.debt.mustKeepUp ? row.need : promisedPartOf(row))
+
+/** Splits `cash` over the `first` amounts, and what they leave over the rest of each row's `whole` amount. */
+function splitInTwoRounds (cash, rows, setting, { first, whole }) {
+  const given = split(cash, rows, setting, (row, index) => first[index])
+  const more = split(cash - totalOf(given), rows, setting, (row, index) => Math.max(0, whole[index] - given[index]))
+  return given.map((share, index) => share + more[index])
+}
+
+/**
+ * Each row's share of the whole period, with what it was already paid. Splitting only what is left would offer a lender
+ * who has had their share another one.
+ */
+function periodSharesOf (cash, rows, saved, setting) {
+  const savedShares = new Map(saved.shares?.map(({ debtId, amount }) => [debtId, amount]))
+  const doSavedStand = saved.byHand || rows.every(({ debt }) => savedShares.has(debt.id))
+  if (doSavedStand) return rows.map(({ debt }) => savedShares.get(debt.id) ?? 0)
+  return split(cash + sumBy(rows, row => row.paid), rows, setting, row => row.need + row.paid)
+}
+
+/** What is unpaid of each share. Cash that has since come is split on top, and promises are the last to lose any. */
+function sharesOf (cash, rows, saved, setting) {
+  const periodShares = periodSharesOf(cash, rows, saved, setting)
+  const unpaid = rows.map(({ need, paid }, index) => Math.max(0, Math.min(need, periodShares[index] - paid)))
+  if (saved.byHand || cash === totalOf(unpaid)) return unpaid
+  if (cash > totalOf(unpaid)) return splitInTwoRounds(cash, rows, setting, { first: unpaid, whole: rows.map(row => row.need) })
+
+  const first = rows.map((row, index) => Math.min(unpaid[index], firmPartOf(row)))
+  return splitInTwoRounds(cash, rows, setting, { first, whole: unpaid })
 }
 
 /** The {@link PaydayPlan} of the present `budget`. `logs` are the debts' logs by id, and `saved` its `paydayPlans` record. */
@@ -79,7 +98,7 @@ export function paydayPlanFor (budget, { debts, logs, saved = {} }) {
     assumedIncome: isCashTyped ? 0 : sumBy(budget.occurrences, ({ assumed, amount }) => (assumed ? amount : 0)),
     gap: isCashKnown ? Math.max(0, need - cash) : 0,
     spare: Math.max(0, cash - need),
-    unshared: isCashKnown ? cash - sumBy(shares, share => share) : 0,
+    unshared: isCashKnown ? cash - totalOf(shares) : 0,
     livingGap: budget.hasIncome ? Math.max(0, -budget.capacity) : 0,
     today,
     paidToday: paidSince(today),
@@ -97,9 +116,7 @@ export const paymentOf = ({ debt }, amount, { period }) =>
 /** The shares with promises met before the rest, which give way. Debts that must be kept up still come first. */
 export function sharesWithPromisesFirst (plan) {
   const { cash, rows } = plan
-  const first = split(cash, rows, plan, row => (row.debt.mustKeepUp ? row.need : promisedPartOf(row)))
-  const others = split(cash - sumBy(first, share => share), rows, plan, (row, index) => Math.max(0, row.share - first[index]))
-  return first.map((share, index) => share + others[index])
+  return splitInTwoRounds(cash, rows, plan, { first: rows.map(firmPartOf), whole: rows.map(row => row.share) })
 }
 
 /** Whether the plan would break a promise that its cash could keep. */

@@ -84,6 +84,22 @@ describe('a payday that does not reach', () => {
     assert.equal(ana.plan().cash, pesos(2232))
   })
 
+  test('a share that is recorded on another screen, whole or in part, changes no other share either', () => {
+    const books = fiveDebts()
+    const ana = borrower(3000, books)
+    books[1].pay({ amount: pesos(768) })
+    books[2].pay({ amount: pesos(95) })
+    assert.deepEqual(ana.shares(), { ...FAIR, app: 0, card: 300 })
+  })
+
+  test('a lender who has had their share gets no second one when a forgotten debt is added', () => {
+    const books = [debtOf('app', 4000), debtOf('card', 4000)]
+    const ana = borrower(3000, books)
+    ana.pay('app', pesos(1500))
+    books.push(debtOf('tab', 2000))
+    assert.deepEqual(ana.shares(), { app: 0, card: 1000, tab: 500 })
+  })
+
   test('paying more than a share comes out of the other shares, the must-keep one last', () => {
     const ana = borrower(3000, fiveDebts())
     ana.pay('app', pesos(1530))
@@ -283,6 +299,9 @@ describe('promises', () => {
     ana.choose(putPromisesFirst)
     assert.deepEqual(ana.shares(), { motor: 1470, tab: 1000, app: 297, card: 153, later: 80 })
     assert.equal(couldKeepMorePromises(ana.plan()), false)
+
+    ana.choose(setCash, pesos(2470))
+    assert.deepEqual(ana.shares(), { motor: 1470, tab: 1000, app: 0, card: 0, later: 0 }, 'it stays first with less cash')
 
     ana.choose(setCash, pesos(2000))
     assert.equal(couldKeepMorePromises(ana.plan()), false, 'the cash cannot keep it')
