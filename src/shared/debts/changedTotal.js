@@ -2,6 +2,12 @@
 import { sumBy } from '../money.js'
 import { ASKS } from './debtQuestions.js'
 import { isRevolving } from './kinds.js'
+import { termsHistory } from './terms.js'
+
+const scheduleText = ({ minPayment, schedule }) => JSON.stringify([minPayment, schedule])
+
+/** The payments are still those first typed, whatever became of the due day, the rate or the late charges. */
+export const hasOneSchedule = record => termsHistory(record).every(terms => scheduleText(terms) === scheduleText(record))
 
 const sumOf = dues => sumBy(dues, due => due.amount ?? 0)
 
@@ -22,7 +28,7 @@ function fromInstalment ({ originalAmount, openingBalance }, before, after) {
  * `opened` added up to the stored ones and these no longer do.
  */
 export function changedTotal ({ record }, opened, values) {
-  if (isRevolving(record) || record.earlierTerms || values.every !== opened.every) return undefined
+  if (isRevolving(record) || !hasOneSchedule(record) || values.every !== opened.every) return undefined
   const isRetyped = values.balance !== opened.balance || values.originalAmount !== opened.originalAmount
   if (isRetyped) return undefined
 

@@ -34,6 +34,12 @@ export function statementChange (debt, statement, now) {
   return entryChange(debt, 'statements', { ...statement, ...dated }, now)
 }
 
+/** An original amount that only stood in for the opening balance is mended with it, or the slip would show as progress. */
+export function mendedOpening (record, openingBalance) {
+  const stoodIn = record.originalAmount === record.openingBalance && openingBalance > 0
+  return stoodIn ? { openingBalance, originalAmount: openingBalance } : { openingBalance }
+}
+
 export const feePaymentOf = (debt, extensionId) =>
   debt.sources.payments.find(({ id }) => id.startsWith(extensionId + FEE_MARK))
 

@@ -6,13 +6,15 @@ import { addDays } from '../calendar.js'
 import { PERIOD_KINDS, periodOf } from '../periods.js'
 import { findProblems } from '../records/fields.js'
 import { say } from '../words.js'
-import { debtEditChanges, debtValues, findEditProblems, findRenewalProblems, renewalValues } from './debtEditing.js'
+import { debtEditChanges, findEditProblems } from './debtEditing.js'
 import { newDebtData, newDebtValues } from './debtForm.js'
 import { findDebtProblems, findNewDebtProblems } from './debtQuestions.js'
+import { debtValues } from './debtValues.js'
 import { duesBetween, minimumsIn, remainingDues } from './dues.js'
 import { instalmentCount } from './instalments.js'
 import { DEBT_KINDS } from './kinds.js'
 import { debtSchema } from './records.js'
+import { findRenewalProblems, renewalValues } from './renewal.js'
 
 const TODAY = '2027-01-06'
 const TYPED = { lenderName: 'Lender', balance: pesos(10_000), ratePct: '3', instalment: pesos(1000) }
@@ -27,8 +29,16 @@ function edit (book, changed) {
   return book.commit(debtEditChanges(debt, values, { opened, statementId: 's', now: book.now() }))
 }
 
-const duesOf = ({ debt }) => duesBetween(debt, '2027-01-01', '2027-04-30').map(({ day, amount }) => `${day.slice(5)} ${amount / 100}`)
-const interestOf = ({ debt }) => debt.entries.filter(({ kind }) => kind === 'interest').map(({ day, ratePct }) => `${day.slice(5)} ${ratePct}%`)
+function refusedEdit ({ debt }, changed) {
+  const opened = debtValues(debt)
+  return Object.keys(findEditProblems(debt, opened, { ...opened, ...changed }) ?? {})
+}
+
+const fiveLeft = more =>
+  added({ kind: 'loan', knows: 'payments', paymentCount: 12, paidCount: 7, instalment: pesos(1650), ...more })
+const dayAndPesos = ({ day, amount }) => `${day.slice(5)} ${amount / 100}`
+const duesOf = ({ debt }) => duesBetween(debt, '2027-01-01', '2027-04-30').map(dayAndPesos)
+const interestOf = ({ debt }) => debt.entries.filter(({ kind }) => kind === 'interest').map(dayAndPesos)
 
 test("a new debt's minimum falls once in the current period, on every day and for each pay frequency", () => {
   for (const kind of PERIOD_KINDS) {
@@ -70,18 +80,18 @@ test('new terms rewrite no past due or interest, unless they mend a mistake from
   const inMarch = () => openDebt({ monthlyRatePct: '3' }).on('2027-03-10')
   const changed = edit(inMarch(), { ratePct: '2', instalment: pesos(1500) }).on('2027-03-31')
   assert.deepEqual(duesOf(changed), ['01-20 1000', '02-20 1000', '03-20 1500', '04-20 1500'])
-  assert.deepEqual(interestOf(changed), ['01-20 3%', '02-20 3%', '03-20 2%'])
-  assert.deepEqual(interestOf(edit(inMarch(), { ratePct: '2', termsFrom: 'start' })), ['01-20 2%', '02-20 2%'])
-  assert.deepEqual(interestOf(edit(inMarch().on('2027-01-20'), { ratePct: '2' }).on('2027-02-20')), ['01-20 3%', '02-20 2%'])
+  assert.deepEqual(interestOf(changed), ['01-20 300', '02-20 309', '03-20 212.18'])
+  assert.deepEqual(interestOf(edit(inMarch(), { ratePct: '2', termsFrom: 'start' })), ['01-20 200', '02-20 204'])
+  assert.deepEqual(interestOf(edit(inMarch().on('2027-01-20'), { ratePct: '2' }).on('2027-02-20')), ['01-20 300', '02-20 206'])
 })
 
 test('a new due day brings one interest charge for each due, and keeps an early payment', () => {
   const later = edit(openDebt({ monthlyRatePct: '3' }).on('2027-01-22'), { dueDay: 25 }).on('2027-02-28')
-  assert.deepEqual(interestOf(later), ['01-20 3%', '02-25 3%'])
+  assert.deepEqual(interestOf(later), ['01-20 300', '02-25 309'])
   assert.deepEqual(duesOf(later).slice(0, 2), ['01-20 1000', '02-25 1000'])
 
   const earlier = edit(openDebt({ monthlyRatePct: '3' }).on('2027-01-10').pay(), { dueDay: 5 }).on('2027-02-28')
-  assert.deepEqual(interestOf(earlier), ['02-05 3%'])
+  assert.deepEqual(interestOf(earlier), ['02-05 300'])
   assert.equal(earlier.debt.nextDue.day, '2027-03-05')
 })
 
@@ -113,7 +123,7 @@ test('"12 payments of ₱1,650, 7 paid" leaves five dues', () => {
 test('a yearly rate is stored as a twelfth, and a promotional rate outlasts an edit', () => {
   assert.equal(added({ interest: 'year', ratePct: '25' }).debt.monthlyRatePct, '2.0833')
   const book = added({ ratePct: '0', laterRateFrom: '2027-04-01', laterRatePct: '3' }).on('2027-02-01')
-  assert.deepEqual(interestOf(edit(book, { instalment: pesos(1200) }).on('2027-04-30')), ['04-20 3%'])
+  assert.deepEqual(interestOf(edit(book, { instalment: pesos(1200) }).on('2027-04-30')), ['04-20 300'])
 })
 
 test('a due date that has passed makes the debt overdue from that day', () => {
@@ -149,7 +159,7 @@ test('a loan from a sister is saved with no due day and no reminder', () => {
 test('a mistyped amount is mended with no correction in the history', () => {
   for (const mend of [{ originalAmount: pesos(10_000) }, { balance: pesos(10_000) }]) {
     const { debt } = edit(added({ balance: undefined, originalAmount: pesos(100_000) }), mend)
-    assert.deepEqual([debt.balance, debt.entries.length], [pesos(10_000), 1])
+    assert.deepEqual([debt.balance, debt.progress, debt.entries.length], [pesos(10_000), 0, 1])
   }
 })
 
@@ -164,13 +174,62 @@ test('a mistyped payment of a list is mended with the total that it made', () =>
 })
 
 test('a new amount for each of 12 payments mends their total or keeps it, as the borrower says', () => {
-  const inFebruary = () =>
-    added({ kind: 'loan', knows: 'payments', paymentCount: 12, paidCount: 7, instalment: pesos(1560) }).on('2027-02-01')
+  const inFebruary = () => fiveLeft({ instalment: pesos(1560) }).on('2027-02-01')
   const { debt } = edit(inFebruary(), { instalment: pesos(1650), totalFollows: true })
   assert.deepEqual([debt.balance, debt.overdueAmount, instalmentCount(debt)], [pesos(8250), pesos(1650), { paid: 7, total: 12 }])
   const kept = edit(inFebruary(), { instalment: pesos(1650), totalFollows: false }).debt
   assert.deepEqual([kept.balance, kept.overdueAmount], [pesos(7800), pesos(1560)])
   assert.equal(edit(inFebruary(), { instalment: pesos(1650), balance: pesos(8000), totalFollows: true }).debt.balance, pesos(8000))
+})
+
+test('a mistyped payment still mends the total after late charges were filled in', () => {
+  const book = edit(fiveLeft({ instalment: pesos(1560) }).on('2027-01-10'), { lateBy: 'fee', lateFee: pesos(200) })
+  assert.equal(edit(book.on('2027-01-15'), { instalment: pesos(1650), totalFollows: true }).debt.balance, pesos(8250))
+})
+
+test('a new date, or none, from today leaves the past dues as they were', () => {
+  for (const agreed of [{ every: 'once', dueOn: '2027-05-01' }, { every: 'none' }]) {
+    const onTime = fiveLeft({ firstDueOn: '2027-03-20', lateBy: 'fee', lateFee: pesos(200) }).on('2027-03-20').pay()
+    const { debt } = edit(onTime.on('2027-04-01'), agreed)
+    assert.deepEqual([debt.balance, debt.overdueAmount], [pesos(6600), 0])
+
+    const behind = fiveLeft({ behind: true, behindSince: '2026-11-20' })
+    assert.equal(edit(behind.on('2027-02-01'), agreed).debt.overdueAmount, pesos(3 * 1650))
+  }
+})
+
+test('a mistake mended from the start changes only that part of the earlier terms', () => {
+  const promo = added({ ratePct: '0', laterRateFrom: '2027-03-01', laterRatePct: '3' }).on('2027-04-01')
+  edit(promo, { dueDay: 25, termsFrom: 'start' })
+  assert.deepEqual([duesOf(promo)[0], interestOf(promo)], ['01-25 1000', ['03-25 300']])
+
+  const restructured = added({ every: 'once', dueOn: '2027-01-20', ratePct: '0' }).on('2027-03-01')
+  edit(restructured, { every: 'month', instalment: pesos(200), dueDay: 15 }).on('2027-03-05')
+  const { debt } = edit(restructured, { instalment: pesos(2000), termsFrom: 'start' })
+  assert.deepEqual([debt.overdueAmount, debt.nextDue.day, debt.nextDue.left], [0, '2027-03-15', pesos(2000)])
+})
+
+test('an edit that would lose a due is refused', () => {
+  assert.deepEqual(refusedEdit(fiveLeft({ behind: true, behindSince: '2026-11-20' }), { dueDay: 15 }), ['behindSince'])
+  const startsLater = fiveLeft({ firstDueOn: '2027-02-20' })
+  assert.deepEqual(refusedEdit(startsLater.on('2027-01-12'), { dueDay: 15 }), ['firstDueOn'])
+  assert.deepEqual(refusedEdit(startsLater.on('2027-03-05'), { dueDay: 15 }), [])
+  const dues = [{ day: '2027-03-01', amount: pesos(2000) }, { day: '2027-04-01', amount: pesos(6250) }]
+  assert.deepEqual(refusedEdit(startsLater, { every: 'list', dues }), ['dues'])
+  assert.deepEqual(refusedEdit(openDebt({ rules: undefined, firstDueOn: '2027-02-03' }), { lenderName: 'Bangko' }), [])
+})
+
+test('payments already recorded are not deducted again when the loan turns out to come from pay', () => {
+  const histories = [
+    book => book.on('2027-01-20').pay().on('2027-02-22').pay(),
+    book => book.on('2027-01-18').pay(),
+    book => book.on('2027-01-25').pay(),
+    book => book.on('2027-02-25').pay({ amount: pesos(3300) })
+  ]
+  for (const live of histories) {
+    const { debt } = edit(live(fiveLeft()).on('2027-03-05'), { fromPay: true, termsFrom: 'start' })
+    assert.deepEqual([debt.balance, debt.overdueAmount, debt.nextDue.day], [pesos(4950), 0, '2027-03-20'])
+  }
 })
 
 test('an original amount that is filled in later does not raise the balance unless asked to', () => {

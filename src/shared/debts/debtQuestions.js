@@ -6,7 +6,7 @@ import { refuseFuture, refuseTooFar } from './dateChecks.js'
 import { hasStatements, isRevolvingKind } from './kinds.js'
 import { isPercent, isRate } from './rate.js'
 import { debtSchema } from './records.js'
-import { monthlyEquivalent, scheduledDaysIn } from './terms.js'
+import { frequencyOf, monthlyEquivalent, scheduledDaysIn } from './terms.js'
 import { monthlyRateOf } from './typedRate.js'
 
 /**
@@ -216,7 +216,8 @@ function dateConflictsIn (answers, today) {
   }
 }
 
-function found (...reports) {
+/** The fields of these reports that have a message, or null if none has. */
+export function problemsAmong (...reports) {
   const problems = reports.flatMap(report => Object.entries(report ?? {})).filter(([, problem]) => problem)
   return problems.length > 0 ? Object.fromEntries(problems) : null
 }
@@ -224,25 +225,24 @@ function found (...reports) {
 /** What is wrong with the form's values, as `{ field: message }`, or null when they make a debt. */
 export function findDebtProblems (values, today) {
   const answers = answersIn(values)
-  return found(findProblems(rangeSchema, answers), gapsIn(answers)) ??
-    found(amountConflictsIn(answers), dateConflictsIn(answers, today))
+  return problemsAmong(findProblems(rangeSchema, answers), gapsIn(answers)) ??
+    problemsAmong(amountConflictsIn(answers), dateConflictsIn(answers, today))
 }
 
-function refuseOffSchedule (day, { dueDay, every, secondDay, weekday, dueOn }) {
+/** A first or missed due that lies between two dues would count from the later one, and a due would be lost. */
+export function refuseOffSchedule (day, terms) {
+  const every = frequencyOf(terms)
   // A daily debt's first due is offered as tomorrow, even on a Saturday.
-  if (!day || every === 'day') return false
-  const dueDays = scheduledDaysIn(monthOf(day), { dueDay, schedule: { every, secondDay, weekday, dueOn } })
-  return !dueDays.includes(day) && PROBLEMS.noDueThen
+  if (!day || every === 'day' || isDated({ every })) return false
+  return !scheduledDaysIn(monthOf(day), terms).includes(day) && PROBLEMS.noDueThen
 }
 
-/**
- * Also refuses a first or missed due that lies between two dues: it would count from the later one, and a due would be
- * lost. An edit is spared, since its dates may be from earlier terms.
- */
+/** As `findDebtProblems`, for a debt that has had no other terms than these. */
 export function findNewDebtProblems (values, today) {
-  const answers = answersIn(values)
-  return findDebtProblems(values, today) ?? found({
-    firstDueOn: refuseOffSchedule(answers.firstDueOn, answers),
-    behindSince: refuseOffSchedule(answers.behindSince, answers)
+  const { firstDueOn, behindSince, dueDay, every, secondDay, weekday, dueOn } = answersIn(values)
+  const terms = { dueDay, schedule: { every, secondDay, weekday, dueOn } }
+  return findDebtProblems(values, today) ?? problemsAmong({
+    firstDueOn: refuseOffSchedule(firstDueOn, terms),
+    behindSince: refuseOffSchedule(behindSince, terms)
   })
 }

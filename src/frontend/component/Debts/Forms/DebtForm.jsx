@@ -1,12 +1,12 @@
 import { t } from '@lingui/core/macro'
 import { useCallback, useState } from 'react'
 import { debtAfter, deriveDebt } from '../../../../shared/debts/debt.js'
-import {
-  debtEditChanges, debtValues, findEditProblems, findRenewalProblems, renewalValues
-} from '../../../../shared/debts/debtEditing.js'
+import { debtEditChanges, findEditProblems } from '../../../../shared/debts/debtEditing.js'
 import { newDebtData, newDebtValues } from '../../../../shared/debts/debtForm.js'
 import { findNewDebtProblems } from '../../../../shared/debts/debtQuestions.js'
+import { debtValues } from '../../../../shared/debts/debtValues.js'
 import { paymentChanges } from '../../../../shared/debts/paying.js'
+import { findRenewalProblems, renewalValues } from '../../../../shared/debts/renewal.js'
 import { formatMoney } from '../../../../shared/money.js'
 import { cycleOn, lastSingleDueDay, periodOf } from '../../../../shared/periods.js'
 import { useAfterPaint } from '../../../hooks/useAfterPaint.js'
@@ -16,7 +16,8 @@ import { useToday } from '../../../hooks/useToday.js'
 import { newId } from '../../../platform/ids'
 import { Notice, RecordForm, goBackSaying, goTo, showUndoBar, useForm } from '../../Common/index.js'
 import { withDebt } from '../withDebt.jsx'
-import { debtFields } from './debtFields.js'
+import { editDebtFields } from './DebtFields/editDebtFields.js'
+import { newDebtFields } from './DebtFields/newDebtFields.js'
 import { DebtPreview } from './DebtPreview.jsx'
 
 function RenewalNotice ({ debt }) {
@@ -40,7 +41,7 @@ function NewDebt ({ debt: renewed }) {
   const { save, now } = useDebtActions()
   const [{ id, fields, initial }] = useState(() => ({
     id: newId(),
-    fields: debtFields({ today, payCycle: cycleOn(payCycles, today) }).filter(({ name }) => !renewed || name !== 'kind'),
+    fields: newDebtFields({ today, payCycle: cycleOn(payCycles, today) }).filter(({ name }) => !renewed || name !== 'kind'),
     initial: renewed ? renewalValues(renewed) : newDebtValues(today, lastSingleDueDay(periodOf(payCycles, today)))
   }))
 
@@ -69,10 +70,9 @@ function NewDebt ({ debt: renewed }) {
 
 function DebtEditor ({ debt }) {
   const { save, now } = useDebtActions()
-  const { today } = debt
   const [{ opened, fields }] = useState(() => {
     const opened = debtValues(debt)
-    return { opened, fields: debtFields({ today, debt, opened }) }
+    return { opened, fields: editDebtFields(debt, opened) }
   })
   const changesOf = useCallback(
     values => debtEditChanges(debt, values, { opened, statementId: newId(), now: now() }),

@@ -2,7 +2,7 @@
 import { msg, t } from '@lingui/core/macro'
 import { formatNearDay } from '../../../../shared/calendar.js'
 import {
-  entryChange, estimateChange, extensionChanges, feePaymentOf, statementChange
+  entryChange, estimateChange, extensionChanges, feePaymentOf, mendedOpening, statementChange
 } from '../../../../shared/debts/changes.js'
 import { refuseTooFar } from '../../../../shared/debts/dateChecks.js'
 import { DEBT_KINDS, hasStatements, isRevolving, kindOf } from '../../../../shared/debts/kinds.js'
@@ -160,7 +160,7 @@ function opening (debt, entry) {
     schema: statementSchema,
     fields: [amountField(msg`Opening balance`, entry, 'balance')],
     initial: { balance: entry.amount, day: entry.day },
-    changes: ({ balance = entry.amount }) => [{ collection: 'debts', id: debt.id, data: { openingBalance: balance } }]
+    changes: ({ balance = entry.amount }) => [{ collection: 'debts', id: debt.id, data: mendedOpening(debt, balance) }]
   }
 }
 

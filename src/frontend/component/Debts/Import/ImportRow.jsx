@@ -7,7 +7,7 @@ import { hasPaymentSet } from '../../../../shared/debts/terms.js'
 import { formatMoney } from '../../../../shared/money.js'
 import { say } from '../../../../shared/words.js'
 import { Badge, Card, Checkbox, ListRow, Txt } from '../../Common/index.js'
-import { labelOfField } from '../Forms/debtFields.js'
+import { labelOfField } from '../Forms/DebtFields/fieldTools.js'
 import { describeRate, describeSchedule } from '../termWords.js'
 
 const LEFT_OUT = {

@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro'
 import { findNewDebtProblems } from '../../../../shared/debts/debtQuestions.js'
 import { say } from '../../../../shared/words.js'
 import { FormFields, Notice, SaveBar, Sheet, useForm } from '../../Common/index.js'
-import { labelOfField } from '../Forms/debtFields.js'
+import { labelOfField } from '../Forms/DebtFields/fieldTools.js'
 
 /** The debt form's own questions, for one row of the sheet. */
 export function MendSheet ({ row, fields, today, onSave, onClose }) {
