@@ -6,6 +6,7 @@ import { wordsOf } from './headings.js'
 const WORKED_OUT = /^(\d+\.\d\d)(\d)\d+$/
 const LAST_DAY = 31
 const PAID = /^(?:(?:fully )?paid(?: off| in full| na)?|settled|closed|done|(?:bayad|tapos)(?: na)?|true|yes|oo)$/
+const BEHIND = /^(?:over ?due|od|past due|late|delayed|delinquent|default(?:ed)?)$/
 const TICK = /^[✓✔✅☑]/
 const OPEN_ENDED = /^(?:any ?time|flexible|kahit (?:kailan|kelan|magkano)|(?:ka)?pag (?:may|meron|kaya|nagka)|when able|(?:no|walang) (?:due|date|deadline|petsa|fixed))/
 const DEDUCTED = /\b(?:(?:salary|payroll) deduct\w*|kaltas)\b/
@@ -21,7 +22,8 @@ const KINDS = [
   ['family', /\b(?:family|friends?|relatives?|informal|pamilya|kaibigan|kamag anak|tao)\b/],
   ['family', /^(?:ate|kuya|tit[ao]|lol[ao]|mama|papa|nanay|tatay|nin[ao]ng|(?:ku)?mare|(?:kum)?pare|pinsan)\b/],
   ['app', /\b(?:apps?|online|olas?|tala|juan ?hand|digido|cashalo|[gs]loan)\b/],
-  ['loan', /\b(?:banks?|bangko|government|gobyerno|salary|sss|pag ?ibig|gsis|coop)\b/]
+  ['loan', /\b(?:banks?|bangko|government|gobyerno|salary|sss|pag ?ibig|gsis|coop)\b/],
+  ['loan', /\b(?:(?:personal|car|auto|motor\w*|housing) loan|home credit)\b/]
 ]
 
 const FREQUENCIES = [
@@ -57,6 +59,8 @@ export function readAmount (text) {
 export const kindIn = text => firstMatch(KINDS, text)
 
 export const saysPaid = text => PAID.test(wordsOf(text)) || TICK.test(text)
+
+export const saysBehind = text => BEHIND.test(wordsOf(text))
 
 export const saysDeducted = text => DEDUCTED.test(wordsOf(text))
 

@@ -5,7 +5,7 @@ import { columnOf, ratePeriodIn, wordsOf } from './headings.js'
 // A bare number of 100 or more is pesos, not a rate or a day.
 const LEAST_BARE_PESOS = 10_000
 // These serve only to work out a balance that the sheet does not give.
-const ONLY_FOR_A_BALANCE = ['interestPesos', 'paymentCount', 'paidCount', 'leftCount']
+const ONLY_FOR_A_BALANCE = ['interestPesos', 'penalty', 'downPayment']
 
 const amountIn = cell => readAmount(cell).value
 const holdsAmounts = cells => cells.filter(cell => amountIn(cell) !== undefined).length * 2 > cells.filter(Boolean).length
@@ -58,7 +58,11 @@ function meaningsOf (index, columns, headings, rows) {
       return has('paid') || has('toRepay') || has('interestPesos') ? ['original', 'balance'] : ['balance', 'original']
     }
     case 'amountDue': return has('balance') || has('original') ? ['instalment'] : ['toRepay']
-    case 'due': return columns.filter(column => column === 'due').length > 1 && cells.some(isPesos) ? ['amountDue'] : ['due']
+    // Beside "Due date", "Due" is an amount.
+    case 'due': {
+      const isOneOfTwo = columns.filter(column => column === 'due').length > 1
+      return isOneOfTwo && cells.some(isPesos) ? ['amountDue'] : ['due']
+    }
     case 'billed': return ['balance']
     case 'remarks': return has('balance') ? [] : ['status']
     case 'rate': return [meaningOfRates(headings[index], cells, headings)]

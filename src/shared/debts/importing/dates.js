@@ -16,6 +16,7 @@ const FILIPINO_MONTHS = {
   nobyembre: 'nov',
   disyembre: 'dec'
 }
+const SAMPLE_OF_ORDER = { monthFirst: '12/31/2026', dayFirst: '31/12/2026' }
 // Further off than this, a due with no year is as likely long overdue as still to come.
 const MOST_DAYS_FROM_TODAY = 125
 
@@ -23,9 +24,23 @@ const whichYear = text => (/* i18n */ { id: 'debts.import.whichYear', message: '
 
 const inEnglish = text => text.replace(/[a-z]+/gi, word => FILIPINO_MONTHS[word.toLowerCase()] ?? word)
 
-/** Readers for a sheet with these date cells. With no year, a due is the one near today, and a date borrowed has passed. */
-export function dateReadersFor (cells, today) {
-  const readWhole = dayReaderFor(cells)
+const dateCellsOf = ({ rows }) => rows.flatMap(({ cells }) => [cells.due, cells.borrowedOn]).filter(Boolean)
+
+/** The reader learns the order from the dates that it is shown, so the borrower's answer is shown as one more. */
+const wholeDayReader = (table, order) => dayReaderFor([...dateCellsOf(table), SAMPLE_OF_ORDER[order] ?? ''])
+
+/** `{ example, monthFirst, dayFirst }`, the two days that a date can mean, when no other date in the sheet tells. */
+export function dateQuestionOf (table) {
+  const readMonthFirst = wholeDayReader(table, 'monthFirst')
+  const readDayFirst = wholeDayReader(table, 'dayFirst')
+  return dateCellsOf(table)
+    .map(example => ({ example, monthFirst: readMonthFirst(example).value, dayFirst: readDayFirst(example).value }))
+    .find(({ monthFirst, dayFirst }) => monthFirst && dayFirst && monthFirst !== dayFirst)
+}
+
+/** Readers for a table's dates. With no year, a due is the one near today, and a date borrowed has passed. */
+export function dateReadersFor (table, order, today) {
+  const readWhole = wholeDayReader(table, order)
   const thisYear = Number(today.slice(0, 4))
   const years = [thisYear + 1, thisYear, thisYear - 1]
   // A spreadsheet shows February 2027 as "Feb-27".

@@ -10,7 +10,8 @@ export const MOST_CHARACTERS = 1_000_000
 const MOST_ROWS = 500
 const ROWS_SAMPLED = 50
 const SEPARATORS = ['\t', ',', ';', '|']
-const WORD_COLUMNS = ['lender', 'status']
+// No figure is taken from these.
+const MAY_REPEAT = ['lender', 'status', 'penalty', 'arrears']
 const TOTAL = /\b(?:(?:grand|sub|overall) ?)?(?:totals?|sum|kabuuang?|lahat)\b/
 const AFTER_TOTAL = /^(?: (?:ng|na|mga|ko|of|all|my|lahat|utang|debts?|loans?|owed|balance|amount|due|\d+))*$/
 const NO_INTEREST = /^(?:none|wala|zero|(?:no|zero|0%?|walang) (?:interest|interes|tubo|patong)|interest free)$/
@@ -59,7 +60,7 @@ function parseWith (delimiter, text) {
 /** Of two columns of names, such as "Bank" and "Account name", the first is used. A guess between figures could be wrong. */
 function repeatedColumnIn ({ headings, columns }) {
   const repeated = columns.findIndex((column, index) =>
-    column && !WORD_COLUMNS.includes(column) && columns.indexOf(column) !== index)
+    column && !MAY_REPEAT.includes(column) && columns.indexOf(column) !== index)
   return repeated >= 0 && sameColumn(headings[columns.indexOf(columns[repeated])], headings[repeated])
 }
 

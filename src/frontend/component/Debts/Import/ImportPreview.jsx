@@ -1,7 +1,9 @@
 import { plural, t } from '@lingui/core/macro'
 import { useMemo, useRef, useState } from 'react'
 import { newDebtData } from '../../../../shared/debts/debtForm.js'
-import { importRows, rateQuestionOf } from '../../../../shared/debts/importing/rows.js'
+import { dateQuestionOf } from '../../../../shared/debts/importing/dates.js'
+import { rateQuestionOf } from '../../../../shared/debts/importing/rates.js'
+import { importRows } from '../../../../shared/debts/importing/rows.js'
 import { formatMoney, sumBy } from '../../../../shared/money.js'
 import { cycleOn } from '../../../../shared/periods.js'
 import { useDebtActions } from '../../../hooks/useDebtActions.js'
@@ -11,6 +13,7 @@ import { useToday } from '../../../hooks/useToday.js'
 import { newId } from '../../../platform/ids'
 import { Button, Column, Fact, LeaveGuard, List, Notice, Screen, Txt, goBackSaying } from '../../Common/index.js'
 import { debtFields } from '../Forms/DebtFields/debtFields.js'
+import { DateQuestion } from './DateQuestion.jsx'
 import { ImportRow, needsMending } from './ImportRow.jsx'
 import { MendSheet } from './MendSheet.jsx'
 import { RateQuestion, isAnswered } from './RateQuestion.jsx'
@@ -43,8 +46,9 @@ export function ImportPreview ({ table, onStartOver }) {
   const { payCycles } = useProfile()
   const { save } = useDebtActions()
   const fields = useMemo(() => debtFields({ today }), [today])
-  const question = useMemo(() => rateQuestionOf(table), [table])
-  const [answers, setAnswers] = useState({ ratePer: question?.per })
+  const rateQuestion = useMemo(() => rateQuestionOf(table), [table])
+  const dateQuestion = useMemo(() => dateQuestionOf(table), [table])
+  const [answers, setAnswers] = useState({ ratePer: rateQuestion?.per })
   // What the borrower ticked or mended, by the row's line.
   const [edits, setEdits] = useState({})
   const [mending, setMending] = useState()
@@ -56,7 +60,7 @@ export function ImportPreview ({ table, onStartOver }) {
   }, [table, answers, debts, today, payCycles])
   const rows = read.map(row => ({ ...row, ticked: !row.leftOut, ...edits[row.line] }))
   const chosen = rows.filter(row => row.ticked)
-  const answered = isAnswered(question, answers)
+  const answered = isAnswered(rateQuestion, answers) && (!dateQuestion || answers.dateOrder !== undefined)
   const obstacle = whyNotYet(chosen)
   const edit = ({ line }, change) => setEdits(current => ({ ...current, [line]: { ...current[line], ...change } }))
 
@@ -81,7 +85,14 @@ export function ImportPreview ({ table, onStartOver }) {
   )
   const header = (
     <Column>
-      {question && <RateQuestion question={question} answers={answers} onChange={setAnswers} />}
+      {rateQuestion && <RateQuestion question={rateQuestion} answers={answers} onChange={setAnswers} />}
+      {dateQuestion && (
+        <DateQuestion
+          question={dateQuestion}
+          value={answers.dateOrder}
+          onChange={dateOrder => setAnswers({ ...answers, dateOrder })}
+        />
+      )}
       {answered && <Txt tone='muted'>{t`Check each debt. Tap one to change it.`}</Txt>}
     </Column>
   )
