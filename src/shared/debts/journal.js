@@ -92,7 +92,7 @@ export function openJournal (run) {
 
   function noteRecorded (entry, balanceBefore) {
     entry.change = run.balance - balanceBefore
-    if (entry.postedOn >= trackedSince) entry.balance = run.balance
+    if (!entry.isInOpening) entry.balance = run.balance
     entries.push(entry)
     notePayable()
   }

@@ -36,19 +36,17 @@ export function runLedger (debt, sources, today) {
   }
 
   function post (entry) {
+    if (entry.postedOn > run.day && !entry.isInOpening) runTo(run, entry.postedOn, journal.noteScheduled)
     const balanceBefore = run.balance
     if (entry.kind === 'payment') postPayment(entry)
     else postOther(entry)
     journal.noteRecorded(entry, balanceBefore)
   }
 
-  let beforeAdded = 0
-  while (recorded[beforeAdded]?.postedOn < debt.trackedSince) post(recorded[beforeAdded++])
+  let inOpening = 0
+  while (recorded[inOpening]?.isInOpening) post(recorded[inOpening++])
   journal.noteOpening()
-  recorded.slice(beforeAdded).forEach(entry => {
-    if (entry.postedOn > run.day) runTo(run, entry.postedOn, journal.noteScheduled)
-    post(entry)
-  })
+  recorded.slice(inOpening).forEach(post)
   runTo(run, today, journal.noteScheduled)
   return { state: run, ...journal.written }
 }

@@ -66,12 +66,11 @@ function sharePastOlder (state, amount, dueOn) {
 const paysFee = ({ id }) => id.includes(FEE_MARK)
 
 /** The event for a payment's entry. One that `wasOvertaken` lost its due to another, and fills dues in the usual way. */
-export function recordedPaymentEvent (state, { day: paidOn, postedOn, record, isHeld }, recorded, wasOvertaken) {
-  const { slots, record: debt } = state.schedule
+export function recordedPaymentEvent (state, { day: paidOn, record, isHeld, isInOpening }, recorded, wasOvertaken) {
+  const { slots } = state.schedule
   const { amount, extra } = record
   const dueOn = extra || (wasOvertaken && !paysFee(record)) ? undefined : lastDueOf(state, record, paidOn)
   const movedFrom = record.dueOn < dueOn && slots.follow(record.dueOn).to === dueOn ? record.dueOn : undefined
-  const isInOpening = postedOn < debt.trackedSince
   const event = paymentEvent(state, amount, { extra, dueOn, movedFrom, paidOn, isHeld, isInOpening })
 
   const goesPastOlder = dueOn > state.day && (paysFee(record) || leavesOlderDue(state, record, recorded))
@@ -79,9 +78,9 @@ export function recordedPaymentEvent (state, { day: paidOn, postedOn, record, is
 }
 
 /** The event for any other of the `recorded` entries. One that the opening balance holds moves no money. */
-export function eventOf (state, { kind, day, postedOn, record }, recorded) {
+export function eventOf (state, { kind, day, record, isInOpening }, recorded) {
   const { record: debt, slots } = state.schedule
-  const amount = postedOn >= debt.trackedSince ? record.amount : 0
+  const amount = isInOpening ? 0 : record.amount
   switch (kind) {
     case 'statement': {
       const coversDues = statementCoversDues(record, debt, recorded)

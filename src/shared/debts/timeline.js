@@ -34,7 +34,7 @@ export const mayBeHeld = record => record.alreadyCounted ?? followsCurrentRules(
 
 /**
  * A record's Entry, before the journal has filled in what it did. It `isHeld` when it was recorded after a balance that
- * already holds it, and `goesFirst` when a statement of its own day does.
+ * already holds it. It `isInOpening` when that is the opening one, and `goesFirst` when it is a statement of its own day.
  */
 function entryOf (kind, day, postedOn, record) {
   return {
@@ -45,6 +45,7 @@ function entryOf (kind, day, postedOn, record) {
     amount: record.amount ?? record.balance,
     record,
     isHeld: record.alreadyCounted,
+    isInOpening: false,
     goesFirst: false,
     change: 0,
     balance: undefined,
@@ -87,7 +88,8 @@ export function postingOrder ({ trackedSince }, sources, today) {
 
   function placed (kind, dated, record) {
     const entry = withinLedger(kind, dated, record)
-    if (entry.day < trackedSince && mayBeHeld(record)) return { ...entry, postedOn: entry.day, isHeld: true }
+    const isInOpening = entry.day < trackedSince && mayBeHeld(record)
+    if (isInOpening) return { ...entry, postedOn: entry.day, isHeld: true, isInOpening }
     return statements.length > 0 ? placedAmong(statements, entry) : entry
   }
 

@@ -51,11 +51,12 @@ export function slotsWithInterest (record, slots) {
     return [interestDay(day, terms, [numerator * count, denominator], isMonthly(terms)), slot]
   }
 
+  const termsOnOwnDayIn = month => history.find(terms => termsApplyOn(terms, dayInMonth(month, terms.dueDay)))
+
   /** Exactly one interest day a month, however the due day changed within it. */
   function monthlyInterestIn (month) {
-    const dayUnder = terms => dayInMonth(month, terms.dueDay)
-    const onOwnDay = history.length === 1 ? history[0] : history.find(terms => termsApplyOn(terms, dayUnder(terms)))
-    const day = dayUnder(onOwnDay ?? termsOn(record, `${month}-01`))
+    const onOwnDay = history.length === 1 ? history[0] : termsOnOwnDayIn(month)
+    const day = dayInMonth(month, (onOwnDay ?? termsOn(record, `${month}-01`)).dueDay)
     const terms = onOwnDay ?? termsOn(record, day)
     const falls = day > record.trackedSince && day >= firstPayable && onceAMonth.includes(terms)
     return falls ? interestDay(day, terms, WHOLE_MONTH, true) : undefined

@@ -31,17 +31,18 @@ export function coverFallen (state, amount, lastDay) {
   const dues = []
   let rest = amount - lateCharges
   let partlyPaid
-  while (rest > 0 && unpaid[dues.length]?.day <= lastDay) {
+  while (rest > 0 && dues.length < unpaid.length) {
     const due = unpaid[dues.length]
+    if (due.day > lastDay) break
     const taken = Math.min(rest, due.left)
     const left = due.left - taken
     dues.push({ day: due.day, amount: taken, left, coming: false })
-    if (left > 0) partlyPaid = { ...due, left }
+    if (left > 0) partlyPaid = { day: due.day, left, asksAll: due.asksAll }
     state.arrears -= taken
     rest -= taken
   }
-  const untouched = unpaid.slice(dues.length)
-  state.unpaid = partlyPaid ? [partlyPaid, ...untouched] : untouched
+  state.unpaid = unpaid.slice(dues.length)
+  if (partlyPaid) state.unpaid.unshift(partlyPaid)
   return { lateCharges, dues, extra: rest }
 }
 
