@@ -2,6 +2,7 @@ import { render, screen } from '@testing-library/react-native'
 import { Path } from 'react-native-svg'
 import { scaleOf } from '../../src/frontend/component/Charts/axis.js'
 import { Bars, Lines, Ring } from '../../src/frontend/component/Charts/drawing/index.js'
+import { budgetLine } from '../support/budgetSources.js'
 import { debtData } from '../support/debtData.js'
 import { open, press, renderApp, settle, type } from './support/app.jsx'
 
@@ -9,6 +10,14 @@ const card = {
   collection: 'debts',
   data: debtData({ lenderName: 'Card', type: 'bank_card', monthlyRatePct: '3' })
 }
+
+const line = (...terms) => ({ collection: 'budgetLines', data: budgetLine(...terms) })
+
+// ₱2,000 for lenders on each 5th and 20th.
+const PAID_TWICE = { payFrequency: 'semimonthly', payCycles: [{ every: 'halfMonth', days: [5, 20] }] }
+const eachPayday = (category, amount) => line(category, amount, '2027-01-05', 'cutoff', { monthDays: [5, 20] })
+const renderEarner = (...records) =>
+  renderApp({ profile: PAID_TWICE, records: [eachPayday('income', 900_000), eachPayday('household', 700_000), ...records] })
 
 beforeEach(() => jest.setSystemTime(new Date(2027, 0, 6, 9)))
 
@@ -23,6 +32,14 @@ test('the roadmap answers an extra amount and saves its plan', async () => {
 
   await press('Save this plan')
   expect(screen.getByLabelText(/^Total planned and total paid.*Planned ₱1,500\.00/)).toBeOnTheScreen()
+})
+
+test('13th-month pay in the budget does not raise the limit of every month', async () => {
+  await renderEarner(card, line('income', 1_800_000, '2027-01-08'))
+  await open('Roadmap')
+  expect(screen.getByText(/for lenders: ₱4,000\.00\. That leaves out ₱18,000\.00 of one-time income/)).toBeOnTheScreen()
+  await open('Habits')
+  expect(screen.getByText(/after savings and expenses is ₱22,000\.00/)).toBeOnTheScreen()
 })
 
 // Jest cannot follow the import() that brings the chart library in, so its parts are drawn directly.

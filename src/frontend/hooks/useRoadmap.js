@@ -36,10 +36,10 @@ export function useStanding () {
   const saved = useStoreReading(readPlan)
   const clockDay = useToday()
   const today = debts[0]?.today ?? clockDay
-  const { capacity, hasIncome, hasExpenses } = useMonthlyBudget()
+  const { capacity, windfall, hasIncome, hasExpenses } = useMonthlyBudget()
   const latest = useMemo(
-    () => ({ debts, saved, today, capacity, hasIncome, hasExpenses }),
-    [debts, saved, today, capacity, hasIncome, hasExpenses]
+    () => ({ debts, saved, today, capacity, windfall, hasIncome, hasExpenses }),
+    [debts, saved, today, capacity, windfall, hasIncome, hasExpenses]
   )
   const inputs = useDeferredValue(latest)
   return useMemo(() => readStanding(store, inputs), [store, inputs])

@@ -213,6 +213,22 @@ describe('a month’s budget', () => {
     }
   })
 
+  test('lets a bonus pay for one-time costs, but not raise what every month can pay', () => {
+    const once = (category, amount) => budgetLine(category, pesos(amount), '2027-01-08')
+    const figuresWith = (...lines) => {
+      const { capacity, windfall } = monthOn('2027-01-06', USUAL_CYCLES.cutoff, { lines })
+      return [capacity / 100, windfall / 100]
+    }
+    assert.deepEqual(figuresWith(once('income', 19_000)), [6000, 19_000])
+    assert.deepEqual(figuresWith(once('income', 19_000), once('other', 8000)), [6000, 11_000])
+    assert.deepEqual(figuresWith(once('income', 500), once('other', 2000)), [4500, 0])
+  })
+
+  test('counts one-time income in full when none repeats', () => {
+    const sources = budgetSources({ lines: [budgetLine('income', pesos(9000), '2027-01-06')] })
+    assert.equal(monthlyBudgetOn('2027-01-06', { payCycles: USUAL_CYCLES.cutoff, ...sources }).capacity, pesos(9000))
+  })
+
   test('has no expenses until one is added', () => {
     const withLines = lines => monthOn('2027-01-06', USUAL_CYCLES.week, { lines }).hasExpenses
     assert.deepEqual([withLines([]), withLines([budgetLine('household', 100, '2027-01-04', 'day')])], [false, true])

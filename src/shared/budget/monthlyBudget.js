@@ -46,11 +46,24 @@ function monthOfGroceries (period, groceryLineOf) {
   return Math.max(costOf(groceryLineOf(ahead)), costOf(groceryLineOf(justGone)))
 }
 
-/** A month's income, savings, expenses and capacity, as they stand on `today`. */
+/** What one-time income, such as 13th-month pay, leaves after one-time costs. With no other pay, it is the usual pay. */
+function windfallIn (occurrences) {
+  const hasUsualPay = occurrences.some(({ category, terms }) => category === 'income' && terms.repeat !== 'once')
+  const oneOffs = occurrences.filter(({ terms }) => terms.repeat === 'once')
+  return hasUsualPay ? Math.max(0, totalsOf(oneOffs, 0).capacity) : 0
+}
+
+/**
+ * A month's income, savings, expenses and capacity, as they stand on `today`. Plans count on that capacity in every
+ * month, so a `windfall` stands apart from it.
+ */
 export function monthlyBudgetOn (today, { payCycles, book, groceryLineOf, noLivingCosts }) {
   const period = periodOf(payCycles, today)
-  const totals = totalsOf(monthOfLines(period, book), monthOfGroceries(period, groceryLineOf))
-  return { ...totals, hasExpenses: totals.expenses > 0 || Boolean(noLivingCosts) }
+  const occurrences = monthOfLines(period, book)
+  const totals = totalsOf(occurrences, monthOfGroceries(period, groceryLineOf))
+  const windfall = windfallIn(occurrences)
+  const hasExpenses = totals.expenses > 0 || Boolean(noLivingCosts)
+  return { ...totals, capacity: totals.capacity - windfall, windfall, hasExpenses }
 }
 
 /** January 30 to February 27 holds no 28th, so a debt that is due on the 28th counts February's last day too. */

@@ -23,8 +23,10 @@ function paymentConsistency ({ debts, today }) {
   return measured(pointsFor(met, passed.length), { met, passed: passed.length })
 }
 
-function budgetCapacity ({ month: { hasIncome, hasExpenses, capacity }, dues, arrears }) {
+function budgetCapacity ({ month, dues, arrears }) {
+  const { hasIncome, hasExpenses, windfall = 0 } = month
   if (!hasIncome || !hasExpenses) return UNMEASURED
+  const capacity = month.capacity + windfall
   return measured(capacity >= dues + arrears ? FACTOR_POINTS : 0, { capacity, dues, arrears })
 }
 

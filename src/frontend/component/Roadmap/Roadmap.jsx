@@ -34,16 +34,22 @@ function describeExtra ({ choice, minimums, months, monthlySum }) {
   return choice.extraMonthly > 0 ? t`With minimums, ${sum} a month.` : t`On top of ${usual} a month in minimums.`
 }
 
-function LimitField ({ limit, budget: { capacity, hasIncome } }) {
-  const most = Math.max(0, capacity)
-  const amount = formatMoney(most)
+function describeLimit (most, { hasIncome, windfall }) {
+  if (!hasIncome) return t`Your budget has no income yet. Left empty, there is no limit.`
+  const [amount, once] = [most, windfall].map(formatMoney)
+  return [
+    t`Left empty, it is what your budget leaves for lenders: ${amount}.`,
+    windfall > 0 && t`That leaves out ${once} of one-time income, which can go in as a lump sum.`
+  ].filter(Boolean).join(' ')
+}
+
+function LimitField ({ limit, budget }) {
+  const most = Math.max(0, budget.capacity)
   return (
     <MoneyField
       label={t`The most I can pay a month`}
-      hint={hasIncome
-        ? t`Left empty, it is what your budget leaves for lenders: ${amount}.`
-        : t`Your budget has no income yet. Left empty, there is no limit.`}
-      placeholder={hasIncome ? formatAmount(most) : ''}
+      hint={describeLimit(most, budget)}
+      placeholder={budget.hasIncome ? formatAmount(most) : ''}
       error={limit.problem}
       value={limit.text}
       onChange={limit.type}
