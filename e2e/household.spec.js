@@ -1,11 +1,12 @@
 import { readFile } from 'node:fs/promises'
 import { AxeBuilder } from '@axe-core/playwright'
-import { PAID_10_AND_25, inviteTo } from '../test/support/household.js'
+import { asMember, newMember } from '../test/support/forum.js'
+import { PAID_10_AND_25, askToJoin, inviteTo, startHousehold } from '../test/support/household.js'
 import { debtRecord } from '../test/support/records.js'
 import { inDialog, openSettings, row, storedText } from './support/account.js'
 import { budgetGroceries, itemRow, startTrip, tickBox, typeItems } from './support/grocery.js'
 import { boughtBox, openCouple, openHousehold } from './support/household.js'
-import { button, choice, expect, field, figure, keptOffline, openTab, signIn, test, text } from './support/test.js'
+import { button, choice, expect, field, figure, keptOffline, openTab, signIn, test, text, todayOnPhone } from './support/test.js'
 
 const TAB = debtRecord('tab', { monthlyRatePct: '0' })
 
@@ -188,4 +189,29 @@ test('household: a phone that lacks the account\'s records starts one only once 
   await button(page, 'Invite someone').waitFor()
   const { body } = await (await server.signIn(first.accountName)).call('GET', '/household')
   expect(body.membership.payCycles).toEqual(PAID_10_AND_25)
+})
+
+test('household: what is being typed when the approval arrives stays private', async ({ openPhone, server }) => {
+  const nanay = await newMember(server)
+  await startHousehold(nanay)
+  const tatay = await openPhone({ profile: { payFrequency: 'weekly' } })
+  const { id } = await askToJoin(nanay, asMember(await server.signIn(tatay.accountName)), { today: todayOnPhone() })
+  await tatay.goto('/grocery')
+  await button(tatay, 'Add items').click()
+  await field(tatay, 'Item to add').fill('regalo ₱1000')
+
+  const householdArrives = tatay.waitForResponse('**/household/members/*/sync*')
+  await nanay.ok('POST', `/household/requests/${id}/approval`, { today: todayOnPhone() })
+  await householdArrives
+  await tatay.keyboard.press('Enter')
+  await button(tatay, 'Done').click()
+  await expect(choice(tatay, 'Just mine')).toBeChecked()
+  await expect(itemRow(tatay, 'regalo')).toBeVisible()
+
+  await button(tatay, 'Later week').click()
+  await choice(tatay, 'Shared').click()
+  await expect(text(tatay, 'This cutoff')).toBeVisible()
+  // His budget names his own week's list, which the household does not have.
+  await (await budgetGroceries(tatay)).click()
+  await expect(text(tatay, 'This cutoff')).toBeVisible()
 })

@@ -45,3 +45,14 @@ export function openBookOf (store) {
 
 export const chooseBook = (store, { isShared }) =>
   store.setValue(OWN_BOOK_CHOSEN_IN, isShared ? undefined : readActiveMembership(store)?.id)
+
+/** Until the function that it returns is called, a household that arrives with a sync does not become the open book. */
+export function holdOwnBookOpen (store) {
+  let wasMember = Boolean(readActiveMembership(store))
+  return store.subscribe(() => {
+    const isMember = Boolean(readActiveMembership(store))
+    const hasJustJoined = isMember && !wasMember
+    wasMember = isMember
+    if (hasJustJoined) chooseBook(store, { isShared: false })
+  })
+}

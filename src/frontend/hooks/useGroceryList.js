@@ -1,9 +1,9 @@
-import { useCallback, useMemo } from 'react'
+import { useCallback, useEffect, useMemo } from 'react'
 import { emptyList, periodOfList } from '../../shared/grocery/lists.js'
 import { isPlanId, listPeriodOf, planIdOf } from '../../shared/grocery/plans.js'
 import { isDay } from '../../shared/calendar.js'
 import { readGroceryLists, readKnownLists, readListCycles, readPlanningKind } from '../helpers/groceries.js'
-import { chooseBook, openBookOf } from '../helpers/groceryBooks.js'
+import { chooseBook, holdOwnBookOpen, openBookOf } from '../helpers/groceryBooks.js'
 import { useStore, useStoreReading } from './useRecords.js'
 import { useToday } from './useToday.js'
 
@@ -19,6 +19,12 @@ export function useOpenBook () {
   return { isShared: useStoreReading(() => openBookOf(store).isShared), choose: isShared => chooseBook(store, { isShared }) }
 }
 
+/** For a screen that writes: what was begun in private stays so if an approval, or a new phone's first sync, arrives. */
+export function useStayPrivate () {
+  const store = useStore()
+  useEffect(() => holdOwnBookOpen(store), [store])
+}
+
 /** `{ kind, choose(kind), periodHolding(day, kind?) }` for the kind of list that the open book is planned by. */
 export function usePlanningKind () {
   const store = useStore()
@@ -29,12 +35,17 @@ export function usePlanningKind () {
   return { kind, choose, periodHolding: (day, ofKind = kind) => listPeriodOf(cycles, ofKind, day) }
 }
 
-/** The list that a link names by its `planId` or by a `day`, or else today's. Browsing to an empty one writes nothing. */
+/**
+ * The list that a link names by its `planId` or by a `day`, or else today's. Browsing to an empty one writes nothing.
+ * A link with both, as Budget's has, goes by the day if the plan is the other book's.
+ */
 export function useGroceryList ({ planId, day } = {}) {
   const today = useToday()
   const { periodHolding } = usePlanningKind()
   const cycles = useStoreReading(readListCycles)
-  const period = periodOfList(cycles, isPlanId(planId) ? planId : planIdOf(periodHolding(isDay(day) ? day : today)))
+  const goesByPlan = useStoreReading(store =>
+    isPlanId(planId) && (!isDay(day) || readGroceryLists(store).some(list => list.id === planId)))
+  const period = periodOfList(cycles, goesByPlan ? planId : planIdOf(periodHolding(isDay(day) ? day : today)))
   const stored = useStoreReading(store => readGroceryLists(store).find(list => list.period === period))
   return useMemo(() => stored ?? emptyList(period), [stored, period])
 }

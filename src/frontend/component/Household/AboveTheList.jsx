@@ -11,13 +11,11 @@ import { EndedNotice } from './EndedNotice.jsx'
 const styles = StyleSheet.create({ top: { paddingTop: space.sm } })
 
 const openHousehold = () => goTo('Household')
-// The two books' lists may start on different days, so the other opens on today's.
-const showTodaysList = () => goTo('Grocery')
 
 function BookSwitch () {
   return (
     <Row gap='xs'>
-      <Column grow><BookChoice onChosen={showTodaysList} /></Column>
+      <Column grow><BookChoice /></Column>
       <IconButton icon={mdiAccountMultipleOutline} label={t`Members`} onPress={openHousehold} />
     </Row>
   )

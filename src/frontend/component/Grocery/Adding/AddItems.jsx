@@ -6,7 +6,7 @@ import { isSettled, openTripOf } from '../../../../shared/grocery/trips.js'
 import { formatMoney } from '../../../../shared/money.js'
 import { say } from '../../../../shared/words.js'
 import { useGroceryActions } from '../../../hooks/useGroceryActions.js'
-import { useGroceryList } from '../../../hooks/useGroceryList.js'
+import { useGroceryList, useStayPrivate } from '../../../hooks/useGroceryList.js'
 import { useToday } from '../../../hooks/useToday.js'
 import { Button, Card, Chip, Column, Fact, List, Row, Screen, Txt, goBack, goTo } from '../../Common/index.js'
 import { ItemRow } from '../Planner/ItemRow.jsx'
@@ -35,6 +35,7 @@ const Tips = memo(function Tips ({ planId }) {
 })
 
 export default function AddItems ({ route }) {
+  useStayPrivate()
   const list = useGroceryList(route.params)
   const actions = useGroceryActions(list.period)
   const [addedKeys, setAddedKeys] = useState([])

@@ -5,7 +5,7 @@ import { groceryLineSchema } from '../../../../shared/grocery/records.js'
 import { ONE } from '../../../../shared/grocery/units.js'
 import { useGroceryActions } from '../../../hooks/useGroceryActions.js'
 import { useLineContext } from '../../../hooks/useGroceryHistory.js'
-import { useGroceryItem, useGroceryList } from '../../../hooks/useGroceryList.js'
+import { useGroceryItem, useGroceryList, useStayPrivate } from '../../../hooks/useGroceryList.js'
 import { newId } from '../../../platform/ids'
 import { RecordForm, goBackSaying, useForm } from '../../Common/index.js'
 import { ListDeadEnd } from '../Parts/ListDeadEnd.jsx'
@@ -40,6 +40,7 @@ function NewItem ({ list, actions }) {
 }
 
 export default function ItemForm ({ route: { params: { itemId, planId } = {} } }) {
+  useStayPrivate()
   const stored = useGroceryItem(itemId)
   const list = useGroceryList({ planId: stored?.planId ?? planId })
   const item = stored ?? list.items.find(({ id }) => id === itemId)

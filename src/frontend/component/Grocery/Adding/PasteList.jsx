@@ -7,7 +7,7 @@ import { formatMoney, sumBy } from '../../../../shared/money.js'
 import { say } from '../../../../shared/words.js'
 import { useGroceryActions } from '../../../hooks/useGroceryActions.js'
 import { useLineContext } from '../../../hooks/useGroceryHistory.js'
-import { useGroceryList } from '../../../hooks/useGroceryList.js'
+import { useGroceryList, useStayPrivate } from '../../../hooks/useGroceryList.js'
 import { Button, Column, LeaveGuard, List, Notice, Screen, TextField, Txt, goTo, showUndoBar } from '../../Common/index.js'
 import { EXAMPLES } from './examples.js'
 import { needsALook } from './Reading.jsx'
@@ -32,6 +32,7 @@ function describeAdding (lines) {
 
 /** `pasted` is text to start from. */
 export default function PasteList ({ route, pasted }) {
+  useStayPrivate()
   const list = useGroceryList(route.params)
   const actions = useGroceryActions(list.period)
   const [text, setText, guard] = useTypedText(pasted)

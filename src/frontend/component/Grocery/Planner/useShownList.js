@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react'
 import { planIdOf } from '../../../../shared/grocery/plans.js'
 import { periodHolds } from '../../../../shared/periods.js'
-import { useGroceryList } from '../../../hooks/useGroceryList.js'
+import { useGroceryList, useOpenBook } from '../../../hooks/useGroceryList.js'
 import { useLinkedChoice } from '../../../hooks/useLinkedChoice.js'
 import { useToday } from '../../../hooks/useToday.js'
 
@@ -14,6 +14,13 @@ export function useShownList (params) {
   if (today !== lastToday) {
     setLastToday(today)
     if (periodHolds(list.period, lastToday) && !periodHolds(list.period, today)) choose({})
+  }
+  // The two books' lists may start on different days, so the other opens on today's.
+  const { isShared } = useOpenBook()
+  const [wasShared, setWasShared] = useState(isShared)
+  if (isShared !== wasShared) {
+    setWasShared(isShared)
+    choose({})
   }
   return [list, useCallback(period => choose({ planId: planIdOf(period) }), [choose])]
 }

@@ -4,7 +4,7 @@ import { useCallback, useEffect, useMemo, useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { useGroceryActions } from '../../../hooks/useGroceryActions.js'
 import { useListBudget } from '../../../hooks/useGroceryBudget.js'
-import { useGroceryList, useKnownLists } from '../../../hooks/useGroceryList.js'
+import { useGroceryList, useKnownLists, useStayPrivate } from '../../../hooks/useGroceryList.js'
 import { currentDay } from '../../../hooks/useToday.js'
 import { newId } from '../../../platform/ids'
 import { icons } from '../../../theme/icons.js'
@@ -29,6 +29,7 @@ function boughtByOthersToday (list, trip) {
 }
 
 export default function Shopping ({ route }) {
+  useStayPrivate()
   const list = useGroceryList(route.params)
   const [trip, switchTrip] = useShoppingTrip(list, route.params?.tripId)
   const tripId = trip?.id

@@ -6,7 +6,7 @@ import { openTripOf, tripDayProblem, tripTotalOf } from '../../../../shared/groc
 import { formatMoney } from '../../../../shared/money.js'
 import { useDebts } from '../../../hooks/useDebts.js'
 import { useGroceryActions } from '../../../hooks/useGroceryActions.js'
-import { useGroceryList } from '../../../hooks/useGroceryList.js'
+import { useGroceryList, useStayPrivate } from '../../../hooks/useGroceryList.js'
 import { currentDay } from '../../../hooks/useToday.js'
 import { icons } from '../../../theme/icons.js'
 import { Band, Button, ConfirmDialog, RecordForm, Txt, goBack, goTo, showUndoBar, useForm } from '../../Common/index.js'
@@ -133,6 +133,7 @@ function Form ({ list: { id: planId, period, waiting }, trip }) {
 
 /** Finishes a trip, or corrects a finished one. With no `tripId` it is today's open trip. */
 export default function TripForm ({ route }) {
+  useStayPrivate()
   const list = useGroceryList(route.params)
   const [tripId] = useState(() => route.params?.tripId ?? openTripOf(list, currentDay())?.id)
   const trip = list.trips.find(({ id }) => id === tripId)

@@ -7,6 +7,7 @@ import { ONE, isDaily } from '../../../../shared/grocery/units.js'
 import { formatMoney, sumBy } from '../../../../shared/money.js'
 import { useDebts } from '../../../hooks/useDebts.js'
 import { useUnplannedPurchase } from '../../../hooks/useGroceryActions.js'
+import { useStayPrivate } from '../../../hooks/useGroceryList.js'
 import { currentDay } from '../../../hooks/useToday.js'
 import { RecordForm, goBackSaying, useForm } from '../../Common/index.js'
 import { BookChoice } from '../../Household/BookChoice.jsx'
@@ -35,6 +36,7 @@ const fieldsFor = debts => [
 ]
 
 export default function UnplannedPurchase () {
+  useStayPrivate()
   const debts = useDebts()
   const record = useUnplannedPurchase()
   const fields = useMemo(() => fieldsFor(debts), [debts])
