@@ -5,6 +5,10 @@ import { changePaydays, readPayCycles } from '../../src/frontend/helpers/paydays
 import { SYNC_VALUES } from '../../src/frontend/helpers/store/values.js'
 import { addLine } from '../../src/shared/budget/lineChanges.js'
 import { addDays, dayOf, weekdayOf } from '../../src/shared/calendar.js'
+import { setLimit } from '../../src/shared/grocery/listChanges.js'
+import { listPeriodOf } from '../../src/shared/grocery/plans.js'
+import { previousPeriod } from '../../src/shared/periods.js'
+import { TAB_OPENING_BALANCE, shopperOn } from '../support/groceries.js'
 import { openTestPhones, syncAll } from '../support/phone.js'
 import { debtRecord } from '../support/records.js'
 import { startTestServer } from '../support/server.js'
@@ -134,3 +138,26 @@ test('a synced phone that must pull again from the start is not taken for a new 
   assert.deepEqual(phone.store.get('profile', 'me').payCycles, [...HISTORY, cycle])
   assert.ok(phone.store.outbox.due().some(({ id }) => id === 'bigas'))
 })
+
+for (const [kind, cycle] of [['month', { every: 'month', days: [15] }], ['cutoff', TENTH_AND_25TH], ['week', { every: 'week', weekday: 5 }]]) {
+  test(`a ${kind}'s list made before the first pull joins the present one of the account's paydays, not a past one`, async () => {
+    const phones = await oldAndNewPhone(profile({ payCycles: [cycle] }))
+    const [old, fresh] = phones.map(({ store }) => shopperOn(store, '2027-01-29'))
+    const [present, guessed] = [old, fresh].map(({ store, today }) => listPeriodOf(readPayCycles(store), kind, today))
+    old.types(present, 'asin ₱10')
+    await phones[0].sync()
+
+    fresh.opensTab()
+    fresh.types(guessed, 'kape ₱80\nbigas ₱500')
+    fresh.does(setLimit, guessed, 300_000)
+    fresh.ticks(guessed, 'bigas')
+    fresh.finishes(guessed, { debt: fresh.debt() })
+    await syncAll(phones.toReversed())
+
+    for (const shopper of [old, fresh]) {
+      assert.deepEqual(shopper.lists().map(({ total, limit }) => [total, limit]), [[59_000, 300_000]])
+      assert.deepEqual([shopper.line(previousPeriod(present)), shopper.line(present)], [0, 9000])
+      assert.equal(shopper.debt().balance, TAB_OPENING_BALANCE + 50_000)
+    }
+  })
+}

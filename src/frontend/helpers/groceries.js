@@ -5,9 +5,11 @@ import { listFor } from '../../shared/grocery/lists.js'
 import { listsAsCounted, withKeptItemsApart } from '../../shared/household/counting.js'
 import { cycleOn, kindOfCycle } from '../../shared/periods.js'
 import { compareText } from '../../shared/text.js'
+import { noteEarlyLists } from './earlyLists.js'
 import { openBookOf, ownBookOf, sharedBookOf } from './groceryBooks.js'
 import { readActiveMembership } from './household/membership.js'
 import { sharedReading } from './store/sharedReading.js'
+import { hasPulledOnce } from './store/values.js'
 
 /** The pay cycles that the open book's lists follow. */
 export const readListCycles = store => openBookOf(store).payCycles()
@@ -82,5 +84,7 @@ export const contextOf = (book, { store, today, newId }) => ({
 export function changeGroceries (phone, changesFor, period, ...details) {
   const book = openBookOf(phone.store)
   upgradeLists(book, period, phone.today)
-  return book.commit(changesFor(contextOf(book, phone), period, ...details))
+  const saved = book.commit(changesFor(contextOf(book, phone), period, ...details))
+  if (!hasPulledOnce(phone.store)) noteEarlyLists(phone.store, readListsIn(book), phone.today)
+  return saved
 }

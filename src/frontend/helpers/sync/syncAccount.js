@@ -1,6 +1,7 @@
 // One whole sync: the account's own records, its household's, and its place in that household.
 import { dayOf } from '../../../shared/calendar.js'
 import { cyclesFollowing } from '../../../shared/household/paydays.js'
+import { refileEarlyLists } from '../earlyLists.js'
 import { endMembership, finishLeaving } from '../household/leaving.js'
 import { readActiveMembership, readKnownHousehold, setKnownHousehold } from '../household/membership.js'
 import { dropCopiesOfSharedItems } from '../household/rejoining.js'
@@ -40,6 +41,7 @@ export async function syncAccount (link) {
   // Side by side, so that on a slow link a tick does not wait behind a payment, nor a payment behind a list.
   const [own, shared] = await Promise.allSettled([syncOnce(link), syncHousehold(link, synced)])
   takeInHeldPaydays(store, dayOf(store.now()))
+  refileEarlyLists(store)
   if (own.reason) throw own.reason
   await finishLeaving(store)
 
