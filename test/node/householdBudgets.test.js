@@ -124,6 +124,17 @@ test('joining changes no past day of the budget, and one\'s own list moves only 
   assert.deepEqual(cora.budgetByDay(daysAgo(1)), before)
 })
 
+test('an item moved to the shared list keeps its larger amount, and its price where the household had none', async () => {
+  const [ana, ben] = await couple()
+  ana.on().types('1 kg bigas @52\n4 lata sardinas\n12 itlog @9\nkamatis ₱20')
+  await syncAll([ana, ben])
+  chooseBook(ben.store, { isShared: false })
+  ben.on().types('10 kg bigas @50\n2 lata sardinas @25\n6 itlog @8\n3 kamatis @10')
+  bringWaitingItems(acting(ben))
+  await syncAll([ben, ana])
+  assert.deepEqual([ana.on().list().waiting.length, ana.budget()], [4, 52_000 + 10_000 + 10_800 + 3000])
+})
+
 for (const counts of ['all', 'own']) {
   test(`removal changes no day of anyone's budget, also on a new phone, for a member who counts ${counts}`, async () => {
     const [ana, ben] = await couple({ counts })

@@ -140,14 +140,16 @@ export function buyUnplanned (context, period, { lines, id: tripId = context.new
 /** The list that takes what is carried over: the next one, or today's if that is already past. */
 const periodToCarryInto = (period, today) => (period.end < today ? periodOf(period.cycles, today) : nextPeriod(period))
 
-/** The one row left when a carried item meets its name on the next list: the larger amount, since both are one need. */
-function carriedInto (there, item) {
+/** An item and its namesake `there` on another list are one need: the larger amount, at that row's price if it has one. */
+export function takeNeedOf (there, item) {
+  if (priceUnitOf(there.unit) !== priceUnitOf(item.unit)) return []
   const sizeOf = ({ quantity, unit }) => quantity / quantityPerPrice(unit)
-  const isMore = priceUnitOf(there.unit) === priceUnitOf(item.unit) && sizeOf(item) > sizeOf(there)
-  if (!isMore) return [itemRemoval(item)]
-  const carried = isPriced(there) ? { ...item, price: undefined } : item
-  return [itemRemoval(item), itemChange(there, mergedInto(there, carried))]
+  const { quantity, unit } = sizeOf(item) > sizeOf(there) ? item : there
+  const priced = priceLike(there, { quantity, unit }) ? there : item
+  return [itemChange(there, mergedInto(priced, { quantity, unit }))]
 }
+
+const carriedInto = (there, item) => [itemRemoval(item), ...takeNeedOf(there, item)]
 
 /** Moves the records themselves, so that no sync can leave an item counted in two lists. */
 export function carryOver (context, period, items) {
