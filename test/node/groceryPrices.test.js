@@ -107,6 +107,11 @@ test('a trend compares like units, and the cheapest store goes by its latest pri
   assert.deepEqual([change, cheapest.store, cheapest.unitPrice], [200, 'Palengke', 5200])
 })
 
+test('no store is the cheapest while all ask the same', async () => {
+  const shopper = await afterTrips(['2027-01-02', 'Palengke', '1 kg manok @200'], ['2027-01-09', 'Tindahan', '1 kg manok @200'])
+  assert.equal(priceTrend({ name: 'manok' }, shopper.lists()).cheapest, undefined)
+})
+
 test('packs of different sizes compare by the kilo or litre', async () => {
   const shopper = await afterTrips(
     ['2027-01-02', 'Tindahan', '2 Ligo sardines 155g @21.50\nToyo 350ml @21'],

@@ -4,11 +4,12 @@ import { after, test } from 'node:test'
 import { eq } from 'drizzle-orm'
 import { users } from '../../src/backend/db/schema/users.js'
 import { eraseDueAccounts } from '../../src/backend/services/erasure.js'
-import { readPlanningKind } from '../../src/frontend/helpers/groceries.js'
+import { readKnownLists, readPlanningKind } from '../../src/frontend/helpers/groceries.js'
 import { chooseBook, openBookOf } from '../../src/frontend/helpers/groceryBooks.js'
 import { bringWaitingItems, furnishHousehold } from '../../src/frontend/helpers/household/bringing.js'
 import { addDays } from '../../src/shared/calendar.js'
 import { carryOver, resize, stapleChange } from '../../src/shared/grocery/listChanges.js'
+import { priceTrend } from '../../src/shared/grocery/priceHistory.js'
 import { deleteItem, deleteTrip, saveTrip, unbuyItem } from '../../src/shared/grocery/tripChanges.js'
 import { isShared } from '../../src/shared/household/records.js'
 import { TAB_OPENING_BALANCE } from '../support/groceries.js'
@@ -228,6 +229,20 @@ test('leaving and joining again counts no trip twice', async () => {
     await ben.sync()
     assert.equal(ben.budget(), 20_000)
   }
+})
+
+test('joining again shows each price once, so that a rise still shows', async () => {
+  const [ana, ben] = await couple()
+  for (const [day, pesos] of [[daysAgo(50), 50], [TODAY, 54]]) {
+    ben.on(day).types(`1 kg bigas @${pesos}`)
+    ben.on(day).ticks('bigas')
+  }
+  await ben.sync()
+  await leave(ben.account)
+  await join(ana.account, ben.account)
+  await ben.sync()
+  const { all, change } = priceTrend({ name: 'bigas' }, readKnownLists(ben.store))
+  assert.deepEqual([all.length, change], [2, 400])
 })
 
 test('joining again counts what is still to buy once, and keeps what was added or bought meanwhile', async () => {

@@ -70,6 +70,9 @@ const byDay = (left, right) => compareText(left.day, right.day)
 export const latestByStore = prices =>
   new Map(prices.filter(({ store }) => store).map(price => [keyOf({ name: price.store }), price]))
 
+// Someone who left a household and joined it again has its purchases in both books.
+const eachOnce = prices => [...new Map(prices.map(price => [price.id, price])).values()]
+
 const lowestOf = prices => prices.reduce((best, price) => (price.unitPrice <= best.unitPrice ? price : best))
 
 /**
@@ -78,10 +81,10 @@ const lowestOf = prices => prices.reduce((best, price) => (price.unitPrice <= be
  * @property {Price} latest
  * @property {number} [change] From the price before.
  * @property {Price} [lowest] The lowest ever paid, unless that is the latest too.
- * @property {Price} [cheapest] The lowest of each store's latest price, once two stores can be compared.
+ * @property {Price} [cheapest] The lowest of each store's latest price, once two stores differ.
  */
 function trendOf (key, unsorted) {
-  const all = unsorted.sort(byDay)
+  const all = eachOnce(unsorted).sort(byDay)
   const latest = all.findLast(({ unit }) => unit !== WORTH) ?? all.at(-1)
   const prices = all.filter(({ unit }) => unit === latest.unit)
   if (latest.unit === WORTH || prices.length < 2) return { key, all, prices, latest }
@@ -95,7 +98,7 @@ function trendOf (key, unsorted) {
     latest,
     change: latest.unitPrice - prices.at(-2).unitPrice,
     lowest: lowest === latest ? undefined : lowest,
-    cheapest: stores.length > 1 ? lowestOf(stores) : undefined
+    cheapest: stores.some(({ unitPrice }) => unitPrice !== stores[0].unitPrice) ? lowestOf(stores) : undefined
   }
 }
 
