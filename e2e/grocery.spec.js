@@ -148,6 +148,20 @@ test('a cash trip leaves the list open, and a later trip on the tab adds only it
   await expect(figure(page)).toHaveText('₱10,102.00')
 })
 
+test('a purchase dated before its tab was entered says that the debt will not grow', async ({ openPhone }) => {
+  const page = await openPlanner(openPhone, { records: [TAB] })
+  await button(page, 'Just bought').click()
+  await field(page, 'Amount').fill('450')
+  await choice(page, 'Aling Nena').click()
+  await button(page, 'More').click()
+  await field(page, 'Date').fill('2026-01-05')
+  await expect(text(page, 'That debt will not grow: this trip is taken to be in its balance of Jan 6 already.')).toBeVisible()
+  await button(page, 'Save').click()
+  await expect(text(page, 'Saved ₱450.00 of groceries.')).toBeVisible()
+  await openTab(page, 'Debts')
+  await expect(figure(page)).toHaveText('₱10,000.00')
+})
+
 test('an unplanned purchase goes on the tab in three taps, and is corrected and deleted from the past trips', async ({ openPhone }) => {
   const page = await openPlanner(openPhone, { records: [TAB] })
   await typeItems(page, '1 kg bangus @240')

@@ -1,4 +1,6 @@
 import { isCardOrTab } from '../debts/kinds.js'
+import { balanceThatMayHold } from '../debts/paying.js'
+import { mayBeHeld } from '../debts/timeline.js'
 import { sumBy } from '../money.js'
 import { compareText } from '../text.js'
 import { costOf } from './pricing.js'
@@ -71,3 +73,9 @@ export const tripDayProblem = (day, today) =>
 /** A paid tab is offered too: a purchase reopens it. So is whichever debt the trip is already on. */
 export const tabsAndCards = (debts, usedId) =>
   debts.filter(debt => debt.id === usedId || (debt.status !== 'archived' && isCardOrTab(debt)))
+
+/** The debt's opening balance or statement of a later date than a trip, which is taken to include it already. */
+export function balanceHolding (debt, day, tab) {
+  const balance = balanceThatMayHold(debt, day, tab)
+  return balance?.day > day && (!tab || mayBeHeld(tab)) ? balance : undefined
+}

@@ -1,9 +1,10 @@
 // The fields that the grocery forms share.
 import { msg, t } from '@lingui/core/macro'
 import { mdiCash, mdiCreditCardOutline, mdiStorefrontOutline } from '@mdi/js'
+import { formatShortDay, isDay } from '../../../shared/calendar.js'
 import { CATEGORIES } from '../../../shared/grocery/categories.js'
 import { formatQuantity, readQuantity } from '../../../shared/grocery/quantity.js'
-import { tabsAndCards } from '../../../shared/grocery/trips.js'
+import { balanceHolding, tabsAndCards } from '../../../shared/grocery/trips.js'
 import { priceUnitOf } from '../../../shared/grocery/units.js'
 import { CATEGORY_ICONS, CATEGORY_NAMES } from './categoryLooks.js'
 import { StoreField } from './Parts/StoreField.jsx'
@@ -46,12 +47,20 @@ const CASH = { value: undefined, label: msg`Cash or e-wallet`, icon: mdiCash }
 const optionOf = ({ id, lenderName, type }) =>
   ({ value: id, label: lenderName, icon: type === 'bank_card' ? mdiCreditCardOutline : mdiStorefrontOutline })
 
-/** Cash, or one of the tabs and cards among `debts`. `usedId` is the debt that the trip is on already. */
-export function paidWithField (debts, usedId) {
-  const offered = tabsAndCards(debts, usedId)
-  function hint ({ debtId }) {
+function describeTab (debt, day, tab) {
+  const holder = isDay(day) && balanceHolding(debt, day, tab)
+  if (!holder) return t`It is added to that debt as one purchase. Your budget counts it when that debt is due.`
+  const date = formatShortDay(holder.day)
+  return t`That debt will not grow: this trip is taken to be in its balance of ${date} already.`
+}
+
+/** Cash, or one of the tabs and cards among `debts`. `tab` is the purchase that the trip has made on one already. */
+export function paidWithField (debts, tab) {
+  const offered = tabsAndCards(debts, tab?.debtId)
+  function hint ({ debtId, day }) {
     if (offered.length === 0) return t`To put groceries on a store tab or card, add it under Debts first.`
-    return debtId && t`It is added to that debt as one purchase. Your budget counts it when that debt is due.`
+    const debt = offered.find(({ id }) => id === debtId)
+    return debt && describeTab(debt, day, tab)
   }
   return { name: 'debtId', kind: 'choice', label: msg`Paid with`, options: [CASH, ...offered.map(optionOf)], hint }
 }

@@ -2,7 +2,7 @@ import { msg, t } from '@lingui/core/macro'
 import { useMemo } from 'react'
 import { costOf, isPriced } from '../../../../shared/grocery/pricing.js'
 import { groceryTripSchema } from '../../../../shared/grocery/records.js'
-import { tripDayProblem } from '../../../../shared/grocery/trips.js'
+import { balanceHolding, tripDayProblem } from '../../../../shared/grocery/trips.js'
 import { ONE, isDaily } from '../../../../shared/grocery/units.js'
 import { formatMoney, sumBy } from '../../../../shared/money.js'
 import { useDebts } from '../../../hooks/useDebts.js'
@@ -64,7 +64,8 @@ export default function UnplannedPurchase () {
       const { undo } = record({ receiptTotal, store, day, debt, lines })
       const amount = formatMoney(totalOf({ receiptTotal }))
       const lenderName = debt?.lenderName
-      goBackSaying(debt ? t`Added ${amount} of groceries to ${lenderName}.` : t`Saved ${amount} of groceries.`, undo)
+      const raisesDebt = debt && !balanceHolding(debt, day)
+      goBackSaying(raisesDebt ? t`Added ${amount} of groceries to ${lenderName}.` : t`Saved ${amount} of groceries.`, undo)
     }
   })
   const { rows, lines, problem, choose } = useReadLines(form.values.typedItems ?? '', AS_TYPED)

@@ -31,7 +31,7 @@ export function tripFields ({ trip, waiting, debts }) {
       items: waiting,
       when: values => isAsked(values) && values.covers === 'some'
     },
-    paidWithField(debts, trip.tab?.debtId),
+    paidWithField(debts, trip.tab),
     storeField,
     tripDayField
   ]
