@@ -2,6 +2,7 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { debtEntity, openDebt, pesos } from '../../../test/support/debtBook.js'
 import { capsPassed } from './caps.js'
+import { remainingDues } from './dues.js'
 import { instalmentCount, trueCost } from './instalments.js'
 
 function addOnLoan (addOnPct, months) {
@@ -86,4 +87,11 @@ test("a small app loan names the ceilings that it passes, and a large or long on
 test('a pay-later account has no count of instalments, with or without a statement day', () => {
   const { debt } = openDebt({ type: 'online_app', kind: 'payLater', interestIncluded: true })
   assert.equal(instalmentCount(debt), null)
+})
+
+test("a list's small last due stays on its own date, and is not counted as paid", () => {
+  const list = [1200, 34_000, 2100].map((amount, index) => ({ day: `2027-0${index + 2}-10`, amount: pesos(amount) }))
+  const book = openDebt({ originalAmount: pesos(37_300), monthlyRatePct: '0', schedule: { every: 'list', list } })
+  assert.deepEqual(remainingDues(book.debt).map(({ day, amount }) => ({ day, amount })), list)
+  assert.deepEqual(instalmentCount(book.debt), { paid: 0, total: 3 })
 })

@@ -3,17 +3,25 @@ import { sumBy } from '../../money.js'
 import { percentOf } from '../rate.js'
 import { followsCurrentRules } from '../records.js'
 import { aheadWith, hasNothingComing, payableNow, sumWhere } from '../state.js'
-import { isSmallRemainder, oneOffDayOf } from '../terms.js'
+import { isSmallRemainder, listedDuesOf, oneOffDayOf } from '../terms.js'
 import { replaceUnpaid } from './arrears.js'
 import { raise } from './entries.js'
 
+/** A list's own last dues stay on their dates, however small they are. */
+function isListedLater ({ terms, scheduledOn }, remainder) {
+  const listedLater = sumWhere(listedDuesOf(terms), due => due.day > scheduledOn)
+  return listedLater > 0 && remainder >= listedLater
+}
+
 /** What a slot asks for of its own, out of `billed`. `parts` of instalment purchases come on top of the instalment. */
-function askedBy ({ stated, asksAll, instalment, terms }, billed, parts) {
+function askedBy (slot, billed, parts) {
+  const { stated, asksAll, instalment, terms } = slot
   if (stated !== undefined) return stated
   if (asksAll) return billed
   const percent = terms.schedule?.percent
   const minimum = percent ? Math.max(instalment, percentOf(Math.max(0, billed - parts), percent)) : instalment
-  return isSmallRemainder(billed - minimum - parts, instalment) ? billed : minimum + parts
+  const remainder = billed - minimum - parts
+  return isSmallRemainder(remainder, instalment) && !isListedLater(slot, remainder) ? billed : minimum + parts
 }
 
 const NOTHING_SET = { paid: 0, parts: 0, movedHere: 0, movedWhole: false, allPaidAhead: 0, billedApart: 0 }
