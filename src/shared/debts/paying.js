@@ -123,10 +123,16 @@ function outcomeBetween (before, after) {
 /** The balance after these changes, by how much they exceed it, and whether they clear the debt. */
 export const outcomeOf = (debt, changes) => outcomeBetween(debt, debtAfter(debt, changes))
 
-function coversOf (entries) {
+/** A payment dated back may change the interest since, and so a later due. What is left is told as it stands today. */
+function withLeftToday (covered, after) {
+  const [due] = covered.left > 0 ? duesBetween(after, covered.day, covered.day) : []
+  return due?.left > 0 ? { ...covered, left: due.left } : covered
+}
+
+function coversOf (entries, after) {
   return {
     lateCharges: sumBy(entries, ({ covers }) => covers.lateCharges),
-    dues: entries.flatMap(({ covers }) => covers.dues),
+    dues: entries.flatMap(({ covers }) => covers.dues).map(covered => withLeftToday(covered, after)),
     extra: sumBy(entries, ({ covers }) => covers.extra)
   }
 }
@@ -161,7 +167,7 @@ export function previewPayment (debt, typed, now) {
   const after = debtAfter(debt, changes)
   const ids = new Set(changes.map(({ id }) => id))
   const entries = after.payments.filter(({ key }) => ids.has(key))
-  const covers = coversOf(entries)
+  const covers = coversOf(entries, after)
 
   const existing = storedEntry(debt, 'payments', typed.id)
   const payment = existing ? { ...existing, ...typed } : { ...withDefaults(debt, typed), rules: CURRENT_RULES }

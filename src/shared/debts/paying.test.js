@@ -53,6 +53,13 @@ test("a statement's minimum is not covered by a payment that the statement holds
   assert.deepEqual([book.debt.nextDue.day, book.debt.nextDue.left], ['2027-01-20', pesos(600)])
 })
 
+test('what the form says is left of a due is what shows after saving', () => {
+  const book = openDebt({ ...CARD, originalAmount: pesos(40_000) }).on('2027-01-27')
+  const { covers, changes } = book.preview({ amount: pesos(3000), paidOn: '2027-01-19', dueOn: '2027-02-20' })
+  const { day, left } = book.commit(changes).debt.nextDue
+  assert.deepEqual([covers.dues.at(-1).day, covers.dues.at(-1).left], [day, left])
+})
+
 test('a card paid in full bears no interest until a due is missed', () => {
   const book = openDebt({ ...CARD, schedule: { every: 'month', inFull: true } }).on('2027-01-20').pay()
   book.charge('purchase', pesos(2000)).on('2027-03-19')
