@@ -223,6 +223,34 @@ test('a mistyped instalment is mended with its total, and a payment typed twice 
   await expect(text(page, 'You already recorded ₱1,650.00 on Jan 25.')).toBeVisible()
 })
 
+test('deleting a renewal brings back what was owed on the old loan', async ({ openPhone }) => {
+  const page = await openDebts(openPhone)
+  await addDebt(page, '5-6', { 'Lender name': 'Raj', 'Number of payments': '40', 'Each payment': '100' })
+  await openDetail(page, 'Raj')
+  await saveForm(page, ['Renew'], { 'Lender name': 'Second', 'Number of payments': '120' })
+  await debtCard(page, 'Raj').click()
+  await openDetail(page, 'Second')
+  await button(page, 'Delete debt').click()
+  await expect(text(page, 'The ₱4,000.00 that moved into it goes back')).toBeVisible()
+  await button(page, 'Delete').click()
+  await expect(figure(page)).toHaveText('₱4,000.00')
+  await button(page, 'Undo').click()
+  await expect(figure(page)).toHaveText('₱12,000.00')
+})
+
+test('a store tab is offered as due on the next payday, however often that comes', async ({ openPhone }) => {
+  const cycles = {
+    'Feb 20': { every: 'month', days: [20] },
+    'Jan 30': { every: 'week', weekday: 6 },
+    'Jan 28': { every: 'twoWeeks', on: '2026-12-31' }
+  }
+  for (const [payday, cycle] of Object.entries(cycles)) {
+    const page = await openDebts(openPhone, [], { profile: { payCycles: [cycle] } })
+    await fillForm(page, ['Add debt'], 'Store tab', { 'Current balance': '850' })
+    await expect(text(page, `Next due, ${payday}`)).toBeVisible()
+  }
+})
+
 test('a spreadsheet is previewed, mended and added once', async ({ openPhone }) => {
   const sheet = 'Mga utang\nKanino,Balanse,Tubo,Hulog,Due date\nBPI card,"20,000",36,1000,20\nTita,5000,0,500,10/25\nTotal,"25,000"'
   const page = await openDebts(openPhone)

@@ -12,7 +12,10 @@ export function useDebtActions () {
     return {
       now: () => store.now(),
       save,
-      removeDebt: ({ id }) => save([{ collection: 'debts', id, deleted: true }]),
+      removeDebt: (debt, moves) => save([
+        { collection: 'debts', id: debt.id, deleted: true },
+        ...moves.map(({ id }) => ({ collection: 'payments', id, deleted: true }))
+      ]),
       removeEntry: (debt, collection, id) => save(removalChanges(debt, collection, id)),
       setArchived: (debt, archived) =>
         save([{ collection: 'debts', id: debt.id, data: { archivedOn: archived ? debt.today : undefined } }]),

@@ -1,4 +1,4 @@
-// The debt form's rules for a new loan that pays off an old one.
+// A new loan that pays off an old one.
 import { addDays } from '../calendar.js'
 import { formatMoney } from '../money.js'
 import { newDebtValues } from './debtForm.js'
@@ -35,4 +35,13 @@ export function findRenewalProblems ({ balance, today }, values) {
   const tooSmall = lessThanMoved(formatMoney(balance))
   if (amountsOf(answers).originalAmount < balance) return { [totalFieldOf(answers)]: tooSmall }
   return answers.amountReceived < balance ? { amountReceived: tooSmall } : null
+}
+
+/**
+ * The payments that a loan made on the other `debts` and that are deleted with it, or what they moved would be owed
+ * nowhere. Those of a loan that was cleared stay.
+ */
+export function movesUndoneWith (loan, debts) {
+  if (loan.balance === 0) return []
+  return debts.flatMap(debt => debt.sources.payments).filter(({ paidBy }) => paidBy === loan.id)
 }

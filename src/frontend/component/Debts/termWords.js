@@ -41,7 +41,10 @@ export function describePayment (terms) {
 }
 
 /** "₱1,000.00 · Every 20th". */
-export const describeSchedule = (terms, today) => `${describePayment(terms)} · ${describeWhen(terms, today)}`
+export function describeSchedule (terms, today) {
+  const when = describeWhen(terms, today)
+  return hasNoDate(terms) ? when : `${describePayment(terms)} · ${when}`
+}
 
 export function describeRate ({ monthlyRatePct: rate, interestIncluded, rateUnknown }) {
   if (Number(rate) > 0) return t`${rate}% interest a month`

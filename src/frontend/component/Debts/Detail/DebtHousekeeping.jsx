@@ -5,9 +5,10 @@ import {
 } from '@mdi/js'
 import { useState } from 'react'
 import { kindOf } from '../../../../shared/debts/kinds.js'
-import { formatMoney } from '../../../../shared/money.js'
+import { movesUndoneWith } from '../../../../shared/debts/renewal.js'
+import { formatMoney, sumBy } from '../../../../shared/money.js'
 import { useDebtActions } from '../../../hooks/useDebtActions.js'
-import { useDebtLog } from '../../../hooks/useDebts.js'
+import { useDebtLog, useDebts } from '../../../hooks/useDebts.js'
 import { icons } from '../../../theme/icons.js'
 import { Card, ConfirmDialog, IconButton, ListRow, goBackSaying, goTo, showUndoBar } from '../../Common/index.js'
 import { useExport } from '../useExport.js'
@@ -15,26 +16,33 @@ import { useExport } from '../useExport.js'
 // The loan checker lists companies, and the name of a relative or a neighbour need not leave the phone.
 const PERSONAL_KINDS = ['family', 'tab']
 
-export function DeleteDebtButton ({ debt }) {
+function ConfirmDelete ({ debt, onClose }) {
   const { removeDebt } = useDebtActions()
-  const [asking, setAsking] = useState(false)
-
+  const moves = movesUndoneWith(debt, useDebts())
   const lender = debt.lenderName
-  const deleteDebt = () => goBackSaying(t`Debt deleted.`, removeDebt(debt))
+  const moved = formatMoney(sumBy(moves, move => move.amount))
+  const sentences = [
+    t`Its payments, other entries and log go with it. To keep them, archive the debt instead.`,
+    moves.length > 0 && t`The ${moved} that moved into it goes back to the debt it came from.`
+  ]
+  return (
+    <ConfirmDialog
+      danger
+      title={t`Delete ${lender}?`}
+      message={sentences.filter(Boolean).join(' ')}
+      confirmLabel={t`Delete`}
+      onConfirm={() => goBackSaying(t`Debt deleted.`, removeDebt(debt, moves))}
+      onClose={onClose}
+    />
+  )
+}
 
+export function DeleteDebtButton ({ debt }) {
+  const [asking, setAsking] = useState(false)
   return (
     <>
       <IconButton icon={icons.delete} label={t`Delete debt`} onPress={() => setAsking(true)} />
-      {asking && (
-        <ConfirmDialog
-          danger
-          title={t`Delete ${lender}?`}
-          message={t`Its payments, other entries and log go with it. To keep them, archive the debt instead.`}
-          confirmLabel={t`Delete`}
-          onConfirm={deleteDebt}
-          onClose={() => setAsking(false)}
-        />
-      )}
+      {asking && <ConfirmDelete debt={debt} onClose={() => setAsking(false)} />}
     </>
   )
 }
