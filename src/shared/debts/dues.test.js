@@ -224,3 +224,10 @@ test('a forgotten payment, recorded with its earlier date, moves the later ones 
     assert.equal(book.debt.nextDue.day, '2027-04-20')
   }
 })
+
+test('a recorded deduction counts once after the due day is corrected, either way', () => {
+  for (const dueDay of [15, 25]) {
+    const book = openDebt({ fromPay: true }).on('2027-01-21').pay({ amount: pesos(1000) }).on('2027-03-05')
+    assert.deepEqual([book.edit({ dueDay }).debt.balance, book.debt.overdueAmount], [pesos(8000), 0])
+  }
+})

@@ -31,9 +31,10 @@ function correctionsIn (overrides) {
   }
 }
 
-function assumedDeductions (record, { payments }) {
+function assumedDeductions (record, { payments }, slots) {
   const isFromPay = termsHistory(record).some(({ fromPay }) => fromPay)
-  const recorded = new Set(isFromPay ? payments.filter(({ extra }) => !extra).map(({ dueOn }) => dueOn) : [])
+  const forDues = isFromPay ? payments.filter(({ extra, dueOn }) => dueOn && !extra) : []
+  const recorded = new Set(forDues.map(({ dueOn }) => slots.dayNamed(dueOn)))
   return day => day >= record.trackedSince && !recorded.has(day)
 }
 
@@ -75,6 +76,6 @@ export function scheduleOf (record, sources) {
     slots,
     eventAt,
     correctionOf: correctionsIn(sources.interestOverrides),
-    assumesDeduction: assumedDeductions(record, sources)
+    assumesDeduction: assumedDeductions(record, sources, slots)
   }
 }
