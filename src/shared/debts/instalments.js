@@ -41,15 +41,17 @@ function duesFromStart (record, terms, balance) {
 
 const hasInstalments = terms => frequencyOf(terms) === 'list' || (!isDueInFull(terms) && instalmentOf(terms) > 0)
 
-/** How many of a loan's dues there are in all, and how many had been paid when it was added. */
-function agreedCounts (debt) {
-  const listed = listedDuesOf(debt)
-  const { firstDay } = debt.state.schedule.slots
+const countFor = (record, terms, balance) => duesFromStart(record, terms, balance)?.length ?? Infinity
+
+/** How many dues a loan has in all on these terms, and how many had been paid when it was added. */
+function agreedCounts ({ record, state }, terms) {
+  const listed = listedDuesOf(terms)
+  const { firstDay } = state.schedule.slots
   if (listed.length > 0) return { total: listed.length, beforeAdded: listed.filter(({ day }) => day < firstDay).length }
 
-  const countFor = balance => duesFromStart(debt.record, debt, balance)?.length ?? Infinity
-  const total = countFor(debt.originalAmount)
-  return { total, beforeAdded: debt.openingBalance < debt.originalAmount ? total - countFor(debt.openingBalance) : 0 }
+  const { originalAmount, openingBalance } = record
+  const total = countFor(record, terms, originalAmount)
+  return { total, beforeAdded: openingBalance < originalAmount ? total - countFor(record, terms, openingBalance) : 0 }
 }
 
 function countPaidEarly (debt) {
@@ -61,17 +63,35 @@ function countPaidEarly (debt) {
   return count
 }
 
+// A missed due that new terms took over has nothing left, though nothing was paid.
+const wasPaid = ({ left, paid, onTime, wasExtended }) => left === 0 && !wasExtended && (paid > 0 || onTime !== false)
+const countPaidSinceAdded = debt => pastDues(debt).filter(wasPaid).length + countPaidEarly(debt)
+
+function countAsAgreed (debt) {
+  const { total, beforeAdded } = agreedCounts(debt, debt)
+  if (total === Infinity) return null
+  const paid = Math.max(beforeAdded + countPaidSinceAdded(debt), total - uncoveredDues(debt, total).length)
+  return { paid: debt.balance === 0 ? total : Math.min(paid, total - 1), total }
+}
+
+/** With another instalment or rhythm the agreed number no longer holds, so the dues are counted as they stand. */
+function countRescheduled (debt, firstTerms) {
+  const { total, beforeAdded = 0 } = hasInstalments(firstTerms) ? agreedCounts(debt, firstTerms) : {}
+  if (total === Infinity || (debt.balance > 0 && isPlainlyEndless(debt, debt.balance))) return null
+  const paid = beforeAdded + countPaidSinceAdded(debt)
+  return { paid, total: paid + uncoveredDues(debt, Infinity).length }
+}
+
+const paysAlike = (one, other) => frequencyOf(one) === frequencyOf(other) && instalmentOf(one) === instalmentOf(other)
+
 /** `{ paid, total }` for an instalment loan, else null. A penalty never takes back a paid instalment. */
 export const instalmentCount = cached(debt => {
   const isLoan = debt.interestIncluded || debt.type === 'bank_loan' || frequencyOf(debt) === 'list'
-  if (!isLoan || debt.statementDay || debt.kind === 'payLater' || !hasInstalments(debt)) return null
-  const { total, beforeAdded } = agreedCounts(debt)
-  if (total < 2 || total === Infinity) return null
-  if (debt.balance === 0) return debt.wasMoved ? null : { paid: total, total }
-
-  const covered = pastDues(debt).filter(({ left, wasExtended }) => left === 0 && !wasExtended).length
-  const paid = Math.max(beforeAdded + covered + countPaidEarly(debt), total - uncoveredDues(debt, total).length)
-  return { paid: Math.min(paid, total - 1), total }
+  if (!isLoan || debt.statementDay || debt.kind === 'payLater' || debt.wasMoved || !hasInstalments(debt)) return null
+  const [firstTerms, ...laterTerms] = termsHistory(debt.record)
+  const isAsAgreed = laterTerms.every(terms => paysAlike(terms, firstTerms))
+  const count = isAsAgreed ? countAsAgreed(debt) : countRescheduled(debt, firstTerms)
+  return count?.total > 1 ? count : null
 })
 
 /**

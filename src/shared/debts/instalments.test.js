@@ -4,6 +4,7 @@ import { debtEntity, openDebt, pesos } from '../../../test/support/debtBook.js'
 import { capsPassed } from './caps.js'
 import { remainingDues } from './dues.js'
 import { instalmentCount, trueCost } from './instalments.js'
+import { termsOf } from './terms.js'
 
 function addOnLoan (addOnPct, months) {
   const originalAmount = pesos(100_000 * (1 + addOnPct / 100 * months))
@@ -94,4 +95,18 @@ test("a list's small last due stays on its own date, and is not counted as paid"
   const book = openDebt({ originalAmount: pesos(37_300), monthlyRatePct: '0', schedule: { every: 'list', list } })
   assert.deepEqual(remainingDues(book.debt).map(({ day, amount }) => ({ day, amount })), list)
   assert.deepEqual(instalmentCount(book.debt), { paid: 0, total: 3 })
+})
+
+test('after new terms, the count is of the payments made and those now left', () => {
+  const agree = (book, terms) =>
+    book.edit({ ...terms, earlierTerms: [{ ...termsOf(book.debt.record), replacedOn: book.debt.today }] })
+
+  const loan = openDebt({ originalAmount: pesos(12_000), openingBalance: pesos(10_000), interestIncluded: true })
+  agree(loan.on('2027-01-20').pay().on('2027-02-01'), { minPayment: pesos(3000) })
+  assert.deepEqual(instalmentCount(loan.debt), { paid: 3, total: 6 })
+  assert.deepEqual(instalmentCount(loan.pay().pay().pay().debt), { paid: 6, total: 6 })
+
+  const missed = openDebt({ interestIncluded: true, schedule: { every: 'once', dueOn: '2027-01-10' } })
+  agree(missed.on('2027-01-25'), { schedule: undefined })
+  assert.deepEqual(instalmentCount(missed.debt), { paid: 0, total: 10 })
 })
