@@ -8,7 +8,8 @@ import { Scroller } from './Scroller.jsx'
 const useStyles = themedStyles(({ colors, sizes, space }) => ({
   page: { flex: 1, backgroundColor: colors.background },
   body: { flex: 1 },
-  content: { flexGrow: 1, gap: space.md, padding: space.md, paddingBottom: space.xl },
+  // The last row can be scrolled clear of the undo bar.
+  content: { flexGrow: 1, gap: space.md, padding: space.md, paddingBottom: sizes.touch + space.xl },
   roomAtEnd: { paddingBottom: sizes.roomForAdd },
   footer: {
     gap: space.sm,

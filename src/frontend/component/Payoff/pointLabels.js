@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro'
 import { formatDay, formatMonth, formatShortDay, formatShortMonth, monthOf } from '../../../shared/calendar.js'
 
-const shortMonth = day => `${formatShortMonth(day)} ’${day.slice(2, 4)}`
+const shortMonth = day => `${formatShortMonth(day)} ${day.slice(0, 4)}`
 
 function labelOf ({ kind, day }, next) {
   if (kind === 'opening' && next?.day === day) return t`At first`
