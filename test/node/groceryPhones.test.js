@@ -120,6 +120,23 @@ for (const isBuyerFirst of [true, false]) {
   })
 }
 
+for (const [stapleKilos, cost] of [[2, 25_000], [5, 25_000], [10, 50_000]]) {
+  test(`5 kg carried over while another phone starts the next list with a staple of ${stapleKilos} kg is one need`, async () => {
+    const { phones, shoppers: [mover, planner] } = await twoShoppers(shopper => {
+      shopper.types(NOW, '5 kg asukal @50')
+      shopper.store.commit([stapleChange({ ...shopper.item(NOW, 'asukal'), quantity: stapleKilos * 1000 })])
+    })
+    mover.does(carryOver, NOW, [mover.item(NOW, 'asukal')])
+    planner.types(NEXT, 'kape')
+    await syncAll(phones)
+    for (const shopper of [mover, planner]) assert.deepEqual([shopper.names(NEXT), shopper.line(NEXT)], [['asukal', 'kape'], cost])
+
+    planner.ticks(NEXT, 'asukal')
+    await syncAll(phones)
+    assert.deepEqual(mover.list(NEXT).waiting.map(item => item.name), ['kape'])
+  })
+}
+
 test('what one phone adds to an item while another buys it is still to buy', async () => {
   const { phones, shoppers: [asker, buyer] } = await twoShoppers(shopper => shopper.types(NOW, '2 sardinas @25'))
   asker.store.commit([itemChange(asker.item(NOW, 'sardinas'), { quantity: 3000 })])

@@ -65,7 +65,9 @@ function upgradeLists (book, period, today) {
   const reachable = new Set([listFor(period, lists), ...lists.filter(list => list.period.end >= today)])
   const changes = [...reachable].flatMap(list => list.upgrade)
   // An automatic write would lose to an earlier delete, and the tick that it stands for would be lost.
-  book.commit(changes.map(change => (book.wasDeleted(change.collection, change.id) ? { ...change, automatic: false } : change)))
+  const toStore = changes.map(change => (book.wasDeleted(change.collection, change.id) ? { ...change, automatic: false } : change))
+  const saved = book.commit(toStore)
+  if (changes.some(change => change.deleted)) saved.forgoUndo()
 }
 
 /** @returns {import('../../shared/grocery/listChanges.js').GroceryContext} */

@@ -4,14 +4,14 @@ import { nextPeriod, periodOf } from '../periods.js'
 import { schoolDaysIn } from './baon.js'
 import { listFor } from './lists.js'
 import { lineOf, rememberItems } from './memory.js'
-import { linesMissingFrom, matchLines, mergedInto } from './merging.js'
+import { linesMissingFrom, matchLines, mergedInto, oneNeedOf } from './merging.js'
 import { keyOf } from './names.js'
 import { newPlan, overlaps, planIdOf } from './plans.js'
 import { costOf, estimateOf, isPriced, oversizeProblem, priceLike, resized } from './pricing.js'
 import { amountsCompare, restOf, splitItem } from './remainders.js'
 import { recordTrip } from './tripChanges.js'
 import { purchaseIdOf } from './trips.js'
-import { MAX_QUANTITY, isDaily, priceUnitOf, quantityPerPrice } from './units.js'
+import { MAX_QUANTITY, isDaily } from './units.js'
 
 /**
  * @typedef {object} GroceryContext What an action is worked out from.
@@ -140,16 +140,7 @@ export function buyUnplanned (context, period, { lines, id: tripId = context.new
 /** The list that takes what is carried over: the next one, or today's if that is already past. */
 const periodToCarryInto = (period, today) => (period.end < today ? periodOf(period.cycles, today) : nextPeriod(period))
 
-/** An item and its namesake `there` on another list are one need: the larger amount, at that row's price if it has one. */
-export function takeNeedOf (there, item) {
-  if (priceUnitOf(there.unit) !== priceUnitOf(item.unit)) return []
-  const sizeOf = ({ quantity, unit }) => quantity / quantityPerPrice(unit)
-  const { quantity, unit } = sizeOf(item) > sizeOf(there) ? item : there
-  const priced = priceLike(there, { quantity, unit }) ? there : item
-  return [itemChange(there, mergedInto(priced, { quantity, unit }))]
-}
-
-const carriedInto = (there, item) => [itemRemoval(item), ...takeNeedOf(there, item)]
+const carriedInto = (there, item) => [itemRemoval(item), itemChange(there, oneNeedOf(there, item))]
 
 /** Moves the records themselves, so that no sync can leave an item counted in two lists. */
 export function carryOver (context, period, items) {

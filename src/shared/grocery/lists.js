@@ -3,6 +3,7 @@ import { cached, remembered } from '../cached.js'
 import { groupBy } from '../groups.js'
 import { sumBy } from '../money.js'
 import { inTodaysForm, tripIdOfTab } from './formerLists.js'
+import { withCarriedMerged } from './merging.js'
 import { periodOfPlanId, planIdOf } from './plans.js'
 import { costOf } from './pricing.js'
 import { raisedSinceBought, withOneRestEach } from './remainders.js'
@@ -89,11 +90,12 @@ function deriveList (period, stored) {
   const raised = raisedSinceBought(storedItems, bought)
   const unbought = [...storedItems, ...raised.items].filter(item => !bought.has(item.id))
   const boughtRows = [...bought.values()]
-  const toBuy = withOneRestEach(unbought, storedItems, boughtRows)
+  const remaining = withOneRestEach(unbought, storedItems, boughtRows)
+  const merged = withCarriedMerged(remaining.items)
   const plans = parts.map(part => part.plan).filter(Boolean)
   const { limit } = plans.find(plan => plan.id === id) ?? plans[0] ?? {}
-  const upgrade = [...parts.flatMap(part => part.upgrade), ...raised.changes, ...toBuy.changes]
-  return withTotals({ id, period, started: stored.length > 0, limit, trips, upgrade }, [...toBuy.items, ...boughtRows])
+  const upgrade = [...parts.flatMap(part => part.upgrade), ...raised.changes, ...remaining.changes, ...merged.changes]
+  return withTotals({ id, period, started: stored.length > 0, limit, trips, upgrade }, [...merged.items, ...boughtRows])
 }
 
 export const emptyList = period => deriveList(period, NONE)

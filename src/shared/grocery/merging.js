@@ -1,9 +1,10 @@
 // Merging by name, so that copying, pasting and carrying over put nothing on a list twice.
 import { groupBy } from '../groups.js'
+import { isAutomatic } from '../records/stamps.js'
 import { lineOf } from './memory.js'
 import { keyOf } from './names.js'
 import { estimateOf, isWorth, priceLike, resized } from './pricing.js'
-import { MAX_QUANTITY, isDaily } from './units.js'
+import { MAX_QUANTITY, isDaily, priceUnitOf, quantityPerPrice } from './units.js'
 
 /** The lines whose names are not among `listed`, each name once. */
 export function linesMissingFrom (listed, lines) {
@@ -50,4 +51,39 @@ export function matchLines (items, lines) {
 export function mergedInto (item, { quantity, unit, price, priceFor }) {
   const priced = price === undefined ? priceLike(item, { quantity, unit }) : { price, priceFor }
   return { quantity, unit, price: priced?.price, priceFor: priced?.priceFor }
+}
+
+/**
+ * An item and its namesake `there` on another list are one need. Gives that row's fields: the larger amount, at its own
+ * price if it has one. Where their units do not compare, it stays as it is.
+ */
+export function oneNeedOf (there, item) {
+  if (priceUnitOf(there.unit) !== priceUnitOf(item.unit)) return {}
+  const sizeOf = ({ quantity, unit }) => quantity / quantityPerPrice(unit)
+  const { quantity, unit } = sizeOf(item) > sizeOf(there) ? item : there
+  return mergedInto(priceLike(there, { quantity, unit }) ? there : item, { quantity, unit })
+}
+
+// A staple or a copied item has an id made of its list and its name, and is automatic until someone edits it.
+const wasRelisted = item => isAutomatic(item) && item.id.endsWith(`${item.planId}:${keyOf(item)}`)
+
+/**
+ * One phone can carry an item over while another starts the next list with it. Gives the unbought `items` as carrying
+ * it over afterwards would have left them, and the `changes` that store them.
+ */
+export function withCarriedMerged (unbought) {
+  const carried = unbought.filter(item => item.carriedOver && !item.dropped && !isDaily(item))
+  if (carried.length === 0) return { items: unbought, changes: [] }
+
+  const items = new Map(unbought.map(item => [item.id, item]))
+  const matches = matchLines(unbought.filter(item => !item.carriedOver && wasRelisted(item)), carried)
+  const changes = carried.flatMap((item, index) => {
+    const there = matches[index]
+    if (!there) return []
+    const data = oneNeedOf(there, item)
+    items.set(there.id, { ...there, ...data })
+    items.delete(item.id)
+    return [{ collection: 'groceryItems', id: there.id, data }, { collection: 'groceryItems', id: item.id, deleted: true }]
+  })
+  return { items: [...items.values()], changes }
 }

@@ -1,8 +1,8 @@
 // Brings what a member had planned into their household. Their trips never come along.
-import { addLines, itemRemoval, stapleChange, takeNeedOf } from '../../../shared/grocery/listChanges.js'
+import { addLines, itemChange, itemRemoval, stapleChange } from '../../../shared/grocery/listChanges.js'
 import { listFor, periodOfList } from '../../../shared/grocery/lists.js'
 import { lineOf } from '../../../shared/grocery/memory.js'
-import { matchLines } from '../../../shared/grocery/merging.js'
+import { matchLines, oneNeedOf } from '../../../shared/grocery/merging.js'
 import { keyOf } from '../../../shared/grocery/names.js'
 import { listPeriodOf, nearestDay, planIdOf } from '../../../shared/grocery/plans.js'
 import { groupBy } from '../../../shared/groups.js'
@@ -30,7 +30,7 @@ function move (phone, itemsOf, moreChanges = []) {
   const added = [...groupBy(ownLists, sharedPeriodOf)].flatMap(([period, lists]) => {
     const lines = lists.flatMap(itemsOf).map(lineOf)
     const matches = matchLines(listFor(period, context.lists).waiting, lines)
-    const merged = lines.flatMap((line, index) => (matches[index] ? takeNeedOf(matches[index], line) : []))
+    const merged = matches.flatMap((there, index) => (there ? itemChange(there, oneNeedOf(there, lines[index])) : []))
     const listed = new Set(matches.filter(Boolean).map(keyOf))
     const missing = lines.filter(line => !listed.has(keyOf(line)))
     return [...merged, ...(missing.length > 0 ? addLines(context, period, missing) : [])]
