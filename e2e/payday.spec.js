@@ -45,7 +45,7 @@ test('a payday that does not reach is split, recorded in two taps and remembered
   await expect(page).toHaveURL(/\/dues$/)
   await expect(planRow(page, 'App')).toContainText('5 days overdue')
   await expect(planRow(page, 'App')).toContainText('Cost of waiting until Feb 25: unknown')
-  await expect(planRow(page, 'Card')).toContainText('Waiting until Feb 25 adds about ₱850.00')
+  await expect(planRow(page, 'Card')).toContainText('Waiting until Feb 25 adds about ₱850.00, even if you pay this part')
   expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([])
 
   await choice(page, 'Fewest charges').click()
@@ -144,6 +144,29 @@ test('a vendor’s plan follows each day’s takings, and says how much of a dai
   await expectFigures(page, '₱800.00', '₱600.00', '₱200.00')
   await expect(text(page, 'This counts on ₱3,600.00 of takings that you have not recorded.')).toBeVisible()
   await expect(planRow(page, 'Bombay')).toContainText('₱200.00 of it is due now')
+})
+
+test('a vendor is told to keep next week’s rent aside, and when her typed cash is out of date', async ({ openPhone }) => {
+  const page = await openPhone({
+    now: '2027-02-11T18:00:00+08:00',
+    profile: { payFrequency: 'weekly', payCycles: [{ every: 'week', weekday: 1, varies: true }] },
+    records: [
+      storedLine('Benta', 'income', 55_000, '2027-02-08', 'day'),
+      storedLine('Pagkain', 'household', 35_000, '2027-02-08', 'day'),
+      storedLine('Upa', 'recurring', 200_000, '2027-02-15', 'month'),
+      debt('Bombay', 2000, { dueDay: 13 })
+    ]
+  })
+  await button(page, 'Payday plan').click()
+  await expect(text(page, /Feb 15.*Feb 21 is ₱600\.00 short of your savings and living costs/)).toBeVisible()
+
+  await button(page, 'My cash').click()
+  await save(page, 'Cash for lenders', '200')
+  await page.clock.fastForward('24:00:00')
+  await expect(text(page, 'You typed your cash on Feb 11')).toBeVisible()
+  await button(page, 'Type what I have').click()
+  await save(page, 'Cash for lenders', '400')
+  await expect(text(page, 'You typed your cash')).toBeHidden()
 })
 
 test('someone paid by the day is asked for living costs, and records takings in two taps and an amount', async ({ openPhone }) => {

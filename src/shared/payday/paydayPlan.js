@@ -25,6 +25,7 @@ import { promisedPartOf, rowsFor, split } from './needs.js'
  * @property {number} cash
  * @property {boolean} isCashKnown False with no income in the budget and no figure typed. Each row then gets its need.
  * @property {boolean} isCashTyped
+ * @property {string} [staleCashOn] The day on which the cash was typed, if income has come since.
  * @property {number} assumedIncome Takings behind the cash that have not been recorded.
  * @property {number} gap What the cash lacks. Zero when it reaches.
  * @property {number} spare What is left when every need is met.
@@ -70,13 +71,17 @@ function sharesOf (cash, rows, saved, setting) {
   return splitInTwoRounds(cash, rows, setting, { first, whole: unpaid })
 }
 
+const hasEarnedSince = (day, { occurrences, today }) =>
+  occurrences.some(({ category, date, amount }) => category === 'income' && amount > 0 && date > day && date <= today)
+
 /** The {@link PaydayPlan} of the present `budget`. `logs` are the debts' logs by id, and `saved` its `paydayPlans` record. */
 export function paydayPlanFor (budget, { debts, logs, saved = {} }) {
   const { period, today } = budget
   const setting = { method: saved.method ?? 'fairShares', payday: nextPayday(period) }
   const paidSince = start => sumBy(debts, debt => paidIn(debt, { start, end: period.end }))
   const isCashTyped = saved.cash !== undefined
-  const cash = Math.max(0, isCashTyped ? saved.cash - paidSince(saved.cashOn ?? period.start) : cashFlowOf(budget, debts).left)
+  const cashOn = saved.cashOn ?? period.start
+  const cash = Math.max(0, isCashTyped ? saved.cash - paidSince(cashOn) : cashFlowOf(budget, debts).left)
 
   const rows = rowsFor(period, { debts, logs })
   const need = sumBy(rows, row => row.need)
@@ -95,6 +100,7 @@ export function paydayPlanFor (budget, { debts, logs, saved = {} }) {
     cash,
     isCashKnown,
     isCashTyped,
+    staleCashOn: isCashTyped && hasEarnedSince(cashOn, budget) ? cashOn : undefined,
     assumedIncome: isCashTyped ? 0 : sumBy(budget.occurrences, ({ assumed, amount }) => (assumed ? amount : 0)),
     gap: isCashKnown ? Math.max(0, need - cash) : 0,
     spare: Math.max(0, cash - need),

@@ -16,6 +16,7 @@ import { couldKeepMorePromises, paydayPlanFor, paymentOf } from './paydayPlan.js
 import { keepShares, putPromisesFirst, setCash, setShare, splitAgain } from './planChanges.js'
 import { paidBeforePromise, promisesOf } from './promises.js'
 import { SPLIT_METHODS } from './shares.js'
+import { waitingCostAfter, waitingCostOf } from './waitingCost.js'
 
 const CYCLES = [PAY_CYCLES['on the 10th and 25th']]
 const PAYDAY = '2027-02-10'
@@ -121,6 +122,13 @@ describe('a payday that does not reach', () => {
     assert.deepEqual([ana.plan().cash, ana.plan().byHand, ana.plan().unshared], [pesos(3000), false, 0])
   })
 
+  test('paying half of a due halves its daily charges until payday, and spares none of its late fee', () => {
+    const plan = borrower(500, [debtOf('app', 1000, { late: { fee: pesos(200), percentADay: '1', of: 'dues' } })]).plan()
+    const [row] = plan.rows
+    assert.equal(waitingCostOf(row.debt, plan.payday), pesos(250))
+    assert.equal(waitingCostAfter(paymentOf(row, row.share, plan), row.debt, plan.payday), pesos(225))
+  })
+
   test('cash is never below ₱0, and the gap in living costs stands apart', () => {
     const { cash, gap, livingGap } = borrower(-500, [debtOf('app', 1000)]).plan()
     assert.deepEqual([cash, gap, livingGap], [0, pesos(1000), pesos(500)])
@@ -138,6 +146,17 @@ describe('a payday that does not reach', () => {
     assert.equal(ana.plan().assumedIncome, pesos(7500))
     ana.choose(setCash, pesos(400))
     assert.equal(ana.plan().assumedIncome, 0)
+  })
+
+  test('typed cash is marked as old once income has come after it', () => {
+    for (const [repeat, staleCashOn] of [['day', PAYDAY], ['cutoff', undefined]]) {
+      const ana = borrower(0, [debtOf('app', 1000)])
+      ana.lines = [budgetLine('income', pesos(500), PAYDAY, repeat)]
+      ana.choose(setCash, pesos(100))
+      assert.equal(ana.plan().staleCashOn, undefined)
+      ana.on('2027-02-12')
+      assert.equal(ana.plan().staleCashOn, staleCashOn)
+    }
   })
 
   test('a due from before a debt was added comes off the cash, as it does off room', () => {

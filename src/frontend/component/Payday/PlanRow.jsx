@@ -6,7 +6,7 @@ import { promisedPartOf } from '../../../shared/payday/needs.js'
 import { paymentOf } from '../../../shared/payday/paydayPlan.js'
 import { keepShares } from '../../../shared/payday/planChanges.js'
 import { totalPromised } from '../../../shared/payday/promises.js'
-import { waitingCostOf } from '../../../shared/payday/waitingCost.js'
+import { waitingCostAfter, waitingCostOf } from '../../../shared/payday/waitingCost.js'
 import { useChangePlan } from '../../hooks/usePaydayPlan.js'
 import { space } from '../../theme/sizes.js'
 import { Badge, Button, Card, Column, ListRow, Row, Txt, goTo } from '../Common/index.js'
@@ -14,6 +14,8 @@ import { DueBadge } from './DueBadge.jsx'
 
 const CARD = { paddingTop: space.xs }
 const ACTIONS = { padding: space.xs, paddingRight: space.sm, paddingBottom: space.sm }
+// Also when large text puts it on a line of its own.
+const AT_THE_END = { marginLeft: 'auto' }
 
 /** A row's date is that of its first due, so a need of several dues says how much of it comes first. */
 function describeFirstPart ({ debt, need }) {
@@ -24,12 +26,21 @@ function describeFirstPart ({ debt, need }) {
   return dueByToday > 0 ? t`${amount} of it is due now` : t`${amount} of it is due first`
 }
 
-function describeWaiting (debt, payday) {
+function describeWaiting (row, plan) {
+  const { debt, need, share } = row
+  const { payday } = plan
   const cost = waitingCostOf(debt, payday)
   const day = formatNearDay(payday, debt.today)
   if (cost === undefined) return t`Cost of waiting until ${day}: unknown`
+  if (cost === 0) return t`Waiting until ${day} adds no charge`
   const amount = formatMoney(cost)
-  return cost === 0 ? t`Waiting until ${day} adds no charge` : t`Waiting until ${day} adds about ${amount}`
+  if (share === 0 || share === need) return t`Waiting until ${day} adds about ${amount}`
+
+  const costOfRest = waitingCostAfter(paymentOf(row, share, plan), debt, payday)
+  const less = formatMoney(costOfRest)
+  return costOfRest < cost
+    ? t`Waiting until ${day} adds about ${amount}, or ${less} if you pay this part`
+    : t`Waiting until ${day} adds about ${amount}, even if you pay this part`
 }
 
 function describePromises (promises, today) {
@@ -79,7 +90,7 @@ export function PlanRow ({ row, plan, open }) {
             {promises.length > 0 && <PromiseBadge row={row} />}
           </Row>
           {firstPart && <Txt variant='small' tone='muted'>{firstPart}</Txt>}
-          {(plan.gap > 0 || share < need) && <Txt variant='small' tone='muted'>{describeWaiting(debt, plan.payday)}</Txt>}
+          {(plan.gap > 0 || share < need) && <Txt variant='small' tone='muted'>{describeWaiting(row, plan)}</Txt>}
         </Column>
       </ListRow>
       <Row wrap spread gap='none' style={ACTIONS}>
@@ -88,7 +99,7 @@ export function PlanRow ({ row, plan, open }) {
           {share < need && <Button kind='quiet' label={t`Message ${lender}`} onPress={writeMessage}>{t`Message`}</Button>}
         </Row>
         {share > 0
-          ? <Button label={t`Pay ${amount} to ${lender}`} onPress={pay}>{t`Pay ${amount}`}</Button>
+          ? <Button label={t`Pay ${amount} to ${lender}`} style={AT_THE_END} onPress={pay}>{t`Pay ${amount}`}</Button>
           : <Txt variant='small' tone='muted' style={{ paddingHorizontal: space.sm }}>{paid > 0 ? t`The rest waits` : t`This one waits`}</Txt>}
       </Row>
     </Card>

@@ -3,7 +3,7 @@ import { formatShortDay } from '../../../shared/calendar.js'
 import { formatMoney } from '../../../shared/money.js'
 import { couldKeepMorePromises } from '../../../shared/payday/paydayPlan.js'
 import { putPromisesFirst, splitAgain } from '../../../shared/payday/planChanges.js'
-import { cycleOn, nextPeriod } from '../../../shared/periods.js'
+import { cycleOn, formatPeriod, nextPeriod } from '../../../shared/periods.js'
 import { useBudget, useLacksLivingCosts } from '../../hooks/useBudget.js'
 import { useChangePlan } from '../../hooks/usePaydayPlan.js'
 import { icons } from '../../theme/icons.js'
@@ -65,6 +65,27 @@ function Spare ({ plan }) {
   )
 }
 
+/** Rent that falls in the next period may need more than that period brings, and it comes before this one's lenders. */
+function NextLivingGap ({ plan }) {
+  const next = useBudget(nextPeriod(plan.period))
+  const days = formatPeriod(next.period)
+  const amount = formatMoney(-next.capacity)
+  return next.hasIncome && -next.capacity > plan.spare && (
+    <Notice tone='warning'>
+      {t`Your income for ${days} is ${amount} short of your savings and living costs. Keep that aside before you pay lenders.`}
+    </Notice>
+  )
+}
+
+function StaleCash ({ plan, onChangeCash }) {
+  const day = formatShortDay(plan.staleCashOn)
+  return (
+    <Notice actions={<Button kind='quiet' onPress={onChangeCash}>{t`Type what I have`}</Button>}>
+      {t`You typed your cash on ${day}, so it leaves out what you have earned since.`}
+    </Notice>
+  )
+}
+
 export function PlanSummary ({ plan, onChangeCash }) {
   const lacksLivingCosts = useLacksLivingCosts() && !plan.isCashTyped
   const payday = formatShortDay(plan.payday)
@@ -85,6 +106,7 @@ export function PlanSummary ({ plan, onChangeCash }) {
           {t`Your budget has no income for these days. Say what you have, and Ahon shares it out.`}
         </Notice>
       )}
+      {plan.staleCashOn && <StaleCash plan={plan} onChangeCash={onChangeCash} />}
       {plan.assumedIncome > 0 && plan.cash > 0 && (
         <Notice>
           {t`This counts on ${assumed} of takings that you have not recorded. Pay only from money that has come in.`}
@@ -95,6 +117,7 @@ export function PlanSummary ({ plan, onChangeCash }) {
           {t`Your savings and living costs alone are ${livingGap} more than this pay. Food and home come before any lender.`}
         </Notice>
       )}
+      {!plan.isCashTyped && plan.cash > 0 && plan.need > 0 && <NextLivingGap plan={plan} />}
       {lacksLivingCosts && <LivingCostsNotice />}
       {!lacksLivingCosts && plan.spare > 0 && <Spare plan={plan} />}
       <Split plan={plan} />

@@ -7,7 +7,9 @@ function outcomeOf ({ gap, spare }, lacksLivingCosts) {
   return lacksLivingCosts ? undefined : { label: t`Left over`, value: formatMoney(spare), tone: 'good' }
 }
 
-function cashLabel ({ isCashTyped, assumedIncome }) {
+function cashLabel ({ isCashTyped, staleCashOn, assumedIncome }) {
+  const day = staleCashOn && formatShortDay(staleCashOn)
+  if (day) return t`Cash from ${day}`
   if (isCashTyped) return t`Cash in hand`
   return assumedIncome > 0 ? t`You expect` : t`You have`
 }
