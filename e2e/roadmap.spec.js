@@ -70,7 +70,7 @@ test('a saved plan follows the payments as months pass, goes off track and recov
   await openRoadmap(page)
   await choice(page, '₱500').click()
   await button(page, 'Save this plan').click()
-  await expect(text(page, 'No due date has passed yet.')).toBeVisible()
+  await expect(text(page, 'No payment date of this plan has passed yet.')).toBeVisible()
 
   await moveTo(page, '2027-01-20')
   await payAsPlanned(page, '1,500.00')

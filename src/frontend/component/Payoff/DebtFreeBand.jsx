@@ -10,7 +10,7 @@ export const DebtFreeBand = memo(function DebtFreeBand ({ roadmap, debts, isPlan
     roadmap.freeOn && describeWait(roadmap),
     describeSetAside(debts)
   ]
-  const need = roadmap.freeOn && describeNeed(roadmap)
+  const need = roadmap.freeOn && describeNeed(roadmap, debts)
   return (
     <Band label={t`Debt-free date`} figure={describeDate(roadmap)}>
       {notes.some(Boolean) && <Txt variant='small' tone='muted'>{notes.filter(Boolean).join(' ')}</Txt>}

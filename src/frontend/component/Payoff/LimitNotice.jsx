@@ -23,7 +23,7 @@ function NoDate ({ debts, roadmap, onTry }) {
   )
   const sentences = [
     least && describeLeast(least),
-    describeNeed(roadmap),
+    describeNeed(roadmap, debts),
     t`Many people get here. A lender may agree to lower payments or stop the interest.`
   ]
   return (
@@ -37,15 +37,11 @@ function SomeLate ({ debts, roadmap }) {
   const { choice, today } = roadmap
   const onTime = useMemo(() => buildRoadmap(debts, { ...choice, ceiling: undefined }, today), [debts, choice, today])
   const date = onTime.freeOn && formatMonthOf(onTime.freeOn)
-  const isShortNow = roadmap.months[0].isShort
-  const sentences = [
-    date && t`If you could pay them all, you would finish in ${date}.`,
-    isShortNow && t`The roadmap shares out a whole month. The payday plan splits the money that you have now.`
-  ]
-  const action = isShortNow && <Button kind='quiet' onPress={() => goTo('PaydayPlan')}>{t`Open the payday plan`}</Button>
   return (
-    <Notice tone='warning' title={t`Some dues will have to wait`} actions={action}>
-      {sentences.filter(Boolean).join(' ')}
+    <Notice title={t`Some dues will have to wait`}>
+      {date === formatMonthOf(roadmap.freeOn)
+        ? t`That does not change the month in which you finish.`
+        : date && t`If you could pay them all, you would finish in ${date}.`}
     </Notice>
   )
 }

@@ -24,9 +24,15 @@ const REASONS = {
 
 /** Why a month asks for more than the monthly sum, or for less than its dues. Empty when it does neither. */
 export function describeMonth (month, monthlySum) {
+  if (!month.isShort) return reasonsForMore(month, monthlySum).map(reason => say(REASONS[reason])).join(' ')
+
+  // A lump sum may pay all that the ceiling cannot.
+  const leavesDues = month.paid - month.extra < month.needed
   const needed = formatMoney(month.needed)
-  const short = month.isShort && t`Dues come to ${needed}, so the rest waits.`
-  return [short, ...reasonsForMore(month, monthlySum).map(reason => say(REASONS[reason]))].filter(Boolean).join(' ')
+  return [
+    leavesDues && t`Unpaid dues come to ${needed}, so the rest waits.`,
+    month.lumpSum > 0 && say(REASONS.lumpSum)
+  ].filter(Boolean).join(' ')
 }
 
 // Two lines a month, since four columns of pesos do not fit a small phone.

@@ -1,4 +1,5 @@
 import { msg, plural, t } from '@lingui/core/macro'
+import { duesPaidIn } from '../../../shared/budget/duesPaid.js'
 import { dayOfMonth, daysBetween, formatMonth, monthOf, monthsBetween } from '../../../shared/calendar.js'
 import { formatMoney, sumBy } from '../../../shared/money.js'
 
@@ -44,11 +45,11 @@ export function describeAssumption ({ choice, monthlySum, months }, isPlan) {
     : t`If you keep paying about ${amount} a month, even as minimums fall or end.`
 }
 
-/** What the first month that the ceiling cuts short would need, if there is one. */
-export function describeNeed (roadmap) {
+/** What the first month that the ceiling cuts short would need in all, to set beside that ceiling. */
+export function describeNeed (roadmap, debts) {
   const short = roadmap.months.find(month => month.isShort)
   if (!short) return undefined
-  const amount = formatMoney(short.needed)
+  const amount = formatMoney(duesPaidIn(short.month, debts) + short.needed)
   const month = formatMonth(short.month)
   return t`Paying every due on time would need ${amount} in ${month}.`
 }
@@ -62,9 +63,10 @@ export function describeSaving ({ months, charges }) {
 
 export function describeStanding ({ status, planned, actual }) {
   if (status === 'done') return t`Every debt in this plan is paid.`
-  if (status === 'notDueYet') return t`No due date has passed yet.`
+  if (status === 'notDueYet') return t`No payment date of this plan has passed yet.`
   const paid = formatMoney(actual)
   const asked = formatMoney(planned)
+  if (actual > planned) return t`You have paid ${paid}, more than the ${asked} planned so far.`
   return t`You have paid ${paid} of the ${asked} planned so far.`
 }
 

@@ -7,9 +7,11 @@ import { icons } from '../../theme/icons.js'
 import { Card, ListRow, Section, Txt, goTo } from '../Common/index.js'
 import { describeMonth } from '../Payoff/MonthTable.jsx'
 import { Paged } from '../Payoff/Paged.jsx'
+import { PaydayNotice } from './PaydayNotice.jsx'
 
 function describeOverdue (payment) {
   const overdue = formatMoney(payment.debt.overdueAmount)
+  if (payment.overdue === 0) return t`${overdue} stays overdue until then`
   return payment.overdue < payment.debt.overdueAmount ? t`Part of ${overdue} overdue` : t`Includes ${overdue} overdue`
 }
 
@@ -19,14 +21,13 @@ function LenderRow ({ payment }) {
   const [extra, later, balance] = [payment.extra, payment.later, debt.balance].map(formatMoney)
   return (
     <ListRow
-      dense
       title={debt.lenderName}
       subtitle={payment.day === debt.today ? t`Pay today` : t`By ${day}`}
       value={formatMoney(amount)}
       endIcon={icons.next}
       onPress={() => goTo('PaymentForm', paymentFor(payment))}
     >
-      {payment.overdue > 0 && <Txt variant='small' tone='danger'>{describeOverdue(payment)}</Txt>}
+      {debt.overdueAmount > 0 && <Txt variant='small' tone='danger'>{describeOverdue(payment)}</Txt>}
       {payment.extra > 0 && <Txt variant='small' tone='in'>{t`Includes ${extra} extra`}</Txt>}
       {payment.later > 0 && <Txt variant='small' tone='muted'>{t`Then ${later} more that month`}</Txt>}
       {amount > debt.balance && <Txt variant='small' tone='good'>{t`Or ${balance} clears it today`}</Txt>}
@@ -47,6 +48,7 @@ export const WhatToPay = memo(function WhatToPay ({ roadmap }) {
   return (
     <Section title={t`What to pay`}>
       <Txt variant='small' tone='muted'>{describeThisMonth(roadmap)}</Txt>
+      <PaydayNotice roadmap={roadmap} />
       {payments.length > 0 && (
         <Card flush>
           <Paged items={payments}>{payment => <LenderRow key={payment.debt.id} payment={payment} />}</Paged>

@@ -1,6 +1,7 @@
 import { plural, t } from '@lingui/core/macro'
 import { useNavigation, usePreventRemove } from '@react-navigation/native'
 import { useRef } from 'react'
+import { duesPaidIn } from '../../../../shared/budget/duesPaid.js'
 import { formatMonth } from '../../../../shared/calendar.js'
 import { formatMoney } from '../../../../shared/money.js'
 import { useOffer } from '../../../hooks/useRoadmap.js'
@@ -21,9 +22,23 @@ function describeCost ({ monthlyCost }) {
   return percent ? t`${percent}% a month` : t`Not known`
 }
 
-function againstLimit (dues, ceiling) {
-  const over = formatMoney(dues - ceiling)
-  return { text: formatMoney(dues), note: dues > ceiling && t`${over} too much` }
+/** Gives each month the `room` that the ceiling leaves after the dues already `paid` for it. */
+function withRoom (months, { debts, choice: { ceiling = Infinity } }) {
+  return months.map(row => {
+    const paid = duesPaidIn(row.month, debts)
+    return { ...row, paid, room: Math.max(0, ceiling - paid) }
+  })
+}
+
+function describeMonth (row) {
+  const month = formatMonth(row.month)
+  const amount = formatMoney(row.paid)
+  return row.paid > 0 ? t`${month}, after the ${amount} that you paid` : month
+}
+
+function againstRoom (dues, room) {
+  const over = formatMoney(Math.max(0, dues - room))
+  return { text: formatMoney(dues), note: dues > room && t`${over} too much` }
 }
 
 function TheOffer ({ offer: { count, instalment, replaces }, comparison }) {
@@ -57,12 +72,12 @@ function DuesEachMonth ({ months, ceiling }) {
       <Card>
         <Heads />
         <Paged items={months} pageSize={12}>
-          {({ month, before, after }) => (
+          {row => (
             <Pair
-              key={month}
-              label={formatMonth(month)}
-              before={againstLimit(before, ceiling)}
-              after={againstLimit(after, ceiling)}
+              key={row.month}
+              label={describeMonth(row)}
+              before={againstRoom(row.before, row.room)}
+              after={againstRoom(row.after, row.room)}
             />
           )}
         </Paged>
@@ -74,6 +89,7 @@ function DuesEachMonth ({ months, ceiling }) {
 export function OfferResult ({ standing, offer, onChange }) {
   const { comparison, take } = useOffer(offer, standing)
   const { ceiling } = standing.choice
+  const months = withRoom(comparison.months, standing)
   const navigation = useNavigation()
   const isTaken = useRef(false)
   // Back leads to the form, with what was typed in it.
@@ -96,7 +112,7 @@ export function OfferResult ({ standing, offer, onChange }) {
   )
   return (
     <Screen title={t`Check an offer`} footer={footer}>
-      <Verdict comparison={comparison} ceiling={ceiling} />
+      <Verdict comparison={comparison} months={months} ceiling={ceiling} />
       <TheOffer offer={offer} comparison={comparison} />
       <Section title={t`All your debts`}>
         <Card>
@@ -106,7 +122,7 @@ export function OfferResult ({ standing, offer, onChange }) {
         </Card>
         <Txt variant='small' tone='muted'>{t`These are estimates for planning, not advice.`}</Txt>
       </Section>
-      <AfterPaint><DuesEachMonth months={comparison.months} ceiling={ceiling} /></AfterPaint>
+      <AfterPaint><DuesEachMonth months={months} ceiling={ceiling} /></AfterPaint>
     </Screen>
   )
 }

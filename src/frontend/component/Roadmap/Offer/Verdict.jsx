@@ -22,9 +22,9 @@ function describeTotal ({ before, after, inHand }) {
   return t`On your roadmap, you pay ${amount} more in all.`
 }
 
-/** Whether the offer fits under the `ceiling`, and what it does to the total. */
-export function Verdict ({ comparison, ceiling }) {
-  const tightMonths = side => comparison.months.filter(month => month[side] > ceiling).length
+/** Whether the offer fits in the `room` that the `ceiling` leaves each of the `months`, and what it does to the total. */
+export function Verdict ({ comparison, months, ceiling }) {
+  const tightMonths = side => months.filter(month => month[side] > month.room).length
   const [before, after] = [tightMonths('before'), tightMonths('after')]
   const owing = formatMoney(comparison.leftOwing)
   const sentences = [
