@@ -11,6 +11,7 @@ const TICK = /^[✓✔✅☑]/
 const OPEN_ENDED = /^(?:any ?time|flexible|kahit (?:kailan|kelan|magkano)|(?:ka)?pag (?:may|meron|kaya|nagka)|when able|(?:no|walang) (?:due|date|deadline|petsa|fixed))/
 const DEDUCTED = /\b(?:(?:salary|payroll) deduct\w*|kaltas)\b/
 const COUNT = /^(\d{1,4})(?:\.0+)?(?: ?(?:\/|of|out of) ?(\d{1,4}))? ?(?:x|mos?\.?|months?|buwan|payments?|hulog)?$/i
+const PERCENT = /^(\d{1,3}(?:\.\d{1,4})?) ?%$/
 const AMOUNT_AND_WORDS = /^(.*?\dk?)(?: ?\/ ?| )([a-z].*)$/i
 
 // The first match wins: "Ate Tala" is a sister, and CARD is a microfinance group.
@@ -82,6 +83,12 @@ export function readPayment (text) {
   const every = words && readFrequency(`per ${words.replace(/^a /i, '')}`).value
   const { value: amount, problem } = readAmount(every ? digits : text)
   return problem ? { problem } : { value: { amount, every } }
+}
+
+/** A card's minimum may also be a share of its bill, as in "5%", which gives `{ percent }`. */
+export function readMinimum (text) {
+  const [, percent] = PERCENT.exec(text) ?? []
+  return percent ? { value: { percent: String(Number(percent)) } } : readPayment(text)
 }
 
 /** "Every 15th and end of the month" becomes "15 and 31". */

@@ -56,6 +56,12 @@ test('a due is read as a day, two days, a weekday, a frequency or a date', () =>
   assert.equal(openDebt(recordOf(withDue('Nov 27, 2026', ''))).debt.overdueAmount, pesos(5000))
 })
 
+test("a card's minimum may be a percentage of its bill, and no other debt's", () => {
+  const [visa, undated, loan] = rowsOf('Lender,Balance,Minimum,Due\nBPI Visa,20000,5%,20\nBDO card,9000,3.5 %,\nTita,5000,5%,20')
+  assert.equal(openDebt({ ...recordOf(visa), monthlyRatePct: '0' }).debt.nextDue.left, pesos(1000))
+  assert.deepEqual([visa, undated, loan].map(({ problems }) => Object.keys(problems)), [[], ['dueDay'], ['instalment']])
+})
+
 test('a cell that could mean two things marks its row, and nothing is guessed', () => {
   assert.match(say(withDue('10/25').problems.every), /one date or two days/)
   assert.match(say(withDue('2/3/2027').problems.every), /could be/)

@@ -1,7 +1,7 @@
 // When a row of a debt sheet says to pay, and how much, as the debt form's values.
 import { addMonths, dayInMonth, dayOfMonth, monthOf, weekdayOf } from '../../calendar.js'
 import { repeats } from '../debtQuestions.js'
-import { readAmount, readDue, readFrequency, readPayment, saysBehind, saysDeducted, saysPaid } from './cells.js'
+import { readAmount, readDue, readFrequency, readMinimum, readPayment, saysBehind, saysDeducted, saysPaid } from './cells.js'
 
 const otherFrequency = heading => (/* i18n */ { id: 'debts.import.otherFrequency', message: 'The heading "{heading}" does not fit how often you pay this one. Enter what you pay each time.', values: { heading } })
 const otherDue = text => (/* i18n */ { id: 'debts.import.otherDue', message: '"{text}" does not fit when this one is due. Check both.', values: { text } })
@@ -13,10 +13,10 @@ function startingOn (date, every, today) {
   return { every, dueDay: dayOfMonth(date), weekday: weekdayOf(date), dueOn: date, ...start }
 }
 
-function scheduleOf ({ due = {}, every, instalment, isAllAtOnce, kind }, { today, paydays = [] }) {
+function scheduleOf ({ due = {}, every, instalment, minimumPct, isAllAtOnce, kind }, { today, paydays = [] }) {
   if (due.date && (every === 'once' || (!every && isAllAtOnce))) return { every: 'once', dueOn: due.date, instalment }
   if (due.date) return { ...startingOn(due.date, every ?? 'month', today), instalment: instalment ?? 0 }
-  const hasSchedule = due.every || every || instalment
+  const hasSchedule = due.every || every || instalment || minimumPct
   if (!hasSchedule || due.every === 'none') return { every: 'none' }
 
   const inFull = kind === 'tab' && !instalment
@@ -43,19 +43,20 @@ function readArrears ({ cells: { status = '', arrears = '' }, mark }, schedule) 
 
 export function readSchedule (row, kind, context) {
   const { cells, headings, read, mark } = row
-  const { amount: instalment, every: typed } = read('instalment', 'instalment', readPayment) ?? {}
+  const payment = read('instalment', 'instalment', kind === 'card' ? readMinimum : readPayment)
+  const { amount: instalment, percent: minimumPct, every: typed } = payment ?? {}
   // How often that amount is paid, by its cell ("200/day") or by its heading ("Weekly payment").
   const stated = typed ?? readFrequency(headings.instalment ?? '').value
   const every = read('every', 'every', readFrequency) ?? (instalment && stated !== 'month' ? stated : undefined)
   const due = read('due', 'every', text => readDue(text, { every, readDay: context.readDueDay }))
-  const isAllAtOnce = isDueAllAtOnce(cells, kind, instalment)
+  const isAllAtOnce = !minimumPct && isDueAllAtOnce(cells, kind, instalment)
 
-  const schedule = scheduleOf({ due, every, instalment, isAllAtOnce, kind }, context)
+  const schedule = scheduleOf({ due, every, instalment, minimumPct, isAllAtOnce, kind }, context)
   if (stated && instalment > 0 && repeats(schedule) && schedule.every !== stated) {
     mark('instalment', typed ? otherDue(cells.instalment) : otherFrequency(headings.instalment))
   }
   const fromPay = [cells.due, cells.status].some(text => text && saysDeducted(text))
-  return { ...schedule, ...readArrears(row, schedule), fromPay }
+  return { ...schedule, ...readArrears(row, schedule), minimumPct, fromPay }
 }
 
 /**
