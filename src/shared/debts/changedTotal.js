@@ -28,11 +28,11 @@ function fromInstalment ({ originalAmount, openingBalance }, before, after) {
  * `opened` added up to the stored ones and these no longer do.
  */
 export function changedTotal ({ record }, opened, values) {
-  if (isRevolving(record) || !hasOneSchedule(record) || values.every !== opened.every) return undefined
+  if (!hasOneSchedule(record) || values.every !== opened.every) return undefined
   const isRetyped = values.balance !== opened.balance || values.originalAmount !== opened.originalAmount
   if (isRetyped) return undefined
 
-  const isEven = ASKS.instalment(values) && record.interestIncluded
+  const isEven = ASKS.instalment(values) && record.interestIncluded && !isRevolving(record)
   let total
   if (values.every === 'list') total = fromList(record, opened.dues, values.dues)
   else if (isEven) total = fromInstalment(record, opened.instalment, values.instalment)

@@ -6,8 +6,9 @@ import { dueChange, entryChange, mendedOpening, statementChange } from './change
 import { debtAfter } from './debt.js'
 import { factsFrom, termFieldsOf } from './debtForm.js'
 import { answersIn, findDebtProblems, problemsAmong, refuseOffSchedule, repeats, TOO_MUCH } from './debtQuestions.js'
-import { appliesFromStart, editedTerms, isSameSchedule, setsPassedDate, termsDiffer } from './editedTerms.js'
+import { appliesToPast, editedTerms, isSameSchedule, setsPassedDate, termsDiffer } from './editedTerms.js'
 import { DEBT_KINDS } from './kinds.js'
+import { namedDueChanges } from './namedDues.js'
 import { termsHistory, termsOn } from './terms.js'
 
 const CHOOSE_TOTAL = /* i18n */ { id: 'debts.form.chooseTotal', message: 'Choose the right total.' }
@@ -78,7 +79,7 @@ export function findEditProblems (debt, opened, values) {
   if (problems) return problems
 
   const edited = { ...record, ...editedData(debt, opened, values) }
-  const isDueBeforeItsTerms = setsPassedDate(opened, values, today) && !appliesFromStart(debt, opened, values)
+  const isDueBeforeItsTerms = setsPassedDate(opened, values, today) && !appliesToPast(debt, opened, values)
   return problemsAmong({
     totalFollows: refuseTotal(debt, opened, values),
     [values.every === 'list' ? 'dues' : 'dueOn']: isDueBeforeItsTerms && PASSED_DATE,
@@ -111,8 +112,11 @@ export function debtEditChanges (debt, values, { opened, statementId, now }) {
   const data = editedData(debt, opened, values)
   const changes = Object.keys(data).length > 0 ? [recordChange(data)] : []
 
+  if (values.every === opened.every && termsDiffer(opened, values)) {
+    changes.push(...namedDueChanges(debt, debtAfter(debt, changes), now))
+  }
   const { fromPay, balance = opened.balance } = answersIn(values)
-  if (fromPay && !opened.fromPay && appliesFromStart(debt, opened, values)) {
+  if (fromPay && !opened.fromPay && appliesToPast(debt, opened, values)) {
     const paidByHand = debtAfter(debt, [recordChange(editedData(debt, opened, { ...values, fromPay: false }))])
     changes.push(...paidDueChanges(paidByHand, now))
   }

@@ -2,7 +2,7 @@
 import { addDays, weekdayOf } from '../calendar.js'
 import { isDated } from './debtQuestions.js'
 import { kindOf } from './kinds.js'
-import { frequencyOf, termsHistory, termsOn } from './terms.js'
+import { frequencyOf, hasPaymentSet, termsHistory, termsOn } from './terms.js'
 
 function interestChoiceOf ({ interestIncluded, rateUnknown }) {
   if (interestIncluded) return 'included'
@@ -19,7 +19,7 @@ function lateValues (late) {
 
 function scheduleValues (terms, debt) {
   const { amount = terms.minPayment, percent, list, weekday = weekdayOf(debt.today), ...rest } = terms.schedule ?? {}
-  const hasNoDate = !terms.schedule && amount === 0 && kindOf(debt) !== 'payLater'
+  const hasNoDate = !terms.schedule && !hasPaymentSet(terms)
   const instalment = rest.inFull || isDated(rest) ? undefined : amount
   return { ...rest, every: hasNoDate ? 'none' : frequencyOf(terms), instalment, minimumPct: percent, dues: list, weekday }
 }

@@ -5,12 +5,13 @@ import { dueChange, entryChange, storedEntry } from './changes.js'
 import { debtAfter } from './debt.js'
 import { duesBetween } from './dues.js'
 import { nextUncoveredDue } from './forecast.js'
-import { CURRENT_RULES } from './records.js'
+import { paysFee } from './posting.js'
+import { CURRENT_RULES, followsCurrentRules } from './records.js'
 import { payableNow } from './state.js'
 import { hasFixedTotal } from './terms.js'
 import { byRecording, mayBeHeld } from './timeline.js'
 
-const DAYS_TO_NOTE_DEDUCTION = 7
+export const DAYS_TO_NOTE_DEDUCTION = 7
 
 /** What is left of these dues, with the late charges, which any payment goes to first. */
 export function offeredAmount (debt, dues) {
@@ -102,9 +103,17 @@ function splitByDay (debt, { id, amount, ...payment }) {
   return rest > 0 ? [...payments, { ...payment, id, amount: rest }] : payments
 }
 
+/** On a fixed total, the last due that was named for a smaller amount does not hold back the one that it is edited to. */
+function withRaisedAmount (debt, stored, edit) {
+  const mayFillMore = edit.amount > stored.amount && hasFixedTotal(debt.record, stored.paidOn)
+  const needsItsDue = paysFee(stored) || (debt.fromPay && stored.dueOn <= stored.paidOn) || !followsCurrentRules(stored)
+  return mayFillMore && !needsItsDue ? { dueOn: undefined, ...edit } : edit
+}
+
 /** Adds or edits a payment. With `eachOnItsDay`, the dues that have passed are recorded as paid on their own days. */
 export function paymentChanges (debt, { eachOnItsDay, ...typed }, now) {
-  if (storedEntry(debt, 'payments', typed.id)) return [entryChange(debt, 'payments', typed, now)]
+  const stored = storedEntry(debt, 'payments', typed.id)
+  if (stored) return [entryChange(debt, 'payments', withRaisedAmount(debt, stored, typed), now)]
   const payment = withDefaults(debt, typed)
   return (eachOnItsDay ? splitByDay(debt, payment) : [payment]).map(each => entryChange(debt, 'payments', each, now))
 }

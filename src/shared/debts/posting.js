@@ -35,6 +35,8 @@ function billingOf (state, { amount, months }, day) {
     rest -= share
     if (isLast) break
   }
+  // New terms may leave too few dues. The rest waits for their end, or it would swell the dues that have passed.
+  if (rest > 0) billing.push({ day: slots.lastDay, amount: rest, isPart: months !== undefined })
   return billing.filter(due => due.day > state.day)
 }
 
@@ -63,7 +65,7 @@ function sharePastOlder (state, amount, dueOn) {
 }
 
 /** An extension's fee was added to the extended due, so its payment goes there. */
-const paysFee = ({ id }) => id.includes(FEE_MARK)
+export const paysFee = ({ id }) => id.includes(FEE_MARK)
 
 /** The event for a payment's entry. One that `wasOvertaken` lost its due to another, and fills dues in the usual way. */
 export function recordedPaymentEvent (state, { day: paidOn, record, isHeld, isInOpening }, recorded, wasOvertaken) {

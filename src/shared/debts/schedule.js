@@ -3,6 +3,7 @@ import { remembered } from '../cached.js'
 import { addDays, addMonths, monthOf } from '../calendar.js'
 import { groupBy } from '../groups.js'
 import { END_OF_TIME, byDay, latestOf } from './days.js'
+import { paysFee } from './posting.js'
 import { slotsWithInterest } from './schedule/interestDays.js'
 import { slotsOf } from './schedule/slots.js'
 import { bearsInterest, oneOffDayOf, termsHistory } from './terms.js'
@@ -33,7 +34,7 @@ function correctionsIn (overrides) {
 
 function assumedDeductions (record, { payments }, slots) {
   const isFromPay = termsHistory(record).some(({ fromPay }) => fromPay)
-  const forDues = isFromPay ? payments.filter(({ extra, dueOn }) => dueOn && !extra) : []
+  const forDues = isFromPay ? payments.filter(payment => payment.dueOn && !payment.extra && !paysFee(payment)) : []
   const recorded = new Set(forDues.map(({ dueOn }) => slots.dayNamed(dueOn)))
   return day => day >= record.trackedSince && !recorded.has(day)
 }

@@ -1,5 +1,5 @@
 // The dues that a debt's terms give, before anything moves or changes one.
-import { monthOf } from '../../calendar.js'
+import { addMonths, monthOf } from '../../calendar.js'
 import { groupBy } from '../../groups.js'
 import { latestOf } from '../days.js'
 import {
@@ -36,7 +36,10 @@ function repeatingSlotsIn (month, repeating, firstPayable) {
   return slots
 }
 
-/** `listed` are the slots of lists and one-off loans. `inMonth(month)` and `on(day)` find the repeating ones too. */
+/**
+ * `listed` are the slots of lists and one-off loans. `inMonth(month)`, `on(day)` and `around(day)`, which takes in the
+ * months on either side, find the repeating ones too.
+ */
 export function agreedSlotsOf (record, firstDay) {
   const history = termsHistory(record)
   const repeating = history.filter(repeats)
@@ -46,5 +49,6 @@ export function agreedSlotsOf (record, firstDay) {
 
   const inMonth = month => withSlots(repeatingSlotsIn(month, repeating, firstPayable), listedByMonth.get(month))
   const on = day => inMonth(monthOf(day)).find(slot => slot.day === day)
-  return { listed, inMonth, on }
+  const around = day => [-1, 0, 1].flatMap(count => inMonth(addMonths(monthOf(day), count)))
+  return { listed, inMonth, on, around }
 }

@@ -1,5 +1,5 @@
 // The dues to which a statement's minimum, or the borrower, gave another amount or date.
-import { addMonths, daysBetween, monthOf } from '../../calendar.js'
+import { daysBetween } from '../../calendar.js'
 import { byRecording } from '../timeline.js'
 import { emptySlotOn } from './slot.js'
 
@@ -8,8 +8,7 @@ const NEAR_DAYS = 15
 
 /** The agreed day of the due that a statement's minimum is for, or else the day that the statement gives. */
 function dueOfMinimum ({ day, minimumDueOn }, agreed) {
-  const month = monthOf(minimumDueOn ?? day)
-  const around = [-1, 0, 1].flatMap(count => agreed.inMonth(addMonths(month, count))).map(slot => slot.day)
+  const around = agreed.around(minimumDueOn ?? day).map(slot => slot.day)
   if (!minimumDueOn) return around.find(due => due > day)
 
   const distanceTo = due => Math.abs(daysBetween(due, minimumDueOn))

@@ -1,19 +1,26 @@
 // The form for a stored debt, which also asks whether a change mends a mistake or starts today.
 import { msg, t } from '@lingui/core/macro'
+import { formatNearDay } from '../../../../../shared/calendar.js'
 import { changedTotal } from '../../../../../shared/debts/changedTotal.js'
 import { isJustAdded, mayMendOpening } from '../../../../../shared/debts/debtEditing.js'
-import { mendsTerms, termsDiffer } from '../../../../../shared/debts/editedTerms.js'
+import { lastChangeOf, mendsTerms, termsDiffer } from '../../../../../shared/debts/editedTerms.js'
 import { formatMoney } from '../../../../../shared/money.js'
 import { optionsFrom } from '../../../Common/index.js'
 import { debtFields } from './debtFields.js'
 import { withChanges } from './fieldTools.js'
 
-const TERMS_FROM_OPTIONS = optionsFrom({ today: msg`From today`, start: msg`From the start` })
 const TERMS_FROM_HINTS = {
   today: msg`Past dues and interest stay as they were.`,
+  lastChange: msg`For a mistake in the terms that began on that day. The ones before it stay as they were.`,
   start: msg`For a mistake: past dues and interest are worked out again.`
 }
 const BALANCE_HINT = msg`A change here counts from today. To mend a mistake, tap the opening balance in the history.`
+
+function termsFromOptions (debt) {
+  const changedOn = lastChangeOf(debt)
+  const date = changedOn < debt.today && formatNearDay(changedOn, debt.today)
+  return optionsFrom({ today: msg`From today`, ...(date && { lastChange: t`From ${date}` }), start: msg`From the start` })
+}
 
 const totalField = (debt, opened) => ({
   name: 'totalFollows',
@@ -42,7 +49,7 @@ const correctionFields = (debt, opened) => [
     name: 'termsFrom',
     kind: 'choice',
     label: msg`The new terms apply`,
-    options: TERMS_FROM_OPTIONS,
+    options: () => termsFromOptions(debt),
     when: values => debt.trackedSince < debt.today && termsDiffer(opened, values) && !mendsTerms(debt, opened, values),
     hint: ({ termsFrom }) => TERMS_FROM_HINTS[termsFrom]
   },
