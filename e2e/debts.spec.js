@@ -223,6 +223,25 @@ test('a mistyped instalment is mended with its total, and a payment typed twice 
   await expect(text(page, 'You already recorded ₱1,650.00 on Jan 25.')).toBeVisible()
 })
 
+test('a rate that followed another is mended from its own day, or takes the place of both', async ({ openPhone }) => {
+  const terms = { minPayment: 100_000, dueDay: 20 }
+  const page = await openDebts(openPhone, [currentDebt('Bangko', {
+    ...terms,
+    originalAmount: 1_000_000,
+    trackedSince: '2026-12-01',
+    monthlyRatePct: '20',
+    earlierTerms: [{ ...terms, monthlyRatePct: '0', replacedOn: '2027-01-01' }]
+  })])
+  await openDetail(page, 'Bangko')
+  await saveForm(page, ['Edit debt'], { 'Monthly interest rate (%)': '2' }, 'From Jan 1')
+  await expect(figure(page)).toHaveText('₱10,200.00')
+
+  await button(page, 'Edit debt').click()
+  await page.getByRole('switch', { name: 'The earlier terms were a mistake' }).click()
+  await saveForm(page)
+  await expect(figure(page)).toHaveText('₱10,404.00')
+})
+
 test('deleting a renewal brings back what was owed on the old loan', async ({ openPhone }) => {
   const page = await openDebts(openPhone)
   await addDebt(page, '5-6', { 'Lender name': 'Raj', 'Number of payments': '40', 'Each payment': '100' })

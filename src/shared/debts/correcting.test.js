@@ -92,6 +92,22 @@ test('a mistyped entry that is edited equals the right one, and one that is dele
   })
 })
 
+test("two phones' entries all count once, in whichever order they arrive", () => {
+  holdsFor(anyAnswers, anyStepsOf(...EVERY_ACT), anyStepsOf(...EVERY_ACT), (answers, ...lives) => {
+    const [mine, theirs] = lives.map((steps, phone) => {
+      const book = addDebt(answers)
+      live(steps, book)
+      return ['payments', 'adjustments', 'statements'].flatMap(collection =>
+        book.debt.sources[collection].map(({ id, ...data }) => ({ collection, id: `${phone}-${id}`, data })))
+    })
+    const [one, other] = [[...mine, ...theirs], [...theirs, ...mine]].map(all => addDebt(answers).on('2027-05-10').commit(all))
+    assert.deepEqual(figuresOf(one), figuresOf(other))
+    const rows = historyOf(one.debt)
+    assert.equal(rows.filter(({ record }) => record).length, mine.length + theirs.length)
+    assert.equal(sumBy(rows, row => row.change), one.debt.balance - one.debt.overpaid)
+  })
+})
+
 const LOAN = {
   kind: 'loan',
   lenderName: 'Lender',
@@ -120,6 +136,22 @@ test('an extension, a changed due and a recorded deduction follow their due to i
     const [right, mended] = [answers, { ...answers, ...slip }].map(values => record(loan(values)).on('2027-02-06'))
     edit(mended, { ...answersOf({ ...LOAN, ...answers }, slip), termsFrom: 'start' })
     assert.deepEqual(figuresOf(mended), figuresOf(right), JSON.stringify([answers, slip]))
+  }
+})
+
+test('a deduction that was recorded beside a mistyped one counts once when that is mended', () => {
+  const book = loan({ fromPay: true, instalment: pesos(100) }).on('2027-01-22').pay({ amount: pesos(1000) })
+  edit(book.on('2027-02-21').pay({ amount: pesos(1000) }), { instalment: pesos(1000), totalFollows: false, termsFrom: 'start' })
+  assert.deepEqual(figuresOf(book), figuresOf(loan({ fromPay: true }).on('2027-02-21')))
+})
+
+test('a correction that was saved as from today can be taken back to the start', () => {
+  const answers = { interest: 'month', ratePct: '3', fromPay: true }
+  for (const slip of [{ ratePct: '30' }, { dueDay: 10 }, { every: 'week', weekday: 3, dueDay: 6 }, { fromPay: false }]) {
+    const [right, mended] = [answers, { ...answers, ...slip }].map(values => loan(values).on('2027-01-20').pay({ amount: pesos(1000) }))
+    edit(mended.on('2027-03-01'), answersOf({ ...LOAN, ...answers }, slip))
+    edit(mended.on('2027-04-01'), { dropsEarlierTerms: true })
+    assert.deepEqual(figuresOf(mended), figuresOf(right.on('2027-04-01')), JSON.stringify(slip))
   }
 })
 

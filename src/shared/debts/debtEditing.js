@@ -2,12 +2,13 @@
 // `opened` are the values with which the form opened, from debtValues.js.
 import { MAX_CENTAVOS } from '../money.js'
 import { changedTotal } from './changedTotal.js'
-import { dueChange, entryChange, mendedOpening, statementChange } from './changes.js'
+import { mendedOpening, statementChange } from './changes.js'
 import { debtAfter } from './debt.js'
 import { factsFrom, termFieldsOf } from './debtForm.js'
 import { answersIn, findDebtProblems, problemsAmong, refuseOffSchedule, repeats, TOO_MUCH } from './debtQuestions.js'
 import { appliesToPast, editedTerms, isSameSchedule, setsPassedDate, termsDiffer } from './editedTerms.js'
 import { DEBT_KINDS } from './kinds.js'
+import { notedDeductionChanges, paidDueChanges } from './mendedDeductions.js'
 import { namedDueChanges } from './namedDues.js'
 import { termsHistory, termsOn } from './terms.js'
 
@@ -88,24 +89,6 @@ export function findEditProblems (debt, opened, values) {
   })
 }
 
-/**
- * Keeps the dues that `debt` has had payments for from being counted as deducted as well. A payment replaces the
- * deduction of the due that it names. It can name only one, so several that it paid are marked as not deducted.
- */
-function paidDueChanges (debt, now) {
-  const changes = []
-  for (const { record, covers } of debt.payments) {
-    const fallen = covers.dues.filter(({ coming }) => !coming).map(({ day }) => debt.fallenDues.get(day))
-    if (!record || fallen.length === 0) continue
-    if (covers.dues.length > 1 || record.extra) {
-      changes.push(...fallen.map(({ slot }) => dueChange(debt, slot, { notDeducted: true })))
-    } else if (record.dueOn !== fallen[0].day) {
-      changes.push(entryChange(debt, 'payments', { id: record.id, dueOn: fallen[0].day }, now))
-    }
-  }
-  return changes
-}
-
 /** The changes that an edit makes: only what differs from the values with which the form `opened`. */
 export function debtEditChanges (debt, values, { opened, statementId, now }) {
   const recordChange = data => ({ collection: 'debts', id: debt.id, data })
@@ -116,10 +99,12 @@ export function debtEditChanges (debt, values, { opened, statementId, now }) {
     changes.push(...namedDueChanges(debt, debtAfter(debt, changes), now))
   }
   const { fromPay, balance = opened.balance } = answersIn(values)
-  if (fromPay && !opened.fromPay && appliesToPast(debt, opened, values)) {
+  const mendsDeductions = fromPay && termsDiffer(opened, values) && appliesToPast(debt, opened, values)
+  if (mendsDeductions && (!opened.fromPay || values.dropsEarlierTerms)) {
     const paidByHand = debtAfter(debt, [recordChange(editedData(debt, opened, { ...values, fromPay: false }))])
-    changes.push(...paidDueChanges(paidByHand, now))
+    changes.push(...paidDueChanges(paidByHand, debt.record, now))
   }
+  if (mendsDeductions) changes.push(...notedDeductionChanges(debtAfter(debt, changes), now))
   if (balance !== opened.balance && !isJustAdded(debt)) {
     changes.push(statementChange(debt, { id: statementId, balance, day: debt.today }, now))
   }

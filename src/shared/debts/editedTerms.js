@@ -8,7 +8,8 @@ import { frequencyOf, termsHistory, termsOf, termsOn } from './terms.js'
 
 const TERM_QUESTIONS = [
   'every', 'ratePct', 'laterRateFrom', 'laterRatePct', 'instalment', 'minimumPct', 'inFull', 'dueDay', 'secondDay', 'weekday',
-  'skipSundays', 'dueOn', 'dues', 'statementDay', 'lateBy', 'lateFee', 'latePesos', 'latePct', 'lateOf', 'fromPay'
+  'skipSundays', 'dueOn', 'dues', 'statementDay', 'lateBy', 'lateFee', 'latePesos', 'latePct', 'lateOf', 'fromPay',
+  'dropsEarlierTerms'
 ]
 // The parts of the terms that can be mended one by one.
 const SCHEDULE_PARTS = [['minPayment', 'schedule'], ['dueDay'], ['statementDay']]
@@ -34,9 +35,9 @@ function listedDaysOf (values) {
 export const setsPassedDate = (opened, values, today) =>
   listedDaysOf(values).some(day => day < today && !listedDaysOf(opened).includes(day))
 
-/** New terms that can only mend a mistake: they change the total, or move a date to one that has passed. */
+/** New terms that can only mend a mistake: they replace all before them, change the total, or set a date that has passed. */
 export function mendsTerms (debt, opened, values) {
-  if (values.totalFollows && changedTotal(debt, opened, values)) return true
+  if (values.dropsEarlierTerms || (values.totalFollows && changedTotal(debt, opened, values))) return true
   return values.every === opened.every && hasOneSchedule(debt.record) && setsPassedDate(opened, values, debt.today)
 }
 
@@ -78,6 +79,7 @@ function mendedEarlierTerms (earlier, shown, typed) {
 /** Every set of the debt's terms after the edit, oldest first. */
 export function editedTerms (debt, opened, values) {
   const typed = termsFrom(answersIn(values), debt.today)
+  if (values.dropsEarlierTerms) return typed
   if (!appliesToPast(debt, opened, values)) return [...termsUntilToday(debt), ...typed]
   const earlier = (debt.record.earlierTerms ?? []).filter(({ replacedOn }) => replacedOn <= lastChangeOf(debt))
   if (values.termsFrom === 'lastChange' && !mendsTerms(debt, opened, values)) return [...earlier, ...typed]

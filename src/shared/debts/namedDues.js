@@ -19,9 +19,9 @@ function successorsOf (debt, edited) {
   }
 }
 
-/** The payments that stand in for a deduction from pay: they name their due, or paid the whole of it. */
-const recordedDeductions = ({ payments }) => payments.filter(({ record, fromPay, covers: { dues } }) =>
-  record && fromPay && !paysFee(record) && dues.length === 1 && (record.dueOn || dues[0].left === 0))
+/** The payments that stand in for the deduction of the due that they name. */
+const recordedDeductions = ({ payments }) =>
+  payments.filter(({ record, fromPay, covers }) => fromPay && record?.dueOn && !paysFee(record) && covers.dues.length === 1)
 
 /** The changes that keep the entries of `debt` with their dues once it is `edited`. */
 export function namedDueChanges (debt, edited, now) {

@@ -45,21 +45,24 @@ function isForDuesCoveredBy ({ covers }, { amount, dueOn, extra }, debt) {
   return debt.unpaidDues.length === 0 && (sums.includes(amount) || sums.includes(amount - covers.lateCharges))
 }
 
-/**
- * The assumed deduction that a payment records: the one that it names, or one of the last week, if the payment is of the
- * same amount or by salary. Any other payment around payday is money on top.
- */
-function deductionMeantBy ({ amount, paidOn, dueOn, method, extra, paidBy }, debt) {
-  if (extra || paidBy) return undefined
-  if (dueOn) return debt.payments.find(({ assumed, day }) => assumed && day === dueOn && day <= paidOn)
-  if (amount === debt.balance || payableNow(debt.state) > 0) return undefined
+/** The assumed deduction of the week up to a payment, if that is of the same amount or by salary. */
+export function deductionLike ({ amount, paidOn, method }, debt) {
   const deduction = debt.payments.findLast(({ assumed, day }) => assumed && day <= paidOn)
   const isRecent = deduction && daysBetween(deduction.day, paidOn) <= DAYS_TO_NOTE_DEDUCTION
   return isRecent && (deduction.amount === amount || method === 'salary') ? deduction : undefined
 }
 
+/** The assumed deduction that a payment records: one that it names or is like. Any other payment is money on top. */
+function deductionMeantBy (payment, debt) {
+  const { amount, paidOn, dueOn, extra, paidBy } = payment
+  if (extra || paidBy) return undefined
+  if (dueOn) return debt.payments.find(({ assumed, day }) => assumed && day === dueOn && day <= paidOn)
+  if (amount === debt.balance || payableNow(debt.state) > 0) return undefined
+  return deductionLike(payment, debt)
+}
+
 /** A deduction was made on its due's day, however much later it is noted, and a statement of that day came after it. */
-function asDeduction (debt, payment, { day }) {
+export function asDeduction (debt, payment, { day }) {
   const isInStatement = debt.sources.statements.some(statement => statement.day === day)
   return { ...payment, paidOn: day, dueOn: day, alreadyCounted: payment.alreadyCounted ?? (isInStatement || undefined) }
 }

@@ -54,6 +54,13 @@ const correctionFields = (debt, opened) => [
     hint: ({ termsFrom }) => TERMS_FROM_HINTS[termsFrom]
   },
   {
+    name: 'dropsEarlierTerms',
+    kind: 'switch',
+    label: msg`The earlier terms were a mistake`,
+    hint: msg`The terms in this form then apply from the start. Past dues and interest are worked out again.`,
+    when: () => lastChangeOf(debt) !== undefined
+  },
+  {
     name: 'trackedSince',
     kind: 'date',
     label: msg`Day added`,
