@@ -177,6 +177,8 @@ test('one last date for a pay-later account leaves the bills that it had missed 
   const book = loan({ kind: 'payLater', balance: 0, statementDay: 1 }).charge('purchase', pesos(6000), { months: 6 })
   edit(book.on('2027-03-02'), { every: 'once', dueOn: '2027-04-01' })
   assert.deepEqual(figuresOf(book).dues, ['2027-02-20 100000', '2027-04-01 500000'])
+  edit(book.on('2027-04-10'), { lateBy: 'none' })
+  assert.equal(book.debt.overdueAmount, pesos(6000))
 })
 
 test('a pay-later account can be edited with no date, and the total of its list mended', () => {

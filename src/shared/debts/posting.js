@@ -7,6 +7,7 @@ import { isCardOrTab } from './kinds.js'
 import { followsCurrentRules } from './records.js'
 import { movesFallenDue } from './schedule/extensions.js'
 import { payableNow, slotOfDay } from './state.js'
+import { repeats } from './terms.js'
 
 /** The payment of an extension's fee has the extension's id and this after it. */
 export const FEE_MARK = ':fee'
@@ -17,7 +18,10 @@ function statementBefore (dueOn, statementDay) {
   return thatMonth < dueOn ? thatMonth : dayInMonth(addMonths(monthOf(dueOn), -1), statementDay)
 }
 
-/** The coming dues that bill a purchase: one, or one for each of its parts. The last part takes what rounding left. */
+/**
+ * The coming dues that bill a purchase: one, or one for each of its parts. The last part takes what rounding left, and
+ * the last due of a list takes every part that remains.
+ */
 function billingOf (state, { amount, months }, day) {
   const { slots } = state.schedule
   const { statementDay } = state.terms
@@ -29,13 +33,13 @@ function billingOf (state, { amount, months }, day) {
   let rest = amount
   for (const slot of slots.from(addDays(day, 1))) {
     if (slot.count === 0 || (statementDay && statementBefore(slot.day, statementDay) < day)) continue
-    const isLast = billing.length === count - 1
+    const isLast = billing.length === count - 1 || (slot.asksAll && !repeats(slot.terms))
     const share = isLast ? rest : Math.min(part, rest)
     billing.push({ day: slot.day, amount: share, isPart: months !== undefined })
     rest -= share
     if (isLast) break
   }
-  // New terms may leave too few dues. The rest waits for their end, or it would swell the dues that have passed.
+  // New terms with no date leave too few dues. The rest stays unbilled, or it would swell the dues that have passed.
   if (rest > 0) billing.push({ day: slots.lastDay, amount: rest, isPart: months !== undefined })
   return billing.filter(due => due.day > state.day)
 }
