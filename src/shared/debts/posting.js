@@ -1,6 +1,7 @@
 // Turns each recorded entry into the event that the step takes.
 import { addDays, addMonths, dayInMonth, monthOf } from '../calendar.js'
 import { scaleMoney } from '../money.js'
+import { END_OF_TIME } from './days.js'
 import { NEAR_DUE_DAYS, comingDues, paymentEvent } from './forecast.js'
 import { dueMeantFormerly, leavesOlderDue, statementCoversDues } from './formerRules.js'
 import { isCardOrTab } from './kinds.js'
@@ -39,8 +40,8 @@ function billingOf (state, { amount, months }, day) {
     rest -= share
     if (isLast) break
   }
-  // New terms with no date leave too few dues. The rest stays unbilled, or it would swell the dues that have passed.
-  if (rest > 0) billing.push({ day: slots.lastDay, amount: rest, isPart: months !== undefined })
+  // Terms with no date leave too few dues. The other parts stay unbilled, or they would swell the dues that have passed.
+  if (months && rest > 0) billing.push({ day: END_OF_TIME, amount: rest, isPart: true })
   return billing.filter(due => due.day > state.day)
 }
 
