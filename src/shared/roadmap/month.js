@@ -21,6 +21,7 @@ import { NOTHING_PAID } from './counted.js'
  * @property {object} state The turn's own run of the engine, after the payments so far.
  * @property {Payment[]} payments
  * @property {number} dues What those pay of dues, arrears and late charges.
+ * @property {number} allowance How much more of those it may pay.
  * @property {string} [lastDueDay]
  * @property {number} credit What is left of `paid.extra` to set against the extra that the month asks for.
  * @property {number} used What its dues take of its quota. `freed` is what goes down the order.
@@ -43,33 +44,45 @@ function payOn (turn, amount, extra) {
 const payableOn = ({ course, state }) =>
   (course.hasLastDue && !nextDueDay(state) ? Math.max(0, state.balance) : payableNow(state))
 
-function payWhatIsPayable (turn, most) {
-  const amount = Math.min(payableOn(turn), most)
+function payWhatIsPayable (turn) {
+  const amount = Math.min(payableOn(turn), turn.allowance)
   payOn(turn, amount, 0)
   turn.dues += amount
+  turn.allowance -= amount
 }
 
-/** Pays arrears and dues as they fall, while the `allowance` lasts. Arrears carried into a month wait for its due. */
-function takeTurn (course, { name, index, lastDay: monthEnd }, allowance = Infinity) {
+function payArrearsOn (turn, day) {
+  if (turn.allowance === 0 || payableOn(turn) === 0) return
+  runTo(turn.state, day)
+  payWhatIsPayable(turn)
+}
+
+function startTurn (course, { name, index, lastDay: monthEnd }, allowance) {
   const lastDay = course.lastDayOf?.(index) ?? monthEnd
   const paid = course.paid.get(name) ?? NOTHING_PAID
   const state = startRun(course.state)
-  const turn = { course, lastDay, paid, state, payments: [], dues: 0, lastDueDay: undefined, credit: paid.extra }
+  const turn = { course, lastDay, paid, state, payments: [], dues: 0, allowance, lastDueDay: undefined, credit: paid.extra }
   if (index === 0) {
     turn.lastDueDay = slotOfDay(state)?.day
-    payWhatIsPayable(turn, allowance)
+    payWhatIsPayable(turn)
   }
+  return turn
+}
+
+/** Pays dues as they fall, while the allowance lasts. Arrears carried into a month wait for its due. */
+function payDuesUntil (turn, lastDay) {
   while (turn.state.balance > 0) {
     const day = nextDueDay(turn.state)
     if (day === undefined || day > lastDay) break
     turn.lastDueDay = day
     runTo(turn.state, day)
-    payWhatIsPayable(turn, allowance - turn.dues)
+    payWhatIsPayable(turn)
   }
-  if (turn.dues < allowance && payableOn(turn) > 0) {
-    runTo(turn.state, lastDay)
-    payWhatIsPayable(turn, allowance - turn.dues)
-  }
+}
+
+function finishTurn (turn) {
+  payDuesUntil(turn, turn.lastDay)
+  payArrearsOn(turn, turn.lastDay)
   return turn
 }
 
@@ -81,12 +94,49 @@ function splitAmong (cash, turns, amountOf) {
 }
 
 /** The month again, on fair shares. They are shares of the whole month, so a lender who has had theirs gets no more. */
-function takeShortTurns (turns, month, room) {
+function startShortTurns (turns, month, room) {
   const paidAlready = sumBy(turns, turn => turn.paid.dues)
   const shares = splitAmong(room + paidAlready, turns, turn => turn.dues + turn.paid.dues)
   const allowances = splitAmong(room, turns, (turn, index) => Math.max(0, shares[index] - turn.paid.dues))
-  return turns.map((turn, index) =>
-    (allowances[index] < turn.dues ? takeTurn(turn.course, month, allowances[index]) : turn))
+  return turns.map((turn, index) => startTurn(turn.course, month, allowances[index]))
+}
+
+/** Shares `cash` out as more allowance. Returns what is left of it. */
+function allowMore (turns, cash, wantOf) {
+  const shares = splitAmong(cash, turns, wantOf)
+  turns.forEach((turn, index) => { turn.allowance += shares[index] })
+  return cash - sumBy(shares, share => share)
+}
+
+/** What a turn's allowance lacks for the rest of its month. */
+function shortfallOf (turn) {
+  const inFull = finishTurn({ ...turn, state: startRun(turn.state), payments: [], dues: 0, allowance: Infinity })
+  return Math.max(0, inFull.dues - turn.allowance)
+}
+
+/** In a short month a lump sum pays the arrears on its day, and then the later dues. Returns what is left of it. */
+function catchUp (turns, { day, amount }) {
+  for (const turn of turns) {
+    payDuesUntil(turn, day)
+    if (payableOn(turn) > 0) runTo(turn.state, day)
+    payWhatIsPayable(turn)
+  }
+  const afterArrears = allowMore(turns, amount, payableOn)
+  turns.forEach(payWhatIsPayable)
+  return { day, amount: allowMore(turns, afterArrears, shortfallOf) }
+}
+
+const paidBy = (turn, lastDay) => sumBy(turn.payments, ({ day, amount }) => (day <= lastDay ? amount : 0))
+const lagsBehind = (turn, onTime) => onTime.payments.some(({ day }) => paidBy(turn, day) < paidBy(onTime, day))
+
+/** Dues that were paid beyond the ceiling came out of a lump sum. */
+function unspentLumpSums ({ lumpSums, room }) {
+  let spent = Math.max(0, -room)
+  return lumpSums.map(({ day, amount }) => {
+    const taken = Math.min(amount, spent)
+    spent -= taken
+    return { day, amount: amount - taken }
+  })
 }
 
 const usedBy = ({ course, state, dues, paid }) =>
@@ -125,35 +175,23 @@ function sendDown (turns, amount, { notBefore, roomBeyond }) {
   return amount - left + remainders
 }
 
-/** A lump sum goes to arrears first. Returns what is left of it. */
-function payArrears (turns, amount, day) {
-  const behind = turns.filter(turn => payableOn(turn) > 0)
-  behind.forEach(turn => runTo(turn.state, day))
-  const shares = splitAmong(amount, behind, payableOn)
-  behind.forEach((turn, index) => payWhatIsPayable(turn, shares[index]))
-  return amount - sumBy(shares, share => share)
-}
-
-function spendLumpSums (turns, { lumpSums }, room) {
-  // Dues that were paid beyond the ceiling came out of a lump sum.
-  let spent = Math.max(0, -room)
-  for (const { day, amount } of lumpSums) {
-    const left = payArrears(turns, Math.max(0, amount - spent), day)
-    sendDown(turns, left, { notBefore: day, roomBeyond: room === Infinity ? room : 0 })
-    spent = Math.max(0, spent - amount)
-  }
-}
-
 /**
  * Takes `courses`, which are in the plan's order, through a `month`: `{ name, index, lastDay, extra, room, lumpSums }`.
  * `room` is what the ceiling leaves after the dues that are already paid.
  */
 export function runMonth (courses, month) {
   const room = Math.max(0, month.room)
-  let turns = courses.map(course => takeTurn(course, month))
-  const needed = sumBy(turns, turn => turn.dues)
-  const isShort = needed > room
-  if (isShort) turns = takeShortTurns(turns, month, room)
+  const onTime = courses.map(course => finishTurn(startTurn(course, month, Infinity)))
+  const needed = sumBy(onTime, turn => turn.dues)
+  let turns = onTime
+  let lumpSums = unspentLumpSums(month)
+  let isShort = needed > room
+  if (isShort) {
+    turns = startShortTurns(onTime, month, room)
+    lumpSums = lumpSums.map(lumpSum => catchUp(turns, lumpSum))
+    turns.forEach(finishTurn)
+    isShort = turns.some((turn, index) => lagsBehind(turn, onTime[index]))
+  }
 
   let wanted = month.extra
   for (const turn of turns) {
@@ -164,7 +202,8 @@ export function runMonth (courses, month) {
   const spare = Math.min(wanted, Math.max(0, room - needed))
   const sent = sendDown(turns, spare, { roomBeyond: room - needed - spare })
   const isHeld = spare < wanted && sent >= spare && turns.some(turn => turn.state.balance > 0)
-  spendLumpSums(turns, month, month.room)
+  const roomBeyond = room === Infinity ? room : 0
+  for (const { day, amount } of lumpSums) sendDown(turns, amount, { notBefore: day, roomBeyond })
 
   for (const turn of turns) if (turn.state.balance > 0) runTo(turn.state, turn.lastDay)
   return { turns, needed, isShort, isHeld }

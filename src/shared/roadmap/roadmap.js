@@ -43,7 +43,7 @@ import { inOrder } from './order.js'
  * @property {number} lumpSum
  * @property {number} endedDeductions What payroll loans that end on the way no longer take out of pay.
  * @property {number} needed What paying its dues and arrears in full would take.
- * @property {boolean} isShort That is more than the ceiling.
+ * @property {boolean} isShort That is more than the ceiling, and some of it waits.
  * @property {boolean} isHeld The ceiling kept some extra back.
  * @property {number} charges Interest and late charges.
  * @property {number} balance At its end.

@@ -96,6 +96,18 @@ test('13th-month pay is spent no earlier than its day, beyond the ceiling, and o
   assert.deepEqual(reasonsForMore(roadmap.months[0], roadmap.monthlySum), ['lumpSum'])
 })
 
+test('a lump sum stops late charges on its own day, and keeps the later dues of its month on time', () => {
+  const lumpSums = [{ day: '2027-02-15', amount: pesos(5000) }]
+  const missed = { originalAmount: pesos(3000), schedule: { every: 'once', dueOn: '2027-01-18' }, late: { amountADay: pesos(10) } }
+  const behind = roadmapOf(borrowerWith({ missed }), { ceiling: pesos(500), lumpSums })
+  assert.deepEqual(paidTo(behind, 'missed'), [['01-18', 500], ['02-15', 2780]])
+
+  const weekly = { originalAmount: pesos(1000), firstDueOn: '2027-02-17', schedule: { every: 'week', weekday: 3, amount: pesos(500) } }
+  const ahead = roadmapOf(borrowerWith({ weekly }), { ceiling: 0, lumpSums })
+  assert.deepEqual(paidTo(ahead, 'weekly'), [['02-17', 500], ['02-24', 500]])
+  assert.deepEqual(ahead.months.map(month => month.isShort), [false, false])
+})
+
 test("the borrower's own order takes the extra", () => {
   const borrower = borrowerWith({ small: {}, card: CARD, large: { originalAmount: pesos(30_000) } })
   const roadmap = roadmapOf(borrower, { strategy: 'own', order: ['large'], extraMonthly: pesos(500) })
