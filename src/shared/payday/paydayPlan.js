@@ -50,14 +50,17 @@ function splitInTwoRounds (cash, rows, setting, { first, whole }) {
 }
 
 /**
- * Each row's share of the whole period, with what it was already paid. Splitting only what is left would offer a lender
- * who has had their share another one.
+ * Each row's share of the whole period, with what it was already paid. Once the plan is being followed, splitting only
+ * what is left would offer a lender who has had their share another one.
  */
 function periodSharesOf (cash, rows, saved, setting) {
   const savedShares = new Map(saved.shares?.map(({ debtId, amount }) => [debtId, amount]))
   const doSavedStand = saved.byHand || rows.every(({ debt }) => savedShares.has(debt.id))
   if (doSavedStand) return rows.map(({ debt }) => savedShares.get(debt.id) ?? 0)
-  return split(cash + sumBy(rows, row => row.paid), rows, setting, row => row.need + row.paid)
+
+  const beforePaying = split(cash + sumBy(rows, row => row.paid), rows, setting, row => row.need + row.paid)
+  const isFollowed = savedShares.size > 0 || rows.some(({ paid }, index) => paid > 0 && paid === beforePaying[index])
+  return isFollowed ? beforePaying : split(cash, rows, setting).map((share, index) => share + rows[index].paid)
 }
 
 /** What is unpaid of each share. Cash that has since come is split on top, and promises are the last to lose any. */

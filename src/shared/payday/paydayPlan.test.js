@@ -93,6 +93,12 @@ describe('a payday that does not reach', () => {
     assert.deepEqual(ana.shares(), { ...FAIR, app: 0, card: 300 })
   })
 
+  test('a payment made before there was a plan only lowers that need', () => {
+    const books = [debtOf('app', 4000), debtOf('card', 6000)]
+    books[0].pay({ amount: pesos(1000) })
+    assert.deepEqual(borrower(4000, books).shares(), { app: 1000, card: 2000 })
+  })
+
   test('a lender who has had their share gets no second one when a forgotten debt is added', () => {
     const books = [debtOf('app', 4000), debtOf('card', 4000)]
     const ana = borrower(3000, books)
