@@ -15,6 +15,11 @@ test('the message holds the amounts and the date, in English or Filipino', () =>
   assert.match(writeLenderMessage('fil', figures), /₱7,000\.00 sa due date.*₱768\.00 ngayon.*₱6,232\.00 sa Pebrero 25, 2027/)
 })
 
+test('one who earns by the day names a date, and no payday', () => {
+  assert.match(writeLenderMessage('en', { ...figures, earnsDaily: true }), /on February 25, 2027\. Please/)
+  assert.match(writeLenderMessage('fil', { ...figures, earnsDaily: true }), /sa Pebrero 25, 2027\. Sana/)
+})
+
 test('the message promises no more than the next payday can give', () => {
   const amountsIn = (language, changes) => writeLenderMessage(language, { ...figures, ...changes }).match(/₱[\d,]+/g)
   for (const language of ['en', 'fil']) {

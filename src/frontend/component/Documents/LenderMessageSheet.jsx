@@ -4,6 +4,7 @@ import { useState } from 'react'
 import { formatNearDay } from '../../../shared/calendar.js'
 import { MESSAGE_LANGUAGES, promisable, writeLenderMessage } from '../../../shared/letters/lenderMessage.js'
 import { formatMoney } from '../../../shared/money.js'
+import { cycleOn } from '../../../shared/periods.js'
 import { languageInUse } from '../../../shared/words.js'
 import { copyWords } from '../../hooks/useDrafts.js'
 import { useProfile } from '../../hooks/useProfile.js'
@@ -13,17 +14,18 @@ import { Button, Card, ListRow, Notice, Row, Segments, Sheet, Txt, goTo } from '
 
 /**
  * What to say to a lender who gets `now` and has to wait for the `rest`. `restAffordable` is what the payday on
- * `restOn` can give towards it. `onPromise({ amount, day })` notes what the message promises.
+ * `restOn` can give towards it. `onPromise({ amount, day })` adds what the message promises to those `promised`.
  */
-export function LenderMessageSheet ({ debt, onPromise, onClose, ...figures }) {
-  const { profile } = useProfile()
+export function LenderMessageSheet ({ debt, promised, onPromise, onClose, ...figures }) {
+  const { profile, payCycles } = useProfile()
   const [language, setLanguage] = useState(languageInUse() === 'en' ? 'en' : 'fil')
   const [outcome, setOutcome] = useState(null)
-  const [isPromised, setPromised] = useState(false)
   const lender = debt.lenderName
-  const message = writeLenderMessage(language, { lender, name: profile.fullName, ...figures })
+  const earnsDaily = cycleOn(payCycles, figures.restOn).varies
+  const message = writeLenderMessage(language, { lender, name: profile.fullName, earnsDaily, ...figures })
   const later = promisable(figures)
   const amount = formatMoney(later)
+  const isPromised = promised.some(promise => promise.day === figures.restOn && promise.amount === later)
   const day = formatNearDay(figures.restOn, debt.today)
 
   const sayCopied = () => setOutcome({ tone: 'good', children: t`Copied. Paste it in a text or chat.` })
@@ -31,10 +33,7 @@ export function LenderMessageSheet ({ debt, onPromise, onClose, ...figures }) {
   const copy = () => copyWords(message).then(sayCopied, sayFailed)
   const share = () => shareText(message).then(way => way === 'copied' && sayCopied(), sayFailed)
 
-  function promise () {
-    setPromised(true)
-    onPromise({ amount: later, day: figures.restOn })
-  }
+  const promise = () => onPromise({ amount: later, day: figures.restOn })
 
   function writeProposal () {
     onClose()

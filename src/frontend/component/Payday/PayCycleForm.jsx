@@ -14,7 +14,7 @@ const startField = ({ startDaysOf }) => ({
   name: 'startsOn',
   kind: 'choice',
   label: msg`When do these paydays start?`,
-  hint: msg`Your budget and lists before that day stay as they are.`,
+  hint: msg`Your budget and lists before that day stay as they are. If an old payday will not come, delete that pay in Budget.`,
   options: answers => Object.entries(startDaysOf(cycleFrom(answers))).map(([value, day]) => ({ value, label: formatShortDay(day) })),
   when: answers => !findPayProblems(answers)
 })

@@ -1,5 +1,6 @@
+import { isStillOwed } from '../../../../shared/payday/promises.js'
 import { useAffordableNextPayday } from '../../../hooks/usePaydayPlan.js'
-import { usePromiseActions } from '../../../hooks/usePromises.js'
+import { usePromiseActions, usePromises } from '../../../hooks/usePromises.js'
 import { LenderMessageSheet } from '../../Documents/LenderMessageSheet.jsx'
 
 /** What to tell a lender whom the plan leaves short. */
@@ -13,6 +14,7 @@ export function MessageSheet ({ row, plan, onClose }) {
       rest={need - share}
       restOn={plan.payday}
       restAffordable={useAffordableNextPayday(row, plan) ?? 0}
+      promised={usePromises(debt).filter(isStillOwed)}
       onPromise={promise => promises.add(debt, { ...promise, payingNow: share })}
       onClose={onClose}
     />
