@@ -15,7 +15,7 @@ import { frequencyOf } from './terms.js'
  * @property {object} [record] What is stored. For an estimate that is the borrower's correction, if any.
  * @property {number} [estimate] An estimate's amount before any correction. `isDaily` marks one of a daily run,
  *   and `isMonthly` a month's interest.
- * @property {import('./steps/entries.js').Covers} [covers] For a payment or a statement.
+ * @property {import('./steps/arrears.js').Covers} [covers] For a payment or a statement.
  * @property {string} [dueOn] The oldest due that a payment covered. `onTime` goes by that due as it then stood.
  * @property {boolean} [fromPay] A payment out of pay, which is `assumed` when it has no record.
  * @property {string} [paidBy] The debt whose loan made a payment.
