@@ -190,7 +190,7 @@ export function runMonth (courses, month) {
     turns = startShortTurns(onTime, month, room)
     lumpSums = lumpSums.map(lumpSum => catchUp(turns, lumpSum))
     turns.forEach(finishTurn)
-    isShort = turns.some((turn, index) => lagsBehind(turn, onTime[index]))
+    isShort = lumpSums.length === 0 || turns.some((turn, index) => lagsBehind(turn, onTime[index]))
   }
 
   let wanted = month.extra
