@@ -80,7 +80,7 @@ const ESTIMATE = ['price', 'priceFor']
 const PAID = ['paid', 'paidFor']
 
 // Each item and each tick is a record of its own, so that two phones shopping one list both keep theirs.
-// A plan is never deleted, only emptied, and an item moves between plans, so items name no parent.
+// An item moves between plans, and must not go with one that is deleted, so items name no parent.
 export const groceryCollections = {
   groceryPlans: { schema: groceryPlanSchema, phonesShareIds: true },
   groceryItems: { schema: groceryItemSchema, together: [AMOUNT, ESTIMATE, PAID, ['planId', 'carriedOver', 'dropped']] },
