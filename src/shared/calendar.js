@@ -3,7 +3,7 @@
 import moment from 'moment'
 import { say } from './words.js'
 
-const DAY_MS = 86_400_000
+export const DAY_MS = 86_400_000
 const DAY_SHAPE = /^(?:19|2\d)\d\d-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])$/
 
 const twoDigits = number => (number < 10 ? `0${number}` : `${number}`)

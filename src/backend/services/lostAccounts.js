@@ -1,9 +1,8 @@
+import { DAY_MS } from '../../shared/calendar.js'
 import { installation } from '../db/schema/installation.js'
 import { users } from '../db/schema/users.js'
 import { DAYS_TO_CANCEL, wasErased } from './erasure.js'
 import { UNNAMED, findUser } from './users.js'
-
-const DAY_MS = 86_400_000
 
 /**
  * A restored backup lacks the accounts made after it. Signing in afresh would give such a user a new id, and

@@ -77,5 +77,5 @@ const workedOut = new Map()
 /** A lower-case word in its usual spelling. One that no rule looks for comes back much as it was. */
 export function respell (typed) {
   if (workedOut.size > MOST_REMEMBERED) workedOut.clear()
-  return workedOut.get(typed) ?? remembered(workedOut, typed, workOut)
+  return remembered(workedOut, typed, workOut)
 }

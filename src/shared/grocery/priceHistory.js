@@ -1,8 +1,9 @@
 // Prices really paid, by the kilo, litre or piece. An estimate is never history.
 import { cached, remembered } from '../cached.js'
+import { byDay } from '../debts/days.js'
 import { groupBy } from '../groups.js'
 import { scaleMoney } from '../money.js'
-import { compareText, nameKey } from '../text.js'
+import { nameKey } from '../text.js'
 import { findKnown, namesOf } from './catalog.js'
 import { keyOf } from './names.js'
 import { hasPricePaid, isWorth } from './pricing.js'
@@ -63,9 +64,6 @@ const tellsPrice = item => item.purchaseId !== undefined && hasPricePaid(item) &
 const pricesOfList = cached(({ trips }) => trips.flatMap(trip => trip.items).filter(tellsPrice).map(priceOf))
 const pricesByProductOf = cached(list => groupBy(pricesOfList(list), price => price.key))
 
-// The sort is stable, so prices of one day stay in the order of their trips.
-const byDay = (left, right) => compareText(left.day, right.day)
-
 /** The latest price at each store, however its name was spelled. */
 export const latestByStore = prices =>
   new Map(prices.filter(({ store }) => store).map(price => [keyOf({ name: price.store }), price]))
@@ -84,6 +82,7 @@ const lowestOf = prices => prices.reduce((best, price) => (price.unitPrice <= be
  * @property {Price} [cheapest] The lowest of each store's latest price, once two stores differ.
  */
 function trendOf (key, unsorted) {
+  // The sort is stable, so prices of one day stay in the order of their trips.
   const all = eachOnce(unsorted).sort(byDay)
   const latest = all.findLast(({ unit }) => unit !== WORTH) ?? all.at(-1)
   const prices = all.filter(({ unit }) => unit === latest.unit)

@@ -4,7 +4,7 @@ import { byDay, latestOf, monthEnd } from '../debts/days.js'
 import { LONGEST_FORECAST_MONTHS } from '../debts/forecast.js'
 import { chargedSoFar, payableNow } from '../debts/state.js'
 import { sumBy } from '../money.js'
-import { paidByMonth } from './counted.js'
+import { duesPaidIn, paidByMonth } from './counted.js'
 import { finishCourse, startCourse } from './course.js'
 import { runMonth } from './month.js'
 import { inOrder } from './order.js'
@@ -92,7 +92,7 @@ export function buildRoadmap (debts, choice, today) {
   const lumpSums = [...choice.lumpSums ?? []].sort(byDay)
   const followed = debts.filter(debt => debt.status === 'active' || quotas?.has(debt.id))
   const running = inOrder(followed, choice).map(debt => startCourse(debt, choice))
-  const recorded = debts.map(paidByMonth).filter(paid => paid.size > 0)
+  const latelyPaid = debts.filter(debt => paidByMonth(debt).size > 0)
 
   const months = []
   let owed = sumBy(followed, debt => debt.balance)
@@ -103,7 +103,7 @@ export function buildRoadmap (debts, choice, today) {
       index: months.length,
       lastDay: monthEnd(name),
       extra: extraMonthly,
-      room: ceiling - sumBy(recorded, paid => paid.get(name)?.dues ?? 0),
+      room: ceiling - duesPaidIn(name, latelyPaid),
       lumpSums: lumpSums.filter(({ day }) => monthOf(day) === name)
     }
     months.push(closeMonth(month, runMonth(running, month)))

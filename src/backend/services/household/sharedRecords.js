@@ -1,4 +1,5 @@
 // A push to a household is a push like any other, with rules on who may write what.
+import { DAY_MS } from '../../../shared/calendar.js'
 import { NOT_YOUR_TRIP, hasMaker, isSharedField, tripIdIn } from '../../../shared/household/records.js'
 import { isLive, recordKey } from '../../../shared/records/merge.js'
 import { recordRowsOf } from '../../db/recordRows.js'
@@ -16,7 +17,7 @@ const UNKNOWN_FIELD = /* i18n */ {
 }
 
 // A stamp cannot be checked, so another's trips are taken on trust only for this long after a restore.
-const RESENDING_MS = 30 * 86_400_000
+const RESENDING_MS = 30 * DAY_MS
 
 const holdsUnknownField = ({ collection, data, versions }) => Boolean(versions?.textEdits) ||
   Object.keys({ ...data, ...versions?.fields }).some(name => !isSharedField(collection, name))

@@ -1,7 +1,7 @@
 import { msg, t } from '@lingui/core/macro'
 import { formatWeekday } from '../../../shared/calendar.js'
 import { describeMonthly, describeTwiceAMonth } from '../Budget/lineWords.js'
-import { optionsFrom } from '../Common/index.js'
+import { optionsFrom, weekdayOptions } from '../Common/index.js'
 
 const HOW_OFTEN = {
   halfMonth: msg`Twice a month`,
@@ -12,7 +12,6 @@ const HOW_OFTEN = {
 }
 const DAY_HINT = msg`A day of the month. For the last day, type 31.`
 
-const weekdayOptions = () => [1, 2, 3, 4, 5, 6, 7].map(value => ({ value, label: formatWeekday(value) }))
 const isPaid = answer => ({ paid }) => paid === answer
 
 /** The questions about paydays, for onboarding and Settings. */

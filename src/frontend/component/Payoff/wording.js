@@ -1,7 +1,7 @@
 import { msg, plural, t } from '@lingui/core/macro'
-import { duesPaidIn } from '../../../shared/budget/duesPaid.js'
 import { dayOfMonth, daysBetween, formatMonth, monthOf, monthsBetween } from '../../../shared/calendar.js'
 import { formatMoney, sumBy } from '../../../shared/money.js'
+import { duesPaidIn } from '../../../shared/roadmap/counted.js'
 
 export const STRATEGY_NAMES = {
   snowball: msg`Smallest balance first`,

@@ -10,7 +10,8 @@ import { Notice } from '../Notice.jsx'
 // A long form's other fields are below the fold, and follow a frame later.
 const FIRST_FIELDS = 5
 
-const resolve = (prop, values) => say(typeof prop === 'function' ? prop(values) : prop)
+/** A field's label, hint or options, which may depend on the form's values. */
+export const resolveProp = (prop, values) => say(typeof prop === 'function' ? prop(values) : prop)
 
 // Memoised on plain props, so that a keystroke redraws one field.
 const FormField = memo(function FormField ({ field, inputs, setEntry, refusal, ...live }) {
@@ -34,9 +35,9 @@ export function FormFields ({ form, only, after }) {
     <Fragment key={field.name}>
       <FormField
         field={field}
-        label={resolve(field.label, values)}
-        hint={resolve(field.hint, values)}
-        options={resolve(field.options, values)}
+        label={resolveProp(field.label, values)}
+        hint={resolveProp(field.hint, values)}
+        options={resolveProp(field.options, values)}
         value={entries[field.name]}
         error={errors[field.name]}
         refusal={refusal.firstAtFault === field.name ? refusal : undefined}
@@ -56,7 +57,7 @@ export function FormFields ({ form, only, after }) {
 
 /** Beside the Save button: why the save failed, or which fields to look at, as they may be out of view. */
 export function FormProblems ({ form: { shownFields, values, errors } }) {
-  const labels = shownFields.filter(({ name }) => errors[name]).map(({ label }) => resolve(label, values))
+  const labels = shownFields.filter(({ name }) => errors[name]).map(({ label }) => resolveProp(label, values))
   const fields = labels.join(', ')
   if (fields) return <Notice tone='warning'>{t`Not saved yet. Check: ${fields}`}</Notice>
   const message = Object.values(errors).find(Boolean)

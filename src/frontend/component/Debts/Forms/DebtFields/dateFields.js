@@ -1,7 +1,8 @@
 // How often, and on which days, a debt is due.
 import { msg, t } from '@lingui/core/macro'
-import { addDays, formatWeekday } from '../../../../../shared/calendar.js'
-import { optionsFrom } from '../../../Common/index.js'
+import { addDays } from '../../../../../shared/calendar.js'
+import { USUAL_CYCLES } from '../../../../../shared/periods.js'
+import { optionsFrom, weekdayOptions } from '../../../Common/index.js'
 import { upFrontIf } from './fieldTools.js'
 
 const FREQUENCY_OPTIONS = optionsFrom({
@@ -14,9 +15,7 @@ const FREQUENCY_OPTIONS = optionsFrom({
   list: msg`Different dates or amounts`,
   none: msg`No date yet`
 })
-const USUAL_PAYDAYS = [15, 30]
-
-const weekdayOptions = () => [1, 2, 3, 4, 5, 6, 7].map(value => ({ value, label: formatWeekday(value) }))
+const USUAL_PAYDAYS = USUAL_CYCLES.cutoff[0].days
 
 /** The days that are offered when the borrower chooses how often they pay. */
 export function startOfSchedule (every, values, { today, payCycle }) {

@@ -1,6 +1,6 @@
 import { ASKS } from '../../../../../shared/debts/debtQuestions.js'
 import { readBareRate } from '../../../../../shared/debts/typedRate.js'
-import { say } from '../../../../../shared/words.js'
+import { resolveProp } from '../../../Common/Form/FormFields.jsx'
 
 export const PERCENT = { kind: 'text', inputMode: 'decimal', selectTextOnFocus: true, read: readBareRate }
 
@@ -19,5 +19,5 @@ export const withChanges = (fields, changes) => fields.map(field => ({ ...field,
 
 export function labelOfField (fields, name, values) {
   const { label } = fields.find(field => field.name === name)
-  return say(typeof label === 'function' ? label(values) : label)
+  return resolveProp(label, values)
 }
